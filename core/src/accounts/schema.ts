@@ -1,0 +1,29 @@
+import { z } from 'zod'
+import { textSchema } from '../records/fields'
+
+export const EXPIRY_WARNING_CHOICES = [7, 14, 30] as const
+export const DEFAULT_EXPIRY_WARN_DAYS = 30
+
+export const userSchema = z.object({
+  id: z.string(),
+  /** The e-mail address or phone number that signs in. */
+  authId: z.string(),
+  displayName: textSchema(100).optional(),
+  /** A code such as `moscow`. Absent until it is chosen or found from location. */
+  city: z
+    .string()
+    .regex(/^[a-z][a-z_-]{1,39}$/)
+    .optional(),
+  expiryWarnDays: z.literal(EXPIRY_WARNING_CHOICES),
+  createdAt: z.string(),
+})
+export type User = z.infer<typeof userSchema>
+
+export const profileChangeSchema = userSchema.pick({ displayName: true, city: true, expiryWarnDays: true }).partial()
+export type ProfileChange = z.infer<typeof profileChangeSchema>
+
+export const tokenPairSchema = z.object({ accessToken: z.string(), refreshToken: z.string() })
+export type TokenPair = z.infer<typeof tokenPairSchema>
+
+export const signInReplySchema = tokenPairSchema.extend({ user: userSchema })
+export type SignInReply = z.infer<typeof signInReplySchema>

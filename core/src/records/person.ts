@@ -1,0 +1,10 @@
+import { z } from 'zod'
+import { nameSchema, recordFields } from './fields'
+
+/** Colours are named, so that each theme can give them readable values. */
+export const TINTS = ['green', 'blue', 'orange', 'purple', 'pink', 'teal', 'brown', 'slate'] as const
+export type Tint = (typeof TINTS)[number]
+
+/** Someone else in the household. The account's owner needs no record. */
+export const personSchema = z.object({ ...recordFields, name: nameSchema.min(1), tint: z.enum(TINTS) })
+export type Person = z.infer<typeof personSchema>

@@ -1,0 +1,14 @@
+import { z } from 'zod'
+import { nameSchema, recordFields } from './fields'
+import { TINTS } from './person'
+
+export const PLACE_KINDS = ['home', 'dacha', 'car', 'work', 'travel', 'other'] as const
+
+/** A further cabinet. The main one needs no record. */
+export const placeSchema = z.object({
+  ...recordFields,
+  name: nameSchema.min(1),
+  kind: z.enum(PLACE_KINDS),
+  tint: z.enum(TINTS),
+})
+export type Place = z.infer<typeof placeSchema>

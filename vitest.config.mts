@@ -1,0 +1,30 @@
+import { fileURLToPath } from 'node:url'
+import { defineConfig } from 'vitest/config'
+
+const serverTests = ['server/src/**/*.test.ts', 'test/contract/**/*.test.ts']
+
+export default defineConfig({
+  cacheDir: '.cache/vitest',
+  resolve: { alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) } },
+  test: {
+    globals: true,
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
+    setupFiles: ['test/support/seed-properties.ts'],
+    projects: [
+      { extends: true, test: { name: 'core', include: ['core/src/**/*.test.ts'] } },
+      { extends: true, test: { name: 'server', include: serverTests, env: { TEST_DATABASE: 'embedded' } } },
+      {
+        extends: true,
+        test: {
+          name: 'server-postgres',
+          include: serverTests,
+          env: { TEST_DATABASE: 'postgres' },
+          globalSetup: ['test/support/postgres-setup.ts'],
+        },
+      },
+      { extends: true, test: { name: 'system', include: ['test/system/**/*.test.ts', '{dev,scripts}/**/*.test.ts'] } },
+      { extends: true, test: { name: 'phone', include: ['test/phone/**/*.test.ts'] } },
+    ],
+  },
+})
