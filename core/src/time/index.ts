@@ -1,3 +1,4 @@
 export * from './calendar'
+export * from './read-day'
 export * from './schemas'
 export * from './zone'
