@@ -1,1 +1,7 @@
-export {}
+export * from './counting'
+export * from './draft'
+export * from './expiry'
+export * from './identity'
+export * from './listing'
+export * from './opening'
+export * from './supply'

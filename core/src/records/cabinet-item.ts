@@ -4,6 +4,8 @@ import { dosageFormSchema } from '../products/schema'
 import { daySchema, instantSchema } from '../time'
 import { nameSchema, noteSchema, recordFields, recordIdSchema, textSchema } from './fields'
 
+export const MAX_INGREDIENTS_LENGTH = 2000
+
 export const cabinetItemSchema = z.object({
   ...recordFields,
   productId: recordIdSchema.optional(),
@@ -12,7 +14,7 @@ export const cabinetItemSchema = z.object({
   customName: nameSchema.optional(),
   // The product's facts are copied in, so that the cabinet reads the same offline.
   productName: nameSchema.optional(),
-  inn: textSchema(2000).optional(),
+  inn: textSchema(MAX_INGREDIENTS_LENGTH).optional(),
   strength: nameSchema.optional(),
   manufacturer: nameSchema.optional(),
   form: dosageFormSchema.optional(),

@@ -1,0 +1,30 @@
+import { fromThousandths, readAmount, toThousandths, unitCodeOf } from '../amounts'
+import type { CabinetItem } from '../records'
+
+// The pharmacopoeia's standard dropper gives this for water. Real bottles differ, so the person confirms the figure.
+const DROPS_IN_ML = 20
+const unitsInMl = /^([\d\s.,]+?)\s?(?:ме|ед|iu|u)\.?\s?\/\s?(?:мл|ml)$/i
+
+/** What one pack holds in another unit, where that can be estimated: 10 ml is about 200 drops. */
+export function estimatePackQty(
+  pack: Pick<CabinetItem, 'unit' | 'packQty' | 'strength'>,
+  otherUnit: string,
+): number | undefined {
+  const perMl = (unit: string) => {
+    const code = unitCodeOf(unit)
+    if (code === 'ml') return 1
+    if (code === 'drop') return DROPS_IN_ML
+    return code === 'unit' ? readAmount(unitsInMl.exec(pack.strength?.trim() ?? '')?.[1] ?? '') : undefined
+  }
+  const [from, to] = [perMl(pack.unit), perMl(otherUnit)]
+  return pack.packQty && from && to ? convertByPack(pack.packQty, { from, to }) : undefined
+}
+
+/** What one pack holds in the old unit and in the new. */
+export interface PackConversion {
+  from: number
+  to: number
+}
+
+export const convertByPack = (amount: number, { from, to }: PackConversion): number =>
+  fromThousandths(toThousandths((amount * to) / from))

@@ -1,0 +1,45 @@
+import type { Product } from '../products'
+import { type CabinetItem, MAX_INGREDIENTS_LENGTH, MAX_NAME_LENGTH } from '../records'
+
+/** What tells one medicine from another. Every cabinet item is one; `medicineOfProduct` makes one from a product. */
+export type MedicineFacts = Pick<
+  CabinetItem,
+  'productId' | 'gtin' | 'customName' | 'productName' | 'inn' | 'strength' | 'manufacturer' | 'form' | 'formName'
+>
+
+export const itemName = (item: Pick<CabinetItem, 'customName' | 'productName'>): string =>
+  item.customName || item.productName || ''
+
+const fitted = (text: string | undefined, maxLength = MAX_NAME_LENGTH) => text?.slice(0, maxLength) || undefined
+
+export const medicineOfProduct = (product: Product): MedicineFacts => ({
+  productId: product.id,
+  gtin: product.gtin || undefined,
+  productName: fitted(product.tradeName),
+  inn: fitted(product.inn, MAX_INGREDIENTS_LENGTH),
+  strength: fitted(product.strength),
+  manufacturer: fitted(product.manufacturer),
+  form: product.form,
+  formName: fitted(product.formName),
+})
+
+export const plainWording = (text = ''): string =>
+  text.toLowerCase().replace(/ё/g, 'е').replace(/[®™]/g, '').replace(/,/g, '.')
+
+const isSameWording = (one?: string, other?: string) =>
+  plainWording(one).replace(/\s/g, '') === plainWording(other).replace(/\s/g, '')
+
+/** The same product, or the same name in the same strength and form, whatever the pack's size. */
+export function isSameMedicine(one: MedicineFacts, other: MedicineFacts): boolean {
+  if (one.productId && one.productId === other.productId) return true
+  const name = one.productName || one.customName
+  // The broad form "drops" covers both eye and nasal ones.
+  const formsAgree =
+    one.form === other.form && (!one.formName || !other.formName || isSameWording(one.formName, other.formName))
+  return (
+    !!name &&
+    formsAgree &&
+    isSameWording(name, other.productName || other.customName) &&
+    isSameWording(one.strength, other.strength)
+  )
+}

@@ -1,0 +1,65 @@
+import type { CabinetItem, Place } from '../records'
+import type { Day } from '../time'
+import { effectiveExpiry, type ExpiryState, expiryStateOf } from './expiry'
+import { itemName, plainWording } from './identity'
+import { type SupplyState, supplyStateOf } from './supply'
+
+export const CABINET_FILTERS = ['all', 'expiring', 'expired', 'low'] as const
+export type CabinetFilter = (typeof CABINET_FILTERS)[number]
+
+export const CABINET_SORTS = ['name', 'expiry', 'remaining', 'recent'] as const
+export type CabinetSort = (typeof CABINET_SORTS)[number]
+
+/** Stands for the main cabinet, which has no record. */
+export const MAIN_PLACE_ID = 'main'
+
+/** An item as it stands today. */
+export interface ItemStanding {
+  item: CabinetItem
+  remaining: number
+  lastDay: Day | undefined
+  expiry: ExpiryState
+  supply: SupplyState
+}
+
+export const standingOf = (item: CabinetItem, remaining: number, today: Day, warnDays?: number): ItemStanding => ({
+  item,
+  remaining,
+  lastDay: effectiveExpiry(item),
+  expiry: expiryStateOf(item, today, warnDays),
+  supply: supplyStateOf(item, remaining),
+})
+
+/** An item whose place was deleted, perhaps on another phone, is in the main cabinet. */
+export const placeIdOf = (item: Pick<CabinetItem, 'placeId'>, places: readonly Pick<Place, 'id'>[]): string =>
+  places.find(place => place.id === item.placeId)?.id ?? MAIN_PLACE_ID
+
+export function matchesCabinetFilter({ expiry, supply }: ItemStanding, filter: CabinetFilter): boolean {
+  if (filter === 'all') return true
+  return filter === 'low' ? supply !== 'enough' : expiry === filter
+}
+
+export function matchesCabinetSearch(item: CabinetItem, query: string): boolean {
+  const text = plainWording(
+    [item.customName, item.productName, item.inn, item.strength, item.batch, item.note].join(' '),
+  )
+  return plainWording(query)
+    .split(/\s+/)
+    .every(word => text.includes(word))
+}
+
+const ascending = <Key extends string | number>(one: Key, other: Key) => Number(one > other) - Number(one < other)
+const shareLeft = ({ item, remaining }: ItemStanding) => remaining / (item.packQty || item.counted || 1)
+
+const orders: Record<CabinetSort, (one: ItemStanding, other: ItemStanding) => number> = {
+  name: (one, other) => ascending(plainWording(itemName(one.item)), plainWording(itemName(other.item))),
+  expiry: (one, other) => ascending(one.lastDay ?? '9999', other.lastDay ?? '9999'),
+  remaining: (one, other) => ascending(shareLeft(one), shareLeft(other)),
+  recent: (one, other) => ascending(other.item.updatedAt, one.item.updatedAt),
+}
+
+export const sortCabinet = <Standing extends ItemStanding>(
+  standings: readonly Standing[],
+  sort: CabinetSort,
+): Standing[] =>
+  [...standings].sort((one, other) => orders[sort](one, other) || orders.name(one, other) || orders.expiry(one, other))
