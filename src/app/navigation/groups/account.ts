@@ -1,0 +1,3 @@
+import type { ScreenGroup } from '../screen-group'
+
+export const accountScreens: ScreenGroup = {}

@@ -1,0 +1,32 @@
+import NetInfo from '@react-native-community/netinfo'
+import { focusManager, onlineManager } from '@tanstack/react-query'
+import { useSyncExternalStore } from 'react'
+import { AppState } from 'react-native'
+import { SERVER_URL } from '../config'
+
+export const isOnline = () => onlineManager.isOnline()
+export const useOnline = () => useSyncExternalStore(onlineManager.subscribe, isOnline)
+
+export const onReconnect = (listener: () => unknown) =>
+  onlineManager.subscribe(online => {
+    if (online) listener()
+  })
+
+export function watchNetwork() {
+  // By default both iOS and Android judge by a Google host, which says nothing about reaching ours.
+  NetInfo.configure({
+    reachabilityUrl: `${SERVER_URL}/health`,
+    reachabilityTest: async response => response.status === 200,
+    useNativeReachability: false,
+  })
+  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    const online = isConnected === false ? false : isInternetReachable
+    // Null means that the probe is still under way.
+    if (online !== null) onlineManager.setOnline(online)
+  })
+  AppState.addEventListener('change', state => {
+    focusManager.setFocused(state === 'active')
+    // iOS reports no change that happened in the background.
+    if (state === 'active') void NetInfo.refresh()
+  })
+}

@@ -1,0 +1,16 @@
+/** A list of listeners for one kind of event. One that fails does not keep the event from the others. */
+export function createSignal<Value = void>() {
+  const listeners = new Set<(value: Value) => unknown>()
+  return {
+    listen(listener: (value: Value) => unknown) {
+      listeners.add(listener)
+      return () => void listeners.delete(listener)
+    },
+    async emit(value: Value) {
+      await Promise.all([...listeners].map(async listener => listener(value)))
+    },
+  }
+}
+
+/** For work that nobody waits on and that is tried again later. */
+export const logFailure = (error: unknown) => console.warn(error)

@@ -1,0 +1,4 @@
+export type AccountRoutes = {
+  SignIn: undefined
+  Settings: undefined
+}

@@ -1,0 +1,5 @@
+export type OrderRoutes = {
+  Cart: { add?: { productId: string; packs: number }[] } | undefined
+  Orders: undefined
+  Purchases: undefined
+}

@@ -1,0 +1,4 @@
+export type PharmacyRoutes = {
+  Pharmacies: undefined
+  PharmacySearch: { productId?: string; query?: string } | undefined
+}

@@ -1,0 +1,5 @@
+export type PhotoRoutes = {
+  Prescriptions: undefined
+  PrescriptionEdit: { prescriptionId?: string } | undefined
+  Transfer: undefined
+}

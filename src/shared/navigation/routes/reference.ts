@@ -1,0 +1,4 @@
+export type ReferenceRoutes = {
+  Reference: { query?: string } | undefined
+  Monograph: { productId: string }
+}

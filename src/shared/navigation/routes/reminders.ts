@@ -1,0 +1,4 @@
+export type ReminderRoutes = {
+  ReminderSettings: undefined
+  People: undefined
+}

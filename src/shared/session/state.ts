@@ -1,0 +1,25 @@
+import type { ProfileChange, User } from '@sklyanka/core'
+import { createPersistedStore } from '../storage'
+
+interface SessionState {
+  user?: User
+  /** The server refused the refresh token. The user's records and reminders stay until they sign in again. */
+  lapsed?: boolean
+  unsentProfile?: ProfileChange
+  /** The user whose data is being cleared, so that a restart finishes the job. */
+  wiping?: string
+}
+
+export const useSession = createPersistedStore<SessionState>('session', {})
+
+export const sessionReady = () => useSession.ready()
+export const getUser = () => useSession.getState().user
+export const useUser = () => useSession(state => state.user)
+export const isLoginLapsed = () => useSession.getState().lapsed === true
+export const useLoginLapsed = () => useSession(state => state.lapsed === true)
+
+/** Fires when the session is first read, on signing in or out, and when the profile changes. */
+export const onUserChange = (listener: (user: User | undefined) => unknown) =>
+  useSession.subscribe((state, previous) => {
+    if (state.user !== previous.user) listener(state.user)
+  })
