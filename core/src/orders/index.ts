@@ -1,1 +1,3 @@
-export {}
+export * from './quote'
+export * from './schema'
+export * from './states'

@@ -1,1 +1,7 @@
-export {}
+export * from './cities'
+export * from './feeds'
+export * from './hours'
+export * from './lots'
+export * from './open-now'
+export * from './phones'
+export * from './schema'

@@ -1,0 +1,62 @@
+import { z } from 'zod'
+import { HOUR_MS } from '../time'
+
+export const pharmacySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  address: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  /** As the pharmacy wrote it, and empty if it gave none. `readPharmacyPhones` tells what can be dialled. */
+  phone: z.string(),
+  /** As the pharmacy wrote them, and empty if it gave none. `openStateAt` judges them. */
+  hours: z.string(),
+  is24h: z.boolean(),
+  city: z.string(),
+})
+export type Pharmacy = z.infer<typeof pharmacySchema>
+
+/** A pharmacy whose feed has been silent for this long has no offers. */
+export const OFFER_LIFETIME_MS = 48 * HOUR_MS
+
+export const offerSchema = z.object({
+  pharmacyId: z.string(),
+  productId: z.string(),
+  /** Roubles for one pack. */
+  price: z.number(),
+  /** Packs that can be reserved now: the feed's, less open reservations. It can be 0. */
+  inStock: z.int(),
+  /** When the pharmacy last sent its feed. */
+  updatedAt: z.string(),
+})
+export type Offer = z.infer<typeof offerSchema>
+
+export const districtSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** The administrative area in full (Западный) and as people shorten it (ЗАО). Either may be empty. */
+  okrug: z.string(),
+  okrugAbbr: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+})
+export type District = z.infer<typeof districtSchema>
+
+/** A GeoJSON MultiPolygon: longitude comes first. */
+export const cityOutlineSchema = z.object({
+  type: z.literal('MultiPolygon'),
+  coordinates: z.array(z.array(z.array(z.array(z.number())))),
+})
+export type CityOutline = z.infer<typeof cityOutlineSchema>
+
+export const citySchema = z.object({
+  code: z.string(),
+  name: z.string(),
+  nameEn: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  canReserve: z.boolean(),
+  /** Only Moscow has one, once its districts are imported. */
+  outline: cityOutlineSchema.optional(),
+})
+export type City = z.infer<typeof citySchema>
