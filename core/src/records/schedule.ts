@@ -4,6 +4,11 @@ import { clockTimeSchema, daySchema, instantSchema } from '../time'
 import { nameSchema, recordFields, recordIdSchema } from './fields'
 
 export const MAX_TIMES_A_DAY = 8
+export const MAX_FORMER_TIMES = 16
+export const MAX_DOSE_STEPS = 52
+export const MAX_PATTERN_DAYS = 365
+
+const patternDaysSchema = z.int().min(1).max(MAX_PATTERN_DAYS)
 
 export const scheduleSchema = z.object({
   ...recordFields,
@@ -14,19 +19,21 @@ export const scheduleSchema = z.object({
   times: z.array(clockTimeSchema).min(1).max(MAX_TIMES_A_DAY),
   /** Times of day whose amount is not `dose`. */
   doseByTime: z.record(clockTimeSchema, doseAmountSchema).optional(),
+  /** For a time that was moved, the times it replaced. A dose taken at one of those is not asked for again that day. */
+  formerTimes: z.record(clockTimeSchema, z.array(clockTimeSchema).max(MAX_FORMER_TIMES)).optional(),
   /** From each step's day on, its amount replaces the others. */
   steps: z
     .array(z.object({ from: daySchema, dose: doseAmountSchema }))
-    .max(52)
+    .max(MAX_DOSE_STEPS)
     .optional(),
   pattern: z.enum(['daily', 'every_n', 'weekdays', 'cycle']),
-  everyN: z.int().min(1).max(365).optional(),
+  everyN: patternDaysSchema.optional(),
   /** 1 is Monday and 7 is Sunday. */
   weekdays: z.array(z.int().min(1).max(7)).max(7).optional(),
-  cycle: z.object({ daysOn: z.int().min(1).max(365), daysOff: z.int().min(1).max(365) }).optional(),
+  cycle: z.object({ daysOn: patternDaysSchema, daysOff: patternDaysSchema }).optional(),
   startDate: daySchema,
   endDate: daySchema.optional(),
-  /** The last time of day on `endDate`, for a course that ends part-way through it. */
+  /** The time of the last dose on `endDate`. Only a course counted in days or doses has one. */
   endTime: clockTimeSchema.optional(),
   /** No dose is computed before this instant: earlier ones are stored records. */
   effectiveFrom: instantSchema.optional(),

@@ -1,1 +1,7 @@
-export {}
+export * from './answers'
+export * from './changes'
+export * from './course'
+export * from './dose-id'
+export * from './pattern'
+export * from './slots'
+export * from './timeline'

@@ -15,6 +15,12 @@ export const addDays = (day: Day, count: number): Day => dayAtUtc(Date.parse(day
 /** Positive when `to` is the later day. */
 export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS
 
+export const earlierDay = (one: Day, other: Day): Day => (one < other ? one : other)
+export const laterDay = (one: Day, other: Day): Day => (one > other ? one : other)
+
+/** Minutes since midnight. */
+export const minutesOfDay = (time: ClockTime): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3))
+
 /** 1 is Monday and 7 is Sunday. */
 export const weekdayOf = (day: Day): number => new Date(day).getUTCDay() || 7
 

@@ -1,5 +1,5 @@
-import { tzOffset } from '@date-fns/tz'
-import { type ClockTime, type Day, DAY_MS, MINUTE_MS } from './calendar'
+import { type ClockTime, type Day, DAY_MS } from './calendar'
+import { offsetAt } from './offset'
 
 /** The moment and IANA zone that a rule is judged at. `now` is in milliseconds since the epoch. */
 export interface Moment {
@@ -7,7 +7,6 @@ export interface Moment {
   zone: string
 }
 
-const offsetAt = (time: number, zone: string) => tzOffset(zone, new Date(time)) * MINUTE_MS
 const wallClock = (time: number, zone: string) => new Date(time + offsetAt(time, zone)).toISOString()
 
 export const dayAt = (time: number, zone: string): Day => wallClock(time, zone).slice(0, 10)

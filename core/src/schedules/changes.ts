@@ -1,0 +1,113 @@
+import type { CabinetItem, Dose, Schedule } from '../records'
+import { DAY_MS, dayAt, MINUTE_MS, type Moment, toInstant } from '../time'
+import { canChangeDose, type DoseDraft, doseOfSlot } from './answers'
+import { type CourseLength, lengthLeftOf, withCourseLength } from './course'
+import { formerTimesAfterEdit } from './former-times'
+import type { ScheduleDraft } from './pattern'
+import { indexDoses, isAnswered, openSlotsFrom, placeOfDose } from './slots'
+import { isKeptAsDue } from './timeline'
+
+const LONGEST_KEPT_PAST_MS = 3660 * DAY_MS
+
+/** What a person chooses in the editor, apart from the length of the course. */
+export type SchedulePlan = Omit<ScheduleDraft, 'id' | 'state' | 'effectiveFrom' | 'formerTimes' | 'endDate' | 'endTime'>
+
+export interface ScheduleContext {
+  schedule: Schedule
+  /** The schedule's item before the change. */
+  item?: CabinetItem
+  /** The stored doses since `computedSince(schedule)`. */
+  doses: readonly Dose[]
+}
+
+/** Records to be written together. */
+export interface ScheduleChange {
+  schedule: ScheduleDraft
+  doses: DoseDraft[]
+}
+
+/** From this instant on, the schedule's unanswered doses exist only by computation. */
+export const computedSince = (schedule: ScheduleDraft, now: number): number =>
+  Math.max(
+    schedule.effectiveFrom ? Date.parse(schedule.effectiveFrom) : Date.parse(schedule.startDate) - DAY_MS,
+    now - LONGEST_KEPT_PAST_MS,
+  )
+
+/** The past doses that nobody answered, as records, so that no change to the schedule can rewrite them. */
+export function unansweredPastDoses({ schedule, item, doses }: ScheduleContext, { now, zone }: Moment): DoseDraft[] {
+  const index = indexDoses(doses, zone)
+  const past: DoseDraft[] = []
+  for (const slot of openSlotsFrom(schedule, index, computedSince(schedule, now), zone)) {
+    if (slot.at >= now) break
+    const stored = index.get(slot.id)
+    if (stored && isKeptAsDue(stored)) continue
+    past.push({ ...doseOfSlot(schedule, slot, item, now), ...(stored && { id: stored.id, actedAt: stored.actedAt }) })
+  }
+  return past
+}
+
+/** A dose due this very minute belongs to a schedule that starts now. */
+const startOfMinute = ({ now, zone }: Moment): Moment => ({ now: now - (now % MINUTE_MS), zone })
+
+export function startSchedule(id: string, plan: SchedulePlan, length: CourseLength, moment: Moment): ScheduleDraft {
+  const start = startOfMinute(moment)
+  return withCourseLength(
+    { ...plan, id, state: 'active', effectiveFrom: toInstant(start.now) },
+    length,
+    new Map(),
+    start,
+  )
+}
+
+export function editSchedule(
+  context: ScheduleContext,
+  plan: SchedulePlan,
+  length: CourseLength,
+  moment: Moment,
+): ScheduleChange {
+  const { id, state } = context.schedule
+  const today = dayAt(moment.now, moment.zone)
+  const takenToday = context.doses
+    .filter(dose => dose.scheduleId === id && dose.status === 'taken')
+    .map(dose => placeOfDose(dose, moment.zone))
+    .flatMap(({ day, time }) => (day === today ? time : []))
+  const edited: ScheduleDraft = {
+    ...plan,
+    id,
+    state: state === 'paused' ? 'paused' : 'active',
+    effectiveFrom: toInstant(moment.now),
+    formerTimes: formerTimesAfterEdit(context.schedule, plan.times, takenToday),
+  }
+  const schedule = withCourseLength(edited, length, indexDoses(context.doses, moment.zone), moment)
+  return { schedule, doses: unansweredPastDoses(context, moment) }
+}
+
+function stopSchedule(context: ScheduleContext, state: 'paused' | 'ended', moment: Moment): ScheduleChange {
+  const { schedule } = context
+  const effectiveFrom = schedule.state === 'active' ? toInstant(moment.now) : schedule.effectiveFrom
+  return { schedule: { ...schedule, state, effectiveFrom }, doses: unansweredPastDoses(context, moment) }
+}
+
+export const pauseSchedule = (context: ScheduleContext, moment: Moment) => stopSchedule(context, 'paused', moment)
+export const endSchedule = (context: ScheduleContext, moment: Moment) => stopSchedule(context, 'ended', moment)
+
+/** Starts from now. A counted course ends that much later, so it loses none of its doses. */
+export function resumeSchedule({ schedule, doses }: ScheduleContext, moment: Moment): ScheduleChange {
+  if (schedule.state !== 'paused') return { schedule, doses: [] }
+  const index = indexDoses(doses, moment.zone)
+  const resumed: ScheduleDraft = { ...schedule, state: 'active', effectiveFrom: toInstant(moment.now) }
+  return { schedule: withCourseLength(resumed, lengthLeftOf(schedule, index, moment), index, moment), doses: [] }
+}
+
+/** Carries on from another pack of the same medicine. A dose that is waiting for its answer moves too. */
+export function moveSchedule(context: ScheduleContext, itemId: string, moment: Moment): ScheduleChange {
+  const { schedule } = context
+  const past = unansweredPastDoses(context, moment)
+  const waiting = context.doses.filter(
+    dose => dose.scheduleId === schedule.id && !isAnswered(dose) && isKeptAsDue(dose) && canChangeDose(dose, moment),
+  )
+  return {
+    schedule: { ...schedule, itemId, ...(schedule.state === 'active' && { effectiveFrom: toInstant(moment.now) }) },
+    doses: [...past, ...waiting].map(dose => (canChangeDose(dose, moment) ? { ...dose, itemId } : dose)),
+  }
+}

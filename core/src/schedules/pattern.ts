@@ -1,0 +1,38 @@
+import type { Schedule } from '../records'
+import { type ClockTime, type Day, daysBetween, weekdayOf } from '../time'
+
+/** A schedule before the store has stamped it. */
+export type ScheduleDraft = Omit<Schedule, 'updatedAt'>
+
+export function isDoseDay(schedule: ScheduleDraft, day: Day): boolean {
+  const { startDate, endDate, cycle } = schedule
+  if (day < startDate || (endDate && day > endDate)) return false
+  switch (schedule.pattern) {
+    case 'daily':
+      return true
+    case 'every_n':
+      return daysBetween(startDate, day) % (schedule.everyN ?? 1) === 0
+    case 'weekdays':
+      return schedule.weekdays?.includes(weekdayOf(day)) ?? false
+    case 'cycle':
+      return !cycle || daysBetween(startDate, day) % (cycle.daysOn + cycle.daysOff) < cycle.daysOn
+  }
+}
+
+export function doseAmountOn(schedule: ScheduleDraft, day: Day, time: ClockTime): number {
+  let current = { from: '', dose: schedule.doseByTime?.[time] ?? schedule.dose }
+  for (const step of schedule.steps ?? []) {
+    if (step.from <= day && step.from >= current.from) current = step
+  }
+  return current.dose
+}
+
+export const sortedTimes = (times: readonly ClockTime[]): ClockTime[] => [...new Set(times)].sort()
+
+/** The day's times by the calendar alone, whatever the zone, the schedule's state or its last edit. */
+export function doseTimesOn(schedule: ScheduleDraft, day: Day): ClockTime[] {
+  if (!isDoseDay(schedule, day)) return []
+  const { endDate, endTime } = schedule
+  const times = sortedTimes(schedule.times)
+  return day === endDate && endTime ? times.filter(time => time <= endTime) : times
+}

@@ -1,0 +1,111 @@
+import fc from 'fast-check'
+import { anyMoment, anySchedule, momentAt, MOSCOW, sampleSchedule } from '../../../test/support/schedule-samples'
+import { recordIdSchema, type Schedule } from '../records'
+import { addDays, toInstant } from '../time'
+import { doseIdOf, readDoseId } from './dose-id'
+import { slotsFrom, slotsOn } from './slots'
+
+const januaryOf = (fields: Partial<Schedule>) => [
+  ...slotsFrom(sampleSchedule({ endDate: '2027-01-31', ...fields }), momentAt('2027-01-07 00:00').now, MOSCOW),
+]
+const datesOf = (fields: Partial<Schedule>) => januaryOf(fields).map(slot => Number(slot.day.slice(8)))
+
+describe('the days of a schedule', () => {
+  it('has nothing before its start, and includes its end date', () => {
+    expect(datesOf({ startDate: '2027-01-15', endDate: '2027-01-17' })).toEqual([15, 16, 17])
+  })
+
+  it('counts every N days from the start date, not from today', () => {
+    expect(datesOf({ pattern: 'every_n', everyN: 10, startDate: '2026-12-30' })).toEqual([9, 19, 29])
+  })
+
+  it('keeps to the chosen weekdays, and ends at once with none', () => {
+    expect(datesOf({ pattern: 'weekdays', weekdays: [7, 1] })).toEqual([10, 11, 17, 18, 24, 25, 31])
+    expect(datesOf({ pattern: 'weekdays', weekdays: [], endDate: undefined })).toEqual([])
+  })
+
+  it('rests for 7 days after 21', () => {
+    const cycle = { daysOn: 21, daysOff: 7 }
+    expect(datesOf({ pattern: 'cycle', cycle, startDate: '2026-12-20', endDate: '2027-01-18' })).toEqual([
+      7, 8, 9, 17, 18,
+    ])
+  })
+
+  it.each(['paused', 'ended'] as const)('has none while %s', state => {
+    expect(datesOf({ state })).toEqual([])
+  })
+})
+
+describe('the doses of a day', () => {
+  it('gives each time its own amount until a step replaces them', () => {
+    const steps = [
+      { from: '2027-01-09', dose: 0.25 },
+      { from: '2027-01-08', dose: 0.5 },
+    ]
+    const slots = januaryOf({ times: ['20:00', '08:00'], doseByTime: { '20:00': 2 }, steps, endDate: '2027-01-09' })
+    expect(slots.map(slot => slot.amount)).toEqual([1, 2, 0.5, 0.5, 0.25, 0.25])
+  })
+
+  it('starts at effectiveFrom, stops at endTime and ignores a repeated time', () => {
+    const effectiveFrom = toInstant(momentAt('2027-01-07 15:00').now)
+    const slots = januaryOf({
+      times: ['08:00', '20:00', '08:00'],
+      effectiveFrom,
+      endDate: '2027-01-08',
+      endTime: '08:00',
+    })
+    expect(slots.map(slot => slot.id)).toEqual(['plan_2027-01-07T20:00', 'plan_2027-01-08T08:00'])
+  })
+
+  it('reads the same lazily as day by day, in order and without repeats', () => {
+    fc.assert(
+      fc.property(anySchedule, anyMoment, (endless, { now, zone }) => {
+        const schedule = { ...endless, endDate: '2027-04-10' }
+        const byDay = Array.from({ length: 80 }, (_, count) => slotsOn(schedule, addDays('2027-02-01', count), zone))
+        const lazily = [...slotsFrom(schedule, now, zone)]
+        expect(lazily).toEqual(
+          byDay
+            .flat()
+            .filter(slot => slot.at >= now)
+            .sort((one, other) => one.at - other.at),
+        )
+        expect(new Set(lazily.map(slot => slot.id)).size).toBe(lazily.length)
+      }),
+    )
+  })
+})
+
+describe('a clock change in Berlin', () => {
+  const dueOn = (day: string, time: string) =>
+    slotsOn(sampleSchedule({ times: [time] }), day, 'Europe/Berlin').map(slot => toInstant(slot.at))
+
+  it('leaves 08:00 at 08:00', () => {
+    expect(dueOn('2027-03-27', '08:00')).toEqual(['2027-03-27T07:00:00.000Z'])
+    expect(dueOn('2027-03-28', '08:00')).toEqual(['2027-03-28T06:00:00.000Z'])
+  })
+
+  it.each(['2027-03-28', '2027-10-31'])('gives one 02:30 dose on %s', day => {
+    expect(dueOn(day, '02:30')).toHaveLength(1)
+  })
+})
+
+describe('a dose id', () => {
+  it('is storable, tells schedules apart and names its slot, however long the id of the schedule', () => {
+    fc.assert(
+      fc.property(fc.constantFrom('a', 'я', '💊'), fc.integer({ min: 0, max: 127 }), (letter, length) => {
+        const stem = letter.repeat(length / letter.length)
+        const id = doseIdOf(`${stem}1`, '2027-01-07', '08:00')
+        expect(recordIdSchema.safeParse(id).success).toBe(true)
+        expect(id).not.toBe(doseIdOf(`${stem}2`, '2027-01-07', '08:00'))
+        expect(readDoseId(id)).toEqual({ day: '2027-01-07', time: '08:00' })
+      }),
+    )
+  })
+
+  it.each(['3f2a', 'plan_2027-13-40T08:00', 'plan_2027-02-30T08:00', 'plan_2027-01-07T24:00'])(
+    'is not read from %s',
+    id => {
+      expect(readDoseId(id)).toBeUndefined()
+    },
+  )
+})

@@ -1,0 +1,91 @@
+import { sortBy } from 'es-toolkit'
+import type { CabinetItem, Dose, Schedule } from '../records'
+import { addDays, type ClockTime, type Day, dayAt, type Moment } from '../time'
+import { canChangeDose, type DoseDraft, doseOfSlot, doseStatusAt } from './answers'
+import { readDoseId } from './dose-id'
+import { indexDoses, isAnswered, isSlotOpen, placeOfDose, slotsOn } from './slots'
+
+/** A dose due late on one day, corrected at the end of its window, can still be undone three days on. */
+const DAYS_A_DOSE_CAN_CHANGE = 3
+
+export interface DoseSources {
+  schedules: readonly Schedule[]
+  /** At least the stored doses of the days asked about. */
+  doses: readonly Dose[]
+  items: readonly CabinetItem[]
+}
+
+/** A dose at its place in the calendar, with its status as of now. */
+export interface TimelineEntry {
+  day: Day
+  time: ClockTime
+  dose: DoseDraft
+}
+
+/** False for a dose that was taken early and undone: it stands only while its schedule still asks for it. */
+export const isKeptAsDue = (dose: Dose): boolean => !dose.actedAt || dose.updatedAt >= dose.dueAt
+
+/** Computed slots merged with stored doses, for the days from `firstDay` to `lastDay` inclusive, in order of time. */
+export function timelineBetween(
+  sources: DoseSources,
+  firstDay: Day,
+  lastDay: Day,
+  { now, zone }: Moment,
+): TimelineEntry[] {
+  // No zone moves a dose further than this from its day.
+  const [earliest, latest] = [addDays(firstDay, -1), addDays(lastDay, 2)]
+  const stored = indexDoses(
+    sources.doses.filter(({ dueAt }) => dueAt >= earliest && dueAt < latest),
+    zone,
+  )
+  const items = new Map(sources.items.map(item => [item.id, item]))
+  const entries = new Map<string, TimelineEntry>()
+
+  for (const [slotId, record] of stored) {
+    const place = placeOfDose(record, zone)
+    const counts = isAnswered(record) || (record.scheduleId && isKeptAsDue(record))
+    if (!counts || place.day < firstDay || place.day > lastDay) continue
+    const { updatedAt, ...dose } = record
+    entries.set(slotId, { ...place, dose: { ...dose, status: doseStatusAt(dose, now) } })
+  }
+
+  for (let day = firstDay; day <= lastDay; day = addDays(day, 1)) {
+    for (const schedule of sources.schedules) {
+      for (const slot of slotsOn(schedule, day, zone)) {
+        if (!isSlotOpen(schedule, slot, stored)) continue
+        const dose = doseOfSlot(schedule, slot, items.get(schedule.itemId), now)
+        const record = stored.get(slot.id)
+        entries.set(slot.id, {
+          day,
+          time: slot.time,
+          dose: record ? { ...dose, id: record.id, actedAt: record.actedAt } : dose,
+        })
+      }
+    }
+  }
+
+  return sortBy([...entries.values()], ['day', 'time', ({ dose }) => dose.name ?? '', ({ dose }) => dose.id])
+}
+
+export const timelineOn = (sources: DoseSources, day: Day, moment: Moment): TimelineEntry[] =>
+  timelineBetween(sources, day, day, moment)
+
+/** Doses of earlier days that can still be answered, corrected or undone. */
+export function changeableEarlierDoses(sources: DoseSources, moment: Moment): TimelineEntry[] {
+  const today = dayAt(moment.now, moment.zone)
+  return timelineBetween(sources, addDays(today, -DAYS_A_DOSE_CAN_CHANGE), addDays(today, -1), moment).filter(
+    ({ dose }) => canChangeDose(dose, moment),
+  )
+}
+
+/** The doses with these ids as they stand now. An id that no schedule asks for any more is left out. */
+export function findDoses(sources: DoseSources, ids: readonly string[], moment: Moment): TimelineEntry[] {
+  const days = ids.flatMap(id => {
+    const stored = () => sources.doses.filter(dose => dose.id === id).map(dose => placeOfDose(dose, moment.zone).day)
+    return readDoseId(id)?.day ?? stored()
+  })
+  return [...new Set(days)]
+    .sort()
+    .flatMap(day => timelineOn(sources, day, moment))
+    .filter(({ dose }) => ids.includes(dose.id))
+}
