@@ -1,0 +1,34 @@
+import { padGtin } from '../products'
+import { batchKey, type CheckResult, type Verdict } from '../verdicts'
+
+export type Withdrawal = Extract<Verdict, 'recalled' | 'suspended'>
+
+export const withdrawalOf = (answer?: { verdict: Verdict }): Withdrawal | undefined =>
+  answer?.verdict === 'recalled' || answer?.verdict === 'suspended' ? answer.verdict : undefined
+
+/** What all packs of one batch of one product share. */
+export const packKey = ({ gtin = '', batch = '' }: { gtin?: string; batch?: string }): string =>
+  `${padGtin(gtin)}/${batchKey(batch)}`
+
+/** The registry's last answer about a batch that is kept at home. */
+export interface KnownVerdict extends Pick<CheckResult, 'verdict' | 'statusDate' | 'reason' | 'cautions'> {
+  checkedAt: string
+  /** The withdrawal that the person believes to be in force, by what we last told them. */
+  told?: Withdrawal
+  /** A withdrawal that has ended, kept until the person dismisses the news. */
+  lifted?: Withdrawal
+}
+
+export function learnVerdict(known: KnownVerdict | undefined, answer: CheckResult, checkedAt: string): KnownVerdict {
+  const { verdict, statusDate, reason, cautions } = answer
+  const lifted = withdrawalOf(answer) ? undefined : (withdrawalOf(known) ?? known?.lifted)
+  return { verdict, statusDate, reason, cautions, checkedAt, told: known?.told, lifted }
+}
+
+/** What the person has yet to be told about this batch. */
+export function verdictNews(known: KnownVerdict): Withdrawal | 'lifted' | undefined {
+  const withdrawal = withdrawalOf(known)
+  return withdrawal === known.told ? undefined : (withdrawal ?? 'lifted')
+}
+
+export const withNewsTold = (known: KnownVerdict): KnownVerdict => ({ ...known, told: withdrawalOf(known) })

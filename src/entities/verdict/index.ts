@@ -1,0 +1,2 @@
+export * from './api/registry'
+export * from './model/known-verdicts'

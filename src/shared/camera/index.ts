@@ -1,0 +1,2 @@
+export { CodeCamera, type SeenCode } from './CodeCamera'
+export { PhotoCamera, type PhotoCameraHandle } from './PhotoCamera'

@@ -1,0 +1,8 @@
+export {
+  checkPermission,
+  openAppSettings,
+  type PermissionKind,
+  type PermissionState,
+  requestPermission,
+} from './permissions'
+export { usePermission } from './use-permission'
