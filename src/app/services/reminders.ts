@@ -1,1 +1,7 @@
-export function startReminderServices() {}
+import { startBackgroundTurns } from '@/shared/background'
+import { startNotifications } from '@/shared/notifications'
+
+export function startReminderServices() {
+  startNotifications()
+  startBackgroundTurns()
+}

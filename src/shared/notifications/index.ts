@@ -1,0 +1,15 @@
+export { onNotificationEvent, startNotifications } from './events'
+export {
+  cancelNotice,
+  forgetTimedNotices,
+  type Notice,
+  noticeContent,
+  type NoticeText,
+  onTimedNoticesChange,
+  showNotice,
+  type TimedNotice,
+  timedNotices,
+} from './notices'
+export { notifier } from './notifee-notifier'
+export * from './notifier'
+export { askNotificationPermission, onPermissionAnswered, wasPermissionAsked } from './permission'

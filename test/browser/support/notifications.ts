@@ -1,0 +1,28 @@
+import type { Page } from '@playwright/test'
+import type { PreviewPhoneSettings } from '../../../dev/preview/notifications/phone-settings'
+
+/** The notifications on show, newest first. */
+export const notificationsOn = (page: Page) =>
+  page.getByRole('region', { name: 'Notification shade' }).getByRole('article')
+
+/** What the preview's phone will show, soonest first. */
+export const armedNotifications = (page: Page) =>
+  page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter(key => key.startsWith('preview.trigger.'))
+      .map(key => JSON.parse(localStorage[key]))
+      .map(({ notification, trigger }) => ({
+        at: new Date(trigger.timestamp).toISOString(),
+        text: `${notification.title}\n${notification.body}`,
+      }))
+      .sort((one, other) => one.at.localeCompare(other.at)),
+  )
+
+/** As if the person changed these in the phone's own settings and came back. What is left out is on. */
+export const setPhoneSettings = (page: Page, settings: PreviewPhoneSettings) =>
+  page.evaluate(text => {
+    localStorage.setItem('preview.notification-settings', text)
+    document.dispatchEvent(new Event('visibilitychange'))
+  }, JSON.stringify(settings))
+
+export const grantBackgroundTurn = (page: Page) => page.evaluate('backgroundTurn()')
