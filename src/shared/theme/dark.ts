@@ -1,0 +1,37 @@
+import { lightPalette } from './light'
+import type { Palette } from './palette'
+
+const green = { text: '#74CF88', fill: '#2F8442', tint: '#203526' }
+const blue = { text: '#85BBF7', fill: '#1F70CC', tint: '#1D2E43' }
+
+export const darkPalette: Palette = {
+  colors: {
+    ...lightPalette.colors,
+    background: '#1A1A1A',
+    card: '#2A2A2A',
+    subtle: '#333333',
+    border: '#3A3A3A',
+    fieldBorder: '#555555',
+    text: '#FFFFFF',
+    secondary: '#B0B0B0',
+    toast: '#424242',
+  },
+  tones: {
+    green,
+    blue,
+    red: { text: '#FF8F87', fill: '#CF3434', tint: '#412323' },
+    amber: { text: '#FFB95C', fill: '#B35500', tint: '#3D2E19' },
+    grey: { text: '#BDBDBD', fill: '#707070', tint: '#353535' },
+  },
+  tints: {
+    green,
+    blue,
+    orange: { text: '#FFAB76', fill: '#C24E0C', tint: '#412A1B' },
+    purple: { text: '#C3A8F7', fill: '#7E54CE', tint: '#322846' },
+    pink: { text: '#F79AC6', fill: '#C73280', tint: '#422334' },
+    teal: { text: '#5FD0D8', fill: '#007F87', tint: '#17373A' },
+    brown: { text: '#D4B2A4', fill: '#8D6656', tint: '#3A2E29' },
+    slate: { text: '#A9C0CD', fill: '#587484', tint: '#29343B' },
+  },
+  shadows: { hero: '0 4px 20px #00000066', floating: '0 4px 12px #00000080' },
+}

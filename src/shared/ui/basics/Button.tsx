@@ -1,0 +1,78 @@
+import { ActivityIndicator, StyleSheet } from 'react-native'
+import { radius, sizes, spacing, useTheme, type Tone } from '@/shared/theme'
+import { Icon, type IconName } from './Icon'
+import { Text } from './Text'
+import { Touchable, type TouchableProps } from './Touchable'
+
+/** What a card, toast or empty state offers to do. */
+export interface Action {
+  label: string
+  onPress: () => void
+  icon?: IconName
+}
+
+interface ButtonProps extends Action, Omit<TouchableProps, 'onPress' | 'children'> {
+  variant?: 'filled' | 'outlined' | 'tinted' | 'text'
+  tone?: Tone
+  size?: 'regular' | 'large'
+  loading?: boolean
+}
+
+export function Button({
+  label,
+  icon,
+  variant = 'filled',
+  tone = 'green',
+  size,
+  loading,
+  disabled,
+  style,
+  onPress,
+  ...rest
+}: ButtonProps) {
+  const { colors, tones } = useTheme()
+  const { text, fill, tint } = tones[tone]
+  const color = variant === 'filled' ? colors.onFill : text
+  const backgroundColor = { filled: fill, tinted: tint, outlined: colors.clear, text: colors.clear }[variant]
+  const borderColor = variant === 'outlined' ? text : backgroundColor
+  return (
+    <Touchable
+      aria-busy={loading}
+      disabled={disabled || loading}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        size === 'large' && styles.large,
+        variant === 'text' && styles.bare,
+        loading && styles.busy,
+        { backgroundColor, borderColor },
+        style,
+      ]}
+      {...rest}
+    >
+      {loading ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} size={20} color={color} />}
+      <Text variant='strong' centered style={{ color }}>
+        {label}
+      </Text>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.target,
+    minWidth: sizes.target,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+  large: { minHeight: sizes.largeButton },
+  bare: { paddingHorizontal: spacing.sm },
+  busy: { opacity: 0.8 },
+})

@@ -1,0 +1,28 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native'
+import { typography, type TextVariant } from '@/shared/theme'
+import { useInk, type Ink } from './useInk'
+
+// Titles start large; at the full scale one Russian word would be wider than a small phone.
+const scaleLimits: Partial<Record<TextVariant, number>> = { display: 1.4, title: 1.5, heading: 1.8 }
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant
+  tone?: Ink
+  centered?: boolean
+}
+
+export function Text({ variant = 'body', tone = 'text', centered, style, ...rest }: TextProps) {
+  const color = useInk(tone)
+  return (
+    <NativeText
+      maxFontSizeMultiplier={scaleLimits[variant]}
+      style={[styles.text, typography[variant], { color }, centered && styles.centered, style]}
+      {...rest}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+})

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react'
+import { View, type ViewStyle } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { makeStyles, sizes, spacing } from '@/shared/theme'
+import { useIsCovered } from '../overlays/useOverlay'
+import { Footer } from './Footer'
+import { useBottomInset } from './useBottomInset'
+
+export interface FrameProps {
+  /** Pinned above the scrolling content: a search field, filters, tabs. */
+  top?: ReactNode
+  /** Pinned below it: the main button, the disclaimer. */
+  footer?: ReactNode
+  /** A `FloatingButton`. The content leaves room for it. */
+  floating?: ReactNode
+  /** For a route with no navigation header, which must clear the status bar itself. */
+  headerless?: boolean
+  /** False lets rows run from edge to edge. */
+  padded?: boolean
+}
+
+export function useContentStyle({ footer, floating, padded = true }: FrameProps): ViewStyle {
+  const inset = useBottomInset()
+  const edge = padded ? spacing.gutter : 0
+  const floatingRoom = floating ? sizes.floatingButton + sizes.floatingInset : 0
+  return {
+    flexGrow: 1,
+    gap: edge,
+    paddingTop: edge,
+    paddingHorizontal: edge,
+    paddingBottom: edge + floatingRoom + (footer ? 0 : inset),
+  }
+}
+
+export function ScreenFrame({ top, footer, floating, headerless, children }: FrameProps & { children: ReactNode }) {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const bottomInset = useBottomInset()
+  const isCovered = useIsCovered()
+  const floatingBottom = sizes.floatingInset + (footer ? 0 : bottomInset)
+  return (
+    <View
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      style={[styles.screen, headerless && { paddingTop: insets.top }]}
+    >
+      {top ? <View style={styles.top}>{top}</View> : null}
+      <View style={styles.body}>
+        {children}
+        {floating ? <View style={[styles.floating, { bottom: floatingBottom }]}>{floating}</View> : null}
+      </View>
+      {footer ? <Footer>{footer}</Footer> : null}
+    </View>
+  )
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  top: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  body: { flex: 1 },
+  floating: { position: 'absolute', right: sizes.floatingInset },
+}))
