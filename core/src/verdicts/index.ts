@@ -1,2 +1,7 @@
 export * from './batch'
+export * from './judge'
+export * from './letter-batches'
+export * from './letter-types'
+export * from './letters'
+export * from './registry-rows'
 export * from './schema'

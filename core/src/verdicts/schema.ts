@@ -1,13 +1,35 @@
 import { z } from 'zod'
-import { productSchema } from '../products'
+import { productSchema, readGtin } from '../products'
+import { textSchema } from '../records/fields'
 import { daySchema } from '../time'
+import { batchKey, MAX_BATCH_LENGTH } from './batch'
+
+export const MAX_PACKS_PER_CHECK = 500
+
+export const typedGtinSchema = z
+  .string()
+  .max(40)
+  .refine(text => readGtin(text) !== undefined, 'A barcode has 8 to 14 digits')
+
+export const packQuerySchema = z.object({
+  gtin: typedGtinSchema,
+  batch: textSchema(MAX_BATCH_LENGTH).refine(text => batchKey(text) !== '', 'The batch is empty'),
+})
+export type PackQuery = z.infer<typeof packQuerySchema>
+
+/** A pack that cannot be read is answered "not found", so that it never keeps a whole cabinet from being checked. */
+export const packListSchema = z.object({
+  items: z
+    .array(z.object({ gtin: z.string().max(40), batch: z.string().max(MAX_BATCH_LENGTH) }))
+    .max(MAX_PACKS_PER_CHECK),
+})
 
 export const verdictSchema = z.enum(['approved', 'recalled', 'suspended', 'not_found'])
 export type Verdict = z.infer<typeof verdictSchema>
 
 /** A regulator's letter that changes no verdict but that the person should see. */
 export const cautionSchema = z.object({
-  kind: z.enum(['other_maker', 'other_form', 'informational', 'unknown_product']),
+  kind: z.enum(['other_maker', 'other_form', 'similar_name', 'informational', 'unknown_product']),
   tradeName: z.string(),
   manufacturer: z.string().optional(),
   batch: z.string(),

@@ -1,0 +1,37 @@
+import { foldLookAlikes } from './look-alikes'
+
+const FORM_WORDS =
+  'таб(?:л|летк[аи])?|капс(?:ул[аы])?|драже|пастилки|раствор|р-р|концентрат|суспензия|эмульсия|сироп|капли|спрей|аэрозоль|' +
+  'мазь|крем|гель|линимент|паста|суппозитори[ий]|свечи|порошок|гранулы|лиофилизат|пластырь|субстанция'
+const STRENGTH = String.raw`\d[\d.,+]*\s?(?:мг|мкг|г|мл|ме|ед|%)`
+const descriptionStart = new RegExp(String.raw`[\s,(®](?:${FORM_WORDS}|${STRENGTH})(?![а-яё])`, 'i')
+
+/** Publishers often put form, strength and packaging in the name's cell: "Анальгин, таблетки 500 мг 10 шт.". */
+export function splitTradeName(text: string): { name: string; description: string } {
+  const start = text.search(descriptionStart)
+  if (start < 2) return { name: text, description: '' }
+  return { name: text.slice(0, start).replace(/[\s,]+$/, ''), description: text.slice(start + 1) }
+}
+
+const wordsOf = (text: string) =>
+  foldLookAlikes(
+    text
+      .normalize()
+      .replace(/\((r|tm|тм)\)|&\w+;|<\/?\w+>/gi, ' ')
+      .replace(/ё/gi, 'е'),
+  )
+    .split(/[^\p{L}\d]+/u)
+    .filter(Boolean)
+
+/** Text without case, spaces, punctuation, ® or the difference between look-alike letters. */
+export const wordingKey = (text: string): string => wordsOf(text).join('')
+
+export const tradeNameKey = (tradeName: string): string => wordingKey(splitTradeName(tradeName).name)
+
+/** "Ибупрофен" and "Ибупрофен Велфарм", or "Перекись водорода" and "Перекиси водорода раствор". */
+export function areSimilarNames(one: string, other: string): boolean {
+  const stemsOf = (name: string) =>
+    wordsOf(splitTradeName(name).name).map(word => (word.length > 5 ? word.replace(/[AEOYИЙЫЬЮЯ]+$/, '') : word))
+  const [shorter = [], longer = []] = [stemsOf(one), stemsOf(other)].sort((a, b) => a.length - b.length)
+  return shorter.length > 0 && shorter.every(stem => longer.includes(stem))
+}

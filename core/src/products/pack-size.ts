@@ -1,0 +1,88 @@
+import { fromThousandths, toThousandths, type UnitCode } from '../amounts'
+import { readDosageForm } from './forms'
+import type { DosageForm } from './schema'
+
+export interface PackSize {
+  packQty: number
+  unit: UnitCode
+}
+
+const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`
+const amountPattern = (unit: string) => new RegExp(String.raw`${NUMBER}\s?(?:${unit})(?![а-я/])`)
+const AMOUNTS = {
+  dose: [
+    { pattern: amountPattern('доз[аы]?'), factor: 1 },
+    { pattern: /^(\d{2,3}), /, factor: 1 },
+  ],
+  ml: [
+    { pattern: amountPattern('мл'), factor: 1 },
+    { pattern: amountPattern('л|литр(?:а|ов)?'), factor: 1000 },
+  ],
+  g: [
+    { pattern: amountPattern('г'), factor: 1 },
+    { pattern: amountPattern('кг'), factor: 1000 },
+  ],
+  piece: [{ pattern: amountPattern('шт|штук'), factor: 1 }],
+}
+type Measure = keyof typeof AMOUNTS
+
+/** What a container of each form is measured in, best first. The rest are counted. */
+const MEASURES: Partial<Record<DosageForm, Measure[]>> = {
+  liquid: ['ml', 'g'],
+  drops: ['ml', 'g'],
+  spray: ['dose', 'ml', 'g'],
+  ointment: ['g', 'ml'],
+  other: ['ml', 'g'],
+}
+
+function amountIn(text: string, measure: Measure): number | undefined {
+  for (const { pattern, factor } of AMOUNTS[measure]) {
+    const figure = pattern.exec(text)?.[1]
+    if (figure) return Number(figure.replace(',', '.')) * factor || undefined
+  }
+  return undefined
+}
+
+/** "ампула (5), упаковка (2)" and "10 x АМПУЛА" are both ten. */
+const containersIn = (text: string) =>
+  [...text.matchAll(/\((\d+)\)|^(\d+)\s?[xх×]\s/g)].reduce(
+    (count, [, inner, leading]) => count * Number(inner ?? leading),
+    1,
+  ) || 1
+
+/** The unit that a medicine of this wording is counted in when nothing more is known. */
+export function countedUnitOf(formWording: string): UnitCode {
+  const form = readDosageForm(formWording)
+  if (form === 'tablet' || form === 'capsule') return form
+  return /супп|свечи/i.test(formWording) ? 'suppository' : 'piece'
+}
+
+/**
+ * How much a pack holds, in the unit that a person takes it in: a 100 ml bottle is 100 ml, not 1.
+ * `count` is the publisher's own figure for tablets or containers, where it gives one.
+ */
+export function readPackSize(formWording: string, packaging: string, count?: number): PackSize {
+  // A solvent or a spoon that comes with the medicine is not the medicine.
+  const text = packaging.toLowerCase().replace(/\/(в )?комплект[^/]*\/?|в комплекте с (раствор|вод)[^,]*/g, '')
+  const containers = count ?? containersIn(text) * (amountIn(text, 'piece') ?? 1)
+  const counted = countedUnitOf(formWording)
+  if (counted !== 'piece') return { packQty: containers, unit: counted }
+
+  const form = readDosageForm(formWording)
+  if (/ампул/.test(text)) return { packQty: containers, unit: 'ampoule' }
+  if (
+    form === 'other' &&
+    containers > 1 &&
+    /^(пор|гран)/i.test(formWording) &&
+    /пакет|саше/.test(text) &&
+    !/банк|флакон|контейнер/.test(text)
+  )
+    return { packQty: containers, unit: 'sachet' }
+  for (const unit of MEASURES[form] ?? []) {
+    const amount = amountIn(text, unit)
+    // Some rows give the amount itself as their count: 200 for an inhaler of 200 doses.
+    const multiple = amount === containers ? containersIn(text) : containers
+    if (amount) return { packQty: fromThousandths(toThousandths(amount) * multiple), unit }
+  }
+  return { packQty: containers, unit: 'piece' }
+}
