@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto'
+import type { SignInReply } from '@sklyanka/core'
+import { eq, lt, sql } from 'drizzle-orm'
+import type { Context } from '../context'
+import { preparedSql, type Database } from '../database'
+import { ApiError, unauthorized } from '../http'
+import { readEpoch } from '../installation/queries'
+import { sessions } from './tables'
+import { issueTokens, readRefreshToken, type Login } from './tokens'
+import { findOrCreateUser, findUser } from './users'
+
+export const REFRESH_GRACE_MS = 60_000
+export const SESSION_IDLE_LIFE_MS = 180 * 24 * 3_600_000
+
+export const accountDeleted = () => new ApiError(401, 'account_deleted', 'This account has been deleted.')
+const invalidRefreshToken = () => new ApiError(401, 'invalid_refresh_token', 'This login has ended. Sign in again.')
+
+/** True while the login of the placeholder `sessionId` stands: not signed out, and its account not deleted. */
+export const sessionIsLive = sql`exists (select from ${sessions} where ${sessions.id} = ${sql.placeholder('sessionId')})`
+
+const selectLiveness = preparedSql<{ live: boolean }>('session_is_live', sql`select ${sessionIsLive} as live`)
+
+/** The answer wipes the phone, so an account that a restore has lost must not be taken for a deleted one. */
+const wasDeleted = async (db: Database, login: Login) =>
+  !(await findUser(db, login.userId)) && login.epoch === (await readEpoch(db))
+
+/** Throws `account_deleted` or `unauthorized` unless the login still stands. */
+export async function requireLiveSession(db: Database, login: Login) {
+  const [row] = await selectLiveness(db, { sessionId: login.sessionId })
+  if (!row?.live) throw (await wasDeleted(db, login)) ? accountDeleted() : unauthorized()
+}
+
+/** Logs in the owner of a proven address, making the account on first use. */
+export async function openSession(context: Context, address: string): Promise<SignInReply> {
+  const { user, ...login } = await context.db.transaction(async tx => {
+    const owner = await findOrCreateUser(tx, address, context.now())
+    const sessionId = randomUUID()
+    await tx.insert(sessions).values({ id: sessionId, userId: owner.id, rotatedAt: context.now() })
+    return { user: owner, userId: owner.id, sessionId, epoch: await readEpoch(tx), generation: 0 }
+  })
+  return { ...(await issueTokens(context, login)), user }
+}
+
+export async function endSession(db: Database, sessionId: string) {
+  await db.delete(sessions).where(eq(sessions.id, sessionId))
+}
+
+/** Gives the generation of the next pair, or nothing if the login has ended. */
+function rotate({ db, now }: Context, login: Login) {
+  const thisSession = eq(sessions.id, login.sessionId)
+  return db.transaction(async tx => {
+    const [session] = await tx.select().from(sessions).where(thisSession).for('update')
+    if (!session) return undefined
+    const idleMs = now().getTime() - session.rotatedAt.getTime()
+
+    // A token newer than its session was issued after the backup from which this database was restored.
+    if (login.generation >= session.generation && idleMs <= SESSION_IDLE_LIFE_MS) {
+      const generation = login.generation + 1
+      await tx.update(sessions).set({ generation, rotatedAt: now() }).where(thisSession)
+      return generation
+    }
+    const repeatsLostReply = login.generation === session.generation - 1 && idleMs <= REFRESH_GRACE_MS
+    if (repeatsLostReply) return session.generation
+
+    await endSession(tx, session.id)
+    return undefined
+  })
+}
+
+export async function refreshSession(context: Context, refreshToken: string) {
+  const login = await readRefreshToken(refreshToken, context)
+  if (!login) throw invalidRefreshToken()
+  const epoch = await readEpoch(context.db)
+  const generation = await rotate(context, login)
+  if (generation === undefined) throw (await wasDeleted(context.db, login)) ? accountDeleted() : invalidRefreshToken()
+  return issueTokens(context, { ...login, epoch, generation })
+}
+
+export async function forgetIdleSessions({ db, now }: Context) {
+  await db.delete(sessions).where(lt(sessions.rotatedAt, new Date(now().getTime() - SESSION_IDLE_LIFE_MS)))
+}

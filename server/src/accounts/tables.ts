@@ -1,0 +1,44 @@
+import type { User } from '@sklyanka/core'
+import { bigint, index, integer, pgTable, smallint, text, timestamp, uuid } from 'drizzle-orm/pg-core'
+
+const instant = () => timestamp({ withTimezone: true }).notNull()
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  authId: text().notNull().unique('users_auth_id_unique'),
+  displayName: text(),
+  city: text(),
+  expiryWarnDays: smallint().$type<User['expiryWarnDays']>().notNull().default(30),
+  /** Raised inside every transaction that writes this user's records. */
+  revision: bigint({ mode: 'number' }).notNull().default(0),
+  createdAt: instant().defaultNow(),
+})
+
+/** The `user_id` of any table whose rows go with the account. */
+export const ownerColumn = () => uuid('user_id').references(() => users.id, { onDelete: 'cascade' })
+
+/** One phone's login. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: ownerColumn().notNull(),
+    /** The number of the newest refresh token. */
+    generation: integer().notNull().default(0),
+    rotatedAt: instant(),
+  },
+  table => [index('sessions_user').on(table.userId)],
+)
+
+export const signInCodes = pgTable('sign_in_codes', {
+  addressHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  tries: smallint().notNull().default(0),
+  expiresAt: instant(),
+})
+
+export const signInCounters = pgTable('sign_in_counters', {
+  keyHash: text().primaryKey(),
+  count: integer().notNull(),
+  resetsAt: instant(),
+})

@@ -1,0 +1,61 @@
+import { randomBytes } from 'node:crypto'
+import type { TokenPair } from '@sklyanka/core'
+import { errors, jwtVerify, SignJWT } from 'jose'
+import { LRUCache } from 'lru-cache'
+import { perContext, type Context } from '../context'
+
+export const ACCESS_TOKEN_LIFE_MS = 15 * 60_000
+
+export interface Login {
+  userId: string
+  sessionId: string
+  /** The database's epoch when the token was made. */
+  epoch: string
+  generation: number
+}
+
+type TokenKind = 'access' | 'refresh'
+
+const unsigned = (kind: TokenKind, { userId, sessionId, epoch, generation }: Login) =>
+  new SignJWT({ sub: userId, sid: sessionId, epoch, gen: generation })
+    .setProtectedHeader({ alg: 'HS256', typ: kind })
+    .setJti(randomBytes(6).toString('base64url'))
+
+export async function issueTokens({ now, secret }: Context, login: Login): Promise<TokenPair> {
+  const expiresAt = new Date(now().getTime() + ACCESS_TOKEN_LIFE_MS)
+  return {
+    accessToken: await unsigned('access', login).setExpirationTime(expiresAt).sign(secret),
+    // Its session decides how long it lasts, so that a long-silent phone still learns that its account is gone.
+    refreshToken: await unsigned('refresh', login).sign(secret),
+  }
+}
+
+async function verify(kind: TokenKind, token: string, { now, secret }: Context) {
+  try {
+    const { payload } = await jwtVerify<{ sub: string; sid: string; epoch: string; gen: number }>(token, secret, {
+      algorithms: ['HS256'],
+      typ: kind,
+      currentDate: now(),
+    })
+    const login: Login = { userId: payload.sub, sessionId: payload.sid, epoch: payload.epoch, generation: payload.gen }
+    return { login, expiresAt: (payload.exp ?? Infinity) * 1000 }
+  } catch (error) {
+    if (error instanceof errors.JOSEError) return undefined
+    throw error
+  }
+}
+
+// Checking a signature costs more than most requests do, and a phone sends the same token many times.
+const verifiedTokensOf = perContext(() => new LRUCache<string, { login: Login; expiresAt: number }>({ max: 20_000 }))
+
+export async function readAccessToken(token: string, context: Context) {
+  const verifiedTokens = verifiedTokensOf(context)
+  const known = verifiedTokens.get(token)
+  if (known) return known.expiresAt > context.now().getTime() ? known.login : undefined
+  const verified = await verify('access', token, context)
+  if (verified) verifiedTokens.set(token, verified)
+  return verified?.login
+}
+
+export const readRefreshToken = async (token: string, context: Context) =>
+  (await verify('refresh', token, context))?.login

@@ -1,0 +1,54 @@
+import { once } from 'node:events'
+import { setTimeout as sleep } from 'node:timers/promises'
+import { CommanderError } from 'commander'
+import { FolderInUseError } from '../database/folder-lock'
+import { bufferedStandardOutput, createLog } from '../log'
+import { openContext } from '../open-context'
+import { startServer } from '../server'
+import { readSettings, type Environment, type Settings } from '../settings'
+import { handOver } from './control-socket'
+import { addDomainCommands, createProgram, runProgram } from './program'
+import type { Task, Terminal } from './terminal'
+
+const RETRY_MS = 200
+const now = () => new Date()
+
+async function serve(settings: Settings) {
+  const stopAsked = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')])
+  const log = createLog(settings, bufferedStandardOutput())
+  const server = await startServer({ settings, log, now })
+  log.info({ url: server.url, database: server.context.embedded ? 'embedded' : 'postgresql' }, 'listening')
+  log.flush()
+  await stopAsked
+  await server.stop()
+  log.info('stopped')
+}
+
+/** Does the task here if the database can be opened, and otherwise has the server that holds it do so. */
+async function runOrHandOver(task: Task, args: string[], settings: Settings, terminal: Terminal) {
+  const log = createLog(settings, { write: line => terminal.warn(line.trimEnd()) })
+  for (;;) {
+    const opened = await openContext({ settings, log, now }).catch(error => {
+      if (!(error instanceof FolderInUseError)) throw error
+    })
+    if (opened) return task(opened.context, terminal).finally(opened.close)
+
+    const exitCode = await handOver(settings.DATA_DIR, args, terminal)
+    if (exitCode === 0) return
+    if (exitCode) throw new CommanderError(exitCode, 'sklyanka.handedOver', 'The server has reported the failure')
+
+    terminal.progress('Waiting for another command to finish with the data folder')
+    await sleep(RETRY_MS, undefined, { signal: terminal.signal })
+  }
+}
+
+/** Gives the exit code. */
+export function runCommandLine(args: string[], environment: Environment, terminal: Terminal) {
+  const program = createProgram(terminal)
+  program
+    .command('serve')
+    .description('migrate the database, then serve until SIGTERM')
+    .action(() => serve(readSettings(environment)))
+  addDomainCommands(program, task => runOrHandOver(task, args, readSettings(environment), terminal))
+  return runProgram(program, args, terminal)
+}

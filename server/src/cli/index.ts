@@ -1,0 +1,2 @@
+export { CommandError } from '../command-error'
+export type { RunTask, Terminal } from './terminal'

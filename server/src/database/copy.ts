@@ -1,0 +1,45 @@
+import type { Transaction } from './types'
+
+export type CopyValue = string | number | boolean | null | undefined
+type Source<Item> = Iterable<Item> | AsyncIterable<Item>
+type Copier = (target: string, chunks: Source<string>) => Promise<number>
+
+const CHUNK_LENGTH = 64 * 1024
+const escapes: Record<string, string> = { '\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r' }
+const needsEscape = /[\\\t\n\r]/
+const everyEscape = new RegExp(needsEscape, 'g')
+
+/** Drizzle has no COPY, so each driver leaves its own here, under the session of every transaction it opens. */
+export const copiers = new WeakMap<object, Copier>()
+
+function toCopyField(value: CopyValue) {
+  if (typeof value !== 'string') return String(value ?? '\\N')
+  return needsEscape.test(value) ? value.replace(everyEscape, character => escapes[character] ?? character) : value
+}
+
+export const toCopyLine = (row: readonly CopyValue[]) => `${row.map(toCopyField).join('\t')}\n`
+
+/**
+ * Streams chunks of whole lines in COPY's text format, and gives the number of rows stored.
+ * `target` is SQL written in our source, such as `staged_rows (gtin, batch)`. The source must not query `tx`.
+ */
+export function copyLines(tx: Transaction, target: string, chunks: Source<string>) {
+  const copy = copiers.get(tx._.session)
+  if (!copy) throw new TypeError('COPY needs a transaction')
+  return copy(target, chunks)
+}
+
+/** `copyLines` for rows of values. They come in batches, since awaiting each row would cost more than storing it. */
+export function copyRows(tx: Transaction, target: string, batches: Source<readonly (readonly CopyValue[])[]>) {
+  async function* chunks() {
+    let chunk = ''
+    for await (const batch of batches) {
+      for (const row of batch) chunk += toCopyLine(row)
+      if (chunk.length < CHUNK_LENGTH) continue
+      yield chunk
+      chunk = ''
+    }
+    if (chunk) yield chunk
+  }
+  return copyLines(tx, target, chunks())
+}

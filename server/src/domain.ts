@@ -1,0 +1,16 @@
+import type { Command } from 'commander'
+import type { RunTask } from './cli/terminal'
+import type { Context } from './context'
+import type { Transaction } from './database/types'
+import type { Route } from './http/route'
+import type { Job } from './jobs'
+
+/** What one folder adds to the server. */
+export interface Domain {
+  routes?: Route[]
+  jobs?: Job[]
+  /** An action does all of its work inside `run`, which may carry it out in the serving process. */
+  commands?(program: Command, run: RunTask): void
+  /** Runs in the deleting transaction, before the user's rows go by cascade. */
+  beforeAccountDeletion?(tx: Transaction, userId: string, context: Context): Promise<void>
+}

@@ -1,0 +1,33 @@
+import { createAccountsDomain } from './accounts'
+import { checksDomain } from './checks'
+import type { Domain } from './domain'
+import { importsDomain } from './imports'
+import { installationDomain } from './installation'
+import { monographsDomain } from './monographs'
+import { offersDomain } from './offers'
+import { ordersDomain } from './orders'
+import { partnersDomain } from './partners'
+import { pharmaciesDomain } from './pharmacies'
+import { photosDomain } from './photos'
+import { productsDomain } from './products'
+import { recordsDomain } from './records'
+import { searchDomain } from './search'
+
+const dataDomains = [
+  checksDomain,
+  recordsDomain,
+  productsDomain,
+  searchDomain,
+  monographsDomain,
+  offersDomain,
+  pharmaciesDomain,
+  ordersDomain,
+  photosDomain,
+  importsDomain,
+  partnersDomain,
+]
+
+export const domains: Domain[] = [...dataDomains, createAccountsDomain(dataDomains), installationDomain]
+
+export const allRoutes = domains.flatMap(domain => domain.routes ?? [])
+export const allJobs = domains.flatMap(domain => domain.jobs ?? [])

@@ -1,0 +1,80 @@
+import express, { type ErrorRequestHandler, type RequestHandler, type Response } from 'express'
+import helmet from 'helmet'
+import type { Context } from '../context'
+import { createAdmission, type Admission } from './admission'
+import { ApiError, invalidRequest, notFound } from './api-error'
+import { toApiError } from './failures'
+import { bodyReaderOf, checked } from './read-request'
+import { RawJson, type Route } from './route'
+
+// No reply is a page, so the headers that only steer pages are left out.
+const securityHeaders = helmet({
+  contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'", frameAncestors: "'none'" } },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xPoweredBy: false,
+  xXssProtection: false,
+})
+
+function sendJson(response: Response, status: number, reply: unknown) {
+  response.statusCode = status
+  response.setHeader('Content-Type', 'application/json; charset=utf-8')
+  if (!response.hasHeader('Cache-Control')) response.setHeader('Cache-Control', 'no-store')
+  response.end(reply instanceof RawJson ? reply.text : JSON.stringify(reply))
+}
+
+function sendFailure(response: Response, error: unknown, route: string, { log }: Context) {
+  const failure = toApiError(error)
+  if (failure.status >= 500 && !(error instanceof ApiError)) log.error({ err: error, route }, 'request failed')
+  if (response.headersSent) return void response.destroy()
+  if (failure.status === 401) response.setHeader('WWW-Authenticate', 'Bearer')
+  if (failure.details.retryAfter) response.setHeader('Retry-After', String(failure.details.retryAfter))
+  sendJson(response, failure.status, failure)
+}
+
+function handlerOf(route: Route, admit: Admission, context: Context): RequestHandler {
+  const pattern = `${route.method.toUpperCase()} ${route.path}`
+  const readBody = bodyReaderOf(route)
+  const log = context.log.child({ route: pattern })
+
+  return async (request, response) => {
+    const startedAt = performance.now()
+    try {
+      const caller = await admit(route, request)
+      if (request.url.includes('%00')) throw invalidRequest('The address holds a NUL byte.')
+      const params = route.params && checked(route.params, request.params)
+      const query = route.query && checked(route.query, request.query)
+      const body = readBody && (await readBody(request, response))
+      const reply = await route.handle({ context, caller, params, query, body, request, response })
+      if (route.reply) sendJson(response, route.status ?? response.statusCode, reply)
+      else if (!response.headersSent) response.status(204).end()
+    } catch (error) {
+      sendFailure(response, error, pattern, context)
+    }
+    log.info({ status: response.statusCode, ms: Math.round(performance.now() - startedAt) })
+  }
+}
+
+export function createApp(routes: Route[], context: Context) {
+  const app = express()
+  app.set('trust proxy', context.settings.TRUST_PROXY)
+  app.disable('etag')
+  app.disable('x-powered-by')
+  app.use(securityHeaders)
+
+  const admit = createAdmission(context)
+  for (const route of routes) app[route.method](route.path, handlerOf(route, admit, context))
+
+  const answerUnrouted: ErrorRequestHandler = (error, _request, response, _next) => {
+    sendFailure(response, error, 'unknown', context)
+    context.log.info({ route: 'unknown', status: response.statusCode })
+  }
+  app.use((_request, _response, next) => next(notFound('There is no such route.')))
+  app.use(answerUnrouted)
+  return app
+}

@@ -1,0 +1,45 @@
+import { isIPv6 } from 'node:net'
+import { promisify } from 'node:util'
+import express, { type Request, type Response } from 'express'
+import type { z } from 'zod'
+import { ApiError, invalidRequest } from './api-error'
+import type { Route } from './route'
+
+export const DEFAULT_BODY_LIMIT = 256 * 1024
+const PROBLEMS_SHOWN = 3
+
+export const bearerTokenOf = (request: Request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
+
+/** The caller's IPv4 address, or its IPv6 /64, since one subscriber owns every address in that. */
+export function networkOf(request: Pick<Request, 'ip'>) {
+  const address = request.ip ?? ''
+  if (address.includes('.') || !isIPv6(address)) return address
+  const [head = [], tail = []] = address.split('::').map(half => half.split(':').filter(Boolean))
+  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail]
+  return groups.slice(0, 4).join(':')
+}
+
+export function checked(schema: z.ZodType, value: unknown) {
+  const result = schema.safeParse(value)
+  if (result.success) return result.data
+  const problems = result.error.issues
+    .slice(0, PROBLEMS_SHOWN)
+    .map(({ path, message }) => (path.length ? `${path.join('.')}: ${message}` : message))
+  throw invalidRequest(problems.join('; '))
+}
+
+export function bodyReaderOf({ body, uploads = {}, bodyLimit = DEFAULT_BODY_LIMIT }: Route) {
+  const uploadTypes = Object.keys(uploads)
+  const acceptedTypes = body ? ['application/json', ...uploadTypes] : uploadTypes
+  if (!acceptedTypes.length) return undefined
+  const parseJson = promisify(express.json({ limit: bodyLimit }))
+
+  return async (request: Request, response: Response) => {
+    const type = request.is(acceptedTypes)
+    if (type === null || request.headers['content-length'] === '0') throw invalidRequest('The request has no body.')
+    if (!type) throw new ApiError(415, 'unsupported_media_type', `Send the body as ${acceptedTypes.join(' or ')}.`)
+    if (!body || type !== 'application/json') return undefined
+    await parseJson(request, response)
+    return checked(body, request.body)
+  }
+}

@@ -1,0 +1,33 @@
+import type { Context } from './context'
+
+/** Periodic work. Every serving process runs it, so it must be safe to run twice at once. */
+export interface Job {
+  name: string
+  everyMs: number
+  /** Also runs once after the last request, as a write buffer must. */
+  runsOnStop?: boolean
+  run(context: Context): Promise<unknown>
+}
+
+export function startJobs(jobs: Job[], context: Context) {
+  const running = new Map<Job, Promise<unknown>>()
+
+  function runUnlessRunning(job: Job) {
+    const turn =
+      running.get(job) ??
+      job
+        .run(context)
+        .catch(err => context.log.error({ err, job: job.name }, 'job failed'))
+        .finally(() => running.delete(job))
+    running.set(job, turn)
+    return turn
+  }
+
+  const timers = jobs.map(job => setInterval(runUnlessRunning, job.everyMs, job))
+
+  return async function stopJobs() {
+    timers.forEach(clearInterval)
+    await Promise.all(running.values())
+    await Promise.all(jobs.filter(job => job.runsOnStop).map(runUnlessRunning))
+  }
+}

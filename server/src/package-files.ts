@@ -1,0 +1,7 @@
+import { fileURLToPath } from 'node:url'
+import manifest from '../package.json'
+
+// This file and the bundle both lie one folder below the package's root.
+export const migrationsFolder = fileURLToPath(new URL('../migrations', import.meta.url))
+
+export const serverVersion = manifest.version

@@ -1,0 +1,68 @@
+import { resolve } from 'node:path'
+import { pickBy } from 'es-toolkit'
+import { z } from 'zod'
+import { CommandError } from './command-error'
+
+const urlOf = (protocol: RegExp, example: string) =>
+  z.url({ protocol, error: `Expected an address such as ${example}` }).optional()
+
+const wholeNumber = (min: number, max: number) => {
+  const error = `Expected a whole number from ${min} to ${max}`
+  return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error })
+}
+
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+])
+
+// Express's own `true` would believe any address that a caller writes into X-Forwarded-For, so here it is one hop.
+function readProxies(text: string) {
+  if (text === 'true' || text === 'false') return Number(text === 'true')
+  return /^\d+$/.test(text) ? Number(text) : text.split(',').map(proxy => proxy.trim())
+}
+
+const settingsSchema = z
+  .object({
+    HOST: z.string().default('127.0.0.1'),
+    PORT: wholeNumber(0, 65_535).default(3000),
+    DATA_DIR: z
+      .string()
+      .default('data')
+      .transform(path => resolve(path)),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'Expected an address such as postgres://user:password@host/database')
+      .optional(),
+    DATABASE_POOL_SIZE: wholeNumber(2, 1000).default(10),
+    SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@host:465'),
+    MAIL_FROM: z.string().includes('@', 'Expected an e-mail address').optional(),
+    SMS_GATEWAY_URL: urlOf(/^https?$/, 'https://host/send'),
+    TRUST_PROXY: z
+      .string()
+      .transform(readProxies)
+      .refine(
+        proxies => typeof proxies === 'number' || proxies.every(proxy => proxySchema.safeParse(proxy).success),
+        'Expected the number of proxies, or their addresses separated by commas',
+      )
+      .default(0),
+    RATE_LIMIT_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(1200),
+    LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
+  })
+  .refine(settings => !settings.SMTP_URL || settings.MAIL_FROM, {
+    path: ['MAIL_FROM'],
+    error: 'Needed when SMTP_URL is set',
+  })
+
+export type Settings = z.infer<typeof settingsSchema>
+export type Environment = Record<string, string | undefined>
+
+export function readSettings(environment: Environment): Settings {
+  const result = settingsSchema.safeParse(pickBy(environment, value => Boolean(value?.trim())))
+  if (result.success) return result.data
+  const problems = result.error.issues.map(issue => `  ${issue.path.join('.')}: ${issue.message}`)
+  throw new CommandError(['The settings are wrong:', ...problems].join('\n'))
+}
