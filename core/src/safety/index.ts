@@ -1,1 +1,4 @@
-export {}
+export * from './forecast'
+export * from './ingredients'
+export * from './overlap'
+export * from './spare-pack'

@@ -1,16 +1,13 @@
 import type { ClockTime, Day } from '../time'
+import { digestOf } from './digest'
 
 const MAX_PREFIX_LENGTH = 128 - '_2027-01-07T08:00'.length
 const SLOT_SUFFIX = /_(\d{4}-\d\d-\d\d)T((?:[01]\d|2[0-3]):[0-5]\d)$/
-const DIGEST_LENGTH = 8
-const DIGEST_MODULUS = 36 ** DIGEST_LENGTH - 1
 
 /** A schedule's id may itself fill the 128 characters, and then its tail is replaced by a digest. */
 function prefixOf(scheduleId: string): string {
   if (scheduleId.length <= MAX_PREFIX_LENGTH) return scheduleId
-  const letters = Array.from(scheduleId)
-  const digest = letters.reduce((sum, letter) => (sum * 1021 + (letter.codePointAt(0) ?? 0)) % DIGEST_MODULUS, 0)
-  return `${letters.slice(0, 50).join('')}~${digest.toString(36)}`
+  return `${Array.from(scheduleId).slice(0, 50).join('')}~${digestOf(scheduleId)}`
 }
 
 /** The same on every phone and in every zone, which is what keeps one dose from being recorded twice. */

@@ -4,6 +4,16 @@ import { type ClockTime, type Day, daysBetween, weekdayOf } from '../time'
 /** A schedule before the store has stamped it. */
 export type ScheduleDraft = Omit<Schedule, 'updatedAt'>
 
+export type SchedulePhase = 'running' | 'paused' | 'finished'
+
+/** A course that has run its length is finished by the calendar, with no change to its record. */
+export function schedulePhaseOn({ state, endDate, endTime }: ScheduleDraft, today: Day): SchedulePhase {
+  // A counted course waits for its remaining doses, however long the pause.
+  if (state === 'paused' && endTime) return 'paused'
+  if (state === 'ended' || (endDate && endDate < today)) return 'finished'
+  return state === 'paused' ? 'paused' : 'running'
+}
+
 export function isDoseDay(schedule: ScheduleDraft, day: Day): boolean {
   const { startDate, endDate, cycle } = schedule
   if (day < startDate || (endDate && day > endDate)) return false
