@@ -12,27 +12,28 @@ export interface NewPacks extends Pick<CabinetItem, 'source' | 'countedAt' | 'ba
   packs?: number
 }
 
-/**
- * Full packs of a product as a cabinet item. If the person's `cabinet` has that product already, the new packs are
- * counted the same way: in drops rather than millilitres, say.
- */
-export function itemDraftFromProduct(
-  product: Product,
-  { packs = 1, ...facts }: NewPacks,
-  cabinet: readonly CabinetItem[] = [],
-): CabinetItemDraft {
+/** How a product's packs are counted: as the latest one in the `cabinet` is, in drops say, or else as catalogued. */
+export function countingOfProduct(product: Product, cabinet: readonly CabinetItem[]) {
   const earlier = maxBy(
     cabinet.filter(item => item.productId === product.id && item.packQty),
     item => Date.parse(item.updatedAt),
   )
   const packQty = Math.min(earlier?.packQty ?? (product.packQty || 1), MAX_QUANTITY)
   return {
-    ...medicineOfProduct(product),
-    ...facts,
     unit: earlier?.unit ?? (product.unit || 'piece'),
     packQty,
-    counted: Math.min(fromThousandths(toThousandths(packQty) * packs), MAX_QUANTITY),
     lowStockAt: earlier?.lowStockAt ?? defaultLowStockAt(packQty),
     daysAfterOpening: earlier?.daysAfterOpening,
   }
+}
+
+/** Full packs of a product as a cabinet item. */
+export function itemDraftFromProduct(
+  product: Product,
+  { packs = 1, ...facts }: NewPacks,
+  cabinet: readonly CabinetItem[] = [],
+): CabinetItemDraft {
+  const counting = countingOfProduct(product, cabinet)
+  const counted = Math.min(fromThousandths(toThousandths(counting.packQty) * packs), MAX_QUANTITY)
+  return { ...medicineOfProduct(product), ...counting, ...facts, counted }
 }

@@ -53,3 +53,6 @@ export function readPackCode(raw: string, today: Day): PackCode | { error: PackC
   const batch = fields.get(BATCH) ?? ''
   return { gtin, ...(gs1Characters.test(batch) && { batch }), ...(expiry && { expiry }) }
 }
+
+/** A 14-digit GTIN as it stands under the stripes. */
+export const printedGtin = (gtin: string): string => gtin.replace(/^(?:0{6}(?=\d{8}$)|0(?=\d{13}$))/, '')

@@ -1,2 +1,6 @@
 export * from './api/registry'
 export * from './model/known-verdicts'
+export * from './model/word-news'
+export * from './ui/Cautions'
+export * from './ui/RecallWarning'
+export * from './ui/VerdictBadge'

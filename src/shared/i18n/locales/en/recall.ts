@@ -1,1 +1,37 @@
-export const recall = {}
+export const recall = {
+  verdicts: {
+    approved: 'Approved',
+    recalled: 'Recalled',
+    suspended: 'Suspended',
+    not_found: 'Not found in registry',
+    pending: 'Pending',
+  },
+  recalled: { title: 'Batch recalled', since: 'Withdrawn on {{day}}' },
+  suspended: { title: 'Batch suspended', since: 'Sale suspended on {{day}}' },
+  lifted: { title: 'Warning lifted', text: 'The registry no longer lists this batch as recalled or suspended.' },
+  reason: 'Reason: {{reason}}',
+  advice: 'Ask your doctor or pharmacist.',
+  pack: '{{name}}, batch {{batch}}',
+  unnamed: 'The medicine you checked',
+  replace: 'Replace it',
+  details: 'Details',
+  cautionBadge: 'See notice',
+  cautions: {
+    other_maker: 'A letter names this batch from another maker',
+    other_form: 'A letter names this batch in another form',
+    similar_name: 'A letter names this batch under a similar name',
+    informational: 'The regulator has written about this batch',
+    unknown_product: 'A letter names a medicine with this batch number',
+    letter: 'Letter of {{day}}',
+    numberedLetter: 'Letter {{number}} of {{day}}',
+    advice: 'Compare it with your pack, and ask your pharmacist if they match.',
+  },
+  watch: {
+    checked: 'Last checked {{when}}',
+    waiting: 'Not checked yet. It will be as soon as there is a connection.',
+    noBatchTitle: 'Add the batch number',
+    noBatch: 'With it, you will be told if this pack is recalled.',
+    noBarcodeTitle: 'Add the barcode and batch',
+    noBarcode: 'With them, you will be told if this pack is recalled.',
+  },
+}

@@ -1,0 +1,2 @@
+export * from './model/checks'
+export * from './ui/CheckCard'
