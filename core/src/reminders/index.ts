@@ -1,1 +1,7 @@
-export {}
+export { ANDROID_REMINDER_BUDGET, IOS_REMINDER_BUDGET, type ReminderBudget } from './budget'
+export { stockCrossings } from './low-stock'
+export { expiryNotices } from './notices'
+export * from './plan'
+export { readReminderSubject, type ReminderSubject, unansweredDosesOf, writeReminderSubject } from './subject'
+export { type ArmedReminder, tidyReminders } from './tidy'
+export type { DoseReminder, PlannedNotice, PlannedTrigger, RemindedDose } from './triggers'

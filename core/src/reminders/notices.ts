@@ -1,0 +1,39 @@
+import { groupBy } from 'es-toolkit'
+import { effectiveExpiry } from '../cabinet'
+import type { CabinetItem } from '../records'
+import { addDays, type Day, DAY_MS, instantOf, MINUTE_MS } from '../time'
+import type { PlannedNotice } from './triggers'
+
+const NOTICE_TIME = '10:00'
+/** From the eighth day without use, Android lets a restricted app ring once a day. */
+const IDLE_WARNING_DAY = 7
+
+/** One notice on the day that packs start to count as expiring, and one on the day that they count as expired. */
+export function expiryNotices(items: readonly CabinetItem[], warnDays: number, zone: string): PlannedNotice[] {
+  const byLastDay = groupBy(items, item => effectiveExpiry(item) ?? '')
+  return Object.entries(byLastDay).flatMap(([lastDay, packs]) => {
+    const notice = (kind: 'expiring' | 'expired', daysAfter: number): PlannedNotice => ({
+      id: `${kind}/${lastDay}`,
+      kind,
+      at: instantOf(addDays(lastDay, daysAfter), NOTICE_TIME, zone),
+      itemIds: packs.map(({ id }) => id),
+      lastDay,
+    })
+    return lastDay ? [notice('expiring', -warnDays), notice('expired', 1)] : []
+  })
+}
+
+/** Both come at the hour of a dose, when the person is awake. */
+export const stoppingNotices = (stopsAt: number): PlannedNotice[] =>
+  stopsAt === Infinity
+    ? []
+    : [
+        { id: 'stops-now', kind: 'stopsNow', at: stopsAt - MINUTE_MS, stopsAt },
+        { id: 'stops-soon', kind: 'stopsSoon', at: stopsAt - 2 * DAY_MS + MINUTE_MS, stopsAt },
+      ]
+
+export const idleNotice = (lastOpenedOn: Day, zone: string): PlannedNotice => ({
+  id: 'idle',
+  kind: 'idle',
+  at: instantOf(addDays(lastOpenedOn, IDLE_WARNING_DAY), NOTICE_TIME, zone),
+})

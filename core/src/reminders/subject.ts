@@ -1,0 +1,54 @@
+import { z } from 'zod'
+import { type DoseDraft, type DoseSources, isAnswered, timelineOn } from '../schedules'
+import { type ClockTime, clockTimeSchema, type Day, daySchema, type Moment } from '../time'
+import { repeatDeliveryDay } from './repeats'
+import type { DoseReminder, DoseRound } from './triggers'
+
+/** What a reminder is about. It travels inside the notification, which can outlive the release that armed it. */
+const subjectSchema = z.object({
+  format: z.literal(1),
+  kind: z.enum(['first', 'followUp', 'snooze', 'repeat']),
+  /** Absent for a repeat. */
+  day: daySchema.optional(),
+  weekday: z.int().min(1).max(7).optional(),
+  time: clockTimeSchema,
+  scheduleIds: z.array(z.string()),
+})
+
+export interface ReminderSubject {
+  kind: DoseReminder['kind']
+  day: Day
+  time: ClockTime
+  scheduleIds: string[]
+}
+
+export const writeReminderSubject = ({ kind, day, weekday, time, doses }: DoseReminder): string =>
+  JSON.stringify({
+    format: 1,
+    kind,
+    day: kind === 'repeat' ? undefined : day,
+    weekday,
+    time,
+    scheduleIds: doses.map(({ scheduleId }) => scheduleId),
+  } satisfies z.infer<typeof subjectSchema>)
+
+/** Undefined for a notification that is not about doses. A repeat is about the day of its latest delivery. */
+export function readReminderSubject(text: string | undefined, moment: Moment): ReminderSubject | undefined {
+  const written = text ? subjectSchema.safeParse(JSON.parse(text)).data : undefined
+  if (!written) return undefined
+  const { kind, day, weekday, time, scheduleIds } = written
+  return { kind, day: day ?? repeatDeliveryDay(time, weekday, moment, -1), time, scheduleIds }
+}
+
+/** The doses that a press on this reminder answers. */
+export const unansweredDosesOf = (subject: ReminderSubject, sources: DoseSources, moment: Moment): DoseDraft[] =>
+  timelineOn(sources, subject.day, moment)
+    .filter(({ time, dose }) => time === subject.time && subject.scheduleIds.includes(dose.scheduleId ?? ''))
+    .flatMap(({ dose }) => (isAnswered(dose) ? [] : dose))
+
+/** The part of `rounds` that a reminder is about. Undefined when it has nothing left to remind of. */
+export function roundOf({ day, time, scheduleIds }: ReminderSubject, rounds: readonly DoseRound[]) {
+  const round = rounds.find(one => one.day === day && one.time === time)
+  const doses = round?.doses.filter(({ scheduleId }) => scheduleIds.includes(scheduleId))
+  return round && doses?.length ? { ...round, doses } : undefined
+}

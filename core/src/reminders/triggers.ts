@@ -1,0 +1,42 @@
+import type { ClockTime, Day } from '../time'
+
+export interface RemindedDose {
+  scheduleId: string
+  /** Absent from a repeat whose amount is going to change. */
+  amount?: number
+}
+
+/** The doses that share a day and a time. */
+export interface DoseRound {
+  at: number
+  day: Day
+  time: ClockTime
+  doses: RemindedDose[]
+}
+
+export interface DoseReminder extends DoseRound {
+  id: string
+  kind: 'first' | 'followUp' | 'snooze' | 'repeat'
+  /** For a weekly repeat. A repeat's `day` and `at` are those of one coming delivery. */
+  weekday?: number
+}
+
+export type PlannedNotice = { id: string; at: number } & (
+  | { kind: 'courseEnd'; scheduleIds: string[] }
+  | { kind: 'stopsSoon' | 'stopsNow'; stopsAt: number }
+  | { kind: 'idle' }
+  | { kind: 'expiring' | 'expired'; itemIds: string[]; lastDay: Day }
+  /** Worded by whoever asked for it. */
+  | { kind: 'other' }
+)
+
+export type PlannedTrigger = DoseReminder | PlannedNotice
+
+export const firstReminderOf = (round: DoseRound): DoseReminder => ({
+  ...round,
+  kind: 'first',
+  id: `dose/${round.day}/${round.time}`,
+})
+
+export const soonestFirst = <Timed extends { at: number }>(triggers: readonly Timed[]): Timed[] =>
+  [...triggers].sort((one, other) => one.at - other.at)
