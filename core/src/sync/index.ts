@@ -1,1 +1,7 @@
-export {}
+export * from './accept'
+export * from './cursor'
+export * from './kinds'
+export * from './merge'
+export * from './parents'
+export * from './read-record'
+export * from './wire'

@@ -1,1 +1,5 @@
-export function startSyncServices() {}
+import { startAutoSync } from '@/shared/records'
+
+export function startSyncServices() {
+  startAutoSync()
+}

@@ -1,0 +1,59 @@
+import type { z } from 'zod'
+import {
+  acknowledgementSchema,
+  cabinetItemSchema,
+  doseSchema,
+  personSchema,
+  placeSchema,
+  prescriptionSchema,
+  purchaseSchema,
+  scheduleSchema,
+} from '../records'
+import { doseFault, prescriptionFault, scheduleFault } from './cross-checks'
+
+/** Parents come before their children: kinds are sent and fetched in this order. */
+export const RECORD_SCHEMAS = {
+  people: personSchema,
+  places: placeSchema,
+  cabinet: cabinetItemSchema,
+  schedules: scheduleSchema,
+  doses: doseSchema,
+  prescriptions: prescriptionSchema,
+  purchases: purchaseSchema,
+  acknowledgements: acknowledgementSchema,
+}
+
+export type RecordKind = keyof typeof RECORD_SCHEMAS
+export const RECORD_KINDS = Object.keys(RECORD_SCHEMAS) as RecordKind[]
+
+export type RecordsByKind = { [Kind in RecordKind]: z.infer<(typeof RECORD_SCHEMAS)[Kind]> }
+export type RecordOf<Kind extends RecordKind = RecordKind> = RecordsByKind[Kind]
+
+/** All that is left of a deleted record. It is final. */
+export interface Tombstone {
+  id: string
+  updatedAt: string
+  deletedAt: string
+}
+export type StoredRecord<Kind extends RecordKind = RecordKind> = RecordOf<Kind> | Tombstone
+
+interface KindRules<Kind extends RecordKind> {
+  /** References that must name a record which the user has stored. Any other reference may dangle. */
+  parents?: { [Field in keyof RecordOf<Kind>]?: RecordKind }
+  findFault?(record: RecordOf<Kind>): string | undefined
+}
+
+export const RECORD_RULES: { [Kind in RecordKind]?: KindRules<Kind> } = {
+  schedules: { parents: { itemId: 'cabinet' }, findFault: scheduleFault },
+  doses: { parents: { scheduleId: 'schedules', itemId: 'cabinet' }, findFault: doseFault },
+  prescriptions: { findFault: prescriptionFault },
+}
+
+export const isTombstone = (record: StoredRecord): record is Tombstone => 'deletedAt' in record
+
+/** Narrows a record in code that serves every kind. Undefined for a tombstone and for another kind. */
+export const asLive = <Wanted extends RecordKind>(wanted: Wanted, kind: RecordKind, record?: StoredRecord) =>
+  kind === wanted && record && !isTombstone(record) ? (record as RecordOf<Wanted>) : undefined
+
+export const mapRecordKinds = <Value>(valueOf: (kind: RecordKind) => Value) =>
+  Object.fromEntries(RECORD_KINDS.map(kind => [kind, valueOf(kind)])) as Record<RecordKind, Value>

@@ -1,0 +1,35 @@
+import { isNil, omitBy } from 'es-toolkit'
+import type { z } from 'zod'
+import { RECORD_RULES, RECORD_SCHEMAS, type RecordKind, type RecordOf, type StoredRecord } from './kinds'
+import { tombstoneSchema } from './wire'
+
+export type RecordReading<Kind extends RecordKind> = { record: StoredRecord<Kind> } | { fault: string }
+
+const MAX_ISSUES_NAMED = 5
+
+/** A client may send `null` for an optional field, leave out the stamp, and give an item's stock as `remaining`. */
+function fillIn(kind: RecordKind, sent: object, now: string) {
+  const fields = omitBy(sent as Record<string, unknown>, isNil)
+  fields.updatedAt ??= fields.deletedAt ?? fields.actedAt ?? now
+  if (kind === 'cabinet') {
+    if (fields.counted === undefined) return { ...fields, counted: fields.remaining, countedAt: fields.updatedAt }
+    fields.countedAt ??= fields.updatedAt
+  }
+  return fields
+}
+
+const describeIssues = ({ issues }: z.ZodError) =>
+  issues
+    .slice(0, MAX_ISSUES_NAMED)
+    .map(({ path, message }) => `${path.join('.')}: ${message}`)
+    .join('; ')
+
+/** The one check of a record: the phone runs it before saving, and the server before storing. */
+export function readRecord<Kind extends RecordKind>(kind: Kind, sent: object, now: string): RecordReading<Kind> {
+  const fields = fillIn(kind, sent, now)
+  const deleted = 'deletedAt' in fields
+  const parsed = (deleted ? tombstoneSchema : RECORD_SCHEMAS[kind]).safeParse(fields)
+  if (!parsed.success) return { fault: describeIssues(parsed.error) }
+  const fault = deleted ? undefined : RECORD_RULES[kind]?.findFault?.(parsed.data as RecordOf<Kind>)
+  return fault ? { fault } : { record: parsed.data as StoredRecord<Kind> }
+}

@@ -1,0 +1,64 @@
+import { type Day, dayFromParts, daysBetween, type RecordKind } from '@sklyanka/core'
+import { isPlainObject, range } from 'es-toolkit'
+import type { Entry, RefusedChange, SyncState } from './types'
+
+// Where things lie on disk. Every value is a page of named rows. Changing a key, a count or the hash is a new format.
+
+export type PageKey<Row> = string & { readonly row?: Row }
+
+function hashedPages<Row>(family: string, count: number) {
+  const keyAt = (index: number): PageKey<Row> => `${family}/${index}`
+  return {
+    all: range(count).map(keyAt),
+    holding(name: string) {
+      let hash = 0
+      for (let index = 0; index < name.length; index++) hash = (hash * 31 + name.charCodeAt(index)) % 1_000_003
+      return keyAt(hash % count)
+    },
+  }
+}
+
+/** Every kind but doses. A fixed set of keys can be read at start-up without listing the history's. */
+export const recordPages = hashedPages<Entry>('records', 64)
+export const refusalPages = hashedPages<RefusedChange>('refused', 8)
+/** The day of each dose that is not kept under the day in its id. */
+export const doseDayPages = hashedPages<Day>('dose-days', 64)
+export const STATE_PAGE: PageKey<SyncState> = 'state'
+/** Each month that has doses, with the last day on which one of them drew on stock. */
+export const MONTHS_PAGE: PageKey<Day> = 'months'
+/** The dose pages that hold something unsent. */
+export const WAITING_PAGE: PageKey<true> = 'waiting'
+
+const DOSE_PAGE_PREFIX = 'doses/'
+export const dosePage = (day: Day): PageKey<Entry> => DOSE_PAGE_PREFIX + day
+export const isDosePage = (key: string) => key.startsWith(DOSE_PAGE_PREFIX)
+export const dayOfPage = (key: string): Day => key.slice(DOSE_PAGE_PREFIX.length)
+export const dosePagesOfMonth = (month: string) =>
+  range(1, 32).map(day => dosePage(`${month}-${String(day).padStart(2, '0')}`))
+
+export const rowName = (kind: RecordKind, id: string) => `${kind}/${id}`
+export const utcDayOf = (instant: string): Day => instant.slice(0, 10)
+export const monthOf = (day: Day) => day.slice(0, 7)
+
+export function dayInId(id: string): Day | undefined {
+  const parts = /(\d{4})-(\d\d)-(\d\d)/.exec(id)
+  return parts ? dayFromParts(Number(parts[1]), Number(parts[2]), Number(parts[3])) : undefined
+}
+
+/** A scheduled dose's id holds its local day, so it is found with no index. No dose lies over a day from when it is due. */
+export function dayToKeepUnder(id: string, dueAt: string): Day {
+  const named = dayInId(id)
+  return named && Math.abs(daysBetween(named, utcDayOf(dueAt))) <= 1 ? named : utcDayOf(dueAt)
+}
+
+const holdsRecord = (row: unknown) =>
+  isPlainObject(row) &&
+  typeof row.kind === 'string' &&
+  typeof row.record?.id === 'string' &&
+  typeof row.record.updatedAt === 'string'
+
+export function isWellFormedRow(key: string, row: unknown) {
+  if (key === STATE_PAGE) return isPlainObject(row)
+  if (key === WAITING_PAGE) return row === true
+  return key === MONTHS_PAGE || key.startsWith('dose-days/') ? typeof row === 'string' : holdsRecord(row)
+}
