@@ -1,0 +1,3 @@
+<resources>
+    <color name="window_background">#1A1A1A</color>
+</resources>
