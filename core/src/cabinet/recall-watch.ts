@@ -1,4 +1,6 @@
+import { compact } from 'es-toolkit'
 import { padGtin } from '../products'
+import { type Day, daysBetween } from '../time'
 import { batchKey, type CheckResult, type Verdict } from '../verdicts'
 
 export type Withdrawal = Extract<Verdict, 'recalled' | 'suspended'>
@@ -32,3 +34,12 @@ export function verdictNews(known: KnownVerdict): Withdrawal | 'lifted' | undefi
 }
 
 export const withNewsTold = (known: KnownVerdict): KnownVerdict => ({ ...known, told: withdrawalOf(known) })
+
+// The regulator publishes decisions every week, so a month of silence means that nobody has imported them.
+const FRESH_FOR_DAYS = 30
+
+/** Whether a withdrawal could be missing from this answer because the server's data is old, or absent altogether. */
+export function hasStaleSources(answer: CheckResult, today: Day): boolean {
+  const dates = compact([answer.registryAsOf, answer.lettersAsOf])
+  return !withdrawalOf(answer) && (!dates.length || dates.some(day => daysBetween(day, today) > FRESH_FOR_DAYS))
+}

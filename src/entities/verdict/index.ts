@@ -1,5 +1,6 @@
 export * from './api/registry'
 export * from './model/known-verdicts'
+export * from './model/pack-inputs'
 export * from './model/word-news'
 export * from './ui/Cautions'
 export * from './ui/RecallWarning'

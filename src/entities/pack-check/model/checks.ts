@@ -54,3 +54,6 @@ export function nameOfCheck(check: PackCheck): string {
     productOfCheck(check)?.tradeName ?? uniq(check.answer?.products.map(({ tradeName }) => tradeName) ?? []).join(' / ')
   )
 }
+
+/** The pack's own date, if its code has one, or else the registry's for the batch. */
+export const expiryOfCheck = (check: PackCheck) => check.expiry ?? check.answer?.expiry

@@ -1,10 +1,9 @@
-import { barcodeLookupSchema, type CheckResult, checkResultSchema } from '@sklyanka/core'
+import { barcodeLookupSchema, type CheckResult, checkResultSchema, MAX_PACKS_PER_CHECK } from '@sklyanka/core'
 import { useQuery } from '@tanstack/react-query'
 import { chunk } from 'es-toolkit'
 import { z } from 'zod'
 import { api } from '@/shared/api'
 
-const PACKS_IN_A_REQUEST = 500
 const answersSchema = z.object({ items: z.array(checkResultSchema) })
 
 interface Pack {
@@ -22,7 +21,7 @@ export async function fetchVerdict({ gtin, batch }: Pack): Promise<CheckResult> 
 
 export async function fetchVerdicts(packs: readonly Pack[]): Promise<CheckResult[]> {
   const replies = await Promise.all(
-    chunk(packs, PACKS_IN_A_REQUEST).map(some =>
+    chunk(packs, MAX_PACKS_PER_CHECK).map(some =>
       api.post<unknown>('/checks', { items: some.map(({ gtin, batch = '' }) => ({ gtin, batch })) }),
     ),
   )

@@ -1,4 +1,4 @@
-import { type CabinetItem, itemName, withdrawalOf } from '@sklyanka/core'
+import { type CabinetItem, canReserveIn, itemName, withdrawalOf } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
 import { useFormat, useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
@@ -28,7 +28,7 @@ export function RecallWarning({ item, standalone }: RecallWarningProps) {
       ? navigate('Cart', { add: [{ productId: item.productId, packs: 1 }] })
       : navigate('PharmacySearch', { query: itemName(item) })
   // With no city yet, the cart asks for it.
-  const mayReserve = !city || city === 'moscow'
+  const mayReserve = !city || canReserveIn(city)
   const actions = compact([
     mayReserve && { label: t('recall.replace'), onPress: handleReplace },
     standalone && { label: t('recall.details'), onPress: () => navigate('ItemEdit', { itemId: item.id }) },

@@ -77,7 +77,6 @@ export const cabinet = {
     place: 'Kept in',
     note: 'Note',
     saveAndScan: 'Save and scan next',
-    saved: 'Saved',
     added: '{{name}} is in your cabinet',
     createSchedule: 'Create schedule',
     delete: 'Delete medicine',
@@ -87,7 +86,6 @@ export const cabinet = {
       'Delete its schedules too? Either way their reminders stop, and past doses stay in your history.',
     deleteWithSchedules: 'Delete with its schedules',
     deleteEndingSchedules: 'Delete, and keep schedules as ended',
-    deleted: 'Deleted',
     gone: 'This medicine is no longer in your cabinet',
     openCabinet: 'Open cabinet',
     faults: {

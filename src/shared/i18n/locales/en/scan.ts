@@ -20,7 +20,6 @@ export const scan = {
     title: 'No access to the camera',
     text: 'Sklyanka needs the camera only to read the code on a pack. No picture is kept or sent. You can also type the numbers below.',
     allow: 'Allow camera',
-    settings: 'Open settings',
   },
   broken: { title: 'The camera is not available', text: 'Type the numbers from the pack instead.' },
   entry: {

@@ -1,0 +1,7 @@
+export * from './model/describe'
+export * from './model/use-standings'
+export * from './ui/FormIcon'
+export * from './ui/ItemBadges'
+export * from './ui/ItemCard'
+export * from './ui/ItemField'
+export * from './ui/MedicineLabel'

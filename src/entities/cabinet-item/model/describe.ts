@@ -1,0 +1,11 @@
+import type { MedicineFacts, Product } from '@sklyanka/core'
+import { compact, upperFirst } from 'es-toolkit'
+import { format } from '@/shared/i18n'
+
+/** "200 mg · Tablets". */
+export const describeMedicine = ({ strength, form, formName }: Pick<MedicineFacts, 'strength' | 'form' | 'formName'>) =>
+  upperFirst(compact([strength, formName || (form && form !== 'other' && format.form(form).toLowerCase())]).join(' · '))
+
+/** Enough to tell a product from its namesakes. */
+export const describeProduct = (product: Product) =>
+  compact([describeMedicine(product), format.amount(product.packQty, product.unit), product.manufacturer]).join(' · ')

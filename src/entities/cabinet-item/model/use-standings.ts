@@ -1,0 +1,34 @@
+import { type CabinetItem, type ItemStanding, type KnownVerdict, packKey, placeIdOf, standingOf } from '@sklyanka/core'
+import { useCallback, useMemo } from 'react'
+import { useKnownVerdicts } from '@/entities/verdict'
+import { useToday } from '@/shared/clock'
+import { useRecords, useStock } from '@/shared/records'
+import { useUser } from '@/shared/session'
+
+export interface Standing extends ItemStanding {
+  placeId: string
+  known: KnownVerdict | undefined
+}
+
+export function useStandingOf() {
+  const stock = useStock()
+  const today = useToday()
+  const places = useRecords('places')
+  const verdicts = useKnownVerdicts()
+  const warnDays = useUser()?.expiryWarnDays
+  return useCallback(
+    (item: CabinetItem): Standing => ({
+      ...standingOf(item, stock.get(item.id) ?? item.counted, today, warnDays),
+      placeId: placeIdOf(item, places),
+      known: verdicts[packKey(item)],
+    }),
+    [places, stock, today, verdicts, warnDays],
+  )
+}
+
+/** Every item, with its stock, expiry, place and verdict as they are today. */
+export function useStandings(): Standing[] {
+  const items = useRecords('cabinet')
+  const toStanding = useStandingOf()
+  return useMemo(() => items.map(toStanding), [items, toStanding])
+}
