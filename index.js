@@ -1,9 +1,6 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native'
-import App from './App'
-import { name as appName } from './app.json'
+import { name } from './app.json'
+import { App, startServices } from './src/app'
 
-AppRegistry.registerComponent(appName, () => App)
+startServices()
+AppRegistry.registerComponent(name, () => App)

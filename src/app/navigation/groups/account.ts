@@ -1,3 +1,6 @@
+import { SignInScreen } from '@/screens/SignIn'
 import type { ScreenGroup } from '../screen-group'
 
-export const accountScreens: ScreenGroup = {}
+export const accountScreens: ScreenGroup = {
+  SignIn: { component: SignInScreen, title: 'account.title' },
+}

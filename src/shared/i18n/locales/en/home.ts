@@ -1,1 +1,8 @@
-export const home = {}
+export const home = {
+  appName: 'Sklyanka',
+  tabs: { home: 'Home', today: 'Today', more: 'More' },
+  startFailed: {
+    title: 'Your data could not be opened',
+    hint: 'Nothing has been deleted. Free some space on the phone and try again.',
+  },
+}

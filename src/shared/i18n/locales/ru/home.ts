@@ -1,1 +1,8 @@
-export const home = {}
+export const home = {
+  appName: 'Склянка',
+  tabs: { home: 'Главная', today: 'Сегодня', more: 'Ещё' },
+  startFailed: {
+    title: 'Не удалось открыть ваши данные',
+    hint: 'Ничего не удалено. Освободите место на телефоне и попробуйте ещё раз.',
+  },
+}

@@ -1,0 +1,41 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { type ReactElement, useEffect } from 'react'
+import { AccountGate } from '@/features/sign-in'
+import { useT } from '@/shared/i18n'
+import { navigate, type RouteName, type Routes } from '@/shared/navigation'
+import { useLoginLapsed } from '@/shared/session'
+import { typography } from '@/shared/theme'
+import { stackScreens } from './groups'
+import type { ScreenEntry } from './screen-group'
+import { TabBar } from './TabBar'
+
+const Stack = createNativeStackNavigator<Routes>()
+const entries = Object.entries(stackScreens) as [RouteName, ScreenEntry<RouteName>][]
+const { fontSize, fontWeight } = typography.heading
+
+const behindSignIn = ({ children }: { children: ReactElement }) => <AccountGate>{children}</AccountGate>
+
+export function RootStack() {
+  const t = useT()
+  const isLapsed = useLoginLapsed()
+  useEffect(() => {
+    if (isLapsed) navigate('SignIn')
+  }, [isLapsed])
+
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerTitleStyle: { fontSize, fontWeight }, headerBackButtonDisplayMode: 'minimal' }}
+    >
+      <Stack.Screen name='Tabs' component={TabBar} options={{ headerShown: false, title: t('home.appName') }} />
+      {entries.map(([name, { component, title, needsAccount, options }]) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          layout={needsAccount ? behindSignIn : undefined}
+          options={{ title: t(title), ...options }}
+        />
+      ))}
+    </Stack.Navigator>
+  )
+}

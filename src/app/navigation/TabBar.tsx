@@ -1,0 +1,51 @@
+import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { HomeScreen } from '@/screens/Home'
+import { MoreScreen } from '@/screens/More'
+import { TodayScreen } from '@/screens/Today'
+import { useT } from '@/shared/i18n'
+import type { TabRoutes } from '@/shared/navigation'
+import { useTheme } from '@/shared/theme'
+import { Icon, type IconName } from '@/shared/ui'
+
+const Tab = createBottomTabNavigator<TabRoutes>()
+const BAR_HEIGHT = 58
+
+const iconPair =
+  (chosen: IconName, idle: IconName): BottomTabNavigationOptions['tabBarIcon'] =>
+  ({ focused, color }) => <Icon name={focused ? chosen : idle} color={color} size={26} />
+
+const homeIcon = iconPair('home-variant', 'home-variant-outline')
+const todayIcon = iconPair('calendar-check', 'calendar-check-outline')
+const moreIcon = iconPair('dots-horizontal-circle', 'dots-horizontal-circle-outline')
+
+export function TabBar() {
+  const t = useT()
+  const { colors, typography } = useTheme()
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerTitleStyle: typography.heading,
+        headerTitleAllowFontScaling: false,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: typography.caption,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+      }}
+    >
+      <Tab.Screen
+        name='Home'
+        component={HomeScreen}
+        options={{ title: t('home.tabs.home'), headerTitle: t('home.appName'), tabBarIcon: homeIcon }}
+      />
+      <Tab.Screen
+        name='Today'
+        component={TodayScreen}
+        options={{ title: t('home.tabs.today'), tabBarIcon: todayIcon }}
+      />
+      <Tab.Screen name='More' component={MoreScreen} options={{ title: t('home.tabs.more'), tabBarIcon: moreIcon }} />
+    </Tab.Navigator>
+  )
+}

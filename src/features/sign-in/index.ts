@@ -1,0 +1,2 @@
+export { AccountGate } from './ui/AccountGate'
+export { SignInForm } from './ui/SignInForm'
