@@ -1,6 +1,8 @@
 import { createAccountsDomain } from './accounts'
 import { checksDomain } from './checks'
 import type { Domain } from './domain'
+import type { Route } from './http'
+import { createOpenApiRoute } from './http/openapi'
 import { importsDomain } from './imports'
 import { installationDomain } from './installation'
 import { monographsDomain } from './monographs'
@@ -29,5 +31,8 @@ const dataDomains = [
 
 export const domains: Domain[] = [...dataDomains, createAccountsDomain(dataDomains), installationDomain]
 
-export const allRoutes = domains.flatMap(domain => domain.routes ?? [])
+export const allRoutes: Route[] = [
+  ...domains.flatMap(domain => domain.routes ?? []),
+  createOpenApiRoute(() => allRoutes),
+]
 export const allJobs = domains.flatMap(domain => domain.jobs ?? [])

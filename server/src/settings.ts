@@ -50,6 +50,7 @@ const settingsSchema = z
       )
       .default(0),
     RATE_LIMIT_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(1200),
+    SIGN_IN_CODES_PER_CALLER: wholeNumber(30, 100_000_000).default(60),
     LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
   })
   .refine(settings => !settings.SMTP_URL || settings.MAIL_FROM, {

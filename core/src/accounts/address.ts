@@ -26,5 +26,8 @@ export function readAddress(typed: string): SignInAddress | undefined {
     return emailPattern.test(address) ? { kind: 'email', address } : undefined
   }
   const phone = parsePhoneNumberFromString(text.replace(/\s/g, ' '), { defaultCountry: 'RU', extract: false })
-  return phone?.isValid() && !phone.ext ? { kind: 'phone', address: phone.number } : undefined
+  if (!phone?.isValid() || phone.ext) return undefined
+  // Only mobiles get SMS, and `8 916…` with a digit missing would pass for a landline in area 891.
+  if (phone.country === 'RU' && !phone.nationalNumber.startsWith('9')) return undefined
+  return { kind: 'phone', address: phone.number }
 }

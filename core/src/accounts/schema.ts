@@ -27,3 +27,19 @@ export type TokenPair = z.infer<typeof tokenPairSchema>
 
 export const signInReplySchema = tokenPairSchema.extend({ user: userSchema })
 export type SignInReply = z.infer<typeof signInReplySchema>
+
+export const SIGN_IN_CODE_LENGTH = 6
+
+export const codeRequestSchema = z.object({ address: z.string().describe('An e-mail address or a phone number') })
+export const codeReplySchema = z.object({ expiresIn: z.number().describe('Seconds for which the code is good') })
+
+export const signInRequestSchema = codeRequestSchema.extend({
+  code: z.string(),
+  formerRefreshToken: z
+    .string()
+    .optional()
+    .describe("From this phone's ended login. An account that a restore has lost gets its id back by it"),
+})
+export type SignInRequest = z.infer<typeof signInRequestSchema>
+
+export const refreshRequestSchema = tokenPairSchema.pick({ refreshToken: true })

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm'
 import type { Domain } from '../domain'
 import { defineRoute } from '../http'
 import { signedIn } from './access'
+import { forgetAddress } from './codes'
 import { accountDeleted } from './sessions'
 import { users } from './tables'
 import { changeProfile, findUser } from './users'
@@ -41,6 +42,7 @@ export const createProfileRoutes = (domains: Domain[]) => [
         const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('update')
         if (!user) return
         for (const domain of domains) await domain.beforeAccountDeletion?.(tx, userId, context)
+        await forgetAddress(tx, context.secret, user.authId)
         await tx.delete(users).where(eq(users.id, userId))
       }),
   }),

@@ -5,6 +5,7 @@ import type { Context } from '../context'
 import { preparedSql, type Database } from '../database'
 import { ApiError, unauthorized } from '../http'
 import { readEpoch } from '../installation/queries'
+import { keyedHash } from './keyed-hash'
 import { sessions } from './tables'
 import { issueTokens, readRefreshToken, type Login } from './tokens'
 import { findOrCreateUser, findUser } from './users'
@@ -20,9 +21,13 @@ export const sessionIsLive = sql`exists (select from ${sessions} where ${session
 
 const selectLiveness = preparedSql<{ live: boolean }>('session_is_live', sql`select ${sessionIsLive} as live`)
 
-/** The answer wipes the phone, so an account that a restore has lost must not be taken for a deleted one. */
-const wasDeleted = async (db: Database, login: Login) =>
-  !(await findUser(db, login.userId)) && login.epoch === (await readEpoch(db))
+/** `account_deleted` wipes the phone, so an account that a restore has lost must not be taken for a deleted one. */
+async function fateOfAccount(db: Database, login: Login) {
+  if (await findUser(db, login.userId)) return 'present'
+  return login.epoch === (await readEpoch(db)) ? 'deleted' : 'lost'
+}
+
+const wasDeleted = async (db: Database, login: Login) => (await fateOfAccount(db, login)) === 'deleted'
 
 /** Throws `account_deleted` or `unauthorized` unless the login still stands. */
 export async function requireLiveSession(db: Database, login: Login) {
@@ -30,15 +35,24 @@ export async function requireLiveSession(db: Database, login: Login) {
   if (!row?.live) throw (await wasDeleted(db, login)) ? accountDeleted() : unauthorized()
 }
 
-/** Logs in the owner of a proven address, making the account on first use. */
-export async function openSession(context: Context, address: string): Promise<SignInReply> {
-  const { user, ...login } = await context.db.transaction(async tx => {
-    const owner = await findOrCreateUser(tx, address, context.now())
-    const sessionId = randomUUID()
-    await tx.insert(sessions).values({ id: sessionId, userId: owner.id, rotatedAt: context.now() })
-    return { user: owner, userId: owner.id, sessionId, epoch: await readEpoch(tx), generation: 0 }
+/**
+ * Logs in the owner of a proven address, making the account on first use.
+ * A phone keeps its records under the user's id, so a lost account is made again with the id that it had.
+ */
+export async function openSession(context: Context, address: string, formerToken?: string): Promise<SignInReply> {
+  const { db, now, secret } = context
+  const addressHash = keyedHash(secret, 'address', address)
+  const former = formerToken ? await readRefreshToken(formerToken, context) : undefined
+  const reclaims = former?.addressHash === addressHash && (await fateOfAccount(db, former)) === 'lost'
+  const epoch = await readEpoch(db)
+  const sessionId = randomUUID()
+
+  const user = await db.transaction(async tx => {
+    const owner = await findOrCreateUser(tx, address, now(), reclaims ? former.userId : undefined)
+    await tx.insert(sessions).values({ id: sessionId, userId: owner.id, rotatedAt: now() })
+    return owner
   })
-  return { ...(await issueTokens(context, login)), user }
+  return { ...(await issueTokens(context, { userId: user.id, sessionId, epoch, generation: 0, addressHash })), user }
 }
 
 export async function endSession(db: Database, sessionId: string) {

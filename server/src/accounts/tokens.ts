@@ -12,14 +12,13 @@ export interface Login {
   /** The database's epoch when the token was made. */
   epoch: string
   generation: number
+  addressHash: string
 }
 
 type TokenKind = 'access' | 'refresh'
 
-const unsigned = (kind: TokenKind, { userId, sessionId, epoch, generation }: Login) =>
-  new SignJWT({ sub: userId, sid: sessionId, epoch, gen: generation })
-    .setProtectedHeader({ alg: 'HS256', typ: kind })
-    .setJti(randomBytes(6).toString('base64url'))
+const unsigned = (kind: TokenKind, login: Login) =>
+  new SignJWT({ login }).setProtectedHeader({ alg: 'HS256', typ: kind }).setJti(randomBytes(6).toString('base64url'))
 
 export async function issueTokens({ now, secret }: Context, login: Login): Promise<TokenPair> {
   const expiresAt = new Date(now().getTime() + ACCESS_TOKEN_LIFE_MS)
@@ -32,13 +31,12 @@ export async function issueTokens({ now, secret }: Context, login: Login): Promi
 
 async function verify(kind: TokenKind, token: string, { now, secret }: Context) {
   try {
-    const { payload } = await jwtVerify<{ sub: string; sid: string; epoch: string; gen: number }>(token, secret, {
+    const { payload } = await jwtVerify<{ login: Login }>(token, secret, {
       algorithms: ['HS256'],
       typ: kind,
       currentDate: now(),
     })
-    const login: Login = { userId: payload.sub, sessionId: payload.sid, epoch: payload.epoch, generation: payload.gen }
-    return { login, expiresAt: (payload.exp ?? Infinity) * 1000 }
+    return { login: payload.login, expiresAt: (payload.exp ?? Infinity) * 1000 }
   } catch (error) {
     if (error instanceof errors.JOSEError) return undefined
     throw error

@@ -18,10 +18,10 @@ export async function findUser(db: Database, userId: string) {
   return row && toUser(row)
 }
 
-export async function findOrCreateUser(db: Database, authId: string, now: Date) {
+export async function findOrCreateUser(db: Database, authId: string, now: Date, id?: string) {
   const [row] = await db
     .insert(users)
-    .values({ authId, expiryWarnDays: DEFAULT_EXPIRY_WARN_DAYS, createdAt: now })
+    .values({ id, authId, expiryWarnDays: DEFAULT_EXPIRY_WARN_DAYS, createdAt: now })
     .onConflictDoUpdate({ target: users.authId, set: { authId } })
     .returning()
   invariant(row, 'An upsert returns its row')

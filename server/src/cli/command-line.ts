@@ -1,7 +1,10 @@
-import { once } from 'node:events'
+import { resolve } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { CommanderError } from 'commander'
 import { FolderInUseError } from '../database/folder-lock'
+import { allRoutes } from '../domains'
+import { describeApi } from '../http/openapi'
+import { restoreBackup } from '../installation/backup'
 import { bufferedStandardOutput, createLog } from '../log'
 import { openContext } from '../open-context'
 import { startServer } from '../server'
@@ -14,7 +17,8 @@ const RETRY_MS = 200
 const now = () => new Date()
 
 async function serve(settings: Settings) {
-  const stopAsked = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')])
+  // The listeners stay, because npm repeats a signal that the process group already got.
+  const stopAsked = new Promise(asked => process.on('SIGTERM', asked).on('SIGINT', asked))
   const log = createLog(settings, bufferedStandardOutput())
   const server = await startServer({ settings, log, now })
   log.info({ url: server.url, database: server.context.embedded ? 'embedded' : 'postgresql' }, 'listening')
@@ -50,5 +54,13 @@ export function runCommandLine(args: string[], environment: Environment, termina
     .description('migrate the database, then serve until SIGTERM')
     .action(() => serve(readSettings(environment)))
   addDomainCommands(program, task => runOrHandOver(task, args, readSettings(environment), terminal))
+  program
+    .command('restore <file>')
+    .description('replace the embedded database with a backup, while the server is stopped')
+    .action((file: string) => restoreBackup(resolve(terminal.cwd, file), readSettings(environment), terminal))
+  program
+    .command('openapi')
+    .description('print the OpenAPI document')
+    .action(() => terminal.print(JSON.stringify(describeApi(allRoutes), null, 2)))
   return runProgram(program, args, terminal)
 }

@@ -1,17 +1,17 @@
-import { once } from 'node:events'
-import { mkdirSync, statSync } from 'node:fs'
-import { createServer } from 'node:net'
+/// <reference path="./fs-native-extensions.d.ts" />
+import { closeSync, mkdirSync, openSync } from 'node:fs'
+import { join } from 'node:path'
+import { tryLock } from 'fs-native-extensions'
 import { CommandError } from '../command-error'
 
 export class FolderInUseError extends CommandError {}
 
 /** The system holds the lock for this process, so it is freed however the process ends. */
-export async function lockFolder(folder: string) {
+export function lockFolder(folder: string) {
   mkdirSync(folder, { recursive: true, mode: 0o700 })
-  const { dev, ino } = statSync(folder)
-  const lock = createServer().listen(`\0sklyanka-${dev}-${ino}`).unref()
-  await once(lock, 'listening').catch(() => {
-    throw new FolderInUseError(`The data folder ${folder} is locked: another sklyanka process is already using it.`)
-  })
-  return () => void lock.close()
+  const descriptor = openSync(join(folder, 'lock'), 'a', 0o600)
+  const unlock = () => closeSync(descriptor)
+  if (tryLock(descriptor)) return unlock
+  unlock()
+  throw new FolderInUseError(`The data folder ${folder} is locked: another sklyanka process is already using it.`)
 }

@@ -5,7 +5,7 @@ import type { Access } from './access'
 
 /** A reply that is JSON text already, such as one built by the database. */
 export class RawJson {
-  constructor(readonly text: string) {}
+  constructor(readonly text: string | Buffer) {}
 }
 
 type Schema = z.ZodType | undefined

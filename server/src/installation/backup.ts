@@ -1,0 +1,55 @@
+import { createWriteStream, existsSync } from 'node:fs'
+import { readFile, rename, rm } from 'node:fs/promises'
+import { pipeline } from 'node:stream/promises'
+import { promisify } from 'node:util'
+import { createGzip, gunzip } from 'node:zlib'
+import { CommandError, type Terminal } from '../cli'
+import type { Context } from '../context'
+import { liveFolderOf, stageDatabase } from '../database/embedded'
+import { lockFolder } from '../database/folder-lock'
+import type { Settings } from '../settings'
+import { renewEpoch } from './queries'
+
+export async function writeBackup(file: string, { embedded }: Context, terminal: Terminal) {
+  if (!embedded) throw new CommandError('backup is for the embedded database. With DATABASE_URL, use pg_dump.')
+  // An earlier backup of the same name stays whole until this one is.
+  const partial = `${file}.partial`
+  const archive = await embedded.dump()
+  try {
+    const output = createWriteStream(partial, { mode: 0o600, flush: true })
+    await pipeline(archive.stream(), createGzip(), output, { signal: terminal.signal })
+    await rename(partial, file)
+  } finally {
+    await rm(partial, { force: true })
+  }
+  terminal.print(`Backed up to ${file}`)
+}
+
+async function stageBackup(file: string, dataDir: string) {
+  const compressed = await readFile(file)
+  try {
+    return await stageDatabase(dataDir, new Blob([await promisify(gunzip)(compressed)]), renewEpoch)
+  } catch (cause) {
+    throw new CommandError(`${file} does not open as a whole Sklyanka backup. Nothing was changed.`, { cause })
+  }
+}
+
+export async function restoreBackup(file: string, { DATA_DIR, DATABASE_URL }: Settings, terminal: Terminal) {
+  if (DATABASE_URL) {
+    throw new CommandError('restore is for the embedded database. With DATABASE_URL, use pg_restore, then renew-epoch.')
+  }
+  const unlock = lockFolder(DATA_DIR)
+  try {
+    const staged = await stageBackup(file, DATA_DIR)
+    const live = liveFolderOf(DATA_DIR)
+    if (existsSync(live)) {
+      const replaced = `${live}.replaced-${Date.now()}`
+      await rename(live, replaced)
+      terminal.print(`The replaced database is kept in ${replaced}. Delete it once you no longer need it.`)
+    }
+    await rename(staged, live)
+    terminal.print(`Restored from ${file}`)
+  } finally {
+    unlock()
+  }
+}
