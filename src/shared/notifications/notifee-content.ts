@@ -11,7 +11,7 @@ import {
   type TimestampTrigger,
   TriggerType,
 } from '@notifee/react-native'
-import { escape } from 'es-toolkit'
+import { escape, unescape } from 'es-toolkit'
 import { Platform } from 'react-native'
 import { t } from '../i18n'
 import { type NotificationContent, type NotificationTime, REMINDER_ACTIONS, type ReminderAction } from './notifier'
@@ -40,6 +40,9 @@ export const iosCategories = (): IOSNotificationCategory[] =>
 
 /** Android reads every text as HTML. */
 const asHtml = (text: string) => escape(text).replaceAll('\n', '<br>')
+
+/** The text that a listed notification was given. */
+export const plainTextOf = (stored = '') => (Platform.OS === 'ios' ? stored : unescape(stored.replaceAll('<br>', '\n')))
 
 export function toNotification(
   id: string,

@@ -11,7 +11,7 @@ import notifee, {
 import { Linking, Platform } from 'react-native'
 import { logFailure } from '../events'
 import { currentLanguage, type Language, languageReady } from '../i18n'
-import { androidChannels, iosCategories, toNotification, toTrigger } from './notifee-content'
+import { androidChannels, iosCategories, plainTextOf, toNotification, toTrigger } from './notifee-content'
 import {
   type KnownNotification,
   type NotificationEvent,
@@ -74,6 +74,8 @@ export const notifier: Notifier = {
     (await notifee.getTriggerNotifications()).map(({ notification, trigger }) => ({
       ...known(notification),
       at: 'timestamp' in trigger ? trigger.timestamp : 0,
+      title: plainTextOf(notification.title),
+      body: plainTextOf(notification.body),
     })),
 
   // The date is a number on iOS, and that number as text on Android.

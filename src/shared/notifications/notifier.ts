@@ -23,7 +23,7 @@ export interface KnownNotification {
   id: string
   data: Partial<Record<string, string>>
 }
-export type PendingNotification = KnownNotification & { at: number }
+export type PendingNotification = KnownNotification & { at: number; title: string; body: string }
 export type ShownNotification = KnownNotification & { shownAt: number }
 export type NotificationEvent = KnownNotification & { type: 'delivered' | 'opened' | ReminderAction }
 

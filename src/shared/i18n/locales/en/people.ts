@@ -1,1 +1,32 @@
-export const people = {}
+export const people = {
+  title: 'People',
+  me: 'Me',
+  former: 'Former household member',
+  everyone: 'Everyone',
+  whose: 'For whom',
+  filter: 'Show for',
+  add: 'Add a person',
+  newTitle: 'New person',
+  editTitle: 'Person',
+  name: 'Name',
+  nameHint: 'Shown on their doses, reminders and prescriptions',
+  nameTaken: 'Someone in the household already has this name',
+  empty: {
+    title: 'Only you so far',
+    hint: 'Add the people whose medicines you look after. Each gets their own schedules, reminders and prescriptions.',
+  },
+  gone: 'This person has been deleted',
+  nothingYet: 'No schedules or prescriptions',
+  schedules_one: '{{count}} schedule',
+  schedules_other: '{{count}} schedules',
+  prescriptions_one: '{{count}} prescription',
+  prescriptions_other: '{{count}} prescriptions',
+  removal: {
+    action: 'Delete person',
+    title: 'Delete {{name}}?',
+    history: 'Past doses stay in the history under “Former household member”.',
+    belongings: 'They have {{belongings}}. Their reminders stop either way.',
+    keep: 'Delete, but keep these',
+    withAll: 'Delete with these',
+  },
+}

@@ -1,0 +1,5 @@
+export * from './model/choice'
+export * from './model/label'
+export { PersonField } from './ui/PersonField'
+export { PersonFilter } from './ui/PersonFilter'
+export { PersonTag } from './ui/PersonTag'

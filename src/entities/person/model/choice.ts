@@ -1,0 +1,23 @@
+import { useState } from 'react'
+import { useRecords } from '@/shared/records'
+
+// No record id holds a NUL, so neither of these can be a person's.
+export const EVERYONE = '\0everyone'
+export const OWNER = '\0owner'
+
+/** `EVERYONE`, `OWNER` or a person's id. */
+export type PersonChoice = string
+
+export const isForPerson = ({ personId }: { personId?: string }, choice: PersonChoice) =>
+  choice === EVERYONE || choice === (personId ?? OWNER)
+
+/**
+ * State for a `PersonFilter`, which lets go of a person who is deleted. With nobody else in the household there is no
+ * filter, and the choice is `whenAlone`: pass `OWNER` where records are added up, so that a former member's stay out.
+ */
+export function usePersonChoice(whenAlone: PersonChoice = EVERYONE) {
+  const people = useRecords('people')
+  const [chosen, setChosen] = useState<PersonChoice>(EVERYONE)
+  const choice = chosen === OWNER || people.some(({ id }) => id === chosen) ? chosen : EVERYONE
+  return [people.length > 0 ? choice : whenAlone, setChosen] as const
+}

@@ -1,0 +1,44 @@
+import { chunk, isEqual } from 'es-toolkit'
+import { Platform } from 'react-native'
+import { notifier, type PendingNotification } from '@/shared/notifications'
+import type { Composed } from './compose'
+
+const AT_ONCE = 20
+/** Each delivery wakes the app to vouch for the next ones, so a short background turn need go no further. */
+const VOUCHED_IN_BACKGROUND = 20
+
+/** Notifee's list on Android outlives the alarms, which a force stop or a withheld boot broadcast removes. */
+const armedByThisProcess = new Set<string>()
+
+const isUpToDate = ({ when, content }: Composed, armed: PendingNotification | undefined) =>
+  armed !== undefined &&
+  (when.repeat !== undefined || armed.at === when.at) &&
+  armed.title === content.title &&
+  armed.body === content.body &&
+  isEqual(armed.data, content.data)
+
+/** Makes what the phone holds equal to `wanted`. One that fails does not keep the others from being armed. */
+export async function armOnly(wanted: readonly Composed[], pending: readonly PendingNotification[], isOpen: boolean) {
+  const wantedIds = new Set(wanted.map(({ id }) => id))
+  for (const id of armedByThisProcess) if (!wantedIds.has(id)) armedByThisProcess.delete(id)
+  // Cancelling comes first: past its cap, iOS drops what was added earliest.
+  await notifier.cancel(...pending.flatMap(({ id }) => (wantedIds.has(id) ? [] : id)))
+
+  const armed = new Map(pending.map(notification => [notification.id, notification]))
+  const isDoubted = (id: string, position: number) =>
+    Platform.OS === 'android' && (isOpen || position < VOUCHED_IN_BACKGROUND) && !armedByThisProcess.has(id)
+  const lacking = wanted.filter((one, position) => isDoubted(one.id, position) || !isUpToDate(one, armed.get(one.id)))
+
+  const failures: unknown[] = []
+  for (const batch of chunk(lacking, AT_ONCE)) {
+    await Promise.all(
+      batch.map(({ id, when, actions, content }) =>
+        notifier.schedule(id, when, actions, content).then(
+          () => armedByThisProcess.add(id),
+          (error: unknown) => failures.push(error),
+        ),
+      ),
+    )
+  }
+  if (failures.length > 0) throw failures[0]
+}

@@ -1,0 +1,47 @@
+import { type PlannedTrigger, writeReminderSubject } from '@sklyanka/core'
+import { memoize } from 'es-toolkit'
+import {
+  noticeContent,
+  type NotificationContent,
+  type NotificationTime,
+  REMINDER_ACTIONS,
+  type ReminderAction,
+  type TimedNotice,
+} from '@/shared/notifications'
+import { wordDoses, wordingKey } from './word-doses'
+import { wordNotice } from './word-notices'
+
+export interface Composed {
+  id: string
+  when: NotificationTime
+  actions: readonly ReminderAction[]
+  content: NotificationContent
+}
+
+interface Circumstances {
+  zone: string
+  exact: boolean
+  timed: readonly TimedNotice[]
+}
+
+/** Turns planned triggers into notifications, by the records as they stand. Make a new one for each plan. */
+export function createComposer({ zone, exact, timed }: Circumstances) {
+  const word = memoize(wordDoses, { getCacheKey: wordingKey })
+
+  return (trigger: PlannedTrigger): Composed => {
+    const { id, at } = trigger
+    // Neither shows in a listing of triggers, and a change of either calls for arming again.
+    const armedFor = `${zone} ${exact ? 'exact' : 'inexact'}`
+    if (!('doses' in trigger)) {
+      const content = noticeContent(wordNotice(trigger, timed))
+      return { id, when: { at, exact }, actions: [], content: { ...content, data: { ...content.data, armedFor } } }
+    }
+    const repeat = trigger.kind === 'repeat' ? (trigger.weekday ? 'weekly' : 'daily') : undefined
+    return {
+      id,
+      when: { at, exact, repeat },
+      actions: REMINDER_ACTIONS,
+      content: { ...word(trigger), channel: 'doses', data: { subject: writeReminderSubject(trigger), armedFor } },
+    }
+  }
+}

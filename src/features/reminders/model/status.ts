@@ -1,0 +1,20 @@
+import { create } from 'zustand'
+import type { NotifierPermission } from '@/shared/notifications'
+
+interface ReminderStatus {
+  /** Absent until the phone has answered. */
+  permission?: NotifierPermission
+  wasAsked: boolean
+  hasReminders: boolean
+  /** When the first reminder that is not armed is due. */
+  stopsAt: number
+  failed: boolean
+}
+
+/** What the last reconciling found. */
+export const useReminderStatus = create<ReminderStatus>(() => ({
+  wasAsked: false,
+  hasReminders: false,
+  stopsAt: Infinity,
+  failed: false,
+}))

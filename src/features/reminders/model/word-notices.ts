@@ -1,0 +1,37 @@
+import type { PlannedNotice } from '@sklyanka/core'
+import { format, t } from '@/shared/i18n'
+import type { NoticeText, TimedNotice } from '@/shared/notifications'
+import { getRecord } from '@/shared/records'
+import { asLines, medicineName, scheduleName } from './word-doses'
+
+export function wordNotice(notice: PlannedNotice, timed: readonly TimedNotice[]): NoticeText {
+  switch (notice.kind) {
+    case 'other':
+      return timed.find(({ id }) => id === notice.id)!
+    case 'courseEnd':
+      return {
+        title: t('reminders.courseEnd.title'),
+        body: `${asLines(notice.scheduleIds.map(scheduleName))}\n${t('reminders.courseEnd.body')}`,
+        channel: 'doses',
+        screen: 'Today',
+      }
+    case 'stopsSoon':
+    case 'stopsNow':
+      return {
+        title: t('reminders.openApp'),
+        body: t(`reminders.${notice.kind}`, { when: format.dateTime(notice.stopsAt) }),
+        channel: 'doses',
+        screen: 'Today',
+      }
+    case 'idle':
+      return { title: t('reminders.openApp'), body: t('reminders.idle'), channel: 'doses', screen: 'ReminderSettings' }
+    case 'expiring':
+    case 'expired':
+      return {
+        title: t(`reminders.${notice.kind}`, { day: format.day(notice.lastDay, 'd MMMM') }),
+        body: asLines(notice.itemIds.map(id => medicineName(getRecord('cabinet', id)))),
+        screen: 'Cabinet',
+        params: { filter: notice.kind },
+      }
+  }
+}
