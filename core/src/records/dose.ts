@@ -14,6 +14,8 @@ export const doseSchema = z.object({
   /** When a person last answered or undid it. */
   actedAt: instantSchema.optional(),
   takenAt: instantSchema.optional(),
+  /** Undone before it was due, and still asked for when its time came. */
+  keptAsDue: z.boolean().optional(),
   amount: doseAmountSchema,
   // A past dose keeps these when its item changes or goes.
   name: nameSchema.optional(),

@@ -80,7 +80,7 @@ export const undoneDose = (dose: DoseDraft, actedAt: string): DoseDraft => ({
   status: 'pending',
 })
 
-interface AsNeededIntake {
+export interface AsNeededIntake {
   id: string
   item: CabinetItem
   personId?: string

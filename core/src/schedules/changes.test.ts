@@ -206,6 +206,12 @@ describe('an edit', () => {
     expect(diary.answer('07 08:00', undoneDose).shows()).toEqual(['10:00 pending', '20:00 pending'])
   })
 
+  it.each(['08:00', '12:00'])('that moves a missed dose later lets it be taken once, at %s', time => {
+    const diary = new Diary().at('07 11:00').edit({ times: ['12:00'] })
+    expect(diary.shows()).toEqual(['08:00 missed', '12:00 pending'])
+    expect(diary.at('07 12:00').answer(`07 ${time}`).shows()).toEqual([`${time} taken`])
+  })
+
   it('does not repeat a dose that an offline phone took at the old time', () => {
     const offline = new Diary().at('08 08:00').answer('08 08:00')
     const diary = new Diary()

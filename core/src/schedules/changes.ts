@@ -41,7 +41,7 @@ export function unansweredPastDoses({ schedule, item, doses }: ScheduleContext, 
     if (slot.at >= now) break
     const stored = index.get(slot.id)
     if (stored && isKeptAsDue(stored)) continue
-    past.push({ ...doseOfSlot(schedule, slot, item, now), ...(stored && { id: stored.id, actedAt: stored.actedAt }) })
+    past.push(stored ? { ...stored, keptAsDue: true } : doseOfSlot(schedule, slot, item, now))
   }
   return past
 }

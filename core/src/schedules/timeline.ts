@@ -2,8 +2,8 @@ import { sortBy } from 'es-toolkit'
 import type { CabinetItem, Dose, Schedule } from '../records'
 import { addDays, type ClockTime, type Day, dayAt, type Moment } from '../time'
 import { canChangeDose, type DoseDraft, doseOfSlot, doseStatusAt } from './answers'
-import { readDoseId } from './dose-id'
-import { indexDoses, isAnswered, isSlotOpen, placeOfDose, slotsOn } from './slots'
+import { doseIdOf, readDoseId } from './dose-id'
+import { type DoseIndex, indexDoses, isAnswered, isSlotOpen, placeOfDose, slotsOn } from './slots'
 
 /** A dose due late on one day, corrected at the end of its window, can still be undone three days on. */
 const DAYS_A_DOSE_CAN_CHANGE = 3
@@ -23,7 +23,24 @@ export interface TimelineEntry {
 }
 
 /** False for a dose that was taken early and undone: it stands only while its schedule still asks for it. */
-export const isKeptAsDue = (dose: Dose): boolean => !dose.actedAt || dose.updatedAt >= dose.dueAt
+export const isKeptAsDue = (dose: Dose): boolean =>
+  !dose.actedAt || dose.actedAt >= dose.dueAt || Boolean(dose.keptAsDue)
+
+/** True for an unanswered dose whose time was then moved, and that was taken at the other time. */
+function isTakenAtMovedTime(
+  dose: Dose,
+  { day, time }: Omit<TimelineEntry, 'dose'>,
+  schedule: Schedule | undefined,
+  index: DoseIndex,
+) {
+  const lineages = Object.entries(schedule?.formerTimes ?? {}).map(([current, former]) => [current, ...former])
+  return lineages
+    .find(times => times.includes(time))
+    ?.some(other => {
+      const sibling = schedule && index.get(doseIdOf(schedule.id, day, other))
+      return sibling?.status === 'taken' && sibling.updatedAt > dose.updatedAt
+    })
+}
 
 /** Computed slots merged with stored doses, for the days from `firstDay` to `lastDay` inclusive, in order of time. */
 export function timelineBetween(
@@ -39,12 +56,17 @@ export function timelineBetween(
     zone,
   )
   const items = new Map(sources.items.map(item => [item.id, item]))
+  const schedules = new Map(sources.schedules.map(schedule => [schedule.id, schedule]))
   const entries = new Map<string, TimelineEntry>()
 
   for (const [slotId, record] of stored) {
     const place = placeOfDose(record, zone)
-    const counts = isAnswered(record) || (record.scheduleId && isKeptAsDue(record))
-    if (!counts || place.day < firstDay || place.day > lastDay) continue
+    if (place.day < firstDay || place.day > lastDay) continue
+    const isStillOwed = () =>
+      record.scheduleId &&
+      isKeptAsDue(record) &&
+      !isTakenAtMovedTime(record, place, schedules.get(record.scheduleId), stored)
+    if (!isAnswered(record) && !isStillOwed()) continue
     const { updatedAt, ...dose } = record
     entries.set(slotId, { ...place, dose: { ...dose, status: doseStatusAt(dose, now) } })
   }

@@ -1,1 +1,37 @@
-export const safety = {}
+export const safety = {
+  ask: 'Ask your doctor or pharmacist.',
+  overlap: {
+    title: 'The same ingredient twice',
+    message: '{{one}} and {{other}} are scheduled over the same days, and both contain: {{ingredients}}.',
+    sameItem: '{{one}} is in two schedules at the same time of day.',
+    acknowledge: 'I understand',
+    saveAndAcknowledge: 'Save and don’t warn again',
+  },
+  runsOut: 'Runs out {{day}}',
+  expiresBeforeEnd: 'Expires {{day}}, before the course ends',
+  expiresInUse: 'Expires {{day}}, before the pack is used up',
+  shortage: {
+    title: '{{name}} runs out {{day}}',
+    emptyTitle: '{{name}} has run out',
+    packs_one: '{{count}} more pack covers the schedule through {{day}}.',
+    packs_other: '{{count}} more packs cover the schedule through {{day}}.',
+    reserve_one: 'Reserve {{count}} pack',
+    reserve_other: 'Reserve {{count}} packs',
+    find: 'Find in pharmacies',
+    list: 'Shopping list',
+    more: 'Show {{number}} more',
+  },
+  trouble: {
+    expired: 'This pack has expired',
+    withdrawn: 'This batch is recalled or suspended',
+  },
+  spare: {
+    empty: '{{name}}: the pack is empty',
+    expired: '{{name}}: the pack has expired',
+    withdrawn: '{{name}}: the batch is withdrawn',
+    message: 'You have another pack of the same medicine: {{facts}}.',
+    goodUntil: 'good until {{day}}',
+    move: 'Use the other pack',
+    moved: 'The schedule now uses the other pack',
+  },
+}

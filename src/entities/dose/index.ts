@@ -1,0 +1,5 @@
+export * from './model/sources'
+export * from './model/summary'
+export * from './model/typed-dose'
+export * from './model/wording'
+export * from './ui/DoseAmountField'

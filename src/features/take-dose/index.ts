@@ -1,0 +1,1 @@
+export { takeDoses } from './model/answers'
