@@ -1,3 +1,3 @@
-export { endOrDeleteSchedulesOf, scheduleEditChanges, scheduleEndChanges } from './model/changes'
+export { endOrDeleteSchedulesOf, scheduleDeleteChanges, scheduleEditChanges, scheduleEndChanges } from './model/changes'
 export * from './ui/ItemSchedules'
 export { SparePackOffers } from './ui/SparePackOffer'
