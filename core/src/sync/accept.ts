@@ -9,7 +9,12 @@ import type { RefusedRecord } from './wire'
 export const STAMP_FIELDS = ['updatedAt', 'countedAt', 'deletedAt'] as const
 export type RecordStamps = Partial<Record<(typeof STAMP_FIELDS)[number], string>>
 
-export function readWrite(kind: RecordKind, items: readonly { id: string }[], now: string) {
+export interface CheckedWrite {
+  records: StoredRecord[]
+  refused: RefusedRecord[]
+}
+
+export function readWrite(kind: RecordKind, items: readonly { id: string }[], now: string): CheckedWrite {
   const records: StoredRecord[] = []
   const refused: RefusedRecord[] = []
   for (const item of items) {
@@ -39,13 +44,9 @@ export interface SettledWrite {
   changed: StoredRecord[]
 }
 
-export function settleWrite(
-  kind: RecordKind,
-  records: readonly StoredRecord[],
-  find: FindRecord,
-  now: string,
-): SettledWrite {
-  const refused: RefusedRecord[] = []
+export function settleWrite(kind: RecordKind, write: CheckedWrite, find: FindRecord, now: string): SettledWrite {
+  const { records } = write
+  const refused = [...write.refused]
   const winners = new Map<string, StoredRecord>()
   for (const record of records) {
     const held = winners.get(record.id) ?? find(kind, record.id)

@@ -11,8 +11,8 @@ export const CURSOR_PATTERN = /^(\d{1,15})(?:\.([\w-]{1,64}))?$/
 export const toCursor = ({ epoch, revision }: SyncPosition): string =>
   revision === 0 ? FIRST_CURSOR : `${revision}.${epoch}`
 
-/** A cursor from before a restore says nothing about today's revisions, so it starts from the beginning. */
-export function revisionAtCursor(cursor: string, currentEpoch: string): number {
-  const [, revision = 0, epoch = currentEpoch] = CURSOR_PATTERN.exec(cursor) ?? []
-  return epoch === currentEpoch ? Number(revision) : 0
+/** A cursor from before a restore says nothing about the revisions of `currentEpoch`, so there it is the beginning. */
+export function revisionAtCursor(cursor: string, currentEpoch?: string): number {
+  const [, revision = 0, epoch] = CURSOR_PATTERN.exec(cursor) ?? []
+  return epoch && currentEpoch && epoch !== currentEpoch ? 0 : Number(revision)
 }

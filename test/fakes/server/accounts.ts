@@ -1,0 +1,102 @@
+import {
+  codeRequestSchema,
+  DEFAULT_EXPIRY_WARN_DAYS,
+  MINUTE_MS,
+  profileChangeSchema,
+  readAddress,
+  refreshRequestSchema,
+  signInRequestSchema,
+  toInstant,
+  type User,
+} from '@sklyanka/core'
+import { type FakeCall, FakeRefusal, type FakeRoutes, parsed } from './frame'
+
+const CODE_LIFE_MS = 10 * MINUTE_MS
+const ACCESS_LIFE_MS = 15 * MINUTE_MS
+const REFRESH_GRACE_MS = MINUTE_MS
+
+interface Session {
+  user: User
+  ended?: boolean
+}
+
+export function fakeAccounts(now: () => number) {
+  const users = new Map<string, User>()
+  const codes = new Map<string, { code: string; expiresAt: number }>()
+  const accessTokens = new Map<string | undefined, { session: Session; expiresAt: number }>()
+  const refreshTokens = new Map<string, { session: Session; usedAt?: number }>()
+  let serial = 0
+
+  function addressOf(typed: string) {
+    const address = readAddress(typed)?.address
+    if (!address) throw new FakeRefusal(400, 'invalid_address')
+    return address
+  }
+
+  function issueTokens(session: Session) {
+    const pair = { accessToken: `access-${++serial}`, refreshToken: `refresh-${serial}` }
+    accessTokens.set(pair.accessToken, { session, expiresAt: now() + ACCESS_LIFE_MS })
+    refreshTokens.set(pair.refreshToken, { session })
+    return pair
+  }
+
+  function requireLive(session: Session | undefined, otherwise: string): Session {
+    if (session && users.get(session.user.authId) !== session.user) throw new FakeRefusal(401, 'account_deleted')
+    if (!session || session.ended) throw new FakeRefusal(401, otherwise)
+    return session
+  }
+
+  function sessionOf({ token }: FakeCall) {
+    const access = accessTokens.get(token)
+    return requireLive(access && access.expiresAt > now() ? access.session : undefined, 'unauthorized')
+  }
+
+  /** What a right code gives, for tests that are not about codes. */
+  function signIn(typed: string) {
+    const authId = addressOf(typed)
+    const fresh = { id: `user-${++serial}`, authId, expiryWarnDays: DEFAULT_EXPIRY_WARN_DAYS } as const
+    const user = users.get(authId) ?? { ...fresh, createdAt: toInstant(now()) }
+    users.set(authId, user)
+    return { ...issueTokens({ user }), user }
+  }
+
+  const routes: FakeRoutes = {
+    'POST /auth/code': ({ body }) => {
+      const code = String(100_000 + ++serial)
+      codes.set(addressOf(parsed(codeRequestSchema, body).address), { code, expiresAt: now() + CODE_LIFE_MS })
+      return { expiresIn: CODE_LIFE_MS / 1000 }
+    },
+    'POST /auth/verify': ({ body }) => {
+      const { address, code } = parsed(signInRequestSchema, body)
+      const sent = codes.get(addressOf(address))
+      if (sent?.code !== code || sent.expiresAt <= now()) throw new FakeRefusal(400, 'wrong_code')
+      codes.delete(addressOf(address))
+      return signIn(address)
+    },
+    'POST /auth/refresh': ({ body }) => {
+      const refresh = refreshTokens.get(parsed(refreshRequestSchema, body).refreshToken)
+      if (refresh) {
+        refresh.usedAt ??= now()
+        if (now() - refresh.usedAt > REFRESH_GRACE_MS) refresh.session.ended = true
+      }
+      return issueTokens(requireLive(refresh?.session, 'invalid_refresh_token'))
+    },
+    'POST /auth/sign-out': call => {
+      sessionOf(call).ended = true
+    },
+    'GET /me': call => sessionOf(call).user,
+    'PUT /me': call => Object.assign(sessionOf(call).user, parsed(profileChangeSchema, call.body)),
+    'DELETE /me': call => {
+      users.delete(sessionOf(call).user.authId)
+    },
+  }
+
+  return {
+    routes,
+    signIn,
+    /** The caller of a route that needs an account. Anyone else is refused. */
+    userOf: (call: FakeCall) => sessionOf(call).user,
+    codeFor: (address: string) => codes.get(addressOf(address))?.code,
+  }
+}
+export type FakeAccounts = ReturnType<typeof fakeAccounts>

@@ -1,0 +1,23 @@
+import { AxiosError, type AxiosInstance } from 'axios'
+import type { FakeRequest } from './frame'
+
+/** Answers the client's requests from the fake, under its real interceptors. Clear `online` to cut the network. */
+export function routeThroughFake(
+  client: AxiosInstance,
+  server: { handle(request: FakeRequest): { status: number; body: unknown } },
+) {
+  const network = { online: true }
+  client.defaults.adapter = async config => {
+    if (!network.online) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)
+    const { status, body } = server.handle({
+      method: config.method ?? 'get',
+      url: client.getUri({ ...config, baseURL: '' }),
+      body: typeof config.data === 'string' ? JSON.parse(config.data) : undefined,
+      token: config.headers.get('Authorization')?.toString().replace('Bearer ', ''),
+    })
+    const response = { status, statusText: '', data: body, headers: {}, config }
+    if (status >= 400) throw new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_REQUEST, config, undefined, response)
+    return response
+  }
+  return network
+}

@@ -1,0 +1,16 @@
+import { fakeAccounts } from './accounts'
+import { answer, type FakeRequest, type FakeRoutes } from './frame'
+import { fakeRecords } from './records'
+
+export { routeThroughFake } from './axios-adapter'
+
+/** The API in memory. Each area has a file with its routes, and `test/contract` holds them to the real server's. */
+export function createFakeServer(now: () => number = () => Date.now()) {
+  const accounts = fakeAccounts(now)
+  const records = fakeRecords(accounts, now)
+  const areas = { accounts, records }
+
+  const routes: FakeRoutes = Object.assign({}, ...Object.values(areas).map(area => area.routes))
+  return { ...areas, handle: (request: FakeRequest) => answer(routes, request) }
+}
+export type FakeServer = ReturnType<typeof createFakeServer>
