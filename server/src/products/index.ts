@@ -1,3 +1,7 @@
 import type { Domain } from '../domain'
+import { productRoutes } from './routes'
 
-export const productsDomain: Domain = {}
+export { Catalogue, currentCatalogue, loadCatalogue, publicProduct } from './catalogue'
+export { productsImporter } from './importer'
+
+export const productsDomain: Domain = { routes: productRoutes }

@@ -1,3 +1,4 @@
 import type { Domain } from '../domain'
+import { searchRoutes } from './routes'
 
-export const searchDomain: Domain = {}
+export const searchDomain: Domain = { routes: searchRoutes }

@@ -1,0 +1,122 @@
+import { open } from 'node:fs/promises'
+import { basename, resolve } from 'node:path'
+import { type Command, InvalidArgumentError } from 'commander'
+import { CommandError, type RunTask, type Terminal } from '../cli'
+import type { Context } from '../context'
+import type { Importer } from './importer'
+import { ImportReport, UnreadableFile } from './report'
+import { runImport, undoImport } from './run-import'
+import { imports } from './tables'
+
+const SKIPPED_ROWS_SHOWN = 200
+const JSON_OPTION = ['--json', 'print the result as JSON'] as const
+
+interface Flags {
+  encoding?: string
+  dryRun?: boolean
+  json?: boolean
+}
+
+function printReport(terminal: Terminal, report: ImportReport, id: number | undefined) {
+  const { read, stored, skipped, warnings, verdictChanges } = report.toJSON()
+  for (const { line, reason } of skipped.slice(0, SKIPPED_ROWS_SHOWN)) terminal.print(`Skipped line ${line}: ${reason}`)
+  if (skipped.length > SKIPPED_ROWS_SHOWN)
+    terminal.print(`And ${skipped.length - SKIPPED_ROWS_SHOWN} more: --json lists them all.`)
+  for (const warning of warnings) terminal.print(`Warning: ${warning}`)
+  if (id !== undefined)
+    return terminal.print(`Import ${id}: ${read} read, ${stored} stored, ${skipped.length} skipped.`)
+  terminal.print(`Dry run, so nothing is changed: ${read} read, ${stored} to store, ${skipped.length} skipped.`)
+  if (verdictChanges !== undefined)
+    terminal.print(`${verdictChanges} ${verdictChanges === 1 ? 'verdict' : 'verdicts'} would change.`)
+}
+
+async function importFile(context: Context, terminal: Terminal, importer: Importer, path: string, flags: Flags) {
+  const { encoding, dryRun: isDryRun = false, json, ...options } = flags
+  const file = await open(resolve(terminal.cwd, path)).catch((error: NodeJS.ErrnoException) => {
+    throw new CommandError(`Cannot open ${path}: ${error.code === 'ENOENT' ? 'there is no such file' : error.message}.`)
+  })
+  const report = new ImportReport()
+
+  async function* bytes() {
+    const stats = await file.stat()
+    if (stats.isDirectory()) throw new UnreadableFile('This is a folder, not a file.')
+    const stream = file.createReadStream()
+    for await (const chunk of stream) {
+      terminal.signal.throwIfAborted()
+      const share = stats.size ? `, ${Math.floor((100 * stream.bytesRead) / stats.size)}% of the file` : ''
+      terminal.progress(`Importing ${importer.kind}: ${report.read} rows${share}`)
+      yield chunk
+    }
+  }
+
+  try {
+    const request = { source: { bytes: bytes(), encoding }, fileName: basename(path), options, report, isDryRun }
+    const id = await runImport(context, importer, request, terminal.signal)
+    if (json) terminal.print(JSON.stringify({ ...report.toJSON(), id }))
+    else printReport(terminal, report, id)
+  } catch (error) {
+    throw error instanceof UnreadableFile ? new CommandError(`${path}: ${error.message} Nothing was imported.`) : error
+  } finally {
+    await file.close()
+  }
+}
+
+async function listImports({ db }: Context, terminal: Terminal, { json }: Flags) {
+  const items = await db.select().from(imports).orderBy(imports.id)
+  if (json) return terminal.print(JSON.stringify({ items }))
+  if (items.length === 0) terminal.print('Nothing has been imported yet.')
+  for (const { id, kind, importedAt, stored, skipped, fileName, undoneAt } of items) {
+    const when = `${importedAt.toISOString().slice(0, 16)}Z`
+    const outcome = `${stored} stored, ${skipped} skipped${undoneAt ? ', undone' : ''}`
+    terminal.print(`${String(id).padEnd(4)} ${kind.padEnd(11)} ${when}  ${fileName}  ${outcome}`)
+  }
+}
+
+function readId(text: string): number {
+  if (!/^\d{1,9}$/.test(text)) throw new InvalidArgumentError('Give the number that "import list" shows.')
+  return Number(text)
+}
+
+const importGroupOf = (program: Command) =>
+  program.commands.find(command => command.name() === 'import') ??
+  program.command('import').description('load a file of reference data, or list or undo imports')
+
+/** Adds `import KIND FILE` for each of a domain's importers. */
+export function addImportCommands(program: Command, run: RunTask, importers: Importer[]) {
+  for (const importer of importers) {
+    const command = importGroupOf(program)
+      .command(`${importer.kind} <file>`)
+      .description(importer.summary)
+      .option('--encoding <name>', 'the encoding of a text file, such as windows-1251 (default: UTF-8)')
+      .option('--dry-run', 'report what would happen, and change nothing')
+      .option(...JSON_OPTION)
+      .action((path: string, flags: Flags) =>
+        run((context, terminal) => importFile(context, terminal, importer, path, flags)),
+      )
+    for (const [flags, description] of Object.entries(importer.options ?? {})) command.option(flags, description)
+  }
+}
+
+export function addListCommand(program: Command, run: RunTask) {
+  importGroupOf(program)
+    .command('list')
+    .description('list the imports made so far')
+    .option(...JSON_OPTION)
+    .action((flags: Flags) => run((context, terminal) => listImports(context, terminal, flags)))
+}
+
+export function addUndoCommand(program: Command, run: RunTask, importers: Importer[]) {
+  importGroupOf(program)
+    .command('undo')
+    .description('take back an import of registry rows or letters')
+    .argument('<id>', 'its number in "import list"', readId)
+    .option(...JSON_OPTION)
+    .action((id: number, { json }: Flags) =>
+      run(async (context, terminal) => {
+        const { removed, kept } = await undoImport(context, importers, id)
+        if (json) return terminal.print(JSON.stringify({ id, removed, kept }))
+        terminal.print(`Import ${id} is undone. Rows removed: ${removed}.`)
+        if (kept > 0) terminal.print(`Rows that stay because another import holds them too: ${kept}.`)
+      }),
+    )
+}

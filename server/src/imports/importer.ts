@@ -1,0 +1,33 @@
+import type { Day } from '@sklyanka/core'
+import type { Context } from '../context'
+import type { Transaction } from '../database'
+import type { Ledger } from './ledger'
+import type { ImportReport } from './report'
+import type { Source } from './source'
+
+export interface ImportJob {
+  /** The whole import is this one transaction. A dry run rolls it back. */
+  tx: Transaction
+  context: Context
+  importId: number
+  source: Source
+  fileName: string
+  /** The values of the importer's own options. */
+  options: Record<string, string | undefined>
+  report: ImportReport
+  /** In Moscow. */
+  today: Day
+  isDryRun: boolean
+}
+
+/** One KIND of `sklyanka import KIND FILE`. A domain passes its own to `addImportCommands`. */
+export interface Importer {
+  kind: string
+  summary: string
+  /** Further options by their flags, such as `{'--partner <name>': 'their owner'}`. */
+  options?: Record<string, string>
+  /** Where its rows go, if an import of this kind can be undone. */
+  ledger?: Ledger
+  /** Stores the file and counts `report.stored`. Throws `UnreadableFile` to refuse it. */
+  run(job: ImportJob): Promise<void>
+}
