@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url'
-import manifest from '../package.json'
+import manifest from '../package.json' with { type: 'json' }
 
 // This file and the bundle both lie one folder below the package's root.
 export const migrationsFolder = fileURLToPath(new URL('../migrations', import.meta.url))

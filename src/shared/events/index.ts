@@ -13,4 +13,4 @@ export function createSignal<Value = void>() {
 }
 
 /** For work that nobody waits on and that is tried again later. */
-export const logFailure = (error: unknown) => console.warn(error)
+export const logFailure = (error: unknown) => void console.warn(error)

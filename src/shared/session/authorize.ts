@@ -2,7 +2,7 @@ import { type TokenPair, tokenPairSchema } from '@sklyanka/core'
 import { type InternalAxiosRequestConfig, isAxiosError } from 'axios'
 import { api, apiErrorOf } from '../api'
 import { logFailure } from '../events'
-import { clearTokens, readTokens, storeTokens } from './keychain'
+import { readTokens, storeTokens } from './keychain'
 import { getUser, isLoginLapsed, sessionReady, useSession } from './state'
 import { wipeLocalData } from './wipe'
 
@@ -30,10 +30,7 @@ async function addBearer(request: InternalAxiosRequestConfig) {
   return request
 }
 
-async function lapse() {
-  await useSession.save({ lapsed: true })
-  await clearTokens()
-}
+const lapse = () => useSession.save({ lapsed: true })
 
 async function renewTokens(userId: string, refusedHeader: unknown) {
   const tokens = await readTokens(userId)

@@ -4,7 +4,7 @@ import { onForeground } from '../clock'
 import { logFailure } from '../events'
 import { setStorageOwner } from '../storage'
 import { authorizeRequests } from './authorize'
-import { clearTokens, storeTokens } from './keychain'
+import { clearTokens, readTokens, storeTokens } from './keychain'
 import { syncProfile } from './profile'
 import { getUser, sessionReady, useSession } from './state'
 import { wipeLocalData } from './wipe'
@@ -16,7 +16,10 @@ export async function requestSignInCode(address: string, language: string) {
 }
 
 export async function signInWithCode(address: string, code: string) {
-  const { data } = await api.post('/auth/verify', { address, code }, { anonymous: true })
+  const former = getUser()
+  // A server restored from an older backup uses this to give the account its old id, which the phone's records carry.
+  const formerRefreshToken = former && (await readTokens(former.id).catch(logFailure))?.refreshToken
+  const { data } = await api.post('/auth/verify', { address, code, formerRefreshToken }, { anonymous: true })
   const { user, ...tokens } = signInReplySchema.parse(data)
   await storeTokens(user.id, tokens)
   await setStorageOwner(user.id)

@@ -6,7 +6,6 @@ import { currentLanguage } from '@/shared/i18n'
 import { requestSignInCode, signInWithCode } from '@/shared/session'
 
 export type Channel = 'email' | 'phone'
-export const CODE_LENGTH = 6
 
 const REFUSALS = [
   'invalid_address',

@@ -1,3 +1,4 @@
+import { MAX_ADDRESS_LENGTH } from '@sklyanka/core'
 import { useT } from '@/shared/i18n'
 import { useLoginLapsed } from '@/shared/session'
 import { Button, FormScreen, Segments, TextField } from '@/shared/ui'
@@ -50,7 +51,7 @@ export function AddressStep({ flow, typed, onChange }: AddressStepProps) {
         autoCapitalize='none'
         autoCorrect={false}
         enterKeyHint='send'
-        maxLength={254}
+        maxLength={MAX_ADDRESS_LENGTH}
         value={typed[channel]}
         onChangeText={text => handleChange({ [channel]: text })}
         onSubmitEditing={handleSend}

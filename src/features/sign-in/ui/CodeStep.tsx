@@ -1,8 +1,9 @@
+import { SIGN_IN_CODE_LENGTH } from '@sklyanka/core'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useT } from '@/shared/i18n'
 import { Button, FormScreen, Stack, TextField } from '@/shared/ui'
-import { CODE_LENGTH, type SignInFlow } from '../model/useSignIn'
+import type { SignInFlow } from '../model/useSignIn'
 import { ProblemBanner } from './ProblemBanner'
 import { ResendButton } from './ResendButton'
 import { StepHeading } from './StepHeading'
@@ -17,15 +18,15 @@ export function CodeStep({ flow, address, sentAt }: CodeStepProps) {
   const t = useT()
   const [code, setCode] = useState('')
   const channel = address.includes('@') ? 'email' : 'phone'
-  const isComplete = code.length === CODE_LENGTH
+  const isComplete = code.length === SIGN_IN_CODE_LENGTH
 
   const handleChangeText = (text: string) => {
     // No maxLength: it would cut a pasted "123 456" short.
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH)
+    const digits = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH)
     if (digits === code) return
     setCode(digits)
     flow.clearProblem()
-    if (digits.length === CODE_LENGTH) flow.verify(digits)
+    if (digits.length === SIGN_IN_CODE_LENGTH) flow.verify(digits)
   }
   const handleVerify = () => flow.verify(code)
   const handleResend = () => {

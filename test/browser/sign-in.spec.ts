@@ -1,0 +1,43 @@
+import { expect, test } from './support/test'
+
+test('signs in with a code sent by e-mail, after a wrong one', async ({ phone, page, backend }) => {
+  await phone.open()
+  await phone.go('SignIn')
+  await page.getByLabel('E-mail address').fill('not an address')
+  await page.getByRole('button', { name: 'Get a code' }).click()
+  await expect(page.getByText('Enter an address such as')).toBeVisible()
+
+  await page.getByLabel('E-mail address').fill(' Someone@Example.com ')
+  await page.getByRole('button', { name: 'Get a code' }).click()
+  await expect(page.getByText('We sent six digits to someone@example.com')).toBeVisible()
+  const code = backend.inbox.codeFor('someone@example.com')
+
+  await page.getByLabel('Code', { exact: true }).fill(code === '000000' ? '111111' : '000000')
+  await expect(page.getByText('Wrong or expired code')).toBeVisible()
+  await page.getByLabel('Code', { exact: true }).fill(`${code.slice(0, 3)} ${code.slice(3)}`)
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
+
+  await phone.restart()
+  expect(await phone.call('getUser')).toMatchObject({ authId: 'someone@example.com' })
+})
+
+test('signs in by phone, with a retry once the server is back and a resent code', async ({ phone, page, backend }) => {
+  await phone.setTime('2027-01-07T12:00:00+03:00')
+  await phone.open()
+  await phone.go('SignIn')
+  await page.getByRole('radio', { name: 'Phone' }).click()
+  await page.getByLabel('Phone number').fill('8 (900) 000-00-01')
+  await phone.goOffline()
+  await page.getByRole('button', { name: 'Get a code' }).click()
+  await expect(page.getByRole('alert')).toContainText('The server cannot be reached')
+
+  await phone.goOnline()
+  await page.getByRole('alert').getByRole('button').click()
+  await expect(page.getByRole('button', { name: /New code in/ })).toBeDisabled()
+  await phone.setTime('2027-01-07T12:05:00+03:00')
+  await page.getByRole('button', { name: 'Send a new code' }).click()
+  await expect(page.getByRole('button', { name: /New code in/ })).toBeVisible()
+
+  await page.getByLabel('Code', { exact: true }).fill(backend.inbox.codeFor('+79000000001'))
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
+})

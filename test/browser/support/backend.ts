@@ -1,0 +1,25 @@
+import { startInbox } from '../../../dev/inbox'
+import { servePreview } from '../../../dev/preview/serve'
+import { startTestServer } from '../../support/server'
+import { APP_FOLDER } from './global-setup'
+
+/** The real server on a fresh database, sending its codes over real SMTP and HTTP, and the app in front of it. */
+export async function startBackend() {
+  const inbox = await startInbox()
+  const server = await startTestServer({
+    SMTP_URL: inbox.smtpUrl,
+    MAIL_FROM: 'codes@sklyanka.example',
+    SMS_GATEWAY_URL: inbox.smsGatewayUrl,
+  })
+  const preview = await servePreview({ appFolder: APP_FOLDER, serverUrl: server.url })
+  return {
+    ...server,
+    inbox,
+    appUrl: preview.url,
+    async stop() {
+      await preview.close()
+      await Promise.all([server.stop(), inbox.close()])
+    },
+  }
+}
+export type Backend = Awaited<ReturnType<typeof startBackend>>
