@@ -32,3 +32,8 @@ export function startClock() {
     stopListening()
   }
 }
+
+export const onZoneChange = (listener: () => unknown) =>
+  useClock.subscribe(({ zone }, previous) => {
+    if (zone !== previous.zone) listener()
+  })
