@@ -1,4 +1,5 @@
-import { fromThousandths, readAmount, toThousandths, unitCodeOf } from '../amounts'
+import { fromThousandths, readAmount, toThousandths, type UnitCode, unitCodeOf } from '../amounts'
+import type { DosageForm } from '../products'
 import type { CabinetItem } from '../records'
 
 // The pharmacopoeia's standard dropper gives this for water. Real bottles differ, so the person confirms the figure.
@@ -28,3 +29,14 @@ export interface PackConversion {
 
 export const convertByPack = (amount: number, { from, to }: PackConversion): number =>
   fromThousandths(toThousandths((amount * to) / from))
+
+export const USUAL_UNITS: Record<DosageForm, UnitCode> = {
+  tablet: 'tablet',
+  capsule: 'capsule',
+  liquid: 'ml',
+  drops: 'ml',
+  spray: 'ml',
+  ointment: 'g',
+  injection: 'ampoule',
+  other: 'piece',
+}

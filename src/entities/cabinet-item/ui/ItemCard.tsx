@@ -11,10 +11,12 @@ import { MedicineLabel } from './MedicineLabel'
 
 interface ItemCardProps {
   item: CabinetItem
+  /** A line under the name, such as the day it runs out. */
+  remark?: string
   onPress: () => void
 }
 
-export function ItemCard({ item, onPress }: ItemCardProps) {
+export function ItemCard({ item, remark, onPress }: ItemCardProps) {
   const t = useT()
   const format = useFormat()
   const { tints } = useTheme()
@@ -37,6 +39,7 @@ export function ItemCard({ item, onPress }: ItemCardProps) {
   return (
     <Card onPress={onPress} tone={alarm} footer={footer}>
       <MedicineLabel brief medicine={item} tone={alarm ?? (standing.expiry === 'expired' ? 'red' : 'green')}>
+        {remark ? <Text variant='small'>{remark}</Text> : null}
         {place && (
           <Row gap='xs'>
             <Icon name={placeIcons[place.kind]} size={16} color={tints[place.tint].text} />

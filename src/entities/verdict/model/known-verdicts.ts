@@ -6,6 +6,7 @@ import {
   packKey,
   withNewsTold,
 } from '@sklyanka/core'
+import { isEqual, mapValues } from 'es-toolkit'
 import { createPersistedStore } from '@/shared/storage'
 
 type Pack = Pick<CabinetItem, 'gtin' | 'batch'>
@@ -22,7 +23,13 @@ export const useKnownVerdicts = () => useStore(state => state.known)
 export const useItemVerdict = (item: Pack | undefined) => useStore(state => item && state.known[packKey(item)])
 export const getItemVerdict = (item: Pack | undefined) => item && useStore.getState().known[packKey(item)]
 
-export const onVerdictsChange = (listener: () => unknown) => useStore.subscribe(() => void listener())
+const verdictsIn = (known: KnownVerdicts) => mapValues(known, ({ verdict }) => verdict)
+
+/** Stays quiet when a check only confirms what was known. */
+export const onVerdictsChange = (listener: () => unknown) =>
+  useStore.subscribe((state, previous) => {
+    if (!isEqual(verdictsIn(state.known), verdictsIn(previous.known))) listener()
+  })
 
 export const changeKnownVerdicts = (change: (known: KnownVerdicts) => KnownVerdicts) =>
   useStore.save(({ known }) => ({ known: change(known) }))

@@ -1,0 +1,56 @@
+import fc from 'fast-check'
+import { type CheckResult, type Verdict, verdictSchema } from '../verdicts'
+import { hasStaleSources, type KnownVerdict, learnVerdict, packKey, verdictNews, withdrawalOf, withNewsTold } from '.'
+
+const answerOf = (verdict: Verdict): CheckResult => ({ gtin: '', batch: '', verdict, products: [], cautions: [] })
+
+function follow(verdicts: Verdict[]) {
+  let known: KnownVerdict | undefined
+  const news = verdicts.flatMap(verdict => {
+    const learnt = learnVerdict(known, answerOf(verdict), '2027-01-07T09:00:00.000Z')
+    known = withNewsTold(learnt)
+    return verdictNews(learnt) ?? []
+  })
+  return { news, known }
+}
+
+it('tells of a suspension, its lifting and a later recall once each', () => {
+  const { news, known } = follow([
+    'approved',
+    'suspended',
+    'suspended',
+    'not_found',
+    'approved',
+    'recalled',
+    'recalled',
+  ])
+  expect(news).toEqual(['suspended', 'lifted', 'recalled'])
+  expect(known?.lifted).toBeUndefined()
+})
+
+it('keeps the news of a lifting through later checks', () => {
+  expect(follow(['suspended', 'approved', 'approved']).known?.lifted).toBe('suspended')
+})
+
+it('has exactly one piece of news for each change of withdrawal', () => {
+  fc.assert(
+    fc.property(fc.array(fc.constantFrom(...verdictSchema.options)), verdicts => {
+      const states = verdicts.map(verdict => withdrawalOf({ verdict }))
+      const changes = states.filter((state, index) => state !== states[index - 1])
+      expect(follow(verdicts).news).toEqual(changes.map(state => state ?? 'lifted'))
+    }),
+  )
+})
+
+it('takes two spellings of a pack for one', () => {
+  expect(packKey({ gtin: '4600000000015', batch: 'ав 12' })).toBe(packKey({ gtin: '04600000000015', batch: 'AB12' }))
+})
+
+it('warns of old or absent data, unless the batch is known to be withdrawn', () => {
+  const isStale = (verdict: Verdict, registryAsOf?: string, lettersAsOf?: string) =>
+    hasStaleSources({ ...answerOf(verdict), registryAsOf, lettersAsOf }, '2027-01-31')
+  expect(isStale('approved', '2027-01-01')).toBe(false)
+  expect(isStale('approved', '2027-01-30', '2026-12-31')).toBe(true)
+  expect(isStale('not_found')).toBe(true)
+  expect(isStale('recalled', '2020-01-01')).toBe(false)
+})

@@ -1,0 +1,37 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
+import { useCallback, useEffect } from 'react'
+import { changeCheck, useCheck } from '@/entities/pack-check'
+import { useOnline } from '@/shared/api'
+import { logFailure } from '@/shared/events'
+import { askNotificationPermission } from '@/shared/notifications'
+import { answerCheck, markCheckOnScreen } from './answer'
+
+/** A check for its screen, which asks the server again whenever it opens or the person returns to the app. */
+export function useLiveCheck(id: string) {
+  const check = useCheck(id)
+  const isOnline = useOnline()
+  const { isError, isFetching, refetch } = useQuery({
+    queryKey: ['check', id, check?.askedAt],
+    queryFn: () => answerCheck(id).then(() => null),
+    gcTime: 0,
+  })
+  const isUnanswered = isError || !isOnline
+  const isLeftPending = !!check?.pending && isUnanswered
+
+  useFocusEffect(
+    useCallback(() => {
+      const unmark = markCheckOnScreen(id)
+      return () => {
+        unmark()
+        changeCheck(id, { unread: false }).catch(logFailure)
+      }
+    }, [id]),
+  )
+
+  useEffect(() => {
+    if (isLeftPending) askNotificationPermission().catch(logFailure)
+  }, [isLeftPending])
+
+  return { check, isUnanswered, isAsking: isFetching, askAgain: () => void refetch() }
+}

@@ -1,0 +1,30 @@
+import { describeProduct } from '@/entities/cabinet-item'
+import { changeCheck, type PackCheck } from '@/entities/pack-check'
+import { useT } from '@/shared/i18n'
+import { ChoiceCards, Stack, Text, trySaving } from '@/shared/ui'
+
+interface ProductChoiceProps {
+  check: PackCheck
+}
+
+/** Draws nothing unless the barcode names several medicines. */
+export function ProductChoice({ check }: ProductChoiceProps) {
+  const t = useT()
+  const products = check.answer?.products ?? []
+  if (products.length < 2) return null
+  return (
+    <Stack gap='sm'>
+      <Text variant='strong'>{t('scan.result.pick')}</Text>
+      <ChoiceCards
+        label={t('scan.result.pick')}
+        options={products.map(product => ({
+          value: product.id,
+          label: product.tradeName,
+          hint: describeProduct(product),
+        }))}
+        value={check.productId}
+        onChange={productId => trySaving(() => changeCheck(check.id, { productId }))}
+      />
+    </Stack>
+  )
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react'
+import { ActivityIndicator, StyleSheet } from 'react-native'
+import { spacing, type Tone, useTheme } from '@/shared/theme'
+import { Gradient, Icon, type IconName, Stack, Text, useAnnouncement } from '@/shared/ui'
+
+interface VerdictBannerProps {
+  tone: Tone
+  /** Without one, the banner shows that the answer is on its way. */
+  icon?: IconName
+  title: string
+  text: string | undefined
+  children?: ReactNode
+}
+
+export function VerdictBanner({ tone, icon, title, text, children }: VerdictBannerProps) {
+  const { colors } = useTheme()
+  useAnnouncement(title)
+  return (
+    <Gradient tone={tone} role='region' aria-label={title} style={styles.banner}>
+      <Stack gap='xs' align='center'>
+        {icon ? (
+          <Icon name={icon} size={52} tone='onFill' />
+        ) : (
+          <ActivityIndicator aria-hidden size='large' color={colors.onFill} style={styles.spinner} />
+        )}
+        <Text role='heading' variant='title' tone='onFill' centered maxFontSizeMultiplier={1.25}>
+          {title}
+        </Text>
+        {text ? (
+          <Text variant='strong' tone='onFill' centered>
+            {text}
+          </Text>
+        ) : null}
+        {children}
+      </Stack>
+    </Gradient>
+  )
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.md, paddingVertical: 20 },
+  spinner: { height: 52 },
+})

@@ -1,0 +1,89 @@
+import { type CheckResult, expiryStateOf, medicineOfProduct, printedGtin } from '@sklyanka/core'
+import { compact } from 'es-toolkit'
+import { MedicineLabel } from '@/entities/cabinet-item'
+import { expiryOfCheck, type PackCheck, productOfCheck } from '@/entities/pack-check'
+import { verdictLooks } from '@/entities/verdict'
+import { useToday } from '@/shared/clock'
+import { useFormat, useT } from '@/shared/i18n'
+import { Divider, HeroCard, KeyValueRow, Text } from '@/shared/ui'
+import { BatchRow } from './BatchRow'
+import { ProductChoice } from './ProductChoice'
+import { VerdictBanner } from './VerdictBanner'
+
+function AnswerBanner({ verdict, statusDate, reason }: CheckResult) {
+  const t = useT()
+  const format = useFormat()
+  const look = { ...verdictLooks[verdict], title: t(`recall.verdicts.${verdict}`) }
+  if (verdict === 'approved' || verdict === 'not_found')
+    return <VerdictBanner {...look} text={t(`scan.result.summary.${verdict}`)} />
+  return (
+    <VerdictBanner {...look} text={statusDate && t(`recall.${verdict}.since`, { day: format.day(statusDate) })}>
+      {reason ? (
+        <Text tone='onFill' centered>
+          {t('recall.reason', { reason })}
+        </Text>
+      ) : null}
+    </VerdictBanner>
+  )
+}
+
+interface VerdictCardProps {
+  check: PackCheck
+  /** The server was asked and gave no answer. */
+  isUnanswered: boolean
+  onCorrectBatch: (batch: string) => void
+}
+
+export function VerdictCard({ check, isUnanswered, onCorrectBatch }: VerdictCardProps) {
+  const t = useT()
+  const format = useFormat()
+  const today = useToday()
+  const { answer } = check
+  const product = productOfCheck(check)
+  const expiry = expiryOfCheck(check)
+  const isExpired = expiryStateOf({ expiry }, today) === 'expired'
+
+  const waitingBanner = isUnanswered ? (
+    <VerdictBanner
+      {...verdictLooks.pending}
+      title={t('recall.verdicts.pending')}
+      text={t('scan.result.summary.pending')}
+    />
+  ) : (
+    <VerdictBanner tone='blue' title={t('scan.result.checking')} text={t('scan.result.checkingText')} />
+  )
+  const banners = (
+    <>
+      {answer ? <AnswerBanner {...answer} /> : waitingBanner}
+      {expiry && isExpired && (
+        <VerdictBanner
+          tone='red'
+          icon='calendar-remove'
+          title={t('scan.result.expired')}
+          text={t('scan.result.expiredOn', { day: format.day(expiry) })}
+        />
+      )}
+    </>
+  )
+
+  return (
+    <HeroCard banner={banners}>
+      <ProductChoice check={check} />
+      {product && answer?.products.length === 1 && <MedicineLabel medicine={medicineOfProduct(product)} tone='grey' />}
+      {answer?.products.length === 0 && <Text variant='heading'>{t('scan.entry.unknown')}</Text>}
+      <KeyValueRow
+        label={t('scan.result.manufacturer')}
+        value={compact([product?.manufacturer, product?.country]).join(', ')}
+      />
+      {!product && <KeyValueRow label={t('scan.entry.barcode')} value={printedGtin(check.gtin)} />}
+      <BatchRow batch={check.batch} onCorrect={onCorrectBatch} />
+      {!isExpired && <KeyValueRow label={t('scan.result.expiry')} value={expiry && format.day(expiry)} />}
+      {(answer || isUnanswered) && (
+        <>
+          <Divider />
+          <Text>{t(`scan.result.advice.${answer?.verdict ?? 'pending'}`)}</Text>
+        </>
+      )}
+    </HeroCard>
+  )
+}

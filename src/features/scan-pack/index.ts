@@ -1,0 +1,3 @@
+export * from './ui/CameraTrouble'
+export * from './ui/PackEntryForm'
+export * from './ui/Viewfinder'

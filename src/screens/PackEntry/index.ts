@@ -1,0 +1,1 @@
+export { PackEntryScreen } from './PackEntryScreen'

@@ -1,0 +1,45 @@
+import { awaitsAttention, CheckCard, forgetChecks, useChecks } from '@/entities/pack-check'
+import { useT } from '@/shared/i18n'
+import type { ScreenProps } from '@/shared/navigation'
+import { Button, confirm, Disclaimer, EmptyState, ListScreen, Stack, trySaving } from '@/shared/ui'
+
+export function RecentChecksScreen({ navigation }: ScreenProps<'RecentChecks'>) {
+  const t = useT()
+  const checks = useChecks()
+
+  async function handleClear() {
+    const question = { title: t('scan.recent.clearQuestion'), message: t('scan.recent.clearText') }
+    if (await confirm({ ...question, confirmLabel: t('common.clear'), destructive: true }))
+      await trySaving(() => forgetChecks(check => !awaitsAttention(check)))
+  }
+
+  const ending = (
+    <Stack>
+      {!checks.every(awaitsAttention) && <Button variant='text' label={t('scan.recent.clear')} onPress={handleClear} />}
+      <Disclaimer />
+    </Stack>
+  )
+
+  return (
+    <ListScreen
+      data={checks}
+      keyExtractor={check => check.id}
+      renderItem={({ item }) => (
+        <CheckCard check={item} onPress={() => navigation.navigate('CheckResult', { checkId: item.id })} />
+      )}
+      ListFooterComponent={checks.length ? ending : null}
+      empty={
+        <EmptyState
+          icon='history'
+          title={t('scan.recent.empty')}
+          hint={t('scan.recent.emptyHint')}
+          action={{
+            label: t('scan.recent.scan'),
+            icon: 'barcode-scan',
+            onPress: () => navigation.popTo('Scanner', {}, { merge: true }),
+          }}
+        />
+      }
+    />
+  )
+}

@@ -1,0 +1,1 @@
+export { RecentChecksScreen } from './RecentChecksScreen'

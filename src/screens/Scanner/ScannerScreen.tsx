@@ -1,0 +1,38 @@
+import type { PackCode } from '@sklyanka/core'
+import { useLayoutEffect, useState } from 'react'
+import { askForCheck } from '@/features/check-pack'
+import { CameraTrouble, PackEntryForm, Viewfinder } from '@/features/scan-pack'
+import { useT } from '@/shared/i18n'
+import type { ScreenProps } from '@/shared/navigation'
+import { usePermission } from '@/shared/permissions'
+
+export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
+  const t = useT()
+  const { intent = 'check', placeId } = route.params ?? {}
+  const permission = usePermission('camera')
+  const [hasFailed, setHasFailed] = useState(false)
+  const state = hasFailed ? 'unavailable' : permission.state
+  const trouble = state === 'granted' ? undefined : state
+
+  useLayoutEffect(() => navigation.setOptions({ headerShown: !!trouble }), [navigation, trouble])
+
+  async function handlePack({ batch, ...code }: PackCode) {
+    if (!batch) return navigation.navigate('PackEntry', { code, placeId })
+    navigation.navigate('CheckResult', { checkId: await askForCheck({ ...code, batch }), placeId })
+  }
+
+  if (trouble) {
+    const handleRetry = hasFailed ? () => setHasFailed(false) : permission.askAgain
+    return <PackEntryForm notice={<CameraTrouble state={trouble} onRetry={handleRetry} />} onCheck={handlePack} />
+  }
+
+  return (
+    <Viewfinder
+      title={t(`scan.camera.${intent}`)}
+      allowed={state === 'granted'}
+      onPack={handlePack}
+      onManualEntry={() => navigation.navigate('PackEntry', { placeId })}
+      onFailure={() => setHasFailed(true)}
+    />
+  )
+}
