@@ -1,1 +1,7 @@
-export function startCabinetServices() {}
+import { startPendingChecks } from '@/features/check-pack'
+import { startRecallWatch } from '@/features/watch-recalls'
+
+export function startCabinetServices() {
+  startPendingChecks()
+  startRecallWatch()
+}

@@ -1,0 +1,5 @@
+export * from './model/use-add-actions'
+export * from './model/use-cabinet-list'
+export * from './ui/CabinetAlerts'
+export * from './ui/CabinetControls'
+export * from './ui/NoItems'

@@ -1,0 +1,65 @@
+import { CABINET_FILTERS, CABINET_SORTS } from '@sklyanka/core'
+import { ScrollView, StyleSheet } from 'react-native'
+import { placeIcons, usePlaces } from '@/entities/place'
+import { useT } from '@/shared/i18n'
+import { spacing, useTheme } from '@/shared/theme'
+import { Chip, IconButton, OptionSheet, Row, SearchField, Segments, Stack, useSheet } from '@/shared/ui'
+import { type CabinetView, useCabinetSort } from '../model/use-cabinet-list'
+
+interface CabinetControlsProps {
+  view: CabinetView
+  onChange: (change: Partial<CabinetView>) => void
+}
+
+export function CabinetControls({ view, onChange }: CabinetControlsProps) {
+  const t = useT()
+  const { tints } = useTheme()
+  const places = usePlaces()
+  const { sort } = useCabinetSort()
+  const sortSheet = useSheet()
+  const choiceOf = (placeId?: string) => ({ selected: view.placeId === placeId, onPress: () => onChange({ placeId }) })
+
+  return (
+    <Stack gap='sm'>
+      <Row>
+        <Stack grow>
+          <SearchField label={t('cabinet.search')} value={view.query} onChangeText={query => onChange({ query })} />
+        </Stack>
+        <IconButton icon='sort' variant='tinted' size={50} label={t('cabinet.sort.title')} onPress={sortSheet.open} />
+      </Row>
+      <Segments
+        label={t('cabinet.title')}
+        options={CABINET_FILTERS.map(value => ({ value, label: t(`cabinet.filters.${value}`) }))}
+        value={view.filter}
+        onChange={filter => onChange({ filter })}
+      />
+      {places.length > 1 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps='handled'
+          style={styles.strip}
+        >
+          <Row role='radiogroup' aria-label={t('cabinet.places.title')} style={styles.places}>
+            <Chip role='radio' tone='grey' label={t('cabinet.places.everywhere')} {...choiceOf()} />
+            {places.map(({ id, name, kind, tint }) => (
+              <Chip key={id} role='radio' label={name} icon={placeIcons[kind]} swatch={tints[tint]} {...choiceOf(id)} />
+            ))}
+          </Row>
+        </ScrollView>
+      )}
+      <OptionSheet
+        title={t('cabinet.sort.title')}
+        options={CABINET_SORTS.map(value => ({ value, label: t(`cabinet.sort.${value}`) }))}
+        value={sort}
+        onChange={chosen => useCabinetSort.setState({ sort: chosen })}
+        {...sortSheet.props}
+      />
+    </Stack>
+  )
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -spacing.gutter },
+  places: { paddingHorizontal: spacing.gutter },
+})

@@ -1,0 +1,36 @@
+import { omit } from 'es-toolkit'
+import { useT } from '@/shared/i18n'
+import { useSyncStatus } from '@/shared/records'
+import { EmptyState, LoadingState } from '@/shared/ui'
+import { useAddActions } from '../model/use-add-actions'
+import type { CabinetView } from '../model/use-cabinet-list'
+
+interface NoItemsProps {
+  view: CabinetView
+  isCabinetEmpty: boolean
+  onShowAll: () => void
+}
+
+export function NoItems({ view: { filter, query, placeId }, isCabinetEmpty, onShowAll }: NoItemsProps) {
+  const t = useT()
+  const { lastSyncedAt, syncing, problem } = useSyncStatus()
+  const [action, secondaryAction] = useAddActions(placeId).map(add => omit(add, ['hint']))
+  const adding = { icon: 'medical-bag', action, secondaryAction } as const
+  const showAll = { label: t('cabinet.empty.showAll'), onPress: onShowAll }
+
+  // On a new phone the cabinet is not empty, only not fetched yet.
+  if (isCabinetEmpty && !lastSyncedAt && syncing && !problem) return <LoadingState />
+  if (isCabinetEmpty) return <EmptyState {...adding} title={t('cabinet.empty.title')} hint={t('cabinet.empty.hint')} />
+  if (query.trim())
+    return (
+      <EmptyState
+        icon='magnify'
+        tone='grey'
+        title={t('common.nothingFound.title')}
+        hint={t('cabinet.empty.searchHint')}
+        action={showAll}
+      />
+    )
+  if (filter === 'all') return <EmptyState {...adding} title={t('cabinet.empty.all')} />
+  return <EmptyState icon='check-circle-outline' title={t(`cabinet.empty.${filter}`)} action={showAll} />
+}

@@ -1,0 +1,21 @@
+import { type CabinetItem, itemName } from '@sklyanka/core'
+import { endOrDeleteSchedulesOf } from '@/features/manage-schedule'
+import { t } from '@/shared/i18n'
+import { commitChanges } from '@/shared/records'
+import { confirm, showToast, trySaving } from '@/shared/ui'
+
+/** Asks first, and says whether the item is gone. */
+export async function askAndDeleteItem(item: CabinetItem): Promise<boolean> {
+  const scheduleChanges = await endOrDeleteSchedulesOf(item.id)
+  if (!scheduleChanges) return false
+  const question = {
+    title: t('cabinet.item.deleteQuestion', { name: itemName(item) }),
+    message: t('cabinet.item.deleteText'),
+  }
+  // The question about its schedules, where there was one, stands for this one.
+  if (!scheduleChanges.length && !(await confirm({ ...question, destructive: true }))) return false
+
+  const isDeleted = await trySaving(() => commitChanges([...scheduleChanges, { kind: 'cabinet', delete: item.id }]))
+  if (isDeleted) showToast(t('common.deleted'))
+  return isDeleted
+}

@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import {
+  type CabinetItem,
+  countingOfProduct,
+  itemFormSchema,
+  type ItemFormValues,
+  itemFormValuesOf,
+  medicineOfProduct,
+  placeIdOf,
+  type Product,
+  scheduledAmountsOf,
+} from '@sklyanka/core'
+import { useMemo, useState } from 'react'
+import { useForm } from 'react-hook-form'
+import { useT } from '@/shared/i18n'
+import type { Routes } from '@/shared/navigation'
+import { getRecords, newId, useRecords, useStock } from '@/shared/records'
+import { trySaving } from '@/shared/ui'
+import { addItem, changeItem } from './save-item'
+
+export function formValuesOfProduct(product: Product, rest: Partial<CabinetItem> = {}) {
+  const counting = countingOfProduct(product, getRecords('cabinet'))
+  return itemFormValuesOf({ ...medicineOfProduct(product), ...counting, ...rest }, counting.packQty)
+}
+
+export function useItemForm(item: CabinetItem | undefined, { pack, placeId }: Routes['ItemEdit'] = {}) {
+  const t = useT()
+  const stock = useStock()
+  const places = useRecords('places')
+  const schedules = useRecords('schedules')
+  const [id] = useState(() => item?.id ?? newId())
+  const scheduledAmounts = useMemo(
+    () => scheduledAmountsOf(schedules.filter(({ itemId }) => itemId === id)),
+    [id, schedules],
+  )
+
+  const [prefilled] = useState(() => {
+    const { product, ...code } = pack ?? {}
+    return product ? formValuesOfProduct(product, { ...code, placeId }) : itemFormValuesOf({ ...code, placeId })
+  })
+  const before = item
+    ? itemFormValuesOf({ ...item, placeId: placeIdOf(item, places) }, stock.get(id), scheduledAmounts)
+    : prefilled
+
+  // A dose or another phone may change the item while its form is open: untouched fields follow.
+  const form = useForm<ItemFormValues>({
+    defaultValues: before,
+    values: before,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+    resolver: zodResolver(itemFormSchema(fault => t(`cabinet.item.faults.${fault}`), item?.unit)),
+  })
+
+  function fill(values: Partial<ItemFormValues>) {
+    for (const [name, value] of Object.entries(values))
+      form.setValue(name as keyof ItemFormValues, value, {
+        shouldDirty: true,
+        shouldValidate: form.formState.isSubmitted,
+      })
+  }
+
+  const saveThen = (onSaved: (id: string, values: ItemFormValues) => void) =>
+    form.handleSubmit(async after => {
+      const write = () => (item ? changeItem(item, before, after) : addItem(id, pack ? 'scan' : 'manual', after))
+      if (await trySaving(write)) onSaved(id, after)
+    })
+
+  return { form, before, isNew: !item, scheduledAmounts, fill, saveThen }
+}
+
+export type ItemEditor = ReturnType<typeof useItemForm>

@@ -1,0 +1,100 @@
+import { DOSAGE_FORMS, type DosageForm, MAX_NAME_LENGTH, type Product, readGtin, USUAL_UNITS } from '@sklyanka/core'
+import { compact, pick } from 'es-toolkit'
+import { useState } from 'react'
+import { useWatch } from 'react-hook-form'
+import { Keyboard } from 'react-native'
+import { describeMedicine, describeProduct, formIcons } from '@/entities/cabinet-item'
+import { useBarcodeLookup } from '@/entities/verdict'
+import { useFormat, useT } from '@/shared/i18n'
+import { Card, FormTextField, IconButton, MenuRow, Row, RowLabel, SelectField, Text } from '@/shared/ui'
+import { formValuesOfProduct, type ItemEditor } from '../model/use-item-form'
+import { useSuggestions } from '../model/use-suggestions'
+
+const UNLINKED = { productId: '', productName: '', inn: '', manufacturer: '', formName: '', strength: '', gtin: '' }
+const PRODUCT_FIELDS = Object.keys(UNLINKED) as (keyof typeof UNLINKED)[]
+const COUNTING_FIELDS = ['unit', 'packQty', 'remaining', 'lowStockAt', 'daysAfterOpening'] as const
+
+export function MedicineFields({ form: { control, getValues }, before, isNew, fill }: ItemEditor) {
+  const t = useT()
+  const format = useFormat()
+  const values = useWatch({ control })
+  const [typedName, setTypedName] = useState('')
+  const byName = useSuggestions(values.productId ? '' : typedName)
+  // A pack that was added offline has a barcode and no product yet.
+  const byBarcode =
+    useBarcodeLookup(values.productId || !values.gtin ? undefined : readGtin(before.gtin)).data?.items ?? []
+  const suggestions = byBarcode.length ? byBarcode : byName
+  const isUncounted = isNew && !values.remaining
+
+  function handlePick(product: Product) {
+    const picked = formValuesOfProduct(product)
+    fill({ ...pick(picked, ['name', 'form', ...PRODUCT_FIELDS]), gtin: getValues('gtin') || picked.gtin })
+    if (isUncounted) fill(pick(picked, COUNTING_FIELDS))
+    Keyboard.dismiss()
+  }
+
+  function handleUnlink() {
+    fill({ ...UNLINKED, ...(isNew && { packQty: '', remaining: '', lowStockAt: '', daysAfterOpening: '' }) })
+    setTypedName(getValues('name'))
+  }
+
+  function handleFormChange(form: DosageForm) {
+    if (form !== values.form) fill({ form, formName: '', ...(isUncounted && { unit: USUAL_UNITS[form] }) })
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name='name'
+        label={t('cabinet.item.name')}
+        maxLength={MAX_NAME_LENGTH}
+        autoCorrect={false}
+        onChangeText={setTypedName}
+      />
+      {suggestions.length > 0 && (
+        <Card role='group' aria-label={t('cabinet.item.suggestions')}>
+          <Text variant='label' tone='secondary'>
+            {t('cabinet.item.suggestions')}
+          </Text>
+          {suggestions.map(product => (
+            <MenuRow
+              key={product.id}
+              ruled={false}
+              icon={formIcons[product.form]}
+              title={product.tradeName}
+              hint={describeProduct(product)}
+              onPress={() => handlePick(product)}
+            />
+          ))}
+        </Card>
+      )}
+      {values.productId ? (
+        <Card>
+          <Row>
+            <RowLabel
+              title={compact([values.name !== values.productName && values.productName, describeMedicine(values)]).join(
+                ' · ',
+              )}
+              hint={compact([values.inn, values.manufacturer]).join(' · ')}
+            />
+            <IconButton icon='link-variant-off' tone='grey' label={t('cabinet.item.unlink')} onPress={handleUnlink} />
+          </Row>
+        </Card>
+      ) : (
+        <FormTextField
+          control={control}
+          name='strength'
+          label={t('cabinet.item.strength')}
+          maxLength={MAX_NAME_LENGTH}
+        />
+      )}
+      <SelectField
+        label={t('cabinet.item.form')}
+        options={DOSAGE_FORMS.map(form => ({ value: form, label: format.form(form), icon: formIcons[form] }))}
+        value={values.form}
+        onChange={handleFormChange}
+      />
+    </>
+  )
+}

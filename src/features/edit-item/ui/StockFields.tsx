@@ -1,0 +1,58 @@
+import { doseFieldOf, isSameUnit, UNIT_CODES, unitCodeOf } from '@sklyanka/core'
+import { uniq } from 'es-toolkit'
+import { useWatch } from 'react-hook-form'
+import { useFormat, useT } from '@/shared/i18n'
+import { AlertCard, FormTextField, SectionTitle, SelectField } from '@/shared/ui'
+import { useAmounts } from '../model/use-amounts'
+import type { ItemEditor } from '../model/use-item-form'
+
+const codeOrWording = (unit: string) => unitCodeOf(unit) ?? unit
+
+export function StockFields(editor: ItemEditor) {
+  const t = useT()
+  const format = useFormat()
+  const { form, before, scheduledAmounts } = editor
+  const unit = useWatch({ control: form.control, name: 'unit' })
+  const { packQtyIs, changeUnit, followPackQty, keepRemaining, keepLowStock } = useAmounts(editor)
+  const units = uniq([...UNIT_CODES, ...[before.unit, unit].map(codeOrWording)])
+  const amount = { control: form.control, inputMode: 'decimal', maxLength: 12, suffix: format.unit(unit) } as const
+  const amountsToRestate = isSameUnit(unit, before.unit) ? [] : scheduledAmounts
+
+  return (
+    <>
+      <SectionTitle title={t('cabinet.item.stock')} />
+      <SelectField
+        label={t('cabinet.item.unit')}
+        options={units.map(value => ({ value, label: format.unit(value) }))}
+        value={codeOrWording(unit)}
+        onChange={changeUnit}
+      />
+      <FormTextField
+        {...amount}
+        name='packQty'
+        label={t('cabinet.item.packQty')}
+        hint={packQtyIs && t(`cabinet.item.packQtyHints.${packQtyIs}`)}
+        onChangeText={followPackQty}
+      />
+      <FormTextField {...amount} name='remaining' label={t('cabinet.item.remaining')} onChangeText={keepRemaining} />
+      <FormTextField
+        {...amount}
+        name='lowStockAt'
+        label={t('cabinet.item.lowStockAt')}
+        hint={t('cabinet.item.lowStockHint')}
+        onChangeText={keepLowStock}
+      />
+      {amountsToRestate.length > 0 && (
+        <AlertCard announce tone='amber' title={t('cabinet.item.dosesTitle')} message={t('cabinet.item.dosesText')} />
+      )}
+      {amountsToRestate.map(dose => (
+        <FormTextField
+          key={dose}
+          {...amount}
+          name={`doses.${doseFieldOf(dose)}`}
+          label={t('cabinet.item.doseInPlaceOf', { amount: format.amount(dose, before.unit) })}
+        />
+      ))}
+    </>
+  )
+}

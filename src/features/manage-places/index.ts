@@ -1,0 +1,3 @@
+export * from './ui/PlaceCard'
+export * from './ui/PlaceCards'
+export * from './ui/PlaceSheet'

@@ -1,0 +1,3 @@
+export * from './model/watch'
+export * from './ui/RecallAlerts'
+export * from './ui/WatchStatus'

@@ -1,0 +1,64 @@
+import { type CabinetItem, itemName, packKey, toInstant, verdictNews, withdrawalOf } from '@sklyanka/core'
+import { uniqBy } from 'es-toolkit'
+import {
+  changeItemVerdict,
+  changeKnownVerdicts,
+  fetchVerdicts,
+  getItemVerdict,
+  onVerdictsChange,
+  rememberVerdicts,
+  verdictsReady,
+  wordNews,
+} from '@/entities/verdict'
+import { onReconnect } from '@/shared/api'
+import { onBackgroundTurn } from '@/shared/background'
+import { onForeground } from '@/shared/clock'
+import { languageReady } from '@/shared/i18n'
+import { showNotice } from '@/shared/notifications'
+import { getRecords, onRecordsChange, onSynced, recordsReady } from '@/shared/records'
+import { getUser } from '@/shared/session'
+import { oneAtATime } from './one-at-a-time'
+
+const hasBarcode = (item: CabinetItem): item is CabinetItem & { gtin: string } => !!item.gtin
+
+// A pack with no batch is asked about too: a letter can withdraw every batch of a medicine.
+const packsAtHome = () => uniqBy(getRecords('cabinet').filter(hasBarcode), packKey)
+
+let askedAbout = new Set<string>()
+
+const tellNews = oneAtATime(async () => {
+  await Promise.all([recordsReady(), languageReady()])
+  for (const item of packsAtHome()) {
+    const verdict = getItemVerdict(item)
+    const news = verdict && verdictNews(verdict)
+    if (!news) continue
+    // Shown before it is marked as told: if the app dies in between, the same id replaces it rather than adds to it.
+    const notice = { id: `recall/${packKey(item)}`, ...wordNews(news, itemName(item), item.batch) }
+    await showNotice({ ...notice, screen: 'ItemEdit', params: { itemId: item.id } })
+    await changeItemVerdict(item, latest => ({ ...latest, told: withdrawalOf(verdict) }))
+  }
+})
+
+const checkPacksAtHome = oneAtATime(async () => {
+  await Promise.all([recordsReady(), verdictsReady()])
+  const [userId, packs] = [getUser()?.id, packsAtHome()]
+  askedAbout = new Set(packs.map(packKey))
+  const answers = await fetchVerdicts(packs).catch(() => [])
+  if (answers.length && getUser()?.id === userId) {
+    await rememberVerdicts(answers, toInstant(Date.now()))
+    const atHome = new Set(packsAtHome().map(packKey))
+    await changeKnownVerdicts(known =>
+      Object.fromEntries(Object.entries(known).filter(([key, { told }]) => told || atHome.has(key))),
+    )
+  }
+  await tellNews()
+})
+
+export function startRecallWatch() {
+  for (const on of [onForeground, onReconnect, onSynced, onBackgroundTurn]) on(checkPacksAtHome)
+  onRecordsChange(kinds => {
+    if (kinds.includes('cabinet') && packsAtHome().some(item => !askedAbout.has(packKey(item)))) void checkPacksAtHome()
+  })
+  onVerdictsChange(tellNews)
+  void checkPacksAtHome()
+}

@@ -1,0 +1,27 @@
+import { useLayoutEffect } from 'react'
+import { useT } from '@/shared/i18n'
+import type { ScreenProps } from '@/shared/navigation'
+import { useRecord } from '@/shared/records'
+import { EmptyState, Screen } from '@/shared/ui'
+import { ItemForm } from './ItemForm'
+
+export function ItemEditScreen({ navigation, route }: ScreenProps<'ItemEdit'>) {
+  const t = useT()
+  const itemId = route.params?.itemId
+  const item = useRecord('cabinet', itemId)
+
+  useLayoutEffect(
+    () => navigation.setOptions({ title: t(itemId ? 'cabinet.item.title' : 'cabinet.item.newTitle') }),
+    [itemId, navigation, t],
+  )
+
+  if (itemId && !item) {
+    const action = { label: t('cabinet.item.openCabinet'), onPress: () => navigation.popTo('Cabinet') }
+    return (
+      <Screen>
+        <EmptyState icon='medical-bag' tone='grey' title={t('cabinet.item.gone')} action={action} />
+      </Screen>
+    )
+  }
+  return <ItemForm key={itemId} item={item} navigation={navigation} route={route} />
+}

@@ -1,0 +1,97 @@
+import { CommonActions } from '@react-navigation/native'
+import type { CabinetItem } from '@sklyanka/core'
+import { ItemBadges, useStandingOf } from '@/entities/cabinet-item'
+import { askAndDeleteItem, MedicineFields, PackFields, StockFields, useItemForm } from '@/features/edit-item'
+import { ItemSchedules } from '@/features/manage-schedule'
+import { WatchStatus } from '@/features/watch-recalls'
+import { useT } from '@/shared/i18n'
+import type { ScreenProps } from '@/shared/navigation'
+import { Button, Disclaimer, FormScreen, MenuRow, showToast, Stack, useDiscardGuard } from '@/shared/ui'
+
+const SCANNING_ROUTES = ['Scanner', 'PackEntry', 'RecentChecks', 'CheckResult']
+
+interface ItemFormProps extends ScreenProps<'ItemEdit'> {
+  item: CabinetItem | undefined
+}
+
+export function ItemForm({ item, navigation, route }: ItemFormProps) {
+  const t = useT()
+  const editor = useItemForm(item, route.params)
+  const standingOf = useStandingOf()
+  const { isDirty, isSubmitting } = editor.form.formState
+  const leave = useDiscardGuard(isDirty)
+  const scanningStart = navigation.getState().routes.findIndex(({ name }) => SCANNING_ROUTES.includes(name))
+  const isScanned = !item && scanningStart > 0
+
+  /** Returns to the screen that asked for the scan. The tabs don't show items, so they get the cabinet on top. */
+  const endScanning = () =>
+    navigation.dispatch(state => {
+      const earlier = state.routes.slice(0, scanningStart)
+      const routes = earlier.length > 1 ? earlier : [...earlier, { name: 'Cabinet' }]
+      return CommonActions.reset({ index: routes.length - 1, routes } as typeof state)
+    })
+
+  const saveAnd = (goOn?: (itemId: string) => void) =>
+    editor.saveThen((itemId, { name }) => {
+      showToast(item ? t('common.saved') : t('cabinet.item.added', { name }))
+      leave(goOn && (() => goOn(itemId)))
+    })
+
+  const handleCreateSchedule =
+    item && !isDirty
+      ? () => navigation.navigate('ScheduleEditor', { itemId: item.id })
+      : saveAnd(itemId => navigation.replace('ScheduleEditor', { itemId }))
+
+  const handleSaveAndScan = saveAnd(() => navigation.popTo('Scanner', { intent: 'add' }, { merge: true }))
+
+  const footer = (
+    <>
+      <Button
+        size='large'
+        label={t('common.save')}
+        loading={isSubmitting}
+        onPress={saveAnd(isScanned ? endScanning : undefined)}
+      />
+      {isScanned && (
+        <Button
+          variant='text'
+          label={t('cabinet.item.saveAndScan')}
+          disabled={isSubmitting}
+          onPress={handleSaveAndScan}
+        />
+      )}
+    </>
+  )
+
+  const productId = item?.productId
+  return (
+    <FormScreen footer={footer}>
+      {item && <WatchStatus item={item} onAdd={editor.form.setFocus} />}
+      {item && <ItemBadges standing={{ ...standingOf(item), known: undefined }} />}
+      <MedicineFields {...editor} />
+      <StockFields {...editor} />
+      <PackFields {...editor} />
+      {item && <ItemSchedules itemId={item.id} />}
+      <Stack gap='none'>
+        <MenuRow icon='calendar-plus' title={t('cabinet.item.createSchedule')} onPress={handleCreateSchedule} />
+        {productId && (
+          <MenuRow
+            icon='book-open-variant'
+            title={t('scan.result.reference')}
+            onPress={() => navigation.navigate('Monograph', { productId })}
+          />
+        )}
+        {item && (
+          <MenuRow
+            icon='trash-can-outline'
+            tone='red'
+            chevron={false}
+            title={t('cabinet.item.delete')}
+            onPress={async () => (await askAndDeleteItem(item)) && leave()}
+          />
+        )}
+      </Stack>
+      <Disclaimer />
+    </FormScreen>
+  )
+}

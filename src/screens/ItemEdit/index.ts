@@ -1,0 +1,1 @@
+export { ItemEditScreen } from './ItemEditScreen'

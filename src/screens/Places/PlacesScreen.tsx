@@ -1,0 +1,38 @@
+import { MAIN_PLACE_ID } from '@sklyanka/core'
+import { useState } from 'react'
+import { useStandings } from '@/entities/cabinet-item'
+import { type PlaceFacts, usePlaces } from '@/entities/place'
+import { PlaceCard, PlaceSheet, suggestPlace } from '@/features/manage-places'
+import { useT } from '@/shared/i18n'
+import { Button, Screen, Text } from '@/shared/ui'
+
+export function PlacesScreen() {
+  const t = useT()
+  const places = usePlaces()
+  const standings = useStandings()
+  const [edited, setEdited] = useState<PlaceFacts>()
+
+  return (
+    <Screen
+      footer={
+        <Button
+          size='large'
+          icon='plus'
+          label={t('cabinet.places.add')}
+          onPress={() => setEdited(suggestPlace(places))}
+        />
+      }
+    >
+      <Text tone='secondary'>{t('cabinet.places.hint')}</Text>
+      {places.map(place => (
+        <PlaceCard
+          key={place.id}
+          place={place}
+          standings={standings}
+          onEdit={place.id === MAIN_PLACE_ID ? undefined : () => setEdited(place)}
+        />
+      ))}
+      {edited && <PlaceSheet place={edited} onClose={() => setEdited(undefined)} />}
+    </Screen>
+  )
+}
