@@ -3,7 +3,7 @@ import { Animated, useWindowDimensions, View } from 'react-native'
 import { makeStyles, typography } from '@/shared/theme'
 import { Text } from '../basics/Text'
 import { useAnnouncement } from '../basics/useAnnouncement'
-import { useInk, type Ink } from '../basics/useInk'
+import type { Ink } from '../basics/useInk'
 import { Stack } from '../layout/Stack'
 
 export interface FieldProps {
@@ -36,6 +36,7 @@ export function FieldBox({ error, hint, focused, children }: FieldBoxProps) {
 
 export const LABEL_HEIGHT = 22
 const FLOAT_MS = 200
+const AnimatedText = Animated.createAnimatedComponent(Text)
 
 interface FloatingLabelProps {
   label: string
@@ -46,7 +47,6 @@ interface FloatingLabelProps {
 /** Stays in the layout, so that a long or enlarged label wraps and makes its box taller. */
 export function FloatingLabel({ label, raised, tone }: FloatingLabelProps) {
   const styles = useStyles()
-  const color = useInk(tone)
   const { fontScale } = useWindowDimensions()
   const [rise] = useState(() => new Animated.Value(Number(raised)))
 
@@ -59,12 +59,13 @@ export function FloatingLabel({ label, raised, tone }: FloatingLabelProps) {
   const between = (low: number, high: number) => rise.interpolate({ inputRange: [0, 1], outputRange: [low, high] })
   const fontSize = between(typography.body.fontSize, typography.caption.fontSize)
   return (
-    <Animated.Text
+    <AnimatedText
+      tone={tone}
       aria-hidden
-      style={[styles.label, { color, fontSize, transform: [{ translateY: between(12 * fontScale, 0) }] }]}
+      style={[styles.label, { fontSize, transform: [{ translateY: between(12 * fontScale, 0) }] }]}
     >
       {label}
-    </Animated.Text>
+    </AnimatedText>
   )
 }
 

@@ -1,17 +1,14 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet'
-import { createContext, useEffect, useRef, type ReactNode } from 'react'
+import { BottomSheetModal } from '@gorhom/bottom-sheet'
+import { createContext, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { createStore, useStore, type StoreApi } from 'zustand'
 import { useT } from '@/shared/i18n'
-import { makeStyles, spacing } from '@/shared/theme'
+import { spacing } from '@/shared/theme'
 import { IconButton } from '../basics/IconButton'
 import { Text } from '../basics/Text'
 import { Row } from '../layout/Stack'
+import { Backdrop, Background, Handle } from './SheetParts'
 import { useOverlay } from './useOverlay'
 
 export interface SheetBaseProps {
@@ -35,15 +32,28 @@ interface SheetFrameProps extends Omit<SheetBaseProps, 'visible'> {
 
 /** Slides in when mounted. Once unmounted, the library slides its last content out. */
 export function SheetFrame({ title, onClose, tall, dragContent = true, children }: SheetFrameProps) {
-  const styles = useStyles()
   const { top } = useSafeAreaInsets()
   const { height } = useWindowDimensions()
   const modal = useRef<BottomSheetModal>(null)
+  const presented = useRef<BottomSheetModal>(null)
   useOverlay(onClose)
-  useEffect(() => modal.current?.present(), [])
+
+  // The library's portal passes children on a moment late, and a controlled input then loses keystrokes.
+  const [content] = useState(() => createStore<Content>(() => ({ title, onClose, children })))
+  useLayoutEffect(() => content.setState({ title, onClose, children }), [title, onClose, children, content])
+
+  useEffect(() => {
+    content.setState({ isLeaving: false })
+    presented.current = modal.current
+    presented.current?.present()
+    return () => content.setState({ isLeaving: true })
+  }, [content])
+
+  // Unmounted before its slide began, a sheet still opens.
+  const handleChange = (index: number) => index >= 0 && content.getState().isLeaving && presented.current?.dismiss()
 
   // The end of a slide that began by unmounting must not close a sheet opened since.
-  const handleDismiss = () => modal.current && onClose()
+  const handleDismiss = () => !content.getState().isLeaving && onClose()
 
   return (
     <BottomSheetModal
@@ -64,16 +74,30 @@ export function SheetFrame({ title, onClose, tall, dragContent = true, children 
       handleComponent={Handle}
       onDismiss={handleDismiss}
     >
-      <View role='dialog' aria-label={title} onAccessibilityEscape={onClose} style={styles.dialog}>
-        <InSheetContext value>{children}</InSheetContext>
-      </View>
+      <LiveContent content={content} />
     </BottomSheetModal>
+  )
+}
+
+type Content = Pick<SheetFrameProps, 'title' | 'onClose' | 'children'> & { isLeaving?: boolean }
+
+function LiveContent({ content }: { content: StoreApi<Content> }) {
+  const { title, onClose, children, isLeaving } = useStore(content)
+  return (
+    <View
+      role='dialog'
+      aria-label={title}
+      aria-hidden={isLeaving}
+      onAccessibilityEscape={onClose}
+      style={[styles.dialog, isLeaving && styles.leaving]}
+    >
+      <InSheetContext value>{children}</InSheetContext>
+    </View>
   )
 }
 
 export function SheetTitle({ title, onClose }: Omit<SheetBaseProps, 'visible'>) {
   const t = useT()
-  const styles = useStyles()
   return (
     <Row justify='space-between'>
       <Text role='heading' variant='heading' numberOfLines={4}>
@@ -88,47 +112,9 @@ export function useSheetPadding(): ViewStyle {
   return { paddingHorizontal: spacing.gutter, paddingBottom: useSafeAreaInsets().bottom + spacing.md }
 }
 
-// The library's own parts announce themselves in English, so these stay silent beside our Close button.
-function Backdrop(props: BottomSheetBackdropProps) {
-  return (
-    <View aria-hidden style={useStyles().backdrop}>
-      <BottomSheetBackdrop
-        {...props}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-      />
-    </View>
-  )
-}
-
-function Background({ style }: BottomSheetBackgroundProps) {
-  return <View style={[style, useStyles().background]} />
-}
-
-function Handle() {
-  return <View style={useStyles().handle} />
-}
-
-const useStyles = makeStyles(({ colors, radius }) => ({
+const styles = StyleSheet.create({
   dialog: { flex: 1 },
+  // A second tap while the sheet slides out must not repeat its action.
+  leaving: { pointerEvents: 'none' },
   close: { alignSelf: 'flex-start', marginRight: -10 },
-  backdrop: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-  background: {
-    pointerEvents: 'none',
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.card,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 44,
-    height: 5,
-    marginTop: spacing.sm,
-    marginBottom: spacing.xs,
-    borderRadius: radius.round,
-    backgroundColor: colors.fieldBorder,
-  },
-}))
+})
