@@ -9,6 +9,9 @@ import type { RefusedRecord } from './wire'
 export const STAMP_FIELDS = ['updatedAt', 'countedAt', 'deletedAt'] as const
 export type RecordStamps = Partial<Record<(typeof STAMP_FIELDS)[number], string>>
 
+/** Honest clocks differ by this much. Clamping within it could put a count before a dose that it followed. */
+const CLOCK_TOLERANCE_MS = 2000
+
 export interface CheckedWrite {
   records: StoredRecord[]
   refused: RefusedRecord[]
@@ -31,7 +34,8 @@ export function clampStamps<Stamped extends RecordStamps>(record: Stamped, now: 
   for (const field of STAMP_FIELDS) {
     const [stamp, heldStamp] = [record[field], held?.[field]]
     const limit = heldStamp && heldStamp >= now ? stampAfter(heldStamp) : now
-    if (stamp && stamp > limit) clamped = { ...clamped, [field]: limit }
+    const lead = stamp && stamp > limit ? Date.parse(stamp) - Date.parse(now) : 0
+    if (lead > CLOCK_TOLERANCE_MS) clamped = { ...clamped, [field]: limit }
   }
   return clamped
 }

@@ -1,7 +1,7 @@
 import type { Domain } from '../domain'
 import { recordRoutes } from './routes'
 
-export { findRecord } from './queries'
+export { findRecord, listRecords } from './queries'
 export { addCabinetItems, lockRecords, type NewCabinetItem, onRecordsWritten, type WrittenRecords } from './write'
 
 export const recordsDomain: Domain = { routes: recordRoutes }

@@ -6,12 +6,13 @@ import {
   MAX_RECORDS_PER_REQUEST,
   RECORD_KINDS,
   type RecordKind,
+  type RecordOf,
   type RecordRef,
   revisionAtCursor,
   type StoredRecord,
   toCursor,
 } from '@sklyanka/core'
-import { sql, type SQL } from 'drizzle-orm'
+import { and, eq, not, sql, type SQL } from 'drizzle-orm'
 import { groupBy, uniq } from 'es-toolkit'
 import { type Login, requireLiveSession, sessionIsLive } from '../accounts'
 import { type Database, preparedSql } from '../database'
@@ -114,4 +115,14 @@ export async function loadRecords(db: Database, userId: string, refs: readonly R
 /** A record of this user, or its tombstone. */
 export async function findRecord<Kind extends RecordKind>(db: Database, userId: string, kind: Kind, id: string) {
   return (await readRows(db, userId, kind, [id])).get(id)?.record as StoredRecord<Kind> | undefined
+}
+
+/** All of this user's live records of a kind. */
+export async function listRecords<Kind extends RecordKind>(db: Database, userId: string, kind: Kind) {
+  const table = tableOf(kind)
+  const rows = await db
+    .select({ record: table.record })
+    .from(table)
+    .where(and(eq(table.userId, userId), not(table.deleted)))
+  return rows.map(({ record }) => record as RecordOf<Kind>)
 }

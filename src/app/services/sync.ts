@@ -1,5 +1,7 @@
-import { startAutoSync } from '@/shared/records'
+import { onBackgroundTurn } from '@/shared/background'
+import { startAutoSync, syncNow } from '@/shared/records'
 
 export function startSyncServices() {
   startAutoSync()
+  onBackgroundTurn(syncNow)
 }

@@ -1,3 +1,6 @@
+import { SyncStatusScreen } from '@/screens/SyncStatus'
 import type { ScreenGroup } from '../screen-group'
 
-export const syncScreens: ScreenGroup = {}
+export const syncScreens: ScreenGroup = {
+  SyncStatus: { component: SyncStatusScreen, title: 'sync.title', needsAccount: true },
+}

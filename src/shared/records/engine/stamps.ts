@@ -7,6 +7,7 @@ type Timed = RecordStamps & { takenAt?: string }
 
 /** How far the clocks of several server processes may disagree. */
 const SERVER_CLOCK_SPREAD_MS = MINUTE_MS
+export const SLOWEST_CLOCK_READING_MS = 30_000
 
 const timesOf = (records: readonly Timed[], fields: readonly (keyof Timed)[]) =>
   records.flatMap(record => fields.flatMap(field => record[field] ?? []).map(Date.parse))
@@ -28,6 +29,10 @@ export interface ClockReading {
   serverTime: number
   answeredAt: number
 }
+
+/** False when the app was suspended, or its clock was set, while the reply was on its way. */
+export const isTrustworthy = ({ askedAt, answeredAt }: ClockReading) =>
+  answeredAt >= askedAt && answeredAt - askedAt <= SLOWEST_CLOCK_READING_MS
 
 /** A slow reply is no reason to doubt a clock. One that is proved wrong errs towards the past, which is never clamped. */
 export function offsetFrom({ askedAt, serverTime, answeredAt }: ClockReading, believed: number) {

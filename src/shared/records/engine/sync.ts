@@ -9,6 +9,7 @@ import {
 import { noop } from 'es-toolkit'
 import { LinkError, linkToServer, type ServerLink, type Transport } from './server-link'
 import { alignClock, noticeRestore, takeRefusal, takeServerVersions } from './server-news'
+import { isTrustworthy } from './stamps'
 import type { RecordStore } from './store'
 
 /** Even in three-byte characters this passes a proxy's usual limit of 1 MB. */
@@ -65,11 +66,13 @@ async function fetchChanges(store: RecordStore, link: ServerLink, kind: RecordKi
   }
 }
 
+/** False if it has to be done again. */
 async function exchange(store: RecordStore, link: ServerLink, now: () => number) {
   await store.open()
   const askedAt = now()
   const head = await link.head()
   const reading = { askedAt, serverTime: Date.parse(head.serverTime), answeredAt: now() }
+  if (!isTrustworthy(reading)) return false
   // What is saved from here on waits for the next sync, so no child overtakes its parent and no stamp goes unchecked.
   const { outbox, cursors } = await store.transact(async ledger => {
     await alignClock(ledger, reading)

@@ -1,0 +1,5 @@
+export { RefusedCard } from './ui/RefusedCard'
+export { RefusedTitle } from './ui/RefusedTitle'
+export { SyncNotice } from './ui/SyncNotice'
+export { SyncSummary } from './ui/SyncSummary'
+export { UnsentRow } from './ui/UnsentRow'

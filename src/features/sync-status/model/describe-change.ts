@@ -1,0 +1,93 @@
+import { type Day, isTombstone, itemName, type RecordKind, type RecordOf, type StoredRecord } from '@sklyanka/core'
+import { format, t } from '@/shared/i18n'
+import { getRecord } from '@/shared/records'
+import type { IconName } from '@/shared/ui'
+
+interface Description {
+  name?: string
+  /** What had been entered. */
+  fields?: [label: string, value: string | undefined][]
+}
+
+const icons: Record<RecordKind, IconName> = {
+  people: 'account-outline',
+  places: 'medical-bag',
+  cabinet: 'pill',
+  schedules: 'calendar-clock-outline',
+  doses: 'clock-check-outline',
+  prescriptions: 'file-document-outline',
+  purchases: 'format-list-checks',
+  acknowledgements: 'bell-check-outline',
+}
+
+const day = (value: Day | undefined) => value && format.day(value)
+
+function medicineOf(itemId: string | undefined) {
+  const item = getRecord('cabinet', itemId)
+  return { name: item && itemName(item), unit: item?.unit }
+}
+
+const describers: { [Kind in RecordKind]: (record: RecordOf<Kind>) => Description } = {
+  people: ({ name }) => ({ name }),
+  places: ({ name }) => ({ name }),
+  cabinet: item => ({
+    name: itemName(item),
+    fields: [
+      [t('sync.fields.counted'), format.amount(item.counted, item.unit)],
+      [t('sync.fields.batch'), item.batch],
+      [t('sync.fields.expiry'), day(item.expiry)],
+      [t('sync.fields.note'), item.note],
+    ],
+  }),
+  schedules: schedule => ({
+    name: medicineOf(schedule.itemId).name,
+    fields: [
+      [t('sync.fields.dose'), format.amount(schedule.dose, medicineOf(schedule.itemId).unit)],
+      [t('sync.fields.times'), schedule.times.join(', ')],
+      [t('sync.fields.start'), day(schedule.startDate)],
+      [t('sync.fields.end'), day(schedule.endDate)],
+      [t('sync.fields.note'), schedule.note],
+    ],
+  }),
+  doses: dose => ({
+    name: dose.name ?? medicineOf(dose.itemId).name,
+    fields: [
+      [t('sync.fields.status'), t(`sync.statuses.${dose.status}`)],
+      [t('sync.fields.dose'), format.amount(dose.amount, dose.unit)],
+      [t('sync.fields.due'), dose.scheduleId && format.dateTime(dose.dueAt)],
+      [t('sync.fields.takenAt'), dose.takenAt && format.dateTime(dose.takenAt)],
+    ],
+  }),
+  prescriptions: prescription => ({
+    name: prescription.title,
+    fields: [
+      [t('sync.fields.doctor'), prescription.doctorSpecialty],
+      [t('sync.fields.issuedOn'), day(prescription.issuedOn)],
+      [t('sync.fields.validUntil'), day(prescription.validUntil)],
+      [t('sync.fields.note'), prescription.note],
+    ],
+  }),
+  purchases: ({ name, packs }) => ({ name, fields: [[t('sync.fields.packs'), format.number(packs)]] }),
+  acknowledgements: () => ({}),
+}
+
+interface Change<Kind extends RecordKind> {
+  kind: Kind
+  record: StoredRecord<Kind>
+  previous?: StoredRecord<Kind>
+}
+
+/** A change in a person's words. A deletion is named after the record that it removed. */
+export function describeChange<Kind extends RecordKind>({ kind, record, previous }: Change<Kind>, at: string) {
+  const deleted = isTombstone(record)
+  const shown = deleted ? previous : record
+  const { name, fields = [] } = shown && !isTombstone(shown) ? describers[kind](shown) : {}
+  const kindName = t(`sync.kinds.${kind as RecordKind}`)
+  const what = deleted ? t('sync.deletion', { kind: kindName }) : kindName
+  return {
+    icon: icons[kind],
+    title: name || what,
+    hint: name ? `${what} · ${format.dateTime(at)}` : format.dateTime(at),
+    fields: deleted ? [] : fields,
+  }
+}

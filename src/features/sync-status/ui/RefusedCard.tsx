@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native'
+import { useT } from '@/shared/i18n'
+import { dismissRefusals, type RefusedChange } from '@/shared/records'
+import { spacing } from '@/shared/theme'
+import { Button, Card, Divider, KeyValueRow, RowLabel, Stack, Text, trySaving } from '@/shared/ui'
+import { describeChange } from '../model/describe-change'
+
+interface RefusedCardProps {
+  change: RefusedChange
+}
+
+export function RefusedCard({ change }: RefusedCardProps) {
+  const t = useT()
+  const { title, hint, fields } = describeChange(change, change.refusedAt)
+  const reason = change.reason === 'invalid' || change.reason === 'missing_parent' ? change.reason : 'other'
+  const handleDismiss = () => trySaving(() => dismissRefusals([change.key]))
+
+  return (
+    <Card tone='red' style={styles.card}>
+      <RowLabel title={title} hint={hint} />
+      <Stack gap='none'>
+        {fields.map(([label, value]) => (
+          <KeyValueRow key={label} label={label} value={value} />
+        ))}
+      </Stack>
+      <Divider />
+      <Text tone='red'>{t(`sync.refused.${reason}`)}</Text>
+      <Text variant='small' tone='secondary'>
+        {t('sync.refused.serverSaid', { message: change.message })}
+      </Text>
+      <Button variant='outlined' tone='grey' label={t('common.dismiss')} onPress={handleDismiss} />
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({ card: { marginVertical: spacing.sm } })

@@ -1,0 +1,73 @@
+import { useState } from 'react'
+import { useFormat, useT } from '@/shared/i18n'
+import { useAppNavigation } from '@/shared/navigation'
+import { dismissRepairNotice, syncNow, useSyncStatus } from '@/shared/records'
+import { AlertCard, Button, IconCircle, showToast, Stack, Text, trySaving } from '@/shared/ui'
+
+export function SyncSummary() {
+  const t = useT()
+  const format = useFormat()
+  const navigation = useAppNavigation()
+  const { unsentCount, refused, lastSyncedAt, repairedAt, problem } = useSyncStatus()
+  const [asked, setAsked] = useState(false)
+
+  async function handleSync() {
+    setAsked(true)
+    const finished = await syncNow()
+    setAsked(false)
+    showToast(t(finished ? 'sync.synced' : 'sync.notSynced'), { kind: finished ? 'success' : 'error' })
+  }
+
+  function standing() {
+    if (unsentCount > 0) {
+      const title = t('sync.unsent', { count: unsentCount })
+      return { icon: 'cloud-upload-outline', tone: 'amber', title, hint: t('sync.unsentHint') } as const
+    }
+    if (refused.length > 0) {
+      const title = t('sync.notice.refused', { count: refused.length })
+      return { icon: 'cloud-alert-outline', tone: 'red', title, hint: t('sync.notice.refusedHint') } as const
+    }
+    return {
+      icon: 'cloud-check-outline',
+      tone: 'green',
+      title: t('sync.allSent'),
+      hint: t('sync.allSentHint'),
+    } as const
+  }
+  const { icon, tone, title, hint } = standing()
+
+  return (
+    <>
+      <Stack gap='sm' align='center'>
+        <IconCircle icon={icon} tone={tone} size={80} />
+        <Text role='heading' variant='heading' centered>
+          {title}
+        </Text>
+        <Text tone='secondary' centered>
+          {hint}
+        </Text>
+      </Stack>
+      {problem && (
+        <AlertCard tone={problem === 'unreachable' ? 'grey' : 'amber'} message={t(`sync.problems.${problem}`)} />
+      )}
+      {repairedAt ? (
+        <AlertCard
+          tone='amber'
+          title={t('sync.repaired.title')}
+          message={t('sync.repaired.message')}
+          onDismiss={() => trySaving(dismissRepairNotice)}
+        />
+      ) : null}
+      <Stack gap='sm'>
+        {problem === 'signedOut' ? (
+          <Button label={t('sync.signIn')} onPress={() => navigation.navigate('SignIn')} />
+        ) : (
+          <Button icon='sync' label={t('sync.syncNow')} loading={asked} onPress={handleSync} />
+        )}
+        <Text variant='small' tone='secondary' centered>
+          {lastSyncedAt ? t('sync.lastSync', { when: format.dateTime(lastSyncedAt) }) : t('sync.neverSynced')}
+        </Text>
+      </Stack>
+    </>
+  )
+}

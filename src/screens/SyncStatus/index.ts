@@ -1,0 +1,1 @@
+export { SyncStatusScreen } from './SyncStatusScreen'
