@@ -26,7 +26,7 @@ export function RootStack() {
     <Stack.Navigator
       screenOptions={{ headerTitleStyle: { fontSize, fontWeight }, headerBackButtonDisplayMode: 'minimal' }}
     >
-      <Stack.Screen name='Tabs' component={TabBar} options={{ headerShown: false, title: t('home.appName') }} />
+      <Stack.Screen name='Tabs' component={TabBar} options={{ headerShown: false, title: t('common.appName') }} />
       {entries.map(([name, { component, title, needsAccount, options }]) => (
         <Stack.Screen
           key={name}

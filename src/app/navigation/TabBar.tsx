@@ -38,7 +38,7 @@ export function TabBar() {
       <Tab.Screen
         name='Home'
         component={HomeScreen}
-        options={{ title: t('home.tabs.home'), headerTitle: t('home.appName'), tabBarIcon: homeIcon }}
+        options={{ title: t('home.tabs.home'), headerTitle: t('common.appName'), tabBarIcon: homeIcon }}
       />
       <Tab.Screen
         name='Today'

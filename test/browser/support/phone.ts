@@ -15,7 +15,8 @@ export function createPhone(page: Page, backend: Backend) {
 
   async function open(query = '') {
     await page.goto(`${backend.appUrl}/${query}`)
-    await started()
+    await call('finishFirstRun')
+    await page.getByRole('tablist', { includeHidden: true }).first().waitFor({ state: 'attached' })
   }
 
   return {

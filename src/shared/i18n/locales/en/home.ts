@@ -1,5 +1,4 @@
 export const home = {
-  appName: 'Sklyanka',
   tabs: { home: 'Home', today: 'Today', more: 'More' },
   startFailed: {
     title: 'Your data could not be opened',

@@ -1,5 +1,4 @@
 export const home = {
-  appName: 'Склянка',
   tabs: { home: 'Главная', today: 'Сегодня', more: 'Ещё' },
   startFailed: {
     title: 'Не удалось открыть ваши данные',

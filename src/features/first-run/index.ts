@@ -1,0 +1,2 @@
+export { finishFirstRun, useIsFirstRun } from './model/first-run'
+export { FirstRun } from './ui/FirstRun'

@@ -1,0 +1,1 @@
+export { LeaveAccountRows } from './ui/LeaveAccountRows'

@@ -1,0 +1,17 @@
+export const more = {
+  signedIn: 'Your account',
+  whySignIn: 'To keep a cabinet, schedules, prescriptions and orders',
+  sections: { treatment: 'Treatment', medicines: 'Medicines', buying: 'Buying', app: 'App' },
+  Schedules: { title: 'Schedules', hint: 'What to take and when' },
+  History: { title: 'History and statistics', hint: 'A calendar and a report for the doctor' },
+  People: { title: 'Household', hint: 'Who takes what' },
+  Reference: { title: 'Medicine reference', hint: 'Instructions, composition, dosage' },
+  RecentChecks: { title: 'Recent checks', hint: 'Packs that you have scanned' },
+  Places: { title: 'Cabinets', hint: 'Home, dacha, car' },
+  Purchases: { title: 'Shopping list', hint: 'What is running out' },
+  Cart: { title: 'Cart', hint: 'Reserve at Moscow pharmacies' },
+  Orders: { title: 'Orders', hint: 'Reservations and pickup codes' },
+  Settings: { title: 'Settings', hint: 'Notifications, city, language, theme' },
+  SyncStatus: { title: 'Sync', hint: 'What has reached your account' },
+  Transfer: { title: 'Export and import', hint: 'All your data in one file' },
+}
