@@ -37,3 +37,7 @@ export function createHttpClient(baseUrl: string, getToken?: () => string | Prom
 }
 
 export type HttpClient = ReturnType<typeof createHttpClient>
+
+/** `ok`, or the status and code of a refusal, such as `401 unauthorized`. */
+export const outcomeOf = ({ status, body }: { status: number; body?: { error?: { code: string } } }) =>
+  status < 300 ? 'ok' : `${status} ${body?.error?.code}`

@@ -49,8 +49,11 @@ export async function startServerOn(environment: Environment) {
   const { url, context, stop } = await startServer({ settings, log, now: clock.now })
 
   /** A client of a new user, or of another phone of a known one. It logs in again when the clock outruns its token. */
-  async function signIn(address = `${randomUUID()}@example.com`) {
-    const logIn = async () => ({ at: clock.now().getTime(), reply: await openSession(context, address) })
+  async function signIn(address = `${randomUUID()}@example.com`, formerRefreshToken?: string) {
+    const logIn = async () => ({
+      at: clock.now().getTime(),
+      reply: await openSession(context, address, formerRefreshToken),
+    })
     let login = await logIn()
     const client = createHttpClient(url, async () => {
       if (clock.now().getTime() - login.at > ACCESS_TOKEN_LIFE_MS / 2) login = await logIn()

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { signInReplySchema } from '@sklyanka/core'
 import { range } from 'es-toolkit'
 import { startInbox, type Inbox } from '../../../dev/inbox'
+import { outcomeOf } from '../../../test/support/http-client'
 import { startTestServer, type TestServer } from '../../../test/support/server'
 import { signInCodes, signInCounters } from './tables'
 
@@ -32,7 +33,6 @@ const post = (path: string, body: object, headers = {}) =>
 const askCode = (to = address, headers = {}) => post('/auth/code', { address: to }, headers)
 const verify = (code: string, to = address) => post('/auth/verify', { address: to, code })
 const otherThan = (code: string) => (code === '000000' ? '000001' : '000000')
-const outcomeOf = ({ body }: { body: { error?: { code: string } } }) => body.error?.code ?? 'ok'
 
 async function receiveCode(to = address) {
   expect((await askCode(to)).status).toBe(200)
@@ -71,8 +71,8 @@ describe('signing in', () => {
   })
 
   it('refuses what is no address', async () => {
-    expect(outcomeOf(await askCode('a@example.com\r\nBcc: b@example.com'))).toBe('invalid_address')
-    expect(outcomeOf(await verify('123456', '8 916'))).toBe('invalid_address')
+    expect(outcomeOf(await askCode('a@example.com\r\nBcc: b@example.com'))).toBe('400 invalid_address')
+    expect(outcomeOf(await verify('123456', '8 916'))).toBe('400 invalid_address')
   })
 
   it('keeps codes and addresses out of its tables and logs, and forgets them later', async () => {
@@ -92,12 +92,12 @@ describe('a code', () => {
   it('works once, even when sent twice at the same moment', async () => {
     const code = await receiveCode()
     const replies = await Promise.all([verify(code), verify(code), verify(code)])
-    expect(replies.map(outcomeOf).sort()).toEqual(['ok', 'wrong_code', 'wrong_code'])
+    expect(replies.map(outcomeOf).sort()).toEqual(['400 wrong_code', '400 wrong_code', 'ok'])
   })
 
   it.each([
     [9.9, 'ok'],
-    [10, 'wrong_code'],
+    [10, '400 wrong_code'],
   ])('after %d minutes is %s', async (minutes, outcome) => {
     server.clock.set(server.clock.now())
     const code = await receiveCode()
@@ -107,7 +107,7 @@ describe('a code', () => {
 
   it.each([
     [4, 'ok'],
-    [5, 'wrong_code'],
+    [5, '400 wrong_code'],
   ])('after %d parallel wrong tries is %s', async (tries, outcome) => {
     const code = await receiveCode()
     await Promise.all(range(tries).map(() => verify(otherThan(code))))
@@ -115,12 +115,12 @@ describe('a code', () => {
   })
 
   it('opens only its own address', async () => {
-    expect(outcomeOf(await verify(await receiveCode(), 'other@example.com'))).toBe('wrong_code')
+    expect(outcomeOf(await verify(await receiveCode(), 'other@example.com'))).toBe('400 wrong_code')
   })
 
   it('is replaced by a newer one, which may be typed with spaces', async () => {
     const [older, newer] = [await receiveCode(), await receiveCode()]
-    expect(outcomeOf(await verify(older === newer ? otherThan(newer) : older))).toBe('wrong_code')
+    expect(outcomeOf(await verify(older === newer ? otherThan(newer) : older))).toBe('400 wrong_code')
     expect(outcomeOf(await verify(`${newer.slice(0, 3)} ${newer.slice(3)}`))).toBe('ok')
   })
 })
@@ -142,7 +142,7 @@ describe('the quotas', () => {
     const replies = await Promise.all(range(30).map(index => askCode(`+7916${1000000 + index}`)))
     expect(new Set(replies.map(outcomeOf))).toEqual(new Set(['ok']))
     const refused = await askCode()
-    expect([refused.status, outcomeOf(refused)]).toEqual([429, 'too_many_requests'])
+    expect(outcomeOf(refused)).toBe('429 too_many_requests')
     expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(0)
     caller++
     expect(outcomeOf(await askCode())).toBe('ok')
@@ -170,7 +170,7 @@ describe('a server that cannot deliver', () => {
   it('reports each failed delivery without using up the address', async () => {
     for (let attempt = 0; attempt < 7; attempt++) {
       const reply = await silent.guest.post('/auth/code', { address: '+79161234567' })
-      expect([reply.status, outcomeOf(reply)]).toEqual([503, 'delivery_failed'])
+      expect(outcomeOf(reply)).toBe('503 delivery_failed')
     }
     expect(await silent.db.select().from(signInCodes)).toEqual([])
   })

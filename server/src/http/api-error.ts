@@ -21,6 +21,8 @@ export const unauthorized = (message = 'The bearer token is missing, wrong or ex
 
 export const notFound = (message: string) => new ApiError(404, 'not_found', message)
 
+export const tooLarge = (limit: number) => new ApiError(413, 'too_large', `The body is larger than ${limit} bytes.`)
+
 export function tooManyRequests(waitMs: number) {
   const retryAfter = Math.max(1, Math.ceil(waitMs / 1000))
   return new ApiError(429, 'too_many_requests', `Too many requests. Try again in ${retryAfter} s.`, { retryAfter })

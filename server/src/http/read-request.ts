@@ -1,11 +1,10 @@
 import { isIPv6 } from 'node:net'
-import { promisify } from 'node:util'
 import express, { type Request, type Response } from 'express'
 import type { z } from 'zod'
-import { ApiError, invalidRequest } from './api-error'
+import { ApiError, invalidRequest, tooLarge } from './api-error'
 import type { Route } from './route'
 
-export const DEFAULT_BODY_LIMIT = 256 * 1024
+const DEFAULT_BODY_LIMIT = 256 * 1024
 const PROBLEMS_SHOWN = 3
 
 export const bearerTokenOf = (request: Request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
@@ -28,11 +27,28 @@ export function checked(schema: z.ZodType, value: unknown) {
   throw invalidRequest(problems.join('; '))
 }
 
+/** Express's parser keeps to the limit too, but reads the whole of an oversize body before it says so. */
+function jsonParserOf(limit: number) {
+  const parse = express.json({ limit })
+  return (request: Request, response: Response) =>
+    new Promise<void>((resolve, reject) => {
+      if (Number(request.headers['content-length']) > limit) return reject(tooLarge(limit))
+      parse(request, response, error => (error ? reject(error) : resolve()))
+      let received = 0
+      request.on('data', function countBytes(chunk: Buffer) {
+        received += chunk.length
+        if (received <= limit) return
+        request.off('data', countBytes)
+        reject(tooLarge(limit))
+      })
+    })
+}
+
 export function bodyReaderOf({ body, uploads = {}, bodyLimit = DEFAULT_BODY_LIMIT }: Route) {
   const uploadTypes = Object.keys(uploads)
   const acceptedTypes = body ? ['application/json', ...uploadTypes] : uploadTypes
   if (!acceptedTypes.length) return undefined
-  const parseJson = promisify(express.json({ limit: bodyLimit }))
+  const parseJson = jsonParserOf(bodyLimit)
 
   return async (request: Request, response: Response) => {
     const type = request.is(acceptedTypes)
