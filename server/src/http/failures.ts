@@ -7,7 +7,7 @@ const unstorableStates = /^(22|54)/
 /** Express and its body parser mark the caller's mistakes with a 4xx `status`. */
 function fromExpress(error: unknown) {
   if (!(error instanceof Error)) return undefined
-  const { status, type, limit } = error as { status?: number; type?: string; limit: number }
+  const { status, type, limit } = error as Error & { status?: number; type?: string; limit: number }
   if (status === 413) return tooLarge(limit)
   if (status === 415) return new ApiError(415, 'unsupported_media_type', error.message)
   if (status !== 400) return undefined
