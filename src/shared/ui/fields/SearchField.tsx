@@ -34,6 +34,7 @@ export function SearchField({ label, loading, ...input }: SearchFieldProps) {
         autoCorrect={false}
         enterKeyHint='search'
         maxLength={200}
+        maxFontSizeMultiplier={1.5}
         style={styles.input}
         {...input}
       />

@@ -80,10 +80,16 @@ export function AlertCard({
       </Touchable>
     )
   return (
-    <View role={announce ? 'alert' : undefined} style={cardStyle}>
+    <View role={announce ? 'alert' : undefined} style={[cardStyle, onDismiss && isLargeText && styles.underCorner]}>
       {content}
       {onDismiss && (
-        <IconButton icon='close' tone={tone} label={t('common.dismiss')} onPress={onDismiss} style={styles.dismiss} />
+        <IconButton
+          icon='close'
+          tone={tone}
+          label={t('common.dismiss')}
+          onPress={onDismiss}
+          style={isLargeText ? styles.inCorner : styles.dismiss}
+        />
       )}
     </View>
   )
@@ -94,4 +100,6 @@ const styles = StyleSheet.create({
   actions: { marginTop: spacing.sm },
   chevron: { alignSelf: 'center', marginRight: -spacing.xs },
   dismiss: { margin: -11 },
+  inCorner: { position: 'absolute', top: 0, right: 0 },
+  underCorner: { paddingTop: spacing.xl },
 })

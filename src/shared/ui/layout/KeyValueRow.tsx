@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { spacing } from '@/shared/theme'
 import { Text } from '../basics/Text'
 import type { Ink } from '../basics/useInk'
-import { Row } from './Stack'
 
 interface KeyValueRowProps {
   label: string
@@ -14,18 +13,24 @@ interface KeyValueRowProps {
 export function KeyValueRow({ label, value, tone }: KeyValueRowProps) {
   if (!value) return null
   return (
-    <Row accessible wrap gap='none' justify='space-between' style={styles.row}>
-      <Text tone='secondary' style={styles.label}>
+    <View accessible style={styles.row}>
+      <Text variant='small' tone='secondary'>
         {label}
       </Text>
       <Text variant='strong' tone={tone}>
         {value}
       </Text>
-    </Row>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 2 },
-  label: { paddingRight: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingVertical: 2,
+  },
 })

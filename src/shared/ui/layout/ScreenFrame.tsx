@@ -55,7 +55,7 @@ export function ScreenFrame({ top, footer, floating, headerless, children }: Fra
 
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  top: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  top: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   body: { flex: 1 },
   floating: { position: 'absolute', right: sizes.floatingInset },
 }))

@@ -72,6 +72,7 @@ export function SheetFrame({ title, onClose, tall, dragContent = true, children 
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onChange={handleChange}
       onDismiss={handleDismiss}
     >
       <LiveContent content={content} />
