@@ -37,6 +37,8 @@ export function sparePacksOf(item: CabinetItem, shelf: Shelf): CabinetItem[] {
 
 export interface Shortage extends Restock {
   item: CabinetItem
+  /** What it and the spare packs hold together. */
+  available: number
   runsOutOn: Day
 }
 
@@ -55,7 +57,7 @@ export function findShortages(sources: DoseSources, shelf: Shelf, moment: Moment
       idleSpares.length > 0
         ? forecastRunOutDays(sources, new Map([[item.id, available]]), moment, RUNNING_OUT_DAYS).get(item.id)
         : runsOutOn
-    return withSpares ? { item, runsOutOn: withSpares, ...restockFor(item, sources, available, moment) } : []
+    return withSpares ? { item, available, runsOutOn: withSpares, ...restockFor(item, sources, available, moment) } : []
   })
   return sortBy(shortages, ['runsOutOn'])
 }

@@ -59,12 +59,14 @@ export interface DoseCorrection {
 export const takenAtOf = (dose: DoseDraft): string => dose.takenAt ?? dose.actedAt ?? dose.dueAt
 
 /**
- * A dose taken now is left without `takenAt`, which the store stamps by the clock that it counts packs by. A missed
- * one counts as taken when it was due, so that a count of the pack made since is not lowered again.
+ * When a dose counts as taken unless the person says otherwise. Undefined is "now", which the store stamps by the clock
+ * that it counts packs by. A missed dose counts when it was due, so that a count made since is not lowered again.
  */
+export const usualTakenAt = (dose: DoseDraft): string | undefined =>
+  ({ pending: undefined, skipped: undefined, missed: dose.dueAt, taken: takenAtOf(dose) })[dose.status]
+
 export function takenDose(dose: DoseDraft, actedAt: string, correction: DoseCorrection = {}): DoseDraft {
-  const usualTime = { pending: undefined, skipped: undefined, missed: dose.dueAt, taken: takenAtOf(dose) }
-  const { amount = dose.amount, takenAt = usualTime[dose.status] } = correction
+  const { amount = dose.amount, takenAt = usualTakenAt(dose) } = correction
   return { ...dose, status: 'taken', actedAt, takenAt, amount }
 }
 

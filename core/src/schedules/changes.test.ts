@@ -21,8 +21,7 @@ import {
   type ScheduleContext,
   startSchedule,
 } from './changes'
-import { type CourseLength, lengthLeftOf, summariseCourse } from './course'
-import { indexDoses } from './slots'
+import { type CourseLength, summariseCourse } from './course'
 import { changeableEarlierDoses, findDoses, timelineBetween, timelineOn } from './timeline'
 
 /** One schedule and its doses, as a phone would hold them. */
@@ -70,8 +69,7 @@ class Diary {
   }
 
   edit(fields: Partial<Schedule>) {
-    const length = lengthLeftOf(this.schedule, indexDoses(this.doses, this.moment.zone), this.moment)
-    return this.apply((context, moment) => editSchedule(context, { ...this.schedule, ...fields }, length, moment))
+    return this.apply((context, moment) => editSchedule(context, { ...this.schedule, ...fields }, undefined, moment))
   }
 
   shows(daysAhead = 0) {

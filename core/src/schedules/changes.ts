@@ -59,12 +59,13 @@ export function startSchedule(id: string, plan: SchedulePlan, length: CourseLeng
   )
 }
 
-export function editSchedule(
+/** The schedule as an edit would leave it. With no `length`, the course keeps what it has left. */
+export function editedSchedule(
   context: ScheduleContext,
   plan: SchedulePlan,
-  length: CourseLength,
+  length: CourseLength | undefined,
   moment: Moment,
-): ScheduleChange {
+): ScheduleDraft {
   const { id, state } = context.schedule
   const today = dayAt(moment.now, moment.zone)
   const takenToday = context.doses
@@ -78,9 +79,19 @@ export function editSchedule(
     effectiveFrom: toInstant(moment.now),
     formerTimes: formerTimesAfterEdit(context.schedule, plan.times, takenToday),
   }
-  const schedule = withCourseLength(edited, length, indexDoses(context.doses, moment.zone), moment)
-  return { schedule, doses: unansweredPastDoses(context, moment) }
+  const index = indexDoses(context.doses, moment.zone)
+  return withCourseLength(edited, length ?? lengthLeftOf(context.schedule, index, moment), index, moment)
 }
+
+export const editSchedule = (
+  context: ScheduleContext,
+  plan: SchedulePlan,
+  length: CourseLength | undefined,
+  moment: Moment,
+): ScheduleChange => ({
+  schedule: editedSchedule(context, plan, length, moment),
+  doses: unansweredPastDoses(context, moment),
+})
 
 function stopSchedule(context: ScheduleContext, state: 'paused' | 'ended', moment: Moment): ScheduleChange {
   const { schedule } = context

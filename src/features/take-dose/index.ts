@@ -1,1 +1,6 @@
 export { takeDoses } from './model/answers'
+export * from './ui/AsNeededForm'
+export * from './ui/ConfirmDosesSheet'
+export * from './ui/DoseCard'
+export * from './ui/DoseSheet'
+export * from './ui/TakeAllRow'

@@ -1,7 +1,9 @@
 import { MedicineLabel } from '@/entities/cabinet-item'
 import { dateInWords, joinFacts, whenInWords } from '@/entities/dose'
+import { PersonTag } from '@/entities/person'
 import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
+import { navigate } from '@/shared/navigation'
 import { Badge, Card, Stack, Text } from '@/shared/ui'
 import { dosesInWords, patternInWords } from '../model/wording'
 import type { ScheduleStanding } from '../model/standings'
@@ -10,10 +12,9 @@ import { SupplyOutlook } from './SupplyOutlook'
 
 interface ScheduleCardProps {
   standing: ScheduleStanding
-  onPress: () => void
 }
 
-export function ScheduleCard({ standing, onPress }: ScheduleCardProps) {
+export function ScheduleCard({ standing }: ScheduleCardProps) {
   const t = useT()
   const today = useToday()
   const { schedule, item, phase, next, rest, runsOutOn } = standing
@@ -36,7 +37,7 @@ export function ScheduleCard({ standing, onPress }: ScheduleCardProps) {
   )
 
   return (
-    <Card onPress={onPress} footer={outlook}>
+    <Card onPress={() => navigate('ScheduleEditor', { scheduleId: schedule.id })} footer={outlook}>
       <MedicineLabel
         brief
         medicine={item ?? { customName: t('schedule.deletedItem') }}
@@ -48,6 +49,7 @@ export function ScheduleCard({ standing, onPress }: ScheduleCardProps) {
           {joinFacts(patternInWords(schedule), length, schedule.note)}
         </Text>
       </Stack>
+      <PersonTag personId={schedule.personId} />
       {phase !== 'running' && (
         <Badge tone={phase === 'paused' ? 'amber' : 'grey'} label={t(`schedule.phase.${phase}`)} />
       )}

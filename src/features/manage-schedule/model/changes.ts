@@ -3,9 +3,7 @@ import {
   DAY_MS,
   editSchedule,
   endSchedule,
-  indexDoses,
   itemName,
-  lengthLeftOf,
   type Moment,
   moveSchedule,
   pauseSchedule,
@@ -45,8 +43,7 @@ async function changesForEach(
 export const scheduleEditChanges = (edited: Schedule) =>
   changesBy((context, moment) => {
     if (context.schedule.state === 'ended') return { schedule: edited, doses: [] }
-    const length = lengthLeftOf(context.schedule, indexDoses(context.doses, moment.zone), moment)
-    return editSchedule(context, edited, length, moment)
+    return editSchedule(context, edited, undefined, moment)
   }, edited)
 
 export const scheduleEndChanges = (schedule: Schedule) => changesBy(endSchedule, schedule)

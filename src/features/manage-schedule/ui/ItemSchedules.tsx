@@ -1,6 +1,5 @@
 import { ScheduleCard, useScheduleStandings } from '@/entities/schedule'
 import { useT } from '@/shared/i18n'
-import { useAppNavigation } from '@/shared/navigation'
 import { SectionTitle, Stack } from '@/shared/ui'
 import { SparePackOffer } from './SparePackOffer'
 
@@ -11,7 +10,6 @@ interface ItemSchedulesProps {
 /** An item's schedules, with the day it runs out. Draws nothing while it has none. */
 export function ItemSchedules({ itemId }: ItemSchedulesProps) {
   const t = useT()
-  const navigation = useAppNavigation()
   const standings = useScheduleStandings(itemId)
   const item = standings[0]?.item
   if (!item) return null
@@ -21,11 +19,7 @@ export function ItemSchedules({ itemId }: ItemSchedulesProps) {
       <SectionTitle title={t('schedule.title')} />
       <SparePackOffer item={item} />
       {standings.map(standing => (
-        <ScheduleCard
-          key={standing.schedule.id}
-          standing={standing}
-          onPress={() => navigation.navigate('ScheduleEditor', { scheduleId: standing.schedule.id })}
-        />
+        <ScheduleCard key={standing.schedule.id} standing={standing} />
       ))}
     </Stack>
   )

@@ -1,5 +1,6 @@
 export const safety = {
   ask: 'Ask your doctor or pharmacist.',
+  askIfUnsure: 'If in doubt, ask your doctor or pharmacist.',
   overlap: {
     title: 'The same ingredient twice',
     message: '{{one}} and {{other}} are scheduled over the same days, and both contain: {{ingredients}}.',
@@ -10,6 +11,7 @@ export const safety = {
   runsOut: 'Runs out {{day}}',
   expiresBeforeEnd: 'Expires {{day}}, before the course ends',
   expiresInUse: 'Expires {{day}}, before the pack is used up',
+  expiresBeforeDose: 'Expires {{day}}, before this dose',
   shortage: {
     title: '{{name}} runs out {{day}}',
     emptyTitle: '{{name}} has run out',

@@ -1,5 +1,4 @@
 export const today = {
-  title: 'Today',
   days: 'Days',
   guest: {
     title: 'Never lose track of a dose',
@@ -7,7 +6,7 @@ export const today = {
     signIn: 'Sign in',
   },
   noDoses: { title: 'No doses on this day', hint: 'Days with doses have a dot under the date.' },
-  earlier: 'Earlier doses',
+  allSchedules: 'All schedules',
   add: 'Add a dose or schedule',
   createHint: 'Regular doses with reminders',
   tiles: { taken: 'Taken', pending: 'To take', missed: 'Missed' },
@@ -21,6 +20,8 @@ export const today = {
   takenCount_one: '{{count}} dose recorded',
   takenCount_other: '{{count}} doses recorded',
   tooLate: 'This dose can no longer be changed',
+  editSchedule: 'Edit schedule',
+  openItem: 'Open in the cabinet',
   left: '{{amount}} left',
   supply: { low: 'Low stock', out: 'Out of stock' },
   intake: {

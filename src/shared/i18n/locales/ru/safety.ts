@@ -1,5 +1,6 @@
 export const safety = {
   ask: 'Посоветуйтесь с врачом или фармацевтом.',
+  askIfUnsure: 'Если сомневаетесь, посоветуйтесь с врачом или фармацевтом.',
   overlap: {
     title: 'Одно вещество дважды',
     message: '«{{one}}» и «{{other}}» стоят в расписании на одни и те же дни. Общее в составе: {{ingredients}}.',
@@ -10,6 +11,7 @@ export const safety = {
   runsOut: 'Закончится {{day}}',
   expiresBeforeEnd: 'Срок годности истекает {{day}}, до конца курса',
   expiresInUse: 'Срок годности истекает {{day}}, раньше, чем кончится упаковка',
+  expiresBeforeDose: 'Срок годности истечёт {{day}}, до этого приёма',
   shortage: {
     title: '{{name}}: запас закончится {{day}}',
     emptyTitle: '{{name}}: запас закончился',

@@ -1,5 +1,4 @@
 export const today = {
-  title: 'Сегодня',
   days: 'Дни',
   guest: {
     title: 'Все приёмы под рукой',
@@ -7,7 +6,7 @@ export const today = {
     signIn: 'Войти',
   },
   noDoses: { title: 'В этот день приёмов нет', hint: 'Дни с приёмами отмечены точкой под датой.' },
-  earlier: 'Прошлые приёмы',
+  allSchedules: 'Все расписания',
   add: 'Добавить приём или расписание',
   createHint: 'Регулярный приём с напоминаниями',
   tiles: { taken: 'Принято', pending: 'Осталось', missed: 'Не принято' },
@@ -29,6 +28,8 @@ export const today = {
   takenCount_many: 'Отмечено {{count}} приёмов',
   takenCount_other: 'Отмечено {{count}} приёма',
   tooLate: 'Этот приём уже нельзя изменить',
+  editSchedule: 'Изменить расписание',
+  openItem: 'Открыть в аптечке',
   left: 'остаток {{amount}}',
   supply: { low: 'Заканчивается', out: 'Закончилось' },
   intake: {

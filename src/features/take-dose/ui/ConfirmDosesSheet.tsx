@@ -1,0 +1,81 @@
+import { canChangeDose, findDoses, isAnswered, packTroubleOf, type TimelineEntry } from '@sklyanka/core'
+import { xor } from 'es-toolkit'
+import { useState } from 'react'
+import { doseTitle, joinFacts, useDoseSources, whenInWords } from '@/entities/dose'
+import { needsPersonLabel, personLabel } from '@/entities/person'
+import { FactLine, useShelf } from '@/entities/schedule'
+import { currentMoment } from '@/shared/clock'
+import { useFormat, useT } from '@/shared/i18n'
+import { getRecord } from '@/shared/records'
+import { Button, Checkbox, Sheet, Stack, Text } from '@/shared/ui'
+import { takeDosesWithUndo } from '../model/feedback'
+
+interface ConfirmDosesSheetProps {
+  doseIds: readonly string[]
+  onClose: () => void
+}
+
+/** The doses of one reminder, all ticked, for the person to confirm. */
+export function ConfirmDosesSheet({ doseIds, onClose }: ConfirmDosesSheetProps) {
+  const t = useT()
+  const format = useFormat()
+  const shelf = useShelf()
+  const [unticked, setUnticked] = useState<string[]>([])
+  const moment = currentMoment()
+  const entries = findDoses(useDoseSources(), doseIds, moment).filter(
+    ({ dose }) => !isAnswered(dose) && canChangeDose(dose, moment),
+  )
+  const ticked = entries.map(({ dose }) => dose.id).filter(id => !unticked.includes(id))
+
+  const handleConfirm = async () => {
+    if (await takeDosesWithUndo(ticked)) onClose()
+  }
+
+  const renderEntry = (entry: TimelineEntry) => {
+    const { id, amount, unit, personId, itemId, scheduleId } = entry.dose
+    const item = getRecord('cabinet', itemId)
+    const trouble = item && packTroubleOf(item, shelf)
+    const hint = joinFacts(
+      format.amount(amount, unit),
+      getRecord('schedules', scheduleId)?.note,
+      whenInWords(entry, shelf.today),
+      needsPersonLabel(personId) && personLabel(personId),
+    )
+    return (
+      <Stack key={id} gap='none'>
+        <Checkbox
+          label={doseTitle(entry.dose)}
+          hint={hint}
+          value={ticked.includes(id)}
+          onChange={() => setUnticked(xor(unticked, [id]))}
+        />
+        {trouble === 'empty' && <FactLine icon='package-variant' tone='red' text={t('today.supply.out')} />}
+        {trouble && trouble !== 'empty' && (
+          <FactLine
+            icon='alert-octagon-outline'
+            tone='red'
+            text={`${t(`safety.trouble.${trouble}`)}. ${t('safety.ask')}`}
+          />
+        )}
+      </Stack>
+    )
+  }
+
+  return (
+    <Sheet visible title={t('today.confirm.title')} onClose={onClose}>
+      {entries.length > 0 ? (
+        <>
+          <Stack gap='sm'>{entries.map(renderEntry)}</Stack>
+          <Button
+            size='large'
+            label={t('today.confirm.submit', { count: ticked.length })}
+            disabled={ticked.length === 0}
+            onPress={handleConfirm}
+          />
+        </>
+      ) : (
+        <Text tone='secondary'>{t('today.confirm.nothingLeft')}</Text>
+      )}
+    </Sheet>
+  )
+}

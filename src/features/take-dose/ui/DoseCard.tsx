@@ -1,0 +1,125 @@
+import { type Day, isAnswered, takenAtOf, type TimelineEntry } from '@sklyanka/core'
+import { isEqual } from 'es-toolkit'
+import { memo } from 'react'
+import { StyleSheet } from 'react-native'
+import { dayInWords, doseTitle, joinFacts, wallClockOf, whenInWords } from '@/entities/dose'
+import { PersonTag } from '@/entities/person'
+import { useFormat, useT } from '@/shared/i18n'
+import { useRecord } from '@/shared/records'
+import { sizes, spacing } from '@/shared/theme'
+import { Button, Card, Icon, IconButton, Row, Stack, Text, Touchable, trySaving, useLargeText } from '@/shared/ui'
+import { skipDoses, takeDoses, undoDoses } from '../model/answers'
+import { PackWarnings } from './PackWarnings'
+import { StockLine } from './StockLine'
+import { TimeCircle } from './TimeCircle'
+
+const LOOKS = {
+  pending: { tone: 'grey', icon: 'clock-outline' },
+  due: { tone: 'green', icon: 'bell-ring-outline' },
+  taken: { tone: 'green', icon: 'check-circle' },
+  skipped: { tone: 'grey', icon: 'minus-circle-outline' },
+  missed: { tone: 'red', icon: 'alert-circle-outline' },
+} as const
+
+interface DoseCardProps {
+  entry: TimelineEntry
+  today: Day
+  /** Its time has come. */
+  isDue: boolean
+  canChange: boolean
+  /** What its pack holds now. */
+  remaining: number | undefined
+  onOpen: (doseId: string) => void
+}
+
+function PlainDoseCard({ entry, today, isDue, canChange, remaining, onOpen }: DoseCardProps) {
+  const t = useT()
+  const format = useFormat()
+  const isStacked = useLargeText()
+  const { dose, day, time } = entry
+  const item = useRecord('cabinet', dose.itemId)
+  const note = useRecord('schedules', dose.scheduleId)?.note
+  const state = dose.status === 'pending' && isDue ? 'due' : dose.status
+  const { tone, icon } = LOOKS[state]
+  const isOpen = !isAnswered(dose)
+  const name = doseTitle(dose)
+  const taken = wallClockOf(takenAtOf(dose))
+  const when = taken.day === today ? t('today.atTime', taken) : whenInWords(taken, today)
+  const labelOf = (action: string) =>
+    t('today.actionOn', { action, name, when: day === today ? time : whenInWords(entry, today) })
+  const [secondLabel, secondAnswer] = isOpen ? [t('today.skip'), skipDoses] : [t('common.undo'), undoDoses]
+
+  return (
+    <Card
+      role='group'
+      aria-label={`${name}, ${whenInWords(entry, today)}`}
+      tone={state === 'due' ? tone : undefined}
+      style={styles.card}
+    >
+      <Row align={isStacked ? 'flex-start' : 'center'}>
+        <Touchable onPress={() => onOpen(dose.id)} style={[styles.opener, isStacked ? styles.stacked : styles.inRow]}>
+          <TimeCircle time={time} tone={tone} solid={state === 'due'} />
+          <Stack grow={!isStacked} gap='none' style={styles.words}>
+            <Text variant='strong' numberOfLines={3}>
+              {name}
+            </Text>
+            <Text tone='secondary' numberOfLines={3}>
+              {joinFacts(format.amount(dose.amount, dose.unit), dose.scheduleId ? note : t('today.asNeeded.tag'))}
+            </Text>
+            {item && remaining !== undefined && <StockLine item={item} remaining={remaining} />}
+          </Stack>
+        </Touchable>
+        {canChange && isOpen && (
+          <IconButton
+            variant={state === 'due' ? 'filled' : 'tinted'}
+            size={48}
+            icon='check-bold'
+            label={labelOf(t('today.take'))}
+            onPress={() => trySaving(() => takeDoses([dose.id]))}
+            style={isStacked && styles.cornered}
+          />
+        )}
+      </Row>
+      {item && isOpen && <PackWarnings item={item} day={day} />}
+      <Row wrap gap='none' style={styles.foot}>
+        <Row wrap style={styles.facts}>
+          <PersonTag personId={dose.personId} />
+          <Row gap='xs' style={styles.words}>
+            <Icon name={icon} size={18} tone={tone} />
+            <Text aria-live='polite' variant='label' tone={tone}>
+              {joinFacts(
+                t(`today.status.${state}`, { when }),
+                day < today && state !== 'taken' && dayInWords(day, today),
+              )}
+            </Text>
+          </Row>
+        </Row>
+        {canChange && (
+          <Button
+            variant='text'
+            tone='grey'
+            label={secondLabel}
+            aria-label={labelOf(secondLabel)}
+            onPress={() => trySaving(() => secondAnswer([dose.id]))}
+            style={styles.second}
+          />
+        )}
+      </Row>
+    </Card>
+  )
+}
+
+/** The timeline is computed afresh at every change, so a card is compared by value. */
+export const DoseCard = memo(PlainDoseCard, isEqual)
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, padding: 12, paddingBottom: spacing.xs },
+  opener: { flex: 1, gap: 12 },
+  inRow: { flexDirection: 'row', alignItems: 'center' },
+  stacked: { alignItems: 'flex-start' },
+  cornered: { position: 'absolute', top: 6, right: 0 },
+  words: { maxWidth: '100%' },
+  foot: { minHeight: sizes.target, alignContent: 'center' },
+  facts: { maxWidth: '100%', paddingVertical: spacing.xs },
+  second: { marginLeft: 'auto' },
+})

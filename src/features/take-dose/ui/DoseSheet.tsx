@@ -1,0 +1,84 @@
+import { canChangeDose, type TimelineEntry, usualTakenAt } from '@sklyanka/core'
+import { doseTitle, whenInWords } from '@/entities/dose'
+import { useMoment, useToday } from '@/shared/clock'
+import { useT } from '@/shared/i18n'
+import { navigate } from '@/shared/navigation'
+import { useRecord } from '@/shared/records'
+import { Button, MenuRow, Sheet, showToast, Stack, Text, trySaving } from '@/shared/ui'
+import { correctDose } from '../model/answers'
+import { useIntakeForm } from '../model/intake-form'
+import { IntakeFields } from './IntakeFields'
+
+interface DoseSheetProps {
+  entry: TimelineEntry
+  onClose: () => void
+}
+
+/** Gives a dose its real amount and time, and leads to its schedule and its pack. */
+export function DoseSheet(props: DoseSheetProps) {
+  return (
+    <Sheet visible title={doseTitle(props.entry.dose)} onClose={props.onClose}>
+      <DoseDetails {...props} />
+    </Sheet>
+  )
+}
+
+function DoseDetails({ entry, onClose }: DoseSheetProps) {
+  const t = useT()
+  const today = useToday()
+  const { dose } = entry
+  const canChange = canChangeDose(dose, useMoment())
+  const schedule = useRecord('schedules', dose.scheduleId)
+  const item = useRecord('cabinet', dose.itemId)
+  const { control, handleSubmit, formState } = useIntakeForm(dose.amount)
+
+  const handleSave = handleSubmit(correction =>
+    trySaving(async () => {
+      const changed = await correctDose(dose.id, correction)
+      if (changed.length === 0) showToast(t('today.tooLate'), { kind: 'error' })
+      onClose()
+    }),
+  )
+
+  const leaveFor = (open: () => void) => () => {
+    onClose()
+    open()
+  }
+
+  return (
+    <>
+      <Text tone='secondary'>
+        {dose.scheduleId ? t('today.intake.planned', { when: whenInWords(entry, today) }) : t('today.asNeeded.tag')}
+      </Text>
+      {canChange && (
+        <>
+          <IntakeFields control={control} unit={dose.unit} usualTime={usualTakenAt(dose)} />
+          <Button
+            size='large'
+            label={t(dose.status === 'taken' ? 'common.save' : 'today.take')}
+            loading={formState.isSubmitting}
+            onPress={handleSave}
+          />
+        </>
+      )}
+      <Stack gap='none'>
+        {schedule && (
+          <MenuRow
+            icon='calendar-edit'
+            ruled={false}
+            title={t('today.editSchedule')}
+            onPress={leaveFor(() => navigate('ScheduleEditor', { scheduleId: schedule.id }))}
+          />
+        )}
+        {item && (
+          <MenuRow
+            icon='medical-bag'
+            ruled={false}
+            title={t('today.openItem')}
+            onPress={leaveFor(() => navigate('ItemEdit', { itemId: item.id }))}
+          />
+        )}
+      </Stack>
+    </>
+  )
+}

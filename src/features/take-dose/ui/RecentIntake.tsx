@@ -1,0 +1,50 @@
+import { type CabinetItem, recentDosesLike, takenAtOf } from '@sklyanka/core'
+import { upperFirst } from 'es-toolkit'
+import { doseTitle, joinFacts, wallClockOf, whenInWords } from '@/entities/dose'
+import { FactLine } from '@/entities/schedule'
+import { useMoment, useToday } from '@/shared/clock'
+import { useFormat, useT } from '@/shared/i18n'
+import { useRecentDoses, useSyncStatus } from '@/shared/records'
+import { AlertCard, Stack, Text } from '@/shared/ui'
+
+interface RecentIntakeProps {
+  item: CabinetItem
+  personId: string | undefined
+}
+
+/** What this person has already had of the same substance, and how far that list can be trusted. */
+export function RecentIntake({ item, personId }: RecentIntakeProps) {
+  const t = useT()
+  const format = useFormat()
+  const today = useToday()
+  const { lastSyncedAt } = useSyncStatus()
+  const doses = recentDosesLike(item, personId, useRecentDoses(), useMoment().now)
+  const when = (instant: string) => whenInWords(wallClockOf(instant), today)
+
+  return (
+    <Stack gap='sm'>
+      {doses.length > 0 ? (
+        <AlertCard tone='amber' icon='history' title={t('today.asNeeded.recent')}>
+          {doses.map(dose => (
+            <Stack key={dose.id} gap='none'>
+              <Text variant='strong'>
+                {joinFacts(upperFirst(when(takenAtOf(dose))), format.amount(dose.amount, dose.unit))}
+              </Text>
+              <Text variant='small' numberOfLines={2}>
+                {doseTitle(dose)}
+              </Text>
+            </Stack>
+          ))}
+          <Text variant='small'>{t('safety.askIfUnsure')}</Text>
+        </AlertCard>
+      ) : (
+        <AlertCard tone='grey' icon='history' message={t('today.asNeeded.noneRecent')} />
+      )}
+      {!item.inn && <FactLine icon='help-circle-outline' text={t('today.asNeeded.unknownIngredient')} />}
+      <FactLine
+        icon='sync'
+        text={lastSyncedAt ? t('today.asNeeded.synced', { when: when(lastSyncedAt) }) : t('today.asNeeded.neverSynced')}
+      />
+    </Stack>
+  )
+}

@@ -1,0 +1,2 @@
+export { askAboutOverlaps } from './model/overlaps'
+export * from './ui/OverlapAlerts'

@@ -1,0 +1,27 @@
+import { isForPerson, type PersonChoice, PersonTag } from '@/entities/person'
+import { useT } from '@/shared/i18n'
+import { saveRecord } from '@/shared/records'
+import { AlertCard, trySaving } from '@/shared/ui'
+import { overlapInWords, OVERLAPS_AT_ONCE, useUnacknowledgedOverlaps } from '../model/overlaps'
+
+interface OverlapAlertsProps {
+  person: PersonChoice
+}
+
+export function OverlapAlerts({ person }: OverlapAlertsProps) {
+  const t = useT()
+  const overlaps = useUnacknowledgedOverlaps().filter(overlap => isForPerson(overlap, person))
+  const acknowledge = (id: string) => trySaving(() => saveRecord('acknowledgements', { id }))
+
+  return overlaps.slice(0, OVERLAPS_AT_ONCE).map(overlap => (
+    <AlertCard
+      key={overlap.id}
+      tone='amber'
+      title={t('safety.overlap.title')}
+      message={`${overlapInWords(overlap)} ${t('safety.ask')}`}
+      actions={[{ label: t('safety.overlap.acknowledge'), onPress: () => acknowledge(overlap.id) }]}
+    >
+      <PersonTag personId={overlap.personId} />
+    </AlertCard>
+  ))
+}

@@ -1,0 +1,18 @@
+import { useEffect } from 'react'
+import { AsNeededForm } from '@/features/take-dose'
+import type { ScreenProps } from '@/shared/navigation'
+import { syncNow, useRecord } from '@/shared/records'
+import { MedicineChooser } from './MedicineChooser'
+
+export function AsNeededScreen({ route, navigation }: ScreenProps<'AsNeeded'>) {
+  const item = useRecord('cabinet', route.params?.itemId)
+
+  // Someone else in the household may just have given the same medicine.
+  useEffect(() => void syncNow(), [])
+
+  // The list and the form are two cards of this route, and both close once the dose is recorded.
+  const handleRecorded = () => navigation.pop(navigation.getState().routes.at(-2)?.name === route.name ? 2 : 1)
+
+  if (item) return <AsNeededForm key={item.id} item={item} onRecorded={handleRecorded} />
+  return <MedicineChooser onChoose={itemId => navigation.push('AsNeeded', { itemId })} />
+}

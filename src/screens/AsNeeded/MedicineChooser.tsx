@@ -1,0 +1,56 @@
+import { matchesCabinetSearch, sortCabinet } from '@sklyanka/core'
+import { sortBy } from 'es-toolkit'
+import { useMemo, useState } from 'react'
+import { ItemCard, useStandings } from '@/entities/cabinet-item'
+import { NoSchedules } from '@/entities/schedule'
+import { useT } from '@/shared/i18n'
+import { useRecentDoses } from '@/shared/records'
+import { EmptyState, ListScreen, SearchField } from '@/shared/ui'
+
+const SEARCH_FROM_ITEMS = 6
+
+interface MedicineChooserProps {
+  onChoose: (itemId: string) => void
+}
+
+/** The cabinet, with what was lately taken as needed on top and empty packs last. */
+export function MedicineChooser({ onChoose }: MedicineChooserProps) {
+  const t = useT()
+  const standings = useStandings()
+  const doses = useRecentDoses()
+  const [query, setQuery] = useState('')
+
+  const items = useMemo(() => {
+    const asNeeded = doses.filter(dose => !dose.scheduleId && dose.status === 'taken')
+    const recency = new Map(asNeeded.map((dose, index) => [dose.itemId, index]))
+    return sortBy(sortCabinet(standings, 'name'), [
+      ({ supply }) => Number(supply === 'out'),
+      ({ item }) => -(recency.get(item.id) ?? -1),
+    ]).map(({ item }) => item)
+  }, [standings, doses])
+
+  return (
+    <ListScreen
+      top={
+        items.length >= SEARCH_FROM_ITEMS && (
+          <SearchField label={t('today.asNeeded.search')} value={query} onChangeText={setQuery} />
+        )
+      }
+      data={items.filter(item => matchesCabinetSearch(item, query))}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ItemCard item={item} onPress={() => onChoose(item.id)} />}
+      empty={
+        items.length > 0 ? (
+          <EmptyState
+            icon='magnify'
+            tone='grey'
+            title={t('common.nothingFound.title')}
+            hint={t('common.nothingFound.hint')}
+          />
+        ) : (
+          <NoSchedules />
+        )
+      }
+    />
+  )
+}

@@ -1,0 +1,1 @@
+export { AsNeededScreen } from './AsNeededScreen'

@@ -1,0 +1,1 @@
+export { ScheduleEditorScreen } from './ScheduleEditorScreen'

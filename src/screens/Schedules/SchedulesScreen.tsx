@@ -1,0 +1,32 @@
+import { NoSchedules, ScheduleCard, useScheduleStandings } from '@/entities/schedule'
+import { isForPerson, PersonFilter, usePersonChoice } from '@/entities/person'
+import { SparePackOffers } from '@/features/manage-schedule'
+import { useT } from '@/shared/i18n'
+import type { ScreenProps } from '@/shared/navigation'
+import { FloatingButton, ListScreen } from '@/shared/ui'
+
+export function SchedulesScreen({ navigation }: ScreenProps<'Schedules'>) {
+  const t = useT()
+  const [person, setPerson] = usePersonChoice()
+  const standings = useScheduleStandings().filter(({ schedule }) => isForPerson(schedule, person))
+
+  return (
+    <ListScreen
+      data={standings}
+      keyExtractor={({ schedule }) => schedule.id}
+      renderItem={({ item }) => <ScheduleCard standing={item} />}
+      header={
+        <>
+          <PersonFilter value={person} onChange={setPerson} />
+          <SparePackOffers />
+        </>
+      }
+      empty={<NoSchedules />}
+      floating={
+        standings.length > 0 && (
+          <FloatingButton label={t('schedule.create')} onPress={() => navigation.navigate('ScheduleEditor')} />
+        )
+      }
+    />
+  )
+}

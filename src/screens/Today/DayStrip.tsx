@@ -1,0 +1,75 @@
+import { addDays, type Day, isDoseDay } from '@sklyanka/core'
+import { range } from 'es-toolkit'
+import { memo } from 'react'
+import { ScrollView, View } from 'react-native'
+import { isForPerson, type PersonChoice } from '@/entities/person'
+import { useFormat, useT } from '@/shared/i18n'
+import { useRecords } from '@/shared/records'
+import { makeStyles } from '@/shared/theme'
+import { Text, Touchable } from '@/shared/ui'
+
+const DAYS_SHOWN = 14
+// The strip is pinned, and must leave the screen to the doses.
+const LARGEST_TEXT_SCALE = 1.4
+
+interface DayStripProps {
+  today: Day
+  person: PersonChoice
+  value: Day
+  onChange: (day: Day) => void
+}
+
+export const DayStrip = memo(function Strip({ today, person, value, onChange }: DayStripProps) {
+  const t = useT()
+  const format = useFormat()
+  const styles = useStyles()
+  const schedules = useRecords('schedules').filter(
+    schedule => schedule.state === 'active' && isForPerson(schedule, person),
+  )
+
+  return (
+    <ScrollView
+      horizontal
+      role='radiogroup'
+      aria-label={t('today.days')}
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.days}
+    >
+      {range(DAYS_SHOWN).map(count => {
+        const day = addDays(today, count)
+        const isChosen = day === value
+        const hasDoses = schedules.some(schedule => isDoseDay(schedule, day))
+        return (
+          <Touchable
+            key={day}
+            role='radio'
+            aria-checked={isChosen}
+            aria-label={format.day(day, 'EEEE, d MMMM')}
+            onPress={() => onChange(day)}
+            style={[styles.day, day === today && styles.today, isChosen && styles.chosen]}
+          >
+            <Text variant='caption' tone={isChosen ? 'onFill' : 'secondary'} maxFontSizeMultiplier={LARGEST_TEXT_SCALE}>
+              {format.day(day, 'EEEEEE')}
+            </Text>
+            <Text variant='heading' tone={isChosen ? 'onFill' : 'text'} maxFontSizeMultiplier={LARGEST_TEXT_SCALE}>
+              {Number(day.slice(8))}
+            </Text>
+            <View style={[styles.dot, hasDoses && (isChosen ? styles.dotOnFill : styles.dotShown)]} />
+          </Touchable>
+        )
+      })}
+    </ScrollView>
+  )
+})
+
+const useStyles = makeStyles(({ colors, radius, spacing, tones }) => ({
+  strip: { marginHorizontal: -spacing.gutter },
+  days: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
+  day: { alignItems: 'center', minWidth: 46, padding: 6, borderRadius: radius.card },
+  today: { backgroundColor: tones.green.tint },
+  chosen: { backgroundColor: tones.green.fill },
+  dot: { width: 5, height: 5, borderRadius: radius.round },
+  dotShown: { backgroundColor: colors.brand },
+  dotOnFill: { backgroundColor: colors.onFill },
+}))

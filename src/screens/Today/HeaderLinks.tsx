@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native'
+import { useT } from '@/shared/i18n'
+import { navigate } from '@/shared/navigation'
+import { spacing } from '@/shared/theme'
+import { ActionSheet, IconButton, Row, useSheet } from '@/shared/ui'
+
+/** These are in the header, since a floating button would lie over the ticks at the cards' right edge. */
+export function HeaderLinks() {
+  const t = useT()
+  const sheet = useSheet()
+  return (
+    <Row gap='xs' style={styles.links}>
+      <IconButton icon='calendar-edit-outline' label={t('schedule.title')} onPress={() => navigate('Schedules')} />
+      <IconButton icon='plus' tone='green' label={t('today.add')} onPress={sheet.open} />
+      <ActionSheet
+        title={t('common.add')}
+        actions={[
+          {
+            icon: 'pill',
+            label: t('today.asNeeded.title'),
+            hint: t('today.asNeeded.hint'),
+            onPress: () => navigate('AsNeeded'),
+          },
+          {
+            icon: 'calendar-plus',
+            label: t('schedule.create'),
+            hint: t('today.createHint'),
+            onPress: () => navigate('ScheduleEditor'),
+          },
+        ]}
+        {...sheet.props}
+      />
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({ links: { paddingRight: spacing.sm } })
