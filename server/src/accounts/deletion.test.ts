@@ -1,0 +1,82 @@
+import { RECORD_KINDS } from '@sklyanka/core'
+import { sql } from 'drizzle-orm'
+import { SAMPLE_RECORDS } from '../../../test/support/record-samples'
+import { startTestServer, type SignedInClient, type TestServer } from '../../../test/support/server'
+import { issueCode } from './codes'
+import { keyedHash } from './keyed-hash'
+
+let server: TestServer
+
+beforeAll(async () => {
+  server = await startTestServer()
+})
+afterAll(() => server.stop())
+
+/** Tables that name a user, or point at a user's rows, but that no chain of cascades from `users` reaches. */
+async function tablesThatOutliveTheirUser() {
+  const { rows } = await server.db.execute<{ name: string }>(sql`
+    with recursive cleared (oid) as (
+      select 'users'::regclass::oid
+      union
+      select conrelid from pg_constraint join cleared on confrelid = cleared.oid where confdeltype = 'c'
+    )
+    select relname as name from pg_class
+    where relkind in ('r', 'p', 'm') and relnamespace = 'public'::regnamespace and oid not in (table cleared) and (
+      exists (select from pg_attribute where attrelid = pg_class.oid and attname ~ '(user|owner|buyer|auth|session)_id')
+      or exists (select from pg_constraint where conrelid = pg_class.oid and confrelid in (table cleared))
+    )
+    order by relname`)
+  return rows.map(row => row.name)
+}
+
+/** Searches every column of every table in the catalogue. */
+async function tablesMentioning({ user }: SignedInClient) {
+  const traces = [user.id, user.authId, keyedHash(server.context.secret, 'address', user.authId)].join('|')
+  const { rows: tables } = await server.db.execute<{ name: string }>(
+    sql`select tablename as name from pg_tables where schemaname = 'public' order by tablename`,
+  )
+  const mentioning = []
+  for (const { name } of tables) {
+    const { rows } = await server.db.execute(sql`select 1 from ${sql.identifier(name)} whole where whole::text ~ ${traces}`)
+    if (rows.length) mentioning.push(name)
+  }
+  return mentioning
+}
+
+const checkPack = (phone: SignedInClient) => phone.get('/checks?gtin=4600000000012&batch=A123')
+
+async function signInWithData() {
+  const phone = await server.signIn()
+  for (const kind of RECORD_KINDS) await phone.put(`/${kind}`, { items: [SAMPLE_RECORDS[kind]] })
+  await checkPack(phone)
+  await issueCode(server.context, phone.user.authId, '192.0.2.1', async () => {})
+  await server.runJobs()
+  return phone
+}
+
+describe('deleting an account', () => {
+  it("leaves no trace of the user in any table, and leaves other users' rows", async () => {
+    const [leaving, staying] = [await signInWithData(), await signInWithData()]
+    const tablesInUse = await tablesMentioning(leaving)
+    expect(tablesInUse).toEqual(expect.arrayContaining(['users', 'sessions', 'sign_in_codes', 'checks', 'doses']))
+
+    // This check is still in the write buffer when the account goes.
+    await checkPack(leaving)
+    expect((await leaving.delete('/me')).status).toBe(204)
+    await server.runJobs()
+
+    expect(await tablesMentioning(leaving)).toEqual([])
+    expect(await tablesMentioning(staying)).toEqual(tablesInUse)
+  })
+
+  it("reaches every table that can hold a user's rows", async () => {
+    expect(await tablesThatOutliveTheirUser()).toEqual([])
+  })
+
+  it('would be caught missing a table added later', async () => {
+    await server.db.execute(sql`create table wishes (user_id uuid)`)
+    await server.db.execute(sql`create table visits (login uuid references sessions on delete set null)`)
+    onTestFinished(async () => void (await server.db.execute(sql`drop table wishes, visits`)))
+    expect(await tablesThatOutliveTheirUser()).toEqual(['visits', 'wishes'])
+  })
+})
