@@ -1,3 +1,4 @@
+export * from './hand-over'
 export * from './quote'
 export * from './schema'
 export * from './states'

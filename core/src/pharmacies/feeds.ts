@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { nameSchema, recordIdSchema } from '../records/fields'
-import { CITIES, MOSCOW } from './cities'
+import { CITIES } from './cities'
 import { pharmacySchema } from './schema'
 
 export const MAX_FEED_PHARMACIES = 5000
@@ -20,10 +20,10 @@ export const pharmacyEntrySchema = z.object({
   phone: nameSchema.trim().nullish(),
   hours: nameSchema.trim().nullish(),
   is24h: z.boolean().nullish(),
-  city: z.enum(CITIES.map(city => city.code)).default(MOSCOW),
+  /** Found from the position unless it is given. */
+  city: z.enum(CITIES.map(city => city.code)).nullish(),
 })
 export type PharmacyEntry = z.infer<typeof pharmacyEntrySchema>
-export type PharmacyEntryInput = z.input<typeof pharmacyEntrySchema>
 
 export const partnerPharmacySchema = pharmacySchema.extend({ code: z.string() })
 export type PartnerPharmacy = z.infer<typeof partnerPharmacySchema>

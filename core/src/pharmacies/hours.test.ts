@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { isAlwaysOpen, type OpeningWeek, readOpeningHours } from './hours'
+import { isRoundTheClock, type OpeningWeek, readOpeningHours } from './hours'
 import { clockTimeOfMinute } from './open-now'
 
 const spelled = (week?: OpeningWeek) =>
@@ -43,10 +43,14 @@ describe('readOpeningHours', () => {
     expect(readOpeningHours('сб-пн 10-18')?.map(spans => spans.length)).toEqual([1, 0, 0, 0, 0, 1, 1])
   })
 
-  it.each(['КРУГЛОСУТОЧНО', '24/7', '24 часа', 'пн-вс 00:00-24:00', 'ежедневно 00:00-23:59', 'с 0 до 24 часов'])(
-    'reads %j as always open',
-    text => expect(isAlwaysOpen(readOpeningHours(text)!)).toBe(true),
-  )
+  it.each([
+    'КРУГЛОСУТОЧНО',
+    '24/7',
+    '24 часа, перерыв 23:45-00:00',
+    'пн-вс 00:00-24:00',
+    'ежедневно 00:00-23:59',
+    'с 0 до 24 часов',
+  ])('reads %j as round the clock', text => expect(isRoundTheClock(readOpeningHours(text)!)).toBe(true))
 
   it.each([
     ['nothing', ' '],

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit'
+import { range, sumBy } from 'es-toolkit'
 import { DAY_MINUTES, type HoursWord, hoursWordsOf, type OpeningSpan } from './hours-words'
 
 export type { OpeningSpan }
@@ -21,6 +21,8 @@ const SENTENCES = [
 
 // In "9-21 пн-пт, вс выходной" the first days belong to the span before them, so they are no exceptions to it.
 const MAX_EXCEPTED_DAYS = 2
+
+const minutesIn = (spans: OpeningSpan[]) => sumBy(spans, ({ from, to }) => to - from)
 
 function clausesOf(words: HoursWord[]): Clause[] | undefined {
   const shape = words.map(word => word.kind).join('')
@@ -54,15 +56,17 @@ function ownerOfBreak(clauses: Clause[], tiedToLast: boolean): Clause | undefine
 
 function spansLessBreaks({ spans, breaks }: Clause): OpeningSpan[] | undefined {
   if (spans.some((span, index) => span.from < (spans[index - 1]?.to ?? 0))) return undefined
-  const pieces = breaks.reduce((left, pause) => left.flatMap(span => splitBy(span, pause)), spans)
-  return pieces.length === spans.length + breaks.length ? pieces : undefined
+  const pieces = breaks.reduce((left, pause) => left.flatMap(span => cutOut(pause, span)), spans)
+  return minutesIn(pieces) === minutesIn(spans) - minutesIn(breaks) ? pieces : undefined
 }
 
-function splitBy(span: OpeningSpan, pause: OpeningSpan): OpeningSpan[] {
+function cutOut(pause: OpeningSpan, span: OpeningSpan): OpeningSpan[] {
   const shift = pause.from < span.from ? DAY_MINUTES : 0
-  const before = { from: span.from, to: pause.from + shift }
-  const after = { from: pause.to + shift, to: span.to }
-  return before.from < before.to && after.from < after.to ? [before, after] : [span]
+  if (pause.to + shift > span.to) return [span]
+  return [
+    { from: span.from, to: pause.from + shift },
+    { from: pause.to + shift, to: span.to },
+  ].filter(({ from, to }) => from < to)
 }
 
 /** Undefined for hours that are absent, contradict themselves or can be read in two ways. An unnamed day is a day off. */
@@ -87,5 +91,5 @@ export function readOpeningHours(text: string): OpeningWeek | undefined {
   return openDays >= (/выходных/.test(text.toLowerCase()) ? 7 : 1) ? week : undefined
 }
 
-export const isAlwaysOpen = (week: OpeningWeek): boolean =>
-  week.every(([span]) => span?.from === 0 && span.to === DAY_MINUTES)
+/** Round-the-clock pharmacies close for up to an hour a day to cash up. */
+export const isRoundTheClock = (week: OpeningWeek): boolean => week.every(spans => minutesIn(spans) >= DAY_MINUTES - 60)

@@ -1,4 +1,5 @@
 export * from './cities'
+export * from './districts'
 export * from './feeds'
 export * from './hours'
 export * from './lots'

@@ -40,14 +40,12 @@ export const clockTimeOfMinute = (minute: number): ClockTime =>
 
 /** Judged in Moscow time, wherever the phone is. */
 export function openStateAt({ hours, is24h }: Pick<Pharmacy, 'hours' | 'is24h'>, now: number): OpenState {
-  if (is24h) return { state: 'always' }
-
   const inMoscow = new Date(now + MOSCOW_OFFSET_MS)
   const today = (inMoscow.getUTCDay() + 6) % 7
   const minute = today * DAY_MINUTES + inMoscow.getUTCHours() * 60 + inMoscow.getUTCMinutes()
   const span = timelineOf(hours).find(({ to }) => to > minute)
 
-  if (!span) return { state: 'unknown' }
+  if (!span) return { state: is24h ? 'always' : 'unknown' }
   if (span.to - span.from > WEEK_MINUTES) return { state: 'always' }
   if (span.from <= minute) return { state: 'open', closesAt: clockTimeOfMinute(span.to), minutesLeft: span.to - minute }
   const day = Math.floor(span.from / DAY_MINUTES)

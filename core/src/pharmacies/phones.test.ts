@@ -19,10 +19,15 @@ describe('readPharmacyPhones', () => {
     ])
   })
 
-  it.each(['000-11-22', '495-00-11', '8(03)0001122', '495-0001 (122)', '495-000-11-223', '+49 500 01122'])(
-    'shows %j as written and offers no call',
-    text => expect(readPharmacyPhones(text)).toEqual([{ label: text }]),
-  )
+  it.each([
+    '000-11-22',
+    '495-00-11',
+    '8(03)0001122',
+    '495-0001 (122)',
+    '495-0001 122',
+    '495-000-11-223',
+    '+49 500 01122',
+  ])('shows %j as written and offers no call', text => expect(readPharmacyPhones(text)).toEqual([{ label: text }]))
 
   it("does not lend one number's area code to the next", () => {
     expect(readPharmacyPhones('8-499-000-11-22, 000-33-44;').map(phone => phone.dial)).toEqual([

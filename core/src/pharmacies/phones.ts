@@ -1,5 +1,4 @@
 import { uniqBy } from 'es-toolkit'
-import { parsePhoneNumberFromString } from 'libphonenumber-js'
 
 export interface PharmacyPhone {
   label: string
@@ -9,13 +8,16 @@ export interface PharmacyPhone {
 
 // A comma starts another number only if one follows: "доб. 126, 212" lists extensions.
 const BETWEEN_NUMBERS = /[,;\n](?=[\s(+]*(?:\d[\s()-]*){7})/
-const NUMBER_AND_REMARK = /^(?:тел[а-я]*[.:\s]*)?(?:\+?7|8)?[\s(-]*(\d{3}(?:[\s)-]*\d){7})(?![\s-]*\d)[\s,]*(.*)$/i
+const WITH_PREFIX = /^(?:\+?7|8|\()[\s(-]*([3489]\d\d(?:[\s)-]*\d){7})(?![\s-]*\d)[\s,]*(.*)$/
+// With no prefix only the usual grouping shows that the first digits are an area code, and not "345-6789 123".
+const WITHOUT_PREFIX = /^([3489]\d\d[\s)-]*\d{3}[\s-]*\d\d[\s-]*\d\d)(?![\s-]*\d)[\s,]*(.*)$/
 
 function readPhone(written: string): PharmacyPhone {
-  const [, digits, remark] = NUMBER_AND_REMARK.exec(written.replace(/[‐-―−]/g, '-')) ?? []
-  const number = digits ? parsePhoneNumberFromString(`+7${digits.replace(/\D/g, '')}`) : undefined
-  if (!number?.isValid()) return { label: written }
-  return { label: `${number.formatNational().replace(/^8/, '+7')} ${remark}`.trim(), dial: number.number }
+  const text = written.replace(/^тел[а-я]*[.:\s]*/i, '').replace(/[‐-―−]/g, '-')
+  const [, number, remark] = WITH_PREFIX.exec(text) ?? WITHOUT_PREFIX.exec(text) ?? []
+  if (!number) return { label: written }
+  const digits = number.replace(/\D/g, '')
+  return { label: `${digits.replace(/(...)(...)(..)(..)/, '+7 ($1) $2-$3-$4')} ${remark}`.trim(), dial: `+7${digits}` }
 }
 
 /** The numbers in a pharmacy's phone field. An extension or other remark stays in the label. */

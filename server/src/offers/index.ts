@@ -1,3 +1,4 @@
 import type { Domain } from '../domain'
+import { offerRoutes } from './routes'
 
-export const offersDomain: Domain = {}
+export const offersDomain: Domain = { routes: offerRoutes }

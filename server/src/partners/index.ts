@@ -1,3 +1,7 @@
 import type { Domain } from '../domain'
+import { addPartnerCommands } from './commands'
 
-export const partnersDomain: Domain = {}
+export { checkedItem, inTurns, readItems } from './feed-items'
+export { partnerIdOf, partnerKey } from './keys'
+
+export const partnersDomain: Domain = { commands: addPartnerCommands }

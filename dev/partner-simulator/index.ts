@@ -1,0 +1,5 @@
+export { advanceOrders, handOverAll, startSimulator } from './simulator'
+export { INVENTED_PHARMACIES } from './invented-pharmacies'
+export { createPartnerClient, keyFromOutput, type PartnerClient } from './partner-client'
+export { seedPharmacies } from './seed'
+export { copyWithoutPhones } from './without-phones'

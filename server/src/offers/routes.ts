@@ -1,0 +1,72 @@
+import { MIMEType, promisify } from 'node:util'
+import { feedReportSchema, MAX_FEED_ROWS, offerEntrySchema, offerSchema, recordIdSchema } from '@sklyanka/core'
+import { Mutex } from 'es-toolkit'
+import express, { type Request, type Response } from 'express'
+import { z } from 'zod'
+import { perContext, type Context } from '../context'
+import { ApiError, defineRoute, guest } from '../http'
+import { largeReply } from '../http/large-reply'
+import { ImportReport, MEBIBYTE, UnreadableFile } from '../imports'
+import { inTurns, partnerKey } from '../partners'
+import { requireOwnPharmacy } from '../pharmacies/queries'
+import { readFeed, type Feed } from './read-feed'
+import { offersAsJson } from './stock'
+import { storeFeed } from './store-feed'
+
+const BYTES_PER_TURN = 4096
+const CHARSET_HINT = 'Name its encoding in Content-Type, such as text/csv; charset=windows-1251.'
+const readBytes = promisify(express.raw({ type: () => true, limit: 32 * MEBIBYTE }))
+
+// One feed at a time, so that a chain which sends hundreds at once slows other requests no more than one does.
+const feedTurnOf = perContext(() => new Mutex())
+
+async function uploadedTable(request: Request, response: Response): Promise<Feed> {
+  await readBytes(request, response)
+  const encoding = new MIMEType(request.headers['content-type'] ?? '').params.get('charset') ?? undefined
+  return { bytes: inTurns<Buffer>(request.body, BYTES_PER_TURN), encoding, encodingHint: CHARSET_HINT }
+}
+
+async function replaceOffers(context: Context, pharmacyId: number, feed: Feed) {
+  const report = new ImportReport()
+  await feedTurnOf(context).acquire()
+  try {
+    const isLatest = await storeFeed(context, pharmacyId, await readFeed(context, feed, report))
+    if (!isLatest) report.warn('A newer feed for this pharmacy has replaced this one')
+    return report.toJSON()
+  } catch (error) {
+    if (!(error instanceof UnreadableFile)) throw error
+    throw new ApiError(400, 'unreadable_feed', `${error.message} Nothing was changed.`)
+  } finally {
+    feedTurnOf(context).release()
+  }
+}
+
+export const offerRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/offers',
+    summary: "A product's offers from pharmacies whose feed is under 48 hours old, in no particular order",
+    access: guest,
+    query: z.object({ productId: recordIdSchema }),
+    reply: z.object({ items: z.array(offerSchema) }),
+    handle: async ({ context, query, response }) =>
+      largeReply(response, await offersAsJson(context.db, query.productId, context.now())),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/partner/pharmacies/:id/offers',
+    summary: "Replace a pharmacy's offers. A bad row is reported and the rest are kept",
+    access: partnerKey,
+    params: z.object({ id: z.string() }),
+    body: z.object({ items: z.custom<unknown[]>(Array.isArray, 'Expected an array') }),
+    documentedBody: z.object({ items: z.array(offerEntrySchema).max(MAX_FEED_ROWS) }),
+    bodyLimit: 10 * MEBIBYTE,
+    uploads: { 'text/csv': z.string().describe("Our columns or a till's. Name the charset unless it is UTF-8") },
+    reply: feedReportSchema,
+    refusals: { 400: '`unreadable_feed`: the earlier offers stay', 404: 'No such pharmacy of yours' },
+    async handle({ context, caller, params, body, request, response }) {
+      const pharmacyId = await requireOwnPharmacy(context.db, caller.partnerId, params.id)
+      return replaceOffers(context, pharmacyId, body ?? (await uploadedTable(request, response)))
+    },
+  }),
+]

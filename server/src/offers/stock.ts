@@ -1,0 +1,85 @@
+import { fromKopecks, OFFER_LIFETIME_MS } from '@sklyanka/core'
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm'
+import { preparedSql, type Database, type Transaction } from '../database'
+import { pharmacies } from '../pharmacies/tables'
+import { offerFeeds, offers } from './tables'
+
+const now = sql`${sql.placeholder('now')}::timestamptz`
+
+/** The live offers of one product, each with the packs that are not reserved. */
+const availableOffersOf = (productId: SQL) => sql`
+  select o.pharmacy_id, o.kopecks, greatest(0, o.packs - coalesce(held.packs, 0))::int as packs, f.fed_at
+  from offers o
+  join offer_feeds f using (pharmacy_id)
+  left join (
+    select pharmacy_id, sum(packs) as packs from reservations
+    where product_id = ${productId} and (until is null or until > ${now})
+    group by pharmacy_id
+  ) held using (pharmacy_id)
+  where o.product_id = ${productId} and f.fed_at > ${now} - interval '${sql.raw(String(OFFER_LIFETIME_MS))} ms'`
+
+// A common medicine has thousands of offers. As one text they cost this process next to nothing.
+const selectOffersAsJson = preparedSql<{ items: string | null }>(
+  'offers_as_json',
+  sql`
+    select string_agg(
+      concat(
+        '{"pharmacyId":"', pharmacy_id, '","productId":', ${sql.placeholder('quotedId')}::text,
+        ',"price":', kopecks / 100::float8, ',"inStock":', packs, ',"updatedAt":', to_json(fed_at), '}'
+      ), ',') as items
+    from (${availableOffersOf(sql`${sql.placeholder('productId')}`)}) available`,
+)
+
+export async function offersAsJson(db: Database, productId: string, at: Date) {
+  const [row] = await selectOffersAsJson(db, { productId, quotedId: JSON.stringify(productId), now: at.toISOString() })
+  return `{"items":[${row?.items ?? ''}]}`
+}
+
+export interface Shelf {
+  pharmacyId: number
+  productId: string
+}
+
+const selectOffersOnShelves = preparedSql<Shelf & { kopecks: number; packs: number }>(
+  'offers_on_shelves',
+  sql`
+    select shelf.*, kopecks, packs
+    from json_to_recordset(${sql.placeholder('shelves')}::text::json) as shelf ("pharmacyId" int, "productId" text)
+    join lateral (${availableOffersOf(sql`shelf."productId"`)}) available on pharmacy_id = shelf."pharmacyId"`,
+)
+
+export async function offersOn(db: Database, shelves: Shelf[], at: Date) {
+  const rows = await selectOffersOnShelves(db, { shelves: JSON.stringify(shelves), now: at.toISOString() })
+  return rows.map(({ pharmacyId, productId, kopecks, packs }) => ({
+    pharmacyId: String(pharmacyId),
+    productId,
+    price: fromKopecks(kopecks),
+    inStock: packs,
+  }))
+}
+
+/** Locks are always taken in one order, so none can deadlock: the user, then pharmacies' stock by id, then orders. */
+export const lockStock = (tx: Transaction, pharmacyIds: number[]) =>
+  tx
+    .select()
+    .from(offerFeeds)
+    .where(inArray(offerFeeds.pharmacyId, pharmacyIds))
+    .orderBy(offerFeeds.pharmacyId)
+    .for('no key update')
+
+/** Sold packs are gone from the shelf before the next feed says so. */
+export const takeFromShelf = (tx: Transaction, { pharmacyId, productId }: Shelf, packs: number) =>
+  tx
+    .update(offers)
+    .set({ packs: sql`greatest(0, ${offers.packs} - ${packs})` })
+    .where(and(eq(offers.pharmacyId, pharmacyId), eq(offers.productId, productId)))
+
+/** Hides the offers of these pharmacies until their next feed, and stops any feed that is being stored. */
+export async function withdrawOffers(tx: Transaction, whichPharmacies: SQL) {
+  const ids = (await tx.select({ id: pharmacies.id }).from(pharmacies).where(whichPharmacies)).map(({ id }) => id)
+  await lockStock(tx, ids)
+  await tx
+    .update(offerFeeds)
+    .set({ fedAt: null, serial: sql`${offerFeeds.serial} + 1` })
+    .where(inArray(offerFeeds.pharmacyId, ids))
+}

@@ -1,0 +1,80 @@
+import { setImmediate as afterPendingRequests } from 'node:timers/promises'
+import type { PacksOnSale } from '@sklyanka/core'
+import { and, eq, sql } from 'drizzle-orm'
+import { invariant } from 'es-toolkit'
+import type { Context } from '../context'
+import { preparedSql, type Database } from '../database'
+import { inTurns } from '../partners'
+import { offerFeeds } from './tables'
+
+const { placeholder } = sql
+
+/** An offer as it should be, or with no price one to remove. */
+interface Change extends Partial<PacksOnSale> {
+  id: string
+}
+
+const selectPage = preparedSql<{ id: string } & PacksOnSale>(
+  'offers_page',
+  sql`
+    select product_id as id, kopecks, packs from offers
+    where pharmacy_id = ${placeholder('pharmacyId')} and product_id > ${placeholder('after')}
+    order by product_id limit 200`,
+)
+
+// Once a newer feed has begun, `feed` is empty and nothing is written.
+const applyChanges = preparedSql(
+  'apply_offer_changes',
+  sql`
+    with feed as (
+      select pharmacy_id from offer_feeds
+      where pharmacy_id = ${placeholder('pharmacyId')} and serial = ${placeholder('serial')} for no key update
+    ), changes as (
+      select * from feed, json_to_recordset(${placeholder('changes')}::text::json) as sent (id text, kopecks int, packs int)
+    ), removed as (
+      delete from offers
+      where pharmacy_id = (table feed) and product_id = any(array(select id from changes where kopecks is null))
+    )
+    insert into offers (pharmacy_id, product_id, kopecks, packs) select * from changes where kopecks is not null
+    on conflict (pharmacy_id, product_id) do update set kopecks = excluded.kopecks, packs = excluded.packs`,
+)
+
+async function changesTo(db: Database, pharmacyId: number, onSale: ReadonlyMap<string, PacksOnSale>) {
+  const unchanged = new Set<string>()
+  const changes: Change[] = []
+  for (let after: string | undefined = ''; after !== undefined; await afterPendingRequests()) {
+    const page = await selectPage(db, { pharmacyId, after })
+    for (const { id, kopecks, packs } of page) {
+      const sent = onSale.get(id)
+      if (!sent) changes.push({ id })
+      else if (sent.kopecks === kopecks && sent.packs === packs) unchanged.add(id)
+    }
+    after = page.at(-1)?.id
+  }
+  for (const [id, { kopecks, packs }] of onSale) if (!unchanged.has(id)) changes.push({ id, kopecks, packs })
+  return changes
+}
+
+/**
+ * Replaces a pharmacy's offers, and gives false if something newer took over meanwhile. It writes only what differs, in
+ * short statements: one long transaction would hold up orders, and on the embedded database every request.
+ */
+export async function storeFeed({ db, now }: Context, pharmacyId: number, onSale: ReadonlyMap<string, PacksOnSale>) {
+  const [feed] = await db
+    .insert(offerFeeds)
+    .values({ pharmacyId })
+    .onConflictDoUpdate({ target: offerFeeds.pharmacyId, set: { serial: sql`${offerFeeds.serial} + 1` } })
+    .returning({ serial: offerFeeds.serial })
+  invariant(feed, 'An upsert returns its row')
+
+  for await (const changes of inTurns(await changesTo(db, pharmacyId, onSale))) {
+    await applyChanges(db, { pharmacyId, serial: feed.serial, changes: JSON.stringify(changes) })
+  }
+
+  const finished = await db
+    .update(offerFeeds)
+    .set({ fedAt: now() })
+    .where(and(eq(offerFeeds.pharmacyId, pharmacyId), eq(offerFeeds.serial, feed.serial)))
+    .returning()
+  return finished.length > 0
+}

@@ -1,0 +1,105 @@
+import { randomInt } from 'node:crypto'
+import {
+  canReserveIn,
+  changedQuote,
+  fromKopecks,
+  MAX_OPEN_ORDERS,
+  orderDeadline,
+  PICKUP_CODE_LENGTH,
+  toKopecks,
+  type OrderLine,
+  type OrderRequest,
+  type RequestedLine,
+} from '@sklyanka/core'
+import { and, eq, inArray } from 'drizzle-orm'
+import { invariant, uniq } from 'es-toolkit'
+import { accountDeleted } from '../accounts'
+import type { Context } from '../context'
+import type { Transaction } from '../database'
+import { ApiError } from '../http'
+import { lockStock, offersOn } from '../offers/stock'
+import { reservations } from '../offers/tables'
+import { pharmacyKeyOf } from '../pharmacies/queries'
+import { pharmacies } from '../pharmacies/tables'
+import { currentCatalogue, publicProduct } from '../products'
+import { isStoredAsOpen, lockBuyer, selectOrders, type FoundOrder } from './queries'
+import { orders } from './tables'
+
+const moscowOnly = (message: string) => new ApiError(403, 'moscow_only', `Available in Moscow only. ${message}`)
+
+const newPickupCode = () => String(randomInt(10 ** PICKUP_CODE_LENGTH)).padStart(PICKUP_CODE_LENGTH, '0')
+
+async function requireRoomFor(tx: Transaction, userId: string, newOrders: number) {
+  const open = await tx.$count(orders, and(eq(orders.userId, userId), isStoredAsOpen))
+  if (open + newOrders <= MAX_OPEN_ORDERS) return
+  throw new ApiError(403, 'too_many_orders', `At most ${MAX_OPEN_ORDERS} orders can be open. Collect or cancel some.`)
+}
+
+async function requireSameQuote(tx: Transaction, lines: RequestedLine[], now: Date) {
+  const shelves = lines.map(({ pharmacyId, productId }) => ({ pharmacyId: pharmacyKeyOf(pharmacyId), productId }))
+  const quote = changedQuote(lines, await offersOn(tx, shelves, now))
+  if (quote) throw new ApiError(409, 'quote_changed', 'A price or stock has changed. Nothing was reserved.', { quote })
+}
+
+interface NewOrder {
+  userId: string
+  requestId: string
+  lines: OrderLine[]
+  createdAt: Date
+}
+
+async function reserve(tx: Transaction, pharmacy: FoundOrder['pharmacy'], facts: NewOrder): Promise<FoundOrder> {
+  const { id: pharmacyId, partnerId } = pharmacy
+  const deadline = orderDeadline({ state: 'pending', createdAt: facts.createdAt.toISOString() })
+  invariant(partnerId && deadline, 'Only a partner sends offers, and it has a time to answer in')
+  const [order] = await tx
+    .insert(orders)
+    .values({
+      ...facts,
+      pharmacyId,
+      partnerId,
+      state: 'pending',
+      pickupCode: newPickupCode(),
+      deadline: new Date(deadline),
+      updatedAt: facts.createdAt,
+    })
+    .returning()
+  invariant(order, 'An insert returns its row')
+  const held = { orderId: order.id, pharmacyId, until: order.deadline }
+  await tx.insert(reservations).values(order.lines.map(({ productId, qty }) => ({ ...held, productId, packs: qty })))
+  return { order, pharmacy }
+}
+
+/** Reserves the whole basket, an order for each pharmacy, or nothing. */
+export const placeOrders = (context: Context, userId: string, { id: requestId, lines }: OrderRequest) =>
+  context.db.transaction(async tx => {
+    const buyer = await lockBuyer(tx, userId)
+    if (!buyer) throw accountDeleted()
+
+    const ofThisRequest = and(eq(orders.userId, userId), eq(orders.requestId, requestId))
+    const placed = await selectOrders(tx, ofThisRequest).orderBy(orders.number)
+    if (placed.length > 0) return placed
+
+    const pharmacyIds = uniq(lines.map(line => pharmacyKeyOf(line.pharmacyId)))
+    const sellers = await tx.select().from(pharmacies).where(inArray(pharmacies.id, pharmacyIds))
+    if (!canReserveIn(buyer.city)) throw moscowOnly(buyer.city ? 'Your city is another.' : 'Choose your city first.')
+    if (!sellers.every(({ city }) => canReserveIn(city))) throw moscowOnly('This pharmacy is in another city.')
+    await requireRoomFor(tx, userId, sellers.length)
+
+    await lockStock(tx, pharmacyIds)
+    const createdAt = context.now()
+    await requireSameQuote(tx, lines, createdAt)
+
+    const catalogue = await currentCatalogue(context, tx)
+    function toOrderLine({ productId, qty, price }: RequestedLine) {
+      const product = catalogue.withId(productId)
+      invariant(product, 'An offer has its product')
+      return { productId, qty, price: fromKopecks(toKopecks(price)), product: publicProduct(product) }
+    }
+
+    for (const pharmacy of sellers.sort((a, b) => pharmacyIds.indexOf(a.id) - pharmacyIds.indexOf(b.id))) {
+      const ownLines = lines.filter(line => pharmacyKeyOf(line.pharmacyId) === pharmacy.id).map(toOrderLine)
+      placed.push(await reserve(tx, pharmacy, { userId, requestId, lines: ownLines, createdAt }))
+    }
+    return placed
+  })

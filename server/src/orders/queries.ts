@@ -1,0 +1,84 @@
+import { OPEN_ORDER_STATES, orderStateAt, orderTotal, type Order, type PartnerOrder } from '@sklyanka/core'
+import { eq, inArray, sql, type SQL } from 'drizzle-orm'
+import { z } from 'zod'
+import { users } from '../accounts/tables'
+import type { Database, Transaction } from '../database'
+import { notFound } from '../http'
+import { toPharmacy } from '../pharmacies/queries'
+import { pharmacies } from '../pharmacies/tables'
+import { orders } from './tables'
+
+export type OrderRow = typeof orders.$inferSelect
+
+export interface FoundOrder {
+  order: OrderRow
+  pharmacy: typeof pharmacies.$inferSelect
+}
+
+export const isStoredAsOpen = inArray(orders.state, OPEN_ORDER_STATES)
+export const hasOrderId = (id: string) => (z.guid().safeParse(id).success ? eq(orders.id, id) : sql`false`)
+
+export const selectOrders = (db: Database, condition: SQL | undefined) =>
+  db
+    .select({ order: orders, pharmacy: pharmacies })
+    .from(orders)
+    .innerJoin(pharmacies, eq(pharmacies.id, orders.pharmacyId))
+    .where(condition)
+
+export const lockOrders = (tx: Transaction, condition: SQL | undefined) =>
+  selectOrders(tx, condition).orderBy(orders.number).for('update', { of: orders })
+
+/** Someone else's order is answered like one that does not exist. */
+export function onlyOrder([found]: FoundOrder[]) {
+  if (!found) throw notFound('You have no order with this id.')
+  return found
+}
+
+export async function lockBuyer(tx: Transaction, userId: string) {
+  const [buyer] = await tx.select({ city: users.city }).from(users).where(eq(users.id, userId)).for('no key update')
+  return buyer
+}
+
+export const timesOf = ({ state, createdAt, holdUntil }: Pick<OrderRow, 'state' | 'createdAt' | 'holdUntil'>) => ({
+  state,
+  createdAt: createdAt.toISOString(),
+  holdUntil: holdUntil?.toISOString(),
+})
+
+/** An order reads as timed out from the moment of its deadline, whenever that is written down. */
+export function orderAsOf(order: OrderRow, now: Date): OrderRow {
+  const state = orderStateAt(timesOf(order), now.getTime())
+  if (state === order.state) return order
+  return { ...order, state, unanswered: state === 'rejected', updatedAt: order.deadline ?? now }
+}
+
+function sharedFacts(stored: OrderRow, now: Date) {
+  const order = orderAsOf(stored, now)
+  return {
+    id: order.id,
+    number: order.number,
+    pharmacyId: String(order.pharmacyId),
+    ...timesOf(order),
+    reason: order.reason ?? undefined,
+    unanswered: order.unanswered || undefined,
+    total: orderTotal(order.lines),
+    updatedAt: order.updatedAt.toISOString(),
+  }
+}
+
+export const toBuyerOrder = ({ order, pharmacy }: FoundOrder, now: Date): Order => ({
+  ...sharedFacts(order, now),
+  pickupCode: order.pickupCode,
+  pharmacy: toPharmacy(pharmacy),
+  lines: order.lines,
+})
+
+export const toPartnerOrder = ({ order, pharmacy }: FoundOrder, now: Date): PartnerOrder => ({
+  ...sharedFacts(order, now),
+  code: pharmacy.code,
+  lines: order.lines.map(({ product, ...line }) => ({
+    ...line,
+    gtin: product.gtin,
+    name: [product.tradeName, product.strength, product.formName].filter(Boolean).join(', '),
+  })),
+})
