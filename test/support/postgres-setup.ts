@@ -1,4 +1,4 @@
-import { findPostgresBinaries, startPostgres } from '../../dev/postgres'
+import { findPostgresBinaries, startPostgres } from '../../dev/postgres.ts'
 
 /** CI must test on PostgreSQL, so there its absence is a failure and not a reason to skip. */
 export const lacksPostgres = () => !process.env.TEST_DATABASE_URL && !process.env.CI && !findPostgresBinaries()

@@ -5,6 +5,10 @@ import { startTestServer, type SignedInClient, type TestServer } from '../../../
 import { issueCode } from './codes'
 import { keyedHash } from './keyed-hash'
 
+// The pharmacy must see the cancellation, so an order loses its buyer instead.
+// Its foreign key blocks the deletion otherwise.
+const detachedTables = ['orders']
+
 let server: TestServer
 
 beforeAll(async () => {
@@ -37,7 +41,9 @@ async function tablesMentioning({ user }: SignedInClient) {
   )
   const mentioning = []
   for (const { name } of tables) {
-    const { rows } = await server.db.execute(sql`select 1 from ${sql.identifier(name)} whole where whole::text ~ ${traces}`)
+    const { rows } = await server.db.execute(
+      sql`select 1 from ${sql.identifier(name)} whole where whole::text ~ ${traces}`,
+    )
     if (rows.length) mentioning.push(name)
   }
   return mentioning
@@ -70,13 +76,13 @@ describe('deleting an account', () => {
   })
 
   it("reaches every table that can hold a user's rows", async () => {
-    expect(await tablesThatOutliveTheirUser()).toEqual([])
+    expect(await tablesThatOutliveTheirUser()).toEqual(detachedTables)
   })
 
   it('would be caught missing a table added later', async () => {
     await server.db.execute(sql`create table wishes (user_id uuid)`)
     await server.db.execute(sql`create table visits (login uuid references sessions on delete set null)`)
     onTestFinished(async () => void (await server.db.execute(sql`drop table wishes, visits`)))
-    expect(await tablesThatOutliveTheirUser()).toEqual(['visits', 'wishes'])
+    expect(await tablesThatOutliveTheirUser()).toEqual([...detachedTables, 'visits', 'wishes'])
   })
 })
