@@ -21,4 +21,5 @@ module.exports = [
   },
   { files: ['src/**'], rules: { 'react-native/no-color-literals': 'error' } },
   { files: ['{server,dev,test,bench,scripts}/**', '*.js'], languageOptions: { globals: globals.node } },
+  { files: ['dev/demo/static/**'], languageOptions: { globals: globals.browser } },
 ]

@@ -3,10 +3,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { HomeScreen } from '@/screens/Home'
 import { MoreScreen } from '@/screens/More'
 import { TodayScreen } from '@/screens/Today'
-import { useT } from '@/shared/i18n'
+import { t as translate, useT } from '@/shared/i18n'
 import type { TabRoutes } from '@/shared/navigation'
 import { useTheme } from '@/shared/theme'
-import { Icon, type IconName } from '@/shared/ui'
+import { Icon, type IconName, Logo, Row, Text } from '@/shared/ui'
 
 const Tab = createBottomTabNavigator<TabRoutes>()
 const BAR_HEIGHT = 58
@@ -18,6 +18,15 @@ const iconPair =
 const homeIcon = iconPair('home-variant', 'home-variant-outline')
 const todayIcon = iconPair('calendar-check', 'calendar-check-outline')
 const moreIcon = iconPair('dots-horizontal-circle', 'dots-horizontal-circle-outline')
+
+const brand = () => (
+  <Row>
+    <Logo size={30} />
+    <Text role='heading' variant='heading' allowFontScaling={false}>
+      {translate('common.appName')}
+    </Text>
+  </Row>
+)
 
 export function TabBar() {
   const t = useT()
@@ -38,7 +47,7 @@ export function TabBar() {
       <Tab.Screen
         name='Home'
         component={HomeScreen}
-        options={{ title: t('home.tabs.home'), headerTitle: t('common.appName'), tabBarIcon: homeIcon }}
+        options={{ title: t('home.tabs.home'), headerTitle: brand, tabBarIcon: homeIcon }}
       />
       <Tab.Screen
         name='Today'

@@ -1,9 +1,44 @@
-import { Disclaimer, Screen } from '@/shared/ui'
+import { useState } from 'react'
+import { CabinetAlerts } from '@/features/browse-cabinet'
+import { PlaceCards } from '@/features/manage-places'
+import { SyncNotice } from '@/features/sync-status'
+import { RecallAlerts } from '@/features/watch-recalls'
+import { RunningOutAlerts } from '@/features/watch-supply'
+import { useT } from '@/shared/i18n'
+import { FloatingButton, Screen, SearchField, useSheet } from '@/shared/ui'
+import { CreateSheet } from './CreateSheet'
+import { DisclaimerBanner } from './DisclaimerBanner'
+import { HomeTiles } from './HomeTiles'
+import { NothingExpiring } from './NothingExpiring'
+import { ScanTile } from './ScanTile'
+import { SearchResults } from './SearchResults'
 
 export function HomeScreen() {
+  const t = useT()
+  const createSheet = useSheet()
+  const [typed, setTyped] = useState('')
+  const query = typed.trim()
   return (
-    <Screen>
-      <Disclaimer />
-    </Screen>
+    <>
+      <Screen floating={!query && <FloatingButton label={t('home.create.title')} onPress={createSheet.open} />}>
+        <SearchField label={t('home.search.label')} value={typed} onChangeText={setTyped} />
+        {query ? (
+          <SearchResults query={query} />
+        ) : (
+          <>
+            <RecallAlerts />
+            <SyncNotice />
+            <DisclaimerBanner />
+            <ScanTile />
+            <CabinetAlerts />
+            <HomeTiles />
+            <NothingExpiring />
+            <RunningOutAlerts />
+            <PlaceCards />
+          </>
+        )}
+      </Screen>
+      <CreateSheet {...createSheet.props} />
+    </>
   )
 }
