@@ -1,0 +1,85 @@
+import { doseCard, inJanuary, openToday, pickOnWheels, pressButton } from './support/doses'
+import { expect, test } from './support/test'
+
+const sharingAnIngredient = [
+  { inn: 'Testamine' },
+  { id: 'powder', customName: 'Probazol', inn: 'Mockeine+[Testamine hydrochloride]' },
+]
+
+test('warns of the same ingredient twice on saving, and on Today until it is acknowledged', async ({
+  phone,
+  secondPhone,
+  page,
+}) => {
+  await openToday(phone, { at: '07 07:00', items: sharingAnIngredient, schedules: [{}] })
+  await phone.go('ScheduleEditor', { itemId: 'powder' })
+  await pressButton(phone, 'Save')
+  const question = page.getByRole('alertdialog')
+  await expect(question).toContainText(/both contain: Testamine\.\s+Ask your doctor or pharmacist/)
+  await question.getByRole('button', { name: 'Save', exact: true }).click()
+  await expect(doseCard(phone, 'Probazol, today')).toBeVisible()
+
+  await phone.restart()
+  await phone.go('Today')
+  await expect(page.getByText('The same ingredient twice')).toBeVisible()
+  await pressButton(phone, 'I understand')
+  await expect(page.getByText('The same ingredient twice')).toBeHidden()
+
+  await phone.call('syncNow')
+  await secondPhone.setTime(inJanuary('07 07:30'))
+  await secondPhone.signIn()
+  await secondPhone.call('syncNow')
+  await secondPhone.go('Today')
+  await expect(doseCard(secondPhone, 'Probazol, today')).toBeVisible()
+  await expect(secondPhone.page.getByText('The same ingredient twice')).toBeHidden()
+})
+
+test('records an as-needed dose in two taps, after showing what was already taken', async ({ phone, page }) => {
+  const [plain, powder] = sharingAnIngredient
+  await openToday(phone, {
+    at: '07 08:00',
+    items: [{ ...plain }, { ...powder, expiry: '2027-01-01' }],
+    schedules: [{}],
+  })
+  await doseCard(phone, 'Testolin, today').take()
+  await expect(doseCard(phone, 'Testolin, today')).toContainText('Taken at')
+  await phone.setTime(inJanuary('07 13:00'))
+  await pressButton(phone, 'Add a dose or schedule')
+  await pressButton(phone, /^As-needed dose/)
+
+  await pressButton(phone, /^Probazol/)
+  await expect(page.getByText(/^Today at 08:0\d · 1\stablet$/)).toBeVisible()
+  await expect(page.getByText('Expired on 1 January')).toBeVisible()
+  await expect(page.getByText('Last sync today at 13:0')).toBeVisible()
+  await pressButton(phone, 'Record dose')
+  const recorded = doseCard(phone, 'Probazol, today at 13:0')
+  await expect(recorded).toContainText('1 tablet · As needed19 left')
+  await recorded.undo()
+  await expect(recorded).toBeHidden()
+
+  await phone.go('AsNeeded', { itemId: 'powder' })
+  await pickOnWheels(phone, /^Time taken/, '06:30')
+  await pressButton(phone, 'Record dose')
+  await expect(doseCard(phone, 'Probazol, today at 06:30')).toContainText('19 left')
+})
+
+test('a week before a pack runs out, offers to reserve enough', async ({ phone, page }) => {
+  await openToday(phone, {
+    at: '07 07:00',
+    items: [{ counted: 6, packQty: 10, productId: 'testolin' }],
+    schedules: [{}],
+  })
+  await expect(page.getByText('Testolin runs out 13 January').last()).toBeVisible()
+  await expect(page.getByRole('button', { name: 'Reserve 3 packs' })).toBeVisible()
+})
+
+test('one tap moves a schedule from an empty pack, with the dose that is waiting', async ({ phone, page }) => {
+  await openToday(phone, { at: '07 08:05', items: [{ counted: 0 }, { id: 'spare', counted: 30 }], schedules: [{}] })
+  const dose = doseCard(phone, 'Testolin, today')
+  await expect(dose).toContainText('Out of stock')
+  await pressButton(phone, 'Use the other pack')
+  await expect(dose).toContainText('30 left')
+  await dose.take()
+  await expect(dose).toContainText(/29 left.*Taken/)
+  await expect(page.getByRole('button', { name: 'Use the other pack' })).toBeHidden()
+})
