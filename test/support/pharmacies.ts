@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto'
-import { dirname } from 'node:path'
+import { mkdtemp, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
 import { MOSCOW, type Offer, type OfferEntry, type Order, type RequestedLine } from '@sklyanka/core'
 import { createPartnerClient, INVENTED_PHARMACIES, keyFromOutput } from '../../dev/partner-simulator'
 import { writeSampleCatalogue, type CatalogueSizes } from '../../dev/sample-data/catalogue'
@@ -9,16 +11,18 @@ import { startTestServer, type TestServer } from './server'
 
 type Server = Pick<TestServer, 'url' | 'cli' | 'guest' | 'signIn' | 'withToken'>
 
-/** A server that knows the sample packs and their verdicts. */
-export async function startServerWithProducts(sizes: CatalogueSizes = {}) {
-  const server = await startTestServer()
-  const { files, products } = await writeSampleCatalogue(dirname(server.environment.DATA_DIR!), {
-    products: 0,
-    batches: 0,
-    ...sizes,
-  })
+/** Imports the sample packs with their verdicts, and gives the products. */
+export async function importSampleProducts(server: Pick<Server, 'cli'>, sizes: CatalogueSizes = {}) {
+  const folder = await mkdtemp(join(tmpdir(), 'sklyanka-products-'))
+  const { files, products } = await writeSampleCatalogue(folder, { products: 0, batches: 0, ...sizes })
   for (const [kind, file] of Object.entries(files)) await server.cli('import', kind, file)
-  return { ...server, products }
+  await rm(folder, { recursive: true })
+  return products
+}
+
+export async function startServerWithProducts(sizes?: CatalogueSizes) {
+  const server = await startTestServer()
+  return { ...server, products: await importSampleProducts(server, sizes) }
 }
 
 /** A new partner's client. Its `http` gives refusals as replies instead of throwing. */

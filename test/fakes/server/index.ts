@@ -1,5 +1,6 @@
 import { fakeAccounts } from './accounts'
 import { answer, type FakeRequest, type FakeRoutes } from './frame'
+import { fakePharmacies } from './pharmacies'
 import { fakeRecords } from './records'
 
 export { routeThroughFake } from './axios-adapter'
@@ -8,7 +9,7 @@ export { routeThroughFake } from './axios-adapter'
 export function createFakeServer(now: () => number = () => Date.now()) {
   const accounts = fakeAccounts(now)
   const records = fakeRecords(accounts, now)
-  const areas = { accounts, records }
+  const areas = { accounts, records, pharmacies: fakePharmacies(accounts, records, now) }
 
   const routes: FakeRoutes = Object.assign({}, ...Object.values(areas).map(area => area.routes))
   return { ...areas, handle: (request: FakeRequest) => answer(routes, request) }
