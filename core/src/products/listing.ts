@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit'
 import { arePlainlyDifferentForms } from './forms'
-import { areSimilarNames, tradeNameKey, wordingKey } from './names'
+import { areSimilarStems, nameStemsOf, tradeNameKey, wordingKey } from './names'
 import type { Product } from './schema'
 
 /** Every spelling that any file has given for a product. A regulator's letter may use any of them. */
@@ -42,7 +42,8 @@ function mayShareIngredient(one: ProductListing, other: ProductListing): boolean
 
 /** Whether two rows with one barcode describe one medicine in different words. */
 const areOneMedicine = (one: ProductListing, other: ProductListing) =>
-  (shareName(one, other) || (areSimilarNames(one.tradeName, other.tradeName) && mayShareIngredient(one, other))) &&
+  (shareName(one, other) ||
+    (areSimilarStems(nameStemsOf(one.tradeName), nameStemsOf(other.tradeName)) && mayShareIngredient(one, other))) &&
   !arePlainlyDifferentForms(formWordingOf(one), formWordingOf(other)) &&
   !plainlyDifferInStrength(one, other)
 

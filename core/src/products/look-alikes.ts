@@ -1,7 +1,15 @@
+// Publishers mix these freely, even within one word.
 const CYRILLIC = 'АВЕКМНОРСТУХ'
 const LATIN = 'ABEKMHOPCTYX'
-const lookAlike = new RegExp(`[${CYRILLIC}]`, 'g')
 
-/** Upper case, with the Cyrillic letters that look like Latin ones made Latin. Publishers mix the two freely. */
-export const foldLookAlikes = (text: string): string =>
-  text.toUpperCase().replace(lookAlike, letter => LATIN.charAt(CYRILLIC.indexOf(letter)))
+function folder(from: string, to: string) {
+  const lookAlike = new RegExp(`[${from}]`, 'g')
+  const twinOf = (letter: string) => to.charAt(from.indexOf(letter))
+  return (text: string) => text.toUpperCase().replace(lookAlike, twinOf)
+}
+
+/** Upper case, with the Cyrillic letters that look like Latin ones made Latin. */
+export const foldToLatin = folder(CYRILLIC, LATIN)
+
+/** The reverse, for text that is mostly Russian. */
+export const foldToCyrillic = folder(LATIN, CYRILLIC)

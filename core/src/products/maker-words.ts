@@ -1,10 +1,10 @@
-const LATIN_LOOK_ALIKES = 'abekmhopctyx'
-const CYRILLIC_LOOK_ALIKES = 'авекмнорстух'
+import { foldToCyrillic } from './look-alikes'
+
 const LATIN_SOUNDS: Record<string, string> = { sch: 'ш', sh: 'ш', ch: 'х', ph: 'ф', th: 'т', x: 'кс', j: 'дж' }
 const CYRILLIC_BY_LATIN = 'абкдефгхи-клмнопкрстувв-из'
 
 function inCyrillic(word: string): string {
-  if (/[а-яё]/.test(word)) return word.replace(/[a-z]/g, l => CYRILLIC_LOOK_ALIKES[LATIN_LOOK_ALIKES.indexOf(l)] ?? l)
+  if (/[а-яё]/.test(word)) return foldToCyrillic(word).toLowerCase()
   return word.replace(/sch|[scpt]h|[a-z]/g, l => LATIN_SOUNDS[l] ?? CYRILLIC_BY_LATIN.charAt(l.charCodeAt(0) - 97))
 }
 

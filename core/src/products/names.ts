@@ -1,5 +1,6 @@
-import { foldLookAlikes } from './look-alikes'
+import { foldToCyrillic } from './look-alikes'
 
+const LONGEST_NAME = 500
 const FORM_WORDS =
   'таб(?:л|летк[аи])?|капс(?:ул[аы])?|драже|пастилки|раствор|р-р|концентрат|суспензия|эмульсия|сироп|капли|спрей|аэрозоль|' +
   'мазь|крем|гель|линимент|паста|суппозитори[ий]|свечи|порошок|гранулы|лиофилизат|пластырь|субстанция'
@@ -8,13 +9,13 @@ const descriptionStart = new RegExp(String.raw`[\s,(®](?:${FORM_WORDS}|${STRENG
 
 /** Publishers often put form, strength and packaging in the name's cell: "Анальгин, таблетки 500 мг 10 шт.". */
 export function splitTradeName(text: string): { name: string; description: string } {
-  const start = text.search(descriptionStart)
+  const start = text.slice(0, LONGEST_NAME).search(descriptionStart)
   if (start < 2) return { name: text, description: '' }
   return { name: text.slice(0, start).replace(/[\s,]+$/, ''), description: text.slice(start + 1) }
 }
 
 const wordsOf = (text: string) =>
-  foldLookAlikes(
+  foldToCyrillic(
     text
       .normalize()
       .replace(/\((r|tm|тм)\)|&\w+;|<\/?\w+>/gi, ' ')
@@ -28,10 +29,12 @@ export const wordingKey = (text: string): string => wordsOf(text).join('')
 
 export const tradeNameKey = (tradeName: string): string => wordingKey(splitTradeName(tradeName).name)
 
+/** A trade name's words without their case endings. */
+export const nameStemsOf = (tradeName: string): string[] =>
+  wordsOf(splitTradeName(tradeName).name).map(word => (word.length > 5 ? word.replace(/[АЕОУИЙЫЬЮЯ]+$/, '') : word))
+
 /** "Ибупрофен" and "Ибупрофен Велфарм", or "Перекись водорода" and "Перекиси водорода раствор". */
-export function areSimilarNames(one: string, other: string): boolean {
-  const stemsOf = (name: string) =>
-    wordsOf(splitTradeName(name).name).map(word => (word.length > 5 ? word.replace(/[AEOYИЙЫЬЮЯ]+$/, '') : word))
-  const [shorter = [], longer = []] = [stemsOf(one), stemsOf(other)].sort((a, b) => a.length - b.length)
-  return shorter.length > 0 && shorter.every(stem => longer.includes(stem))
+export function areSimilarStems(one: string[], other: string[]): boolean {
+  if (one.length > other.length) return areSimilarStems(other, one)
+  return one.length > 0 && one.every(stem => other.includes(stem))
 }

@@ -7,6 +7,7 @@ export interface PackSize {
   unit: UnitCode
 }
 
+const LONGEST_PACKAGING = 1000
 const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`
 const amountPattern = (unit: string) => new RegExp(String.raw`${NUMBER}\s?(?:${unit})(?![а-я/])`)
 const AMOUNTS = {
@@ -32,6 +33,7 @@ const MEASURES: Partial<Record<DosageForm, Measure[]>> = {
   drops: ['ml', 'g'],
   spray: ['dose', 'ml', 'g'],
   ointment: ['g', 'ml'],
+  injection: ['ml'],
   other: ['ml', 'g'],
 }
 
@@ -63,7 +65,10 @@ export function countedUnitOf(formWording: string): UnitCode {
  */
 export function readPackSize(formWording: string, packaging: string, count?: number): PackSize {
   // A solvent or a spoon that comes with the medicine is not the medicine.
-  const text = packaging.toLowerCase().replace(/\/(в )?комплект[^/]*\/?|в комплекте с (раствор|вод)[^,]*/g, '')
+  const text = packaging
+    .slice(0, LONGEST_PACKAGING)
+    .toLowerCase()
+    .replace(/\/(в )?комплект[^/]*\/?|в комплекте с (раствор|вод)[^,]*/g, '')
   const containers = count ?? containersIn(text) * (amountIn(text, 'piece') ?? 1)
   const counted = countedUnitOf(formWording)
   if (counted !== 'piece') return { packQty: containers, unit: counted }
@@ -78,7 +83,9 @@ export function readPackSize(formWording: string, packaging: string, count?: num
     !/банк|флакон|контейнер/.test(text)
   )
     return { packQty: containers, unit: 'sachet' }
-  for (const unit of MEASURES[form] ?? []) {
+  // A syringe is used whole, and the millilitres given for a powder are only the size of its vial.
+  const isUsedWhole = form === 'injection' && (/шприц(?![ыа]?-?\s?руч)/.test(text) || /^(пор|лиоф)/i.test(formWording))
+  for (const unit of isUsedWhole ? [] : (MEASURES[form] ?? [])) {
     const amount = amountIn(text, unit)
     // Some rows give the amount itself as their count: 200 for an inhaler of 200 doses.
     const multiple = amount === containers ? containersIn(text) : containers

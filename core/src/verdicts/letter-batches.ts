@@ -7,7 +7,7 @@ export interface BatchScope {
   batches: string[]
 }
 
-const EVERY_BATCH = /(^|\P{L})(все|всех)\s+(\p{L}+\s+)?сери[ий]/iu
+const EVERY_BATCH = /(^|\P{L})(вс[её]х?|любы[ех])\s*(\p{L}+\s+)?сери[ий]|^вс[её]$/iu
 const EXCEPTION = /кроме|за исключением/i
 const SEPARATOR = /[,;\n()]|\s[и/+]\s/
 const LABEL = /^(?:(?:сери[яий]|сер\.|парти[яий]|с\.|растворител[ья]|р-л[ья]|№)[\s:]*)+/i
@@ -52,14 +52,15 @@ function batchesIn(text: string): string[] {
 /** Reads a letter's batch cell, which may hold one batch, a list, a range or "все серии". */
 export function readBatchScope(cell: string): BatchScope {
   const text = cell.trim()
-  if (/^[\dA-ZА-Я]+$/.test(text)) return { isEveryBatch: false, batches: [text] }
+  if (/^[\dA-Z]+$/.test(text)) return { isEveryBatch: false, batches: [text] }
   if (!EVERY_BATCH.test(text)) return { isEveryBatch: false, batches: batchesIn(text) }
   return { isEveryBatch: true, batches: batchesIn(text.split(EXCEPTION)[1] ?? '') }
 }
 
 /** The batches of a scope that are worth showing: not a whole list or range that was also read piece by piece. */
-export const singleBatchesOf = ({ batches }: BatchScope): string[] =>
-  batches.filter(
-    batch =>
-      !batch.split(/[^\p{L}\d]+/u).some(piece => piece !== batch && batches.includes(piece)) && !/[,;\n]/.test(batch),
-  )
+export function singleBatchesOf({ batches }: BatchScope): string[] {
+  const readings = new Set(batches)
+  const wasSplit = (batch: string) =>
+    /[,;\n]/.test(batch) || batch.split(/[^\p{L}\d]+/u).some(piece => piece !== batch && readings.has(piece))
+  return batches.filter(batch => !wasSplit(batch))
+}

@@ -1,3 +1,5 @@
+import { foldToCyrillic } from '../products/look-alikes'
+
 export type LetterEffect = 'recalls' | 'suspends' | 'permits' | 'informs' | 'unknown'
 
 // The first pattern that fits decides, so "Фальсификация приостановление" suspends.
@@ -10,6 +12,6 @@ const effects: [RegExp, LetterEffect][] = [
 
 /** What a letter of this type does to a batch, whatever the type's case or punctuation. */
 export function letterEffectOf(type: string): LetterEffect {
-  const letters = type.normalize().toLowerCase().replace(/\P{L}/gu, '')
+  const letters = foldToCyrillic(type.normalize()).toLowerCase().replace(/\P{L}/gu, '')
   return effects.find(([pattern]) => pattern.test(letters))?.[1] ?? 'unknown'
 }

@@ -1,11 +1,12 @@
-import { memoize } from 'es-toolkit'
+import { compact, memoize, uniq } from 'es-toolkit'
 import {
   arePlainlyDifferentForms,
-  areSimilarNames,
+  areSimilarStems,
   formWordingOf,
   isSameMaker,
   isSharedRegNumber,
   namesNoMaker,
+  nameStemsOf,
   type ProductListing,
   regNumberKeys,
   tradeNameKey,
@@ -35,50 +36,51 @@ export interface FiledLetter extends RegulatorLetter {
   effect: LetterEffect
   scope: BatchScope
   batchKeys: string[]
-  nameKey: string
-  regKeys: string[]
+  handles: Handles
 }
 
 /** How a letter bears on a product. Only `applies` can change a verdict. */
 export type LetterBearing = 'applies' | 'other_maker' | 'other_form' | 'similar_name'
 
-function fileUnder(index: Map<string, FiledLetter[]>, keys: string[], letter: FiledLetter) {
-  for (const key of keys) {
-    const filed = index.get(key)
+/** What a letter and a product must have one of in common, for the letter to be worth a closer look. */
+interface Handles {
+  names: string[]
+  stems: string[][]
+  numbers: string[]
+  all: string[]
+}
+
+/** Letters by the keys of their batches. */
+type Shelf = Map<string, FiledLetter[]>
+
+/** No batch's key holds a space. */
+const EVERY_BATCH = ' '
+
+function fileOn(shelf: Shelf, letter: FiledLetter) {
+  for (const key of letter.scope.isEveryBatch ? [EVERY_BATCH] : letter.batchKeys) {
+    const filed = shelf.get(key)
     if (filed) filed.push(letter)
-    else index.set(key, [letter])
+    else shelf.set(key, [letter])
   }
+  return shelf
 }
 
 /** The regulator's letters carry no barcode, so they are filed by batch, name and registration number. */
 export class LetterIndex {
-  private readonly byBatch = new Map<string, FiledLetter[]>()
-  private readonly byMedicine = new Map<string, FiledLetter[]>()
-  private readonly everyBatchByMedicine = new Map<string, FiledLetter[]>()
-  private readonly nameKeyOf = memoize(tradeNameKey)
-  private readonly regKeysOf = memoize(regNumberKeys)
+  private readonly byBatch: Shelf = new Map()
+  private readonly byHandle = new Map<string, Shelf>()
+  private readonly products = new WeakMap<ProductListing, { handles: Handles; shelves: Shelf[] }>()
+  private readonly readName = memoize((name: string) => ({ key: tradeNameKey(name), stems: nameStemsOf(name) }))
   private readonly makerMatcherFor = memoize((maker: string) => memoize((other: string) => isSameMaker(maker, other)))
-  private readonly keysOf = memoize(({ aliases }: ProductListing) => [
-    ...aliases.tradeNames.map(name => this.nameKeyOf(name)).filter(Boolean),
-    ...aliases.regNumbers.flatMap(number => this.regKeysOf(number)),
-  ])
 
   constructor(letters: Iterable<RegulatorLetter>) {
     const effectOf = memoize(letterEffectOf)
     for (const letter of letters) {
       const scope = readBatchScope(letter.batches)
-      const filed: FiledLetter = {
-        ...letter,
-        scope,
-        effect: effectOf(letter.type),
-        batchKeys: scope.batches.map(batchKey),
-        nameKey: this.nameKeyOf(letter.tradeName),
-        regKeys: this.regKeysOf(letter.regNumber),
-      }
-      const medicineKeys = [filed.nameKey, ...filed.regKeys]
-      fileUnder(this.byMedicine, medicineKeys, filed)
-      if (scope.isEveryBatch) fileUnder(this.everyBatchByMedicine, medicineKeys, filed)
-      else fileUnder(this.byBatch, filed.batchKeys, filed)
+      const handles = this.handlesOf([letter.tradeName], [letter.regNumber])
+      const filed = { scope, handles, effect: effectOf(letter.type), batchKeys: scope.batches.map(batchKey), ...letter }
+      fileOn(this.byBatch, filed)
+      for (const handle of handles.all) this.byHandle.set(handle, fileOn(this.byHandle.get(handle) ?? new Map(), filed))
     }
   }
 
@@ -87,27 +89,29 @@ export class LetterIndex {
     return this.byBatch.get(key) ?? []
   }
 
-  /** The letters that list this batch, and those about every batch of a medicine with this product's name or number. */
+  /** The letters that may be about this product, and that list this batch or are about every batch. */
   covering(key: string, product: ProductListing): FiledLetter[] {
-    const general = this.keysOf(product).flatMap(medicine => this.everyBatchByMedicine.get(medicine) ?? [])
-    return [...this.listing(key), ...general.filter(letter => !letter.batchKeys.includes(key))]
+    const found: FiledLetter[] = []
+    for (const shelf of this.placeOf(product).shelves) {
+      for (const letter of shelf.get(key) ?? []) found.push(letter)
+      for (const letter of shelf.get(EVERY_BATCH) ?? []) if (!letter.batchKeys.includes(key)) found.push(letter)
+    }
+    return found.length > 1 ? uniq(found) : found
   }
 
   /** The letters that apply to some batch of this product. */
   applyingTo(product: ProductListing): FiledLetter[] {
-    const named = new Set(this.keysOf(product).flatMap(medicine => this.byMedicine.get(medicine) ?? []))
-    return [...named].filter(letter => this.bearingOn(product, letter) === 'applies')
+    const named = this.placeOf(product).shelves.flatMap(shelf => [...shelf.values()].flat())
+    return uniq(named).filter(letter => this.bearingOn(product, letter) === 'applies')
   }
 
   /** Undefined for a letter about an unrelated medicine. */
   bearingOn(product: ProductListing, letter: FiledLetter): LetterBearing | undefined {
-    const keys = this.keysOf(product)
-    const numbers = letter.regKeys.filter(key => keys.includes(key))
+    const own = this.placeOf(product).handles
+    const numbers = letter.handles.numbers.filter(number => own.numbers.includes(number))
     if (!numbers.every(isSharedRegNumber)) return 'applies'
-    if (numbers.length === 0 && !keys.includes(letter.nameKey)) {
-      const isSimilar =
-        keys.some(key => key.includes(letter.nameKey.slice(0, 5)) || letter.nameKey.includes(key.slice(0, 5))) &&
-        product.aliases.tradeNames.some(name => areSimilarNames(name, letter.tradeName))
+    if (numbers.length === 0 && !letter.handles.names.some(name => own.names.includes(name))) {
+      const isSimilar = own.stems.some(stems => letter.handles.stems.some(others => areSimilarStems(stems, others)))
       return isSimilar && this.mayBeMadeBy(product, letter.manufacturer) ? 'similar_name' : undefined
     }
     if (!this.mayBeMadeBy(product, letter.manufacturer)) return 'other_maker'
@@ -116,5 +120,23 @@ export class LetterIndex {
 
   private mayBeMadeBy({ aliases: { makers } }: ProductListing, maker: string): boolean {
     return namesNoMaker(maker) || makers.length === 0 || makers.some(own => this.makerMatcherFor(maker)(own))
+  }
+
+  private handlesOf(tradeNames: string[], regNumbers: string[]): Handles {
+    const read = tradeNames.map(name => this.readName(name)).filter(({ key }) => key)
+    const names = read.map(({ key }) => key)
+    const numbers = regNumberKeys(regNumbers.join(';'))
+    const stems = read.map(name => name.stems)
+    return { names, stems, numbers, all: uniq(names.concat(numbers, ...stems)) }
+  }
+
+  /** Where a product's letters lie. It is worked out once, and may be asked for ahead of a check. */
+  placeOf(product: ProductListing) {
+    const known = this.products.get(product)
+    if (known) return known
+    const handles = this.handlesOf(product.aliases.tradeNames, product.aliases.regNumbers)
+    const place = { handles, shelves: compact(handles.all.map(handle => this.byHandle.get(handle))) }
+    this.products.set(product, place)
+    return place
   }
 }

@@ -63,7 +63,7 @@ const statusWords: [RegExp, BatchStatus][] = [
     'approved',
   ],
 ]
-const negation = /(^| )(не|not|отмен\S*)( |$)/
+const negation = /(^| )(не|not|отмен\S*|lifted|cancelled)( |$)| снят[ао]?$/
 
 /** Reads our status codes and the Russian words for them. */
 export function readBatchStatus(text: string): BatchStatus | undefined {

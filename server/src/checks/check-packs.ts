@@ -9,17 +9,15 @@ import {
   type RegistryRow,
   withdrawalsOf,
 } from '@sklyanka/core'
-import { groupBy, uniq } from 'es-toolkit'
+import { uniq } from 'es-toolkit'
 import type { Context } from '../context'
 import type { Database } from '../database'
 import { type Catalogue, currentCatalogue, publicProduct } from '../products'
-import { currentLetters, findBarcodeRows, findBatchRows } from '../registry'
+import { type BatchLookup, currentLetters, fillBatchRows, findBarcodeRows } from '../registry'
 
 /** The base barcode's rows speak for a pack only where no product has the pack's own. */
 const rowsFor = (gtin: string, rows: RegistryRow[], catalogue: Catalogue) =>
   catalogue.byGtin.has(gtin) ? rows.filter(row => row.gtin === gtin) : rows
-
-const withBase = (gtin: string) => uniq([gtin, baseGtin(gtin)])
 
 /** The verdicts on many packs, in order, at the cost of one query. Inside a transaction, pass it as `db`. */
 export async function checkPacks(
@@ -27,21 +25,34 @@ export async function checkPacks(
   packs: PackQuery[],
   db: Database = context.db,
 ): Promise<CheckResult[]> {
-  const keyed = packs.map(pack => ({ pack, gtin: readGtin(pack.gtin), key: batchKey(pack.batch) }))
-  const lookups = keyed.flatMap(({ gtin, key }, asker) =>
-    gtin ? withBase(gtin).map(it => ({ asker, gtin: it, key })) : [],
-  )
-  const { states, rows } = await findBatchRows(db, lookups)
+  const lookups: BatchLookup[] = []
+  const cases = packs.map(pack => {
+    const lookup = { pack, gtin: readGtin(pack.gtin) ?? '', key: batchKey(pack.batch), rows: [] }
+    if (!lookup.gtin) return lookup
+    const base = baseGtin(lookup.gtin)
+    if (base !== lookup.gtin) lookups.push({ ...lookup, gtin: base })
+    lookups.push(lookup)
+    return lookup
+  })
+  const states = await fillBatchRows(db, lookups)
   const catalogue = await currentCatalogue(context, db, states)
   const letters = await currentLetters(context, db, states)
-  const rowsByAsker = groupBy(rows, row => row.asker)
 
-  return keyed.map(({ pack, gtin = '', key }, asker) => {
+  return cases.map(({ pack, gtin, key, rows }) => {
     const products = gtin ? catalogue.withBarcode(gtin) : []
+    const { verdict, statusDate, reason, expiry, cautions } = judgeBatch(key, {
+      products,
+      rows: rowsFor(gtin, rows, catalogue),
+      letters,
+    })
     return {
       gtin: pack.gtin,
       batch: pack.batch,
-      ...judgeBatch(key, { products, rows: rowsFor(gtin, rowsByAsker[asker] ?? [], catalogue), letters }),
+      verdict,
+      statusDate,
+      reason,
+      expiry,
+      cautions,
       products: products.map(publicProduct),
       registryAsOf: states.registry?.asOf ?? undefined,
       lettersAsOf: states.letters?.asOf ?? undefined,
@@ -54,7 +65,7 @@ export async function lookUpBarcode(context: Context, gtin: string): Promise<Bar
   const [catalogue, letters, rows] = await Promise.all([
     currentCatalogue(context),
     currentLetters(context),
-    findBarcodeRows(context.db, withBase(gtin)),
+    findBarcodeRows(context.db, uniq([gtin, baseGtin(gtin)])),
   ])
   const products = catalogue.withBarcode(gtin)
   return {

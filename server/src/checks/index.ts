@@ -3,6 +3,7 @@ import { addImportCommands, addUndoCommand } from '../imports'
 import { productsImporter } from '../products'
 import { lettersImporter, registryImporter } from '../registry'
 import { writeChecksJob } from './check-log'
+import { prepareChecksJob } from './prepare-checks'
 import { checkRoutes } from './routes'
 import { countingVerdictChanges } from './verdict-changes'
 
@@ -12,7 +13,7 @@ const importers = [productsImporter, registryImporter, lettersImporter].map(coun
 
 export const checksDomain: Domain = {
   routes: checkRoutes,
-  jobs: [writeChecksJob],
+  jobs: [writeChecksJob, prepareChecksJob],
   commands(program, run) {
     addImportCommands(program, run, importers)
     addUndoCommand(program, run, importers)

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { Day } from '@sklyanka/core'
-import { sql } from 'drizzle-orm'
+import { getTableColumns, sql } from 'drizzle-orm'
+import type { PgTable } from 'drizzle-orm/pg-core'
 import { type Context, perContext } from '../context'
 import { type Database, preparedSql, type Transaction } from '../database'
 import type { Importer } from './importer'
@@ -24,6 +25,17 @@ export async function markChanged(tx: Transaction, { kind, ledger }: Importer) {
       target: datasets.kind,
       set: { revision: state.revision, asOf: sql`excluded.as_of` },
     })
+}
+
+/** A whole table, without its nulls. As JSON it loads several times faster than through Drizzle's row mapping. */
+export async function loadTable<Row>(db: Database, table: PgTable): Promise<Row[]> {
+  const fields = Object.entries(getTableColumns(table)).map(
+    ([name, column]) => sql`${column} as ${sql.identifier(name)}`,
+  )
+  const { rows } = await db.execute<{ item: Row }>(
+    sql`select json_strip_nulls(row_to_json(named)) as item from (select ${sql.join(fields, sql`, `)} from ${table}) named`,
+  )
+  return rows.map(({ item }) => item)
 }
 
 /**

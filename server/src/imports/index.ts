@@ -2,7 +2,7 @@ import type { Domain } from '../domain'
 import { addListCommand } from './commands'
 
 export { addImportCommands, addUndoCommand } from './commands'
-export { cachedUntilImport, datasetStatesSql, type DatasetStates } from './datasets'
+export { cachedUntilImport, datasetStatesSql, loadTable, type DatasetStates } from './datasets'
 export type { Importer, ImportJob } from './importer'
 export { appendToLedger, type Ledger } from './ledger'
 export { BadRow, ImportReport, UnreadableFile } from './report'

@@ -1,17 +1,18 @@
 import { baseGtin, type ListedProduct, type Product } from '@sklyanka/core'
-import { groupBy } from 'es-toolkit'
 import type { Database } from '../database'
-import { cachedUntilImport } from '../imports'
+import { cachedUntilImport, loadTable } from '../imports'
 import { products } from './tables'
 
 /** Every product, as of one import. A new import gives a new object, so it can key a `WeakMap` of derived data. */
 export class Catalogue {
-  private readonly byId: Map<string, ListedProduct>
-  readonly byGtin: ReadonlyMap<string, ListedProduct[]>
+  private readonly byId = new Map<string, ListedProduct>()
+  readonly byGtin = new Map<string, ListedProduct[]>()
 
   constructor(readonly all: readonly ListedProduct[]) {
-    this.byId = new Map(all.map(product => [product.id, product]))
-    this.byGtin = new Map(Object.entries(groupBy(all, product => product.gtin)))
+    for (const product of all) {
+      this.byId.set(product.id, product)
+      this.byGtin.set(product.gtin, this.byGtin.get(product.gtin)?.concat(product) ?? [product])
+    }
   }
 
   withId(id: string): ListedProduct | undefined {
@@ -25,13 +26,24 @@ export class Catalogue {
 }
 
 export async function loadCatalogue(db: Database): Promise<Catalogue> {
-  const rows = await db.select().from(products).orderBy(products.id)
-  return new Catalogue(
-    rows.map(row => ({ ...row, formName: row.formName ?? undefined, regNumber: row.regNumber ?? undefined })),
-  )
+  const rows = await loadTable<ListedProduct>(db, products)
+  return new Catalogue(rows.sort((a, b) => (a.id < b.id ? -1 : 1)))
 }
 
 export const currentCatalogue = cachedUntilImport('products', loadCatalogue)
 
 /** A product as the API shows it. */
-export const publicProduct = ({ aliases, ...product }: ListedProduct): Product => product
+export const publicProduct = (product: ListedProduct): Product => ({
+  id: product.id,
+  gtin: product.gtin,
+  tradeName: product.tradeName,
+  inn: product.inn,
+  form: product.form,
+  formName: product.formName,
+  strength: product.strength,
+  packQty: product.packQty,
+  unit: product.unit,
+  manufacturer: product.manufacturer,
+  country: product.country,
+  regNumber: product.regNumber,
+})

@@ -1,8 +1,7 @@
-import { isDeepStrictEqual } from 'node:util'
 import { type ListedProduct, type ProductListing, settleBarcode } from '@sklyanka/core'
 import { getTableColumns, sql } from 'drizzle-orm'
 import { toSnakeCase } from 'drizzle-orm/casing'
-import { chunk } from 'es-toolkit'
+import { chunk, isEqual } from 'es-toolkit'
 import { copyRows, type Transaction } from '../database'
 import { type Importer, readTable, UnreadableFile } from '../imports'
 import { loadCatalogue } from './catalogue'
@@ -15,9 +14,12 @@ const ROWS_PER_WRITE = 1000
 
 const fields = Object.keys(getTableColumns(products)) as (keyof ListedProduct)[]
 
+const rowOf = (product: ListedProduct) =>
+  fields.map(field => (field === 'aliases' ? JSON.stringify(product.aliases) : product[field]))
+
+const isUnchanged = (product: ListedProduct, stored?: ListedProduct) => stored && isEqual(rowOf(product), rowOf(stored))
+
 async function storeProducts(tx: Transaction, changed: ListedProduct[]) {
-  const rowOf = (product: ListedProduct) =>
-    fields.map(field => (field === 'aliases' ? JSON.stringify(product.aliases) : product[field]))
   const assignments = fields
     .map(toSnakeCase)
     .filter(column => column !== 'id')
@@ -51,7 +53,7 @@ export const productsImporter: Importer = {
       const settled = settleBarcode(listings, stored)
       if (new Set([...stored, ...settled].map(({ id }) => id)).size > 1)
         report.warn('A barcode names more than one medicine, so the app will ask which', line)
-      return settled.filter(product => !isDeepStrictEqual(product, catalogue.withId(product.id)))
+      return settled.filter(product => !isUnchanged(product, catalogue.withId(product.id)))
     })
     await storeProducts(tx, changed)
     report.stored = report.read - report.skipped.length

@@ -1,4 +1,5 @@
-const LEADING_STRENGTH = /^\d[\d., ]*(?:мк?г|г|%|(?:(?:тыс|млн)\.? ?)?(?:МЕ|ЕД))(?:\/(?:мл|доза))?(?![а-я])/
+const LEADING_STRENGTH =
+  /^\d[\d., ]*(?:мк?г|г|%|(?:(?:тыс|млн)\.? ?)?(?:анти-Ха )?(?:МЕ|ЕД))(?:\/\d* ?(?:мл|доза))?(?![а-я])/
 const MILLIGRAMS = /^\d[\d.]* ?мк?г(?![а-я/])/
 
 /**
@@ -6,13 +7,18 @@ const MILLIGRAMS = /^\d[\d.]* ?мк?г(?![а-я/])/
  * became the form "таблетки 2" and the packaging "5 мг, 50 шт.". Left so, a strength would be missing or wrong.
  */
 export function rejoinDescription(formCell: string, strength: string, packaging: string) {
-  const [, form = formCell, tail = ''] = /^([^\d[(]+) (\d.*)$/.exec(formCell) ?? []
+  const [, form = formCell, tail = ''] = /^([^\d[(]+(?:\[\D+\])?) (\d.*)$/.exec(formCell) ?? []
   if (!tail) return { form, strength: strength || (MILLIGRAMS.exec(packaging)?.[0] ?? ''), packaging }
   if (/[+|]$/.test(tail) && !/[+|]/.test(strength)) return { form, strength: tail + strength, packaging }
-  if (!/\d$/.test(tail)) return { form, strength: strength || (LEADING_STRENGTH.exec(tail)?.[0] ?? ''), packaging }
+  if (!/\d$/.test(tail)) {
+    const uncut = packaging.startsWith('/') ? tail + packaging : tail
+    const found = LEADING_STRENGTH.exec(uncut)?.[0] ?? ''
+    return { form, strength: strength || found, packaging: packaging.slice(Math.max(0, found.length - tail.length)) }
+  }
 
   const fraction = LEADING_STRENGTH.exec(strength || packaging)?.[0]
-  // A strength with a decimal point of its own has been put right by the publisher.
-  if (!fraction || /^\d+[.,]/.test(fraction)) return { form, strength, packaging }
-  return { form, strength: `${tail}.${fraction}`, packaging: strength ? packaging : packaging.slice(fraction.length) }
+  // A strength with a decimal point of its own, or that repeats the figure, has been put right by the publisher.
+  if (!fraction || /^\d+[.,]/.test(fraction) || strength.startsWith(`${tail} `)) return { form, strength, packaging }
+  const joint = fraction.startsWith('000') ? '' : '.'
+  return { form, strength: tail + joint + fraction, packaging: strength ? packaging : packaging.slice(fraction.length) }
 }

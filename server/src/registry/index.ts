@@ -4,7 +4,7 @@ export {
   currentLetters,
   findBarcodeRows,
   findBarcodesAddedBy,
-  findBatchRows,
+  fillBatchRows,
   loadLetters,
 } from './queries'
 export { registryImporter } from './registry-importer'

@@ -1,38 +1,45 @@
-import { LetterIndex, padGtin, type RegistryRow } from '@sklyanka/core'
+import { LetterIndex, padGtin, type RegistryRow, type RegulatorLetter } from '@sklyanka/core'
 import { eq, inArray, sql } from 'drizzle-orm'
 import { type Database, preparedSql } from '../database'
-import { cachedUntilImport, type DatasetStates, datasetStatesSql } from '../imports'
+import { cachedUntilImport, type DatasetStates, datasetStatesSql, loadTable } from '../imports'
 import { letters, registryRows } from './tables'
 
-export const loadLetters = async (db: Database) => new LetterIndex(await db.select().from(letters))
+export const loadLetters = async (db: Database) => new LetterIndex(await loadTable<RegulatorLetter>(db, letters))
 
 export const currentLetters = cachedUntilImport('letters', loadLetters)
 
-/** One batch to look up. Its rows come back under `asker`, which several lookups may share. */
+/** One batch to look up, and the list that its rows are to be added to. */
 export interface BatchLookup {
-  asker: number
   gtin: string
   key: string
+  rows: RegistryRow[]
 }
 
-// `offset 0` keeps the planner from trading the index lookups for a scan of the whole table.
-const selectBatches = preparedSql<{ states: DatasetStates; rows: (RegistryRow & { asker: number })[] | null }>(
+// Behind a subquery the list's length is hidden from the planner, which would otherwise plan every call anew.
+const wordsOf = (name: string) => sql`string_to_array((select ${sql.placeholder(name)}::text), ' ')`
+
+const selectBatches = preparedSql<RegistryRow & { place: number; states: DatasetStates | null }>(
   'registry_batches',
   sql`
-    select ${datasetStatesSql} as states, (
-      select json_agg(found) from json_to_recordset(${sql.placeholder('lookups')}::text::json) as wanted (asker int, gtin text, key text),
-      lateral (
-        select asker, wanted.gtin, batch, status, status_date as "statusDate", reason, expiry
-        from ${registryRows} stored where stored.gtin = wanted.gtin::bigint and batch_key = key
-        order by import_id, position offset 0
-      ) found
-    ) as rows`,
+    select place::int, null::json as states, wanted.gtin, found.*
+    from unnest(${wordsOf('gtins')}, ${wordsOf('keys')}) with ordinality as wanted (gtin, key, place),
+    lateral (
+      select batch, status, status_date::text as "statusDate", reason, expiry::text
+      from ${registryRows} stored where stored.gtin = wanted.gtin::bigint and batch_key = key
+      order by import_id, position
+    ) found
+    union all
+    select 0, ${datasetStatesSql}, null, null, null, null, null, null`,
 )
 
-/** The rows of many batches and the state of every dataset, in one round trip and as of one instant. */
-export async function findBatchRows(db: Database, lookups: BatchLookup[]) {
-  const [found] = await selectBatches(db, { lookups: JSON.stringify(lookups) })
-  return { states: found?.states ?? {}, rows: found?.rows ?? [] }
+/** Finds the rows of many batches and gives the state of every dataset, in one round trip and as of one instant. */
+export async function fillBatchRows(db: Database, lookups: BatchLookup[]): Promise<DatasetStates> {
+  const found = await selectBatches(db, {
+    gtins: lookups.map(({ gtin }) => gtin).join(' '),
+    keys: lookups.map(({ key }) => key).join(' '),
+  })
+  for (const row of found) lookups[row.place - 1]?.rows.push(row)
+  return found.findLast(({ states }) => states)?.states ?? {}
 }
 
 export async function findBarcodeRows(db: Database, gtins: string[]) {

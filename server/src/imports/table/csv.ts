@@ -1,4 +1,4 @@
-import { pipeline, Readable } from 'node:stream'
+import { finished } from 'node:stream/promises'
 import { CsvError, parse } from 'csv-parse'
 import { parse as parseText } from 'csv-parse/sync'
 import { attempt, noop } from 'es-toolkit'
@@ -42,6 +42,20 @@ async function* after(offset: number, texts: AsyncIterable<string>) {
   }
 }
 
+/** Unlike the parser's own iterator, it yields every record before a fault, so that the fault's line can be counted. */
+async function* recordsOf(texts: AsyncIterable<string>, delimiter: string) {
+  const records: string[][] = []
+  const parser = parse({ ...dialect, delimiter, max_record_size: MEBIBYTE })
+  parser.on('data', cells => records.push(cells)).on('error', noop)
+  for await (const text of texts) {
+    const fault = await new Promise(resolve => parser.write(text, resolve))
+    yield records.splice(0)
+    if (fault) throw fault
+  }
+  await finished(parser.end())
+  yield records
+}
+
 const unclosedQuote = (line: number) => new UnreadableFile(`A quote opened on line ${line} is not closed.`)
 
 /** The separator is whichever of the three makes a line a known header. */
@@ -68,12 +82,10 @@ export async function* readCsv<Value>(source: Source, layouts: Layout<Value>[]):
     return lines.length - 1
   }
 
-  const parser = parse({ ...dialect, delimiter, max_record_size: MEBIBYTE })
-  pipeline(Readable.from(after(header.offset, whole)), parser, noop)
   try {
-    for await (const first of parser) {
+    for await (const records of recordsOf(after(header.offset, whole), delimiter)) {
       const rows: RawRow[] = []
-      for (let cells: string[] | null = first; cells; cells = parser.read()) {
+      for (const cells of records) {
         if (line > header.line) rows.push({ line, cells })
         for (const cell of cells) line += lineEndsWithin(cell)
         line++

@@ -45,6 +45,8 @@ function fit<Value>(layout: Layout<Value>, headings: string[]) {
 function cleaned(cell: string): string {
   if (cell.length > MAX_CELL_LENGTH) throw new BadRow(`A cell is longer than ${MAX_CELL_LENGTH} characters`)
   const text = cell.trim()
+  // The CSV parser leaves the quotes round a cell that is padded after them.
+  if (text[0] === '"' && /"\s+$/.test(cell)) return text.slice(1, -1).trim()
   // ="0123" and '0123 are how people keep a spreadsheet from taking a code for a number.
   return text[0] === '=' || text[0] === "'" ? text.replace(/^="(.*)"$|^'(\d[^']*)'?$/, '$1$2') : text
 }

@@ -1,0 +1,105 @@
+import { dirname } from 'node:path'
+import { checkResultSchema } from '@sklyanka/core'
+import { eq } from 'drizzle-orm'
+import { writeSampleCatalogue } from '../../../dev/sample-data/catalogue'
+import { lettersCsv } from '../../../dev/sample-data/import-files'
+import { SAMPLE_PACKS, SECOND_UNDER_BARCODE } from '../../../dev/sample-data/packs'
+import { type Operator, operatorOf } from '../../../test/support/registry-operator'
+import { startServerOn, startTestServer, type TestServer } from '../../../test/support/server'
+import { createTestDatabase } from '../../../test/support/test-database'
+import { checks } from './tables'
+
+let server: TestServer
+let operator: Operator
+beforeAll(async () => {
+  server = await startTestServer()
+  operator = operatorOf(server)
+  const { files } = await writeSampleCatalogue(dirname(await server.writeFile('empty', '')), {
+    products: 200,
+    batches: 2000,
+  })
+  for (const [kind, file] of Object.entries(files)) expect((await operator.importFile(kind, file)).skipped).toEqual([])
+})
+afterAll(() => server.stop())
+
+const { approved, recalled, caution, twoProducts } = SAMPLE_PACKS
+const checkAll = (items: unknown[]) => server.guest.post('/checks', { items })
+
+it('gives each sample pack its verdict, alone and in one request', async () => {
+  const packs = Object.values(SAMPLE_PACKS)
+  const alone = await Promise.all(packs.map(operator.check))
+  expect(alone).toMatchObject(packs.map(({ gtin, batch, verdict }) => ({ gtin, batch, verdict })))
+  expect(alone.map(result => checkResultSchema.parse(result).products[0])).toEqual(packs.map(pack => pack.product))
+  expect(alone.filter(result => result.cautions.length > 0)).toMatchObject([{ gtin: caution.gtin }])
+  expect((await checkAll(packs)).body.items).toEqual(alone)
+})
+
+it('answers with the barcode and batch as they were sent', async () => {
+  const sent = { gtin: '19520000000025', batch: ' а 1234' }
+  expect(await operator.check(sent)).toMatchObject({
+    ...sent,
+    verdict: 'recalled',
+    statusDate: recalled.statusDate,
+    reason: recalled.reason,
+  })
+})
+
+it('sees a recall, and its undoing, at once', async () => {
+  expect((await operator.check(approved)).verdict).toBe('approved')
+  const { id } = await operator.importText('letters', lettersCsv({ ...approved, batch: 'все серии' }))
+  expect(await operator.check(approved)).toMatchObject({ verdict: 'recalled', expiry: approved.expiry })
+  expect((await checkAll([{ gtin: approved.gtin, batch: '' }])).body.items).toMatchObject([{ verdict: 'recalled' }])
+  await server.cli('import', 'undo', String(id))
+  expect((await operator.check(approved)).verdict).toBe('approved')
+})
+
+it('lets no odd pack spoil the verdicts on the others', async () => {
+  const odd = [
+    { gtin: 'none', batch: 'A' },
+    { gtin: approved.gtin, batch: '' },
+    { gtin: approved.gtin, batch: '{"\\\0\ud800 ,' },
+  ]
+  const { body } = await checkAll([...odd, recalled])
+  expect(body.items).toMatchObject([...odd.map(() => ({ verdict: 'not_found' })), { verdict: 'recalled' }])
+  expect((await checkAll([])).body).toEqual({ items: [] })
+})
+
+it('refuses a malformed check, and more than 500 packs', async () => {
+  const paths = ['/checks', '/checks?gtin=12&batch=A', `/checks?gtin=${approved.gtin}&batch=+`, '/products?gtin=x']
+  for (const path of paths) expect((await server.guest.get(path)).status).toBe(400)
+  expect((await checkAll(Array(501).fill({ gtin: approved.gtin, batch: 'A' }))).status).toBe(400)
+})
+
+it('finds products by barcode and by id', async () => {
+  expect(await operator.lookUp(recalled.gtin)).toEqual({
+    items: [recalled.product],
+    withdrawnBatches: [{ batch: recalled.batch, verdict: 'recalled' }],
+  })
+  expect((await operator.lookUp(twoProducts.gtin)).items).toEqual([twoProducts.product, SECOND_UNDER_BARCODE])
+  expect((await server.guest.get(`/products/${approved.product.id}`)).body).toEqual(approved.product)
+  expect((await server.guest.get('/products/none')).status).toBe(404)
+})
+
+it('records single checks, except those of an account deleted before they are written', async () => {
+  const query = { gtin: approved.gtin, batch: 'RECORDED' }
+  const [staying, leaving] = [await server.signIn(), await server.signIn()]
+  for (const client of [server.guest, staying, leaving]) await client.get('/checks', { query })
+  await staying.post('/checks', { items: [query] })
+  await leaving.delete('/me')
+  const recorded = () => server.db.select().from(checks).where(eq(checks.batch, query.batch)).orderBy(checks.userId)
+  await expect
+    .poll(recorded, { timeout: 60_000 })
+    .toMatchObject([{ userId: staying.user.id, gtin: approved.product.gtin, verdict: 'not_found' }, { userId: null }])
+})
+
+it('writes the last checks when it stops', async () => {
+  const database = await createTestDatabase()
+  const first = await startServerOn(database.environment)
+  await first.guest.get('/checks', { query: { gtin: approved.gtin, batch: 'LAST' } })
+  await first.stop()
+  const second = await startServerOn(database.environment)
+  const count = await second.db.$count(checks)
+  await second.stop()
+  await database.remove()
+  expect(count).toBe(1)
+})

@@ -1,0 +1,26 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises'
+import { chunk } from 'es-toolkit'
+import { perContext } from '../context'
+import type { Job } from '../jobs'
+import { currentCatalogue } from '../products'
+import { currentLetters } from '../registry'
+
+const PRODUCTS_PER_TURN = 200
+
+const preparedOf = perContext((): { catalogue?: object; letters?: object } => ({}))
+
+/** A check loads what it lacks by itself. This only spares the first person after a start or an import the wait. */
+export const prepareChecksJob: Job = {
+  name: 'prepare checks',
+  everyMs: 2000,
+  async run(context) {
+    const [catalogue, letters] = [await currentCatalogue(context), await currentLetters(context)]
+    const prepared = preparedOf(context)
+    if (prepared.catalogue === catalogue && prepared.letters === letters) return
+    Object.assign(prepared, { catalogue, letters })
+    for (const products of chunk(catalogue.all, PRODUCTS_PER_TURN)) {
+      for (const product of products) letters.placeOf(product)
+      await yieldToRequests()
+    }
+  },
+}
