@@ -3,7 +3,7 @@ import { isForPerson, PersonFilter, usePersonChoice } from '@/entities/person'
 import { SparePackOffers } from '@/features/manage-schedule'
 import { useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
-import { FloatingButton, ListScreen } from '@/shared/ui'
+import { Disclaimer, FloatingButton, ListScreen } from '@/shared/ui'
 
 export function SchedulesScreen({ navigation }: ScreenProps<'Schedules'>) {
   const t = useT()
@@ -21,6 +21,7 @@ export function SchedulesScreen({ navigation }: ScreenProps<'Schedules'>) {
           <SparePackOffers />
         </>
       }
+      ListFooterComponent={standings.length > 0 ? <Disclaimer /> : null}
       empty={<NoSchedules />}
       floating={
         standings.length > 0 && (

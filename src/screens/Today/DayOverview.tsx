@@ -17,7 +17,7 @@ export function DayOverview({ day, entries }: DayOverviewProps) {
   return (
     <>
       <Text role='heading' variant='title'>
-        {upperFirst(format.day(day, 'EEEE, d MMMM'))}
+        {upperFirst(format.day(day, 'EEEE, d\u00a0MMMM'))}
       </Text>
       {total > 0 && (
         <StatTiles

@@ -1,11 +1,12 @@
-import { addDays, type Day, isDoseDay } from '@sklyanka/core'
+import { addDays, type Day, slotsOn } from '@sklyanka/core'
 import { range } from 'es-toolkit'
 import { memo } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { isForPerson, type PersonChoice } from '@/entities/person'
+import { useMoment } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { useRecords } from '@/shared/records'
-import { makeStyles } from '@/shared/theme'
+import { makeStyles, sizes, spacing } from '@/shared/theme'
 import { Text, Touchable } from '@/shared/ui'
 
 const DAYS_SHOWN = 14
@@ -23,6 +24,10 @@ export const DayStrip = memo(function Strip({ today, person, value, onChange }: 
   const t = useT()
   const format = useFormat()
   const styles = useStyles()
+  const { zone } = useMoment()
+  // Half a day shows at the edge, which tells that the strip scrolls.
+  const room = useWindowDimensions().width - spacing.gutter
+  const minWidth = room / (Math.round(room / (sizes.target + spacing.xs)) - 0.5) - spacing.xs
   const schedules = useRecords('schedules').filter(
     schedule => schedule.state === 'active' && isForPerson(schedule, person),
   )
@@ -39,7 +44,7 @@ export const DayStrip = memo(function Strip({ today, person, value, onChange }: 
       {range(DAYS_SHOWN).map(count => {
         const day = addDays(today, count)
         const isChosen = day === value
-        const hasDoses = schedules.some(schedule => isDoseDay(schedule, day))
+        const hasDoses = schedules.some(schedule => slotsOn(schedule, day, zone).length > 0)
         return (
           <Touchable
             key={day}
@@ -47,7 +52,7 @@ export const DayStrip = memo(function Strip({ today, person, value, onChange }: 
             aria-checked={isChosen}
             aria-label={format.day(day, 'EEEE, d MMMM')}
             onPress={() => onChange(day)}
-            style={[styles.day, day === today && styles.today, isChosen && styles.chosen]}
+            style={[styles.day, { minWidth }, day === today && styles.today, isChosen && styles.chosen]}
           >
             <Text variant='caption' tone={isChosen ? 'onFill' : 'secondary'} maxFontSizeMultiplier={LARGEST_TEXT_SCALE}>
               {format.day(day, 'EEEEEE')}
@@ -63,10 +68,10 @@ export const DayStrip = memo(function Strip({ today, person, value, onChange }: 
   )
 })
 
-const useStyles = makeStyles(({ colors, radius, spacing, tones }) => ({
+const useStyles = makeStyles(({ colors, radius, tones }) => ({
   strip: { marginHorizontal: -spacing.gutter },
   days: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
-  day: { alignItems: 'center', minWidth: 46, padding: 6, borderRadius: radius.card },
+  day: { alignItems: 'center', padding: 6, borderRadius: radius.card },
   today: { backgroundColor: tones.green.tint },
   chosen: { backgroundColor: tones.green.fill },
   dot: { width: 5, height: 5, borderRadius: radius.round },

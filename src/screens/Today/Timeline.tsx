@@ -13,10 +13,11 @@ import { useMoment } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
 import { useStock } from '@/shared/records'
-import { EmptyState, ListScreen, SectionTitle, Stack } from '@/shared/ui'
+import { Button, Disclaimer, ListScreen, SectionTitle, Stack, Text } from '@/shared/ui'
 import { DayOverview } from './DayOverview'
 import { DayStrip } from './DayStrip'
-import { type TimelineRow, timelineRows } from './timeline-rows'
+import { FreeDay } from './FreeDay'
+import { dueBelowTheFold, type TimelineRow, timelineRows } from './timeline-rows'
 import { useChosenDay } from './useChosenDay'
 
 const ROWS_ON_A_SCREEN = 5
@@ -25,9 +26,10 @@ interface TimelineProps {
   today: Day
 }
 
-const shortages = (
+const belowTheDoses = (
   <Stack>
     <RunningOutAlerts />
+    <Disclaimer />
   </Stack>
 )
 
@@ -65,14 +67,8 @@ export function Timeline({ today }: TimelineProps) {
     )
   }
 
-  const freeDay = (
-    <EmptyState
-      icon='calendar-blank-outline'
-      title={t('today.noDoses.title')}
-      hint={t('today.noDoses.hint')}
-      secondaryAction={{ label: t('today.allSchedules'), onPress: () => navigate('Schedules') }}
-    />
-  )
+  const rows = timelineRows(ofDay, earlier, moment)
+  const dueIds = dueBelowTheFold(rows, moment)
 
   return (
     <>
@@ -85,13 +81,23 @@ export function Timeline({ today }: TimelineProps) {
             <PersonFilter value={person} onChange={setPerson} />
             <OverlapAlerts person={person} />
             <SparePackOffers />
+            {ofDay.length === 0 && earlier.length > 0 && <Text tone='secondary'>{t('today.noDoses')}</Text>}
           </>
         }
-        data={timelineRows(ofDay, earlier, moment)}
+        data={rows}
         renderItem={({ item }) => renderRow(item)}
         initialNumToRender={ROWS_ON_A_SCREEN}
-        empty={sources.schedules.length > 0 ? freeDay : <NoSchedules />}
-        ListFooterComponent={shortages}
+        empty={sources.schedules.length > 0 ? <FreeDay day={day} person={person} /> : <NoSchedules />}
+        ListFooterComponent={belowTheDoses}
+        footer={
+          dueIds.length > 0 && (
+            <Button
+              icon='bell-ring-outline'
+              label={t('today.dueNow', { doses: t('schedule.words.doses', { count: dueIds.length }) })}
+              onPress={() => navigate('Today', { confirmDoseIds: dueIds })}
+            />
+          )
+        }
       />
       {opened && <DoseSheet key={openedId} entry={opened} onClose={() => setOpenedId(undefined)} />}
     </>

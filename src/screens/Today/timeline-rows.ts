@@ -11,6 +11,7 @@ import { groupBy, partition } from 'es-toolkit'
 
 /** Until morning, last night's doses are the ones that a person comes for. */
 const LAST_NIGHT_MS = 6 * HOUR_MS
+const ROWS_ABOVE_THE_FOLD = 3
 
 export type TimelineRow = { key: string } & (
   | { kind: 'day'; day: Day }
@@ -43,4 +44,13 @@ export function timelineRows(ofDay: TimelineEntry[], earlier: TimelineEntry[], m
   const [lastNight, older] = partition(earlier, ({ dose }) => moment.now - Date.parse(dose.dueAt) < LAST_NIGHT_MS)
   const nearest = lastNight.length > 0 ? rowsByDay([...lastNight, ...ofDay], moment) : rowsByTime(ofDay, moment)
   return [...nearest, ...rowsByDay(older, moment)]
+}
+
+/** The doses that are due now, once the day's earlier ones have pushed them all off the screen. */
+export function dueBelowTheFold(rows: TimelineRow[], { now }: Moment): string[] {
+  const dueIdOf = (row: TimelineRow) => {
+    const dose = row.kind === 'dose' ? row.entry.dose : undefined
+    return dose?.status === 'pending' && Date.parse(dose.dueAt) <= now ? dose.id : []
+  }
+  return rows.slice(0, ROWS_ABOVE_THE_FOLD).flatMap(dueIdOf).length > 0 ? [] : rows.flatMap(dueIdOf)
 }

@@ -1,8 +1,18 @@
-import { type ClockTime, clockTimeAt, type Day, dayAt, daysBetween, type Dose } from '@sklyanka/core'
+import {
+  type ClockTime,
+  clockTimeAt,
+  type Day,
+  dayAt,
+  daysBetween,
+  type Dose,
+  itemName,
+  type MedicineFacts,
+} from '@sklyanka/core'
 import { currentMoment } from '@/shared/clock'
 import { format, t } from '@/shared/i18n'
 
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const
+const BRIEF_NAME_LENGTH = 50
 
 /** The year is left out while it is this one. */
 export const dateInWords = (day: Day, today: Day): string =>
@@ -23,5 +33,11 @@ export function wallClockOf(instant: string | number): { day: Day; time: ClockTi
 
 export const doseTitle = ({ name, strength }: Pick<Dose, 'name' | 'strength'>): string =>
   [name || t('schedule.deletedItem'), strength].filter(Boolean).join(' ')
+
+/** For the middle of a sentence, where a long name would bury the message. */
+export function briefName(medicine: MedicineFacts): string {
+  const letters = Array.from(itemName(medicine))
+  return letters.slice(0, BRIEF_NAME_LENGTH).join('') + (letters.length > BRIEF_NAME_LENGTH ? '…' : '')
+}
 
 export const joinFacts = (...facts: (string | false | undefined)[]): string => facts.filter(Boolean).join(' · ')

@@ -16,7 +16,8 @@ export function patternInWords({ pattern, everyN = 1, weekdays = [], cycle }: Pa
   if (pattern === 'cycle' && cycle) return t('schedule.words.cycle', { count: cycle.daysOn, daysOff: cycle.daysOff })
   const chosen = WEEKDAYS.filter(weekday => pattern !== 'weekdays' || weekdays.includes(weekday))
   if (chosen.length === WEEKDAYS.length) return t('schedule.words.daily')
-  return chosen.map(weekday => weekdayName(weekday, 'short')).join(', ')
+  const names = chosen.map(weekday => weekdayName(weekday, chosen.length > 2 ? 'short' : 'full'))
+  return t('schedule.words.weekly', { days: names.join(', ') })
 }
 
 /** The amounts in force now, such as "1 tablet at 08:00, 14:00", then a line for each change to come. */

@@ -3,7 +3,6 @@ import {
   DAY_MS,
   editSchedule,
   endSchedule,
-  itemName,
   type Moment,
   moveSchedule,
   pauseSchedule,
@@ -12,6 +11,7 @@ import {
   type ScheduleChange,
   type ScheduleContext,
 } from '@sklyanka/core'
+import { briefName } from '@/entities/dose'
 import { currentMoment } from '@/shared/clock'
 import { t } from '@/shared/i18n'
 import { commitChanges, getRecord, getRecords, loadDoses, type RecordChange } from '@/shared/records'
@@ -73,7 +73,7 @@ export async function endOrDeleteSchedulesOf(itemId: string): Promise<RecordChan
   if (count === 0) return []
   const answer = await choose({
     title: t('schedule.withItem.title'),
-    message: t('schedule.withItem.message', { count, name: itemName(getRecord('cabinet', itemId) ?? {}) }),
+    message: t('schedule.withItem.message', { count, name: briefName(getRecord('cabinet', itemId) ?? {}) }),
     choices: [
       { value: 'delete', label: t('schedule.withItem.delete'), destructive: true },
       { value: 'end', label: t('schedule.withItem.end'), destructive: true },

@@ -1,11 +1,5 @@
-import {
-  type CabinetItem,
-  effectiveExpiry,
-  itemName,
-  packTroubleOf,
-  schedulePhaseOn,
-  sparePacksOf,
-} from '@sklyanka/core'
+import { type CabinetItem, effectiveExpiry, packTroubleOf, schedulePhaseOn, sparePacksOf } from '@sklyanka/core'
+import { briefName } from '@/entities/dose'
 import { useShelf } from '@/entities/schedule'
 import { useFormat, useT } from '@/shared/i18n'
 import { getRecord, useRecords } from '@/shared/records'
@@ -44,7 +38,7 @@ export function SparePackOffer({ item }: SparePackOfferProps) {
     <AlertCard
       tone='blue'
       icon='swap-horizontal'
-      title={t(`safety.spare.${trouble}`, { name: itemName(item) })}
+      title={t(`safety.spare.${trouble}`, { name: briefName(item) })}
       message={t('safety.spare.message', { facts: facts.filter(Boolean).join(', ') })}
       actions={[{ label: t('safety.spare.move'), onPress: handleMove }]}
     />

@@ -1,6 +1,7 @@
-import { type CabinetItem, itemName } from '@sklyanka/core'
+import type { CabinetItem } from '@sklyanka/core'
 import { useState } from 'react'
 import { MedicineLabel } from '@/entities/cabinet-item'
+import { briefName } from '@/entities/dose'
 import { PersonField } from '@/entities/person'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
@@ -32,7 +33,7 @@ export function AsNeededForm({ item, onRecorded }: AsNeededFormProps) {
   const handleRecord = handleSubmit(async intake => {
     if (!(await trySaving(() => recordAsNeeded({ ...intake, id, item, personId })))) return
     const amount = format.amount(intake.amount, item.unit)
-    showToast(t('today.asNeeded.recorded', { name: itemName(item), amount }), { onUndo: () => undoDoses([id]) })
+    showToast(t('today.asNeeded.recorded', { name: briefName(item), amount }), { onUndo: () => undoDoses([id]) })
     leave(onRecorded)
   })
 

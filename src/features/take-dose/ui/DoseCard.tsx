@@ -1,12 +1,11 @@
 import { type Day, isAnswered, takenAtOf, type TimelineEntry } from '@sklyanka/core'
 import { isEqual } from 'es-toolkit'
 import { memo } from 'react'
-import { StyleSheet } from 'react-native'
 import { dayInWords, doseTitle, joinFacts, wallClockOf, whenInWords } from '@/entities/dose'
 import { PersonTag } from '@/entities/person'
 import { useFormat, useT } from '@/shared/i18n'
 import { useRecord } from '@/shared/records'
-import { sizes, spacing } from '@/shared/theme'
+import { makeStyles } from '@/shared/theme'
 import { Button, Card, Icon, IconButton, Row, Stack, Text, Touchable, trySaving, useLargeText } from '@/shared/ui'
 import { skipDoses, takeDoses, undoDoses } from '../model/answers'
 import { PackWarnings } from './PackWarnings'
@@ -35,6 +34,7 @@ interface DoseCardProps {
 function PlainDoseCard({ entry, today, isDue, canChange, remaining, onOpen }: DoseCardProps) {
   const t = useT()
   const format = useFormat()
+  const styles = useStyles()
   const isStacked = useLargeText()
   const { dose, day, time } = entry
   const item = useRecord('cabinet', dose.itemId)
@@ -54,7 +54,7 @@ function PlainDoseCard({ entry, today, isDue, canChange, remaining, onOpen }: Do
       role='group'
       aria-label={`${name}, ${whenInWords(entry, today)}`}
       tone={state === 'due' ? tone : undefined}
-      style={styles.card}
+      style={[styles.card, state === 'taken' && styles.done]}
     >
       <Row align={isStacked ? 'flex-start' : 'center'}>
         <Touchable onPress={() => onOpen(dose.id)} style={[styles.opener, isStacked ? styles.stacked : styles.inRow]}>
@@ -63,7 +63,7 @@ function PlainDoseCard({ entry, today, isDue, canChange, remaining, onOpen }: Do
             <Text variant='strong' numberOfLines={3}>
               {name}
             </Text>
-            <Text tone='secondary' numberOfLines={3}>
+            <Text numberOfLines={3}>
               {joinFacts(format.amount(dose.amount, dose.unit), dose.scheduleId ? note : t('today.asNeeded.tag'))}
             </Text>
             {item && remaining !== undefined && <StockLine item={item} remaining={remaining} />}
@@ -71,12 +71,13 @@ function PlainDoseCard({ entry, today, isDue, canChange, remaining, onOpen }: Do
         </Touchable>
         {canChange && isOpen && (
           <IconButton
-            variant={state === 'due' ? 'filled' : 'tinted'}
+            variant={state === 'due' ? 'filled' : 'plain'}
+            tone={state === 'due' ? 'green' : 'grey'}
             size={48}
-            icon='check-bold'
+            icon='check'
             label={labelOf(t('today.take'))}
             onPress={() => trySaving(() => takeDoses([dose.id]))}
-            style={isStacked && styles.cornered}
+            style={[state !== 'due' && styles.unticked, isStacked && styles.cornered]}
           />
         )}
       </Row>
@@ -112,14 +113,17 @@ function PlainDoseCard({ entry, today, isDue, canChange, remaining, onOpen }: Do
 /** The timeline is computed afresh at every change, so a card is compared by value. */
 export const DoseCard = memo(PlainDoseCard, isEqual)
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: 12, paddingBottom: spacing.xs },
+const useStyles = makeStyles(({ colors, sizes, spacing, tones }) => ({
+  card: { padding: 12, paddingBottom: spacing.xs },
   opener: { flex: 1, gap: 12 },
   inRow: { flexDirection: 'row', alignItems: 'center' },
   stacked: { alignItems: 'flex-start' },
   cornered: { position: 'absolute', top: 6, right: 0 },
   words: { maxWidth: '100%' },
-  foot: { minHeight: sizes.target, alignContent: 'center' },
+  foot: { marginTop: -spacing.xs, minHeight: sizes.target, alignContent: 'center' },
   facts: { maxWidth: '100%', paddingVertical: spacing.xs },
   second: { marginLeft: 'auto' },
-})
+  done: { borderColor: tones.green.tint, backgroundColor: tones.green.tint },
+  // An empty ring, so that a dose still to be taken never looks ticked off.
+  unticked: { borderWidth: 1.5, borderColor: colors.fieldBorder },
+}))

@@ -15,7 +15,9 @@ export function TimeCircle({ time, tone, solid }: TimeCircleProps) {
   const { fill, tint } = useTheme().tones[tone]
   const calmInk = tone === 'grey' ? 'text' : tone
   return (
-    <View style={[styles.circle, { backgroundColor: solid ? fill : tint }]}>
+    <View
+      style={[styles.circle, { backgroundColor: solid ? fill : tint, borderColor: tone === 'green' ? fill : tint }]}
+    >
       <Text variant='strong' tone={solid ? 'onFill' : calmInk} style={styles.time}>
         {time}
       </Text>
@@ -29,7 +31,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: SIZE,
     minHeight: SIZE,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    borderWidth: 1.5,
     borderRadius: radius.round,
   },
   time: { fontWeight: '700' },

@@ -1,5 +1,6 @@
-import { type Day, findIngredientOverlaps, type IngredientOverlap, itemName, type ScheduleDraft } from '@sklyanka/core'
+import { type Day, findIngredientOverlaps, type IngredientOverlap, type ScheduleDraft } from '@sklyanka/core'
 import { useMemo } from 'react'
+import { briefName } from '@/entities/dose'
 import { useToday } from '@/shared/clock'
 import { t } from '@/shared/i18n'
 import { getRecord, getRecords, type RecordChange, useRecords } from '@/shared/records'
@@ -9,10 +10,10 @@ import { choose } from '@/shared/ui'
 export const OVERLAPS_AT_ONCE = 2
 
 export function overlapInWords({ pair: [one, other], ingredients }: IngredientOverlap): string {
-  if (one.item === other.item) return t('safety.overlap.sameItem', { one: itemName(one.item) })
+  if (one.item === other.item) return t('safety.overlap.sameItem', { one: briefName(one.item) })
   return t('safety.overlap.message', {
-    one: itemName(one.item),
-    other: itemName(other.item),
+    one: briefName(one.item),
+    other: briefName(other.item),
     ingredients: ingredients.join(', '),
   })
 }

@@ -1,6 +1,6 @@
-import { canReserveIn, findShortages, itemName, type Shortage } from '@sklyanka/core'
+import { canReserveIn, findShortages, type Shortage } from '@sklyanka/core'
 import { useDeferredValue, useMemo, useState } from 'react'
-import { dateInWords, dayInWords, useDoseSources } from '@/entities/dose'
+import { briefName, dateInWords, dayInWords, useDoseSources } from '@/entities/dose'
 import { useShelf } from '@/entities/schedule'
 import { useMoment } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
@@ -25,7 +25,7 @@ export function RunningOutAlerts() {
     const { productId } = item
     if (city && !canReserveIn(city)) return { label: t('safety.shortage.list'), onPress: () => navigate('Purchases') }
     if (!productId)
-      return { label: t('safety.shortage.find'), onPress: () => navigate('PharmacySearch', { query: itemName(item) }) }
+      return { label: t('safety.shortage.find'), onPress: () => navigate('PharmacySearch', { query: briefName(item) }) }
     return {
       label: t('safety.shortage.reserve', { count: packs }),
       onPress: () => navigate('Cart', { add: [{ productId, packs }] }),
@@ -42,7 +42,7 @@ export function RunningOutAlerts() {
             tone='amber'
             icon='package-variant'
             title={t(available ? 'safety.shortage.title' : 'safety.shortage.emptyTitle', {
-              name: itemName(item),
+              name: briefName(item),
               day: dayInWords(runsOutOn, shelf.today),
             })}
             message={

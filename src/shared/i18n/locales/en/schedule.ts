@@ -16,6 +16,7 @@ export const schedule = {
   dayAtTime: '{{day}} at {{time}}',
   words: {
     daily: 'Every day',
+    weekly: 'Weekly: {{days}}',
     everyN_one: 'Every day',
     everyN_other: 'Every {{count}} days',
     cycle_one: '{{count}} day on, {{daysOff}} off',

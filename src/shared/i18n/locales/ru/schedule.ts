@@ -19,6 +19,7 @@ export const schedule = {
   dayAtTime: '{{day}} в {{time}}',
   words: {
     daily: 'Каждый день',
+    weekly: 'Каждую неделю: {{days}}',
     everyN_one: 'Раз в {{count}} день',
     everyN_few: 'Раз в {{count}} дня',
     everyN_many: 'Раз в {{count}} дней',
