@@ -52,8 +52,9 @@ async function* recordsOf(texts: AsyncIterable<string>, delimiter: string) {
     yield records.splice(0)
     if (fault) throw fault
   }
-  await finished(parser.end())
+  const fault = await finished(parser.end()).catch(error => error)
   yield records
+  if (fault) throw fault
 }
 
 const unclosedQuote = (line: number) => new UnreadableFile(`A quote opened on line ${line} is not closed.`)
