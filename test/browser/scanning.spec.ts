@@ -47,7 +47,7 @@ test('a recalled batch is red with its date and reason, and the serial stays on 
   await camera.show(code)
   await phone.go('Scanner')
   await expect(text('Кардовель')).toBeVisible()
-  await expect(text('Some batches of this medicine are withdrawn')).toBeVisible()
+  await expect(text('Some batches are withdrawn')).toBeVisible()
   await expect(field('Batch number')).toBeFocused()
 
   await page.keyboard.type(`${recalled.batch.toLowerCase()}\n`)

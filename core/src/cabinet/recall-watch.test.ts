@@ -32,6 +32,11 @@ it('keeps the news of a lifting through later checks', () => {
   expect(follow(['suspended', 'approved', 'approved']).known?.lifted).toBe('suspended')
 })
 
+it('keeps a warning when the answer to an earlier question comes late', () => {
+  const { known } = follow(['recalled'])
+  expect(learnVerdict(known, answerOf('approved'), '2027-01-07T08:59:59.000Z')).toBe(known)
+})
+
 it('has exactly one piece of news for each change of withdrawal', () => {
   fc.assert(
     fc.property(fc.array(fc.constantFrom(...verdictSchema.options)), verdicts => {

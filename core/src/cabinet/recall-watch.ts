@@ -22,6 +22,8 @@ export interface KnownVerdict extends Pick<CheckResult, 'verdict' | 'statusDate'
 }
 
 export function learnVerdict(known: KnownVerdict | undefined, answer: CheckResult, checkedAt: string): KnownVerdict {
+  // A slow reply to an earlier question must not lift a warning that a later one brought.
+  if (known && checkedAt < known.checkedAt && withdrawalOf(known) && !withdrawalOf(answer)) return known
   const { verdict, statusDate, reason, cautions } = answer
   const lifted = withdrawalOf(answer) ? undefined : (withdrawalOf(known) ?? known?.lifted)
   return { verdict, statusDate, reason, cautions, checkedAt, told: known?.told, lifted }

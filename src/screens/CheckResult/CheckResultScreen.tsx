@@ -1,7 +1,8 @@
 import { packKey } from '@sklyanka/core'
-import { expiryOfCheck, productOfCheck } from '@/entities/pack-check'
+import { expiryOfCheck, isPackExpired, productOfCheck } from '@/entities/pack-check'
 import { Cautions } from '@/entities/verdict'
 import { CheckSources, correctBatchOf, useLiveCheck, VerdictCard } from '@/features/check-pack'
+import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
 import { useRecords } from '@/shared/records'
@@ -11,6 +12,7 @@ export function CheckResultScreen({ navigation, route }: ScreenProps<'CheckResul
   const t = useT()
   const { checkId, placeId } = route.params
   const { check, isUnanswered, isAsking, askAgain } = useLiveCheck(checkId)
+  const today = useToday()
   const items = useRecords('cabinet')
   const scanNext = {
     label: t('scan.result.next'),
@@ -39,7 +41,7 @@ export function CheckResultScreen({ navigation, route }: ScreenProps<'CheckResul
       <Stack grow>
         <Button
           size='large'
-          variant={answer?.verdict === 'approved' ? 'filled' : 'outlined'}
+          variant={answer?.verdict === 'approved' && !isPackExpired(check, today) ? 'filled' : 'outlined'}
           label={t('scan.result.add')}
           disabled={!answer && !isUnanswered}
           onPress={handleAdd}

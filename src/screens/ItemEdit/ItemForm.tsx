@@ -6,7 +6,7 @@ import { ItemSchedules } from '@/features/manage-schedule'
 import { WatchStatus } from '@/features/watch-recalls'
 import { useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
-import { Button, Disclaimer, FormScreen, MenuRow, showToast, Stack, useDiscardGuard } from '@/shared/ui'
+import { Button, Disclaimer, FormScreen, MenuRow, showToast, Stack, useDiscardGuard, useLargeText } from '@/shared/ui'
 
 const SCANNING_ROUTES = ['Scanner', 'PackEntry', 'RecentChecks', 'CheckResult']
 
@@ -17,9 +17,10 @@ interface ItemFormProps extends ScreenProps<'ItemEdit'> {
 export function ItemForm({ item, navigation, route }: ItemFormProps) {
   const t = useT()
   const editor = useItemForm(item, route.params)
+  const isLargeText = useLargeText()
   const standingOf = useStandingOf()
-  const { isDirty, isSubmitting } = editor.form.formState
-  const leave = useDiscardGuard(isDirty)
+  const { isSubmitting } = editor.form.formState
+  const leave = useDiscardGuard(editor.hasChanges)
   const scanningStart = navigation.getState().routes.findIndex(({ name }) => SCANNING_ROUTES.includes(name))
   const isScanned = !item && scanningStart > 0
 
@@ -38,11 +39,14 @@ export function ItemForm({ item, navigation, route }: ItemFormProps) {
     })
 
   const handleCreateSchedule =
-    item && !isDirty
+    item && !editor.hasChanges
       ? () => navigation.navigate('ScheduleEditor', { itemId: item.id })
       : saveAnd(itemId => navigation.replace('ScheduleEditor', { itemId }))
 
   const handleSaveAndScan = saveAnd(() => navigation.popTo('Scanner', { intent: 'add' }, { merge: true }))
+  const saveAndScan = isScanned && (
+    <Button variant='text' label={t('cabinet.item.saveAndScan')} disabled={isSubmitting} onPress={handleSaveAndScan} />
+  )
 
   const footer = (
     <>
@@ -52,14 +56,7 @@ export function ItemForm({ item, navigation, route }: ItemFormProps) {
         loading={isSubmitting}
         onPress={saveAnd(isScanned ? endScanning : undefined)}
       />
-      {isScanned && (
-        <Button
-          variant='text'
-          label={t('cabinet.item.saveAndScan')}
-          disabled={isSubmitting}
-          onPress={handleSaveAndScan}
-        />
-      )}
+      {!isLargeText && saveAndScan}
     </>
   )
 
@@ -91,6 +88,7 @@ export function ItemForm({ item, navigation, route }: ItemFormProps) {
           />
         )}
       </Stack>
+      {isLargeText && saveAndScan}
       <Disclaimer />
     </FormScreen>
   )

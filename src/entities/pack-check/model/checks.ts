@@ -1,4 +1,4 @@
-import type { CheckResult, PackCode, Product } from '@sklyanka/core'
+import { type CheckResult, type Day, expiryStateOf, type PackCode, type Product } from '@sklyanka/core'
 import { uniq } from 'es-toolkit'
 import { createPersistedStore } from '@/shared/storage'
 
@@ -57,3 +57,6 @@ export function nameOfCheck(check: PackCheck): string {
 
 /** The pack's own date, if its code has one, or else the registry's for the batch. */
 export const expiryOfCheck = (check: PackCheck) => check.expiry ?? check.answer?.expiry
+
+export const isPackExpired = (check: PackCheck, today: Day) =>
+  expiryStateOf({ expiry: expiryOfCheck(check) }, today) === 'expired'

@@ -1,8 +1,10 @@
 import { printedGtin } from '@sklyanka/core'
+import { StyleSheet } from 'react-native'
 import { VerdictBadge } from '@/entities/verdict'
+import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
-import { Card, RowLabel, Row, Text } from '@/shared/ui'
-import { nameOfCheck, type PackCheck } from '../model/checks'
+import { Badge, Card, Row, RowLabel, Text } from '@/shared/ui'
+import { isPackExpired, nameOfCheck, type PackCheck } from '../model/checks'
 
 interface CheckCardProps {
   check: PackCheck
@@ -12,9 +14,13 @@ interface CheckCardProps {
 export function CheckCard({ check, onPress }: CheckCardProps) {
   const t = useT()
   const format = useFormat()
+  const isExpired = isPackExpired(check, useToday())
   const footer = (
     <>
-      <VerdictBadge verdict={check.answer?.verdict ?? 'pending'} />
+      <Row wrap gap='xs' style={styles.badges}>
+        {isExpired && <Badge tone='red' icon='calendar-remove' label={t('cabinet.card.expired')} />}
+        <VerdictBadge verdict={check.answer?.verdict ?? 'pending'} />
+      </Row>
       <Text variant='small' tone='secondary'>
         {format.dateTime(check.answeredAt ?? check.askedAt)}
       </Text>
@@ -31,3 +37,5 @@ export function CheckCard({ check, onPress }: CheckCardProps) {
     </Card>
   )
 }
+
+const styles = StyleSheet.create({ badges: { flexShrink: 1 } })

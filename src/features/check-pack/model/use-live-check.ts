@@ -11,12 +11,14 @@ import { answerCheck, markCheckOnScreen } from './answer'
 export function useLiveCheck(id: string) {
   const check = useCheck(id)
   const isOnline = useOnline()
-  const { isError, isFetching, refetch } = useQuery({
+  const { errorUpdatedAt, isFetching, refetch } = useQuery({
     queryKey: ['check', id, check?.askedAt],
     queryFn: () => answerCheck(id).then(() => null),
     gcTime: 0,
   })
-  const isUnanswered = isError || !isOnline
+  // A retry in the background may have succeeded since this screen's own attempt failed.
+  const hasFailed = errorUpdatedAt > (check?.answeredAt ? Date.parse(check.answeredAt) : 0)
+  const isUnanswered = hasFailed || (!isOnline && !!check?.pending)
   const isLeftPending = !!check?.pending && isUnanswered
 
   useFocusEffect(

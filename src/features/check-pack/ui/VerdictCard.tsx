@@ -1,7 +1,7 @@
-import { type CheckResult, expiryStateOf, medicineOfProduct, printedGtin } from '@sklyanka/core'
+import { type CheckResult, medicineOfProduct, printedGtin } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
 import { MedicineLabel } from '@/entities/cabinet-item'
-import { expiryOfCheck, type PackCheck, productOfCheck } from '@/entities/pack-check'
+import { expiryOfCheck, isPackExpired, type PackCheck, productOfCheck } from '@/entities/pack-check'
 import { verdictLooks } from '@/entities/verdict'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
@@ -41,7 +41,7 @@ export function VerdictCard({ check, isUnanswered, onCorrectBatch }: VerdictCard
   const { answer } = check
   const product = productOfCheck(check)
   const expiry = expiryOfCheck(check)
-  const isExpired = expiryStateOf({ expiry }, today) === 'expired'
+  const isExpired = isPackExpired(check, today)
 
   const waitingBanner = isUnanswered ? (
     <VerdictBanner
@@ -54,7 +54,6 @@ export function VerdictCard({ check, isUnanswered, onCorrectBatch }: VerdictCard
   )
   const banners = (
     <>
-      {answer ? <AnswerBanner {...answer} /> : waitingBanner}
       {expiry && isExpired && (
         <VerdictBanner
           tone='red'
@@ -63,6 +62,7 @@ export function VerdictCard({ check, isUnanswered, onCorrectBatch }: VerdictCard
           text={t('scan.result.expiredOn', { day: format.day(expiry) })}
         />
       )}
+      {answer ? <AnswerBanner {...answer} /> : waitingBanner}
     </>
   )
 

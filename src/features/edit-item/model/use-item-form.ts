@@ -29,6 +29,7 @@ export function useItemForm(item: CabinetItem | undefined, { pack, placeId }: Ro
   const places = useRecords('places')
   const schedules = useRecords('schedules')
   const [id] = useState(() => item?.id ?? newId())
+  const source = item?.source ?? (pack ? 'scan' : 'manual')
   const scheduledAmounts = useMemo(
     () => scheduledAmountsOf(schedules.filter(({ itemId }) => itemId === id)),
     [id, schedules],
@@ -60,11 +61,15 @@ export function useItemForm(item: CabinetItem | undefined, { pack, placeId }: Ro
 
   const saveThen = (onSaved: (id: string, values: ItemFormValues) => void) =>
     form.handleSubmit(async after => {
-      const write = () => (item ? changeItem(item, before, after) : addItem(id, pack ? 'scan' : 'manual', after))
+      const write = () => (item ? changeItem(item, before, after) : addItem(id, source, after))
       if (await trySaving(write)) onSaved(id, after)
     })
 
-  return { form, before, isNew: !item, scheduledAmounts, fill, saveThen }
+  // `keepDirtyValues` works only in a form that reads `dirtyFields`.
+  const { isDirty, dirtyFields } = form.formState
+  const hasChanges = isDirty && Object.keys(dirtyFields).length > 0
+
+  return { form, before, source, hasChanges, isNew: !item, scheduledAmounts, fill, saveThen }
 }
 
 export type ItemEditor = ReturnType<typeof useItemForm>

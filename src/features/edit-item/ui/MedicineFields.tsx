@@ -1,5 +1,5 @@
 import { DOSAGE_FORMS, type DosageForm, MAX_NAME_LENGTH, type Product, readGtin, USUAL_UNITS } from '@sklyanka/core'
-import { compact, pick } from 'es-toolkit'
+import { compact, pick, uniqBy } from 'es-toolkit'
 import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { Keyboard } from 'react-native'
@@ -10,11 +10,11 @@ import { Card, FormTextField, IconButton, MenuRow, Row, RowLabel, SelectField, T
 import { formValuesOfProduct, type ItemEditor } from '../model/use-item-form'
 import { useSuggestions } from '../model/use-suggestions'
 
-const UNLINKED = { productId: '', productName: '', inn: '', manufacturer: '', formName: '', strength: '', gtin: '' }
+const UNLINKED = { productId: '', productName: '', inn: '', manufacturer: '', formName: '', strength: '' }
 const PRODUCT_FIELDS = Object.keys(UNLINKED) as (keyof typeof UNLINKED)[]
 const COUNTING_FIELDS = ['unit', 'packQty', 'remaining', 'lowStockAt', 'daysAfterOpening'] as const
 
-export function MedicineFields({ form: { control, getValues }, before, isNew, fill }: ItemEditor) {
+export function MedicineFields({ form: { control, getValues }, before, source, isNew, fill }: ItemEditor) {
   const t = useT()
   const format = useFormat()
   const values = useWatch({ control })
@@ -23,7 +23,7 @@ export function MedicineFields({ form: { control, getValues }, before, isNew, fi
   // A pack that was added offline has a barcode and no product yet.
   const byBarcode =
     useBarcodeLookup(values.productId || !values.gtin ? undefined : readGtin(before.gtin)).data?.items ?? []
-  const suggestions = byBarcode.length ? byBarcode : byName
+  const suggestions = uniqBy([...byBarcode, ...byName], ({ id }) => id)
   const isUncounted = isNew && !values.remaining
 
   function handlePick(product: Product) {
@@ -35,6 +35,8 @@ export function MedicineFields({ form: { control, getValues }, before, isNew, fi
 
   function handleUnlink() {
     fill({ ...UNLINKED, ...(isNew && { packQty: '', remaining: '', lowStockAt: '', daysAfterOpening: '' }) })
+    // A scanned barcode is the pack's own, whatever the catalogue calls it.
+    if (source === 'manual') fill({ gtin: '' })
     setTypedName(getValues('name'))
   }
 

@@ -2,7 +2,7 @@ import { doseFieldOf, isSameUnit, UNIT_CODES, unitCodeOf } from '@sklyanka/core'
 import { uniq } from 'es-toolkit'
 import { useWatch } from 'react-hook-form'
 import { useFormat, useT } from '@/shared/i18n'
-import { AlertCard, FormTextField, SectionTitle, SelectField } from '@/shared/ui'
+import { AlertCard, FormTextField, Row, SectionTitle, SelectField, Stack, useLargeText } from '@/shared/ui'
 import { useAmounts } from '../model/use-amounts'
 import type { ItemEditor } from '../model/use-item-form'
 
@@ -15,7 +15,9 @@ export function StockFields(editor: ItemEditor) {
   const unit = useWatch({ control: form.control, name: 'unit' })
   const { packQtyIs, changeUnit, followPackQty, keepRemaining, keepLowStock } = useAmounts(editor)
   const units = uniq([...UNIT_CODES, ...[before.unit, unit].map(codeOrWording)])
-  const amount = { control: form.control, inputMode: 'decimal', maxLength: 12, suffix: format.unit(unit) } as const
+  const amount = { control: form.control, inputMode: 'decimal', maxLength: 12 } as const
+  const isPaired = !useLargeText()
+  const Pair = isPaired ? Row : Stack
   const amountsToRestate = isSameUnit(unit, before.unit) ? [] : scheduledAmounts
 
   return (
@@ -27,14 +29,20 @@ export function StockFields(editor: ItemEditor) {
         value={codeOrWording(unit)}
         onChange={changeUnit}
       />
-      <FormTextField
-        {...amount}
-        name='packQty'
-        label={t('cabinet.item.packQty')}
-        hint={packQtyIs && t(`cabinet.item.packQtyHints.${packQtyIs}`)}
-        onChangeText={followPackQty}
-      />
-      <FormTextField {...amount} name='remaining' label={t('cabinet.item.remaining')} onChangeText={keepRemaining} />
+      <Pair gap='md' align='stretch'>
+        <Stack grow={isPaired}>
+          <FormTextField {...amount} name='packQty' label={t('cabinet.item.packQty')} onChangeText={followPackQty} />
+        </Stack>
+        <Stack grow={isPaired}>
+          <FormTextField
+            {...amount}
+            name='remaining'
+            label={t('cabinet.item.remaining')}
+            onChangeText={keepRemaining}
+          />
+        </Stack>
+      </Pair>
+      {packQtyIs && <AlertCard announce tone='blue' message={t(`cabinet.item.packQtyHints.${packQtyIs}`)} />}
       <FormTextField
         {...amount}
         name='lowStockAt'
@@ -49,6 +57,7 @@ export function StockFields(editor: ItemEditor) {
         <FormTextField
           key={dose}
           {...amount}
+          suffix={format.unit(unit)}
           name={`doses.${doseFieldOf(dose)}`}
           label={t('cabinet.item.doseInPlaceOf', { amount: format.amount(dose, before.unit) })}
         />

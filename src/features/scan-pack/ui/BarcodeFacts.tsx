@@ -1,61 +1,52 @@
-import { medicineOfProduct } from '@sklyanka/core'
+import { type BarcodeLookup, medicineOfProduct } from '@sklyanka/core'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { MedicineLabel } from '@/entities/cabinet-item'
-import { useBarcodeLookup, verdictLooks } from '@/entities/verdict'
+import { verdictLooks } from '@/entities/verdict'
 import { useT } from '@/shared/i18n'
 import { useTheme } from '@/shared/theme'
-import { AlertCard, Card, Text } from '@/shared/ui'
-
-const BATCHES_NAMED = 6
+import { AlertCard, Card, Icon, Row, RowLabel, Text, useAnnouncement } from '@/shared/ui'
 
 interface BarcodeFactsProps {
-  gtin: string
+  lookup: BarcodeLookup | undefined
+  hasFailed: boolean
 }
 
-/** What the barcode alone tells: the medicine, and whether any of its batches is withdrawn. */
-export function BarcodeFacts({ gtin }: BarcodeFactsProps) {
+/** What the barcode alone tells. It is kept low, so that the batch field under it stays above the keyboard. */
+export function BarcodeFacts({ lookup, hasFailed }: BarcodeFactsProps) {
   const t = useT()
   const { colors } = useTheme()
-  const { data, isError } = useBarcodeLookup(gtin)
+  const { items, everyBatch, withdrawnBatches } = lookup ?? {}
+  const someWithdrawn = withdrawnBatches?.length ? t('scan.entry.someWithdrawn') : undefined
+  const warning = everyBatch ? t(`scan.entry.every.${everyBatch}`) : someWithdrawn
+  const { tone } = verdictLooks[everyBatch ?? 'suspended']
+  useAnnouncement(warning)
 
-  if (!data && isError) return <AlertCard tone='blue' icon='cloud-off-outline' message={t('scan.entry.offline')} />
-  if (!data)
-    return (
-      <Card>
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.brand} style={styles.waiting} />
-      </Card>
-    )
-
-  const { items, everyBatch, withdrawnBatches } = data
-  const named = withdrawnBatches
-    .slice(0, BATCHES_NAMED)
-    .map(({ batch }) => batch)
-    .join(', ')
-  const count = withdrawnBatches.length - BATCHES_NAMED
-  const batches = count > 0 ? t('scan.entry.moreBatches', { batches: named, count }) : named
+  if (!items && hasFailed) return <AlertCard tone='blue' icon='cloud-off-outline' message={t('scan.entry.offline')} />
 
   return (
-    <>
-      {items.map(product => (
-        <Card key={product.id}>
-          <MedicineLabel brief medicine={medicineOfProduct(product)}>
-            <Text variant='small' tone='secondary' numberOfLines={1}>
-              {product.manufacturer}
-            </Text>
-          </MedicineLabel>
-        </Card>
+    <Card tone={warning ? tone : undefined}>
+      {!items && <ActivityIndicator aria-label={t('common.loading')} color={colors.brand} style={styles.waiting} />}
+      {items?.map(product => (
+        <MedicineLabel key={product.id} brief medicine={medicineOfProduct(product)} tone='grey'>
+          <Text variant='small' tone='secondary' numberOfLines={1}>
+            {product.manufacturer}
+          </Text>
+        </MedicineLabel>
       ))}
-      {!items.length && <AlertCard tone='grey' title={t('scan.entry.unknown')} message={t('scan.entry.unknownHint')} />}
-      {everyBatch && <AlertCard announce {...verdictLooks[everyBatch]} title={t(`scan.entry.every.${everyBatch}`)} />}
-      {!everyBatch && withdrawnBatches.length > 0 && (
-        <AlertCard
-          announce
-          tone='amber'
-          title={t('scan.entry.someWithdrawn')}
-          message={t('scan.entry.batchList', { batches })}
-        />
+      {items?.length === 0 && (
+        <Row>
+          <RowLabel title={t('scan.entry.unknown')} hint={t('scan.entry.unknownHint')} />
+        </Row>
       )}
-    </>
+      {warning && (
+        <Row>
+          <Icon name='alert' size={20} tone={tone} />
+          <Text variant='strong' tone={tone}>
+            {warning}
+          </Text>
+        </Row>
+      )}
+    </Card>
   )
 }
 

@@ -51,7 +51,7 @@ export function BatchDrawing() {
               GTIN 0460…
             </Print>
             <Print x={86} y={77} fontSize={14} fontWeight='bold' fill={tones.green.text}>
-              Серия 0A1234
+              Серия 012345
             </Print>
             <Print x={86} y={98}>
               Годен до 05.2030

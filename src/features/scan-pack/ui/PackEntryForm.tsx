@@ -7,6 +7,8 @@ import { Button, Disclaimer, FormScreen, FormTextField } from '@/shared/ui'
 import { BarcodeFacts } from './BarcodeFacts'
 import { BatchDrawing } from './BatchDrawing'
 
+const BATCHES_NAMED = 6
+
 interface PackEntryFormProps {
   /** Without a scanned code, the barcode is typed too. */
   code?: PackCode
@@ -24,8 +26,12 @@ export function PackEntryForm({ code, notice, onCheck, onAddUnchecked }: PackEnt
   const gtin = readGtin(barcode)
   // A typed barcode is looked up once it has all its digits, not at each of them.
   const wholeGtin = barcode.replace(/\D/g, '').length >= 13 ? gtin : undefined
-  const products = useBarcodeLookup(wholeGtin).data?.items
-  const product = products?.length === 1 ? products[0] : undefined
+  const { data: lookup, isError } = useBarcodeLookup(wholeGtin)
+  const product = lookup?.items.length === 1 ? lookup.items[0] : undefined
+  const withdrawn = lookup?.withdrawnBatches.map(({ batch }) => batch) ?? []
+  const named = withdrawn.slice(0, BATCHES_NAMED).join(', ')
+  const count = withdrawn.length - BATCHES_NAMED
+  const batches = count > 0 ? t('scan.entry.moreBatches', { batches: named, count }) : named
   const handleCheck = handleSubmit(({ batch }) => gtin && onCheck({ ...code, gtin, batch: batch.trim() }))
 
   return (
@@ -48,13 +54,14 @@ export function PackEntryForm({ code, notice, onCheck, onAddUnchecked }: PackEnt
           onSubmitEditing={() => setFocus('batch')}
         />
       )}
-      {wholeGtin && <BarcodeFacts gtin={wholeGtin} />}
+      {wholeGtin && <BarcodeFacts lookup={lookup} hasFailed={isError} />}
       <FormTextField
         {...batchInput}
         control={control}
         name='batch'
         rules={{ validate: text => !!batchKey(text) || t('scan.entry.batchRequired') }}
         label={t('scan.entry.batch')}
+        hint={batches ? t('scan.entry.batchList', { batches }) : undefined}
         autoFocus={!!code}
         enterKeyHint='go'
         onSubmitEditing={() => handleCheck()}

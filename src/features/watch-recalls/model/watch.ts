@@ -41,11 +41,11 @@ const tellNews = oneAtATime(async () => {
 
 const checkPacksAtHome = oneAtATime(async () => {
   await Promise.all([recordsReady(), verdictsReady()])
-  const [userId, packs] = [getUser()?.id, packsAtHome()]
+  const [userId, packs, askedAt] = [getUser()?.id, packsAtHome(), toInstant(Date.now())]
   askedAbout = new Set(packs.map(packKey))
   const answers = await fetchVerdicts(packs).catch(() => [])
   if (answers.length && getUser()?.id === userId) {
-    await rememberVerdicts(answers, toInstant(Date.now()))
+    await rememberVerdicts(answers, askedAt)
     const atHome = new Set(packsAtHome().map(packKey))
     await changeKnownVerdicts(known =>
       Object.fromEntries(Object.entries(known).filter(([key, { told }]) => told || atHome.has(key))),

@@ -57,8 +57,8 @@ export const cabinet = {
     unit: 'Unit',
     packQty: 'Pack quantity',
     packQtyHints: {
-      estimated: 'An estimate. Correct it if the leaflet gives another figure.',
-      wanted: 'What one full pack holds in the new unit: see the box or leaflet',
+      estimated: 'The pack quantity is an estimate. Correct it if the leaflet gives another figure.',
+      wanted: 'Enter what one full pack holds in the new unit: see the box or leaflet.',
     },
     remaining: 'Remaining quantity',
     lowStockAt: 'Low stock at',

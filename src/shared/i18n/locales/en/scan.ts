@@ -36,12 +36,12 @@ export const scan = {
     unknown: 'This barcode is not in the medicine catalogue',
     unknownHint: 'Supplements and cosmetics are not listed. If it is a medicine, its batch can still be checked.',
     offline: 'No connection. Enter the batch, and the check will run by itself later.',
-    someWithdrawn: 'Some batches of this medicine are withdrawn',
-    batchList: 'Compare yours: {{batches}}',
+    someWithdrawn: 'Some batches are withdrawn',
+    batchList: 'Withdrawn: {{batches}}',
     moreBatches: '{{batches}} and {{count}} more',
     every: {
-      recalled: 'Every batch of this medicine is recalled',
-      suspended: 'Every batch of this medicine is suspended',
+      recalled: 'Every batch is recalled',
+      suspended: 'Every batch is suspended',
     },
   },
   result: {
