@@ -1,4 +1,5 @@
 import { fakeAccounts } from './accounts'
+import { fakeChecks } from './checks'
 import { answer, type FakeRequest, type FakeRoutes } from './frame'
 import { fakePharmacies } from './pharmacies'
 import { fakeRecords } from './records'
@@ -9,7 +10,8 @@ export { routeThroughFake } from './axios-adapter'
 export function createFakeServer(now: () => number = () => Date.now()) {
   const accounts = fakeAccounts(now)
   const records = fakeRecords(accounts, now)
-  const areas = { accounts, records, pharmacies: fakePharmacies(accounts, records, now) }
+  const checks = fakeChecks()
+  const areas = { accounts, records, checks, pharmacies: fakePharmacies(accounts, records, now) }
 
   const routes: FakeRoutes = Object.assign({}, ...Object.values(areas).map(area => area.routes))
   return { ...areas, handle: (request: FakeRequest) => answer(routes, request) }

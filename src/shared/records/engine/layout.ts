@@ -57,8 +57,13 @@ const holdsRecord = (row: unknown) =>
   typeof row.record?.id === 'string' &&
   typeof row.record.updatedAt === 'string'
 
+const isSyncState = (row: unknown) =>
+  isPlainObject(row) &&
+  isPlainObject(row.cursors) &&
+  [row.clockOffset, row.lastStamp, row.confirmedTime].every(Number.isFinite)
+
 export function isWellFormedRow(key: string, row: unknown) {
-  if (key === STATE_PAGE) return isPlainObject(row)
+  if (key === STATE_PAGE) return isSyncState(row)
   if (key === WAITING_PAGE) return row === true
   return key === MONTHS_PAGE || key.startsWith('dose-days/') ? typeof row === 'string' : holdsRecord(row)
 }

@@ -47,7 +47,7 @@ export class Ledger {
   }
 
   get state(): SyncState {
-    return { ...FIRST_STATE, ...this.pages.read(STATE_PAGE).get(STATE_ROW) }
+    return this.pages.read(STATE_PAGE).get(STATE_ROW) ?? FIRST_STATE
   }
 
   updateState(change: Partial<SyncState>) {

@@ -1,0 +1,185 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@sklyanka/core'
+import { range } from 'es-toolkit'
+import { sampleItem } from '../../../../test/support/schedule-samples'
+import { createTestAccount, type TestAccount, type TestPhone } from '../../../../test/support/test-phone'
+import type { SyncReply, SyncRequest } from './server-link'
+
+let account: TestAccount
+let phone: TestPhone
+let other: TestPhone
+
+async function syncBoth() {
+  for (const each of [phone, other, phone]) await each.sync()
+}
+
+/** Takes over the phone's next request of this method. */
+function intercept(method: string, handle: (request: SyncRequest) => Promise<SyncReply>) {
+  phone.transport = request => {
+    if (request.method !== method) return account.direct(request)
+    phone.transport = account.direct
+    return handle(request)
+  }
+}
+
+const refusalOf = (id: string) => ({ error: { code: 'no', message: 'No', refused: [{ id, message: 'Too long' }] } })
+
+beforeEach(async () => {
+  account = createTestAccount()
+  phone = account.newPhone()
+  other = account.newPhone()
+  await phone.addPack(20)
+  await syncBoth()
+})
+
+describe('two offline phones', () => {
+  it('that each take a different dose of 2 from 20 both end at 16', async () => {
+    await phone.mark(0)
+    await other.mark(1)
+    await syncBoth()
+    expect([phone.stock(), other.stock()]).toEqual([16, 16])
+  })
+
+  it("keep one's note and the other's later count", async () => {
+    await phone.saveItem({ ...phone.item(), note: 'Top shelf' })
+    await other.saveItem({ ...other.item(), counted: 7 })
+    await syncBoth()
+    expect([other.item().note, phone.stock()]).toEqual(['Top shelf', 7])
+  })
+
+  it('keep a Taken when the other later stores its earlier undo again', async () => {
+    await phone.mark(0, { status: 'pending' })
+    await other.mark(0)
+    await phone.mark(0, { status: 'pending', amount: 1 })
+    await syncBoth()
+    expect(phone.stock()).toBe(18)
+  })
+})
+
+describe('a wrong clock', () => {
+  it('that jumped ahead offline has its count and doses put back at their true times', async () => {
+    phone.skew = 365 * DAY_MS
+    await phone.mark(0)
+    await phone.saveItem({ ...phone.item(), counted: 10 })
+    await phone.mark(1)
+    const trulyTaken = account.clock.time
+    account.clock.time += HOUR_MS
+    await syncBoth()
+    expect([phone.stock(), other.stock()]).toEqual([8, 8])
+    expect(Math.abs(Date.parse(other.store.view.records.doses[1]!.takenAt!) - trulyTaken)).toBeLessThan(1000)
+  })
+
+  it('that is slow does not lose a later edit', async () => {
+    phone.skew = -HOUR_MS
+    await phone.sync()
+    await other.saveItem({ ...other.item(), note: 'Earlier' })
+    account.clock.time += MINUTE_MS
+    await phone.saveItem({ ...phone.item(), note: 'Later' })
+    await syncBoth()
+    expect(other.item().note).toBe('Later')
+  })
+
+  it('is not inferred from a reply that waited while the app was suspended', async () => {
+    intercept('GET', async request => {
+      const reply = await account.direct(request)
+      account.clock.time += 3 * HOUR_MS
+      await phone.mark(0)
+      return reply
+    })
+    await phone.sync()
+    expect(account.clock.time - Date.parse(phone.store.view.records.doses[0]!.takenAt!)).toBeLessThan(MINUTE_MS)
+  })
+})
+
+describe('the queue', () => {
+  it('gives 13 items and no twins when their first sync breaks off and is retried', async () => {
+    for (const id of range(12)) await phone.saveItem(sampleItem({ id: String(id) }))
+    intercept('PUT', request => account.direct(request).then(() => Promise.reject(new Error('Timed out'))))
+    await expect(phone.sync()).rejects.toThrow('unreachable')
+    phone = await account.restart(phone)
+    await syncBoth()
+    expect([other.store.view.records.cabinet.length, phone.store.view.unsent]).toEqual([13, []])
+  })
+
+  it('keeps the mark of an edit made while the earlier version was on its way', async () => {
+    await phone.mark(0)
+    intercept('PUT', request => phone.mark(0, { amount: 5 }).then(() => account.direct(request)))
+    await phone.sync()
+    expect(phone.store.view.unsent).toMatchObject([{ record: { amount: 5 } }])
+    await syncBoth()
+    expect(other.stock()).toBe(15)
+  })
+
+  it('drops only the refused record, puts back its accepted version and keeps what was entered', async () => {
+    await phone.saveItem({ ...phone.item(), note: 'Entered' })
+    await phone.saveItem(sampleItem({ id: 'innocent' }))
+    intercept('PUT', async () => ({ status: 422, body: refusalOf('pack') }))
+    await syncBoth()
+    phone = await account.restart(phone)
+    const { refused, unsent } = phone.store.view
+    expect(refused).toMatchObject([{ message: 'Too long', record: { note: 'Entered' } }])
+    expect([phone.item().note, unsent, other.store.view.records.cabinet.length]).toEqual([undefined, [], 2])
+
+    await phone.store.dismissRefusals(refused.map(({ key }) => key))
+    expect((await account.restart(phone)).store.view.refused).toEqual([])
+  })
+
+  it.each([
+    ...[401, 408, 429, 500].map(status => [status, refusalOf('pack')] as const),
+    [422, refusalOf('never sent')],
+    [400, { error: { code: 'invalid_request', message: 'No' } }],
+    [403, '<html>Blocked</html>'],
+    [200, '<html>Sign in to this Wi-Fi</html>'],
+  ] as const)("keeps a write answered %d %j, and still fetches the other phone's dose", async (status, body) => {
+    await other.mark(0)
+    await other.sync()
+    await phone.saveItem({ ...phone.item(), note: 'Entered' })
+    intercept('PUT', async () => ({ status, body }))
+    await expect(phone.sync()).rejects.toThrow('Sync failed')
+    expect(phone.store.view).toMatchObject({ refused: [], unsent: [{ record: { note: 'Entered' } }] })
+    expect(phone.stock()).toBe(18)
+  })
+
+  it('asks once when nothing is new, however many callers wait', async () => {
+    const transport = (phone.transport = jest.fn(account.direct))
+    await Promise.all([phone.sync(), phone.sync(), phone.sync()])
+    expect(transport.mock.calls).toEqual([[{ method: 'GET', url: '/sync' }]])
+  })
+
+  it('sends long notes in bodies that pass a limit of 1 MB', async () => {
+    await phone.store.merge({ cabinet: range(70).map(id => sampleItem({ id: String(id), note: '№'.repeat(10_000) })) })
+    phone.transport = async request =>
+      Buffer.byteLength(JSON.stringify(request)) > 1_000_000 ? { status: 413, body: '' } : account.direct(request)
+    await syncBoth()
+    expect(other.store.view.records.cabinet).toHaveLength(71)
+  })
+})
+
+describe('a restored server', () => {
+  async function expectNothingLost() {
+    await syncBoth()
+    const fresh = account.newPhone()
+    await fresh.sync()
+    expect([fresh.store.view.stock, phone.store.view.refused]).toEqual([new Map([['newer', 18]]), []])
+  }
+
+  let restore: () => void
+  beforeEach(async () => {
+    restore = account.server.records.backUp()
+    await phone.commit({ kind: 'cabinet', save: sampleItem({ id: 'newer' }) }, { kind: 'cabinet', delete: 'pack' })
+    await phone.sync()
+    await phone.mark(0, { itemId: 'newer' })
+  })
+
+  it('gets back what it lost, deletions included', async () => {
+    restore()
+    await expectNothingLost()
+  })
+
+  it('does not cost a dose that it refuses in the middle of a sync', async () => {
+    intercept('PUT', request => {
+      restore()
+      return account.direct(request)
+    })
+    await expectNothingLost()
+  })
+})
