@@ -28,7 +28,7 @@ export function TintPicker({ value, onChange }: TintPickerProps) {
             aria-label={t(`common.tints.${tint}`)}
             aria-checked={tint === value}
             onPress={() => onChange(tint)}
-            style={[styles.dot, { backgroundColor: tints[tint].fill }]}
+            style={[styles.swatch, { backgroundColor: tints[tint].fill }]}
           >
             {tint === value && <Icon name='check' tone='onFill' />}
           </Touchable>
@@ -39,11 +39,12 @@ export function TintPicker({ value, onChange }: TintPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  dot: {
-    width: sizes.target,
+  swatch: {
+    flexBasis: '21%',
+    flexGrow: 1,
     height: sizes.target,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.round,
+    borderRadius: radius.card,
   },
 })

@@ -43,7 +43,7 @@ export function TextField({
             setFocused(false)
             onBlur?.(event)
           }}
-          style={[styles.input, input.multiline && styles.multiline, style]}
+          style={[input.multiline ? styles.multiline : styles.input, style]}
           {...input}
         />
       </View>
@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
   column: { flex: 1, paddingHorizontal: 12 },
   // The input reaches up under the label, so a tap anywhere in the box lands on it.
   input: { minHeight: 48, marginTop: -LABEL_HEIGHT, paddingTop: LABEL_HEIGHT, paddingBottom: 6 },
-  multiline: { minHeight: 104, paddingBottom: spacing.sm, textAlignVertical: 'top' },
+  multiline: { minHeight: 88, paddingBottom: spacing.sm, textAlignVertical: 'top' },
   suffix: { maxWidth: '40%', paddingRight: 12 },
 })

@@ -5,6 +5,7 @@ import { makeStyles, spacing } from '@/shared/theme'
 import { Button } from '../basics/Button'
 import { Text } from '../basics/Text'
 import { useAnnouncement } from '../basics/useAnnouncement'
+import { useLargeText } from '../basics/useLargeText'
 import { Stack } from '../layout/Stack'
 import { useQuestions, type OpenQuestion } from './dialog'
 import { useOverlay } from './useOverlay'
@@ -19,6 +20,7 @@ function Dialog({ title, message, choices, cancelLabel, answer }: OpenQuestion) 
   const t = useT()
   const styles = useStyles()
   const { top, bottom } = useSafeAreaInsets()
+  const isLargeText = useLargeText()
   const handleCancel = () => answer()
   useOverlay(handleCancel)
   useAnnouncement(title)
@@ -36,7 +38,7 @@ function Dialog({ title, message, choices, cancelLabel, answer }: OpenQuestion) 
     >
       <Pressable aria-hidden tabIndex={-1} onPress={handleCancel} style={StyleSheet.absoluteFill} />
       <View style={styles.dialog}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, isLargeText && styles.tight]}>
           <Stack gap='sm'>
             <Text role='heading' variant='heading'>
               {title}
@@ -77,5 +79,6 @@ const useStyles = makeStyles(({ colors, radius, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
+  tight: { paddingHorizontal: 12 },
   content: { gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.md },
 }))

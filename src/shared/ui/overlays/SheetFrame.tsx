@@ -9,6 +9,7 @@ import { IconButton } from '../basics/IconButton'
 import { Text } from '../basics/Text'
 import { Row } from '../layout/Stack'
 import { Backdrop, Background, Handle } from './SheetParts'
+import { hideToast } from './toast'
 import { useOverlay } from './useOverlay'
 
 export interface SheetBaseProps {
@@ -43,6 +44,8 @@ export function SheetFrame({ title, onClose, tall, dragContent = true, children 
   useLayoutEffect(() => content.setState({ title, onClose, children }), [title, onClose, children, content])
 
   useEffect(() => {
+    // It would lie over the sheet's buttons.
+    hideToast()
     content.setState({ isLeaving: false })
     presented.current = modal.current
     presented.current?.present()

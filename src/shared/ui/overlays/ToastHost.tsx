@@ -12,8 +12,8 @@ import { hideToast, useToastStore, type Toast } from './toast'
 
 const READING_MS = 4000
 const ACTING_MS = 10_000
-/** Clears a tab bar or a pinned footer. */
-const LIFT = 92
+/** Clears a pinned footer, or a tab bar with the floating button: Undo must never land under a finger meant for them. */
+const LIFT = 144
 
 const kindIcons = { success: 'check-circle', error: 'alert-circle', info: 'information' } as const
 
