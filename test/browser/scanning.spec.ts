@@ -182,8 +182,14 @@ test('a check made offline survives a restart, resolves by itself and reaches th
   await phone.goOnline()
   await expect(button(/Кардовель.*Recalled/)).toBeVisible()
   await expect(notificationsOn(page)).toHaveText([/Batch recalled.*Кардовель/])
+  await phone.go('Home')
+  await expect(button(/Batch recalled.*Кардовель/)).toBeVisible()
+
   await notificationsOn(page).getByText('Batch recalled').click()
   await expect(banner('Recalled')).toBeVisible()
+  await phone.go('Home')
+  await expect(banner('Recalled')).toBeHidden()
+  await expect(button(/Batch recalled/)).toBeHidden()
 })
 
 test('a page that is not our server’s answer leaves the check pending', async ({ phone, page, camera }) => {

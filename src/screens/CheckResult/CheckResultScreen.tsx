@@ -1,6 +1,6 @@
 import { packKey } from '@sklyanka/core'
 import { expiryOfCheck, isPackExpired, productOfCheck } from '@/entities/pack-check'
-import { Cautions } from '@/entities/verdict'
+import { Cautions, RecallWarning } from '@/entities/verdict'
 import { CheckSources, correctBatchOf, useLiveCheck, VerdictCard } from '@/features/check-pack'
 import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
@@ -56,6 +56,7 @@ export function CheckResultScreen({ navigation, route }: ScreenProps<'CheckResul
       {answer && isUnanswered && (
         <AlertCard tone='blue' icon='cloud-off-outline' message={t('scan.result.notRefreshed')} />
       )}
+      {!answer && isUnanswered && <RecallWarning standalone item={sameAtHome} />}
       <VerdictCard check={check} isUnanswered={isUnanswered} onCorrectBatch={handleCorrectBatch} />
       {!answer && isUnanswered && (
         <Button variant='outlined' icon='refresh' label={t('common.retry')} loading={isAsking} onPress={askAgain} />

@@ -38,7 +38,7 @@ export function PlaceCard({ place, standings, onEdit }: PlaceCardProps) {
           </Text>
           <Text variant='small' tone='onFill'>
             {t('cabinet.places.count', { count: kept.length })}
-            {troubled > 0 && ` · ${t('cabinet.places.attention', { count: troubled })}`}
+            {troubled > 0 && `\n${t('cabinet.places.attention', { count: troubled })}`}
           </Text>
         </Stack>
         {!onEdit && <Icon name='chevron-right' tone='onFill' />}
