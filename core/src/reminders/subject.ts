@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { type DoseDraft, type DoseSources, isAnswered, timelineOn } from '../schedules'
+import { canChangeDose, type DoseDraft, type DoseSources, isAnswered, timelineOn } from '../schedules'
 import { type ClockTime, clockTimeSchema, type Day, daySchema, type Moment } from '../time'
 import { repeatDeliveryDay } from './repeats'
 import type { DoseReminder, DoseRound } from './triggers'
@@ -44,7 +44,7 @@ export function readReminderSubject(text: string | undefined, moment: Moment): R
 export const unansweredDosesOf = (subject: ReminderSubject, sources: DoseSources, moment: Moment): DoseDraft[] =>
   timelineOn(sources, subject.day, moment)
     .filter(({ time, dose }) => time === subject.time && subject.scheduleIds.includes(dose.scheduleId ?? ''))
-    .flatMap(({ dose }) => (isAnswered(dose) ? [] : dose))
+    .flatMap(({ dose }) => (!isAnswered(dose) && canChangeDose(dose, moment) ? dose : []))
 
 /** The part of `rounds` that a reminder is about. Undefined when it has nothing left to remind of. */
 export function roundOf({ day, time, scheduleIds }: ReminderSubject, rounds: readonly DoseRound[]) {

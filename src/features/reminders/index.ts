@@ -1,4 +1,5 @@
-export { changePhoneSetting, useReminderHealth } from './model/health'
-export { reconcileReminders } from './model/reconcile'
-export { sendTestReminder, TEST_REMINDER_SECONDS } from './model/test-reminder'
+export { useReminderHealth } from './model/health'
+export { startReminders } from './model/start'
+export { PhoneSettingRows } from './ui/PhoneSettingRows'
 export { ReminderBanner } from './ui/ReminderBanner'
+export { ReminderReach } from './ui/ReminderReach'

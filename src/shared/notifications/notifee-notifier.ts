@@ -107,8 +107,11 @@ export const notifier: Notifier = {
 
   requestPermission: async () => isAllowed(await notifee.requestPermission()),
 
-  // Notifee's own settings links do nothing on iOS.
-  openSettings: setting => (Platform.OS === 'ios' ? Linking.openSettings() : androidSettings[setting]()),
+  async openSettings(setting) {
+    await declareChannels()
+    // Notifee's own settings links do nothing on iOS.
+    await (Platform.OS === 'ios' ? Linking.openSettings() : androidSettings[setting]())
+  },
 
   listen(listener) {
     const forward = async (raw: Event) => {

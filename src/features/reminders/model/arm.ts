@@ -1,11 +1,11 @@
-import { chunk, isEqual } from 'es-toolkit'
+import { chunk } from 'es-toolkit'
 import { Platform } from 'react-native'
 import { notifier, type PendingNotification } from '@/shared/notifications'
 import type { Composed } from './compose'
 
 const AT_ONCE = 20
-/** Each delivery wakes the app to vouch for the next ones, so a short background turn need go no further. */
-const VOUCHED_IN_BACKGROUND = 20
+/** Deliveries wake the app to vouch for the next ones, so a short background turn need go no further. */
+export const VOUCHED_IN_BACKGROUND = 20
 
 /** Notifee's list on Android outlives the alarms, which a force stop or a withheld boot broadcast removes. */
 const armedByThisProcess = new Set<string>()
@@ -15,7 +15,7 @@ const isUpToDate = ({ when, content }: Composed, armed: PendingNotification | un
   (when.repeat !== undefined || armed.at === when.at) &&
   armed.title === content.title &&
   armed.body === content.body &&
-  isEqual(armed.data, content.data)
+  Object.keys(content.data).every(key => armed.data[key] === content.data[key])
 
 /** Makes what the phone holds equal to `wanted`. One that fails does not keep the others from being armed. */
 export async function armOnly(wanted: readonly Composed[], pending: readonly PendingNotification[], isOpen: boolean) {

@@ -1,5 +1,4 @@
 import { type PlannedTrigger, writeReminderSubject } from '@sklyanka/core'
-import { memoize } from 'es-toolkit'
 import {
   noticeContent,
   type NotificationContent,
@@ -8,7 +7,7 @@ import {
   type ReminderAction,
   type TimedNotice,
 } from '@/shared/notifications'
-import { wordDoses, wordingKey } from './word-doses'
+import { createDoseWording } from './word-doses'
 import { wordNotice } from './word-notices'
 
 export interface Composed {
@@ -26,12 +25,12 @@ interface Circumstances {
 
 /** Turns planned triggers into notifications, by the records as they stand. Make a new one for each plan. */
 export function createComposer({ zone, exact, timed }: Circumstances) {
-  const word = memoize(wordDoses, { getCacheKey: wordingKey })
+  const word = createDoseWording()
+  // Neither shows in a listing of triggers, and a change of either calls for arming again.
+  const armedFor = `${zone} ${exact ? 'exact' : 'inexact'}`
 
   return (trigger: PlannedTrigger): Composed => {
     const { id, at } = trigger
-    // Neither shows in a listing of triggers, and a change of either calls for arming again.
-    const armedFor = `${zone} ${exact ? 'exact' : 'inexact'}`
     if (!('doses' in trigger)) {
       const content = noticeContent(wordNotice(trigger, timed))
       return { id, when: { at, exact }, actions: [], content: { ...content, data: { ...content.data, armedFor } } }

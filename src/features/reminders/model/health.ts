@@ -1,3 +1,4 @@
+import { logFailure } from '@/shared/events'
 import { useFormat, useT } from '@/shared/i18n'
 import { askNotificationPermission, notifier, type PhoneSetting, wasPermissionAsked } from '@/shared/notifications'
 import { useReminderStatus } from './status'
@@ -25,11 +26,14 @@ export function useReminderHealth() {
     if (!permission) return t('common.loading')
     return t(permission.notifications ? 'reminders.allowed' : 'reminders.notAsked')
   }
-  return { permission, hasReminders, problem, needsAttention: Boolean(problem), summary: summary(), reach: reach() }
+  const canArrive = !problem || problem === 'exactAlarms' || problem === 'sound'
+  return { permission, problem, canArrive, needsAttention: Boolean(problem), summary: summary(), reach: reach() }
 }
 
 /** The phone asks its own question only once. After that, the answer is changed in its settings. */
-export async function changePhoneSetting(setting: PhoneSetting) {
+async function change(setting: PhoneSetting) {
   if (setting === 'notifications' && !(await wasPermissionAsked())) await askNotificationPermission()
   else await notifier.openSettings(setting)
 }
+
+export const changePhoneSetting = (setting: PhoneSetting) => change(setting).catch(logFailure)

@@ -6,24 +6,19 @@ import {
   DEFAULT_EXPIRY_WARN_DAYS,
   expiryNotices,
   IOS_REMINDER_BUDGET,
-  type Moment,
   type PlannedNotice,
   planReminders,
-  readReminderSubject,
   type Snooze,
-  tidyReminders,
 } from '@sklyanka/core'
-import { orderBy } from 'es-toolkit'
 import { AppState, Platform } from 'react-native'
+import { getDoseSources } from '@/entities/dose'
 import { currentMoment } from '@/shared/clock'
 import { logFailure } from '@/shared/events'
 import { t } from '@/shared/i18n'
 import {
   askNotificationPermission,
   forgetTimedNotices,
-  type KnownNotification,
   notifier,
-  type ShownNotification,
   showNotice,
   type TimedNotice,
   timedNotices,
@@ -34,23 +29,16 @@ import { getUser } from '@/shared/session'
 import { createPersistedStore } from '@/shared/storage'
 import { armOnly } from './arm'
 import { createComposer } from './compose'
-import { getDoseSources, sourcesReady } from './sources'
+import { reviewShown, withSubjects } from './on-show'
+import { sourcesReady } from './sources'
 import { useReminderStatus } from './status'
 
-/** With the reminders that stay on show, this keeps below the number at which Android drops new notifications. */
-const MOST_NOTICES_ON_SHOW = 12
 const FAILURE_NOTICE_ID = 'reminders-failed'
 
 const useLastOpened = createPersistedStore<{ day?: Day }>('last-opened', {})
 const newSnoozes: Snooze[] = []
 
-const isAppOpen = () => AppState.currentState === 'active'
-
-const withSubjects = <Listed extends KnownNotification>(notifications: readonly Listed[], moment: Moment) =>
-  notifications.flatMap(notification => {
-    const subject = readReminderSubject(notification.data.subject, moment)
-    return subject ? [{ ...notification, ...subject }] : []
-  })
+export const isAppOpen = () => AppState.currentState === 'active'
 
 function noticesToPlan(timed: readonly TimedNotice[], zone: string): PlannedNotice[] {
   const inStock = getRecords('cabinet').filter(({ id }) => getStock().get(id) !== 0)
@@ -59,11 +47,6 @@ function noticesToPlan(timed: readonly TimedNotice[], zone: string): PlannedNoti
     ...expiryNotices(inStock, getUser()?.expiryWarnDays ?? DEFAULT_EXPIRY_WARN_DAYS, zone),
   ]
 }
-
-const surplusNotices = (shown: readonly ShownNotification[]) =>
-  orderBy(shown, ['shownAt'], ['desc'])
-    .flatMap(({ id, data }) => (data.link ? id : []))
-    .slice(MOST_NOTICES_ON_SHOW)
 
 async function reconcile() {
   const [permission, wasAsked, timed] = await Promise.all([
@@ -82,16 +65,12 @@ async function reconcile() {
   const isOpen = isAppOpen()
   if (isOpen && useLastOpened.getState().day !== today) useLastOpened.setState({ day: today })
 
-  const sources = getDoseSources()
   const addedSnoozes = newSnoozes.length
-  const soon = withSubjects(
-    pending.filter(({ at }) => at <= moment.now + DAY_MS),
-    moment,
-  )
+  const soon = pending.filter(({ at }) => at <= moment.now + DAY_MS)
   const plan = planReminders(
     {
-      ...sources,
-      snoozes: [...soon.filter(({ kind }) => kind === 'snooze'), ...newSnoozes],
+      ...getDoseSources(),
+      snoozes: [...withSubjects(soon, moment).filter(({ kind }) => kind === 'snooze'), ...newSnoozes],
       notices: noticesToPlan(timed, moment.zone),
       unusedSince: permission.battery ? undefined : useLastOpened.getState().day,
     },
@@ -99,20 +78,23 @@ async function reconcile() {
     moment,
   )
   const compose = createComposer({ zone: moment.zone, exact: permission.exactAlarms, timed })
-  const wanted = plan.triggers.map(compose)
+  // iOS refuses a request until it is allowed. Android keeps it, and rings as soon as it may.
+  const wanted = permission.notifications || Platform.OS !== 'ios' ? plan.triggers.map(compose) : []
   const undelivered = plan.justDue
     .filter(due => pending.some(({ id }) => id === due.id) && !shown.some(({ id }) => id === due.id))
     .map(compose)
-  const { withdrawn, someCameLate } = tidyReminders([...soon, ...withSubjects(shown, moment)], sources, moment)
+  const { withdrawn, someCameLate } = reviewShown(shown, soon, moment)
 
-  useReminderStatus.setState({ permission, wasAsked, hasReminders: plan.hasReminders, stopsAt: plan.stopsAt })
-  if (isOpen && !wasAsked && wanted.length > 0) askNotificationPermission().catch(logFailure)
+  const { hasReminders, stopsAt } = plan
+  useReminderStatus.setState({ permission, wasAsked, hasReminders, stopsAt, plannedInZone: moment.zone })
+  if (isOpen && !wasAsked && plan.triggers.length > 0) askNotificationPermission().catch(logFailure)
 
-  await notifier.dismiss(...withdrawn, ...surplusNotices(shown))
+  await notifier.dismiss(...withdrawn)
   for (const { id, actions, content } of undelivered) await notifier.show(id, actions, content).catch(logFailure)
   await armOnly(wanted, pending, isOpen)
   newSnoozes.splice(0, addedSnoozes)
   if (timed.some(({ at }) => at <= moment.now)) await forgetTimedNotices(moment.now)
+  if (shown.some(({ id }) => id === FAILURE_NOTICE_ID)) await notifier.dismiss(FAILURE_NOTICE_ID)
   if (someCameLate) await tell('late', 'reminders-late')
 }
 
@@ -141,7 +123,11 @@ async function takeTurn() {
 }
 
 /** Makes the armed reminders equal to the plan. One run at a time; calls made during a run share the next one. */
-export const reconcileReminders = (): Promise<void> => (waiting ??= last = last.then(takeTurn))
+export function reconcileReminders(): Promise<void> {
+  waiting ??= last.then(takeTurn)
+  last = waiting
+  return waiting
+}
 
 /** Once armed, a snooze is kept by the phone's own list. */
 export function armSnooze(snooze: Snooze) {

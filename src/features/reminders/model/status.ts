@@ -8,6 +8,7 @@ interface ReminderStatus {
   hasReminders: boolean
   /** When the first reminder that is not armed is due. */
   stopsAt: number
+  plannedInZone?: string
   failed: boolean
 }
 

@@ -2,13 +2,12 @@ import {
   type CabinetItem,
   type Day,
   type DoseReminder,
-  expiryStateOf,
+  effectiveExpiry,
   itemName,
   type RemindedDose,
   withdrawalOf,
 } from '@sklyanka/core'
-import { compact, uniq } from 'es-toolkit'
-import { truncate } from 'es-toolkit/compat'
+import { compact, memoize, uniq } from 'es-toolkit'
 import { needsPersonLabel, personLabel } from '@/entities/person'
 import { getItemVerdict } from '@/entities/verdict'
 import { format, t } from '@/shared/i18n'
@@ -18,7 +17,10 @@ import { getRecord, getStock } from '@/shared/records'
 const LONGEST_NAME = 60
 const MOST_LINES = 10
 
-const shortened = (name: string) => truncate(name.replace(/\s+/g, ' '), { length: LONGEST_NAME, omission: '…' })
+function shortened(name: string) {
+  const letters = Array.from(name.replace(/\s+/g, ' '))
+  return letters.slice(0, LONGEST_NAME).join('') + (letters.length > LONGEST_NAME ? '…' : '')
+}
 
 export const medicineName = (item: CabinetItem | undefined) =>
   compact([(item && itemName(item)) || t('reminders.unnamed'), item?.strength])
@@ -39,7 +41,7 @@ export function scheduleName(scheduleId: string) {
   return needsPersonLabel(personId) ? `${shortened(personLabel(personId))}: ${medicine}` : medicine
 }
 
-const isExpired = (scheduleId: string, day: Day) => expiryStateOf(itemOf(scheduleId) ?? {}, day) === 'expired'
+const lastGoodDay = (scheduleId: string): Day => effectiveExpiry(itemOf(scheduleId) ?? {}) ?? '9999-12-31'
 
 function doseLine({ scheduleId, amount }: RemindedDose, { kind, day }: DoseReminder) {
   const { note, endDate } = getRecord('schedules', scheduleId) ?? {}
@@ -52,7 +54,7 @@ function doseLine({ scheduleId, amount }: RemindedDose, { kind, day }: DoseRemin
   return compact([
     `${scheduleName(scheduleId)} — ${facts.join(', ')}`,
     item && getStock().get(item.id) === 0 && t('reminders.stock.out'),
-    isExpired(scheduleId, day) && t('reminders.dose.expired'),
+    day > lastGoodDay(scheduleId) && t('reminders.dose.expired'),
   ]).join(' · ')
 }
 
@@ -62,7 +64,7 @@ function recallLine({ scheduleId }: RemindedDose) {
   return withdrawal && `${t(`recall.${withdrawal}.title`)}: ${medicineName(item)}. ${t('recall.advice')}`
 }
 
-export const wordDoses = (reminder: DoseReminder) => ({
+const wordDoses = (reminder: DoseReminder) => ({
   title: t(`reminders.dose.${reminder.kind}`, { time: reminder.time }),
   body: compact([
     ...uniq(reminder.doses.map(recallLine)),
@@ -71,6 +73,10 @@ export const wordDoses = (reminder: DoseReminder) => ({
   ]).join('\n'),
 })
 
-/** Reminders with one key read alike, as most of the hundreds that Android holds do. */
-export const wordingKey = ({ kind, day, time, doses }: DoseReminder) =>
-  kind + time + doses.map(({ scheduleId, amount }) => `${scheduleId}/${amount}/${isExpired(scheduleId, day)}`).join()
+/** Most of the hundreds of reminders that Android holds read alike. Make a new one whenever the records may differ. */
+export function createDoseWording() {
+  const expiryOf = memoize(lastGoodDay)
+  const keyOf = ({ kind, day, time, doses }: DoseReminder) =>
+    kind + time + doses.map(({ scheduleId, amount }) => `${scheduleId}/${amount}/${day > expiryOf(scheduleId)}`).join()
+  return memoize(wordDoses, { getCacheKey: keyOf })
+}

@@ -1,4 +1,5 @@
 export type ReminderRoutes = {
   ReminderSettings: undefined
   People: undefined
+  PersonEdit: { personId?: string } | undefined
 }

@@ -1,0 +1,2 @@
+export { PersonCard } from './ui/PersonCard'
+export { PersonForm } from './ui/PersonForm'

@@ -1,0 +1,27 @@
+import type { Person } from '@sklyanka/core'
+import { personLabel } from '@/entities/person'
+import { useT } from '@/shared/i18n'
+import { useTheme } from '@/shared/theme'
+import { Card, Icon, IconCircle, Row, RowLabel } from '@/shared/ui'
+import { useBelongings } from '../model/belongings'
+
+interface PersonCardProps {
+  /** Absent for the account's owner. */
+  person?: Person
+  onPress?: () => void
+}
+
+export function PersonCard({ person, onPress }: PersonCardProps) {
+  const t = useT()
+  const { tints } = useTheme()
+  const belongings = useBelongings(person?.id)
+  return (
+    <Card onPress={onPress}>
+      <Row gap='md'>
+        <IconCircle solid icon='account' size={48} swatch={person && tints[person.tint]} />
+        <RowLabel title={personLabel(person?.id)} hint={belongings || t('people.nothingYet')} />
+        {onPress && <Icon name='chevron-right' tone='secondary' />}
+      </Row>
+    </Card>
+  )
+}

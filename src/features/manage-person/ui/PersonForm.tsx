@@ -1,0 +1,88 @@
+import { type Person, TINTS } from '@sklyanka/core'
+import { useState } from 'react'
+import { useController, useForm } from 'react-hook-form'
+import { personLabel, usePeople } from '@/entities/person'
+import { useT } from '@/shared/i18n'
+import { newId, saveRecord } from '@/shared/records'
+import { useTheme } from '@/shared/theme'
+import {
+  Button,
+  FormScreen,
+  FormTextField,
+  IconCircle,
+  Stack,
+  TintPicker,
+  trySaving,
+  useDiscardGuard,
+} from '@/shared/ui'
+import { askAboutRemoval, removePerson } from '../model/belongings'
+
+const MAX_PERSON_NAME_LENGTH = 60
+
+/** Green is the owner's. */
+const unusedTint = (people: readonly Person[]) =>
+  TINTS.find(tint => tint !== 'green' && people.every(person => person.tint !== tint)) ?? 'green'
+
+interface PersonFormProps {
+  /** Absent for a new person. */
+  person?: Person
+}
+
+export function PersonForm({ person }: PersonFormProps) {
+  const t = useT()
+  const { tints } = useTheme()
+  const [id] = useState(() => person?.id ?? newId())
+  const others = usePeople().filter(other => other.id !== id)
+  const { control, formState, handleSubmit } = useForm<Pick<Person, 'name' | 'tint'>>({
+    defaultValues: { name: person?.name ?? '', tint: person?.tint ?? unusedTint(others) },
+  })
+  const tint = useController({ control, name: 'tint' }).field
+  const leave = useDiscardGuard(formState.isDirty)
+
+  // A reminder has no colour, so the name alone must tell two people apart.
+  function checkName(typed: string) {
+    const name = typed.trim().toLowerCase()
+    const taken = [personLabel(undefined), ...others.map(other => other.name)]
+    if (!name) return t('common.required')
+    return taken.some(other => other.toLowerCase() === name) ? t('people.nameTaken') : true
+  }
+
+  const handleSave = handleSubmit(async values => {
+    if (await trySaving(() => saveRecord('people', { id, tint: values.tint, name: values.name.trim() }))) leave()
+  })
+
+  async function handleDelete() {
+    const removal = person && (await askAboutRemoval(person))
+    if (removal && (await trySaving(() => removePerson(id, removal)))) leave()
+  }
+
+  return (
+    <FormScreen
+      footer={<Button size='large' label={t('common.save')} loading={formState.isSubmitting} onPress={handleSave} />}
+    >
+      <Stack align='center'>
+        <IconCircle solid icon='account' size={88} swatch={tints[tint.value]} />
+      </Stack>
+      <FormTextField
+        control={control}
+        name='name'
+        rules={{ validate: checkName }}
+        label={t('people.name')}
+        hint={t('people.nameHint')}
+        autoCapitalize='words'
+        autoFocus={!person}
+        maxLength={MAX_PERSON_NAME_LENGTH}
+      />
+      <TintPicker value={tint.value} onChange={tint.onChange} />
+      {person && (
+        <Button
+          variant='text'
+          tone='red'
+          icon='trash-can-outline'
+          label={t('people.removal.action')}
+          onPress={handleDelete}
+        />
+      )}
+    </FormScreen>
+  )
+}

@@ -1,0 +1,48 @@
+import { type Moment, readReminderSubject, type ReminderSubject, SNOOZE_MS, unansweredDosesOf } from '@sklyanka/core'
+import { getDoseSources } from '@/entities/dose'
+import { takeDoses } from '@/features/take-dose'
+import { currentMoment } from '@/shared/clock'
+import { logFailure } from '@/shared/events'
+import { format, t } from '@/shared/i18n'
+import { navigate } from '@/shared/navigation'
+import { type NotificationEvent, notifier, type ReminderAction } from '@/shared/notifications'
+import { showToast } from '@/shared/ui'
+import { followDelivery } from './delivery'
+import { armSnooze, reconcileReminders } from './reconcile'
+import { sourcesReady } from './sources'
+import { useReminderStatus } from './status'
+
+async function snooze(subject: ReminderSubject, at: number) {
+  await armSnooze({ ...subject, at })
+  if (!useReminderStatus.getState().failed) showToast(t('reminders.snoozed', { time: format.time(at) }))
+}
+
+/** Resolves to the doses that the person has still to confirm: one press cannot say which of several were taken. */
+async function act(action: ReminderAction, subject: ReminderSubject, moment: Moment) {
+  try {
+    await sourcesReady()
+    const doseIds = unansweredDosesOf(subject, getDoseSources(), moment).map(({ id }) => id)
+    if (doseIds.length === 0) showToast(t('reminders.nothingWaiting'), { kind: 'info' })
+    else if (action === 'snooze') await snooze(subject, moment.now + SNOOZE_MS)
+    else if (doseIds.length === 1) await takeDoses(doseIds)
+    else return doseIds
+  } catch (error) {
+    logFailure(error)
+    showToast(t('common.saveFailed'), { kind: 'error' })
+  }
+  return undefined
+}
+
+/** Needs no screen, token or network: the press may be what has started the app. */
+export async function answerNotification({ id, type, data }: NotificationEvent) {
+  if (type === 'delivered') return followDelivery()
+  const moment = currentMoment()
+  const subject = readReminderSubject(data.subject, moment)
+  if (!subject) return
+
+  navigate('Today')
+  const confirmDoseIds = type === 'opened' ? undefined : await act(type, subject, moment)
+  if (confirmDoseIds) navigate('Today', { confirmDoseIds })
+  await notifier.dismiss(id)
+  await reconcileReminders()
+}

@@ -1,0 +1,23 @@
+import { currentMoment } from '@/shared/clock'
+import { notifier } from '@/shared/notifications'
+import { VOUCHED_IN_BACKGROUND } from './arm'
+import { reviewShown } from './on-show'
+import { isAppOpen, reconcileReminders } from './reconcile'
+import { useReminderStatus } from './status'
+
+/** Planning 400 reminders to add one wastes battery, so a process that Android keeps alive tops up in batches. */
+const DELIVERIES_PER_TOP_UP = VOUCHED_IN_BACKGROUND / 2
+
+let deliveries = 0
+
+/** A delivery that starts the app always plans afresh. */
+export async function followDelivery() {
+  const moment = currentMoment()
+  const { plannedInZone, failed } = useReminderStatus.getState()
+  deliveries += 1
+  if (isAppOpen() || failed || plannedInZone !== moment.zone || deliveries % DELIVERIES_PER_TOP_UP === 0) {
+    return reconcileReminders()
+  }
+  const { withdrawn, someCameLate } = reviewShown(await notifier.shown(), [], moment)
+  return someCameLate ? reconcileReminders() : notifier.dismiss(...withdrawn)
+}

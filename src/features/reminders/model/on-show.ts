@@ -1,0 +1,28 @@
+import { type Moment, readReminderSubject, tidyReminders } from '@sklyanka/core'
+import { orderBy } from 'es-toolkit'
+import { getDoseSources } from '@/entities/dose'
+import type { KnownNotification, PendingNotification, ShownNotification } from '@/shared/notifications'
+
+/** With the reminders that stay on show, this keeps below the number at which Android drops new notifications. */
+const MOST_NOTICES_ON_SHOW = 12
+
+/** Those that are about doses. */
+export const withSubjects = <Listed extends KnownNotification>(notifications: readonly Listed[], moment: Moment) =>
+  notifications.flatMap(notification => {
+    const subject = readReminderSubject(notification.data.subject, moment)
+    return subject ? [{ ...notification, ...subject }] : []
+  })
+
+export function reviewShown(
+  shown: readonly ShownNotification[],
+  pending: readonly PendingNotification[],
+  moment: Moment,
+) {
+  const { withdrawn, someCameLate } = tidyReminders(
+    withSubjects([...pending, ...shown], moment),
+    getDoseSources(),
+    moment,
+  )
+  const notices = orderBy(shown, ['shownAt'], ['desc']).flatMap(({ id, data }) => (data.link ? id : []))
+  return { withdrawn: [...withdrawn, ...notices.slice(MOST_NOTICES_ON_SHOW)], someCameLate }
+}

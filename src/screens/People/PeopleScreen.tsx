@@ -1,0 +1,30 @@
+import { usePeople } from '@/entities/person'
+import { PersonCard } from '@/features/manage-person'
+import { useT } from '@/shared/i18n'
+import type { ScreenProps } from '@/shared/navigation'
+import { EmptyState, FloatingButton, ListScreen } from '@/shared/ui'
+
+export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
+  const t = useT()
+  const people = usePeople()
+  const add = { label: t('people.add'), onPress: () => navigation.navigate('PersonEdit') }
+  const isHousehold = people.length > 0
+  return (
+    <ListScreen
+      data={people}
+      header={isHousehold && <PersonCard />}
+      renderItem={({ item }) => (
+        <PersonCard person={item} onPress={() => navigation.navigate('PersonEdit', { personId: item.id })} />
+      )}
+      empty={
+        <EmptyState
+          icon='account-multiple-outline'
+          title={t('people.empty.title')}
+          hint={t('people.empty.hint')}
+          action={{ ...add, icon: 'plus' }}
+        />
+      }
+      floating={isHousehold && <FloatingButton {...add} />}
+    />
+  )
+}

@@ -1,0 +1,1 @@
+export { PersonEditScreen } from './PersonEditScreen'

@@ -1,0 +1,22 @@
+import { PhoneSettingRows, ReminderBanner, ReminderReach, useReminderHealth } from '@/features/reminders'
+import { useT } from '@/shared/i18n'
+import { LoadingState, Screen, SectionTitle } from '@/shared/ui'
+
+export function ReminderSettingsScreen() {
+  const t = useT()
+  const { permission, problem } = useReminderHealth()
+  return (
+    <Screen>
+      <ReminderBanner />
+      {permission ? (
+        <>
+          <ReminderReach />
+          <SectionTitle title={t('reminders.screen.phone')} />
+          <PhoneSettingRows permission={permission} />
+        </>
+      ) : (
+        !problem && <LoadingState />
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,103 @@
+import { EventEmitter } from 'node:events'
+import type { Event } from '@notifee/react-native'
+import type { FakePhone } from '../../fakes/notifee'
+
+const NOTIFEE_EVENT = 'app.notifee.notification-event'
+
+// Loaded once: these hold nothing that a process would lose, or, as storage does, only what it would keep.
+const lasting = [
+  '@react-native-async-storage/async-storage',
+  '@react-navigation/native',
+  '@sklyanka/core',
+  '@tanstack/react-query',
+  '@/shared/theme',
+  'axios',
+  'date-fns/format',
+  'es-toolkit',
+  'es-toolkit/compat',
+  'react',
+  'zod',
+].map(name => [name, require(name)] as const)
+const [reactNative, ui, navigation] = ['react-native', '@/shared/ui', '@/shared/navigation'].map(name => require(name))
+
+/** What the person would see of the app. */
+export interface Screens {
+  visits: [screen: string, params?: object][]
+  toasts: string[]
+}
+
+/** Starts the app's reminder services afresh, as the phone does: no screen, no token and no network. */
+export function startAppProcess(phone: FakePhone, screens: Screens) {
+  const nativeEvents = new EventEmitter()
+  const headlessTasks = new Map<string, () => (data: object) => Promise<void>>()
+  const turnsFinished: string[] = []
+  const addListener = (name: string, listener: () => void) => {
+    nativeEvents.on(name, listener)
+    return { remove: () => nativeEvents.off(name, listener) }
+  }
+  const AppState = { currentState: 'background', addEventListener: addListener }
+  const backgroundFetch = { configure: async () => 2, finish: (id: string) => turnsFinished.push(id) }
+
+  jest.resetModules()
+  for (const [name, loaded] of lasting) jest.doMock(name, () => loaded)
+  jest.doMock('react-native', () => ({
+    __proto__: reactNative,
+    AppState,
+    Platform: { ...reactNative.Platform, OS: phone.os },
+    AppRegistry: { registerHeadlessTask: headlessTasks.set.bind(headlessTasks) },
+    NativeModules: { NotifeeApiModule: phone.native },
+    TurboModuleRegistry: { getEnforcing: () => backgroundFetch },
+    NativeEventEmitter: class {
+      addListener = addListener
+      removeAllListeners = (name: string) => nativeEvents.removeAllListeners(name)
+    },
+  }))
+  jest.dontMock('@notifee/react-native')
+  jest.dontMock('react-native-background-fetch')
+  jest.doMock('react-native-localize', () => ({
+    getTimeZone: () => phone.zone,
+    findBestLanguageTag: () => ({ languageTag: 'en' }),
+  }))
+  jest.doMock('@/shared/ui', () => ({ ...ui, showToast: (message: string) => screens.toasts.push(message) }))
+  jest.doMock('@/shared/navigation', () => ({
+    ...navigation,
+    navigate: (screen: string, params?: object) => screens.visits.push(params ? [screen, params] : [screen]),
+  }))
+
+  const modules = {
+    ...(require('@/shared/api') as typeof import('@/shared/api')),
+    ...(require('@/shared/background') as typeof import('@/shared/background')),
+    ...(require('@/shared/i18n') as typeof import('@/shared/i18n')),
+    ...(require('@/shared/notifications') as typeof import('@/shared/notifications')),
+    ...(require('@/shared/records') as typeof import('@/shared/records')),
+    ...(require('@/shared/session') as typeof import('@/shared/session')),
+    ...(require('@/entities/verdict') as typeof import('@/entities/verdict')),
+    ...(require('@/features/reminders') as typeof import('@/features/reminders')),
+    ...(require('@/features/take-dose/model/answers') as typeof import('@/features/take-dose/model/answers')),
+    ...(require('@/features/manage-schedule/model/changes') as typeof import('@/features/manage-schedule/model/changes')),
+  }
+  modules.api.defaults.adapter = () => Promise.reject(new (require('axios').AxiosError)('Network Error'))
+  modules.startSession()
+  require('@/app/services/reminders').startReminderServices()
+
+  return {
+    ...modules,
+    turnsFinished,
+    isOpen: () => AppState.currentState === 'active',
+    setState(state: 'active' | 'background') {
+      AppState.currentState = state
+      nativeEvents.emit('change', state)
+    },
+    async receive(event: Event) {
+      if (AppState.currentState === 'active') nativeEvents.emit(NOTIFEE_EVENT, event)
+      else if (phone.os === 'ios') nativeEvents.emit(`${NOTIFEE_EVENT}-background`, event)
+      else await headlessTasks.get(NOTIFEE_EVENT)!()(event)
+    },
+    startTurn(turn: { taskId: string; timeout: boolean }) {
+      if (phone.os === 'ios') nativeEvents.emit('fetch', turn)
+      else void headlessTasks.get('BackgroundFetch')!()(turn)
+    },
+  }
+}
+
+export type AppProcess = ReturnType<typeof startAppProcess>

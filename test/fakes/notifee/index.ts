@@ -1,0 +1,3 @@
+export { FakeAndroid } from './android'
+export { FakeIphone } from './ios'
+export type { FakePhone, Ring } from './phone'
