@@ -89,7 +89,9 @@ describeContract('pharmacies and orders', backend => {
     const buyer = await buyerIn('moscow')
     const { body } = await buyer.reserve()
     expect((await buyer.reserve()).body).toEqual(body)
-    expect(await buyer.orders()).toMatchObject([{ state: 'pending', pharmacy, total: 199.8, lines: [{ product }] }])
+    expect(await buyer.orders()).toMatchObject([
+      { state: 'pending', requestId: 'basket', pharmacy, total: 199.8, lines: [{ product }] },
+    ])
     expect(await offers()).toMatchObject([{ inStock: 8 }])
 
     expect((await buyer.delete(`/orders/${body.items[0].id}`)).body.state).toBe('cancelled')

@@ -76,6 +76,8 @@ export type OrderLine = z.infer<typeof orderLineSchema>
 
 export const orderSchema = z.object({
   ...orderFields,
+  /** The `id` of the request that placed it, by which a phone that lost the reply learns that it went through. */
+  requestId: z.string(),
   pickupCode: z.string(),
   pharmacy: pharmacySchema,
   lines: z.array(orderLineSchema),

@@ -40,6 +40,7 @@ it("replaces a pharmacy's offers, and leaves other pharmacies' alone", async () 
   expect(feedReportSchema.parse(body)).toEqual({ read: 1, stored: 1, skipped: [], warnings: [] })
   const offer = offerSchema.strict().parse(await feed.offerOf(bottle.product.id))
   expect(offer).toMatchObject({ productId: bottle.product.id, price: 1234.05, inStock: 7 })
+  expect(offer.updatedAt).toBe(new Date(offer.updatedAt).toISOString())
   expect(Date.parse(offer.updatedAt)).toBeGreaterThanOrEqual(sentAt)
   expect(await feed.offerOf()).toBeUndefined()
   expect(await neighbour.offerOf()).toMatchObject({ inStock: 5 })
@@ -189,6 +190,13 @@ it('ends with one whole feed when two are stored at once, as two processes may d
   const won = await Promise.all(feeds.map(feed => storeFeed(server.context, Number(pharmacy.id), feed)))
   const kept = new Map((await stored()).map(({ productId, kopecks, packs }) => [productId, { kopecks, packs }]))
   expect(feeds.filter((_feed, index) => won[index])).toContainEqual(kept)
+})
+
+it('does not put offers back on sale from a feed that was waiting when its key was revoked', async () => {
+  const { partner, pharmacy, offerOf } = await openFeed()
+  await server.cli('partner', 'revoke', partner.name)
+  await storeFeed(server.context, Number(pharmacy.id), new Map([[approved.product.id, { kopecks: 100, packs: 1 }]]))
+  expect(await offerOf()).toBeUndefined()
 })
 
 it('has no offers for an unknown product, and needs one named', async () => {

@@ -1,11 +1,14 @@
+import { setImmediate as afterPendingRequests } from 'node:timers/promises'
 import { addLots, dayAt, MAX_FEED_ROWS, MAX_PACKS_IN_STOCK, MOSCOW_ZONE } from '@sklyanka/core'
 import type { CheckResult, Day, PacksOnSale } from '@sklyanka/core'
 import { zip } from 'es-toolkit'
 import { checkPacks } from '../checks'
 import type { Context } from '../context'
 import { readTable, UnreadableFile, type ImportReport, type Source } from '../imports'
-import { inTurns, readItems } from '../partners'
+import { readItems } from '../partners'
 import { createLotReaders, type Lot } from './layouts'
+
+const LOTS_PER_CHECK = 100
 
 export type Feed = { items: unknown[] } | Source
 
@@ -37,14 +40,20 @@ export async function readFeed(context: Context, feed: Feed, report: ImportRepor
     report.stored++
   }
 
-  for await (const batch of 'items' in feed
-    ? readItems(feed.items, readItem, report)
-    : readTable(feed, [layout], report)) {
-    if (report.read > MAX_FEED_ROWS) throw new UnreadableFile(`The feed has more than ${MAX_FEED_ROWS} rows.`)
-    for await (const lots of inTurns(batch)) {
-      for (const [lot, check] of zip(lots, await checkPacks(context, lots))) take(lot, check)
-    }
+  const unchecked: Lot[] = []
+  async function checkSome() {
+    const lots = unchecked.splice(0, LOTS_PER_CHECK)
+    for (const [lot, check] of zip(lots, await checkPacks(context, lots))) take(lot, check)
   }
+
+  const batches = 'items' in feed ? readItems(feed.items, readItem, report) : readTable(feed, [layout], report)
+  for await (const lots of batches) {
+    if (report.read > MAX_FEED_ROWS) throw new UnreadableFile(`The feed has more than ${MAX_FEED_ROWS} rows.`)
+    unchecked.push(...lots)
+    while (unchecked.length >= LOTS_PER_CHECK) await checkSome()
+    await afterPendingRequests()
+  }
+  await checkSome()
 
   // A broken export must not empty the shelves.
   const [first] = report.toJSON().skipped

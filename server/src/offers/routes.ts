@@ -31,7 +31,7 @@ async function replaceOffers(context: Context, pharmacyId: number, feed: Feed) {
   await feedTurnOf(context).acquire()
   try {
     const isLatest = await storeFeed(context, pharmacyId, await readFeed(context, feed, report))
-    if (!isLatest) report.warn('A newer feed for this pharmacy has replaced this one')
+    if (!isLatest) report.warn('This feed was overtaken by a newer one, or the offers were withdrawn meanwhile')
     return report.toJSON()
   } catch (error) {
     if (!(error instanceof UnreadableFile)) throw error

@@ -25,7 +25,8 @@ const selectOffersAsJson = preparedSql<{ items: string | null }>(
     select string_agg(
       concat(
         '{"pharmacyId":"', pharmacy_id, '","productId":', ${sql.placeholder('quotedId')}::text,
-        ',"price":', kopecks / 100::float8, ',"inStock":', packs, ',"updatedAt":', to_json(fed_at), '}'
+        ',"price":', kopecks / 100::float8, ',"inStock":', packs,
+        ',"updatedAt":"', to_char(fed_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS'), 'Z"}'
       ), ',') as items
     from (${availableOffersOf(sql`${sql.placeholder('productId')}`)}) available`,
 )

@@ -1,10 +1,12 @@
 import { setImmediate as afterPendingRequests } from 'node:timers/promises'
 import type { PacksOnSale } from '@sklyanka/core'
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq, isNotNull, sql } from 'drizzle-orm'
 import { invariant } from 'es-toolkit'
 import type { Context } from '../context'
 import { preparedSql, type Database } from '../database'
 import { inTurns } from '../partners'
+import { partners } from '../partners/tables'
+import { pharmacies } from '../pharmacies/tables'
 import { offerFeeds } from './tables'
 
 const { placeholder } = sql
@@ -71,10 +73,14 @@ export async function storeFeed({ db, now }: Context, pharmacyId: number, onSale
     await applyChanges(db, { pharmacyId, serial: feed.serial, changes: JSON.stringify(changes) })
   }
 
+  // The key may have been revoked, or the pharmacy removed, while this feed waited for its turn.
+  const isStillWanted = and(eq(offerFeeds.serial, feed.serial), pharmacies.listed, isNotNull(partners.keyHash))
   const finished = await db
     .update(offerFeeds)
     .set({ fedAt: now() })
-    .where(and(eq(offerFeeds.pharmacyId, pharmacyId), eq(offerFeeds.serial, feed.serial)))
-    .returning()
+    .from(pharmacies)
+    .innerJoin(partners, eq(partners.id, pharmacies.partnerId))
+    .where(and(eq(offerFeeds.pharmacyId, pharmacyId), eq(pharmacies.id, pharmacyId), isStillWanted))
+    .returning({ serial: offerFeeds.serial })
   return finished.length > 0
 }

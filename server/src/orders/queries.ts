@@ -68,6 +68,7 @@ function sharedFacts(stored: OrderRow, now: Date) {
 
 export const toBuyerOrder = ({ order, pharmacy }: FoundOrder, now: Date): Order => ({
   ...sharedFacts(order, now),
+  requestId: order.requestId ?? '',
   pickupCode: order.pickupCode,
   pharmacy: toPharmacy(pharmacy),
   lines: order.lines,

@@ -1,4 +1,4 @@
-import { nameSchema } from '@sklyanka/core'
+import { nameSchema, readAmount } from '@sklyanka/core'
 import { attempt, mapKeys, meanBy, round, sortBy } from 'es-toolkit'
 import { z } from 'zod'
 import { MEBIBYTE, readWholeText, UnreadableFile, type Importer } from '../imports'
@@ -13,6 +13,9 @@ const MAX_FILE_BYTES = 20 * MEBIBYTE
 const degrees = (limit: number) => z.number().refine(value => Math.abs(value) <= limit, 'Expected degrees (WGS 84)')
 const position = z.tuple([degrees(180), degrees(90)], z.number()).transform(([lon, lat]) => [lon, lat])
 const polygon = z.array(z.array(position).min(4)).min(1)
+// GIS programs often export every property as text.
+const centre = (limit: number) =>
+  z.preprocess(value => (typeof value === 'string' ? readAmount(value) : value), degrees(limit).nullish())
 const optionalName = nameSchema.trim().nullish()
 
 const collectionSchema = z.object({ features: z.array(z.unknown()).min(1).max(MAX_DISTRICTS) })
@@ -30,8 +33,8 @@ const featureSchema = z.object({
         name: nameSchema.trim().min(1),
         okrug: optionalName,
         okrug_abbr: optionalName,
-        center_lat: degrees(90).nullish(),
-        center_lon: degrees(180).nullish(),
+        center_lat: centre(90),
+        center_lon: centre(180),
       }),
     ),
 })

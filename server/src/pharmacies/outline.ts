@@ -1,10 +1,11 @@
-import { setImmediate as afterPendingRequests } from 'node:timers/promises'
 import type { CityOutline } from '@sklyanka/core'
 import { union } from '@turf/union'
 import { sumBy } from 'es-toolkit'
+import { inTurns } from '../partners'
 
 type Polygons = CityOutline['coordinates']
 
+const AREAS_AT_ONCE = 16
 // About a hectare. Neighbours' rounded borders leave slivers between them, which are not outside the city.
 const SMALLEST_HOLE_IN_SQUARE_DEGREES = 1.5e-6
 
@@ -22,13 +23,15 @@ const toFeature = (coordinates: Polygons) => ({
   geometry: { type: 'MultiPolygon' as const, coordinates },
 })
 
-/** By halves, so that a serving process is never busy with all of them at once. */
+/** In groups, so that a serving process is never busy with all of them at once. */
 async function unite(areas: Polygons[]): Promise<Polygons> {
   if (areas.length <= 1) return areas[0] ?? []
-  const middle = areas.length / 2
-  const halves = [await unite(areas.slice(0, middle)), await unite(areas.slice(middle))]
-  await afterPendingRequests()
-  const whole = union({ type: 'FeatureCollection', features: halves.map(toFeature) })?.geometry
+  if (areas.length > AREAS_AT_ONCE) {
+    const groups: Polygons[] = []
+    for await (const group of inTurns(areas, AREAS_AT_ONCE)) groups.push(await unite(group))
+    return unite(groups)
+  }
+  const whole = union({ type: 'FeatureCollection', features: areas.map(toFeature) })?.geometry
   return whole?.type === 'Polygon' ? [whole.coordinates] : (whole?.coordinates ?? [])
 }
 

@@ -1,15 +1,14 @@
 import type { Pharmacy } from '@sklyanka/core'
 import { and, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm'
-import { chunk, isEqual, mapValues, omit } from 'es-toolkit'
+import { isEqual, mapValues, omit } from 'es-toolkit'
 import type { Database, Transaction } from '../database'
 import { notFound } from '../http'
+import { inTurns } from '../partners'
 import type { CheckedPharmacy } from './feed'
 import { beginMapChange } from './map-cache'
 import { pharmacies } from './tables'
 
 type PharmacyRow = typeof pharmacies.$inferSelect
-
-const ROWS_PER_WRITE = 200
 
 export const toPharmacy = ({ id, partnerId, code, listed, ...facts }: PharmacyRow): Pharmacy => ({
   id: String(id),
@@ -59,7 +58,7 @@ export async function adoptPharmacies(tx: Transaction, partnerId: number, entrie
     const row = ownerless.get(code)
     return row?.address === address && !owned.has(code) ? row.id : []
   })
-  for (const some of chunk(ids, ROWS_PER_WRITE))
+  for await (const some of inTurns(ids))
     await tx.update(pharmacies).set({ partnerId }).where(inArray(pharmacies.id, some))
 }
 
@@ -71,7 +70,7 @@ export async function storePharmacies(tx: Transaction, partnerId: number | null,
     .map(entry => ({ ...entry, id: byCode.get(entry.code)?.id, partnerId, listed: true }))
     .filter(row => !isEqual(row, byCode.get(row.code)))
 
-  for (const rows of chunk(changed, ROWS_PER_WRITE)) {
+  for await (const rows of inTurns(changed)) {
     const stored = await tx
       .insert(pharmacies)
       .values(rows)

@@ -35,7 +35,7 @@ export interface Goods {
 
 export function fakePharmacies(accounts: FakeAccounts, records: FakeRecords, now: () => number) {
   const shops = new Map<string, { pharmacy: Pharmacy; goods: Map<string, Goods>; fedAt: number }>()
-  const placed: { userId: string; requestId: string; order: Order }[] = []
+  const placed: { userId: string; order: Order }[] = []
   const districts: District[] = []
 
   function asOfNow(order: Order): Order {
@@ -54,21 +54,21 @@ export function fakePharmacies(accounts: FakeAccounts, records: FakeRecords, now
     })
   }
 
-  function newOrder(pharmacyId: string, basket: RequestedLine[]): Order {
+  function newOrder(requestId: string, pharmacyId: string, basket: RequestedLine[]): Order {
     const { pharmacy, goods } = shops.get(pharmacyId)!
     const number = 1001 + placed.length
     const lines = basket
       .filter(line => line.pharmacyId === pharmacyId)
       .map(({ productId, qty, price }) => ({ productId, qty, price, product: goods.get(productId)!.product }))
     const stamps = { createdAt: toInstant(now()), updatedAt: toInstant(now()) }
-    const names = { id: `order-${number}`, number, pickupCode: `42${number}` }
+    const names = { id: `order-${number}`, number, requestId, pickupCode: `42${number}` }
     return { ...names, ...stamps, pharmacyId, pharmacy, lines, state: 'pending', total: orderTotal(lines) }
   }
 
   function place(call: FakeCall) {
     const { id: userId, city } = accounts.userOf(call)
     const { id: requestId, lines } = parsed(orderRequestSchema, call.body)
-    const ofRequest = () => placed.filter(entry => entry.userId === userId && entry.requestId === requestId)
+    const ofRequest = () => placed.filter(entry => entry.userId === userId && entry.order.requestId === requestId)
     if (ofRequest().length === 0) {
       if (!canReserveIn(city)) throw new FakeRefusal(403, 'moscow_only')
       const quote = changedQuote(
@@ -77,7 +77,7 @@ export function fakePharmacies(accounts: FakeAccounts, records: FakeRecords, now
       )
       if (quote) throw new FakeRefusal(409, 'quote_changed', { quote })
       for (const id of uniq(lines.map(line => line.pharmacyId)))
-        placed.push({ userId, requestId, order: newOrder(id, lines) })
+        placed.push({ userId, order: newOrder(requestId, id, lines) })
     }
     return { items: ofRequest().map(({ order }) => asOfNow(order)) }
   }
