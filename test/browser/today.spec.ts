@@ -126,6 +126,13 @@ test("confirms a reminder's doses from a ticked list", async ({ phone, page }) =
   await expect(doseCard(phone, 'Probazol, today')).toContainText('Due now')
 })
 
+test('keeps a due dose within reach when earlier ones fill the screen', async ({ phone }) => {
+  await openToday(phone, { at: '07 20:05', schedules: [{ times: ['08:00', '12:00', '16:00', '20:00'] }] })
+  await pressButton(phone, 'Time to take: 1 dose')
+  await pressButton(phone, 'Record 1 dose')
+  await expect(doseCard(phone, 'today at 20:00')).toContainText(/19 left.*Taken/)
+})
+
 test('filters by person', async ({ phone, page }) => {
   await openToday(phone, { at: '07 07:00', items: twoMedicines.items, schedules: [{}] })
   await phone.call('saveRecord', 'people', { id: 'child', name: 'Child', tint: 'blue' })

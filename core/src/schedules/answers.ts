@@ -67,7 +67,9 @@ export const usualTakenAt = (dose: DoseDraft): string | undefined =>
 
 export function takenDose(dose: DoseDraft, actedAt: string, correction: DoseCorrection = {}): DoseDraft {
   const { amount = dose.amount, takenAt = usualTakenAt(dose) } = correction
-  return { ...dose, status: 'taken', actedAt, takenAt, amount }
+  // A dose taken as needed has no time but the real one.
+  const dueAt = dose.scheduleId ? dose.dueAt : (correction.takenAt ?? dose.dueAt)
+  return { ...dose, status: 'taken', dueAt, actedAt, takenAt, amount }
 }
 
 export const skippedDose = (dose: DoseDraft, actedAt: string): DoseDraft => ({
