@@ -1,1 +1,8 @@
-export {}
+export * from './assemble'
+export * from './cart'
+export * from './distance'
+export * from './landmarks'
+export * from './locate-city'
+export * from './offer-list'
+export * from './order-watch'
+export * from './unit-price'
