@@ -39,7 +39,7 @@ export class FakeAndroid extends FakePhone {
   readonly channels = new Map<string, AndroidChannel>()
   readonly settingsOpened: string[] = []
   private readonly alarms = new Map<number, { id: string; at: number }>()
-  /** Delivered, but still listed: the event is posted before the row is deleted. */
+  /** Delivered, but listed for a moment longer: the event is posted before the row is deleted. */
   private spentRows: Request[] = []
   private lastAlarmAt = 0
   private launchIntent: InitialNotification | null = null
@@ -68,7 +68,10 @@ export class FakeAndroid extends FakePhone {
         this.alarms.delete(javaHash(id))
       }
     },
-    getTriggerNotifications: async () => [...this.spentRows.splice(0), ...this.pending.values()],
+    getTriggerNotifications: async () => [
+      ...(Date.now() === this.lastAlarmAt ? this.spentRows.splice(0) : []),
+      ...this.pending.values(),
+    ],
     getDisplayedNotifications: async () =>
       [...this.tray.values()].map(({ notification, ring }) => ({ notification, date: String(ring.at) })),
     getInitialNotification: async () => this.launchIntent,
@@ -93,6 +96,7 @@ export class FakeAndroid extends FakePhone {
   deliverDue() {
     const now = Date.now()
     this.lastAlarmAt = now
+    this.spentRows = []
     const due = [...this.alarms].filter(([, { at }]) => at <= now)
     for (const [hash, { id }] of due.sort(([, one], [, other]) => one.at - other.at)) {
       const { notification, trigger } = this.pending.get(id)!
@@ -114,6 +118,7 @@ export class FakeAndroid extends FakePhone {
     const pressAction = button ? actions!.find(({ title }) => fromHtml(title) === button)!.pressAction : onBody
     if (!pressAction) return { opensApp: false }
     this.tray.delete(id)
+    this.spentRows = []
     // The activity's intent names the notification but not the button.
     this.launchIntent = { notification, pressAction: button ? undefined : pressAction } as InitialNotification
     const event = { type: button ? EVENT.actionPress : EVENT.press, detail: { notification, pressAction } }

@@ -1,5 +1,5 @@
 import { type Moment, readReminderSubject, tidyReminders } from '@sklyanka/core'
-import { orderBy } from 'es-toolkit'
+import { orderBy, unionBy } from 'es-toolkit'
 import { getDoseSources } from '@/entities/dose'
 import type { KnownNotification, PendingNotification, ShownNotification } from '@/shared/notifications'
 
@@ -19,7 +19,10 @@ export function reviewShown(
   moment: Moment,
 ) {
   const { withdrawn, someCameLate } = tidyReminders(
-    withSubjects([...pending, ...shown], moment),
+    withSubjects(
+      unionBy<KnownNotification, string>(shown, pending, ({ id }) => id),
+      moment,
+    ),
     getDoseSources(),
     moment,
   )
