@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import type { ComponentType } from 'react'
 import { useForm } from 'react-hook-form'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated'
 import { languageReady } from '@/shared/i18n'
 import { persistedStoresReady } from '@/shared/storage'
@@ -24,6 +25,7 @@ function open(Form: ComponentType) {
       </BottomSheetModalProvider>
       <UiHosts />
     </NavigationContainer>,
+    { wrapper: GestureHandlerRootView },
   )
 }
 

@@ -1,6 +1,10 @@
 import { useT } from '@/shared/i18n'
-import type { Action } from '../basics/Button'
 import { EmptyState } from './EmptyState'
+
+const signs = {
+  error: { icon: 'alert-circle-outline', tone: 'amber' },
+  offline: { icon: 'wifi-off', tone: 'grey' },
+} as const
 
 interface FailureStateProps {
   title?: string
@@ -8,33 +12,17 @@ interface FailureStateProps {
   onRetry?: () => void
 }
 
-function useRetryAction(onPress: (() => void) | undefined): Action | undefined {
-  const t = useT()
-  return onPress && { label: t('common.retry'), icon: 'refresh', onPress }
-}
-
-export function ErrorState({ title, hint, onRetry }: FailureStateProps) {
+function FailureState({ cause, title, hint, onRetry }: FailureStateProps & { cause: keyof typeof signs }) {
   const t = useT()
   return (
     <EmptyState
-      icon='alert-circle-outline'
-      tone='amber'
-      title={title ?? t('common.error.title')}
-      hint={hint ?? t('common.error.hint')}
-      action={useRetryAction(onRetry)}
+      {...signs[cause]}
+      title={title ?? t(`common.${cause}.title`)}
+      hint={hint ?? t(`common.${cause}.hint`)}
+      action={onRetry && { label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
     />
   )
 }
 
-export function OfflineState({ title, hint, onRetry }: FailureStateProps) {
-  const t = useT()
-  return (
-    <EmptyState
-      icon='wifi-off'
-      tone='grey'
-      title={title ?? t('common.offline.title')}
-      hint={hint ?? t('common.offline.hint')}
-      action={useRetryAction(onRetry)}
-    />
-  )
-}
+export const ErrorState = (props: FailureStateProps) => <FailureState cause='error' {...props} />
+export const OfflineState = (props: FailureStateProps) => <FailureState cause='offline' {...props} />
