@@ -1,4 +1,5 @@
-import { CommonActions, createNavigationContainerRef } from '@react-navigation/native'
+import { CommonActions, createNavigationContainerRef, StackActions } from '@react-navigation/native'
+import { isEqual } from 'es-toolkit'
 import type { Routes, TabRoutes } from './routes'
 
 /** Every screen, the tabs included. */
@@ -7,18 +8,24 @@ export type Destinations = Routes & TabRoutes
 const TABS: readonly string[] = ['Home', 'Today', 'More'] satisfies (keyof TabRoutes)[]
 
 export const navigationRef = createNavigationContainerRef<Routes>()
-let waiting: CommonActions.Action | undefined
+let waiting: [name: string, params?: object] | undefined
+
+function actionFor(name: string, params?: object) {
+  if (TABS.includes(name)) return CommonActions.navigate('Tabs', { screen: name, params }, { pop: true })
+  const shown = navigationRef.getCurrentRoute()
+  // Handing new params to the form on top would throw away what is typed in it.
+  if (shown?.name === name && !isEqual(shown.params, params)) return StackActions.push(name, params)
+  return CommonActions.navigate(name, params, { pop: name === 'Tabs' })
+}
 
 /** Works outside React, and before the screens are up, as when a notification starts the app. */
 export function navigate<Name extends keyof Destinations>(name: Name, params?: Destinations[Name]) {
-  waiting = TABS.includes(name)
-    ? CommonActions.navigate('Tabs', { screen: name, params }, { pop: true })
-    : CommonActions.navigate(name, params, { pop: name === 'Tabs' })
+  waiting = [name, params]
   resumeNavigation()
 }
 
 export function resumeNavigation() {
   if (!waiting || !navigationRef.isReady()) return
-  navigationRef.dispatch(waiting)
+  navigationRef.dispatch(actionFor(...waiting))
   waiting = undefined
 }
