@@ -44,6 +44,8 @@ describe('a letter', () => {
       { tradeName: 'Иное', manufacturer: 'Ладомед', regNumber: 'ЛП-009901-010125' },
       'recalled',
     ],
+    ['the ingredient in brackets', { tradeName: 'Велоран (велопрофен)' }, 'recalled'],
+    ['the name declined', { tradeName: 'Велорана таблетки' }, 'recalled'],
     ['no maker', { manufacturer: 'Не указан' }, 'recalled'],
     ['every batch', { batches: 'все серии' }, 'recalled'],
     ['every batch but this', { batches: 'все серии, кроме Н100' }, 'not_found'],

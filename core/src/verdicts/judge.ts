@@ -1,4 +1,4 @@
-import { orderBy, uniqBy } from 'es-toolkit'
+import { orderBy } from 'es-toolkit'
 import { namesNoMaker, type ProductListing } from '../products'
 import { batchKey } from './batch'
 import { singleBatchesOf } from './letter-batches'
@@ -15,6 +15,9 @@ export interface BarcodeEvidence {
 }
 
 export type Judgement = Pick<CheckResult, 'verdict' | 'statusDate' | 'reason' | 'expiry' | 'cautions'>
+
+/** A batch number such as "1" has been in letters for decades. */
+const MAX_LETTERS_FOR_UNKNOWN_BARCODE = 50
 
 const reasonOf = (letter: FiledLetter) => letter.defect || [letter.status, letter.type].filter(Boolean).join(', ')
 
@@ -41,18 +44,17 @@ const cautionOf = (kind: Caution['kind'], letter: FiledLetter, key: string): Cau
   date: letter.date,
 })
 
-const newestFirst = (cautions: Caution[]) =>
-  orderBy(
-    uniqBy(cautions, caution => JSON.stringify(caution)),
-    ['date', caution => JSON.stringify(caution)],
-    ['desc'],
-  )
+function distinctNewestFirst(cautions: Caution[]): Caution[] {
+  const distinct = new Map(cautions.map(caution => [caution.date + JSON.stringify(caution), caution]))
+  return [...distinct].sort(([a], [b]) => (a < b ? 1 : -1)).map(([, caution]) => caution)
+}
 
 /** The verdict on the batch whose `batchKey` is `key`. `rows` are that batch's only. */
 export function judgeBatch(key: string, { products, rows, letters }: BarcodeEvidence): Judgement {
   const registered = registryRulingOf(rows)
   const rulings = registered ? [registered] : []
-  const cautions = products.length > 0 ? [] : letters.listing(key).map(it => cautionOf('unknown_product', it, key))
+  const strangers = products.length > 0 ? [] : letters.listing(key).slice(0, MAX_LETTERS_FOR_UNKNOWN_BARCODE)
+  const cautions = strangers.map(letter => cautionOf('unknown_product', letter, key))
 
   for (const product of products) {
     const applying: FiledLetter[] = []
@@ -73,7 +75,7 @@ export function judgeBatch(key: string, { products, rows, letters }: BarcodeEvid
     statusDate: ruling?.statusDate,
     reason: ruling?.reason ?? undefined,
     expiry: registryExpiryOf(rows),
-    cautions: cautions.length > 1 ? newestFirst(cautions) : cautions,
+    cautions: cautions.length > 1 ? distinctNewestFirst(cautions) : cautions,
   }
 }
 

@@ -56,6 +56,16 @@ type Shelf = Map<string, FiledLetter[]>
 /** No batch's key holds a space. */
 const EVERY_BATCH = ' '
 
+/** "Кислота борная", "Борная кислота" and "Борная-кислота" are one name. */
+function readName(name: string) {
+  const stems = nameStemsOf(name)
+  return { stems, keys: compact([tradeNameKey(name), [...stems].sort().join('')]) }
+}
+
+/** A letter may add the ingredient or a Latin name in brackets. */
+const namesIn = ({ tradeName }: RegulatorLetter) =>
+  tradeName.includes('(') ? [tradeName, tradeName.replace(/\([^()]*\)/g, '')] : [tradeName]
+
 function fileOn(shelf: Shelf, letter: FiledLetter) {
   for (const key of letter.scope.isEveryBatch ? [EVERY_BATCH] : letter.batchKeys) {
     const filed = shelf.get(key)
@@ -70,21 +80,21 @@ export class LetterIndex {
   private readonly byBatch: Shelf = new Map()
   private readonly byHandle = new Map<string, Shelf>()
   private readonly products = new WeakMap<ProductListing, { handles: Handles; shelves: Shelf[] }>()
-  private readonly readName = memoize((name: string) => ({ key: tradeNameKey(name), stems: nameStemsOf(name) }))
+  private readonly readName = memoize(readName)
   private readonly makerMatcherFor = memoize((maker: string) => memoize((other: string) => isSameMaker(maker, other)))
 
   constructor(letters: Iterable<RegulatorLetter>) {
     const effectOf = memoize(letterEffectOf)
-    for (const letter of letters) {
+    for (const letter of [...letters].sort((a, b) => Number(a.date < b.date) - Number(a.date > b.date))) {
       const scope = readBatchScope(letter.batches)
-      const handles = this.handlesOf([letter.tradeName], [letter.regNumber])
+      const handles = this.handlesOf(namesIn(letter), [letter.regNumber])
       const filed = { scope, handles, effect: effectOf(letter.type), batchKeys: scope.batches.map(batchKey), ...letter }
       fileOn(this.byBatch, filed)
       for (const handle of handles.all) this.byHandle.set(handle, fileOn(this.byHandle.get(handle) ?? new Map(), filed))
     }
   }
 
-  /** The letters that list this batch, whatever their medicine. */
+  /** The letters that list this batch, whatever their medicine, newest first. */
   listing(key: string): FiledLetter[] {
     return this.byBatch.get(key) ?? []
   }
@@ -123,8 +133,8 @@ export class LetterIndex {
   }
 
   private handlesOf(tradeNames: string[], regNumbers: string[]): Handles {
-    const read = tradeNames.map(name => this.readName(name)).filter(({ key }) => key)
-    const names = read.map(({ key }) => key)
+    const read = tradeNames.map(name => this.readName(name))
+    const names = uniq(read.flatMap(name => name.keys))
     const numbers = regNumberKeys(regNumbers.join(';'))
     const stems = read.map(name => name.stems)
     return { names, stems, numbers, all: uniq(names.concat(numbers, ...stems)) }

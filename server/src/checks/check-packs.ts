@@ -13,7 +13,7 @@ import { uniq } from 'es-toolkit'
 import type { Context } from '../context'
 import type { Database } from '../database'
 import { type Catalogue, currentCatalogue, publicProduct } from '../products'
-import { type BatchLookup, currentLetters, fillBatchRows, findBarcodeRows } from '../registry'
+import { type BatchLookup, currentLetters, fillBatchRows, findWithdrawalRows } from '../registry'
 
 /** The base barcode's rows speak for a pack only where no product has the pack's own. */
 const rowsFor = (gtin: string, rows: RegistryRow[], catalogue: Catalogue) =>
@@ -65,7 +65,7 @@ export async function lookUpBarcode(context: Context, gtin: string): Promise<Bar
   const [catalogue, letters, rows] = await Promise.all([
     currentCatalogue(context),
     currentLetters(context),
-    findBarcodeRows(context.db, uniq([gtin, baseGtin(gtin)])),
+    findWithdrawalRows(context.db, uniq([gtin, baseGtin(gtin)])),
   ])
   const products = catalogue.withBarcode(gtin)
   return {

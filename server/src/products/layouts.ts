@@ -29,8 +29,8 @@ function packQtyCell(cell: string): number {
   const packQty = readAmount(requiredCell(cell, 'pack quantity'))
   if (!packQty || packQty > MAX_QUANTITY)
     throw new BadRow(`The pack quantity ${quoted(cell)} is not a number above 0 and up to ${MAX_QUANTITY}`)
-  if (/^[1-9]\d{0,2},\d00$/.test(cell))
-    throw new BadRow(`The comma in the pack quantity ${cell} may mark thousands or a fraction`)
+  if (/^[1-9][.,]\d00$/.test(cell))
+    throw new BadRow(`The pack quantity ${cell} may mean thousands or a fraction. Write it as 1500 or 1.5`)
   return packQty
 }
 

@@ -4,6 +4,7 @@ export {
   currentLetters,
   findBarcodeRows,
   findBarcodesAddedBy,
+  findWithdrawalRows,
   fillBatchRows,
   loadLetters,
 } from './queries'

@@ -26,11 +26,14 @@ function splitHeading(heading: string) {
   return { number, date }
 }
 
-function batchesCell({ batches, scope }: Cells): string {
-  if (readBatchScope(scope).isEveryBatch) return scope
+const saysEveryBatch = (cell: string) => /вс[её]/i.test(cell) && readBatchScope(cell).isEveryBatch
+
+function batchesCell({ batches, scope, tradeName, type }: Cells): string {
+  if (saysEveryBatch(scope) && !saysEveryBatch(batches)) return scope
   refuseRounded(batches, 'batch')
-  if (!textCell(batches)) throw new BadRow('The batch is missing')
-  return batches
+  if (textCell(batches)) return batches
+  if ([tradeName, type].some(saysEveryBatch)) return 'все серии'
+  throw new BadRow('The batch is missing')
 }
 
 export const lettersImporter = ledgerImporter({

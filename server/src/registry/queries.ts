@@ -1,5 +1,5 @@
 import { LetterIndex, padGtin, type RegistryRow, type RegulatorLetter } from '@sklyanka/core'
-import { eq, inArray, sql } from 'drizzle-orm'
+import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm'
 import { type Database, preparedSql } from '../database'
 import { cachedUntilImport, type DatasetStates, datasetStatesSql, loadTable } from '../imports'
 import { letters, registryRows } from './tables'
@@ -42,13 +42,24 @@ export async function fillBatchRows(db: Database, lookups: BatchLookup[]): Promi
   return found.findLast(({ states }) => states)?.states ?? {}
 }
 
-export async function findBarcodeRows(db: Database, gtins: string[]) {
+const underBarcodes = (gtins: string[]) => inArray(registryRows.gtin, gtins.map(Number))
+
+export async function findBarcodeRows(db: Database, gtins: string[], condition?: SQL) {
   const rows = await db
     .select()
     .from(registryRows)
-    .where(inArray(registryRows.gtin, gtins.map(Number)))
+    .where(and(underBarcodes(gtins), condition))
     .orderBy(registryRows.importId, registryRows.position)
   return rows.map(row => ({ ...row, gtin: padGtin(String(row.gtin)) }))
+}
+
+/** All rows of the batches that have ever been recalled or suspended. */
+export function findWithdrawalRows(db: Database, gtins: string[]) {
+  const withdrawn = db
+    .select({ key: registryRows.batchKey })
+    .from(registryRows)
+    .where(and(underBarcodes(gtins), ne(registryRows.status, 'approved')))
+  return findBarcodeRows(db, gtins, inArray(registryRows.batchKey, withdrawn))
 }
 
 export async function findBarcodesAddedBy(db: Database, importId: number) {
