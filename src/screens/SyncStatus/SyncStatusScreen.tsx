@@ -1,7 +1,9 @@
 import { useMemo } from 'react'
+import { StyleSheet } from 'react-native'
 import { RefusedCard, RefusedTitle, SyncSummary, UnsentRow } from '@/features/sync-status'
 import { useT } from '@/shared/i18n'
 import { type RefusedChange, type UnsentChange, useSyncStatus } from '@/shared/records'
+import { spacing } from '@/shared/theme'
 import { ListScreen, SectionTitle } from '@/shared/ui'
 
 type Change = RefusedChange | UnsentChange
@@ -26,5 +28,16 @@ export function SyncStatusScreen() {
       </>
     )
 
-  return <ListScreen data={changes} keyExtractor={keyOf} renderItem={renderChange} header={<SyncSummary />} gap={0} />
+  return (
+    <ListScreen
+      data={changes}
+      keyExtractor={keyOf}
+      renderItem={renderChange}
+      header={<SyncSummary />}
+      ListHeaderComponentStyle={styles.summary}
+      gap={0}
+    />
+  )
 }
+
+const styles = StyleSheet.create({ summary: { marginBottom: spacing.md } })

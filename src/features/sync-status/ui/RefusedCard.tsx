@@ -25,9 +25,11 @@ export function RefusedCard({ change }: RefusedCardProps) {
       </Stack>
       <Divider />
       <Text tone='red'>{t(`sync.refused.${reason}`)}</Text>
-      <Text variant='small' tone='secondary'>
-        {t('sync.refused.serverSaid', { message: change.message })}
-      </Text>
+      {reason !== 'missing_parent' && (
+        <Text variant='small' tone='secondary'>
+          {t('sync.refused.serverSaid', { message: change.message })}
+        </Text>
+      )}
       <Button variant='outlined' tone='grey' label={t('common.dismiss')} onPress={handleDismiss} />
     </Card>
   )

@@ -139,6 +139,18 @@ describe('the queue', () => {
     expect(phone.stock()).toBe(18)
   })
 
+  it('never takes a dose without the item that was added elsewhere during the sync', async () => {
+    await phone.mark(0)
+    intercept('PUT', async request => {
+      await other.saveItem(sampleItem({ id: 'newer' }))
+      await other.mark(1, { itemId: 'newer' })
+      await other.sync()
+      return account.direct(request)
+    })
+    await phone.sync()
+    expect(phone.store.view.stock.get('newer')).toBe(18)
+  })
+
   it('asks once when nothing is new, however many callers wait', async () => {
     const transport = (phone.transport = jest.fn(account.direct))
     await Promise.all([phone.sync(), phone.sync(), phone.sync()])

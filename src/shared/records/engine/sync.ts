@@ -1,19 +1,20 @@
 import {
   FIRST_CURSOR,
   MAX_RECORDS_PER_REQUEST,
+  parentsOf,
   RECORD_KINDS,
   type RecordKind,
   type StoredRecord,
   toInstant,
 } from '@sklyanka/core'
-import { noop } from 'es-toolkit'
+import { noop, uniq } from 'es-toolkit'
 import { LinkError, linkToServer, type ServerLink, type Transport } from './server-link'
 import { alignClock, noticeRestore, takeRefusal, takeServerVersions } from './server-news'
 import { isTrustworthy } from './stamps'
 import type { RecordStore } from './store'
 
-/** Even in three-byte characters this passes a proxy's usual limit of 1 MB. */
-const MAX_BATCH_CHARACTERS = 300_000
+/** Small enough to go out on a slow connection before the request times out, and to pass any proxy. */
+const MAX_BATCH_CHARACTERS = 100_000
 const MAX_ROUNDS = 3
 
 function inBatches(records: readonly StoredRecord[]): StoredRecord[][] {
@@ -53,16 +54,24 @@ async function send(store: RecordStore, link: ServerLink, kind: RecordKind, batc
 }
 
 async function fetchChanges(store: RecordStore, link: ServerLink, kind: RecordKind) {
+  let triesForParents = MAX_ROUNDS
   for (let more = true; more;) {
     const since = await store.transact(({ state }) => state.cursors[kind])
     const page = await link.pull(kind, since ?? FIRST_CURSOR)
-    await store.transact(async ledger => {
+    const kindsFirst = await store.transact(async ledger => {
+      // A parent saved elsewhere during this sync comes first, or a restored server would refuse its child from us.
+      const parents = page.items.flatMap(record => parentsOf(kind, record))
+      const lacking = parents.filter(parent => !ledger.findParent(parent.kind, parent.id))
+      if (lacking.length > 0 && triesForParents-- > 0) return uniq(lacking.map(parent => parent.kind))
+
       await takeServerVersions(ledger, kind, page.items)
       const { cursors } = ledger.state
       // A repair in the meantime cleared the cursors so that everything is fetched again.
       if (cursors[kind] === since) ledger.updateState({ cursors: { ...cursors, [kind]: page.cursor } })
+      return []
     })
-    more = page.more
+    for (const parentKind of kindsFirst) await fetchChanges(store, link, parentKind)
+    more = page.more || kindsFirst.length > 0
   }
 }
 
