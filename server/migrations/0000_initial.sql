@@ -292,7 +292,7 @@ ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "schedules" ADD CONSTRAINT "schedules_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "checks_user" ON "checks" USING btree ("user_id") WHERE user_id is not null;--> statement-breakpoint
-CREATE INDEX "offers_by_product" ON "offers" USING btree ("product_id","pharmacy_id","kopecks","packs");--> statement-breakpoint
+CREATE INDEX "offers_by_product" ON "offers" USING btree ("product_id","kopecks","pharmacy_id","packs");--> statement-breakpoint
 CREATE INDEX "reservations_by_product" ON "reservations" USING btree ("product_id","pharmacy_id");--> statement-breakpoint
 CREATE INDEX "orders_by_partner" ON "orders" USING btree ("partner_id","state","number");--> statement-breakpoint
 CREATE INDEX "orders_by_deadline" ON "orders" USING btree ("deadline") WHERE "orders"."deadline" is not null;--> statement-breakpoint

@@ -73,6 +73,8 @@ describeContract('pharmacies and orders', backend => {
     expect((await backend.guest.get('/districts', { query: { q: 'нет' } })).body).toEqual({ items: [] })
     expect((await backend.guest.get('/pharmacies')).body).toEqual({ items: [pharmacy] })
     expect(await offers()).toMatchObject([{ pharmacyId: pharmacy.id, price: 99.9, inStock: 10 }])
+    const lowest = await backend.guest.post('/offers/lowest', { productIds: [product.id, 'unknown'] })
+    expect(lowest.body).toEqual({ items: [{ productId: product.id, price: 99.9 }] })
     expect((await backend.guest.get('/orders')).status).toBe(401)
   })
 

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { recordIdSchema } from '../records/fields'
 import { HOUR_MS } from '../time'
 
 export const pharmacySchema = z.object({
@@ -30,6 +31,14 @@ export const offerSchema = z.object({
   updatedAt: z.string(),
 })
 export type Offer = z.infer<typeof offerSchema>
+
+export const MAX_PRICED_PRODUCTS = 500
+export const lowestPricesRequestSchema = z.object({
+  productIds: z.array(recordIdSchema).min(1).max(MAX_PRICED_PRODUCTS),
+})
+
+export const lowestPriceSchema = offerSchema.pick({ productId: true, price: true })
+export type LowestPrice = z.infer<typeof lowestPriceSchema>
 
 export const districtSchema = z.object({
   id: z.string(),

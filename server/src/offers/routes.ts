@@ -1,5 +1,13 @@
 import { MIMEType, promisify } from 'node:util'
-import { feedReportSchema, MAX_FEED_ROWS, offerEntrySchema, offerSchema, recordIdSchema } from '@sklyanka/core'
+import {
+  feedReportSchema,
+  lowestPriceSchema,
+  lowestPricesRequestSchema,
+  MAX_FEED_ROWS,
+  offerEntrySchema,
+  offerSchema,
+  recordIdSchema,
+} from '@sklyanka/core'
 import { Mutex } from 'es-toolkit'
 import express, { type Request, type Response } from 'express'
 import { z } from 'zod'
@@ -10,7 +18,7 @@ import { ImportReport, MEBIBYTE, UnreadableFile } from '../imports'
 import { inTurns, partnerKey } from '../partners'
 import { requireOwnPharmacy } from '../pharmacies/queries'
 import { readFeed, type Feed } from './read-feed'
-import { offersAsJson } from './stock'
+import { lowestPricesOf, offersAsJson } from './stock'
 import { storeFeed } from './store-feed'
 
 const BYTES_PER_TURN = 4096
@@ -51,6 +59,15 @@ export const offerRoutes = [
     reply: z.object({ items: z.array(offerSchema) }),
     handle: async ({ context, query, response }) =>
       largeReply(response, await offersAsJson(context.db, query.productId, context.now())),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/offers/lowest',
+    summary: 'The lowest price at which each product can be reserved now. A product with none is left out',
+    access: guest,
+    body: lowestPricesRequestSchema,
+    reply: z.object({ items: z.array(lowestPriceSchema) }),
+    handle: async ({ context, body }) => ({ items: await lowestPricesOf(context.db, body.productIds, context.now()) }),
   }),
   defineRoute({
     method: 'put',

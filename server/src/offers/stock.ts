@@ -1,4 +1,4 @@
-import { fromKopecks, OFFER_LIFETIME_MS } from '@sklyanka/core'
+import { fromKopecks, MOSCOW, OFFER_LIFETIME_MS } from '@sklyanka/core'
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm'
 import { preparedSql, type Database, type Transaction } from '../database'
 import { pharmacies } from '../pharmacies/tables'
@@ -34,6 +34,22 @@ const selectOffersAsJson = preparedSql<{ items: string | null }>(
 export async function offersAsJson(db: Database, productId: string, at: Date) {
   const [row] = await selectOffersAsJson(db, { productId, quotedId: JSON.stringify(productId), now: at.toISOString() })
   return `{"items":[${row?.items ?? ''}]}`
+}
+
+const selectLowestPrices = preparedSql<{ productId: string; kopecks: number }>(
+  'lowest_prices',
+  sql`
+    select wanted.id as "productId", kopecks
+    from unnest(${sql.placeholder('productIds')}::text[]) as wanted (id), lateral (
+      select kopecks from (${availableOffersOf(sql`wanted.id`)}) available
+      join pharmacies on pharmacies.id = pharmacy_id and city = ${MOSCOW}
+      where packs > 0 order by kopecks limit 1
+    ) lowest`,
+)
+
+export async function lowestPricesOf(db: Database, productIds: string[], at: Date) {
+  const rows = await selectLowestPrices(db, { productIds: [...new Set(productIds)], now: at.toISOString() })
+  return rows.map(({ productId, kopecks }) => ({ productId, price: fromKopecks(kopecks) }))
 }
 
 export interface Shelf {

@@ -24,7 +24,7 @@ export const offers = pgTable(
   table => [
     primaryKey({ name: 'offers_key', columns: [table.pharmacyId, table.productId] }),
     // It holds every column, since a product's rows lie all over the table.
-    index('offers_by_product').on(table.productId, table.pharmacyId, table.kopecks, table.packs),
+    index('offers_by_product').on(table.productId, table.kopecks, table.pharmacyId, table.packs),
   ],
 )
 

@@ -76,6 +76,21 @@ it('reserves only for someone in Moscow, and only in Moscow', async () => {
   expect(await reserve(await signInBuyer(server), line)).toMatchObject(refused)
 })
 
+it('gives as the lowest price only one at which a pack can be reserved', async () => {
+  const [inKazan, lastPack] = [
+    await openPharmacy(server, { price: 0.01 }),
+    await openPharmacy(server, { price: 0.02, inStock: 1 }),
+  ]
+  await openPharmacy(server, { price: 0.03 })
+  await inKazan.partner.sendPharmacies([{ ...INVENTED_PHARMACIES[0]!, lat: 55.79, lon: 49.12 }])
+  const productIds = [approved.product.id, approved.product.id, '{"\\']
+  const lowest = async () => (await server.guest.post('/offers/lowest', { productIds })).body.items
+
+  expect(await lowest()).toEqual([{ productId: approved.product.id, price: 0.02 }])
+  await placeOrder(await signInBuyer(server), lastPack.line)
+  expect(await lowest()).toMatchObject([{ price: 0.03 }])
+})
+
 it('refuses malformed baskets, and quotes unknown ids as gone', async () => {
   const { line } = await openPharmacy(server)
   const buyer = await signInBuyer(server)

@@ -3,6 +3,7 @@ import type { z } from 'zod'
 import { BadRow, type ImportReport } from '../imports'
 
 const ROWS_PER_TURN = 100
+const ITEMS_READ_PER_TURN = 25
 const PROBLEMS_SHOWN = 3
 
 /** Gives a long list in slices, and lets other requests be served between them. */
@@ -22,7 +23,7 @@ export async function* readItems<Value>(
   read: (item: unknown, line: number) => Value,
   report: ImportReport,
 ) {
-  for await (const slice of inTurns(items)) {
+  for await (const slice of inTurns(items, ITEMS_READ_PER_TURN)) {
     yield slice.flatMap(item => {
       try {
         return [read(item, ++report.read)]

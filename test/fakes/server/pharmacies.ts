@@ -8,6 +8,7 @@ import {
   handedOverLines,
   isOrderOpen,
   itemDraftFromProduct,
+  lowestPricesRequestSchema,
   type Offer,
   OFFER_LIFETIME_MS,
   type Order,
@@ -52,6 +53,13 @@ export function fakePharmacies(accounts: FakeAccounts, records: FakeRecords, now
       const inStock = Math.max(0, onShelf.inStock - sumBy(lines, line => (line.productId === productId ? line.qty : 0)))
       return { pharmacyId, productId, price: onShelf.price, inStock, updatedAt: toInstant(fedAt) }
     })
+  }
+
+  function lowestPriceOf(productId: string) {
+    const prices = offersOf(productId)
+      .filter(({ inStock, pharmacyId }) => inStock > 0 && canReserveIn(shops.get(pharmacyId)?.pharmacy.city))
+      .map(({ price }) => price)
+    return prices.length > 0 ? [{ productId, price: Math.min(...prices) }] : []
   }
 
   function newOrder(requestId: string, pharmacyId: string, basket: RequestedLine[]): Order {
@@ -122,6 +130,9 @@ export function fakePharmacies(accounts: FakeAccounts, records: FakeRecords, now
     'GET /districts': ({ query }) => ({ items: searchDistricts(districts, query.q ?? '') }),
     'GET /pharmacies': () => ({ items: [...shops.values()].map(shop => shop.pharmacy) }),
     'GET /offers': ({ query }) => ({ items: offersOf(query.productId) }),
+    'POST /offers/lowest': ({ body }) => ({
+      items: uniq(parsed(lowestPricesRequestSchema, body).productIds).flatMap(lowestPriceOf),
+    }),
     'POST /orders': place,
     'GET /orders': call => ({
       items: entriesOf(call)
