@@ -1,6 +1,6 @@
 import type { Control, FieldPath, FieldValues } from 'react-hook-form'
 import { useFormat } from '@/shared/i18n'
-import { FormTextField } from '@/shared/ui'
+import { FormTextField, useLargeText } from '@/shared/ui'
 
 interface DoseAmountFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>
@@ -11,10 +11,12 @@ interface DoseAmountFieldProps<Values extends FieldValues, Output> {
 
 export function DoseAmountField<Values extends FieldValues, Output>({
   unit,
+  label,
   ...field
 }: DoseAmountFieldProps<Values, Output>) {
   const format = useFormat()
-  return (
-    <FormTextField inputMode='decimal' maxLength={10} selectTextOnFocus suffix={unit && format.unit(unit)} {...field} />
-  )
+  const suffix = unit && format.unit(unit)
+  // Large text would cut the suffix short, and a dose must show its whole unit.
+  const wording = useLargeText() && suffix ? { label: `${label}, ${suffix}` } : { label, suffix }
+  return <FormTextField inputMode='decimal' maxLength={10} selectTextOnFocus {...wording} {...field} />
 }
