@@ -1,3 +1,4 @@
+import { createElement } from 'react'
 import * as web from 'react-native-web'
 import { textScale, withTextScale } from '../text-scale'
 
@@ -10,3 +11,7 @@ Object.assign(web.PixelRatio, { getFontScale: () => textScale })
 export const Text = withTextScale(web.Text)
 export const TextInput = Object.assign(withTextScale(web.TextInput), { State })
 export const useWindowDimensions = () => ({ ...web.useWindowDimensions(), fontScale: textScale })
+
+/** The web switch has a colour of its own for the thumb when on. */
+export const Switch = (props: web.SwitchProps) =>
+  createElement(web.Switch, { ...props, activeThumbColor: props.thumbColor } as web.SwitchProps)
