@@ -135,6 +135,19 @@ describe.each([
     expect(when(ringsOf(triggers, MORNING)[0]!)).toBe('2027-01-08 08:00')
   })
 
+  it('arms a new snooze while the spent one is still listed, and holds back a second reminder until then', () => {
+    const snoozedTo = (time: string): Snooze => ({
+      kind: 'snooze',
+      day: '2027-01-07',
+      time: '08:00',
+      scheduleIds: ['plan'],
+      at: momentAt(`2027-01-07 ${time}`).now,
+    })
+    const sources = { schedules: [sampleSchedule({ followUpMinutes: 15 })], snoozes: ['08:10', '08:20'].map(snoozedTo) }
+    const { triggers } = plan(sources, budget, momentAt('2027-01-07 08:10'))
+    expect(triggers.slice(0, 2).map(when)).toEqual(['2027-01-07 08:20', '2027-01-08 08:00'])
+  })
+
   it('follows a yearly dose only so far, and says so', () => {
     const { triggers } = plan({ schedules: [sampleSchedule({ pattern: 'every_n', everyN: 365 })] }, budget)
     expect(triggers.map(({ kind }) => kind)).toEqual(['first', 'first', 'first', 'stopsSoon', 'stopsNow'])

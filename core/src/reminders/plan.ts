@@ -41,10 +41,10 @@ export interface ReminderPlan {
   stopsAt: number
 }
 
-/** Two reminders of one round, snoozed apart, come back together at the earlier time. */
-function snoozeReminders(snoozes: readonly Snooze[], recent: readonly DoseRound[]): DoseReminder[] {
+/** Two reminders of one round, snoozed apart, come back together at the earlier time that is still ahead. */
+function snoozeReminders(snoozes: readonly Snooze[], recent: readonly DoseRound[], now: number): DoseReminder[] {
   return Object.entries(groupBy(snoozes, ({ day, time }) => `snooze/${day}/${time}`)).flatMap(([id, together]) => {
-    const earliest = soonestFirst(together)[0]!
+    const earliest = soonestFirst(together).find(({ at }) => at > now) ?? together[0]!
     const round = roundOf({ ...earliest, scheduleIds: together.flatMap(({ scheduleIds }) => scheduleIds) }, recent)
     return round ? { ...round, id, kind: 'snooze', at: earliest.at } : []
   })
@@ -65,6 +65,13 @@ function followUpReminders(rounds: readonly DoseRound[], schedules: readonly Sch
   )
 }
 
+/** Someone who has asked to be left until later gets no second reminder before then. */
+const putsOff = (snooze: DoseReminder, { day, time, at, doses }: DoseReminder) =>
+  snooze.day === day &&
+  snooze.time === time &&
+  snooze.at >= at &&
+  doses.every(dose => snooze.doses.some(({ scheduleId }) => scheduleId === dose.scheduleId))
+
 /** The triggers that a phone should hold now. First reminders are never given up for second ones or for notices. */
 export function planReminders(sources: ReminderSources, budget: ReminderBudget, moment: Moment): ReminderPlan {
   const { now, zone } = moment
@@ -74,7 +81,7 @@ export function planReminders(sources: ReminderSources, budget: ReminderBudget, 
   const recent = recentRounds(sources, moment)
   const past = recent.filter(round => !isAhead(round))
 
-  const snoozes = snoozeReminders(sources.snoozes ?? [], recent)
+  const snoozes = snoozeReminders(sources.snoozes ?? [], recent, now)
   const slots = budget.first - Math.max(0, snoozes.length - KEPT_FOR_SNOOZES)
   const first = (budget.repeats ? oneShotsAndRepeats : oneShotsOnly)(schedules, index, moment, slots)
   const hasReminders = first.triggers.length > 0
@@ -82,7 +89,7 @@ export function planReminders(sources: ReminderSources, budget: ReminderBudget, 
   const insisting = schedules.filter(schedule => schedule.followUpMinutes)
   const coming = comingRounds(insisting, index, moment, MOST_FOLLOW_UPS).rounds.filter(({ at }) => at < first.stopsAt)
   const followUps = soonestFirst(followUpReminders([...past, ...coming], insisting)).filter(
-    ({ day, time, at }) => !snoozes.some(snooze => snooze.day === day && snooze.time === time && snooze.at >= at),
+    followUp => !snoozes.some(snooze => putsOff(snooze, followUp)),
   )
 
   const idle = hasReminders && sources.unusedSince ? [idleNotice(sources.unusedSince, zone)] : []

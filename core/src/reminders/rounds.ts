@@ -6,6 +6,8 @@ import type { DoseRound } from './triggers'
 
 /** Keeps a yearly dose from being followed for four centuries. */
 const FURTHEST_AHEAD_MS = 800 * DAY_MS
+/** Bounds the work for someone with dozens of medicines in each round, who gets fewer rounds armed at once. */
+const MOST_DOSES = 6000
 /** As far back as a dose can still be answered. */
 const DAYS_BACK = 2
 
@@ -29,7 +31,7 @@ export function comingRounds(
     return { slots, next: slots.next().value }
   })
   const rounds: DoseRound[] = []
-  for (;;) {
+  for (let doseCount = 0; ;) {
     let soonest
     for (const { next } of queues) {
       // When the clocks go forward, 02:30 and 03:30 are one instant.
@@ -39,7 +41,8 @@ export function comingRounds(
     }
     if (!soonest) return { rounds, stopsAt: Infinity }
     const { at, day, time } = soonest
-    if (rounds.length >= limit || at > now + FURTHEST_AHEAD_MS) return { rounds, stopsAt: at }
+    if (rounds.length >= limit || doseCount >= MOST_DOSES || at > now + FURTHEST_AHEAD_MS)
+      return { rounds, stopsAt: at }
 
     const doses = []
     for (const queue of queues) {
@@ -48,6 +51,7 @@ export function comingRounds(
       queue.next = queue.slots.next().value
     }
     rounds.push({ at, day, time, doses })
+    doseCount += doses.length
   }
 }
 

@@ -15,9 +15,9 @@ export async function wasPermissionAsked() {
 }
 
 async function ask() {
-  if ((await notifier.permission()).notifications) return true
-  if (await wasPermissionAsked()) return false
-  const allowed = await notifier.requestPermission()
+  const { notifications } = await notifier.permission()
+  if (await wasPermissionAsked()) return notifications
+  const allowed = notifications || (await notifier.requestPermission())
   await useAsked.save({ asked: true })
   await answered.emit()
   return allowed

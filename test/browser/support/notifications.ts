@@ -1,5 +1,6 @@
-import type { Page } from '@playwright/test'
+import { expect, type Page } from '@playwright/test'
 import type { PreviewPhoneSettings } from '../../../dev/preview/notifications/phone-settings'
+import type { Phone } from './phone'
 
 /** The notifications on show, newest first. */
 export const notificationsOn = (page: Page) =>
@@ -26,3 +27,10 @@ export const setPhoneSettings = (page: Page, settings: PreviewPhoneSettings) =>
   }, JSON.stringify(settings))
 
 export const grantBackgroundTurn = (page: Page) => page.evaluate('backgroundTurn()')
+
+/** Lets the app arm the reminder for this instant, and then moves the clock there. */
+export async function waitForReminder(phone: Phone, instant: string) {
+  const armedTimes = async () => (await armedNotifications(phone.page)).map(({ at }) => Date.parse(at))
+  await expect.poll(armedTimes).toContain(Date.parse(instant))
+  await phone.setTime(instant)
+}

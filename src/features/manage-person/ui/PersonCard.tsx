@@ -2,7 +2,7 @@ import type { Person } from '@sklyanka/core'
 import { personLabel } from '@/entities/person'
 import { useT } from '@/shared/i18n'
 import { useTheme } from '@/shared/theme'
-import { Card, Icon, IconCircle, Row, RowLabel } from '@/shared/ui'
+import { Card, Icon, IconCircle, Row, RowLabel, useLargeText } from '@/shared/ui'
 import { useBelongings } from '../model/belongings'
 
 interface PersonCardProps {
@@ -14,13 +14,14 @@ interface PersonCardProps {
 export function PersonCard({ person, onPress }: PersonCardProps) {
   const t = useT()
   const { tints } = useTheme()
+  const isLargeText = useLargeText()
   const belongings = useBelongings(person?.id)
   return (
     <Card onPress={onPress}>
       <Row gap='md'>
         <IconCircle solid icon='account' size={48} swatch={person && tints[person.tint]} />
         <RowLabel title={personLabel(person?.id)} hint={belongings || t('people.nothingYet')} />
-        {onPress && <Icon name='chevron-right' tone='secondary' />}
+        {onPress && !isLargeText && <Icon name='chevron-right' tone='secondary' />}
       </Row>
     </Card>
   )

@@ -76,7 +76,7 @@ export const reminders = {
     battery: {
       title: 'Background battery use',
 
-      off: 'Restricted: reminders may stop after a week without use',
+      off: 'Restricted, so reminders may stop',
     },
     autostart: { title: 'Autostart', off: 'Must be on, or a restart stops reminders' },
   },
