@@ -1,0 +1,3 @@
+export * from './files'
+export { clearScratch, scratchPath } from './scratch'
+export { DiskFullError, requireFreeSpace } from './space'

@@ -1,0 +1,2 @@
+export { DocumentTooLargeError, pickDocument } from './pick-document'
+export { shareFile, shareScratchFile } from './share'
