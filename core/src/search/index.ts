@@ -1,1 +1,3 @@
-export {}
+export * from './medicine-index'
+export { groupByPresentation, presentationKeyOf, strengthKeyOf } from './presentation'
+export * from './schema'

@@ -1,16 +1,56 @@
-import { barcodeLookupSchema, readGtin, typedGtinSchema } from '@sklyanka/core'
+import {
+  analoguesQuerySchema,
+  barcodeLookupSchema,
+  medicineListSchema,
+  productListSchema,
+  productsQuerySchema,
+  readGtin,
+  searchReplySchema,
+} from '@sklyanka/core'
 import { z } from 'zod'
 import { lookUpBarcode } from '../checks'
 import { defineRoute, guest } from '../http'
+import { largeReply } from '../http/large-reply'
+import { currentIndex } from './current-index'
+import { aboutProduct, requireProduct } from './product-route'
 
 export const searchRoutes = [
   defineRoute({
     method: 'get',
     path: '/products',
-    summary: 'The medicines under a barcode, with their withdrawn batches',
+    summary: 'Search by name or ingredient, best first; or the medicines under a barcode, with their withdrawn batches',
     access: guest,
-    query: z.object({ gtin: typedGtinSchema }),
-    reply: barcodeLookupSchema,
-    handle: ({ context, query }) => lookUpBarcode(context, readGtin(query.gtin) ?? query.gtin),
+    query: productsQuerySchema,
+    reply: z.union([searchReplySchema, barcodeLookupSchema]),
+    async handle({ context, query: { q = '', gtin } }) {
+      return gtin ? lookUpBarcode(context, readGtin(gtin) ?? gtin) : (await currentIndex(context)).search(q)
+    },
+  }),
+
+  defineRoute({
+    ...aboutProduct,
+    path: '/products/:id/packs',
+    summary: 'Every strength, form, pack and maker under this trade name',
+    reply: productListSchema,
+    async handle({ context, params, response }) {
+      const product = await requireProduct(context, params.id)
+      return largeReply(response, JSON.stringify({ items: (await currentIndex(context)).packsOf(product) }))
+    },
+  }),
+
+  defineRoute({
+    ...aboutProduct,
+    path: '/products/:id/analogues',
+    summary: 'Other medicines with the same active ingredients',
+    query: analoguesQuerySchema,
+    reply: medicineListSchema,
+    async handle({ context, params, query, response }) {
+      const product = await requireProduct(context, params.id)
+      const index = await currentIndex(context)
+      return largeReply(
+        response,
+        JSON.stringify(query.exact ? index.substitutesOf(product) : index.analoguesOf(product)),
+      )
+    },
   }),
 ]

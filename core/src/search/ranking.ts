@@ -1,0 +1,127 @@
+import { type Brand, byRenown } from './brand'
+import { Dictionary } from './dictionary'
+import { type Reading, readingsOf } from './readings'
+import { soundKeyOf } from './scripts'
+import { isNumber, spellingKeyOf } from './words'
+
+/** What each departure from an exact trade name costs. The cheapest match comes first. */
+const COST = {
+  otherScript: 1,
+  ingredient: 2,
+  otherStrength: 2,
+  unfinished: 3,
+  laterWord: 3,
+  details: 4,
+  sound: 9,
+  edit: 10,
+  strayWord: 17,
+}
+/** A match that costs this much more than the best is left out: in medicine, a look-alike name is a hazard. */
+const SPREAD = COST.sound
+const ENOUGH_MATCHES = 5
+const MOST_CANDIDATES = 60
+const MOST_LATER_WORDS = 8
+
+/** Ever more forgiving tries, each for names of at least `letters`. A round is made only if those before fell short. */
+const ROUNDS = [
+  [{ by: 'spelling', edits: 0, letters: 1 }],
+  [
+    { by: 'sound', edits: 0, letters: 3 },
+    { by: 'spelling', edits: 1, letters: 4 },
+  ],
+  [
+    { by: 'sound', edits: 1, letters: 5 },
+    { by: 'spelling', edits: 2, letters: 7 },
+  ],
+  [{ by: 'sound', edits: 2, letters: 9 }],
+] as const
+type Try = (typeof ROUNDS)[number][number]
+
+const costOfTry = ({ by, edits }: Try) => edits * COST.edit + (by === 'sound' ? COST.sound : 0)
+
+interface Term {
+  brands: Iterable<Brand>
+  cost: number
+}
+
+export interface Match {
+  brand: Brand
+  cost: number
+  details: string[]
+  isWhole: boolean
+  /** Something typed had to be corrected or ignored. */
+  isApproximate: boolean
+}
+
+const byCost = (one: Match, other: Match) => one.cost - other.cost || byRenown(one.brand, other.brand)
+
+/** The best few of what it is offered, once for each brand. A first letter alone matches thousands. */
+class Shortlist {
+  readonly matches: Match[] = []
+
+  offer(match: Match) {
+    const { matches } = this
+    const worst = matches[MOST_CANDIDATES - 1]
+    if (worst && byCost(match, worst) > 0) return
+    const rival = matches.find(({ brand }) => brand === match.brand)
+    if (rival && rival.cost <= match.cost) return
+    const leaving = rival ?? worst
+    if (leaving) matches.splice(matches.indexOf(leaving), 1)
+    const place = matches.findIndex(other => byCost(match, other) < 0)
+    matches.splice(place < 0 ? matches.length : place, 0, match)
+  }
+}
+
+function withDetails(match: Match): Match {
+  if (match.details.length === 0) return match
+  const { strayWords, figureMisses } = match.brand.bestFit(match.details)
+  const cost = match.cost + COST.details + Math.min(1, figureMisses) * COST.otherStrength + strayWords * COST.strayWord
+  return { ...match, cost, isApproximate: match.isApproximate || strayWords > 0 }
+}
+
+/** The trade names and ingredients by which brands are found. */
+export class NameRanking {
+  private readonly dictionaries = { spelling: new Dictionary<Term>(), sound: new Dictionary<Term>() }
+
+  /** A name is found from any of its words on: "Панадол" finds "Детский Панадол". */
+  add(names: { words: string[]; brands: Iterable<Brand>; isIngredient?: boolean }[]) {
+    const entries = names.flatMap(({ words, brands, isIngredient }) =>
+      words.slice(0, MOST_LATER_WORDS + 1).flatMap((word, start) => {
+        if (start > 0 && (isNumber(word) || word.length < 3)) return []
+        const cost = (isIngredient ? COST.ingredient : 0) + (start > 0 ? COST.laterWord : 0)
+        return { key: spellingKeyOf(words.slice(start)), value: { brands, cost } }
+      }),
+    )
+    this.dictionaries.spelling.add(entries)
+    this.dictionaries.sound.add(entries.map(({ key, value }) => ({ key: soundKeyOf(key), value })))
+  }
+
+  /** Best first. */
+  match(query: string): Match[] {
+    const readings = readingsOf(query)
+    const shortlist = new Shortlist()
+    const worthShowing = () => (shortlist.matches[0]?.cost ?? Infinity) + SPREAD
+    for (const round of ROUNDS) {
+      const unbeatable = shortlist.matches.filter(({ cost }) => cost < costOfTry(round[0]))
+      if (unbeatable.length >= ENOUGH_MATCHES || unbeatable.some(({ isWhole }) => isWhole)) break
+      for (const attempt of round)
+        for (const reading of readings)
+          if (costOfTry(attempt) < worthShowing())
+            for (const match of this.candidates(reading, attempt)) shortlist.offer(withDetails(match))
+    }
+    return shortlist.matches.filter(({ cost }) => cost < worthShowing())
+  }
+
+  private candidates({ nameKey, details, isAsTyped }: Reading, attempt: Try): Match[] {
+    const key = attempt.by === 'sound' ? soundKeyOf(nameKey) : nameKey
+    if (key.length < attempt.letters) return []
+    const shortlist = new Shortlist()
+    const isApproximate = costOfTry(attempt) > 0
+    const baseCost = costOfTry(attempt) + (isAsTyped ? 0 : COST.otherScript)
+    this.dictionaries[attempt.by].lookUp(key, attempt.edits, (term, isWhole) => {
+      const cost = baseCost + term.cost + (isWhole ? 0 : COST.unfinished)
+      for (const brand of term.brands) shortlist.offer({ brand, cost, details, isWhole, isApproximate })
+    })
+    return shortlist.matches
+  }
+}

@@ -1,0 +1,7 @@
+export { useAnalogues } from './api/catalogue'
+export { summaryOfPack } from './model/describe-range'
+export * from './ui/LoadFailure'
+export * from './ui/MedicineRow'
+export * from './ui/MedicineSearch'
+export * from './ui/MedicineSuggestions'
+export * from './ui/usePackPicker'

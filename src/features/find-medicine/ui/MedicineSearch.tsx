@@ -1,0 +1,69 @@
+import type { Product } from '@sklyanka/core'
+import type { ReactElement, ReactNode } from 'react'
+import { useT } from '@/shared/i18n'
+import { AlertCard, Disclaimer, EmptyState, ListScreen, LoadingState, SearchField } from '@/shared/ui'
+import { isSearchable, useMedicineSearch } from '../api/catalogue'
+import { LoadFailure } from './LoadFailure'
+import { MedicineRow } from './MedicineRow'
+import { usePackPicker } from './usePackPicker'
+
+interface MedicineSearchProps {
+  query: string
+  onQueryChange: (query: string) => void
+  onPick: (product: Product) => void
+  /** Fills the screen until something is typed. */
+  idle: ReactElement
+  /** Shown above the message when the search fails, such as what is saved on the phone. */
+  fallback?: ReactNode
+  autoFocus?: boolean
+}
+
+/** A whole screen: the search field, a row for each medicine found, and the disclaimer. */
+export function MedicineSearch({ query, onQueryChange, onPick, idle, fallback, autoFocus }: MedicineSearchProps) {
+  const t = useT()
+  const { data, error, isFetching, refetch } = useMedicineSearch(query)
+  const { choose, sheet } = usePackPicker(onPick)
+
+  function renderEmpty() {
+    if (!isSearchable(query)) return idle
+    if (error) return <LoadFailure error={error} onRetry={refetch} />
+    if (!data) return <LoadingState />
+    return (
+      <EmptyState
+        icon='magnify'
+        tone='grey'
+        title={t('common.nothingFound.title')}
+        hint={t('reference.search.nothing')}
+      />
+    )
+  }
+
+  return (
+    <>
+      <ListScreen
+        gap={0}
+        automaticallyAdjustKeyboardInsets
+        top={
+          <SearchField
+            label={t('reference.search.label')}
+            value={query}
+            loading={isFetching}
+            autoFocus={autoFocus}
+            onChangeText={onQueryChange}
+          />
+        }
+        header={
+          data
+            ? data.isApproximate && <AlertCard tone='grey' message={t('reference.search.approximate')} />
+            : error && fallback
+        }
+        data={data?.medicines}
+        keyExtractor={({ product }) => product.id}
+        renderItem={({ item }) => <MedicineRow medicine={item} onPress={() => choose(item)} />}
+        empty={renderEmpty()}
+        footer={<Disclaimer />}
+      />
+      {sheet}
+    </>
+  )
+}

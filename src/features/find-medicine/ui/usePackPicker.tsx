@@ -1,0 +1,28 @@
+import type { MedicineSummary, Product } from '@sklyanka/core'
+import { useState } from 'react'
+import { Keyboard } from 'react-native'
+import { Sheet } from '@/shared/ui'
+import { PackChoices } from './PackChoices'
+
+/** `choose` leads from a medicine to one of its packs, asking in `sheet` where it has several. */
+export function usePackPicker(onPick: (product: Product) => void) {
+  const [asked, setAsked] = useState<Product>()
+
+  function choose({ product, packCount }: MedicineSummary) {
+    Keyboard.dismiss()
+    if (packCount === 1) onPick(product)
+    else setAsked(product)
+  }
+
+  function handlePick(product: Product) {
+    setAsked(undefined)
+    onPick(product)
+  }
+
+  const sheet = asked && (
+    <Sheet visible title={asked.tradeName} onClose={() => setAsked(undefined)}>
+      <PackChoices productId={asked.id} onPick={handlePick} />
+    </Sheet>
+  )
+  return { choose, sheet }
+}
