@@ -46,6 +46,8 @@ describe('a letter', () => {
     ],
     ['the ingredient in brackets', { tradeName: 'Велоран (велопрофен)' }, 'recalled'],
     ['the name declined', { tradeName: 'Велорана таблетки' }, 'recalled'],
+    ['an unfamiliar form after the name', { tradeName: 'Велоран, брикеты' }, 'recalled'],
+    ['a form hyphenated to the name', { tradeName: 'Велоран-таблетки' }, 'recalled'],
     ['no maker', { manufacturer: 'Не указан' }, 'recalled'],
     ['every batch', { batches: 'все серии' }, 'recalled'],
     ['every batch but this', { batches: 'все серии, кроме Н100' }, 'not_found'],

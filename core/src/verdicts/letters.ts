@@ -62,9 +62,8 @@ function readName(name: string) {
   return { stems, keys: compact([tradeNameKey(name), [...stems].sort().join('')]) }
 }
 
-/** A letter may add the ingredient or a Latin name in brackets. */
-const namesIn = ({ tradeName }: RegulatorLetter) =>
-  tradeName.includes('(') ? [tradeName, tradeName.replace(/\([^()]*\)/g, '')] : [tradeName]
+/** A letter may add the ingredient in brackets, or a description after a comma. */
+const namesIn = ({ tradeName }: RegulatorLetter) => uniq([tradeName, tradeName.replace(/\([^()]*\)|, .*/g, '')])
 
 function fileOn(shelf: Shelf, letter: FiledLetter) {
   for (const key of letter.scope.isEveryBatch ? [EVERY_BATCH] : letter.batchKeys) {

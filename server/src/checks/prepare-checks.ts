@@ -5,7 +5,7 @@ import type { Job } from '../jobs'
 import { currentCatalogue } from '../products'
 import { currentLetters } from '../registry'
 
-const PRODUCTS_PER_TURN = 200
+const PRODUCTS_PER_TURN = 50
 
 const preparedOf = perContext((): { catalogue?: object; letters?: object } => ({}))
 

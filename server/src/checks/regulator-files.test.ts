@@ -1,8 +1,12 @@
-import { readFileSync } from 'node:fs'
+import { createReadStream, readFileSync } from 'node:fs'
+import { judgeBatch, LetterIndex, settleBarcode } from '@sklyanka/core'
+import { groupBy, mapValues } from 'es-toolkit'
 import { operatorOf } from '../../../test/support/registry-operator'
 import { startTestServer } from '../../../test/support/server'
 import { lacksSharedFile, sharedFile } from '../../../test/support/shared-files'
+import { ImportReport, readTable } from '../imports'
 import { currentCatalogue } from '../products'
+import { productLayouts } from '../products/layouts'
 
 const CASES = 'cases/verdicts.md'
 const FILES = {
@@ -50,5 +54,32 @@ it.skipIf([CASES, FILES.products[0], FILES.letters[0]].some(lacksSharedFile)).fo
       expect(result.products).toHaveLength(details.includes('two products') ? 2 : 1)
       expect(result.products[0]?.tradeName).toContain(/the product is (.+)/.exec(details)?.[1] ?? '')
     }
+  },
+)
+
+it.skipIf(lacksSharedFile(FILES.products[0]))(
+  'lets a letter recall any row of the catalogue, by name or by number',
+  async () => {
+    const report = new ImportReport()
+    const source = { bytes: createReadStream(sharedFile(FILES.products[0])), encoding: FILES.products[1] }
+    const rows = []
+    for await (const batch of readTable(source, productLayouts(report), report))
+      rows.push(...batch.map(it => it.listing))
+    const products = mapValues(
+      groupBy(rows, row => row.gtin),
+      listings => settleBarcode(listings, []),
+    )
+    const recall = { form: '', batches: '1', status: '', type: 'Отзыв', defect: '', number: '', date: '2020-01-01' }
+
+    const missed = rows.flatMap(({ gtin, tradeName, formName, strength, manufacturer, regNumber }) => {
+      const byName = { tradeName: `${tradeName.toUpperCase()}® ${formName} ${strength}`, regNumber: '' }
+      const byNumber = { tradeName: 'Иное', regNumber: `Изм. №1 к ${regNumber}-250613` }
+      return (regNumber ? [byName, byNumber] : [byName]).filter(letter => {
+        const letters = new LetterIndex([{ ...recall, ...letter, manufacturer }])
+        return judgeBatch('1', { products: products[gtin] ?? [], rows: [], letters }).verdict !== 'recalled'
+      })
+    })
+    expect(rows.length).toBeGreaterThan(14_000)
+    expect(missed).toEqual([])
   },
 )
