@@ -14,3 +14,19 @@ export function createSignal<Value = void>() {
 
 /** For work that nobody waits on and that is tried again later. */
 export const logFailure = (error: unknown) => void console.warn(error)
+
+/** Runs never overlap, and all calls made during one run share the next. */
+export function oneAtATime(work: () => Promise<void>) {
+  let latest = Promise.resolve()
+  let isQueued = false
+  return () => {
+    if (!isQueued) {
+      isQueued = true
+      latest = latest.then(() => {
+        isQueued = false
+        return work().catch(logFailure)
+      })
+    }
+    return latest
+  }
+}

@@ -13,11 +13,11 @@ import {
 import { onReconnect } from '@/shared/api'
 import { onBackgroundTurn } from '@/shared/background'
 import { onForeground } from '@/shared/clock'
+import { oneAtATime } from '@/shared/events'
 import { languageReady } from '@/shared/i18n'
 import { showNotice } from '@/shared/notifications'
 import { getRecords, onRecordsChange, onSynced, recordsReady } from '@/shared/records'
 import { getUser } from '@/shared/session'
-import { oneAtATime } from './one-at-a-time'
 
 const hasBarcode = (item: CabinetItem): item is CabinetItem & { gtin: string } => !!item.gtin
 
