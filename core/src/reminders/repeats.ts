@@ -1,4 +1,4 @@
-import { difference, groupBy, orderBy } from 'es-toolkit'
+import { difference, groupBy, isSubset, orderBy, union } from 'es-toolkit'
 import type { Schedule } from '../records'
 import { doseAmountOn, type DoseIndex, isSlotOpen, slotsFrom, slotsOn, sortedTimes } from '../schedules'
 import {
@@ -55,6 +55,9 @@ function repeatableTimes(schedule: Schedule, all: readonly Schedule[], index: Do
     : sortedTimes(schedule.times).filter(time => weekdays.every(day => isWanted(time, day)))
 }
 
+const repeatId = (time: ClockTime, weekday: RepeatDay) => `repeat/${weekday ?? 'daily'}/${time}`
+const courseEndId = (day: Day) => `course-end/${day}`
+
 function repeatsFor(schedules: readonly Schedule[], moment: Moment): DoseReminder[] {
   const today = dayAt(moment.now, moment.zone)
   const repeats = new Map<string, DoseReminder>()
@@ -63,7 +66,7 @@ function repeatsFor(schedules: readonly Schedule[], moment: Moment): DoseReminde
     for (const time of schedule.times) {
       const dose = { scheduleId: schedule.id, amount: willChange ? undefined : doseAmountOn(schedule, today, time) }
       for (const weekday of repeatDaysOf(schedule)) {
-        const id = `repeat/${weekday ?? 'daily'}/${time}`
+        const id = repeatId(time, weekday)
         const known = repeats.get(id)
         if (known) known.doses.push(dose)
         else
@@ -87,12 +90,17 @@ function courseEndsFor(schedules: readonly Schedule[], zone: string): PlannedNot
     endDate ? { id, endDate, at: instantOf(endDate, endTime ?? sortedTimes(times).at(-1)!, zone) + MINUTE_MS } : [],
   )
   return Object.entries(groupBy(ends, ({ endDate }) => endDate)).map(([day, ending]) => ({
-    id: `course-end/${day}`,
+    id: courseEndId(day),
     kind: 'courseEnd',
     at: Math.max(...ending.map(({ at }) => at)),
     scheduleIds: ending.map(({ id }) => id),
   }))
 }
+
+const triggerIdsOf = (schedule: Schedule) => [
+  ...schedule.times.flatMap(time => repeatDaysOf(schedule).map(weekday => repeatId(time, weekday))),
+  ...(schedule.endDate ? [courseEndId(schedule.endDate)] : []),
+]
 
 export interface FirstReminders {
   triggers: PlannedTrigger[]
@@ -119,33 +127,36 @@ export function oneShotsAndRepeats(
   moment: Moment,
   slots: number,
 ): FirstReminders {
-  const repeated = new Map<Schedule, ClockTime[]>()
   let latest = oneShotsOnly(schedules, index, moment, slots)
   let best = latest
+  let fixedIds: string[] = []
 
   const candidates = orderBy(
-    schedules,
-    [({ endDate }) => endDate ?? '9999', schedule => repeatDaysOf(schedule).length],
+    schedules.flatMap(schedule => {
+      const part = { ...schedule, times: repeatableTimes(schedule, schedules, index, moment) }
+      return part.times.length > 0 ? { part, ids: triggerIdsOf(part) } : []
+    }),
+    [({ part }) => part.endDate ?? '9999', ({ ids }) => ids.length],
     ['desc', 'asc'],
   )
   for (const candidate of candidates) {
     if (latest.stopsAt === Infinity) break
-    const repeatable = repeatableTimes(candidate, schedules, index, moment)
-    if (repeatable.length === 0 || slotsFrom(candidate, latest.stopsAt, moment.zone).next().done) continue
+    const grown = union(fixedIds, candidate.ids)
+    if (grown.length === fixedIds.length || grown.length > slots) continue
+    if (slotsFrom(candidate.part, latest.stopsAt, moment.zone).next().done) continue
 
-    repeated.set(candidate, repeatable)
-    const repeatedParts = [...repeated].map(([schedule, times]) => ({ ...schedule, times }))
-    const fixed = [...repeatsFor(repeatedParts, moment), ...courseEndsFor([...repeated.keys()], moment.zone)]
-    if (fixed.length > slots) {
-      repeated.delete(candidate)
-      continue
-    }
-
-    const otherParts = schedules
-      .map(schedule => ({ ...schedule, times: difference(schedule.times, repeated.get(schedule) ?? []) }))
+    // Any schedule that needs no further trigger comes along.
+    fixedIds = grown
+    const repeated = candidates.flatMap(({ part, ids }) => (isSubset(grown, ids) ? part : []))
+    const repeatedTimes = new Map(repeated.map(({ id, times }) => [id, times]))
+    const rest = schedules
+      .map(schedule => ({ ...schedule, times: difference(schedule.times, repeatedTimes.get(schedule.id) ?? []) }))
       .filter(({ times }) => times.length > 0)
-    const { triggers, stopsAt } = oneShotsOnly(otherParts, index, moment, slots - fixed.length)
-    latest = { triggers: [...fixed, ...triggers], stopsAt }
+    const { triggers, stopsAt } = oneShotsOnly(rest, index, moment, slots - grown.length)
+    latest = {
+      triggers: [...repeatsFor(repeated, moment), ...courseEndsFor(repeated, moment.zone), ...triggers],
+      stopsAt,
+    }
     if (latest.stopsAt > best.stopsAt) best = latest
   }
   return best
