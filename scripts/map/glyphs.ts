@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs'
 import { mkdir, readFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { range } from 'es-toolkit'
-import fonts from '../../src/shared/map/fonts.json'
+import fonts from '../../src/shared/map/fonts.json' with { type: 'json' }
 
 const RANGES = range(0, 0x10000, 256).map(first => `${first}-${first + 255}`)
 const LATIN_AND_CYRILLIC = ['0-255', '1024-1279']

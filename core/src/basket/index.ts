@@ -1,4 +1,5 @@
 export * from './assemble'
+export * from './at-home'
 export * from './cart'
 export * from './distance'
 export * from './landmarks'

@@ -11,6 +11,10 @@ const ADDRESS_WORDS = new Set(
   пр-д проезд д дом к корп корпус с стр строение кв`.split(/\s+/),
 )
 
+/** Without the postcode and "г. Москва", which push the street out of a short label. */
+export const streetAddress = (address: string): string =>
+  address.replace(/^(\d{6}[,\s]+)?((г\.?|город)\s*)?москва\s*,\s*/i, '') || address
+
 /**
  * Districts that match what was typed, then addresses on that street. There is no geocoder, so the only addresses
  * that we can place are the pharmacies' own.
@@ -30,7 +34,7 @@ export function searchLandmarks(
 
   const addresses = uniqBy(pharmacies, pharmacy => pharmacy.address).map(({ address, lat, lon }) => ({
     id: address,
-    name: address,
+    name: streetAddress(address),
     okrug: '',
     okrugAbbr: '',
     lat,

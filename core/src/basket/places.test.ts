@@ -69,9 +69,11 @@ describe('the city of a point', () => {
 
 describe('a typed place', () => {
   const districts = ['Арбат', 'Тверской', 'Щукино'].map(name => ({ id: name, name, okrug: '', okrugAbbr: '' }))
-  const pharmacies = ['ул. Арбат, 12', 'ул. Арбат, 30', 'ул. Арбат, 30', 'Зелёный просп., 5'].map(address => ({
-    address,
-  }))
+  const pharmacies = ['ул. Арбат, 12', 'ул. Арбат, 30', 'ул. Арбат, 30', '111141, г. Москва, Зелёный просп., 5'].map(
+    address => ({
+      address,
+    }),
+  )
 
   it.each([
     ['', ['Арбат', 'Тверской', 'Щукино']],

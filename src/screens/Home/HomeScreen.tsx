@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { CabinetAlerts } from '@/features/browse-cabinet'
 import { PlaceCards } from '@/features/manage-places'
 import { SyncNotice } from '@/features/sync-status'
+import { ReadyOrderAlerts } from '@/features/track-orders'
 import { RecallAlerts } from '@/features/watch-recalls'
 import { RunningOutAlerts } from '@/features/watch-supply'
 import { useT } from '@/shared/i18n'
@@ -27,6 +28,7 @@ export function HomeScreen() {
         ) : (
           <>
             <RecallAlerts />
+            <ReadyOrderAlerts />
             <SyncNotice />
             <DisclaimerBanner />
             <ScanTile />

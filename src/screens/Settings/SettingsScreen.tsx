@@ -1,4 +1,5 @@
 import { EXPIRY_WARNING_CHOICES } from '@sklyanka/core'
+import { CityRow } from '@/entities/city'
 import { LeaveAccountRows } from '@/features/leave-account'
 import { useReminderHealth } from '@/features/reminders'
 import { type LanguageChoice, LANGUAGES, useLanguageChoice, useT } from '@/shared/i18n'
@@ -35,6 +36,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             onChange={expiryWarnDays => trySaving(() => updateProfile({ expiryWarnDays }))}
           />
         )}
+        <CityRow />
         <ChoiceRow
           icon='translate'
           label={t('settings.language')}

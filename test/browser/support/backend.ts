@@ -1,7 +1,7 @@
 import { startInbox } from '../../../dev/inbox'
 import { servePreview } from '../../../dev/preview/serve'
 import { startTestServer } from '../../support/server'
-import { APP_FOLDER } from './global-setup'
+import { APP_FOLDER, MAP_FOLDER } from './global-setup'
 
 /** The real server on a fresh database, sending its codes over real SMTP and HTTP, and the app in front of it. */
 export async function startBackend() {
@@ -11,7 +11,7 @@ export async function startBackend() {
     MAIL_FROM: 'codes@sklyanka.example',
     SMS_GATEWAY_URL: inbox.smsGatewayUrl,
   })
-  const preview = await servePreview({ appFolder: APP_FOLDER, serverUrl: server.url })
+  const preview = await servePreview({ appFolder: APP_FOLDER, mapFolder: MAP_FOLDER, serverUrl: server.url })
   return {
     ...server,
     inbox,

@@ -1,5 +1,6 @@
 export type OrderRoutes = {
-  Cart: { add?: { productId: string; packs: number }[] } | undefined
+  /** Makes sure that the cart holds these packs. `pharmacyId` says where to take them from. */
+  Cart: { add?: { productId: string; packs: number; pharmacyId?: string }[] } | undefined
   Orders: undefined
   Purchases: undefined
 }

@@ -1,0 +1,2 @@
+export { Camera, GeoJSONSource, Layer } from '../../map/parts'
+export { MapView as Map } from '../../map/MapView'

@@ -1,0 +1,2 @@
+export * from './model/cart'
+export * from './ui/CartButton'

@@ -1,0 +1,84 @@
+import { type BasketPreference, type CartLine, cartWith, type Product } from '@sklyanka/core'
+import { omit, pick } from 'es-toolkit'
+import { createPersistedStore } from '@/shared/storage'
+
+/** `picked` keeps to the pharmacies that the person chose among the offers. */
+export type CartPreference = BasketPreference | 'picked'
+
+interface Cart {
+  lines: CartLine[]
+  /** The lines' products by id, so that the cart reads offline. */
+  products: Record<string, Product>
+  /** The pharmacy chosen by hand, by product id. */
+  picks: Record<string, string>
+  preference: BasketPreference
+  usesPicks: boolean
+  only24h: boolean
+  /** Goes with every attempt to reserve until the server shows orders for it, whatever the cart holds by then. */
+  requestId?: string
+  /** The last attempt got no answer. */
+  isInDoubt?: boolean
+}
+
+export const useCart = createPersistedStore<Cart>(
+  'cart',
+  { lines: [], products: {}, picks: {}, preference: 'cheapest', usesPicks: false, only24h: false },
+  { perUser: true },
+)
+
+/** The change that gives the cart these lines, and forgets what it knew of any other. */
+export function withLines(cart: Cart, lines: CartLine[]) {
+  const ids = lines.map(line => line.productId)
+  return { lines, products: pick(cart.products, ids), picks: pick(cart.picks, ids) }
+}
+
+export interface Addition extends CartLine {
+  pharmacyId?: string
+}
+
+/** Resolves to false if the cart had no room for some of them. */
+export async function addToCart(additions: readonly Addition[]) {
+  const ids = additions.map(line => line.productId)
+  const picked = additions.flatMap(({ productId, pharmacyId }) =>
+    pharmacyId ? [[productId, pharmacyId] as const] : [],
+  )
+  await useCart.save(cart => ({
+    ...withLines(
+      { ...cart, picks: { ...omit(cart.picks, ids), ...Object.fromEntries(picked) } },
+      cartWith(cart.lines, additions),
+    ),
+    // A filter left on from last time must not hide the pharmacy that was just chosen.
+    ...(picked.length > 0 && { usesPicks: true, only24h: false }),
+  }))
+  return ids.every(id => useCart.getState().lines.some(line => line.productId === id))
+}
+
+/** Puts another quantity or product in a line's place, or with no `next` removes it. Resolves to its undoing. */
+export async function replaceLine(productId: string, next?: CartLine) {
+  const before = useCart.getState()
+  const lines = before.lines.flatMap(line => (line.productId === productId ? (next ?? []) : line))
+  await useCart.save(withLines(before, cartWith([], lines)))
+
+  const touched = [productId, next?.productId ?? productId]
+  const isTouched = (line: CartLine) => touched.includes(line.productId)
+  return () =>
+    useCart.save(cart =>
+      withLines(
+        {
+          ...cart,
+          products: { ...before.products, ...cart.products },
+          picks: { ...cart.picks, ...pick(before.picks, touched) },
+        },
+        cartWith(
+          cart.lines.filter(line => !isTouched(line)),
+          before.lines.filter(isTouched),
+        ),
+      ),
+    )
+}
+
+export const rememberCartProduct = (product: Product) =>
+  useCart.setState(cart => withLines({ ...cart, products: { ...cart.products, [product.id]: product } }, cart.lines))
+
+export const setCartPreference = (preference: CartPreference) =>
+  useCart.setState(preference === 'picked' ? { usesPicks: true } : { preference, usesPicks: false })

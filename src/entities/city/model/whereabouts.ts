@@ -1,0 +1,88 @@
+import { CITIES, cityCodeAt, citySchema, DAY_MS, type GeoPoint, type Landmark, metresBetween } from '@sklyanka/core'
+import { queryOptions } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { create } from 'zustand'
+import { api, queryClient } from '@/shared/api'
+import { onForeground } from '@/shared/clock'
+import { logFailure } from '@/shared/events'
+import { t } from '@/shared/i18n'
+import { readPosition } from '@/shared/location'
+import { checkPermission, openAppSettings, requestPermission } from '@/shared/permissions'
+import { onLocalWipe } from '@/shared/session'
+import { createPersistedStore } from '@/shared/storage'
+import { showToast } from '@/shared/ui'
+import { isCityChosenByHand, setCity } from './city'
+
+/** A smaller move is the receiver's jitter, and must not reshuffle a list or move the map. */
+const LEAST_MOVE_METRES = 100
+
+type LocationStatus = 'locating' | 'found' | 'off' | 'failed'
+
+// The position is never stored and never sent.
+const usePosition = create<{ status: LocationStatus; position?: GeoPoint }>(() => ({ status: 'locating' }))
+const useChoices = createPersistedStore<{ landmark?: Landmark; wasAsked?: boolean }>('whereabouts', {})
+
+const citiesQuery = queryOptions({
+  queryKey: ['cities'],
+  queryFn: async () => citySchema.array().parse((await api.get('/cities')).data.items),
+  staleTime: DAY_MS,
+})
+
+export const chooseLandmark = (landmark: Landmark | undefined) => useChoices.save({ landmark })
+onLocalWipe(() => chooseLandmark(undefined))
+
+/** Where distances are measured from: the place chosen by hand, or else the phone's position. */
+export function useWhereabouts() {
+  const { status, position } = usePosition()
+  const { landmark, wasAsked } = useChoices()
+  const origin: GeoPoint | undefined = landmark ?? position
+  return { origin, landmark, status, isRefused: status === 'off' && !!wasAsked }
+}
+
+async function findPosition(mayAsk: boolean) {
+  try {
+    const permission = await (mayAsk ? requestPermission : checkPermission)('location')
+    if (mayAsk) useChoices.setState({ wasAsked: true })
+    if (permission !== 'granted') return void usePosition.setState({ status: 'off', position: undefined })
+
+    usePosition.setState({ status: 'locating' })
+    const found = await readPosition({ mayInterrupt: mayAsk })
+    usePosition.setState(({ position }) => ({
+      position: position && metresBetween(position, found) < LEAST_MOVE_METRES ? position : found,
+    }))
+    return found
+  } catch {
+    return void usePosition.setState({ status: 'failed' })
+  }
+}
+
+async function locate({ mayAsk = false, replacesChosenCity = false }) {
+  const position = await findPosition(mayAsk)
+  if (!position) return false
+
+  const maySetCity = () => replacesChosenCity || !isCityChosenByHand()
+  const cities = maySetCity() ? await queryClient.fetchQuery(citiesQuery).catch(() => CITIES) : CITIES
+  // Asked twice, since the person may choose a city while its outline loads.
+  if (maySetCity()) await setCity(cityCodeAt(position, cities), { isLocated: true }).catch(logFailure)
+  usePosition.setState({ status: 'found' })
+  return true
+}
+
+/** For a button: it may ask for the permission, and says why if no position is found. */
+export async function locateOnRequest(options: { replacesChosenCity?: boolean } = {}) {
+  if (await locate({ ...options, mayAsk: true })) return true
+  if (usePosition.getState().status === 'failed') showToast(t('pharmacy.location.failed'), { kind: 'error' })
+  else {
+    const action = { label: t('common.openSettings'), onPress: () => void openAppSettings().catch(logFailure) }
+    showToast(t('pharmacy.location.off'), { kind: 'info', action })
+  }
+  return false
+}
+
+/** Keeps the position fresh while a screen is open. With `asksOnce` it shows the phone's question, the first time ever. */
+export function useLocating({ asksOnce = false } = {}) {
+  useEffect(() => {
+    void locate({ mayAsk: asksOnce && !useChoices.getState().wasAsked })
+    return onForeground(() => locate({}))
+  }, [asksOnce])
+}

@@ -1,0 +1,51 @@
+import { canReserveIn, MOSCOW } from '@sklyanka/core'
+import type { ReactNode } from 'react'
+import { useT } from '@/shared/i18n'
+import { Button, EmptyState, Screen, Stack, trySaving, useSheet } from '@/shared/ui'
+import { chooseCity, cityName, useCity } from '../model/city'
+import { locateOnRequest, useLocating, useWhereabouts } from '../model/whereabouts'
+import { CitySheet } from './CitySheet'
+
+interface CityGateProps {
+  children: ReactNode
+}
+
+/** Shows a screen to someone in Moscow. Anyone else is told why not, or asked for their city. */
+export function CityGate({ children }: CityGateProps) {
+  const t = useT()
+  const sheet = useSheet()
+  const { city } = useCity()
+  const { status } = useWhereabouts()
+  useLocating()
+
+  if (canReserveIn(city)) return children
+  return (
+    <Screen>
+      {city ? (
+        <EmptyState
+          icon='map-marker-off-outline'
+          tone='grey'
+          title={t('pharmacy.city.moscowOnly')}
+          hint={t('pharmacy.city.elsewhere', { city: cityName(city) })}
+          action={{ label: t('pharmacy.city.change'), onPress: sheet.open }}
+        />
+      ) : (
+        <>
+          <EmptyState icon='city-variant-outline' title={t('pharmacy.city.question')} hint={t('pharmacy.city.why')} />
+          <Stack gap='sm'>
+            <Button size='large' label={cityName(MOSCOW)} onPress={() => trySaving(() => chooseCity(MOSCOW))} />
+            <Button variant='outlined' label={t('pharmacy.city.other')} onPress={sheet.open} />
+            <Button
+              variant='text'
+              icon='crosshairs-gps'
+              label={t('pharmacy.location.use')}
+              loading={status === 'locating'}
+              onPress={locateOnRequest}
+            />
+          </Stack>
+        </>
+      )}
+      <CitySheet {...sheet.props} />
+    </Screen>
+  )
+}

@@ -1,0 +1,3 @@
+export * from './model/orders'
+export * from './model/wording'
+export * from './ui/OrderCard'

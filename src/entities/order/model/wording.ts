@@ -1,0 +1,12 @@
+import type { Order, OrderState, Product } from '@sklyanka/core'
+import { compact } from 'es-toolkit'
+import { format, t } from '@/shared/i18n'
+
+export const productTitle = ({ tradeName, strength }: Product) => compact([tradeName, strength]).join(' ')
+
+/** What a state means for the person, and what to do about it. */
+export function explainOrder(order: Order, state: OrderState = order.state): string {
+  if (state === 'rejected' && order.unanswered) return t('orders.unanswered')
+  if (state === 'rejected' && order.reason) return t('orders.rejectedFor', { reason: order.reason })
+  return t(`orders.explained.${state}`, { until: order.holdUntil ? format.dateTime(order.holdUntil) : '' })
+}

@@ -1,0 +1,63 @@
+import { isOrderOpen, type Order, type OrderState } from '@sklyanka/core'
+import type { ReactNode } from 'react'
+import { PharmacyLink, PriceLine } from '@/entities/pharmacy'
+import { useFormat, useT } from '@/shared/i18n'
+import type { Tone } from '@/shared/theme'
+import { Badge, Card, Divider, type IconName, KeyValueRow, Row, Stack, Text } from '@/shared/ui'
+import { explainOrder, productTitle } from '../model/wording'
+import { PickupCode } from './PickupCode'
+
+const looks: Record<OrderState, { tone: Tone; icon: IconName; variant?: 'tinted' }> = {
+  pending: { tone: 'blue', icon: 'clock-outline' },
+  confirmed: { tone: 'blue', icon: 'check' },
+  ready: { tone: 'green', icon: 'package-variant-closed-check' },
+  collected: { tone: 'green', icon: 'check-all', variant: 'tinted' },
+  cancelled: { tone: 'grey', icon: 'close', variant: 'tinted' },
+  expired: { tone: 'amber', icon: 'timer-sand-complete', variant: 'tinted' },
+  rejected: { tone: 'red', icon: 'cancel', variant: 'tinted' },
+}
+
+interface OrderCardProps {
+  order: Order
+  /** As it is now, which is not the order's own once its hold has ended. */
+  state: OrderState
+  children?: ReactNode
+}
+
+export function OrderCard({ order, state, children }: OrderCardProps) {
+  const t = useT()
+  const format = useFormat()
+  const isOpen = isOrderOpen(state)
+  const title = t('orders.numbered', { number: order.number })
+  return (
+    <Card role='group' aria-label={title} tone={state === 'ready' ? 'green' : undefined}>
+      <Stack>
+        <Row wrap align='flex-start' justify='space-between'>
+          <Stack gap='none'>
+            <Text variant='heading'>{title}</Text>
+            <Text variant='caption' tone='secondary'>
+              {format.dateTime(order.createdAt)}
+            </Text>
+          </Stack>
+          <Badge {...looks[state]} label={t(`orders.states.${state}`)} />
+        </Row>
+        {isOpen ? <PickupCode order={order} /> : <Text variant='small'>{explainOrder(order, state)}</Text>}
+        <PharmacyLink pharmacy={order.pharmacy} />
+        <Divider />
+        <Stack gap='sm'>
+          {order.lines.map(({ productId, product, batch, qty, price }) => (
+            <PriceLine
+              key={`${productId} ${batch}`}
+              name={productTitle(product)}
+              qty={qty}
+              price={price}
+              remark={batch && t('orders.batch', { batch })}
+            />
+          ))}
+          <KeyValueRow label={t(isOpen ? 'orders.toPay' : 'orders.total')} value={format.money(order.total)} />
+        </Stack>
+        {children}
+      </Stack>
+    </Card>
+  )
+}

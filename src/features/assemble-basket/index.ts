@@ -1,0 +1,7 @@
+export { settleCart } from './model/reserve'
+export * from './model/use-baskets'
+export * from './model/use-reserving'
+export * from './ui/ChangedQuoteSheet'
+export * from './ui/PreferenceCards'
+export * from './ui/ProposedBasket'
+export * from './ui/ReserveButton'

@@ -1,0 +1,41 @@
+import { type Basket, basketLines, type QuotedLine, type RequestedLine } from '@sklyanka/core'
+import { useRef, useState } from 'react'
+import { logFailure } from '@/shared/events'
+import { t } from '@/shared/i18n'
+import { askNotificationPermission } from '@/shared/notifications'
+import { showToast, trySaving } from '@/shared/ui'
+import { reserve } from './reserve'
+
+/** The server quotes the lines in the order in which they were asked for. */
+export interface ChangedQuote {
+  asked: RequestedLine[]
+  quote: QuotedLine[]
+}
+
+export function useReserving(onReserved: () => void) {
+  const [isSending, setSending] = useState(false)
+  const [changed, setChanged] = useState<ChangedQuote>()
+  // Two quick taps can both come before the button is drawn as busy.
+  const isBusy = useRef(false)
+
+  async function attempt(asked: RequestedLine[]) {
+    const outcome = await reserve(asked)
+    if (outcome.kind === 'changed') return setChanged({ asked, quote: outcome.quote })
+
+    setChanged(undefined)
+    const isPlaced = outcome.kind === 'reserved' || outcome.kind === 'reservedEarlier'
+    showToast(t(`orders.outcomes.${outcome.kind}`), { kind: isPlaced ? 'success' : 'error' })
+    if (!isPlaced) return
+    onReserved()
+    askNotificationPermission().catch(logFailure)
+  }
+
+  async function send(basket: Basket) {
+    if (isBusy.current) return
+    setSending((isBusy.current = true))
+    await trySaving(() => attempt(basketLines(basket)))
+    setSending((isBusy.current = false))
+  }
+
+  return { send, isSending, changed, dismissChange: () => setChanged(undefined) }
+}

@@ -1,0 +1,33 @@
+import { zip } from 'es-toolkit'
+import type { ReactNode } from 'react'
+import { useCart } from '@/entities/cart'
+import { useT } from '@/shared/i18n'
+import { AlertCard, Sheet, Text } from '@/shared/ui'
+import type { ChangedQuote } from '../model/use-reserving'
+import { changeInWords, lineName } from '../model/wording'
+
+interface ChangedQuoteSheetProps extends ChangedQuote {
+  onClose: () => void
+  /** The new basket, and the button that accepts it. */
+  children: ReactNode
+}
+
+export function ChangedQuoteSheet({ asked, quote, onClose, children }: ChangedQuoteSheetProps) {
+  const t = useT()
+  const products = useCart(cart => cart.products)
+  const changes = zip(asked, quote)
+    .map(([line, quoted]) => ({ productId: line.productId, change: changeInWords(line, quoted) }))
+    .filter(({ change }) => change)
+  return (
+    <Sheet visible title={t('orders.changed.title')} onClose={onClose}>
+      <AlertCard announce tone='amber' title={t('orders.changed.nothingReserved')}>
+        {changes.map(({ productId, change }) => (
+          <Text key={productId} variant='small'>
+            <Text variant='label'>{lineName(products[productId])}</Text>: {change}
+          </Text>
+        ))}
+      </AlertCard>
+      {children}
+    </Sheet>
+  )
+}

@@ -1,0 +1,3 @@
+export * from './ui/LandmarkSheet'
+export * from './ui/NoOriginNotice'
+export * from './ui/PlaceFilters'

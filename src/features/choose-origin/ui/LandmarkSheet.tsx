@@ -1,0 +1,81 @@
+import { type Landmark, MOSCOW, searchLandmarks } from '@sklyanka/core'
+import { useQuery } from '@tanstack/react-query'
+import { useDeferredValue, useMemo, useState } from 'react'
+import { chooseCity, chooseLandmark, getCity, locateOnRequest } from '@/entities/city'
+import { districtsQuery, LoadState, pharmaciesQuery } from '@/entities/pharmacy'
+import { useT } from '@/shared/i18n'
+import { EmptyState, MenuRow, SearchField, Sheet, Stack, trySaving } from '@/shared/ui'
+
+interface LandmarkSheetProps {
+  visible: boolean
+  onClose: () => void
+}
+
+export function LandmarkSheet(sheet: LandmarkSheetProps) {
+  const t = useT()
+  return (
+    <Sheet tall title={t('pharmacy.origin.title')} {...sheet}>
+      <LandmarkSearch onClose={sheet.onClose} />
+    </Sheet>
+  )
+}
+
+function LandmarkSearch({ onClose }: Pick<LandmarkSheetProps, 'onClose'>) {
+  const t = useT()
+  const [typed, setTyped] = useState('')
+  const query = useDeferredValue(typed.trim())
+  const districts = useQuery(districtsQuery)
+  const pharmacies = useQuery(pharmaciesQuery).data
+  const found = useMemo(
+    () =>
+      districts.data && searchLandmarks(districts.data, pharmacies?.filter(({ city }) => city === MOSCOW) ?? [], query),
+    [districts.data, pharmacies, query],
+  )
+
+  async function handleLocate() {
+    onClose()
+    if (await locateOnRequest()) await trySaving(() => chooseLandmark(undefined))
+  }
+
+  function handleChoose(landmark: Landmark) {
+    onClose()
+    // Every landmark is in Moscow, which saves asking for the city.
+    void trySaving(() => Promise.all([chooseLandmark(landmark), getCity() ?? chooseCity(MOSCOW)]))
+  }
+
+  return (
+    <>
+      <SearchField label={t('pharmacy.origin.search')} value={typed} onChangeText={setTyped} />
+      <Stack gap='none'>
+        {!query && (
+          <MenuRow
+            icon='crosshairs-gps'
+            tone='blue'
+            title={t('pharmacy.location.use')}
+            hint={t('pharmacy.location.private')}
+            chevron={false}
+            onPress={handleLocate}
+          />
+        )}
+        {found?.map(landmark => (
+          <MenuRow
+            key={landmark.id}
+            title={landmark.name}
+            hint={landmark.okrug}
+            chevron={false}
+            onPress={() => handleChoose(landmark)}
+          />
+        ))}
+      </Stack>
+      {!found && <LoadState queries={[districts]} />}
+      {found?.length === 0 && (
+        <EmptyState
+          icon='map-search-outline'
+          tone='grey'
+          title={t(query ? 'common.nothingFound.title' : 'pharmacy.origin.typeStreet')}
+          hint={t('pharmacy.origin.hint')}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,3 @@
+export * from './model/watch'
+export * from './ui/OrderAction'
+export * from './ui/ReadyOrderAlerts'

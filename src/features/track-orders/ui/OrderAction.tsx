@@ -1,0 +1,63 @@
+import { canCancelOrder, type Order, type OrderState } from '@sklyanka/core'
+import { useMutation } from '@tanstack/react-query'
+import { cancelOrder, refreshOrders } from '@/entities/order'
+import { apiErrorOf } from '@/shared/api'
+import { useT } from '@/shared/i18n'
+import { useAppNavigation } from '@/shared/navigation'
+import { Button, confirm, Row, showToast } from '@/shared/ui'
+
+interface OrderActionProps {
+  order: Order
+  state: OrderState
+}
+
+/** What can still be done with an order. One that is ready can only be collected. */
+export function OrderAction({ order, state }: OrderActionProps) {
+  const t = useT()
+  const navigation = useAppNavigation()
+  const cancelling = useMutation({
+    mutationFn: () => cancelOrder(order.id),
+    onSuccess: () => showToast(t('orders.cancel.done')),
+    onError(error) {
+      const isTooLate = apiErrorOf(error)?.code === 'wrong_step'
+      showToast(t(isTooLate ? 'orders.cancel.tooLate' : 'orders.cancel.failed'), { kind: 'error' })
+      void refreshOrders()
+    },
+  })
+
+  async function handleCancel() {
+    const isSure = await confirm({
+      title: t('orders.cancel.question', { number: order.number }),
+      message: t('orders.cancel.consequence'),
+      confirmLabel: t('orders.cancel.action'),
+      cancelLabel: t('orders.cancel.keep'),
+      destructive: true,
+    })
+    if (isSure) cancelling.mutate()
+  }
+
+  function handleRepeat() {
+    const add = order.lines.map(({ productId, qty }) => ({ productId, packs: qty }))
+    navigation.navigate('Cart', { add }, { pop: true })
+  }
+
+  if (state === 'ready') return null
+  if (canCancelOrder(state))
+    return (
+      <Button
+        variant='outlined'
+        tone='red'
+        label={t('orders.cancel.action')}
+        loading={cancelling.isPending}
+        onPress={handleCancel}
+      />
+    )
+  return (
+    <Row wrap>
+      <Button variant='tinted' label={t('orders.again')} onPress={handleRepeat} />
+      {state === 'collected' && (
+        <Button variant='text' label={t('orders.openCabinet')} onPress={() => navigation.navigate('Cabinet')} />
+      )}
+    </Row>
+  )
+}

@@ -1,0 +1,106 @@
+import { basketLines } from '@sklyanka/core'
+import { setCartPreference, useCart } from '@/entities/cart'
+import { LoadState } from '@/entities/pharmacy'
+import {
+  type BasketOption,
+  ChangedQuoteSheet,
+  PreferenceCards,
+  ProposedBasket,
+  ReserveButton,
+  useBaskets,
+  useReserving,
+} from '@/features/assemble-basket'
+import { LandmarkSheet, PlaceFilters } from '@/features/choose-origin'
+import { CartLineCard } from '@/features/edit-cart'
+import { useOnline } from '@/shared/api'
+import { useT } from '@/shared/i18n'
+import { useAppNavigation } from '@/shared/navigation'
+import { AlertCard, Button, Disclaimer, EmptyState, LoadingState, Screen, SectionTitle, useSheet } from '@/shared/ui'
+
+export function CartContent() {
+  const t = useT()
+  const navigation = useAppNavigation()
+  const isOnline = useOnline()
+  const originSheet = useSheet()
+  const { lines, only24h, isInDoubt } = useCart()
+  const { proposal, queries } = useBaskets()
+  const { send, isSending, changed, dismissChange } = useReserving(
+    () => navigation.isFocused() && navigation.popTo('Orders'),
+  )
+
+  const handleSearch = () => navigation.navigate('PharmacySearch')
+  const openOrders = { label: t('orders.mine'), onPress: () => navigation.navigate('Orders', undefined, { pop: true }) }
+
+  function handlePreference({ preference, basket }: BasketOption) {
+    setCartPreference(preference)
+    if (!basket) originSheet.open()
+  }
+
+  if (lines.length === 0) {
+    const action = { label: t('pharmacy.findMedicine'), icon: 'magnify', onPress: handleSearch } as const
+    return (
+      <Screen>
+        {isSending ? (
+          <LoadingState />
+        ) : (
+          <EmptyState
+            icon='cart-outline'
+            title={t('orders.cart.empty')}
+            hint={t('orders.cart.emptyHint')}
+            action={action}
+            secondaryAction={openOrders}
+          />
+        )}
+      </Screen>
+    )
+  }
+
+  // Offline there is no basket and no button: its prices could not be checked, and an order is never queued.
+  const shown = isOnline ? proposal : undefined
+  const prices = new Map(shown && basketLines(shown.basket).map(line => [line.productId, line.price]))
+  const reserveButton = shown && shown.basket.stops.length > 0 && (
+    <ReserveButton basket={shown.basket} isSending={isSending} onReserve={send} />
+  )
+
+  return (
+    <>
+      <Screen footer={reserveButton}>
+        {isInDoubt && !isSending && (
+          <AlertCard
+            tone='amber'
+            title={t('orders.doubt.title')}
+            message={t('orders.doubt.text')}
+            actions={[openOrders]}
+          />
+        )}
+        {lines.map(line => (
+          <CartLineCard key={line.productId} {...line} price={prices.get(line.productId)} />
+        ))}
+        <Button variant='tinted' icon='plus' label={t('orders.cart.add')} onPress={handleSearch} />
+        {shown ? (
+          <>
+            <SectionTitle title={t('orders.preferences.title')} />
+            <PlaceFilters
+              only24h={only24h}
+              onOnly24hChange={next => useCart.setState({ only24h: next })}
+              onChooseOrigin={originSheet.open}
+            />
+            <PreferenceCards options={shown.options} value={shown.preference} onChange={handlePreference} />
+            <SectionTitle title={t('orders.basket.title')} />
+            <ProposedBasket {...shown} />
+          </>
+        ) : (
+          <LoadState queries={queries} offlineHint={t('orders.cart.offline')} />
+        )}
+        <Disclaimer />
+      </Screen>
+      <LandmarkSheet {...originSheet.props} />
+      {changed && shown && (
+        <ChangedQuoteSheet {...changed} onClose={dismissChange}>
+          <ProposedBasket {...shown} />
+          {reserveButton}
+        </ChangedQuoteSheet>
+      )}
+    </>
+  )
+}

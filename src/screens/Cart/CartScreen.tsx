@@ -1,0 +1,26 @@
+import { MAX_ORDER_LINES } from '@sklyanka/core'
+import { useLayoutEffect } from 'react'
+import { addToCart } from '@/entities/cart'
+import { CityGate } from '@/entities/city'
+import { t } from '@/shared/i18n'
+import type { ScreenProps } from '@/shared/navigation'
+import { showToast, trySaving } from '@/shared/ui'
+import { CartContent } from './CartContent'
+
+export function CartScreen({ navigation, route }: ScreenProps<'Cart'>) {
+  const add = route.params?.add
+  useLayoutEffect(() => {
+    if (!add) return
+    navigation.setParams({ add: undefined })
+    void trySaving(async () => {
+      const didFit = await addToCart(add.map(({ packs, ...line }) => ({ ...line, qty: packs })))
+      if (!didFit) showToast(t('orders.cart.full', { number: MAX_ORDER_LINES }), { kind: 'error' })
+    })
+  }, [add, navigation])
+
+  return (
+    <CityGate>
+      <CartContent />
+    </CityGate>
+  )
+}

@@ -1,0 +1,1 @@
+export { PharmaciesScreen } from './PharmaciesScreen'

@@ -1,0 +1,38 @@
+import { itemName } from '@sklyanka/core'
+import { sortBy, uniqBy } from 'es-toolkit'
+import { describeMedicine, useStandings } from '@/entities/cabinet-item'
+import { useT } from '@/shared/i18n'
+import { EmptyState, MenuRow, SectionTitle, Stack } from '@/shared/ui'
+
+const MOST_SHOWN = 8
+
+interface FromCabinetProps {
+  onPick: (productId: string) => void
+}
+
+/** Until something is typed: what the person has bought before, with what is running low first. */
+export function FromCabinet({ onPick }: FromCabinetProps) {
+  const t = useT()
+  const known = sortBy(useStandings(), [({ supply }) => supply === 'enough', ({ item }) => itemName(item)]).flatMap(
+    ({ item }) => (item.productId ? { item, productId: item.productId } : []),
+  )
+  if (known.length === 0)
+    return (
+      <EmptyState icon='store-search-outline' title={t('pharmacy.search.title')} hint={t('pharmacy.search.hint')} />
+    )
+  return (
+    <Stack gap='none'>
+      <SectionTitle title={t('pharmacy.search.fromCabinet')} />
+      {uniqBy(known, pack => pack.productId)
+        .slice(0, MOST_SHOWN)
+        .map(({ item, productId }) => (
+          <MenuRow
+            key={productId}
+            title={itemName(item)}
+            hint={describeMedicine(item)}
+            onPress={() => onPick(productId)}
+          />
+        ))}
+    </Stack>
+  )
+}

@@ -1,0 +1,1 @@
+export { PharmacySearchScreen } from './PharmacySearchScreen'

@@ -1,0 +1,99 @@
+import type { Order } from '@sklyanka/core'
+import { SAMPLE_PACKS, sampleDay, SPARE_BATCH } from '../../dev/sample-data/packs'
+import { placeOrder } from '../support/pharmacies'
+import { armedNotifications, grantBackgroundTurn, notificationsOn } from './support/notifications'
+import { inWords, screenOf } from './support/packs'
+import { type Chain, groupOn, openPharmacies, pickupCodeOn, signInFromMoscow, SOLD_EXPIRY } from './support/pharmacies'
+import { TEST_LOGIN } from './support/phone'
+import { expect, test } from './support/test'
+
+const DAYS = [1, 2, 3].map(sampleDay)
+const onDay = (number: number, time: string) => `${DAYS[number - 1]}T${time}:00+03:00`
+
+let chain: Chain
+let reserve: (qty?: number) => Promise<Order>
+
+test.beforeEach(async ({ backend, phone }) => {
+  await phone.setTime(onDay(1, '15:00'))
+  chain = await openPharmacies(backend)
+  await signInFromMoscow(phone)
+  const buyer = await backend.signIn(TEST_LOGIN)
+  const line = { pharmacyId: chain.ids.tverskaya, productId: SAMPLE_PACKS.approved.product.id, price: 120.5 }
+  reserve = (qty = 1) => placeOrder(buyer, { ...line, qty })
+})
+
+test('a ready order that the pharmacy marks collected arrives in the cabinet with batch and expiry', async ({
+  phone,
+  page,
+}) => {
+  const { button, field } = screenOf(page)
+  const order = await reserve(2)
+  await chain.prepare(order.id)
+  await phone.returnToApp()
+  await button(/is ready to collect/).click()
+  await expect(pickupCodeOn(page)).toHaveText(order.pickupCode)
+  await expect.poll(() => armedNotifications(page)).toMatchObject([{ text: expect.stringContaining('ends soon') }])
+
+  await chain.sell(order, order.pickupCode)
+  await button('Open cabinet').click({ timeout: 30_000 })
+  await button(/Велоран.*40\stablets/).click()
+  await expect(field('Batch')).toHaveValue(SPARE_BATCH)
+  await expect(button(new RegExp(inWords(SOLD_EXPIRY)))).toBeVisible()
+  await expect(notificationsOn(page)).toHaveText([/collected.*added to your cabinet/])
+  await expect.poll(async () => JSON.stringify(await armedNotifications(page))).not.toContain('ends soon')
+})
+
+test('each step is told once in the background; offline the code shows until the hold ends', async ({
+  phone,
+  page,
+}) => {
+  const notices = notificationsOn(page)
+  const order = await reserve()
+  const card = groupOn(page, `Order ${order.number}`)
+  await chain.confirm(order.id)
+  await grantBackgroundTurn(page)
+  await expect(notices).toHaveText([/confirmed.*Тверская/])
+  await chain.makeReady(order.id, new Date(onDay(3, '15:00')).toISOString())
+  await grantBackgroundTurn(page)
+  await notices.getByText(/: ready/).click()
+  await expect(card).toHaveText(/Ready.*Held until \d+ \w+, 15:00/)
+  await expect(card.getByRole('button', { name: 'Cancel order' })).toBeHidden()
+  await grantBackgroundTurn(page)
+  await expect(notices).toHaveCount(0)
+
+  await phone.goOffline()
+  await phone.restart()
+  await phone.go('Orders')
+  await expect(pickupCodeOn(page)).toHaveText(order.pickupCode)
+  await expect(screenOf(page).text('Pickup codes work offline')).toBeVisible()
+  await phone.setTime(onDay(3, '12:01'))
+  await expect(notices).toHaveText([/ends soon.*Collect it by \d+ \w+, 15:00/])
+  await phone.setTime(onDay(3, '15:01'))
+  await expect(card).toContainText('Expired')
+  await expect(pickupCodeOn(page)).toBeHidden()
+})
+
+test('cancels an order unless it became ready first, and says why others were rejected', async ({ phone, page }) => {
+  const { text } = screenOf(page)
+  const [ignored, refused, late, unwanted] = [await reserve(), await reserve(3), await reserve(), await reserve()]
+  const cardOf = ({ number }: Order) => groupOn(page, `Order ${number}`)
+  const sure = page.getByRole('alertdialog').getByRole('button', { name: 'Cancel order' })
+  await chain.reject(refused.id, 'Нужен рецепт')
+  await phone.go('Orders')
+
+  await cardOf(unwanted).getByRole('button', { name: 'Cancel order' }).click()
+  await sure.click()
+  await expect(cardOf(unwanted)).toContainText('Cancelled')
+
+  await cardOf(late).getByRole('button', { name: 'Cancel order' }).click()
+  await chain.prepare(late.id)
+  await sure.click()
+  await expect(text('can no longer be cancelled')).toBeVisible()
+  await expect(cardOf(late)).toContainText('Ready')
+
+  await phone.setTime(onDay(2, '16:00'))
+  await expect(cardOf(ignored)).toHaveText(/Rejected.*did not answer/)
+  await expect(cardOf(refused)).toHaveText(/Rejected.*Нужен рецепт/)
+  await cardOf(refused).getByRole('button', { name: 'Order again' }).click()
+  await expect(groupOn(page, 'Packs of Велоран')).toContainText('3')
+})
