@@ -1,1 +1,5 @@
-export {}
+export * from './by-medicine'
+export * from './doctor-report'
+export * from './period'
+export * from './spreadsheet'
+export * from './tally'
