@@ -154,6 +154,16 @@ CREATE TABLE "pharmacies" (
 	CONSTRAINT "pharmacies_partner_code" UNIQUE("partner_id","code")
 );
 --> statement-breakpoint
+CREATE TABLE "photos" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"record_id" text NOT NULL,
+	"id" text NOT NULL,
+	"jpeg" "bytea" NOT NULL,
+	"unlisted_since" timestamp with time zone,
+	CONSTRAINT "photos_pkey" PRIMARY KEY("user_id","kind","record_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "products" (
 	"id" text PRIMARY KEY NOT NULL,
 	"gtin" text NOT NULL,
@@ -282,6 +292,7 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "orders" ADD CONSTRAINT "orders_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_pharmacy_id_pharmacies_id_fk" FOREIGN KEY ("pharmacy_id") REFERENCES "public"."pharmacies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pharmacies" ADD CONSTRAINT "pharmacies_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "acknowledgements" ADD CONSTRAINT "acknowledgements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cabinet_items" ADD CONSTRAINT "cabinet_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "doses" ADD CONSTRAINT "doses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -296,6 +307,7 @@ CREATE INDEX "offers_by_product" ON "offers" USING btree ("product_id","kopecks"
 CREATE INDEX "reservations_by_product" ON "reservations" USING btree ("product_id","pharmacy_id");--> statement-breakpoint
 CREATE INDEX "orders_by_partner" ON "orders" USING btree ("partner_id","state","number");--> statement-breakpoint
 CREATE INDEX "orders_by_deadline" ON "orders" USING btree ("deadline") WHERE "orders"."deadline" is not null;--> statement-breakpoint
+CREATE INDEX "photos_unlisted" ON "photos" USING btree ("unlisted_since") WHERE "photos"."unlisted_since" is not null;--> statement-breakpoint
 CREATE INDEX "products_gtin" ON "products" USING btree ("gtin");--> statement-breakpoint
 CREATE INDEX "acknowledgements_revision" ON "acknowledgements" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "cabinet_items_revision" ON "cabinet_items" USING btree ("user_id","revision");--> statement-breakpoint

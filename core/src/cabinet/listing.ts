@@ -39,14 +39,15 @@ export function matchesCabinetFilter({ expiry, supply }: ItemStanding, filter: C
   return filter === 'low' ? supply !== 'enough' : expiry === filter
 }
 
-export function matchesCabinetSearch(item: CabinetItem, query: string): boolean {
-  const text = plainWording(
-    [item.customName, item.productName, item.inn, item.strength, item.batch, item.note].join(' '),
-  )
+export function holdsEveryWord(fields: readonly (string | undefined)[], query: string): boolean {
+  const text = plainWording(fields.join(' '))
   return plainWording(query)
     .split(/\s+/)
     .every(word => text.includes(word))
 }
+
+export const matchesCabinetSearch = (item: CabinetItem, query: string): boolean =>
+  holdsEveryWord([item.customName, item.productName, item.inn, item.strength, item.batch, item.note], query)
 
 const ascending = <Key extends string | number>(one: Key, other: Key) => Number(one > other) - Number(one < other)
 const shareLeft = ({ item, remaining }: ItemStanding) => remaining / (item.packQty || item.counted || 1)

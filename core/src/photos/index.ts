@@ -1,1 +1,5 @@
-export {}
+export * from './image-header'
+export * from './prescription-form'
+export * from './prescriptions'
+export * from './refs'
+export * from './room'

@@ -1,5 +1,6 @@
 import { RECORD_KINDS } from '@sklyanka/core'
 import { sql } from 'drizzle-orm'
+import { photoForm, smallJpeg } from '../../../test/support/pictures'
 import { SAMPLE_RECORDS } from '../../../test/support/record-samples'
 import { startTestServer, type SignedInClient, type TestServer } from '../../../test/support/server'
 import { issueCode } from './codes'
@@ -54,6 +55,7 @@ const checkPack = (phone: SignedInClient) => phone.get('/checks?gtin=46000000000
 async function signInWithData() {
   const phone = await server.signIn()
   for (const kind of RECORD_KINDS) await phone.put(`/${kind}`, { items: [SAMPLE_RECORDS[kind]] })
+  await phone.post('/prescriptions/paper/photos', photoForm('photo', await smallJpeg()))
   await checkPack(phone)
   await issueCode(server.context, phone.user.authId, '192.0.2.1', async () => {})
   await server.runJobs()
@@ -64,7 +66,9 @@ describe('deleting an account', () => {
   it("leaves no trace of the user in any table, and leaves other users' rows", async () => {
     const [leaving, staying] = [await signInWithData(), await signInWithData()]
     const tablesInUse = await tablesMentioning(leaving)
-    expect(tablesInUse).toEqual(expect.arrayContaining(['users', 'sessions', 'sign_in_codes', 'checks', 'doses']))
+    expect(tablesInUse).toEqual(
+      expect.arrayContaining(['users', 'sessions', 'sign_in_codes', 'checks', 'doses', 'photos']),
+    )
 
     // This check is still in the write buffer when the account goes.
     await checkPack(leaving)

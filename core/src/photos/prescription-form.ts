@@ -1,0 +1,47 @@
+import { z } from 'zod'
+import { noteSchema, type Prescription } from '../records'
+import type { Day } from '../time'
+
+export type PrescriptionFormFault = 'photos' | 'title' | 'text' | 'validUntil'
+
+/** The terms that Russian prescription forms offer. */
+export const PRESCRIPTION_TERM_DAYS = [15, 30, 60, 90, 365] as const
+
+/** A prescription as the person enters it. An empty text stands for none. */
+export function prescriptionFormSchema(wordFault: (fault: PrescriptionFormFault) => string) {
+  const text = z.string().refine(typed => noteSchema.safeParse(typed).success, wordFault('text'))
+  return z
+    .object({
+      photoPaths: z.array(z.string()).min(1, wordFault('photos')),
+      title: text.refine(typed => typed.trim(), wordFault('title')),
+      personId: z.string(),
+      doctorSpecialty: text,
+      issuedOn: z.string(),
+      validUntil: z.string(),
+      note: text,
+    })
+    .refine(({ issuedOn, validUntil }) => !validUntil || validUntil >= issuedOn, {
+      path: ['validUntil'],
+      error: wordFault('validUntil'),
+    })
+}
+export type PrescriptionFormValues = z.infer<ReturnType<typeof prescriptionFormSchema>>
+
+export const prescriptionFormValuesOf = (saved: Prescription | undefined, today: Day): PrescriptionFormValues => ({
+  photoPaths: saved?.photoPaths ?? [],
+  title: saved?.title ?? '',
+  personId: saved?.personId ?? '',
+  doctorSpecialty: saved?.doctorSpecialty ?? '',
+  issuedOn: saved?.issuedOn ?? today,
+  validUntil: saved?.validUntil ?? '',
+  note: saved?.note ?? '',
+})
+
+export const prescriptionFromForm = (values: PrescriptionFormValues): Omit<Prescription, 'id' | 'updatedAt'> => ({
+  ...values,
+  title: values.title.trim(),
+  personId: values.personId || undefined,
+  doctorSpecialty: values.doctorSpecialty.trim() || undefined,
+  validUntil: values.validUntil || undefined,
+  note: values.note.trim() || undefined,
+})

@@ -1,0 +1,82 @@
+import { MAX_PHOTO_BYTES, recordIdSchema } from '@sklyanka/core'
+import { sum } from 'es-toolkit'
+import type { Request, Response } from 'express'
+import multer, { type StorageEngine } from 'multer'
+import { type Context, perContext } from '../context'
+import { ApiError, invalidRequest, tooLarge, tooManyRequests } from '../http'
+
+const MAX_BODY_BYTES = MAX_PHOTO_BYTES + 16 * 1024
+const MAX_BYTES_HELD_PER_USER = 3 * MAX_BODY_BYTES
+const MAX_BYTES_HELD = 8 * MAX_BODY_BYTES
+
+/** Bytes of uploads in memory, by user. What has arrived counts, so a stalled upload takes up no room. */
+const bytesHeldOf = perContext(() => new Map<string, number>())
+
+const malformed = () => invalidRequest('Send a multipart form with the field "id" and one file, "photo".')
+
+const collectInto = (chunks: Buffer[]): StorageEngine => ({
+  _handleFile: (_request, { stream }, done) => stream.on('data', chunk => chunks.push(chunk)).on('end', () => done()),
+  _removeFile: (_request, _file, done) => done(null),
+})
+
+/** Multer has a size limit too, but reads the whole of an oversize body before it says so. */
+function readForm(request: Request, response: Response, countBytes: (bytes: number) => ApiError | undefined) {
+  const chunks: Buffer[] = []
+  const limits = { files: 1, fields: 8, fieldSize: 1024, fieldNameSize: 32 }
+  return new Promise<Buffer>((resolve, reject) => {
+    function refuse(error: ApiError) {
+      request.off('data', handleChunk).unpipe().resume()
+      chunks.length = 0
+      reject(error)
+    }
+    function handleChunk(chunk: Buffer) {
+      const refusal = countBytes(chunk.length)
+      if (refusal) refuse(refusal)
+    }
+    if (request.destroyed) return refuse(malformed())
+    multer({ storage: collectInto(chunks), limits }).single('photo')(request, response, error =>
+      error || !request.file ? refuse(malformed()) : resolve(Buffer.concat(chunks.splice(0))),
+    )
+    request.on('data', handleChunk)
+  })
+}
+
+/** The upload counts against the memory limits until `keep` has finished with it. */
+export async function receivePhoto<Result>(
+  {
+    context,
+    caller,
+    request,
+    response,
+  }: { context: Context; caller: { userId: string }; request: Request; response: Response },
+  keep: (id: string, bytes: Buffer) => Promise<Result>,
+) {
+  if (Number(request.headers['content-length']) > MAX_BODY_BYTES) throw tooLarge(MAX_PHOTO_BYTES)
+  const held = bytesHeldOf(context)
+  let received = 0
+
+  function hold(bytes: number) {
+    const ofUser = (held.get(caller.userId) ?? 0) + bytes
+    if (ofUser > 0) held.set(caller.userId, ofUser)
+    else held.delete(caller.userId)
+    received += bytes
+    return ofUser
+  }
+
+  function countBytes(bytes: number) {
+    const ofUser = hold(bytes)
+    if (received > MAX_BODY_BYTES) return tooLarge(MAX_PHOTO_BYTES)
+    if (ofUser > MAX_BYTES_HELD_PER_USER) return tooManyRequests(0)
+    if (sum([...held.values()]) <= MAX_BYTES_HELD) return undefined
+    return new ApiError(503, 'unavailable', 'Too many photos are arriving. Try again shortly.', { retryAfter: 5 })
+  }
+
+  try {
+    const bytes = await readForm(request, response, countBytes)
+    const id = recordIdSchema.safeParse(request.body.id).data
+    if (!id) throw malformed()
+    return await keep(id, bytes)
+  } finally {
+    hold(-received)
+  }
+}

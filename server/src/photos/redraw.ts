@@ -1,0 +1,45 @@
+import { isJpegOrPng, MAX_PHOTO_SIDE } from '@sklyanka/core'
+import { once, Semaphore } from 'es-toolkit'
+import { ApiError } from '../http'
+
+const MAX_SIDE = 12_000
+const MAX_MEGAPIXELS = 52
+/** A progressive JPEG or an interlaced PNG is decoded whole, not a few lines at a time. */
+const MAX_PROGRESSIVE_MEGAPIXELS = 13
+const JPEG_QUALITY = 85
+
+const decoders = new Semaphore(2)
+
+/** Loaded with the first photo, so that commands which handle none start without it. */
+const loadSharp = once(async () => {
+  const { default: sharp } = await import('sharp')
+  sharp.cache(false)
+  return sharp
+})
+
+function refuseAsNoImage(): never {
+  throw new ApiError(415, 'not_an_image', 'The file is not a whole JPEG or PNG image.')
+}
+
+/** Only the pixels are carried over, upright, so metadata and anything else hidden in the file stay behind. */
+export async function redrawPhoto(bytes: Buffer) {
+  // Checked here so that none of sharp's other decoders sees an upload.
+  if (!isJpegOrPng(bytes)) refuseAsNoImage()
+  // Some phones' cameras write JPEGs that draw well with warnings. The pixels are limited below, with a clearer refusal.
+  const image = (await loadSharp())(bytes, { failOn: 'error', limitInputPixels: false })
+
+  const { width, height, isProgressive } = await image.metadata().catch(refuseAsNoImage)
+  const megapixels = isProgressive ? MAX_PROGRESSIVE_MEGAPIXELS : MAX_MEGAPIXELS
+  if (width * height > megapixels * 1e6 || Math.max(width, height) > MAX_SIDE)
+    throw new ApiError(413, 'too_large', `The image has over ${megapixels} megapixels or a side over ${MAX_SIDE}.`)
+
+  await decoders.acquire()
+  return image
+    .autoOrient()
+    .resize(MAX_PHOTO_SIDE, MAX_PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer()
+    .catch(refuseAsNoImage)
+    .finally(() => decoders.release())
+}
