@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { copyWithoutPhones } from '../partner-simulator'
 import { writeSampleCatalogue } from '../sample-data/catalogue'
+import { writeSampleMonographs } from '../sample-data/monographs'
 import { sampleDay } from '../sample-data/packs'
 
 type Command = (...args: string[]) => Promise<string>
@@ -12,11 +13,12 @@ async function importFile(command: Command, kind: string, file: string, ...optio
   console.log(`  ${kind}: ${stored.toLocaleString('en')} stored`)
 }
 
-/** The 350,000 batches are loaded once. The sample packs are dated from today, so they are loaded every time. */
+/** The 350,000 batches and the texts are loaded once. The sample packs are dated from today, so they are loaded every time. */
 export async function loadSampleData(command: Command, folder: string) {
   const loadedMark = join(folder, 'loaded')
   const { files, products } = await writeSampleCatalogue(folder, existsSync(loadedMark) ? { batches: 0 } : {})
   for (const [kind, file] of Object.entries(files)) await importFile(command, kind, file)
+  if (!existsSync(loadedMark)) await importFile(command, 'monographs', await writeSampleMonographs(folder, products))
   await writeFile(loadedMark, sampleDay(0))
   return products
 }

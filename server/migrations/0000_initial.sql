@@ -69,6 +69,14 @@ CREATE TABLE "installation" (
 	CONSTRAINT "installation_single_row" CHECK ("installation"."id")
 );
 --> statement-breakpoint
+CREATE TABLE "monograph_sections" (
+	"product_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"text" text NOT NULL,
+	"source_updated_at" date NOT NULL,
+	CONSTRAINT "monograph_sections_product_id_kind_pk" PRIMARY KEY("product_id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "offer_feeds" (
 	"pharmacy_id" integer PRIMARY KEY NOT NULL,
 	"serial" integer DEFAULT 1 NOT NULL,
@@ -287,6 +295,7 @@ CREATE TABLE "registry_rows" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checks" ADD CONSTRAINT "checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "monograph_sections" ADD CONSTRAINT "monograph_sections_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offer_feeds" ADD CONSTRAINT "offer_feeds_pharmacy_id_pharmacies_id_fk" FOREIGN KEY ("pharmacy_id") REFERENCES "public"."pharmacies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

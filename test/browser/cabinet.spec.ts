@@ -46,7 +46,6 @@ test('an empty cabinet asks for a scan, and takes a medicine typed offline', asy
 test('a typed name brings suggestions that fill the form', async ({ phone, page, backend }) => {
   const { button, field } = screenOf(page)
   await importSamplePacks(backend)
-  await page.route(/products\?q=/, route => route.fulfill({ json: { items: [bottle.product] } }))
   await phone.go('ItemEdit')
   await field('Name').fill('бронх')
   await button(/Бронхолея/).click()

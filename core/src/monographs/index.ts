@@ -1,1 +1,5 @@
+export * from './keeping'
+export * from './matching'
+export * from './read-summary'
 export * from './schema'
+export { dosageCoversUsage, paragraphsOf } from './summary-outline'

@@ -8,7 +8,7 @@ export type SectionKind = (typeof SECTION_KINDS)[number]
 export const monographSectionSchema = z.object({
   productId: z.string(),
   kind: z.enum(SECTION_KINDS),
-  /** Plain text. A line that starts with `## ` is a subheading. */
+  /** Plain text, with an empty line between paragraphs. */
   text: z.string(),
   sourceUpdatedAt: daySchema,
 })

@@ -19,7 +19,7 @@ const VAGUE_INGREDIENTS = /прочие|поливитамин|гомеопат|
 const nameKeyOf = (text: string) => searchWordsOf(text).join('')
 
 /** The same for any order, salt or spelling of the same substances. Empty where they are unknown. */
-const compositionKeyOf = (inn: string) =>
+export const compositionKeyOf = (inn: string) =>
   (VAGUE_INGREDIENTS.test(inn) ? [] : splitIngredients(inn))
     .map(({ key }) => key)
     .sort()

@@ -1,4 +1,7 @@
 import type { Domain } from '../domain'
 import { searchRoutes } from './routes'
 
+export { currentIndex } from './current-index'
+export { aboutProduct, requireProduct } from './product-route'
+
 export const searchDomain: Domain = { routes: searchRoutes }

@@ -1,1 +1,7 @@
-export function startReferenceServices() {}
+import { startSavingMonographs } from '@/entities/monograph'
+import { startTickingCollected } from '@/features/plan-purchases'
+
+export function startReferenceServices() {
+  startSavingMonographs()
+  startTickingCollected()
+}

@@ -3,6 +3,7 @@ import { fakeChecks } from './checks'
 import { answer, type FakeRequest, type FakeRoutes } from './frame'
 import { fakePharmacies } from './pharmacies'
 import { fakeRecords } from './records'
+import { fakeReference } from './reference'
 
 export { routeThroughFake } from './axios-adapter'
 
@@ -11,7 +12,13 @@ export function createFakeServer(now: () => number = () => Date.now()) {
   const accounts = fakeAccounts(now)
   const records = fakeRecords(accounts, now)
   const checks = fakeChecks()
-  const areas = { accounts, records, checks, pharmacies: fakePharmacies(accounts, records, now) }
+  const areas = {
+    accounts,
+    records,
+    checks,
+    reference: fakeReference(checks),
+    pharmacies: fakePharmacies(accounts, records, now),
+  }
 
   const routes: FakeRoutes = Object.assign({}, ...Object.values(areas).map(area => area.routes))
   return { ...areas, handle: (request: FakeRequest) => answer(routes, request) }

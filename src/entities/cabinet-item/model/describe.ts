@@ -9,3 +9,6 @@ export const describeMedicine = ({ strength, form, formName }: Pick<MedicineFact
 /** Enough to tell a product from its namesakes. */
 export const describeProduct = (product: Product) =>
   compact([describeMedicine(product), format.amount(product.packQty, product.unit), product.manufacturer]).join(' · ')
+
+/** The 13 digits under the stripes. */
+export const printedBarcode = ({ gtin }: Product) => gtin.replace(/^0/, '')

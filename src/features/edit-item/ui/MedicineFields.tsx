@@ -1,14 +1,14 @@
 import { DOSAGE_FORMS, type DosageForm, MAX_NAME_LENGTH, type Product, readGtin, USUAL_UNITS } from '@sklyanka/core'
-import { compact, pick, uniqBy } from 'es-toolkit'
+import { compact, pick } from 'es-toolkit'
 import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { Keyboard } from 'react-native'
-import { describeMedicine, describeProduct, formIcons } from '@/entities/cabinet-item'
+import { describeMedicine, formIcons } from '@/entities/cabinet-item'
 import { useBarcodeLookup } from '@/entities/verdict'
+import { MedicineSuggestions } from '@/features/find-medicine'
 import { useFormat, useT } from '@/shared/i18n'
-import { Card, FormTextField, IconButton, MenuRow, Row, RowLabel, SelectField, Text } from '@/shared/ui'
+import { Card, FormTextField, IconButton, Row, RowLabel, SelectField } from '@/shared/ui'
 import { formValuesOfProduct, type ItemEditor } from '../model/use-item-form'
-import { useSuggestions } from '../model/use-suggestions'
 
 const UNLINKED = { productId: '', productName: '', inn: '', manufacturer: '', formName: '', strength: '' }
 const PRODUCT_FIELDS = Object.keys(UNLINKED) as (keyof typeof UNLINKED)[]
@@ -19,11 +19,9 @@ export function MedicineFields({ form: { control, getValues }, before, source, i
   const format = useFormat()
   const values = useWatch({ control })
   const [typedName, setTypedName] = useState('')
-  const byName = useSuggestions(values.productId ? '' : typedName)
   // A pack that was added offline has a barcode and no product yet.
   const byBarcode =
     useBarcodeLookup(values.productId || !values.gtin ? undefined : readGtin(before.gtin)).data?.items ?? []
-  const suggestions = uniqBy([...byBarcode, ...byName], ({ id }) => id)
   const isUncounted = isNew && !values.remaining
 
   function handlePick(product: Product) {
@@ -54,23 +52,7 @@ export function MedicineFields({ form: { control, getValues }, before, source, i
         autoCorrect={false}
         onChangeText={setTypedName}
       />
-      {suggestions.length > 0 && (
-        <Card role='group' aria-label={t('cabinet.item.suggestions')}>
-          <Text variant='label' tone='secondary'>
-            {t('cabinet.item.suggestions')}
-          </Text>
-          {suggestions.map(product => (
-            <MenuRow
-              key={product.id}
-              ruled={false}
-              icon={formIcons[product.form]}
-              title={product.tradeName}
-              hint={describeProduct(product)}
-              onPress={() => handlePick(product)}
-            />
-          ))}
-        </Card>
-      )}
+      <MedicineSuggestions query={values.productId ? '' : typedName} known={byBarcode} onPick={handlePick} />
       {values.productId ? (
         <Card>
           <Row>

@@ -1,5 +1,6 @@
 import type { Product } from '@sklyanka/core'
 import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { useT } from '@/shared/i18n'
 import { AlertCard, Disclaimer, EmptyState, ListScreen, LoadingState, SearchField } from '@/shared/ui'
 import { isSearchable, useMedicineSearch } from '../api/catalogue'
@@ -42,6 +43,7 @@ export function MedicineSearch({ query, onQueryChange, onPick, idle, fallback, a
     <>
       <ListScreen
         gap={0}
+        contentContainerStyle={styles.list}
         automaticallyAdjustKeyboardInsets
         top={
           <SearchField
@@ -67,3 +69,5 @@ export function MedicineSearch({ query, onQueryChange, onPick, idle, fallback, a
     </>
   )
 }
+
+const styles = StyleSheet.create({ list: { paddingTop: 0 } })

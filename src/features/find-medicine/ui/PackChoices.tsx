@@ -1,7 +1,7 @@
 import { groupByPresentation, type Product } from '@sklyanka/core'
 import { compact, uniq } from 'es-toolkit'
 import { useMemo, useState } from 'react'
-import { describeMedicine, formIcons } from '@/entities/cabinet-item'
+import { describeMedicine, formIcons, printedBarcode } from '@/entities/cabinet-item'
 import { format, useT } from '@/shared/i18n'
 import { Button, LoadingState, MenuRow, Row, RowLabel, Stack, Text } from '@/shared/ui'
 import { usePacksOf } from '../api/catalogue'
@@ -64,7 +64,7 @@ export function PackChoices({ productId, onPick }: PackChoicesProps) {
         <MenuRow
           key={pack.id}
           title={sizeOf(pack)}
-          hint={compact([pack.manufacturer, pack.country, hasTwin(pack) && pack.gtin.replace(/^0/, '')]).join(' · ')}
+          hint={compact([pack.manufacturer, pack.country, hasTwin(pack) && printedBarcode(pack)]).join(' · ')}
           onPress={() => onPick(pack)}
         />
       ))}

@@ -1,4 +1,5 @@
 export type ReferenceRoutes = {
   Reference: { query?: string } | undefined
   Monograph: { productId: string }
+  Purchases: undefined
 }

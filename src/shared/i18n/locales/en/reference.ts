@@ -5,8 +5,8 @@ export const reference = {
     label: 'Trade name or active ingredient',
     nothing: 'Try the first few letters, or the active ingredient printed on the pack.',
     approximate: 'No exact match. These names are close, so check yours against the pack.',
-    packs_one: '{{count}} pack',
-    packs_other: '{{count}} packs',
+    packs_one: '{{count}} option',
+    packs_other: '{{count}} options',
   },
   pick: { presentation: 'Choose a strength and form', pack: 'Choose a pack', change: 'Change' },
   start: {
@@ -16,7 +16,8 @@ export const reference = {
     recent: 'Recently viewed',
     cabinet: 'In your cabinet',
     saved: 'Saved on this phone',
-    cleared: 'The list is cleared',
+    savedAlike: 'Similar names saved on this phone',
+    clear: { title: 'Clear recently viewed?', message: 'Only the medicines in your cabinet will still open offline.' },
   },
   entry: {
     title: 'About the medicine',
@@ -41,18 +42,18 @@ export const reference = {
       contraindications:
         'That does not mean there are none. Read the leaflet in the pack, or ask a doctor or pharmacist.',
     },
-    savedCopy: 'A copy saved on {{day}}. It could not be checked for updates.',
+    savedCopy: 'Saved on {{day}}. This copy could not be checked for updates.',
     notSaved: 'This entry is not saved on the phone yet. Once opened, it can be read offline.',
     unknown: {
       title: 'This medicine is not in the reference',
       hint: 'Try to find it by its name or active ingredient.',
     },
     findInPharmacies: 'Find in pharmacies',
-    addToList: 'Add to shopping list',
   },
   analogues: {
     title: 'Same active ingredient',
     hint: 'Strength and form may differ. Ask a doctor or pharmacist before replacing a medicine.',
+    offline: 'They will be listed once you are online.',
     none: 'The reference has no other medicine with this ingredient.',
   },
 }

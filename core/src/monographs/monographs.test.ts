@@ -1,0 +1,104 @@
+import { sumBy } from 'es-toolkit'
+import fc from 'fast-check'
+import { VELORAN, VELORAN_SUMMARY } from '../../../test/support/reference-samples'
+import { monographsToKeep } from './keeping'
+import { summaryMismatchOf } from './matching'
+import { type ProductSummary, readProductSummary } from './read-summary'
+import { paragraphsOf, SUMMARY_OUTLINE } from './summary-outline'
+
+const read = (text: string) => readProductSummary(text) as ProductSummary
+const textsOf = (text: string) => Object.fromEntries(read(text).sections.map(section => [section.kind, section.text]))
+
+describe('a product summary', () => {
+  it('is split at its headings, and not at numbered steps or cross-references', () => {
+    const { composition = '', dosage, contraindications, instructions } = textsOf(VELORAN_SUMMARY)
+    expect(dosage).toBe('Способ применения:\n1. Достаньте таблетку.\n2. Запейте водой.')
+    expect(contraindications).toMatch(/^Возраст до 12 лет.*применении\)\.\nБеременность\.$/s)
+    expect(instructions).toMatch(/^4\.1\. Показания к применению\n\nВымышленное.*Не дольше пяти дней\.$/s)
+    expect(paragraphsOf(composition)).toEqual([
+      { text: expect.stringMatching(/в разделе\n6\.1\.$/), isSubheading: false },
+      { text: '6.1. Перечень вспомогательных веществ', isSubheading: true },
+      { text: 'Образцоза.', isSubheading: false },
+    ])
+  })
+
+  it('gives its date, and the sections on safety that it lacks', () => {
+    expect(read(VELORAN_SUMMARY)).toMatchObject({
+      revisedOn: '2025-03-24',
+      missingSafetySections: ['4.5', '4.6', '4.8', '4.9'],
+    })
+    expect(read(`${VELORAN_SUMMARY}\n10. ДАТА ПЕРЕСМОТРА ТЕКСТА\n5 мая 2025 г.`).revisedOn).toBe('2025-05-05')
+  })
+
+  it('is refused when it holds two summaries, or none', () => {
+    expect(read(VELORAN_SUMMARY.repeat(2))).toMatchObject({ error: 'repeated_section', number: '1' })
+    expect(read('gtin,kind,text')).toEqual({ error: 'no_sections' })
+  })
+
+  it('puts every text under its own tab, however the headings are typed', () => {
+    const anyStyle = fc.constantFrom<(number: string, title: string) => string>(
+      (number, title) => `### ${number}. ${title}\n`,
+      (number, title) => `**${number}. ${title}**\r\n\r\n`,
+      (number, title) => `  ${number}\u00a0${title.toUpperCase()}:\r`,
+      (number, title) => `${number}.\n\n${title}\n`,
+      (number, title) => `${number}.\t${title} `,
+    )
+    fc.assert(
+      fc.property(fc.subarray([...SUMMARY_OUTLINE.values()], { minLength: 8 }), fc.gen(), (entries, generate) => {
+        const parts = entries.map(
+          ({ number, title }) => `${generate(() => anyStyle)(number, title)}Текст <${number}>.\n`,
+        )
+        const texts = textsOf(parts.join(''))
+        for (const { number, kind } of entries)
+          expect(Object.keys(texts).filter(tab => texts[tab]?.includes(`Текст <${number}>.`))).toEqual(
+            kind ? [kind] : [],
+          )
+      }),
+    )
+  })
+
+  it.each([
+    [{}, undefined],
+    [{ strength: '0,2 г', formName: 'таблетки, покрытые оболочкой' }, undefined],
+    [VELORAN.stronger, 'presentation'],
+    [VELORAN.syrup, 'presentation'],
+    [{ tradeName: 'Долнефен' }, 'name'],
+    [{ tradeName: 'Кардовель', inn: 'Дорвеприл' }, 'medicine'],
+  ])('is compared with the product that it is given for (%#)', (change, mismatch) => {
+    for (const subject of ['Велоран, 200 мг, таблетки.', 'Велоран® 200 мг таблетки', 'Велоран, таблетки, 200 мг'])
+      expect(
+        summaryMismatchOf({ ...read(VELORAN_SUMMARY), subjects: [subject] }, { ...VELORAN.tablets, ...change }),
+      ).toBe(mismatch)
+  })
+})
+
+describe('the saved monographs', () => {
+  const limits = { viewed: 2, atHome: 2, characters: 100 }
+  const entry = (id: string, viewedAt?: number, characters = 10) => ({
+    product: { ...VELORAN.tablets, id },
+    savedAt: 0,
+    viewedAt,
+    characters,
+  })
+
+  it("are the cabinet's and the latest viewed", () => {
+    const saved = [entry('home', 1), entry('thrown out'), entry('old', 2), entry('newest', 4), entry('new', 3)]
+    const kept = monographsToKeep(saved, new Set(['home']), limits)
+    expect(kept.map(({ product }) => product.id)).toEqual(['home', 'newest', 'new'])
+  })
+
+  it('never outgrow their limits', () => {
+    const anyEntry = fc.tuple(fc.option(fc.nat(), { nil: undefined }), fc.nat(70))
+    fc.assert(
+      fc.property(fc.array(anyEntry), fc.array(fc.nat(9).map(String)), (entries, atHome) => {
+        const kept = monographsToKeep(
+          entries.map((facts, id) => entry(String(id), ...facts)),
+          new Set(atHome),
+          limits,
+        )
+        expect(kept.length).toBeLessThanOrEqual(limits.viewed + limits.atHome)
+        expect(sumBy(kept, ({ characters }) => characters)).toBeLessThanOrEqual(limits.characters)
+      }),
+    )
+  })
+})

@@ -1,0 +1,68 @@
+import { sumBy } from 'es-toolkit'
+import { isLowStock, isSameMedicine, plainWording } from '../cabinet'
+import { type CabinetItem, MAX_PURCHASE_PACKS, type Purchase } from '../records'
+import { findShortages, type Shelf, sparePacksOf } from '../safety'
+import type { DoseSources } from '../schedules'
+import { type Day, DAY_MS, type Moment } from '../time'
+
+/** A ticked line left on the list for longer says nothing about what is at home. */
+const TIME_TO_UNPACK_MS = 3 * DAY_MS
+
+export interface PurchaseSuggestion {
+  item: CabinetItem
+  packs: number
+  /** What is left of the medicine, spare packs included. */
+  available: number
+  /** Set where a schedule uses it up within a week. */
+  runsOutOn?: Day
+}
+
+function lowOnStock(shelf: Shelf): PurchaseSuggestion[] {
+  const leftOf = (item: CabinetItem) => shelf.stock.get(item.id) ?? item.counted
+  return shelf.items
+    .filter(item => isLowStock(item, leftOf(item)))
+    .map(item => ({ item, packs: 1, available: sumBy([item, ...sparePacksOf(item, shelf)], leftOf) }))
+    .filter(({ item, available }) => isLowStock(item, available))
+}
+
+/** Each medicine that is running out or low and is not on the list yet, the most urgent first. */
+export function suggestPurchases(sources: DoseSources, shelf: Shelf, moment: Moment, list: readonly Purchase[]) {
+  const current = list.filter(line => !line.bought || moment.now - Date.parse(line.updatedAt) < TIME_TO_UNPACK_MS)
+  const listed = shelf.items.filter(item =>
+    current.some(({ itemId, productId }) => itemId === item.id || (productId && productId === item.productId)),
+  )
+  const suggestions: PurchaseSuggestion[] = []
+  for (const { item, packs, available, runsOutOn } of [
+    ...findShortages(sources, shelf, moment),
+    ...lowOnStock(shelf),
+  ]) {
+    if (listed.some(other => other === item || isSameMedicine(other, item))) continue
+    const same = suggestions.find(other => isSameMedicine(other.item, item))
+    if (!same) suggestions.push({ item, packs: Math.max(1, packs), available, runsOutOn })
+    // Two people may each take it from a pack of their own.
+    else if (runsOutOn) same.packs = Math.min(MAX_PURCHASE_PACKS, same.packs + packs)
+  }
+  return suggestions
+}
+
+type Wanted = Pick<Purchase, 'name' | 'details' | 'productId'>
+
+export const isSamePurchase = (one: Wanted, other: Wanted): boolean =>
+  one.productId === other.productId &&
+  (one.productId !== undefined ||
+    (plainWording(one.name) === plainWording(other.name) && one.details === other.details))
+
+/** Open lines whose product has since come home with a collected order. Counting an old pack anew is not that. */
+export const purchasesCollected = (list: readonly Purchase[], items: readonly CabinetItem[]): Purchase[] =>
+  list.filter(
+    line =>
+      !line.bought &&
+      line.productId &&
+      items.some(
+        ({ source, productId, counted, countedAt, packQty = 0 }) =>
+          source === 'order' &&
+          productId === line.productId &&
+          counted >= packQty &&
+          Date.parse(countedAt) > Date.parse(line.updatedAt),
+      ),
+  )

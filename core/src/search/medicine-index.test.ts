@@ -1,0 +1,158 @@
+import { chunk, range, uniq } from 'es-toolkit'
+import fc from 'fast-check'
+import { inventProducts } from '../../../dev/sample-data/invented-products'
+import { seededRandom } from '../../../dev/sample-data/random'
+import { listingOf } from '../../../test/support/product-listings'
+import { type Product, readDosageForm } from '../products'
+import { MedicineIndex } from './medicine-index'
+import { groupByPresentation } from './presentation'
+
+let made = 0
+const product = (tradeName: string, inn = '', strength = '200 мг', formName = 'таблетки'): Product => ({
+  ...listingOf({ tradeName, inn, strength, formName, form: readDosageForm(formName) }),
+  id: String(++made),
+})
+const indexOf = (...products: Product[]) => new MedicineIndex().add(products)
+const namesFound = (index: MedicineIndex, query: string) =>
+  index.search(query).medicines.map(found => found.product.tradeName)
+
+describe('search', () => {
+  const index = indexOf(
+    product('Ибупрофен', 'Ибупрофен'),
+    product('Нурофен®', 'Ибупрофен'),
+    product('Нурофен', 'Ибупрофен', '5%', 'гель'),
+    product('НУРОФЕН', 'Ибупрофен', '0,4 г'),
+    product('Нурофен форте', 'Ибупрофен', '400 мг'),
+    product('Нурофет', 'Другое'),
+    product('Зелёнка', 'Бриллиантовый зелёный'),
+    product('Сульцеф', 'Цефоперазон+[Сульбактам]'),
+    product('Aspirin'),
+  )
+
+  it.each([
+    ['ибу', 'Ибупрофен'],
+    ['зеленка', 'Зелёнка'],
+    ['зеле\u0308нка', 'Зелёнка'],
+    ['бриллиантовый зеленый', 'Зелёнка'],
+    ['сульбактам', 'Сульцеф'],
+    ['Cульцeф', 'Сульцеф'],
+    ['b,eghjaty', 'Ибупрофен'],
+    ['аспирин', 'Aspirin'],
+    ['фызшкшт', 'Aspirin'],
+  ])('reads "%s" as %s', (query, name) => {
+    expect(namesFound(index, query)[0]).toBe(name)
+  })
+
+  it('lists the exact name, then longer ones, and no look-alike', () => {
+    expect(namesFound(index, 'Нурофен')).toEqual(['Нурофен', 'Нурофен форте'])
+  })
+
+  it('says when it had to guess', () => {
+    const queries = ['нурофен', 'nurofen', 'yehjaty', 'нурафен', 'нурофен свечи']
+    expect(queries.map(query => index.search(query).isApproximate)).toEqual([false, false, false, true, true])
+  })
+
+  it.each([
+    ['нурофен 400 мг', '0,4 г'],
+    ['нурофен400', '0,4 г'],
+    ['nurofen 0.2 g', '200 мг'],
+    ['нурофен гель', '5%'],
+    ['yehjaty 0,4', '0,4 г'],
+  ])('puts first the pack that "%s" asks for', (query, strength) => {
+    expect(index.search(query).items[0]?.strength).toBe(strength)
+  })
+
+  it("never lets one medicine's packs crowd out the others", () => {
+    const packs = range(300).map(() => product('Глюкоза'))
+    const { items, medicines } = indexOf(...packs, product('Глюкоза', '', '40%'), product('Глюкофаж')).search('глюк')
+    expect(medicines).toMatchObject([{ packCount: 301, strengths: ['40%', '200 мг'] }, { packCount: 1 }])
+    expect(uniq(items.map(item => `${item.tradeName} ${item.strength}`))).toHaveLength(3)
+    expect(items).toHaveLength(11)
+  })
+})
+
+describe('search in an invented catalogue', () => {
+  const products = inventProducts(2000, seededRandom(5))
+  const index = indexOf(...products)
+  const anyProduct = fc.nat(products.length - 1).map(place => products[place] as Product)
+
+  it('puts any exact name first, whatever its case and padding', () => {
+    fc.assert(
+      fc.property(anyProduct, ({ tradeName }) => {
+        expect(namesFound(index, ` ${tradeName.toUpperCase()}® `)[0]).toBe(tradeName)
+      }),
+    )
+  })
+
+  it('gives the same medicines however the catalogue was ordered and split', () => {
+    const other = chunk([...products].reverse(), 300).reduce((grown, part) => grown.add(part), new MedicineIndex())
+    fc.assert(
+      fc.property(anyProduct, fc.integer({ min: 1, max: 12 }), ({ inn }, letters) => {
+        expect(namesFound(other, inn.slice(0, letters))).toEqual(namesFound(index, inn.slice(0, letters)))
+      }),
+    )
+  })
+
+  it('answers any text with a short list of distinct products', () => {
+    fc.assert(
+      fc.property(fc.oneof(fc.string({ unit: 'binary' }), fc.string({ maxLength: 500, size: 'max' })), query => {
+        const { items } = index.search(query)
+        expect(uniq(items).slice(0, 67)).toEqual(items)
+      }),
+    )
+  })
+})
+
+describe('analogues', () => {
+  it('are other names with the same ingredients and no more, in any order or salt', () => {
+    const [own, same] = [
+      product('Один', 'Амлодипин+Лизиноприл'),
+      product('Два', 'Лизиноприл+Амлодипина безилат', '5 мг'),
+    ]
+    const index = indexOf(own, product('Один', own.inn, '5 мг'), same, product('Три', 'Амлодипин'))
+    expect(index.analoguesOf(own).items).toEqual([same])
+  })
+
+  it.each(['', 'Парацетамол+прочие препараты'])('are not claimed for the ingredient "%s"', inn => {
+    const own = product('Один', inn)
+    const index = indexOf(own, product('Два', inn))
+    expect([index.analoguesOf(own).items, index.substitutesOf(own).items]).toEqual([[], []])
+  })
+
+  it('are substitutes only with the same salt, strength, form and release', () => {
+    const own = product('Один', 'Метопролола тартрат', '50 мг', 'таблетка')
+    const same = product('Два', 'МЕТОПРОЛОЛА ТАРТРАТ', '0,05г', 'таблетки, покрытые плёночной оболочкой')
+    const others = [
+      product('Три', 'Метопролола сукцинат', '50 мг'),
+      product('Три', own.inn, '50 мкг'),
+      product('Три', own.inn, '50 мг', 'капсулы'),
+      product('Три', own.inn, '50 мг', 'таблетки пролонгированного действия'),
+      product('Три', own.inn, '50 мг', 'таблетки, покрытые кишечнорастворимой оболочкой'),
+    ]
+    expect(indexOf(own, same, ...others).substitutesOf(own).items).toEqual([same])
+  })
+
+  it('are not substitutes where the figures may belong to other ingredients, or are missing', () => {
+    const [ordered, unknown] = [
+      product('Один', 'Амлодипин+Периндоприл', '5 мг+10 мг'),
+      product('Один', 'Панкреатин', ''),
+    ]
+    const index = indexOf(
+      ordered,
+      unknown,
+      product('Два', 'Периндоприл+Амлодипин', '5 мг+10 мг'),
+      product('Два', 'Панкреатин', ''),
+    )
+    expect([ordered, unknown].flatMap(own => index.substitutesOf(own).items)).toEqual([])
+  })
+})
+
+it('orders strengths by their amount, and keeps eye drops from nasal ones', () => {
+  const packs = [
+    product('А', '', '1%', 'капли назальные'),
+    product('А', '', '1%', 'капли глазные'),
+    ...['1 г', '50 мг', '500 мкг', '1000 мг'].map(strength => product('А', '', strength)),
+  ]
+  const strengths = groupByPresentation(packs).map(group => group.map(pack => pack.strength))
+  expect(strengths).toEqual([['500 мкг'], ['50 мг'], ['1 г', '1000 мг'], ['1%'], ['1%']])
+})

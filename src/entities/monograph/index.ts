@@ -1,0 +1,3 @@
+export { startSavingMonographs } from './model/save-for-cabinet'
+export { setViewedAt, useSavedMonographs } from './model/saved'
+export { useMonograph } from './model/use-monograph'

@@ -1,0 +1,27 @@
+import type { Purchase } from '@sklyanka/core'
+import { useState } from 'react'
+import { getRecord } from '@/shared/records'
+import { addToList, changeLine, type Wanted } from './changes'
+
+/** What is being typed: a new line, or a search for the product that a typed line means. */
+export function useEntry() {
+  const [{ text, matchedId }, setEntry] = useState<{ text: string; matchedId?: string }>({ text: '' })
+  const name = text.trim()
+
+  // The field is cleared at once, ready for the next line, and refilled if the save fails.
+  async function submit(wanted: Wanted = { name }) {
+    if (!wanted.name) return
+    const matched = getRecord('purchases', matchedId)
+    setEntry({ text: '' })
+    if (!(await (matched ? changeLine(matched, wanted) : addToList(wanted)))) setEntry({ text, matchedId })
+  }
+
+  return {
+    text,
+    name,
+    isMatching: matchedId !== undefined,
+    submit,
+    type: (typed: string) => setEntry({ text: typed, matchedId: typed ? matchedId : undefined }),
+    match: (line: Purchase) => setEntry({ text: line.name, matchedId: line.id }),
+  }
+}

@@ -1,0 +1,27 @@
+import type { Purchase } from '@sklyanka/core'
+import { useT } from '@/shared/i18n'
+import { navigate } from '@/shared/navigation'
+import { AlertCard, SectionTitle, Stack } from '@/shared/ui'
+import { removeLines } from '../model/changes'
+
+interface BoughtHeadingProps {
+  bought: Purchase[]
+}
+
+export function BoughtHeading({ bought }: BoughtHeadingProps) {
+  const t = useT()
+  return (
+    <Stack gap='sm'>
+      <SectionTitle
+        title={t('shopping.bought')}
+        action={{ label: t('common.clear'), onPress: () => void removeLines(bought) }}
+      />
+      <AlertCard
+        tone='green'
+        icon='barcode-scan'
+        message={t('shopping.scanBought')}
+        onPress={() => navigate('Scanner', { intent: 'add' })}
+      />
+    </Stack>
+  )
+}

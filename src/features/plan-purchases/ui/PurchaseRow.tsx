@@ -1,0 +1,63 @@
+import type { Purchase } from '@sklyanka/core'
+import { useT } from '@/shared/i18n'
+import { makeStyles } from '@/shared/theme'
+import { Badge, Icon, IconButton, Row, Stack, Text, Touchable } from '@/shared/ui'
+import { changeLine } from '../model/changes'
+
+interface PurchaseRowProps {
+  line: Purchase
+  onEdit: () => void
+}
+
+export function PurchaseRow({ line, onEdit }: PurchaseRowProps) {
+  const t = useT()
+  const styles = useStyles()
+  const { name, details, packs, bought } = line
+  return (
+    <Row gap='none' style={styles.row}>
+      <Touchable
+        role='checkbox'
+        aria-checked={bought}
+        onPress={() => changeLine(line, { bought: !bought })}
+        style={styles.tick}
+      >
+        <Icon name={bought ? 'check-circle' : 'circle-outline'} size={28} tone={bought ? 'green' : 'secondary'} />
+        <Stack grow gap='none'>
+          <Row wrap style={styles.title}>
+            <Text
+              variant='strong'
+              tone={bought ? 'secondary' : 'text'}
+              numberOfLines={3}
+              style={bought && styles.crossed}
+            >
+              {name}
+            </Text>
+            {packs > 1 && (
+              <Badge variant='tinted' tone={bought ? 'grey' : 'green'} label={t('shopping.packs', { count: packs })} />
+            )}
+          </Row>
+          {details ? (
+            <Text variant='small' tone='secondary' numberOfLines={4}>
+              {details}
+            </Text>
+          ) : null}
+        </Stack>
+      </Touchable>
+      <IconButton icon='dots-vertical' tone='grey' label={t('shopping.editNamed', { name })} onPress={() => onEdit()} />
+    </Row>
+  )
+}
+
+const useStyles = makeStyles(({ colors, sizes }) => ({
+  row: { borderBottomWidth: 1, borderColor: colors.border },
+  tick: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: sizes.largeButton,
+    paddingVertical: 12,
+  },
+  title: { rowGap: 0 },
+  crossed: { textDecorationLine: 'line-through' },
+}))

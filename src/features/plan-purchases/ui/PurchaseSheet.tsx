@@ -1,0 +1,53 @@
+import { MAX_PURCHASE_PACKS, type Purchase } from '@sklyanka/core'
+import { useT } from '@/shared/i18n'
+import { navigate } from '@/shared/navigation'
+import { MenuRow, Sheet, Stack, Stepper, Text } from '@/shared/ui'
+import { changeLine, removeLines } from '../model/changes'
+
+interface PurchaseSheetProps {
+  line: Purchase
+  /** Looks a typed line up in the catalogue. */
+  onMatch: () => void
+  onClose: () => void
+}
+
+export function PurchaseSheet({ line, onMatch, onClose }: PurchaseSheetProps) {
+  const t = useT()
+  const { productId } = line
+  const action = (run: () => unknown) => ({
+    ruled: false,
+    chevron: false,
+    onPress() {
+      onClose()
+      run()
+    },
+  })
+  return (
+    <Sheet visible title={line.name} onClose={onClose}>
+      {line.details ? <Text tone='secondary'>{line.details}</Text> : null}
+      <Stepper
+        label={t('shopping.howMany')}
+        value={line.packs}
+        max={MAX_PURCHASE_PACKS}
+        onChange={packs => changeLine(line, { packs })}
+      />
+      <Stack gap='none'>
+        {productId ? (
+          <MenuRow
+            icon='book-open-variant'
+            title={t('scan.result.reference')}
+            {...action(() => navigate('Monograph', { productId }))}
+          />
+        ) : (
+          <MenuRow icon='magnify' title={t('shopping.match')} {...action(onMatch)} />
+        )}
+        <MenuRow
+          icon='trash-can-outline'
+          tone='red'
+          title={t('shopping.remove')}
+          {...action(() => removeLines([line]))}
+        />
+      </Stack>
+    </Sheet>
+  )
+}

@@ -1,0 +1,1 @@
+export { MonographScreen } from './MonographScreen'

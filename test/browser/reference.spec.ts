@@ -1,0 +1,123 @@
+import type { Page } from '@playwright/test'
+import { batchCodeOf } from '../../dev/barcodes'
+import { SAMPLE_PACKS } from '../../dev/sample-data/packs'
+import { loadReference, VELORAN } from '../support/reference-samples'
+import { importSamplePacks, putInCabinet, screenOf } from './support/packs'
+import { expect, test } from './support/test'
+
+const { approved, bottle, unknownBatch, secondBrand } = SAMPLE_PACKS
+
+const referenceOf = (page: Page) => ({
+  ...screenOf(page),
+  search: (query: string) => page.getByRole('searchbox', { name: 'Trade name or active ingredient' }).fill(query),
+  openTab: (name: string) => page.getByRole('tab', { name }).click(),
+  group: (name: string) => page.getByRole('group', { name }),
+  panel: page.getByRole('tabpanel'),
+})
+
+test.beforeEach(async ({ backend, phone }) => {
+  await importSamplePacks(backend)
+  await loadReference(
+    backend,
+    Object.values(VELORAN),
+    Object.values(SAMPLE_PACKS).map(pack => pack.product),
+  )
+  await phone.open()
+})
+
+test('a guest searches in the wrong layout, picks a pack and reads every tab', async ({ phone, page }) => {
+  const { search, button, text, openTab, panel, group } = referenceOf(page)
+  await phone.go('Reference')
+  await search('щщщщщщ')
+  await expect(text('Nothing found')).toBeVisible()
+  await search('dtkfhfy')
+  await expect(text('No exact match')).toBeVisible()
+  await expect(text('Consult your doctor')).toBeInViewport()
+  await button(/Велоран.*4 options/).click()
+  await page.getByRole('dialog').getByRole('button', { name: '200 мг' }).click()
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^50\stablets/ })
+    .click()
+
+  await expect(panel).toContainText('Source updated 15 September 2025')
+  for (const [tab, words] of Object.entries({
+    Composition: /велопрофен, 200 мг/,
+    Dosage: /Взрослым.*Methods of use.*В одно и то же время/,
+    Contraindications: /Возраст до 12 лет/,
+    'Manufacturer and country': /Ясеньфарм.*Россия/,
+  })) {
+    await openTab(tab)
+    await expect(panel).toContainText(words)
+    await expect(text('Consult your doctor')).toBeInViewport()
+  }
+
+  await group('Same active ingredient').getByRole('button').click()
+  await expect(panel).toContainText('Долнефен показан')
+})
+
+test('a missing section says so, and another strength borrows no text', async ({ phone, page }) => {
+  const { openTab, panel, text } = referenceOf(page)
+  await phone.go('Monograph', { productId: unknownBatch.product.id })
+  await openTab('Contraindications')
+  await expect(panel).toContainText('That does not mean there are none')
+
+  await phone.go('Monograph', { productId: VELORAN.stronger.id })
+  await expect(text('400 мг · таблетки')).toBeVisible()
+  await expect(panel).toContainText('This section is not in the reference')
+
+  await phone.go('Monograph', { productId: 'none' })
+  await expect(text('This medicine is not in the reference')).toBeVisible()
+})
+
+test('an entry opened from Check Result can be found and read offline, unlike one never opened', async ({
+  phone,
+  page,
+  camera,
+}) => {
+  const { search, button, text, panel, group } = referenceOf(page)
+  await camera.show(batchCodeOf(approved))
+  await phone.go('Scanner')
+  await button('Open reference').click()
+  await expect(panel).toContainText('Велоран показан')
+
+  await phone.goOffline()
+  await phone.restart()
+  await phone.go('Reference')
+  await expect(group('Recently viewed')).toContainText('Велоран')
+  await search('велопроф')
+  await expect(text('Needs internet connection')).toBeVisible()
+  await group('Saved on this phone').getByRole('button').click()
+  await expect(panel).toContainText('Велоран показан')
+  await expect(text('could not be checked for updates')).toBeVisible()
+
+  await phone.go('Monograph', { productId: secondBrand.product.id })
+  await expect(text('Needs internet connection')).toBeVisible()
+  await phone.goOnline()
+  await expect(panel).toContainText('Долнефен показан')
+})
+
+test("a cabinet's medicine opens offline though never viewed, and is forgotten on sign-out", async ({
+  phone,
+  page,
+}) => {
+  const { button, text, panel, group } = referenceOf(page)
+  await phone.signIn()
+  const itemId = await putInCabinet(phone, bottle)
+  await phone.go('Reference')
+  await expect(group('In your cabinet')).toContainText('Бронхолея')
+
+  await phone.goOffline()
+  await phone.restart()
+  await phone.go('ItemEdit', { itemId })
+  await button('Open reference').click()
+  await expect(panel).toContainText('Бронхолея показан')
+
+  await page.route('**/monograph', route => route.abort())
+  await phone.goOnline()
+  await phone.call('endLogin')
+  await phone.restart()
+  await phone.signIn()
+  await phone.go('Monograph', { productId: bottle.product.id })
+  await expect(text('Needs internet connection')).toBeVisible()
+})
