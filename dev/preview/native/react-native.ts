@@ -7,6 +7,8 @@ export * from 'react-native-web'
 const { State } = web.TextInput
 Object.assign(State, { currentlyFocusedInput: () => State.currentlyFocusedField() })
 Object.assign(web.PixelRatio, { getFontScale: () => textScale })
+// Vite gives an imported file as a path, where Metro gives a number.
+Object.assign(web.Image, { resolveAssetSource: (path: string) => ({ uri: new URL(path, location.href).href }) })
 
 export const Text = withTextScale(web.Text)
 export const TextInput = Object.assign(withTextScale(web.TextInput), { State })

@@ -1,3 +1,4 @@
 export type HistoryRoutes = {
   History: undefined
+  DoctorReport: { personId?: string; days?: number } | undefined
 }

@@ -1,0 +1,57 @@
+import {
+  type AdherenceTrend,
+  type CalendarUnit,
+  type DayPeriod,
+  type DoseTally,
+  takenAtOf,
+  type TimelineEntry,
+} from '@sklyanka/core'
+import { upperFirst } from 'es-toolkit'
+import { wallClockOf } from '@/entities/dose'
+import { format, t } from '@/shared/i18n'
+import type { Option } from '@/shared/ui'
+
+export const USUAL_PERIOD_DAYS = 30
+
+export const SETTLED_STATUSES = ['taken', 'skipped', 'missed'] as const
+export const STATUS_TONES = { taken: 'green', skipped: 'grey', missed: 'red', pending: 'blue' } as const
+
+/** Lengths in days. */
+export const periodOptions = (): Option<number>[] => [
+  ...[7, USUAL_PERIOD_DAYS, 90].map(count => ({ value: count, label: t('schedule.words.days', { count }) })),
+  { value: 365, label: t('history.period.year') },
+]
+
+export const percentInWords = ({ percent }: DoseTally): string => (percent === undefined ? '–' : `${percent}%`)
+
+/** Says a shared month or year once: "4–10 January 2027". */
+export function periodInWords({ first, last }: DayPeriod, { withYear = true } = {}): string {
+  const pattern = withYear ? 'd MMMM yyyy' : 'd MMMM'
+  const end = format.day(last, pattern)
+  if (first === last) return end
+  if (first.slice(0, 7) === last.slice(0, 7)) return `${format.day(first, 'd')}–${end}`
+  return `${format.day(first, first.slice(0, 4) === last.slice(0, 4) ? 'd MMMM' : pattern)} – ${end}`
+}
+
+const TICK_PATTERNS: Record<CalendarUnit, string> = { day: 'dd.MM', week: 'dd.MM', month: 'LLL' }
+
+/** A trend's parts, each with a short `tick` for an axis and a `name` in full. */
+export const wordTrend = ({ unit, parts }: AdherenceTrend) =>
+  parts.map(({ period, tally }) => ({
+    tally,
+    tick: format.day(period.first, TICK_PATTERNS[unit]),
+    name:
+      unit === 'month' ? upperFirst(format.day(period.first, 'LLLL yyyy')) : periodInWords(period, { withYear: false }),
+  }))
+export type WordedPart = ReturnType<typeof wordTrend>[number]
+
+/** "Missed", or "Taken at 08:05", with the date if that is not the dose's own. */
+export function outcomeInWords({ day, dose }: TimelineEntry): string {
+  if (dose.status !== 'taken') return t(`history.status.${dose.status}`)
+  const taken = wallClockOf(takenAtOf(dose))
+  const when =
+    taken.day === day
+      ? t('today.atTime', taken)
+      : t('schedule.dayAtTime', { day: format.day(taken.day, 'd MMMM'), time: taken.time })
+  return t('today.status.taken', { when })
+}

@@ -1,0 +1,1 @@
+export { HistoryCalendar } from './ui/HistoryCalendar'

@@ -1,0 +1,55 @@
+import type { TimelineEntry } from '@sklyanka/core'
+import { doseTitle, joinFacts } from '@/entities/dose'
+import { outcomeInWords } from '@/entities/history'
+import { PersonTag } from '@/entities/person'
+import { useFormat, useT } from '@/shared/i18n'
+import { makeStyles } from '@/shared/theme'
+import { Icon, Row, Stack, Text, Touchable, useLargeText } from '@/shared/ui'
+import { DAY_MARKS } from '../model/day-marks'
+
+const LOOKS = { ...DAY_MARKS, taken: DAY_MARKS.complete, pending: DAY_MARKS.open }
+
+interface LoggedDoseProps {
+  entry: TimelineEntry
+  onPress: () => void
+}
+
+export function LoggedDose({ entry, onPress }: LoggedDoseProps) {
+  const t = useT()
+  const format = useFormat()
+  const styles = useStyles()
+  const isStacked = useLargeText()
+  const { dose, time } = entry
+  const { icon, tone } = LOOKS[dose.status]
+  return (
+    <Touchable onPress={onPress} style={[styles.dose, !isStacked && styles.inRow]}>
+      <Text variant='strong' style={styles.time}>
+        {time}
+      </Text>
+      <Stack grow={!isStacked} gap='xs'>
+        <Text variant='strong' numberOfLines={3}>
+          {doseTitle(dose)}
+        </Text>
+        <Row wrap gap='xs' justify='space-between'>
+          <Text variant='small' tone='secondary'>
+            {joinFacts(format.amount(dose.amount, dose.unit), !dose.scheduleId && t('today.asNeeded.tag'))}
+          </Text>
+          <Row gap='xs' style={styles.outcome}>
+            <Icon name={icon} tone={tone} size={16} />
+            <Text variant='label' tone={tone}>
+              {outcomeInWords(entry)}
+            </Text>
+          </Row>
+        </Row>
+        <PersonTag personId={dose.personId} />
+      </Stack>
+    </Touchable>
+  )
+}
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  dose: { paddingVertical: 12, borderTopWidth: 1, borderColor: colors.border },
+  inRow: { flexDirection: 'row', gap: spacing.md },
+  time: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  outcome: { maxWidth: '100%' },
+}))

@@ -1,0 +1,108 @@
+import { type Day, dayAt, type DoctorReport, type Dose, itemName } from '@sklyanka/core'
+import { compact, memoize } from 'es-toolkit'
+import { doseTitle } from '@/entities/dose'
+import { outcomeInWords, percentInWords, SETTLED_STATUSES } from '@/entities/history'
+import { dosesInWords, patternInWords } from '@/entities/schedule'
+import { format, t } from '@/shared/i18n'
+import type { PdfCell, PdfTable, PdfText } from '@/shared/pdf'
+
+const strong = (text: string): PdfText => ({ text, bold: true })
+const quiet = (text: string | undefined): PdfText | undefined => (text ? { text, ink: 'grey' } : undefined)
+const shortDate = (day: Day) => format.day(day, 'dd.MM.yyyy')
+
+const medicineCell = (medicine: Pick<Dose, 'name' | 'strength' | 'inn'>): PdfCell =>
+  compact([strong(doseTitle(medicine)), quiet(medicine.inn)])
+
+export const schedulesTable = ({ schedules, madeAt }: DoctorReport): PdfTable => ({
+  kind: 'table',
+  title: t('history.document.schedules'),
+  columns: [
+    { title: t('history.document.columns.medicine'), share: 40 },
+    { title: t('history.document.columns.doseAndTime'), share: 31 },
+    { title: t('history.document.columns.daysAndTerm'), share: 29 },
+  ],
+  rows: schedules.map(({ schedule, item }) => {
+    const { startDate, endDate, state, note } = schedule
+    const from = t('schedule.words.from', { day: shortDate(startDate) })
+    const term = endDate
+      ? `${from} ${t('schedule.words.until', { day: shortDate(endDate) })}`
+      : `${from}, ${t('schedule.words.ongoing')}`
+    return [
+      medicineCell({ ...item, name: item && itemName(item) }),
+      compact([...dosesInWords(schedule, item?.unit, dayAt(madeAt.now, madeAt.zone)), quiet(note)]),
+      compact([patternInWords(schedule), state === 'paused' ? strong(t('schedule.phase.paused')) : quiet(term)]),
+    ]
+  }),
+})
+
+export const adherenceTable = ({ medicines }: DoctorReport): PdfTable => ({
+  kind: 'table',
+  title: t('history.stats.adherence'),
+  columns: [
+    { title: t('history.document.columns.medicine'), share: 40 },
+    { title: t('history.document.columns.planned'), share: 12, isFigure: true },
+    ...SETTLED_STATUSES.map(status => ({ title: t(`history.status.${status}`), share: 13, isFigure: true })),
+    { title: t('history.document.columns.share'), share: 9, isFigure: true },
+  ],
+  rows: medicines
+    .filter(({ tally }) => tally.settled > 0)
+    .map(({ tally, scheduled, ...medicine }) => [
+      compact([
+        ...medicineCell(medicine),
+        quiet(t('history.document.takenInAll', { amount: format.amount(scheduled.amount, medicine.unit) })),
+      ]),
+      [format.number(tally.settled)],
+      ...SETTLED_STATUSES.map(status => [format.number(tally[status])]),
+      [strong(percentInWords(tally))],
+    ]),
+})
+
+export const asNeededTable = ({ medicines }: DoctorReport): PdfTable => ({
+  kind: 'table',
+  title: t('history.stats.asNeeded'),
+  columns: [
+    { title: t('history.document.columns.medicine'), share: 40 },
+    { title: t('history.document.columns.doses'), share: 12, isFigure: true },
+    { title: t('history.document.columns.days'), share: 10, isFigure: true },
+    { title: t('history.document.columns.total'), share: 18, isFigure: true },
+    { title: t('history.document.columns.mostInADay'), share: 20, isFigure: true },
+  ],
+  rows: medicines
+    .filter(({ tally }) => tally.asNeeded > 0)
+    .map(({ tally, asNeeded, ...medicine }) => [
+      medicineCell(medicine),
+      [format.number(tally.asNeeded)],
+      [format.number(asNeeded.days)],
+      [format.amount(asNeeded.amount, medicine.unit)],
+      [format.amount(asNeeded.mostInADay, medicine.unit)],
+    ]),
+})
+
+export function logTable({ log }: DoctorReport): PdfTable {
+  const dateCell = memoize((day: Day) => [strong(format.day(day, 'dd.MM.yyyy, EEEEEE'))])
+  return {
+    kind: 'table',
+    title: t('history.document.log'),
+    groupedByFirstColumn: true,
+    columns: [
+      { title: t('history.document.columns.date'), share: 16 },
+      { title: t('history.document.columns.time'), share: 8 },
+      { title: t('history.document.columns.medicine'), share: 39 },
+      { title: t('history.document.columns.dose'), share: 17 },
+      { title: t('history.document.columns.status'), share: 20 },
+    ],
+    rows: log.map(entry => {
+      const { day, time, dose } = entry
+      const text = outcomeInWords(entry)
+      return [
+        dateCell(day),
+        [time],
+        [doseTitle(dose)],
+        [format.amount(dose.amount, dose.unit)],
+        dose.status === 'taken'
+          ? [dose.scheduleId ? text : t('today.asNeeded.tag')]
+          : [{ text, bold: true, ink: dose.status === 'missed' ? 'red' : 'grey' }],
+      ]
+    }),
+  }
+}

@@ -1,0 +1,29 @@
+import { doctorReportOf, type ReportScope } from '@sklyanka/core'
+import { strToU8 } from 'fflate'
+import { loadHistorySources } from '@/entities/history'
+import { currentMoment } from '@/shared/clock'
+import { t } from '@/shared/i18n'
+import { makePdf } from '@/shared/pdf'
+import { shareFile } from '@/shared/sharing'
+import { reportCsv } from './report-csv'
+import { reportDocument, type ReportWording } from './report-document'
+
+const MEDIA_TYPES = { pdf: 'application/pdf', csv: 'text/csv' }
+export type ReportFormat = keyof typeof MEDIA_TYPES
+
+interface ReportRequest extends ReportScope, ReportWording {
+  fileFormat: ReportFormat
+}
+
+export async function shareReport(request: ReportRequest): Promise<'shared' | 'dismissed' | 'empty'> {
+  const { period, patient, fileFormat } = request
+  const report = doctorReportOf(await loadHistorySources(period), request, currentMoment())
+  // With no doses yet, a document still tells the doctor what is being taken.
+  if (report.log.length === 0 && (fileFormat === 'csv' || report.schedules.length === 0)) return 'empty'
+
+  const bytes =
+    fileFormat === 'pdf' ? await makePdf(reportDocument(report, request)) : strToU8(reportCsv(report, patient))
+  const stem = `${t('history.report.fileName')} ${period.first} – ${period.last} ${patient}`.trim()
+  const isShared = await shareFile({ name: `${stem}.${fileFormat}`, type: MEDIA_TYPES[fileFormat], bytes })
+  return isShared ? 'shared' : 'dismissed'
+}

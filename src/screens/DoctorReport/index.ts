@@ -1,0 +1,1 @@
+export { DoctorReportScreen } from './DoctorReportScreen'

@@ -1,0 +1,47 @@
+import { type Day, earlierDay } from '@sklyanka/core'
+import { useState } from 'react'
+import { UnsyncedWarning, USUAL_PERIOD_DAYS } from '@/entities/history'
+import { EVERYONE, OWNER, PersonFilter, usePersonChoice } from '@/entities/person'
+import { HistoryCalendar } from '@/features/browse-history'
+import { Statistics } from '@/features/review-adherence'
+import { useToday } from '@/shared/clock'
+import { useT } from '@/shared/i18n'
+import { navigate } from '@/shared/navigation'
+import { Button, Disclaimer, Screen, Tabs, useLargeText } from '@/shared/ui'
+
+const VIEWS = ['calendar', 'statistics'] as const
+
+export function HistoryScreen() {
+  const t = useT()
+  const today = useToday()
+  const isLargeText = useLargeText()
+  const [view, setView] = useState<(typeof VIEWS)[number]>('calendar')
+  const [person, setPerson] = usePersonChoice(OWNER)
+  const [day, setDay] = useState<Day>()
+  const [days, setDays] = useState(USUAL_PERIOD_DAYS)
+  const personId = person === EVERYONE || person === OWNER ? undefined : person
+  const views = VIEWS.map(value => ({ value, label: t(`history.views.${value}`) }))
+
+  return (
+    <Screen
+      key={view}
+      top={<Tabs label={t('history.views.label')} options={views} value={view} onChange={setView} />}
+      footer={
+        <Button
+          icon={isLargeText ? undefined : 'file-document-outline'}
+          label={t('history.report.title')}
+          onPress={() => navigate('DoctorReport', { personId, days })}
+        />
+      }
+    >
+      <UnsyncedWarning />
+      <PersonFilter value={person} onChange={setPerson} />
+      {view === 'calendar' ? (
+        <HistoryCalendar person={person} day={earlierDay(day ?? today, today)} onDayChange={setDay} />
+      ) : (
+        <Statistics person={person} days={days} onDaysChange={setDays} />
+      )}
+      <Disclaimer />
+    </Screen>
+  )
+}
