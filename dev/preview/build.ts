@@ -24,7 +24,7 @@ const worklets: Plugin = {
   enforce: 'pre',
   transform: {
     filter: {
-      id: { include: /\.tsx?$/, exclude: /node_modules/ },
+      id: { include: [/\.tsx?$/, /react-native-zoom-toolkit/], exclude: /node_modules\/(?!react-native-zoom-toolkit)/ },
       code: /react-native-(reanimated|gesture-handler|worklets)/,
     },
     async handler(code, filename) {

@@ -61,7 +61,7 @@ it('lets through the form only prescriptions that can be saved', () => {
   const fields = { title: text, note: text, issuedOn: day, validUntil: day, photoPaths: fc.subarray(['a', 'b']) }
   fc.assert(
     fc.property(fc.record(fields), entered => {
-      const values = { ...prescriptionFormValuesOf(undefined, '2027-01-07'), ...entered }
+      const values = { ...prescriptionFormValuesOf({}, '2027-01-07'), ...entered }
       const reading = readRecord('prescriptions', { id: 'id', ...prescriptionFromForm(values) }, paper.updatedAt)
       expect(prescriptionFormSchema(String).safeParse(values).success).toBe('record' in reading)
     }),

@@ -4,8 +4,8 @@ import type { Day } from '../time'
 
 export type PrescriptionFormFault = 'photos' | 'title' | 'text' | 'validUntil'
 
-/** The terms that Russian prescription forms offer. */
-export const PRESCRIPTION_TERM_DAYS = [15, 30, 60, 90, 365] as const
+/** Usual terms, offered as shortcuts. */
+export const PRESCRIPTION_TERM_DAYS = [15, 30, 60, 365] as const
 
 /** A prescription as the person enters it. An empty text stands for none. */
 export function prescriptionFormSchema(wordFault: (fault: PrescriptionFormFault) => string) {
@@ -27,14 +27,14 @@ export function prescriptionFormSchema(wordFault: (fault: PrescriptionFormFault)
 }
 export type PrescriptionFormValues = z.infer<ReturnType<typeof prescriptionFormSchema>>
 
-export const prescriptionFormValuesOf = (saved: Prescription | undefined, today: Day): PrescriptionFormValues => ({
-  photoPaths: saved?.photoPaths ?? [],
-  title: saved?.title ?? '',
-  personId: saved?.personId ?? '',
-  doctorSpecialty: saved?.doctorSpecialty ?? '',
-  issuedOn: saved?.issuedOn ?? today,
-  validUntil: saved?.validUntil ?? '',
-  note: saved?.note ?? '',
+export const prescriptionFormValuesOf = (saved: Partial<Prescription>, today: Day): PrescriptionFormValues => ({
+  photoPaths: saved.photoPaths ?? [],
+  title: saved.title ?? '',
+  personId: saved.personId ?? '',
+  doctorSpecialty: saved.doctorSpecialty ?? '',
+  issuedOn: saved.issuedOn ?? today,
+  validUntil: saved.validUntil ?? '',
+  note: saved.note ?? '',
 })
 
 export const prescriptionFromForm = (values: PrescriptionFormValues): Omit<Prescription, 'id' | 'updatedAt'> => ({

@@ -2,6 +2,7 @@ import { delay } from 'es-toolkit'
 import { type Ref, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react'
 import { prepareZXingModule, readBarcodes, type ReadResult } from 'zxing-wasm/reader'
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url'
+import { putInCache } from '../disk'
 
 // By default the decoder is fetched from a CDN.
 prepareZXingModule({ overrides: { locateFile: () => wasmUrl } })
@@ -50,7 +51,7 @@ export function Camera({ ref, resizeMode, torchMode, scanThrottleDelay = 2000, .
     async capture() {
       if (!videoRef.current?.videoWidth) throw new Error('The camera is not ready')
       const { canvas } = drawFrame(videoRef.current)
-      const uri = URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg' }))
+      const { uri } = await putInCache(await canvas.convertToBlob({ type: 'image/jpeg' }))
       return { uri, name: 'capture.jpg', width: canvas.width, height: canvas.height }
     },
   }))

@@ -3,6 +3,7 @@ import * as web from 'react-native-web'
 import { textScale, withTextScale } from '../text-scale'
 
 export * from 'react-native-web'
+export { Image } from '../file-uris'
 
 const { State } = web.TextInput
 Object.assign(State, { currentlyFocusedInput: () => State.currentlyFocusedField() })

@@ -1,7 +1,15 @@
 import { CommonActions } from '@react-navigation/native'
 import type { CabinetItem } from '@sklyanka/core'
+import { useState } from 'react'
 import { ItemBadges, useStandingOf } from '@/entities/cabinet-item'
-import { askAndDeleteItem, MedicineFields, PackFields, StockFields, useItemForm } from '@/features/edit-item'
+import {
+  askAndDeleteItem,
+  MedicineFields,
+  PackFields,
+  PackPhotoField,
+  StockFields,
+  useItemForm,
+} from '@/features/edit-item'
 import { ItemSchedules } from '@/features/manage-schedule'
 import { WatchStatus } from '@/features/watch-recalls'
 import { useT } from '@/shared/i18n'
@@ -19,7 +27,8 @@ export function ItemForm({ item, navigation, route }: ItemFormProps) {
   const editor = useItemForm(item, route.params)
   const isLargeText = useLargeText()
   const standingOf = useStandingOf()
-  const { isSubmitting } = editor.form.formState
+  const [isAddingPhoto, setIsAddingPhoto] = useState(false)
+  const isWaiting = editor.form.formState.isSubmitting || isAddingPhoto
   const leave = useDiscardGuard(editor.hasChanges)
   const scanningStart = navigation.getState().routes.findIndex(({ name }) => SCANNING_ROUTES.includes(name))
   const isScanned = !item && scanningStart > 0
@@ -45,7 +54,7 @@ export function ItemForm({ item, navigation, route }: ItemFormProps) {
 
   const handleSaveAndScan = saveAnd(() => navigation.popTo('Scanner', { intent: 'add' }, { merge: true }))
   const saveAndScan = isScanned && (
-    <Button variant='text' label={t('cabinet.item.saveAndScan')} disabled={isSubmitting} onPress={handleSaveAndScan} />
+    <Button variant='text' label={t('cabinet.item.saveAndScan')} disabled={isWaiting} onPress={handleSaveAndScan} />
   )
 
   const footer = (
@@ -53,7 +62,7 @@ export function ItemForm({ item, navigation, route }: ItemFormProps) {
       <Button
         size='large'
         label={t('common.save')}
-        loading={isSubmitting}
+        loading={isWaiting}
         onPress={saveAnd(isScanned ? endScanning : undefined)}
       />
       {!isLargeText && saveAndScan}
@@ -68,9 +77,15 @@ export function ItemForm({ item, navigation, route }: ItemFormProps) {
       <MedicineFields {...editor} />
       <StockFields {...editor} />
       <PackFields {...editor} />
+      <PackPhotoField {...editor} onBusyChange={setIsAddingPhoto} />
       {item && <ItemSchedules itemId={item.id} />}
       <Stack gap='none'>
-        <MenuRow icon='calendar-plus' title={t('cabinet.item.createSchedule')} onPress={handleCreateSchedule} />
+        <MenuRow
+          icon='calendar-plus'
+          title={t('cabinet.item.createSchedule')}
+          disabled={isWaiting}
+          onPress={handleCreateSchedule}
+        />
         {productId && (
           <MenuRow
             icon='book-open-variant'

@@ -1,4 +1,4 @@
-import { type CabinetItem, withdrawalOf } from '@sklyanka/core'
+import { type CabinetItem, photosOf, withdrawalOf } from '@sklyanka/core'
 import { placeIcons } from '@/entities/place'
 import { verdictLooks } from '@/entities/verdict'
 import { useFormat, useT } from '@/shared/i18n'
@@ -38,7 +38,12 @@ export function ItemCard({ item, remark, onPress }: ItemCardProps) {
 
   return (
     <Card onPress={onPress} tone={alarm} footer={footer}>
-      <MedicineLabel brief medicine={item} tone={alarm ?? (standing.expiry === 'expired' ? 'red' : 'green')}>
+      <MedicineLabel
+        brief
+        medicine={item}
+        photo={photosOf('cabinet', item)[0]}
+        tone={alarm ?? (standing.expiry === 'expired' ? 'red' : 'green')}
+      >
         {remark ? <Text variant='small'>{remark}</Text> : null}
         {place && (
           <Row gap='xs'>

@@ -1,5 +1,7 @@
-import { itemName, type MedicineFacts } from '@sklyanka/core'
+import { itemName, type MedicineFacts, type PhotoRef } from '@sklyanka/core'
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { Photo, usePhotoUri } from '@/entities/photo'
 import type { Tone } from '@/shared/theme'
 import { Row, Stack, Text, useLargeText } from '@/shared/ui'
 import { describeMedicine } from '../model/describe'
@@ -7,18 +9,22 @@ import { FormIcon } from './FormIcon'
 
 interface MedicineLabelProps {
   medicine: MedicineFacts
+  /** Takes the icon's place once it is on this phone. */
+  photo?: PhotoRef
   tone?: Tone
   /** In a list, long wordings are cut short. */
   brief?: boolean
   children?: ReactNode
 }
 
-export function MedicineLabel({ medicine, tone, brief, children }: MedicineLabelProps) {
+export function MedicineLabel({ medicine, photo, tone, brief, children }: MedicineLabelProps) {
   const isLargeText = useLargeText()
   const description = describeMedicine(medicine)
+  const hasPhoto = usePhotoUri(photo) !== undefined
   return (
     <Row gap='md'>
-      {!isLargeText && <FormIcon form={medicine.form} tone={tone} size={48} />}
+      {hasPhoto && <Photo photo={photo} style={styles.photo} />}
+      {!hasPhoto && !isLargeText && <FormIcon form={medicine.form} tone={tone} size={48} />}
       <Stack grow gap='none'>
         <Text variant={brief ? 'strong' : 'heading'} numberOfLines={brief ? 3 : undefined}>
           {itemName(medicine)}
@@ -33,3 +39,5 @@ export function MedicineLabel({ medicine, tone, brief, children }: MedicineLabel
     </Row>
   )
 }
+
+const styles = StyleSheet.create({ photo: { width: 48, height: 48 } })

@@ -69,7 +69,7 @@ export function useItemForm(item: CabinetItem | undefined, { pack, placeId }: Ro
   const { isDirty, dirtyFields } = form.formState
   const hasChanges = isDirty && Object.keys(dirtyFields).length > 0
 
-  return { form, before, source, hasChanges, isNew: !item, scheduledAmounts, fill, saveThen }
+  return { id, form, before, source, hasChanges, isNew: !item, scheduledAmounts, fill, saveThen }
 }
 
 export type ItemEditor = ReturnType<typeof useItemForm>

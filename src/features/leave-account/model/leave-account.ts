@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit'
+import { getUnsentPhotos, sendPhotosNow } from '@/entities/photo'
 import { isOnline } from '@/shared/api'
 import { t } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
@@ -5,19 +7,33 @@ import { getSyncStatus, syncNow } from '@/shared/records'
 import { deleteAccount, endLogin, getUser, isLoginLapsed, syncProfile } from '@/shared/session'
 import { confirm, showToast, trySaving } from '@/shared/ui'
 
+/** On a slow connection the person is asked, rather than kept waiting for every photo. */
+const PHOTO_PATIENCE_MS = 30_000
+
+/** Gives a sentence for each kind of thing that would be lost. */
 async function sendWhatIsLeft() {
-  if (isOnline()) await Promise.all([syncNow(), syncProfile()])
+  if (isOnline()) {
+    const [isSynced] = await Promise.all([syncNow(), syncProfile()])
+    if (isSynced) await Promise.race([sendPhotosNow(), delay(PHOTO_PATIENCE_MS)])
+  }
   const { unsentCount, refused } = getSyncStatus()
-  return unsentCount + refused.length
+  const left = [
+    ['unsentPhotos', getUnsentPhotos().length],
+    ['unsent', unsentCount + refused.length],
+  ] as const
+  return left.filter(([, count]) => count > 0).map(([what, count]) => t(`settings.signOut.${what}`, { count }))
 }
 
 export async function signOut() {
-  const count = await sendWhatIsLeft()
+  const losses = await sendWhatIsLeft()
+  const destructive = losses.length > 0
   const agreed = await confirm({
     title: t('settings.signOut.question'),
-    message: count > 0 ? t('settings.signOut.unsent', { count }) : t('settings.signOut.consequence'),
-    confirmLabel: t(count > 0 ? 'settings.signOut.anyway' : 'settings.signOut.title'),
-    destructive: count > 0,
+    message: destructive
+      ? [...losses, t('settings.signOut.remindersStop')].join(' ')
+      : t('settings.signOut.consequence'),
+    confirmLabel: t(destructive ? 'settings.signOut.anyway' : 'settings.signOut.title'),
+    destructive,
   })
   if (agreed && (await trySaving(endLogin))) navigate('Home')
 }

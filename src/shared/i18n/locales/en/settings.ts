@@ -16,9 +16,11 @@ export const settings = {
     question: 'Sign out?',
     consequence:
       'Reminders will stop on this phone, and your records and photos will be cleared from it. They stay in your account.',
-    unsent_one: '{{count}} change has not reached your account and will be lost. Reminders will stop on this phone.',
-    unsent_other:
-      '{{count}} changes have not reached your account and will be lost. Reminders will stop on this phone.',
+    unsent_one: '{{count}} change has not reached your account and will be lost.',
+    unsent_other: '{{count}} changes have not reached your account and will be lost.',
+    unsentPhotos_one: '{{count}} photo has not reached your account and will be lost.',
+    unsentPhotos_other: '{{count}} photos have not reached your account and will be lost.',
+    remindersStop: 'Reminders will stop on this phone.',
     anyway: 'Sign out anyway',
   },
   deleteAccount: {

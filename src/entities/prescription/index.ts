@@ -1,0 +1,2 @@
+export { PrescriptionCard } from './ui/PrescriptionCard'
+export { ValidityBadge } from './ui/ValidityBadge'

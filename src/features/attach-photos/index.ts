@@ -1,0 +1,2 @@
+export { usePhotoSources } from './model/sources'
+export { PhotoField } from './ui/PhotoField'

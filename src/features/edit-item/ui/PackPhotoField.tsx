@@ -1,0 +1,20 @@
+import { useController } from 'react-hook-form'
+import { PhotoField } from '@/features/attach-photos'
+import type { ItemEditor } from '../model/use-item-form'
+
+interface PackPhotoFieldProps extends ItemEditor {
+  onBusyChange: (isBusy: boolean) => void
+}
+
+export function PackPhotoField({ id, form, onBusyChange }: PackPhotoFieldProps) {
+  const { field } = useController({ control: form.control, name: 'photoId' })
+  return (
+    <PhotoField
+      kind='cabinet'
+      recordId={id}
+      value={field.value ? [field.value] : []}
+      onChange={([photoId = '']) => field.onChange(photoId)}
+      onBusyChange={onBusyChange}
+    />
+  )
+}

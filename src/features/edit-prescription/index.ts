@@ -1,0 +1,2 @@
+export { askAndDeletePrescription } from './model/changes'
+export { PrescriptionForm } from './ui/PrescriptionForm'

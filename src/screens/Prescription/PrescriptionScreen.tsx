@@ -1,0 +1,81 @@
+import { isPrescriptionExpired, photosOf } from '@sklyanka/core'
+import { PersonTag } from '@/entities/person'
+import { ValidityBadge } from '@/entities/prescription'
+import { askAndDeletePrescription } from '@/features/edit-prescription'
+import { useToday } from '@/shared/clock'
+import { useFormat, useT } from '@/shared/i18n'
+import type { ScreenProps } from '@/shared/navigation'
+import { useRecord } from '@/shared/records'
+import { Button, Card, EmptyState, IconButton, KeyValueRow, Row, Screen, Stack, Text } from '@/shared/ui'
+import { PrescriptionPages } from './PrescriptionPages'
+
+export function PrescriptionScreen({ navigation, route: { params } }: ScreenProps<'Prescription'>) {
+  const t = useT()
+  const format = useFormat()
+  const today = useToday()
+  const prescription = useRecord('prescriptions', params.prescriptionId)
+  const showList = () => navigation.popTo('Prescriptions')
+
+  if (!prescription) {
+    const action = { label: t('prescriptions.empty.showAll'), onPress: showList }
+    return (
+      <Screen>
+        <EmptyState icon='file-remove-outline' tone='grey' title={t('prescriptions.gone')} action={action} />
+      </Screen>
+    )
+  }
+
+  const { title, personId, doctorSpecialty, issuedOn, validUntil, note } = prescription
+  const footer = (
+    <Row>
+      <Stack grow>
+        <Button
+          size='large'
+          icon='pencil-outline'
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('PrescriptionEdit', params)}
+        />
+      </Stack>
+      <IconButton
+        variant='tinted'
+        tone='red'
+        size={56}
+        icon='trash-can-outline'
+        label={t('prescriptions.delete.action')}
+        onPress={async () => (await askAndDeletePrescription(prescription)) && showList()}
+      />
+    </Row>
+  )
+
+  return (
+    <Screen footer={footer}>
+      <Stack gap='sm'>
+        <Text role='heading' variant='title'>
+          {title}
+        </Text>
+        <Row wrap>
+          <ValidityBadge prescription={prescription} />
+          <PersonTag personId={personId} />
+        </Row>
+      </Stack>
+      <PrescriptionPages photos={photosOf('prescriptions', prescription)} />
+      <Card>
+        <KeyValueRow label={t('prescriptions.fields.doctorSpecialty')} value={doctorSpecialty} />
+        <KeyValueRow label={t('prescriptions.fields.issuedOn')} value={format.day(issuedOn)} />
+        <KeyValueRow
+          label={t('prescriptions.fields.validUntil')}
+          value={validUntil && format.day(validUntil)}
+          tone={isPrescriptionExpired(prescription, today) ? 'red' : undefined}
+        />
+      </Card>
+      {note ? (
+        <Card>
+          <Text variant='small' tone='secondary'>
+            {t('prescriptions.fields.note')}
+          </Text>
+          <Text selectable>{note}</Text>
+        </Card>
+      ) : null}
+    </Screen>
+  )
+}

@@ -1,0 +1,1 @@
+export { PrescriptionEditScreen } from './PrescriptionEditScreen'

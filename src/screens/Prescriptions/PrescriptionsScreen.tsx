@@ -1,0 +1,79 @@
+import { listPrescriptions, type Prescription } from '@sklyanka/core'
+import { chunk, range } from 'es-toolkit'
+import { useState } from 'react'
+import { useWindowDimensions } from 'react-native'
+import { EVERYONE, isForPerson, PersonFilter, usePersonChoice } from '@/entities/person'
+import { PrescriptionCard } from '@/entities/prescription'
+import { usePhotoSources } from '@/features/attach-photos'
+import { useToday } from '@/shared/clock'
+import { useT } from '@/shared/i18n'
+import type { ScreenProps } from '@/shared/navigation'
+import { useRecords } from '@/shared/records'
+import { ActionSheet, FloatingButton, ListScreen, Row, SearchField, Stack, useSheet } from '@/shared/ui'
+import { NoPrescriptions } from './NoPrescriptions'
+
+const NARROWEST_COLUMN = 156
+/** Fewer than this are found by eye. */
+const SEARCHABLE_FROM = 7
+
+export function PrescriptionsScreen({ navigation }: ScreenProps<'Prescriptions'>) {
+  const t = useT()
+  const today = useToday()
+  const all = useRecords('prescriptions')
+  const people = useRecords('people')
+  const [choice, setChoice] = usePersonChoice()
+  const [query, setQuery] = useState('')
+  const { width, fontScale } = useWindowDimensions()
+  const columns = width >= 2 * NARROWEST_COLUMN * fontScale ? 2 : 1
+  const shown = listPrescriptions(all, today, query).filter(prescription => isForPerson(prescription, choice))
+
+  const personId = people.find(({ id }) => id === choice)?.id
+  const sources = usePhotoSources(source => navigation.navigate('PrescriptionEdit', { source, personId }))
+  const addSheet = useSheet()
+
+  function handleShowAll() {
+    setChoice(EVERYONE)
+    setQuery('')
+  }
+
+  const renderCard = (prescription?: Prescription) =>
+    prescription && (
+      <PrescriptionCard
+        prescription={prescription}
+        onPress={() => navigation.navigate('Prescription', { prescriptionId: prescription.id })}
+      />
+    )
+
+  const renderRow = ({ item: row }: { item: Prescription[] }) => (
+    <Row align='stretch'>
+      {range(columns).map(column => (
+        <Stack key={column} grow>
+          {renderCard(row[column])}
+        </Stack>
+      ))}
+    </Row>
+  )
+
+  const isSearchable = all.length >= SEARCHABLE_FROM || query !== ''
+  const header = all.length > 0 && (isSearchable || people.length > 0) && (
+    <>
+      {isSearchable && <SearchField label={t('prescriptions.search')} value={query} onChangeText={setQuery} />}
+      <PersonFilter value={choice} onChange={setChoice} />
+    </>
+  )
+
+  return (
+    <>
+      <ListScreen
+        data={chunk(shown, columns)}
+        keyExtractor={([first]) => first?.id ?? ''}
+        renderItem={renderRow}
+        gap={8}
+        header={header}
+        empty={<NoPrescriptions sources={sources} onShowAll={all.length > 0 ? handleShowAll : undefined} />}
+        floating={all.length > 0 && <FloatingButton label={t('prescriptions.add')} onPress={addSheet.open} />}
+      />
+      <ActionSheet title={t('prescriptions.add')} actions={sources} {...addSheet.props} />
+    </>
+  )
+}
