@@ -4,6 +4,7 @@ import { FileSource, type Header, PMTiles, tileIdToZxy, TileType } from 'pmtiles
 
 const MAX_ARCHIVE_MEGABYTES = 200
 const MAX_TILES = 50_000
+const STREET_ZOOM = 14
 
 async function* tileIdsIn(archive: PMTiles, header: Header, offset: number, length: number): AsyncGenerator<number> {
   for (const entry of await archive.cache.getDirectory(archive.source, offset, length, header)) {
@@ -24,6 +25,8 @@ async function openArchive(file: string) {
   const archive = new PMTiles(new FileSource(new File([await readFile(file)], file)))
   const header = await archive.getHeader().catch(() => undefined)
   if (header?.tileType !== TileType.Mvt) throw new Error(`${file} is not a PMTiles archive of vector tiles.`)
+  if (header.maxZoom < STREET_ZOOM)
+    throw new Error(`${file} stops at zoom ${header.maxZoom}; the map needs ${STREET_ZOOM}.`)
   if (header.numAddressedTiles > MAX_TILES) throw tooLarge
   if (header.tileDataOffset + (header.tileDataLength ?? 0) > size) throw new Error(`${file} is cut short.`)
   return { archive, header }

@@ -26,7 +26,7 @@ test('a ready order that the pharmacy marks collected arrives in the cabinet wit
   phone,
   page,
 }) => {
-  const { button, field } = screenOf(page)
+  const { button, field, text } = screenOf(page)
   const order = await reserve(2)
   await chain.prepare(order.id)
   await phone.returnToApp()
@@ -38,7 +38,7 @@ test('a ready order that the pharmacy marks collected arrives in the cabinet wit
   await button('Open cabinet').click({ timeout: 30_000 })
   await button(/Велоран.*40\stablets/).click()
   await expect(field('Batch')).toHaveValue(SPARE_BATCH)
-  await expect(button(new RegExp(inWords(SOLD_EXPIRY)))).toBeVisible()
+  await expect(text(`Use by ${inWords(SOLD_EXPIRY)}`)).toBeVisible()
   await expect(notificationsOn(page)).toHaveText([/collected.*added to your cabinet/])
   await expect.poll(async () => JSON.stringify(await armedNotifications(page))).not.toContain('ends soon')
 })

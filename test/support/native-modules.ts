@@ -8,6 +8,7 @@ jest.mock('react-native-permissions', () => require('react-native-permissions/mo
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 
 // These ship none.
+jest.mock('react-native-geolocation-service', () => ({ getCurrentPosition: (_found, fail) => fail({ code: 2 }) }))
 jest.mock('react-native-bootsplash', () => ({ hide: async () => {} }))
 jest.mock('react-native-background-fetch', () => ({
   configure: async () => 2,

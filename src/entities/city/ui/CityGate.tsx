@@ -1,7 +1,8 @@
-import { canReserveIn, MOSCOW } from '@sklyanka/core'
+import { canReserveIn, MOSCOW, OTHER_CITY } from '@sklyanka/core'
+import { compact } from 'es-toolkit'
 import type { ReactNode } from 'react'
 import { useT } from '@/shared/i18n'
-import { Button, EmptyState, Screen, Stack, trySaving, useSheet } from '@/shared/ui'
+import { Button, EmptyState, Screen, trySaving, useSheet } from '@/shared/ui'
 import { chooseCity, cityName, useCity } from '../model/city'
 import { locateOnRequest, useLocating, useWhereabouts } from '../model/whereabouts'
 import { CitySheet } from './CitySheet'
@@ -19,31 +20,35 @@ export function CityGate({ children }: CityGateProps) {
   useLocating()
 
   if (canReserveIn(city)) return children
+
+  const answers = (
+    <>
+      <Button size='large' label={cityName(MOSCOW)} onPress={() => trySaving(() => chooseCity(MOSCOW))} />
+      <Button variant='outlined' label={t('pharmacy.city.other')} onPress={sheet.open} />
+      <Button
+        variant='text'
+        icon='crosshairs-gps'
+        label={t('pharmacy.location.use')}
+        loading={status === 'locating'}
+        onPress={locateOnRequest}
+      />
+    </>
+  )
   return (
-    <Screen>
+    <Screen footer={!city && answers}>
       {city ? (
         <EmptyState
           icon='map-marker-off-outline'
           tone='grey'
           title={t('pharmacy.city.moscowOnly')}
-          hint={t('pharmacy.city.elsewhere', { city: cityName(city) })}
+          hint={compact([
+            city !== OTHER_CITY && t('pharmacy.city.yours', { city: cityName(city) }),
+            t('pharmacy.city.elsewhere'),
+          ]).join(' ')}
           action={{ label: t('pharmacy.city.change'), onPress: sheet.open }}
         />
       ) : (
-        <>
-          <EmptyState icon='city-variant-outline' title={t('pharmacy.city.question')} hint={t('pharmacy.city.why')} />
-          <Stack gap='sm'>
-            <Button size='large' label={cityName(MOSCOW)} onPress={() => trySaving(() => chooseCity(MOSCOW))} />
-            <Button variant='outlined' label={t('pharmacy.city.other')} onPress={sheet.open} />
-            <Button
-              variant='text'
-              icon='crosshairs-gps'
-              label={t('pharmacy.location.use')}
-              loading={status === 'locating'}
-              onPress={locateOnRequest}
-            />
-          </Stack>
-        </>
+        <EmptyState icon='city-variant-outline' title={t('pharmacy.city.question')} hint={t('pharmacy.city.why')} />
       )}
       <CitySheet {...sheet.props} />
     </Screen>

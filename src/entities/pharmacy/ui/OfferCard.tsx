@@ -36,7 +36,6 @@ interface OfferCardProps extends NearbyOffer {
 export function OfferCard({ offer, pharmacy, metres, product, isCheapest, onPress }: OfferCardProps) {
   const t = useT()
   const { now } = useMoment()
-  const isLargeText = useLargeText()
   const isSoldOut = offer.inStock === 0
   const toneInStock = isCheapest ? 'green' : undefined
   const tag = <PriceTag price={offer.price} product={product} tone={isSoldOut ? 'secondary' : toneInStock} />
@@ -52,8 +51,7 @@ export function OfferCard({ offer, pharmacy, metres, product, isCheapest, onPres
   )
   return (
     <Card onPress={onPress} footer={footer}>
-      {isLargeText && tag}
-      <PharmacyLabel pharmacy={pharmacy} metres={metres} trailing={!isLargeText && tag} />
+      <PharmacyLabel pharmacy={pharmacy} metres={metres} trailing={tag} />
     </Card>
   )
 }

@@ -1,6 +1,6 @@
 import { type Pharmacy, streetAddress } from '@sklyanka/core'
 import type { ReactNode } from 'react'
-import { Icon, Row, Stack, Text } from '@/shared/ui'
+import { Icon, Row, Stack, Text, useLargeText } from '@/shared/ui'
 import { distanceInWords } from '../model/wording'
 import { HoursBadge } from './HoursBadge'
 
@@ -24,13 +24,15 @@ export function HoursAndDistance({ pharmacy, metres }: HoursAndDistanceProps) {
 }
 
 interface PharmacyLabelProps extends HoursAndDistanceProps {
-  /** Beside the name, in place of the chevron. */
+  /** Beside the name, in place of the chevron. Large text puts it above. */
   trailing?: ReactNode
 }
 
 export function PharmacyLabel({ pharmacy, metres, trailing }: PharmacyLabelProps) {
+  const isLargeText = useLargeText()
   return (
     <Stack gap='sm'>
+      {isLargeText && trailing}
       <Row align='flex-start'>
         <Stack grow gap='none'>
           <Text variant='strong' numberOfLines={3}>
@@ -40,7 +42,7 @@ export function PharmacyLabel({ pharmacy, metres, trailing }: PharmacyLabelProps
             {streetAddress(pharmacy.address)}
           </Text>
         </Stack>
-        {trailing ?? <Icon name='chevron-right' tone='secondary' />}
+        {!isLargeText && (trailing ?? <Icon name='chevron-right' tone='secondary' />)}
       </Row>
       <HoursAndDistance pharmacy={pharmacy} metres={metres} />
     </Stack>

@@ -1,5 +1,6 @@
 import { type Basket, basketLines, type QuotedLine, type RequestedLine } from '@sklyanka/core'
-import { useRef, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
+import { useCart } from '@/entities/cart'
 import { logFailure } from '@/shared/events'
 import { t } from '@/shared/i18n'
 import { askNotificationPermission } from '@/shared/notifications'
@@ -17,6 +18,15 @@ export function useReserving(onReserved: () => void) {
   const [changed, setChanged] = useState<ChangedQuote>()
   // Two quick taps can both come before the button is drawn as busy.
   const isBusy = useRef(false)
+
+  // A refresh of the orders can settle a doubt by itself, and the packs then leave the cart before the person's eyes.
+  useEffect(
+    () =>
+      useCart.subscribe((cart, before) => {
+        if (before.isInDoubt && cart.isInDoubt === false && !isBusy.current) showToast(t('orders.doubt.settled'))
+      }),
+    [],
+  )
 
   async function attempt(asked: RequestedLine[]) {
     const outcome = await reserve(asked)

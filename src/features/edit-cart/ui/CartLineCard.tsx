@@ -34,7 +34,7 @@ export function CartLineCard({ productId, qty, price }: CartLineCardProps) {
   return (
     <Card role='group' aria-label={name}>
       {product ? <PackLabel brief product={product} /> : <MedicineLabel brief medicine={standIn} />}
-      <Row justify='space-between'>
+      <Row align='flex-start'>
         <Row grow wrap>
           <Stepper
             compact
@@ -43,9 +43,8 @@ export function CartLineCard({ productId, qty, price }: CartLineCardProps) {
             max={MAX_PACKS_PER_LINE}
             onChange={next => trySaving(() => replaceLine(productId, { productId, qty: next }))}
           />
-          <Text variant='small' tone='secondary'>
-            {t('orders.cart.packs', { count: qty })}
-            {price !== undefined && ` × ${format.money(price)}`}
+          <Text tone='secondary'>
+            {price === undefined ? t('orders.cart.packs', { count: qty }) : `× ${format.money(price)}`}
           </Text>
         </Row>
         <IconButton

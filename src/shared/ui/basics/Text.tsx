@@ -23,6 +23,6 @@ export function Text({ variant = 'body', tone = 'text', centered, style, ...rest
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: '100%' },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 })

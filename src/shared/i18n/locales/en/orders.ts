@@ -33,7 +33,10 @@ export const orders = {
   rejectedFor: 'The pharmacy could not take this order: {{reason}}',
   news: 'Order {{number}}: {{state}}',
   waiting: 'Order {{number}} is ready to collect',
-  holdEnding: { title: 'The hold on order {{number}} ends soon', text: 'Collect it by {{until}}.' },
+  holdEnding: {
+    title: 'The hold on order {{number}} ends soon',
+    text: 'Collect it by {{until}}, if you have not yet.',
+  },
   cancel: {
     action: 'Cancel order',
     question: 'Cancel order {{number}}?',
@@ -97,8 +100,8 @@ export const orders = {
     title: 'Unavailable',
     nowhere: 'no pharmacy has it now',
     not24h: 'no 24h pharmacy has it now',
-    tooFew_one: 'no pharmacy has more than {{count}} pack',
-    tooFew_other: 'no pharmacy has more than {{count}} packs',
+    tooFew_one: 'at most {{count}} pack can be reserved',
+    tooFew_other: 'at most {{count}} packs can be reserved',
     elsewhere: 'only other pharmacies have enough',
   },
   changed: {
@@ -109,6 +112,7 @@ export const orders = {
     gone: 'sold out there',
   },
   doubt: {
+    settled: 'Your reservation did go through',
     title: 'Your reservation may have gone through',
     text: 'The server’s answer did not arrive. It is safe to reserve again: you will not get a second order.',
   },
