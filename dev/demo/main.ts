@@ -3,6 +3,7 @@ import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node
 import { join, resolve } from 'node:path'
 import { parseArgs } from 'node:util'
 import { once } from 'es-toolkit'
+import { PREVIEW_MAP_FOLDER, unpackMap } from '../../scripts/map/unpack'
 import { startInbox } from '../inbox'
 import { createPartnerClient, keyFromOutput, startSimulator } from '../partner-simulator'
 import { buildPreview } from '../preview/build'
@@ -50,6 +51,8 @@ async function start() {
   if (dataFolder) {
     console.log('Loading real files')
     await loadRealData(command, dataFolder, folder)
+    const mapSource = join(dataFolder, 'moscow')
+    if (existsSync(join(mapSource, 'tiles.pmtiles'))) await unpackMap(mapSource, PREVIEW_MAP_FOLDER)
   }
 
   const keyFile = join(folder, 'partner-key')
@@ -58,7 +61,13 @@ async function start() {
   endings.push(simulator.stop)
 
   const pages = demoPages({ appFolder, login: LOGIN, inboxUrl: inbox.pageUrl, counterUrl: simulator.counterUrl })
-  const preview = await servePreview({ appFolder, serverUrl: server.url, port: APP_PORT, pages })
+  const preview = await servePreview({
+    appFolder,
+    mapFolder: PREVIEW_MAP_FOLDER,
+    serverUrl: server.url,
+    port: APP_PORT,
+    pages,
+  })
 
   console.log(`
 Sklyanka is running. Ctrl+C stops it.

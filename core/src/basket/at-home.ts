@@ -3,7 +3,8 @@ import { fromThousandths, toThousandths, unitCodeOf } from '../amounts'
 import { isSameMedicine, itemName, type MedicineFacts, medicineOfProduct } from '../cabinet'
 import type { Product } from '../products'
 import type { CabinetItem } from '../records'
-import { activeIngredientsOf, type PackTrouble, packTroubleOf, type Shelf } from '../safety'
+import { type PackTrouble, packTroubleOf, type Shelf } from '../safety'
+import { compositionKeyOf } from '../search'
 
 export interface HomeSupply {
   /** Sound packs, summed for each medicine. `isSame` is false for another brand or strength of the same ingredients. */
@@ -12,11 +13,8 @@ export interface HomeSupply {
   trouble?: Exclude<PackTrouble, 'empty'>
 }
 
-const ingredientsOf = (medicine: MedicineFacts) =>
-  activeIngredientsOf({ inn: medicine.inn, name: itemName(medicine) })
-    .map(({ key }) => key)
-    .sort()
-    .join()
+// A medicine typed in without its ingredients is often named after them.
+const ingredientsOf = (medicine: MedicineFacts) => compositionKeyOf(medicine.inn || itemName(medicine))
 
 /** What the cabinet already holds of a product that is about to be bought. */
 export function homeSupplyOf(product: Product, shelf: Shelf): HomeSupply {
