@@ -1,4 +1,4 @@
-// These ship JSX, Flow or ES modules only.
+// These ship JSX, Flow, ES modules or font files only.
 const untranspiled = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
@@ -7,6 +7,7 @@ const untranspiled = [
   '@notifee',
   '@bam.tech',
   '@maplibre',
+  '@expo-google-fonts',
   'gifted-charts-core',
   'nanoid',
   'standard-navigation',

@@ -1,8 +1,13 @@
-import { statSync } from 'node:fs'
+import { existsSync, statSync } from 'node:fs'
 import { join, relative } from 'node:path'
 import { inProject, read, root, run, runNode, scratchFolder } from './project'
 
 const SERVER_URL = 'https://sklyanka.example'
+// Where `readBundledAsset` looks for the report's font in a release.
+const fontPaths: Record<string, string> = {
+  android: 'raw/node_modules_expogooglefonts_roboto_400regular_roboto_400regular.ttf',
+  ios: 'assets/node_modules/@expo-google-fonts/roboto/400Regular/Roboto_400Regular.ttf',
+}
 const hermescBuilds: Record<string, string> = {
   'linux x64': 'linux64-bin/hermesc',
   'darwin x64': 'osx-bin/hermesc',
@@ -41,6 +46,7 @@ it.for(['android', 'ios'])(
       ),
     ).toEqual([])
     expect(read(bundle).includes(SERVER_URL)).toBe(true)
+    expect(existsSync(`${folder}/${fontPaths[platform]}`)).toBe(true)
 
     skip(!hermesc, 'React Native ships no hermesc for this processor')
     await run(inProject(`node_modules/hermes-compiler/hermesc/${hermesc}`), [

@@ -24,7 +24,6 @@ export function HistoryScreen() {
 
   return (
     <Screen
-      key={view}
       top={<Tabs label={t('history.views.label')} options={views} value={view} onChange={setView} />}
       footer={
         <Button

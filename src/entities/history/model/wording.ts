@@ -14,7 +14,6 @@ import type { Option } from '@/shared/ui'
 export const USUAL_PERIOD_DAYS = 30
 
 export const SETTLED_STATUSES = ['taken', 'skipped', 'missed'] as const
-export const STATUS_TONES = { taken: 'green', skipped: 'grey', missed: 'red', pending: 'blue' } as const
 
 /** Lengths in days. */
 export const periodOptions = (): Option<number>[] => [
@@ -26,14 +25,15 @@ export const percentInWords = ({ percent }: DoseTally): string => (percent === u
 
 /** Says a shared month or year once: "4–10 January 2027". */
 export function periodInWords({ first, last }: DayPeriod, { withYear = true } = {}): string {
-  const pattern = withYear ? 'd MMMM yyyy' : 'd MMMM'
+  const yearless = 'd\u00a0MMMM'
+  const pattern = withYear ? `${yearless} yyyy` : yearless
   const end = format.day(last, pattern)
   if (first === last) return end
   if (first.slice(0, 7) === last.slice(0, 7)) return `${format.day(first, 'd')}–${end}`
-  return `${format.day(first, first.slice(0, 4) === last.slice(0, 4) ? 'd MMMM' : pattern)} – ${end}`
+  return `${format.day(first, first.slice(0, 4) === last.slice(0, 4) ? yearless : pattern)}\u00a0– ${end}`
 }
 
-const TICK_PATTERNS: Record<CalendarUnit, string> = { day: 'dd.MM', week: 'dd.MM', month: 'LLL' }
+const TICK_PATTERNS: Record<CalendarUnit, string> = { day: 'd', week: 'dd.MM', month: 'LLL' }
 
 /** A trend's parts, each with a short `tick` for an axis and a `name` in full. */
 export const wordTrend = ({ unit, parts }: AdherenceTrend) =>

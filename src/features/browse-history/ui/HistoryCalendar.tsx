@@ -2,7 +2,7 @@ import { type Day, earlierDay, monthAround } from '@sklyanka/core'
 import { groupBy, mapValues, upperFirst } from 'es-toolkit'
 import { useMemo, useState } from 'react'
 import { useHistory } from '@/entities/history'
-import { isForPerson, type PersonChoice } from '@/entities/person'
+import { EVERYONE, isForPerson, type PersonChoice } from '@/entities/person'
 import { DoseSheet } from '@/features/take-dose'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
@@ -56,7 +56,12 @@ export function HistoryCalendar({ person, day, onDayChange }: HistoryCalendarPro
     return (
       <Stack gap='none'>
         {chosen.entries.map(entry => (
-          <LoggedDose key={entry.dose.id} entry={entry} onPress={() => setOpenedId(entry.dose.id)} />
+          <LoggedDose
+            key={entry.dose.id}
+            entry={entry}
+            namesPerson={livesAlone || person === EVERYONE}
+            onPress={() => setOpenedId(entry.dose.id)}
+          />
         ))}
       </Stack>
     )

@@ -11,10 +11,11 @@ const LOOKS = { ...DAY_MARKS, taken: DAY_MARKS.complete, pending: DAY_MARKS.open
 
 interface LoggedDoseProps {
   entry: TimelineEntry
+  namesPerson: boolean
   onPress: () => void
 }
 
-export function LoggedDose({ entry, onPress }: LoggedDoseProps) {
+export function LoggedDose({ entry, namesPerson, onPress }: LoggedDoseProps) {
   const t = useT()
   const format = useFormat()
   const styles = useStyles()
@@ -41,7 +42,7 @@ export function LoggedDose({ entry, onPress }: LoggedDoseProps) {
             </Text>
           </Row>
         </Row>
-        <PersonTag personId={dose.personId} />
+        {namesPerson && <PersonTag personId={dose.personId} />}
       </Stack>
     </Touchable>
   )

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native'
 import { useT } from '@/shared/i18n'
+import { spacing } from '@/shared/theme'
 import { Icon, Row, Text } from '@/shared/ui'
 import { DAY_MARKS, type DayMark } from '../model/day-marks'
 
@@ -13,9 +14,9 @@ export function MarkLegend({ marks }: MarkLegendProps) {
   const t = useT()
   const shown = (Object.keys(DAY_MARKS) as DayMark[]).filter(mark => marks.includes(mark))
   return (
-    <Row aria-hidden wrap gap='xs' style={styles.legend}>
+    <Row aria-hidden wrap gap='xs'>
       {shown.map(mark => (
-        <Row key={mark} gap='xs'>
+        <Row key={mark} gap='xs' style={styles.mark}>
           <Icon name={DAY_MARKS[mark].icon} tone={DAY_MARKS[mark].tone} size={14} />
           <Text variant='caption' tone='secondary'>
             {t(`history.calendar.${mark}`)}
@@ -26,4 +27,4 @@ export function MarkLegend({ marks }: MarkLegendProps) {
   )
 }
 
-const styles = StyleSheet.create({ legend: { columnGap: 12 } })
+const styles = StyleSheet.create({ mark: { maxWidth: '100%', paddingRight: spacing.sm } })

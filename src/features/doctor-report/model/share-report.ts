@@ -23,7 +23,7 @@ export async function shareReport(request: ReportRequest): Promise<'shared' | 'd
 
   const bytes =
     fileFormat === 'pdf' ? await makePdf(reportDocument(report, request)) : strToU8(reportCsv(report, patient))
-  const stem = `${t('history.report.fileName')} ${period.first} – ${period.last} ${patient}`.trim()
+  const stem = `${t('history.report.fileName')} ${period.last} ${patient}`.trim()
   const isShared = await shareFile({ name: `${stem}.${fileFormat}`, type: MEDIA_TYPES[fileFormat], bytes })
   return isShared ? 'shared' : 'dismissed'
 }

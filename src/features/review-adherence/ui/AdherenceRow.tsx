@@ -16,7 +16,7 @@ export function AdherenceRow({ name, tally, tag }: AdherenceRowProps) {
   return (
     <Stack accessible gap='xs'>
       <Row align='flex-end' justify='space-between'>
-        <Text variant='strong' numberOfLines={3}>
+        <Text variant='strong' numberOfLines={3} style={styles.name}>
           {name}
         </Text>
         <Text variant='strong' style={styles.percent}>
@@ -36,4 +36,4 @@ export function AdherenceRow({ name, tally, tag }: AdherenceRowProps) {
   )
 }
 
-const styles = StyleSheet.create({ percent: { flexShrink: 0 } })
+const styles = StyleSheet.create({ name: { flex: 1, minWidth: 0 }, percent: { flexShrink: 0 } })

@@ -1,13 +1,14 @@
 import { type DayPeriod, type DoseTally, periodBefore, periodLength, tallyDoses } from '@sklyanka/core'
 import { StyleSheet, View } from 'react-native'
 import { PieChart } from 'react-native-gifted-charts'
-import { percentInWords, SETTLED_STATUSES, STATUS_TONES, useHistory } from '@/entities/history'
+import { percentInWords, SETTLED_STATUSES, useHistory } from '@/entities/history'
 import { isForPerson, type PersonChoice } from '@/entities/person'
 import { useFormat, useT } from '@/shared/i18n'
 import { radius, useTheme } from '@/shared/theme'
 import { Row, Stack, Text, useLargeText } from '@/shared/ui'
 import { Panel } from './Panel'
 
+const STATUS_TONES = { taken: 'green', skipped: 'grey', missed: 'red' } as const
 const RING_RADIUS = 54
 const RING_WIDTH = 11
 // The ring does not grow with the text.

@@ -6,7 +6,7 @@ import { Text, type TextProps } from '@/shared/ui'
 
 const HEIGHT = 120
 const LABEL_WIDTH = 48
-const NARROWEST_TICK = 34
+const LETTER_WIDTH = 8.5
 const WIDEST_BAR = 36
 /** The screen's gutter, and the card's padding and outline. */
 const SIDE_ROOM = spacing.gutter + spacing.md + 1
@@ -28,24 +28,27 @@ export function TrendChart({ parts }: TrendChartProps) {
   const width = useWindowDimensions().width - 2 * SIDE_ROOM
   const pitch = width / parts.length
   const barWidth = Math.min(WIDEST_BAR, pitch * 0.7)
-  const barsPerTick = Math.ceil(NARROWEST_TICK / pitch)
+  const barsPerTick = Math.ceil((LETTER_WIDTH * Math.max(...parts.map(({ tick }) => tick.length))) / pitch)
+  // The chart clips at its edges, so a tick that is wider than its bar cannot stand first.
+  const hasTick = (index: number) => barsPerTick === 1 || (index > 0 && (parts.length - 1 - index) % barsPerTick === 0)
   const bars = parts.map(({ tally: { percent }, tick }, index): barDataItem => ({
     value: percent ?? 0,
     topLabelComponent: label(percent ?? '–', { style: barsPerTick > 1 ? styles.tight : styles.value }),
-    labelComponent: label((parts.length - 1 - index) % barsPerTick === 0 ? tick : '', { tone: 'secondary' }),
+    labelComponent: label(hasTick(index) ? tick : '', { tone: 'secondary' }),
   }))
 
   return (
     <View aria-hidden style={styles.chart}>
       <BarChart
         data={bars}
-        width={width + 2 * spacing.sm}
+        width={width + spacing.md}
+        xAxisLength={width}
         height={HEIGHT}
         maxValue={100}
         noOfSections={2}
         barWidth={barWidth}
         spacing={pitch - barWidth}
-        initialSpacing={spacing.sm + (pitch - barWidth) / 2}
+        initialSpacing={0}
         endSpacing={0}
         barBorderTopLeftRadius={4}
         barBorderTopRightRadius={4}
@@ -64,8 +67,7 @@ export function TrendChart({ parts }: TrendChartProps) {
 }
 
 const styles = StyleSheet.create({
-  // The outer ticks are wider than their bars, and the chart clips at its own edges.
-  chart: { marginHorizontal: -spacing.sm, pointerEvents: 'none' },
+  chart: { marginRight: -spacing.md, pointerEvents: 'none' },
   label: { width: LABEL_WIDTH, alignSelf: 'center' },
   value: { fontWeight: '500' },
   tight: { fontSize: 10 },

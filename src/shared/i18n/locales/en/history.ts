@@ -20,7 +20,7 @@ export const history = {
     partial: 'Some taken',
     missed: 'Missed',
     skipped: 'Skipped',
-    open: 'Still to take',
+    open: 'Pending',
     asNeeded: 'As needed',
     former: 'Former household member',
   },

@@ -20,7 +20,7 @@ export const history = {
     partial: 'Частично',
     missed: 'Не принято',
     skipped: 'Пропущено',
-    open: 'Ещё впереди',
+    open: 'Ожидает',
     asNeeded: 'Разовый приём',
     former: 'Удалённый профиль',
   },
