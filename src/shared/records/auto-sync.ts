@@ -3,7 +3,7 @@ import { AppState } from 'react-native'
 import { onReconnect } from '../api'
 import { onForeground } from '../clock'
 import { onUserChange } from '../session'
-import { onSyncEnded, syncNow } from './syncing'
+import { onSyncEnded, type SyncEnding, syncNow, syncRoutinely } from './syncing'
 import { onLocalWrite } from './writing'
 
 const WHILE_OPEN_MS = 30_000
@@ -19,11 +19,11 @@ export function startAutoSync() {
   let failures = 0
   let timer: ReturnType<typeof setTimeout> | undefined
 
-  function planNext(finished: boolean) {
+  function planNext({ finished }: SyncEnding) {
     failures = finished ? 0 : failures + 1
     clearTimeout(timer)
     timer = setTimeout(
-      () => AppState.currentState !== 'background' && syncNow(),
+      () => AppState.currentState !== 'background' && (finished ? syncRoutinely() : syncNow()),
       finished ? WHILE_OPEN_MS : retryDelay(failures),
     )
   }

@@ -9,6 +9,7 @@ import {
   getRecords,
   getSyncStatus,
   onRecordsChange,
+  onSynced,
   recordsReady,
   saveRecord,
   startAutoSync,
@@ -87,6 +88,16 @@ describe('syncing by itself', () => {
     server.records.write(getUser()!.id, 'cabinet', [sampleItem({ id: 'bought' })])
     await jest.advanceTimersByTimeAsync(31_000)
     expect(getRecords('cabinet')).toHaveLength(2)
+  })
+
+  it('tells listeners which syncs only the timer asked for', async () => {
+    const routine: boolean[] = []
+    await jest.advanceTimersByTimeAsync(1)
+    const stopListening = onSynced(({ isRoutine }) => routine.push(isRoutine))
+    await jest.advanceTimersByTimeAsync(31_000)
+    await syncNow()
+    stopListening()
+    expect(routine).toEqual([true, false])
   })
 
   it('tries ever more rarely while the server is away, and catches up when it is back', async () => {

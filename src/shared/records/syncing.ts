@@ -20,11 +20,18 @@ export type SyncStatus = ReturnType<typeof statusOf>
 export const useSyncStatus = (): SyncStatus => useRecordsState(useShallow(statusOf))
 export const getSyncStatus = (): SyncStatus => statusOf(useRecordsState.getState())
 
-const syncEnded = createSignal<boolean>()
+export interface SyncEnding {
+  finished: boolean
+  /** Only the timer asked for this sync. */
+  isRoutine: boolean
+}
+
+const syncEnded = createSignal<SyncEnding>()
 export const onSyncEnded = syncEnded.listen
 
 /** Fires after each sync that finished, whether or not it brought anything. */
-export const onSynced = (listener: () => unknown) => onSyncEnded(finished => finished && listener())
+export const onSynced = (listener: (ending: SyncEnding) => unknown) =>
+  onSyncEnded(ending => ending.finished && listener(ending))
 
 function problemFrom(error: unknown): SyncProblem {
   if (error instanceof LinkError) return error.problem === 'signedOut' && !isLoginLapsed() ? 'server' : error.problem
@@ -32,10 +39,9 @@ function problemFrom(error: unknown): SyncProblem {
   return 'storage'
 }
 
-let latest: { run: Promise<void>; outcome: Promise<boolean> } | undefined
+let latest: { run: Promise<void>; outcome: Promise<boolean>; cause: { isRoutine: boolean } } | undefined
 
-/** Sends what is unsent and fetches what is new. It never rejects: false means that it did not finish. */
-export async function syncNow(): Promise<boolean> {
+async function runSync(cause: { isRoutine: boolean }): Promise<boolean> {
   const account = await currentAccount().catch(logFailure)
   if (!account) return false
   if (isLoginLapsed()) {
@@ -44,14 +50,21 @@ export async function syncNow(): Promise<boolean> {
   }
 
   const run = account.sync()
-  if (latest?.run === run) return latest.outcome
+  if (latest?.run === run) {
+    latest.cause.isRoutine &&= cause.isRoutine
+    return latest.outcome
+  }
   const report = (problem?: SyncProblem) => {
     account.show({ problem, syncing: latest?.run !== run })
-    syncEnded.emit(!problem).catch(logFailure)
+    syncEnded.emit({ ...cause, finished: !problem }).catch(logFailure)
     return !problem
   }
   const outcome = run.then(() => undefined, problemFrom).then(report)
-  latest = { run, outcome }
+  latest = { run, outcome, cause }
   account.show({ syncing: true })
   return outcome
 }
+
+/** Sends what is unsent and fetches what is new. It never rejects: false means that it did not finish. */
+export const syncNow = () => runSync({ isRoutine: false })
+export const syncRoutinely = () => runSync({ isRoutine: true })
