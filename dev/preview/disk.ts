@@ -60,3 +60,7 @@ export const chooseFiles = (options: { accept?: string; multiple?: boolean } = {
     document.body.append(input)
     input.click()
   })
+
+export function download(uri: string) {
+  Object.assign(document.createElement('a'), { href: browserUrlOf(uri), download: fileOfUri(uri).name }).click()
+}

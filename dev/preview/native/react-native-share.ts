@@ -1,8 +1,8 @@
-import { browserUrlOf, fileOfUri } from '../disk'
+import { download } from '../disk'
 
 /** The share sheet becomes a download. */
 async function open({ url }: { url: string }) {
-  Object.assign(document.createElement('a'), { href: browserUrlOf(url), download: fileOfUri(url).name }).click()
+  download(url)
   return { success: true, message: '' }
 }
 

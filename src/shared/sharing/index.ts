@@ -1,2 +1,2 @@
-export { DocumentTooLargeError, pickDocument } from './pick-document'
+export { DocumentTooLargeError, pickDocument, saveScratchFile } from './documents'
 export { shareFile, shareScratchFile } from './share'

@@ -8,6 +8,7 @@ export type ThemePreference = (typeof THEME_PREFERENCES)[number]
 const useThemeStore = createPersistedStore<{ preference: ThemePreference }>('theme', { preference: 'system' })
 
 export const useThemePreference = () => useThemeStore(state => state.preference)
+export const getThemePreference = () => useThemeStore.getState().preference
 export const setThemePreference = (preference: ThemePreference) => useThemeStore.setState({ preference })
 
 export function useTheme(): Theme {

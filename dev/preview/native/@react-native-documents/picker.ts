@@ -1,4 +1,4 @@
-import { chooseFiles, putInCache } from '../../disk'
+import { chooseFiles, download, putInCache } from '../../disk'
 
 export const errorCodes = { OPERATION_CANCELED: 'OPERATION_CANCELED' }
 export const isErrorWithCode = (error: unknown) => error instanceof Error && 'code' in error
@@ -12,3 +12,8 @@ export async function pick() {
 }
 
 export const keepLocalCopy = async () => [{ status: 'success', localUri: (await putInCache(picked!)).uri }]
+
+export async function saveDocuments({ sourceUris }: { sourceUris: string[] }) {
+  sourceUris.forEach(download)
+  return sourceUris.map(uri => ({ uri, error: null }))
+}

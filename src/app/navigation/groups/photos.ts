@@ -2,6 +2,7 @@ import { PhotoViewerScreen } from '@/screens/PhotoViewer'
 import { PrescriptionScreen } from '@/screens/Prescription'
 import { PrescriptionEditScreen } from '@/screens/PrescriptionEdit'
 import { PrescriptionsScreen } from '@/screens/Prescriptions'
+import { TransferScreen } from '@/screens/Transfer'
 import type { ScreenGroup } from '../screen-group'
 
 export const photoScreens: ScreenGroup = {
@@ -14,4 +15,5 @@ export const photoScreens: ScreenGroup = {
     // A swipe here turns the page.
     options: { headerShown: false, animation: 'fade', gestureEnabled: false },
   },
+  Transfer: { component: TransferScreen, title: 'more.Transfer.title', needsAccount: true },
 }

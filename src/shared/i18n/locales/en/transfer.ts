@@ -1,1 +1,71 @@
-export const transfer = {}
+export const transfer = {
+  export: {
+    title: 'Export',
+    hint: 'Your cabinets, schedules, history, prescriptions, photos and settings in one file, to keep or to take to another account.',
+    start: 'Make the file',
+    ready: 'The file is ready',
+    file: '{{name}}, {{megabytes}} MB',
+    missingPhotos_one: '{{count}} photo is not on this phone, so it is not in the file.',
+    missingPhotos_other: '{{count}} photos are not on this phone, so they are not in the file.',
+    offline: 'There was no connection, so the latest changes from your other phones may be missing.',
+    privacy: 'The file has no password. Anyone who gets it can see your medicines and prescriptions.',
+    save: 'Save to a folder',
+    saved: 'The file is saved',
+  },
+  import: {
+    title: 'Import',
+    hint: 'Adds an exported file to this account. Nothing here is deleted, and nothing is added twice.',
+    choose: 'Choose a file',
+    checked: 'The file is checked',
+    madeAt: 'Exported {{when}}',
+    settings: 'Take its settings too',
+    settingsHint: 'Name, city, expiry warning, language and theme',
+    start: 'Import',
+  },
+  contents: {
+    cabinet: 'Medicines',
+    schedules: 'Schedules',
+    doses: 'Doses',
+    prescriptions: 'Prescriptions',
+    people: 'People',
+    places: 'Further cabinets',
+    purchases: 'Shopping list',
+    photos: 'Photos',
+  },
+  result: {
+    done: 'Imported',
+    nothingNew: 'Nothing new in this file',
+    updated_one: '{{count}} record was newer in the file and is updated.',
+    updated_other: '{{count}} records were newer in the file and are updated.',
+    unchanged_one: '{{count}} record was already here.',
+    unchanged_other: '{{count}} records were already here.',
+    staysDeleted_one: '{{count}} record was deleted in this account, and stays deleted.',
+    staysDeleted_other: '{{count}} records were deleted in this account, and stay deleted.',
+    lacksParent_one: '{{count}} record was left out: its medicine or schedule is not in the file.',
+    lacksParent_other: '{{count}} records were left out: their medicine or schedule is not in the file.',
+  },
+  problems: {
+    notOurs: {
+      title: 'This is not a Sklyanka export',
+      hint: 'Nothing was changed. Choose a ZIP file whose name begins with “sklyanka”.',
+    },
+    damaged: {
+      title: 'The file is damaged',
+      hint: 'Nothing was changed. Download or copy it again, or make a new export.',
+    },
+    newer: { title: 'The file is from a newer version', hint: 'Nothing was changed. Update the app and try again.' },
+    tooLarge: {
+      title: 'Too much for one file',
+      hint: 'Nothing was changed. A file holds up to 2 GB, 200,000 records and 4,000 photos.',
+    },
+    notSynced: {
+      title: 'Needs internet connection',
+      hint: 'This phone has to fetch your account first. Connect and try again.',
+    },
+    diskFull: { title: 'Not enough space on the phone', hint: 'Nothing was changed. Free some space and try again.' },
+    failed: {
+      title: 'Could not finish',
+      hint: 'Check that the phone has free space and try again. Repeating is safe.',
+    },
+  },
+}

@@ -1,5 +1,5 @@
-import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker'
-import { moveFile, pathOfUri, requireFreeSpace, scratchPath } from '../files'
+import { errorCodes, isErrorWithCode, keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker'
+import { moveFile, pathOfUri, requireFreeSpace, scratchPath, uriOfPath } from '../files'
 
 const COPY_NAME = 'picked-document'
 
@@ -26,4 +26,14 @@ export async function pickDocument(maxBytes: number) {
   const path = await scratchPath(COPY_NAME)
   await moveFile(pathOfUri(copy.localUri), path)
   return path
+}
+
+/** The system's "Save as", which Android's share sheet often lacks. False if the person backed out. */
+export async function saveScratchFile(path: string, mimeType: string) {
+  const fileName = path.slice(path.lastIndexOf('/') + 1)
+  const [saved] = await saveDocuments({ sourceUris: [uriOfPath(path)], fileName, mimeType, copy: true }).catch(
+    nothingIfCancelled,
+  )
+  if (saved?.error) throw new Error(saved.error)
+  return saved !== undefined
 }

@@ -1,0 +1,2 @@
+export { ExportCard } from './ui/ExportCard'
+export { ImportCard } from './ui/ImportCard'

@@ -1,0 +1,26 @@
+import type { RecordKind } from '@sklyanka/core'
+import { useFormat, useT } from '@/shared/i18n'
+import { KeyValueRow, Stack } from '@/shared/ui'
+
+/** Marks of warnings that were read travel too, but nobody thinks of them as records. */
+export const SHOWN_KINDS = ['cabinet', 'schedules', 'doses', 'prescriptions', 'people', 'places', 'purchases'] as const
+
+interface ContentsProps {
+  counts: Record<RecordKind, number>
+  photoCount: number
+}
+
+export function Contents({ counts, photoCount }: ContentsProps) {
+  const t = useT()
+  const format = useFormat()
+  const all = { ...counts, photos: photoCount }
+  const present = [...SHOWN_KINDS, 'photos' as const].filter(kind => all[kind] > 0)
+  if (present.length === 0) return null
+  return (
+    <Stack gap='none'>
+      {present.map(kind => (
+        <KeyValueRow key={kind} label={t(`transfer.contents.${kind}`)} value={format.number(all[kind])} />
+      ))}
+    </Stack>
+  )
+}

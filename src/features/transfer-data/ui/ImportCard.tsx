@@ -1,0 +1,74 @@
+import { useState } from 'react'
+import { useFormat, useT } from '@/shared/i18n'
+import { AlertCard, Button, Checkbox } from '@/shared/ui'
+import { countLive } from '../model/export'
+import { chooseArchive, type ChosenArchive, importArchive, type ImportResult } from '../model/import'
+import { differFromCurrent } from '../model/settings'
+import { useTask } from '../model/use-task'
+import { Contents } from './Contents'
+import { ImportReport } from './ImportReport'
+import { TaskCard } from './TaskCard'
+
+export function ImportCard() {
+  const t = useT()
+  const format = useFormat()
+  const task = useTask()
+  const [archive, setArchive] = useState<ChosenArchive>()
+  const [wantsSettings, setWantsSettings] = useState(true)
+  const [result, setResult] = useState<ImportResult>()
+
+  if (!archive) {
+    const handleChoose = () =>
+      task.run(async onProgress => {
+        setResult(undefined)
+        setArchive(await chooseArchive(onProgress))
+      })
+    return (
+      <TaskCard direction='import' task={task} content={result && <ImportReport {...result} />}>
+        <Button
+          variant='outlined'
+          label={t('transfer.import.choose')}
+          loading={task.isRunning}
+          onPress={handleChoose}
+        />
+      </TaskCard>
+    )
+  }
+
+  const hasOtherSettings = differFromCurrent(archive.settings)
+  const handleImport = () =>
+    task.run(async onProgress => {
+      setResult(await importArchive(archive, hasOtherSettings && wantsSettings, onProgress))
+      setArchive(undefined)
+    })
+  const handleCancel = () => task.run(() => archive.discard().finally(() => setArchive(undefined)))
+
+  const when = format.dateTime(archive.exportedAt, 'd MMMM yyyy')
+  const content = (
+    <>
+      <AlertCard
+        announce
+        tone='blue'
+        icon='file-check-outline'
+        title={t('transfer.import.checked')}
+        message={t('transfer.import.madeAt', { when })}
+      />
+      <Contents counts={countLive(archive.records)} photoCount={archive.photos.length} />
+      {hasOtherSettings && (
+        <Checkbox
+          label={t('transfer.import.settings')}
+          hint={t('transfer.import.settingsHint')}
+          value={wantsSettings}
+          onChange={setWantsSettings}
+        />
+      )}
+    </>
+  )
+
+  return (
+    <TaskCard direction='import' task={task} content={content}>
+      <Button label={t('transfer.import.start')} loading={task.isRunning} onPress={handleImport} />
+      <Button variant='text' label={t('common.cancel')} disabled={task.isRunning} onPress={handleCancel} />
+    </TaskCard>
+  )
+}

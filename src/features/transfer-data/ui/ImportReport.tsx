@@ -1,0 +1,32 @@
+import { type ImportOutcome, mapRecordKinds } from '@sklyanka/core'
+import { sumBy } from 'es-toolkit'
+import { useT } from '@/shared/i18n'
+import { AlertCard } from '@/shared/ui'
+import type { ImportResult } from '../model/import'
+import { Contents, SHOWN_KINDS } from './Contents'
+
+export function ImportReport({ tally, photoCount, withSettings }: ImportResult) {
+  const t = useT()
+  const totalOf = (outcome: ImportOutcome) => sumBy(SHOWN_KINDS, kind => tally[kind][outcome])
+  const hasChanged = withSettings || totalOf('added') + totalOf('updated') + photoCount > 0
+  const sentenceOn = (outcome: Exclude<ImportOutcome, 'added'>) =>
+    totalOf(outcome) > 0 ? t(`transfer.result.${outcome}`, { count: totalOf(outcome) }) : ''
+
+  return (
+    <>
+      <AlertCard
+        announce
+        tone='green'
+        title={t(hasChanged ? 'transfer.result.done' : 'transfer.result.nothingNew')}
+        message={`${sentenceOn('updated')} ${sentenceOn('unchanged')}`.trim()}
+      >
+        <Contents counts={mapRecordKinds(kind => tally[kind].added + tally[kind].updated)} photoCount={photoCount} />
+      </AlertCard>
+      {(['staysDeleted', 'lacksParent'] as const).filter(totalOf).map(outcome => (
+        <AlertCard key={outcome} tone='amber' message={sentenceOn(outcome)}>
+          <Contents counts={mapRecordKinds(kind => tally[kind][outcome])} photoCount={0} />
+        </AlertCard>
+      ))}
+    </>
+  )
+}

@@ -1,0 +1,2 @@
+export { DamagedZipError, NotZipError, openZip, type ZipEntry } from './read'
+export { startZip } from './write'
