@@ -1,3 +1,5 @@
+import { writeSampleCatalogue } from '../../dev/sample-data/catalogue'
+import { SAMPLE_PACKS } from '../../dev/sample-data/packs'
 import { doseCard, inJanuary, openToday, pickOnWheels, pressButton } from './support/doses'
 import { expect, test } from './support/test'
 
@@ -63,14 +65,19 @@ test('records an as-needed dose in two taps, after showing what was already take
   await expect(doseCard(phone, 'Probazol, today at 06:30')).toContainText('19 left')
 })
 
-test('a week before a pack runs out, offers to reserve enough', async ({ phone, page }) => {
+test('a week before a pack runs out, offers to reserve enough', async ({ backend, phone, page }) => {
+  const { product } = SAMPLE_PACKS.approved
+  const { files } = await writeSampleCatalogue(test.info().outputPath(), { products: 0, batches: 0 })
+  await backend.cli('import', 'products', files.products)
   await openToday(phone, {
     at: '07 07:00',
-    items: [{ counted: 6, packQty: 10, productId: 'testolin' }],
+    items: [{ counted: 6, packQty: 10, productId: product.id }],
     schedules: [{}],
   })
+  await phone.call('updateProfile', { city: 'moscow' })
   await expect(page.getByText('Testolin runs out 13 January').last()).toBeVisible()
-  await expect(page.getByRole('button', { name: 'Reserve 3 packs' })).toBeVisible()
+  await pressButton(phone, 'Reserve 3 packs')
+  await expect(page.getByRole('group', { name: product.tradeName }).getByText('3', { exact: true })).toBeVisible()
 })
 
 test('one tap moves a schedule from an empty pack, with the dose that is waiting', async ({ phone, page }) => {

@@ -95,9 +95,9 @@ describe('a dose', () => {
   })
 
   it('can be undone for a day after the answer, however late that was', () => {
-    const dose = new Diary().at('08 09:00').answer('07 08:00').dose('07 08:00')
-    expect(canChangeDose(dose, momentAt('2027-01-09 09:00'))).toBe(true)
-    expect(canChangeDose(dose, momentAt('2027-01-09 09:01'))).toBe(false)
+    const { sources } = new Diary({ endDate: '2027-01-07' }).at('08 09:00').answer('07 08:00')
+    expect(changeableEarlierDoses(sources, momentAt('2027-01-09 09:00'))).toHaveLength(1)
+    expect(changeableEarlierDoses(sources, momentAt('2027-01-09 09:01'))).toEqual([])
   })
 
   it('counts as taken when it was due if it had been missed, and keeps that time when its amount is corrected', () => {

@@ -1,7 +1,14 @@
-import { sortBy } from 'es-toolkit'
+import { memoize, sortBy } from 'es-toolkit'
 import type { CabinetItem, Dose, Schedule } from '../records'
-import { addDays, type ClockTime, type Day, dayAt, type Moment } from '../time'
-import { canChangeDose, type DoseDraft, doseOfSlot, doseStatusAt } from './answers'
+import { addDays, type ClockTime, type Day, dayAt, daysBetween, earlierDay, type Moment, toInstant } from '../time'
+import {
+  canChangeDose,
+  DOSE_CHANGE_WINDOW_MS,
+  type DoseDraft,
+  doseOfSlot,
+  doseStatusAt,
+  MISSED_AFTER_MS,
+} from './answers'
 import { doseIdOf, readDoseId } from './dose-id'
 import { type DoseIndex, indexDoses, isAnswered, isSlotOpen, placeOfDose, slotsOn } from './slots'
 
@@ -55,8 +62,8 @@ export function timelineBetween(
     sources.doses.filter(({ dueAt }) => dueAt >= earliest && dueAt < latest),
     zone,
   )
-  const items = new Map(sources.items.map(item => [item.id, item]))
-  const schedules = new Map(sources.schedules.map(schedule => [schedule.id, schedule]))
+  const itemOf = memoize((id: string) => sources.items.find(item => item.id === id))
+  const scheduleOf = memoize((id: string) => sources.schedules.find(schedule => schedule.id === id))
   const entries = new Map<string, TimelineEntry>()
 
   for (const [slotId, record] of stored) {
@@ -65,7 +72,7 @@ export function timelineBetween(
     const isStillOwed = () =>
       record.scheduleId &&
       isKeptAsDue(record) &&
-      !isTakenAtMovedTime(record, place, schedules.get(record.scheduleId), stored)
+      !isTakenAtMovedTime(record, place, scheduleOf(record.scheduleId), stored)
     if (!isAnswered(record) && !isStillOwed()) continue
     const { updatedAt, ...dose } = record
     entries.set(slotId, { ...place, dose: { ...dose, status: doseStatusAt(dose, now) } })
@@ -75,7 +82,7 @@ export function timelineBetween(
     for (const schedule of sources.schedules) {
       for (const slot of slotsOn(schedule, day, zone)) {
         if (!isSlotOpen(schedule, slot, stored)) continue
-        const dose = doseOfSlot(schedule, slot, items.get(schedule.itemId), now)
+        const dose = doseOfSlot(schedule, slot, itemOf(schedule.itemId), now)
         const record = stored.get(slot.id)
         entries.set(slot.id, {
           day,
@@ -94,10 +101,16 @@ export const timelineOn = (sources: DoseSources, day: Day, moment: Moment): Time
 
 /** Doses of earlier days that can still be answered, corrected or undone. */
 export function changeableEarlierDoses(sources: DoseSources, moment: Moment): TimelineEntry[] {
-  const today = dayAt(moment.now, moment.zone)
-  return timelineBetween(sources, addDays(today, -DAYS_A_DOSE_CAN_CHANGE), addDays(today, -1), moment).filter(
-    ({ dose }) => canChangeDose(dose, moment),
-  )
+  const { now, zone } = moment
+  const today = dayAt(now, zone)
+  const windowStart = toInstant(now - DOSE_CHANGE_WINDOW_MS)
+  const firstDay = sources.doses
+    .filter(({ actedAt = '' }) => actedAt >= windowStart)
+    .map(dose => placeOfDose(dose, zone).day)
+    .filter(day => daysBetween(day, today) <= DAYS_A_DOSE_CAN_CHANGE)
+    .reduce(earlierDay, dayAt(now - MISSED_AFTER_MS - DOSE_CHANGE_WINDOW_MS, zone))
+  const earlier = timelineBetween(sources, firstDay, addDays(today, -1), moment)
+  return earlier.filter(({ dose }) => canChangeDose(dose, moment))
 }
 
 /** The doses with these ids as they stand now. An id that no schedule asks for any more is left out. */

@@ -21,6 +21,7 @@ import { dueBelowTheFold, type TimelineRow, timelineRows } from './timeline-rows
 import { useChosenDay } from './useChosenDay'
 
 const ROWS_ON_A_SCREEN = 5
+const SCREENS_KEPT_DRAWN = 5
 
 interface TimelineProps {
   today: Day
@@ -87,6 +88,7 @@ export function Timeline({ today }: TimelineProps) {
         data={rows}
         renderItem={({ item }) => renderRow(item)}
         initialNumToRender={ROWS_ON_A_SCREEN}
+        windowSize={SCREENS_KEPT_DRAWN}
         empty={sources.schedules.length > 0 ? <FreeDay day={day} person={person} /> : <NoSchedules />}
         ListFooterComponent={belowTheDoses}
         footer={

@@ -1,5 +1,5 @@
 import { type TimelineEntry, timelineOn } from '@sklyanka/core'
-import { useMemo } from 'react'
+import { useDeferredValue, useMemo } from 'react'
 import { useMoment, useToday } from '@/shared/clock'
 import { useDoseSources } from './sources'
 
@@ -11,7 +11,8 @@ export function summariseDay(entries: readonly TimelineEntry[]) {
 
 /** Today's doses of the whole household, counted by status, and the next one to take. */
 export function useTodaySummary() {
-  const sources = useDoseSources()
+  // Home stays mounted behind Today, and must not hold up a tick there.
+  const sources = useDeferredValue(useDoseSources())
   const today = useToday()
   const moment = useMoment()
   return useMemo(() => summariseDay(timelineOn(sources, today, moment)), [sources, today, moment])

@@ -1,4 +1,6 @@
 import type { ClockTime } from '@sklyanka/core'
+import { isEqual } from 'es-toolkit'
+import { memo } from 'react'
 import { StyleSheet } from 'react-native'
 import { joinFacts } from '@/entities/dose'
 import { useT } from '@/shared/i18n'
@@ -14,7 +16,7 @@ interface TakeAllRowProps {
 }
 
 /** Heads the doses that share a time. It keeps its height when its button goes, so no card slides under a thumb. */
-export function TakeAllRow({ time, count, openIds }: TakeAllRowProps) {
+function PlainTakeAllRow({ time, count, openIds }: TakeAllRowProps) {
   const t = useT()
   return (
     <Row wrap justify='space-between' style={styles.row}>
@@ -33,5 +35,7 @@ export function TakeAllRow({ time, count, openIds }: TakeAllRowProps) {
     </Row>
   )
 }
+
+export const TakeAllRow = memo(PlainTakeAllRow, isEqual)
 
 const styles = StyleSheet.create({ row: { minHeight: sizes.target, alignContent: 'center' } })
