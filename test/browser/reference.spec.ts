@@ -33,7 +33,7 @@ test('a guest searches in the wrong layout, picks a pack and reads every tab', a
   await search('dtkfhfy')
   await expect(text('No exact match')).toBeVisible()
   await expect(text('Consult your doctor')).toBeInViewport()
-  await button(/Велоран.*4 options/).click()
+  await button(/Велоран.*4\soptions/).click()
   await page.getByRole('dialog').getByRole('button', { name: '200 мг' }).click()
   await page
     .getByRole('dialog')

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test'
 import { SAMPLE_PACKS } from '../../dev/sample-data/packs'
+import { SAMPLE_RECORDS } from '../support/record-samples'
 import { openToday } from './support/doses'
-import { importSamplePacks, screenOf } from './support/packs'
+import { importSamplePacks, putInCabinet, screenOf } from './support/packs'
 import { expect, test } from './support/test'
 
 const listOf = (page: Page) => ({
@@ -74,4 +75,15 @@ test('in Moscow, the lines from the catalogue become a cart', async ({ phone, pa
   await expect(page.getByRole('heading', { name: 'Cart', exact: true })).toBeVisible()
   await expect(page.getByRole('group', { name: /Бронхолея/ }).last()).toContainText('2')
   await expect(text('Велоран').first()).toBeVisible()
+})
+
+test('a pack that comes home with an order ticks its line', async ({ phone, page }) => {
+  const { approved } = SAMPLE_PACKS
+  await phone.signIn()
+  await phone.go('Purchases')
+  await expect(listOf(page).text('Nothing to buy')).toBeVisible()
+  await phone.call('saveRecord', 'purchases', { ...SAMPLE_RECORDS.purchases, productId: approved.product.id })
+  await expect(listOf(page).lines).not.toBeChecked()
+  await putInCabinet(phone, approved, { source: 'order' })
+  await expect(listOf(page).lines).toBeChecked()
 })

@@ -132,6 +132,12 @@ describe('analogues', () => {
     expect(indexOf(own, same, ...others).substitutesOf(own).items).toEqual([same])
   })
 
+  it('are not substitutes across brands of insulin', () => {
+    const pen = (name: string) => product(name, 'Инсулин лизпро двухфазный', '100 МЕ/мл', 'суспензия для инъекций')
+    const [own, otherPack] = [pen('Один Микс 25'), pen('Один Микс 25')]
+    expect(indexOf(own, otherPack, pen('Один Микс 50')).substitutesOf(own).items).toEqual([otherPack])
+  })
+
   it('are not substitutes where the figures may belong to other ingredients, or are missing', () => {
     const [ordered, unknown] = [
       product('Один', 'Амлодипин+Периндоприл', '5 мг+10 мг'),

@@ -15,6 +15,9 @@ const MOST_SUBSTITUTES = 200
 const MOST_PACKS = 2000
 /** Wordings that leave some of the ingredients unnamed, so two products that share one need not be alike. */
 const VAGUE_INGREDIENTS = /прочие|поливитамин|гомеопат|не присвоен|отсутствует|^нет$/i
+/** Biologicals and mixtures differ by more than the catalogue says: it lists two insulin mixes, 25% and 50%, alike. */
+const UNIQUE_TO_BRAND =
+  /инсулин|вакцин|токсин|иммуноглобулин|сыворотк|бактери|аллерген|фактор|интерферон|поэтин|маб$|питани|диализ|сложный/i
 
 const nameKeyOf = (text: string) => searchWordsOf(text).join('')
 
@@ -99,7 +102,7 @@ export class MedicineIndex {
    * order, which the figures of the strength follow. Where either is unknown, only the same trade name will do.
    */
   substitutesOf(product: Product): MedicineList {
-    const alike = product.strength ? this.sharingComposition(product) : []
+    const alike = product.strength && !UNIQUE_TO_BRAND.test(product.inn) ? this.sharingComposition(product) : []
     const keyOf = (pack: Product) => `${nameKeyOf(pack.inn)}|${presentationKeyOf(pack)}`
     const key = keyOf(product)
     const items = (alike.length > 0 ? alike : this.packsOf(product))

@@ -114,7 +114,8 @@ export class NameRanking {
 
   private candidates({ nameKey, details, isAsTyped }: Reading, attempt: Try): Match[] {
     const key = attempt.by === 'sound' ? soundKeyOf(nameKey) : nameKey
-    if (key.length < attempt.letters) return []
+    // The costly tries are spent on the Cyrillic readings, which reach Latin names too by their sound.
+    if (key.length < attempt.letters || (costOfTry(attempt) > COST.edit && !/[а-я]/.test(nameKey))) return []
     const shortlist = new Shortlist()
     const isApproximate = costOfTry(attempt) > 0
     const baseCost = costOfTry(attempt) + (isAsTyped ? 0 : COST.otherScript)

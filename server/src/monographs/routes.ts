@@ -1,7 +1,8 @@
 import { haveOneLeaflet, monographSchema } from '@sklyanka/core'
 import { defineRoute } from '../http'
 import { largeReply } from '../http/large-reply'
-import { aboutProduct, currentIndex, requireProduct } from '../search'
+import { aboutProduct, requireProduct } from '../products'
+import { currentIndex } from '../search'
 import { findSections } from './queries'
 
 export const monographRoutes = [

@@ -3,5 +3,6 @@ import { productRoutes } from './routes'
 
 export { Catalogue, currentCatalogue, loadCatalogue, publicProduct } from './catalogue'
 export { productsImporter } from './importer'
+export { aboutProduct, requireProduct } from './product-route'
 
 export const productsDomain: Domain = { routes: productRoutes }

@@ -102,7 +102,9 @@ export function productLayouts(report: ImportReport) {
         textCell(cells.packaging),
       )
       const size = readPackSize(form, packaging, readAmount(cells.count) || undefined)
-      return listingOf({ ...cells, ...size, form, strength, makers: [cells.maker, cells.packer, cells.holder] }, line)
+      const makers = [cells.maker, cells.packer, cells.holder]
+      // It writes "120 мг|5 мл" where the pack prints a slash.
+      return listingOf({ ...cells, ...size, form, strength: strength.replaceAll('|', '/'), makers }, line)
     },
   })
 

@@ -2,6 +2,5 @@ import type { Domain } from '../domain'
 import { searchRoutes } from './routes'
 
 export { currentIndex } from './current-index'
-export { aboutProduct, requireProduct } from './product-route'
 
 export const searchDomain: Domain = { routes: searchRoutes }

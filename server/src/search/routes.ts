@@ -11,8 +11,8 @@ import { z } from 'zod'
 import { lookUpBarcode } from '../checks'
 import { defineRoute, guest } from '../http'
 import { largeReply } from '../http/large-reply'
-import { currentIndex } from './current-index'
-import { aboutProduct, requireProduct } from './product-route'
+import { aboutProduct, requireProduct } from '../products'
+import { currentIndex, searchProducts } from './current-index'
 
 export const searchRoutes = [
   defineRoute({
@@ -23,7 +23,7 @@ export const searchRoutes = [
     query: productsQuerySchema,
     reply: z.union([searchReplySchema, barcodeLookupSchema]),
     async handle({ context, query: { q = '', gtin } }) {
-      return gtin ? lookUpBarcode(context, readGtin(gtin) ?? gtin) : (await currentIndex(context)).search(q)
+      return gtin ? lookUpBarcode(context, readGtin(gtin) ?? gtin) : searchProducts(context, q)
     },
   }),
 

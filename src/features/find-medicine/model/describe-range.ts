@@ -1,18 +1,28 @@
 import { type MedicineSummary, type Product, wordingKey } from '@sklyanka/core'
-import { compact, upperFirst } from 'es-toolkit'
-import { describeProduct } from '@/entities/cabinet-item'
+import { compact, uniq, upperFirst } from 'es-toolkit'
+import { describeMedicine, describeProduct } from '@/entities/cabinet-item'
 import { format } from '@/shared/i18n'
 
-const STRENGTHS_SHOWN = 4
+const FEW = 4
+
+const firstFew = (facts: string[]) => facts.slice(0, FEW).join(', ') + (facts.length > FEW ? '…' : '')
+
+export const sizeOf = (pack: Product) => format.amount(pack.packQty, pack.unit)
+
+export const describePresentation = (pack: Product) => describeMedicine(pack) || format.form(pack.form)
+
+export const describePacks = (packs: [Product, ...Product[]]) =>
+  packs.length === 1
+    ? compact([sizeOf(packs[0]), packs[0].manufacturer]).join(' · ')
+    : firstFew(uniq(packs.map(sizeOf)))
 
 /** "200 mg, 400 mg · tablets, capsules", or the whole description of a medicine's only pack. */
 export function describeRange({ product, packCount, strengths, forms }: MedicineSummary) {
   if (packCount === 1) return describeProduct(product)
-  const someStrengths = strengths.slice(0, STRENGTHS_SHOWN).join(', ') + (strengths.length > STRENGTHS_SHOWN ? '…' : '')
-  const formNames = forms.map(form =>
-    form === 'other' ? form === product.form && product.formName : format.form(form).toLowerCase(),
+  const formNames = forms.map(
+    form => (form === 'other' && form === product.form && product.formName) || format.form(form).toLowerCase(),
   )
-  return upperFirst(compact([someStrengths, compact(formNames).join(', ')]).join(' · '))
+  return upperFirst(compact([firstFew(strengths), formNames.join(', ')]).join(' · '))
 }
 
 /** Nothing where the trade name is the ingredient's own. */

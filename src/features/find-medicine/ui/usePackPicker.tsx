@@ -1,8 +1,7 @@
 import type { MedicineSummary, Product } from '@sklyanka/core'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
-import { Sheet } from '@/shared/ui'
-import { PackChoices } from './PackChoices'
+import { PackSheet } from './PackSheet'
 
 /** `choose` leads from a medicine to one of its packs, asking in `sheet` where it has several. */
 export function usePackPicker(onPick: (product: Product) => void) {
@@ -19,10 +18,6 @@ export function usePackPicker(onPick: (product: Product) => void) {
     onPick(product)
   }
 
-  const sheet = asked && (
-    <Sheet visible title={asked.tradeName} onClose={() => setAsked(undefined)}>
-      <PackChoices productId={asked.id} onPick={handlePick} />
-    </Sheet>
-  )
+  const sheet = asked && <PackSheet product={asked} onPick={handlePick} onClose={() => setAsked(undefined)} />
   return { choose, sheet }
 }

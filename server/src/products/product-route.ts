@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import type { Context } from '../context'
 import { guest, notFound } from '../http'
-import { currentCatalogue, publicProduct } from '../products'
+import { currentCatalogue, publicProduct } from './catalogue'
 
 /** What the routes under `/products/:id` share. */
 export const aboutProduct = {
