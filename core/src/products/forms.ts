@@ -1,7 +1,19 @@
 import type { DosageForm } from './schema'
 
 type Shape =
-  'tablet' | 'capsule' | 'injection' | 'drops' | 'spray' | 'ointment' | 'fluid' | 'suppository' | 'patch' | 'powder'
+  | 'tablet'
+  | 'capsule'
+  | 'injection'
+  | 'drops'
+  | 'spray'
+  | 'ointment'
+  | 'cream'
+  | 'gel'
+  | 'paste'
+  | 'fluid'
+  | 'suppository'
+  | 'patch'
+  | 'powder'
 
 interface FormRule {
   wording: RegExp
@@ -22,11 +34,13 @@ const rules: FormRule[] = [
   { wording: /^(набор )?(капс|caps)/, form: 'capsule', shapes: ['capsule'] },
   { wording: /капли|drops/, form: 'drops', shapes: ['drops'] },
   { wording: /спрей|аэроз|порошок для ингаляц|spray|aerosol|inhaler/, form: 'spray', shapes: ['spray'] },
-  {
-    wording: /(^|\s)(мазь|крем|гель|линимент|паста|ointment|cream|gel)(?![а-я])/,
-    form: 'ointment',
-    shapes: ['ointment'],
-  },
+  { wording: /(^|\s)(гель|паста) .*внутрь/, form: 'ointment', shapes: ['gel', 'paste', 'fluid'] },
+  // One factory makes both "Цинковая мазь" and "Цинковая паста", and numbers the batches of each from 1.
+  { wording: /(^|\s)мазь(?![а-я])/, form: 'ointment', shapes: ['ointment'] },
+  { wording: /(^|\s)(крем|cream)(?![а-я])/, form: 'ointment', shapes: ['cream'] },
+  { wording: /(^|\s)(гель|gel)(?![а-я])/, form: 'ointment', shapes: ['gel'] },
+  { wording: /(^|\s)паста(?![а-я])/, form: 'ointment', shapes: ['paste'] },
+  { wording: /(^|\s)(линимент|ointment)(?![а-я])/, form: 'ointment', shapes: ['ointment', 'cream', 'gel', 'paste'] },
   { wording: /супп|свечи|suppositor/, form: 'other', shapes: ['suppository'] },
   { wording: /пластыр|трансдермал|patch/, form: 'other', shapes: ['patch'] },
   { wording: /^(пор|гран|лиоф).*(внутрь|наружн|местн|сироп)/, form: 'other', shapes: ['powder', 'fluid'] },

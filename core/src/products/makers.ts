@@ -9,12 +9,13 @@ interface CompanyName {
   isAside: boolean
 }
 
+const LEAD_IN = /^((производител|изготовител|сведени|данны|информаци)\S* |об? )+/i
 const NOBODY =
-  /^\P{L}*($|отсутств|не ?(указ|извест|установ|определ)|нет( |$)|н\/д|маркировка|unknown|n\/a)|отсутствует$/iu
+  /^\P{L}*($|отсутств|не ?(указ|извест|установ|определ)|нет( |$)|без |н\/д|маркировка|unknown|n\/a)|отсутствует$/iu
 const PLACE = /^.\s*(г|пос)\.|область.$/
 
 /** Letters about smuggled packs say "Отсутствует маркировка на русском языке" where the maker would stand. */
-export const namesNoMaker = (text: string): boolean => NOBODY.test(text.trim())
+export const namesNoMaker = (text: string): boolean => NOBODY.test(text.trim().replace(LEAD_IN, ''))
 
 function companyNameOf(text: string, isAside: boolean): CompanyName[] {
   const words = makerWordsOf(text)

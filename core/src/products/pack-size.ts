@@ -16,7 +16,7 @@ const AMOUNTS = {
     { pattern: /^(\d{2,3}), /, factor: 1 },
   ],
   ml: [
-    { pattern: amountPattern('мл'), factor: 1 },
+    { pattern: amountPattern(String.raw`мл|см\[3`), factor: 1 },
     { pattern: amountPattern('л|литр(?:а|ов)?'), factor: 1000 },
   ],
   g: [

@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit'
 import { foldToCyrillic } from './look-alikes'
 
 const UNION_NUMBER = /ЛП[\s\-№NО]*\(\s*0*(\d+)\s*\)|ЛП[\s\-№NО]*0*(\d+)[\s\-(]*(?:РГ|ГП)/
-const NATIONAL_NUMBER = /(?:^|[^A-ZА-Я])(ЛП|ЛСР|ЛС|ФС|П|Р)[\s\-№NО.]*(\d{5,8})(?:[/.](\d{1,2})(?!\d))?/
+const NATIONAL_NUMBER = /(?:^|[^A-ZА-Я])(ЛП|ЛСР|ЛС|ФС|П|Р)(?:-8-242)?[\s\-№NО.]*(\d{5,8})(?:[/.](\d{1,2})(?!\d))?/
 const SOVIET_NUMBER = /(?:^|\D)(\d\d)[/.](\d{3,4})[/.](\d{1,3})(?!\d)/
 const KNOWN_NUMBER = new RegExp([UNION_NUMBER, NATIONAL_NUMBER, SOVIET_NUMBER].map(it => it.source).join('|'), 'g')
 const AMENDMENT_OR_DATE = /ИЗМ\p{L}*[\s.№N\d-]*(?:К\s)?|ОТ\s*[\d.]+/gu

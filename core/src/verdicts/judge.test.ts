@@ -45,12 +45,16 @@ describe('a letter', () => {
       'recalled',
     ],
     ['the ingredient in brackets', { tradeName: 'Велоран (велопрофен)' }, 'recalled'],
+    ['a description in square brackets', { tradeName: 'Велоран [вакцина живая, сухая]' }, 'recalled'],
+    ['brackets and then a description', { tradeName: 'Велоран (велопрофен), брикеты (10)' }, 'recalled'],
     ['the name declined', { tradeName: 'Велорана таблетки' }, 'recalled'],
     ['an unfamiliar form after the name', { tradeName: 'Велоран, брикеты' }, 'recalled'],
     ['a form hyphenated to the name', { tradeName: 'Велоран-таблетки' }, 'recalled'],
     ['no maker', { manufacturer: 'Не указан' }, 'recalled'],
     ['every batch', { batches: 'все серии' }, 'recalled'],
     ['every batch but this', { batches: 'все серии, кроме Н100' }, 'not_found'],
+    ['every pack of another batch', { batches: 'все упаковки серии Н099' }, 'not_found'],
+    ['every pack of this batch', { batches: 'все упаковки серии Н100' }, 'recalled'],
     ['a list of batches', { batches: 'Н099, Н100' }, 'recalled'],
     ['another batch', { batches: 'Н1000' }, 'not_found'],
     ['another medicine', { tradeName: 'Кардовель' }, 'not_found'],
@@ -67,6 +71,17 @@ describe('a letter', () => {
       aliases: { tradeNames: ['Велоран'], makers: ['Ладомед', 'Ясеньфарм ЗАО'], regNumbers: [] },
     })
     expect(outcome([{}], [], [product])).toBe('recalled')
+  })
+
+  it("may leave out the brackets of the product's name, but not put others in their place", () => {
+    const product = listingOf({ tradeName: 'Велоран (лимон)' })
+    expect(outcome([{}], [], [product])).toBe('recalled')
+    expect(judge([{ tradeName: 'Велоран (малина)' }], [], [product]).verdict).toBe('not_found')
+  })
+
+  it("about a factory's paste does not recall its ointment", () => {
+    const product = listingOf({ tradeName: 'Велорановая мазь', form: 'ointment', formName: 'мазь' })
+    expect(outcome([{ tradeName: 'Велорановая паста', form: 'паста' }], [], [product])).toBe('not_found other_form')
   })
 
   it('needs the maker too where factories share a Soviet registration number', () => {

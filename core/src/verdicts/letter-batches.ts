@@ -1,4 +1,5 @@
 import { range, uniqBy } from 'es-toolkit'
+import { foldToCyrillic } from '../products/look-alikes'
 import { batchKey } from './batch'
 
 /** The batches that a letter is about: those listed or, with `isEveryBatch`, all but those listed. */
@@ -7,10 +8,11 @@ export interface BatchScope {
   batches: string[]
 }
 
-const EVERY_BATCH = /(^|\P{L})(вс[её]х?|любы[ех])\s*(\p{L}+\s+)?сери[ий]|^вс[её]$/iu
+// Only adjectives may come between: "все выпущенные серии" is every batch, but "все упаковки серии 17" is one.
+const EVERY_BATCH = /(^|\P{L})(вс[её]х?|любы[ех])[\s_]*(\p{L}+[ыие][ех](ся)?\s+)*сери[ий]|^вс[её]$/iu
 const EXCEPTION = /кроме|за исключением/i
 const SEPARATOR = /[,;\n()]|\s[и/+]\s/
-const LABEL = /^(?:(?:сери[яий]|сер\.|парти[яий]|с\.|растворител[ья]|р-л[ья]|№)[\s:]*)+/i
+const LABEL = /^(?:(?:вс[её]х?\s\S+|сери[яий]|сер\.|парти[яий]|с\.|растворител[ья]|р-л[ья]|№)[\s:]*)+/i
 const SHELF_LIFE = /(?:годен|срок годности|год\.|дата \p{L}+)[^,;\n()]*/giu
 const RANGE = /^(?:с\s*)?(\d{3,15})\s*(по|[-–—])\s*(\d{3,15})$/i
 const LONGEST_RANGE = 500
@@ -53,7 +55,7 @@ function batchesIn(text: string): string[] {
 export function readBatchScope(cell: string): BatchScope {
   const text = cell.trim()
   if (/^[\dA-Z]+$/.test(text)) return { isEveryBatch: false, batches: [text] }
-  if (!EVERY_BATCH.test(text)) return { isEveryBatch: false, batches: batchesIn(text) }
+  if (!EVERY_BATCH.test(foldToCyrillic(text))) return { isEveryBatch: false, batches: batchesIn(text) }
   return { isEveryBatch: true, batches: batchesIn(text.split(EXCEPTION)[1] ?? '') }
 }
 

@@ -45,6 +45,8 @@ export type LetterBearing = 'applies' | 'other_maker' | 'other_form' | 'similar_
 /** What a letter and a product must have one of in common, for the letter to be worth a closer look. */
 interface Handles {
   names: string[]
+  /** The names less what they add in brackets. Two that differ only there may be two medicines. */
+  bareNames: string[]
   stems: string[][]
   numbers: string[]
   all: string[]
@@ -62,8 +64,15 @@ function readName(name: string) {
   return { stems, keys: compact([tradeNameKey(name), [...stems].sort().join('')]) }
 }
 
-/** A letter may add the ingredient in brackets, or a description after a comma. */
-const namesIn = ({ tradeName }: RegulatorLetter) => uniq([tradeName, tradeName.replace(/\([^()]*\)|, .*/g, '')])
+const withoutBrackets = (name: string) => name.replace(/\([^()]*\)|\[[^[\]]*\]/g, '')
+
+/** A letter may add a description after a comma. */
+const namesIn = ({ tradeName }: RegulatorLetter) => uniq([tradeName, tradeName.replace(/, (?![^([]*[)\]]).*/, '')])
+
+const overlap = (one: string[], other: string[]) => one.some(name => other.includes(name))
+
+const shareName = (one: Handles, other: Handles) =>
+  overlap(one.names, other.names) || overlap(one.bareNames, other.names) || overlap(one.names, other.bareNames)
 
 function fileOn(shelf: Shelf, letter: FiledLetter) {
   for (const key of letter.scope.isEveryBatch ? [EVERY_BATCH] : letter.batchKeys) {
@@ -119,7 +128,7 @@ export class LetterIndex {
     const own = this.placeOf(product).handles
     const numbers = letter.handles.numbers.filter(number => own.numbers.includes(number))
     if (!numbers.every(isSharedRegNumber)) return 'applies'
-    if (numbers.length === 0 && !letter.handles.names.some(name => own.names.includes(name))) {
+    if (numbers.length === 0 && !shareName(letter.handles, own)) {
       const isSimilar = own.stems.some(stems => letter.handles.stems.some(others => areSimilarStems(stems, others)))
       return isSimilar && this.mayBeMadeBy(product, letter.manufacturer) ? 'similar_name' : undefined
     }
@@ -134,9 +143,10 @@ export class LetterIndex {
   private handlesOf(tradeNames: string[], regNumbers: string[]): Handles {
     const read = tradeNames.map(name => this.readName(name))
     const names = uniq(read.flatMap(name => name.keys))
+    const bareNames = tradeNames.flatMap(name => this.readName(withoutBrackets(name)).keys)
     const numbers = regNumberKeys(regNumbers.join(';'))
     const stems = read.map(name => name.stems)
-    return { names, stems, numbers, all: uniq(names.concat(numbers, ...stems)) }
+    return { names, bareNames, stems, numbers, all: uniq(names.concat(bareNames, numbers, ...stems)) }
   }
 
   /** Where a product's letters lie. It is worked out once, and may be asked for ahead of a check. */

@@ -44,8 +44,9 @@ describe('batches', () => {
       ),
     ))
 
-  it.each(['все серии', 'ВСЕХ СЕРИЙ', 'Все выпущенные серии', 'ВСЕ'])('are all meant by "%s"', cell =>
-    expect(readBatchScope(cell)).toEqual({ isEveryBatch: true, batches: [] }),
+  it.each(['все серии', 'ВСЕХ СЕРИЙ', 'Все ранее выпущенные серии', 'ВСЕ', 'Bce cерии', 'все имеющиеся серии'])(
+    'are all meant by "%s"',
+    cell => expect(readBatchScope(cell)).toEqual({ isEveryBatch: true, batches: [] }),
   )
 })
 

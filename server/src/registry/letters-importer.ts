@@ -42,7 +42,7 @@ export const lettersImporter = ledgerImporter({
   ledger: { table: letters, day: letters.date },
   layouts(report, dates) {
     function read(cells: Cells, line: number) {
-      const { name, description } = splitTradeName(textCell(cells.tradeName))
+      const name = textCell(cells.tradeName)
       const regNumber = textCell(cells.regNumber.replaceAll('\n', '; '))
       if (!name && !regNumber) throw new BadRow('The trade name is missing')
       const batches = batchesCell(cells)
@@ -55,7 +55,7 @@ export const lettersImporter = ledgerImporter({
         )
       return [
         name,
-        textCell(cells.form) || description,
+        textCell(cells.form) || splitTradeName(name).description,
         batches,
         textCell(cells.manufacturer),
         regNumber,
