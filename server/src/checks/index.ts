@@ -8,6 +8,7 @@ import { checkRoutes } from './routes'
 import { countingVerdictChanges } from './verdict-changes'
 
 export { checkPacks, lookUpBarcode } from './check-packs'
+export { loadForChecks } from './prepare-checks'
 
 const importers = [productsImporter, registryImporter, lettersImporter].map(countingVerdictChanges)
 

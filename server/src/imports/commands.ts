@@ -3,10 +3,10 @@ import { basename, resolve } from 'node:path'
 import { type Command, InvalidArgumentError } from 'commander'
 import { CommandError, type RunTask, type Terminal } from '../cli'
 import type { Context } from '../context'
+import { printImports, printUndo } from './history'
 import type { Importer } from './importer'
 import { ImportReport, UnreadableFile } from './report'
 import { runImport, undoImport } from './run-import'
-import { imports } from './tables'
 
 const SKIPPED_ROWS_SHOWN = 200
 const JSON_OPTION = ['--json', 'print the result as JSON'] as const
@@ -61,17 +61,6 @@ async function importFile(context: Context, terminal: Terminal, importer: Import
   }
 }
 
-async function listImports({ db }: Context, terminal: Terminal, { json }: Flags) {
-  const items = await db.select().from(imports).orderBy(imports.id)
-  if (json) return terminal.print(JSON.stringify({ items }))
-  if (items.length === 0) terminal.print('Nothing has been imported yet.')
-  for (const { id, kind, importedAt, stored, skipped, fileName, undoneAt } of items) {
-    const when = `${importedAt.toISOString().slice(0, 16)}Z`
-    const outcome = `${stored} stored, ${skipped} skipped${undoneAt ? ', undone' : ''}`
-    terminal.print(`${String(id).padEnd(4)} ${kind.padEnd(11)} ${when}  ${fileName}  ${outcome}`)
-  }
-}
-
 function readId(text: string): number {
   if (!/^\d{1,9}$/.test(text)) throw new InvalidArgumentError('Give the number that "import list" shows.')
   return Number(text)
@@ -102,7 +91,7 @@ export function addListCommand(program: Command, run: RunTask) {
     .command('list')
     .description('list the imports made so far')
     .option(...JSON_OPTION)
-    .action((flags: Flags) => run((context, terminal) => listImports(context, terminal, flags)))
+    .action(({ json }: Flags) => run((context, terminal) => printImports(context, terminal, json)))
 }
 
 export function addUndoCommand(program: Command, run: RunTask, importers: Importer[]) {
@@ -112,11 +101,8 @@ export function addUndoCommand(program: Command, run: RunTask, importers: Import
     .argument('<id>', 'its number in "import list"', readId)
     .option(...JSON_OPTION)
     .action((id: number, { json }: Flags) =>
-      run(async (context, terminal) => {
-        const { removed, kept } = await undoImport(context, importers, id)
-        if (json) return terminal.print(JSON.stringify({ id, removed, kept }))
-        terminal.print(`Import ${id} is undone. Rows removed: ${removed}.`)
-        if (kept > 0) terminal.print(`Rows that stay because another import holds them too: ${kept}.`)
-      }),
+      run(async (context, terminal) =>
+        printUndo(context, terminal, id, await undoImport(context, importers, id), json),
+      ),
     )
 }

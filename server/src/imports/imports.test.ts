@@ -78,10 +78,36 @@ it('stores a repeated row once, and keeps it while any standing import holds it'
   const first = await operator.importText('registry', recallsOf('R1', 'R2', 'R3'))
   const second = await operator.importText('registry', recallsOf('R3', 'R4', 'R1'))
   expect([second.stored, await server.db.$count(registryRows)]).toEqual([3, before + 4])
-  expect((await undo(first)).stdout).toContain('another import holds them too: 2')
+  expect((await undo(first)).stdout).toMatch(new RegExp(`STILL IN FORCE.*holds 2\\..*import undo ${second.id}`, 's'))
   expect(await verdictsOn('R1', 'R2', 'R3', 'R4')).toEqual(['recalled', 'not_found', 'recalled', 'recalled'])
   await undo(second)
   expect(await server.db.$count(registryRows)).toBe(before)
+})
+
+it('names the copies that keep an undone file in force, until the last is undone', async () => {
+  const load = () => operator.importText('registry', recallsOf('W1', 'W2', 'W3'))
+  const [first, second, third] = [await load(), await load(), await load()]
+  const undoAsJson = async ({ id }: { id: number }) =>
+    JSON.parse((await server.cli('import', 'undo', String(id), '--json')).stdout)
+  const listed = async () => (await server.cli('import', 'list')).stdout
+
+  expect(await undoAsJson(second)).toMatchObject({
+    removed: 0,
+    keptBy: [first, third].map(({ id }) => ({ id, rows: 3 })),
+  })
+  expect(await undoAsJson(first)).toMatchObject({ removed: 0, keptBy: [{ id: third.id, rows: 3 }] })
+  expect(await listed()).toContain(`undone, but rows are still in force through import ${third.id}`)
+  expect(await verdictsOn('W1')).toEqual(['recalled'])
+  expect(await undoAsJson(third)).toMatchObject({ removed: 3, keptBy: [] })
+  expect(await listed()).not.toContain('still in force')
+  expect(await verdictsOn('W1')).toEqual(['not_found'])
+})
+
+it("names a caution's medicine as the letter does", async () => {
+  const { product, ...pack } = SAMPLE_PACKS.bottle
+  const tradeName = 'Туманола настойка'
+  await operator.importText('letters', lettersCsv({ ...pack, batch: 'C1', product: { ...product, tradeName } }))
+  expect((await operator.check({ gtin, batch: 'C1' })).cautions).toMatchObject([{ tradeName }])
 })
 
 describe('changes nothing', () => {

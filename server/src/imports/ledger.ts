@@ -1,7 +1,7 @@
 import { getTableColumns, getTableName, sql } from 'drizzle-orm'
 import { toSnakeCase } from 'drizzle-orm/casing'
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core'
-import { copyLines, type CopyValue, toCopyLine, type Transaction } from '../database'
+import { copyLines, type CopyValue, type Database, toCopyLine, type Transaction } from '../database'
 import { importRepeats, imports } from './tables'
 
 /**
@@ -75,8 +75,7 @@ function dropRepeats(tx: Transaction, table: PgTable, importId: number) {
 }
 
 /** Removes the rows that only undone imports hold, and gives their number. */
-export async function withdrawFromLedger(tx: Transaction, { table }: Ledger, importId: number) {
-  await tx.execute(sql`delete from ${importRepeats} where import_id = ${importId}`)
+export async function withdrawFromLedger(tx: Transaction, { table }: Ledger) {
   await planForWholeTables(tx)
   const { rows } = await tx.execute<{ count: number }>(sql`
     with undone as (select id from ${imports} where undone_at is not null),
@@ -84,9 +83,32 @@ export async function withdrawFromLedger(tx: Transaction, { table }: Ledger, imp
       select import_id, position from ${table} where import_id in (select id from undone)
       except
       select source_import_id, generate_series(first_position, last_position)
-      from ${importRepeats} where source_import_id in (select id from undone)
+      from ${importRepeats}
+      where source_import_id in (select id from undone) and import_id not in (select id from undone)
     ),
     removed as (delete from ${table} where (import_id, position) in (select * from unclaimed) returning 1)
     select count(*)::int as count from removed`)
   return rows[0]?.count ?? 0
+}
+
+/** So many `rows` of an undone import are still in force, because the standing import `id` holds them too. */
+export type Keeper = { undoneId: number; id: number; fileName: string; rows: number }
+
+export async function findKeepers(db: Database): Promise<Keeper[]> {
+  const { rows } = await db.execute<Keeper>(sql`
+    with held as (
+      select import_id, source_import_id, range_agg(int4range(first_position, last_position, '[]')) as positions
+      from ${importRepeats} group by 1, 2
+      union all
+      select id, id, '{(,)}' from ${imports}
+    )
+    select undone.id as "undoneId", standing.id, standing.file_name as "fileName", sum(upper(run) - lower(run))::int as rows
+    from ${imports} undone
+    join held theirs on theirs.import_id = undone.id
+    join held kept using (source_import_id)
+    join ${imports} standing on standing.id = kept.import_id,
+    unnest(theirs.positions * kept.positions) run
+    where undone.undone_at is not null and standing.undone_at is null
+    group by 1, 2, 3 order by 1, 2`)
+  return rows
 }

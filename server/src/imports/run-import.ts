@@ -43,7 +43,7 @@ export async function runImport(context: Context, importer: Importer, request: I
   }
 }
 
-/** Gives how many of the import's rows went, and how many stay because another import holds them too. */
+/** Gives how many rows went. */
 export const undoImport = (context: Context, importers: Importer[], id: number) =>
   context.db.transaction(async tx => {
     await waitForTurn(tx)
@@ -55,7 +55,7 @@ export const undoImport = (context: Context, importers: Importer[], id: number) 
       throw new CommandError(`An import of ${entry.kind} cannot be undone. Import a corrected file.`)
 
     await tx.update(imports).set({ undoneAt: context.now() }).where(eq(imports.id, id))
-    const removed = await withdrawFromLedger(tx, importer.ledger, id)
+    const removed = await withdrawFromLedger(tx, importer.ledger)
     await markChanged(tx, importer)
-    return { removed, kept: Math.max(0, entry.stored - removed) }
+    return removed
   })
