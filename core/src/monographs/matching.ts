@@ -17,9 +17,7 @@ const INGREDIENT_STEM_LENGTH = 6
 function mayDescribe(subject: string, product: Product) {
   const { description } = splitTradeName(subject.replace(/[®™]/g, ''))
   const form = description.replace(STRENGTH, '').replace(/^[\s,]+/, '')
-  const strengths = [STRENGTH.exec(description)?.[0] ?? '', product.strength].map(strength =>
-    strengthKeyOf({ strength }),
-  )
+  const strengths = [STRENGTH.exec(description)?.[0] ?? '', product.strength].map(strength => strengthKeyOf(strength))
   const differInStrength = strengths.every(key => PLAIN_MASS.test(key)) && strengths[0] !== strengths[1]
   return !differInStrength && !arePlainlyDifferentForms(form, formWordingOf(product))
 }

@@ -1,3 +1,5 @@
+import { byText } from './words'
+
 export interface Entry<Value> {
   key: string
   value: Value
@@ -51,51 +53,73 @@ class DistanceTable {
   }
 }
 
-function sharedLength(one: string, other: string) {
+function sharedLength(one: string, other: string, most: number) {
+  const limit = Math.min(most, other.length)
   let length = 0
-  while (length < one.length && one[length] === other[length]) length++
+  while (length < limit && one.charCodeAt(length) === other.charCodeAt(length)) length++
   return length
 }
 
 /** Sorted keys, walked as a trie: neighbours share the work on their common beginning, and hopeless ones are skipped. */
 export class Dictionary<Value> {
-  private entries: Entry<Value>[] = []
+  // Apart from their values, since a look-up reads many keys and few values.
+  private keys: string[] = []
+  private values: Value[] = []
 
-  add(entries: Entry<Value>[]) {
-    this.entries = this.entries.concat(entries).sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+  add(entries: readonly Entry<Value>[]) {
+    const [keys, values]: [string[], Value[]] = [[], []]
+    let place = 0
+    const keepUpTo = (end: number) => {
+      for (; place < end; place++) {
+        keys.push(this.keys[place] as string)
+        values.push(this.values[place] as Value)
+      }
+    }
+    for (const { key, value } of [...entries].sort((a, b) => byText(a.key, b.key))) {
+      keepUpTo(this.endOfRun(place, other => other <= key))
+      keys.push(key)
+      values.push(value)
+    }
+    keepUpTo(this.keys.length)
+    this.keys = keys
+    this.values = values
   }
 
   /** Reports every key that is, or begins with, `text` give or take so many edits. */
   lookUp(text: string, edits: number, onMatch: OnMatch<Value>) {
+    const { keys, values } = this
     const table = new DistanceTable(text, edits)
     const isNearBy = [table.isNearAt(0)]
-    let walked = ''
-    for (let place = 0; place < this.entries.length;) {
-      const { key } = this.at(place)
-      let depth = sharedLength(walked, key)
+    const first = edits > 0 ? 0 : this.endOfRun(0, key => key < text)
+    const last = edits > 0 ? keys.length : this.endOfRun(first, key => key.startsWith(text))
+    let [walked, depth] = ['', 0]
+    const beginsAsWalked = (key: string) => sharedLength(walked, key, depth) === depth
+
+    for (let place = first; place < last;) {
+      const key = keys[place] as string
+      depth = sharedLength(walked, key, depth)
+      walked = key
       let isHopeful = true
       while (isHopeful && depth < key.length) {
         isHopeful = table.extend(key, ++depth)
         isNearBy[depth] = isNearBy[depth - 1] || table.isNearAt(depth)
       }
-      walked = key.slice(0, depth)
-      const end = isHopeful ? place + 1 : this.endOfRun(walked, place)
+      const end = isHopeful ? place + 1 : this.endOfRun(place + 1, beginsAsWalked)
       const isWhole = isHopeful && table.isNearAt(depth)
-      if (isNearBy[depth]) for (; place < end; place++) onMatch(this.at(place).value, isWhole)
+      if (isNearBy[depth]) for (; place < end; place++) onMatch(values[place] as Value, isWhole)
       place = end
     }
   }
 
-  private at(place: number) {
-    return this.entries[place] as Entry<Value>
-  }
-
-  /** The first place after `start` whose key begins otherwise. Most runs are short, so the steps start small. */
-  private endOfRun(beginning: string, start: number) {
-    const isInRun = (place: number) => place < this.entries.length && this.at(place).key.startsWith(beginning)
-    let [last, step] = [start, 1]
-    for (; isInRun(last + step); step *= 2) last += step
-    for (step /= 2; step >= 1; step /= 2) if (isInRun(last + step)) last += step
-    return last + 1
+  /** The first place from `start` on whose key fails the test. Most runs are short, so the steps start small. */
+  private endOfRun(start: number, test: (key: string) => boolean) {
+    const { keys } = this
+    let [end, step] = [start, 1]
+    for (; end + step <= keys.length && test(keys[end + step - 1] as string); step *= 2) end += step
+    while (step > 1) {
+      step = Math.floor(step / 2)
+      if (end + step <= keys.length && test(keys[end + step - 1] as string)) end += step
+    }
+    return end
   }
 }

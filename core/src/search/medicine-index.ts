@@ -2,6 +2,7 @@ import { groupBy } from 'es-toolkit'
 import type { Product } from '../products'
 import { splitIngredients } from '../safety/ingredients'
 import { Brand, byRenown } from './brand'
+import { fitterOf } from './details'
 import { presentationKeyOf } from './presentation'
 import { NameRanking } from './ranking'
 import type { MedicineList, SearchReply } from './schema'
@@ -79,7 +80,7 @@ export class MedicineIndex {
 
   search(query: string): SearchReply {
     const matches = this.names.match(query).slice(0, MEDICINES_FOUND)
-    const found = matches.map(({ brand, details }) => ({ brand, packs: brand.packsFor(details, query.trim()) }))
+    const found = matches.map(({ brand, fitOf }) => ({ brand, packs: brand.packsFor(fitOf, query.trim()) }))
     return { ...listOf(found), isApproximate: matches[0]?.isApproximate ?? false }
   }
 
@@ -92,9 +93,9 @@ export class MedicineIndex {
   analoguesOf(product: Product): MedicineList {
     const namesakes = new Set(this.brands.get(nameKeyOf(product.tradeName))?.packs)
     const others = this.sharingComposition(product).filter(other => !namesakes.has(other))
-    const details = searchWordsOf(`${product.strength} ${product.formName ?? ''}`)
+    const fitOf = fitterOf(searchWordsOf(`${product.strength} ${product.formName ?? ''}`))
     const brands = brandsOf(others).slice(0, MOST_ANALOGUES)
-    return listOf(brands.map(brand => ({ brand, packs: brand.packsFor(details) })))
+    return listOf(brands.map(brand => ({ brand, packs: brand.packsFor(fitOf) })))
   }
 
   /**

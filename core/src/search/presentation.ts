@@ -1,6 +1,6 @@
-import { groupBy, sortBy } from 'es-toolkit'
+import { memoize } from 'es-toolkit'
 import { DOSAGE_FORMS, type Product } from '../products'
-import { isNumber, searchWordsOf } from './words'
+import { byText, isNumber, searchWordsOf } from './words'
 
 const SCALES = new Map([
   ['г', { by: 1000, unit: 'мг' }],
@@ -25,36 +25,47 @@ export function inCommonUnits(words: readonly string[]): string[] {
   return scaled.filter(Boolean)
 }
 
-type Presented = Pick<Product, 'strength' | 'form' | 'formName'>
-
-export function strengthKeyOf({ strength }: Pick<Product, 'strength'>): string {
+export const strengthKeyOf = memoize((strength: string): string => {
   const words = searchWordsOf(strength.replace(/%/g, ' процент '))
   // In "50+250 мкг" the first figure has no unit of its own to be scaled by.
   const sharesUnit = words.some((word, index) => isNumber(word) && isNumber(words[index + 1]))
   return (sharesUnit ? words : inCommonUnits(words)).join(' ')
-}
+})
 
-const formKeyOf = ({ formName = '' }: Presented) =>
+const formKeyOf = memoize((formName: string = '') =>
   searchWordsOf(formName)
     .filter(word => !PLAIN_COAT.test(word))
     .map(word => word.replace(ENDING, ''))
-    .join(' ')
+    .join(' '),
+)
 
 /** Equal for products of one strength and form, however a publisher words them. */
-export const presentationKeyOf = (product: Presented): string =>
-  [product.form, formKeyOf(product), strengthKeyOf(product)].join('|')
+export const presentationKeyOf = ({
+  form,
+  formName,
+  strength,
+}: Pick<Product, 'strength' | 'form' | 'formName'>): string =>
+  `${form}|${formKeyOf(formName)}|${strengthKeyOf(strength)}`
+
+const weightOf = ({ strength }: Product) => parseFloat(strengthKeyOf(strength)) || 0
+
+const byPresentation = (one: Product, other: Product) =>
+  DOSAGE_FORMS.indexOf(one.form) - DOSAGE_FORMS.indexOf(other.form) ||
+  byText(formKeyOf(one.formName), formKeyOf(other.formName)) ||
+  weightOf(one) - weightOf(other) ||
+  byText(strengthKeyOf(one.strength), strengthKeyOf(other.strength))
 
 /** A list for each strength and form: by form, then the weakest first; within it, the smallest pack first. */
-export function groupByPresentation<Pack extends Product>(packs: readonly Pack[]): [Pack, ...Pack[]][] {
-  const ordered = sortBy(
-    packs.map(pack => ({
-      pack,
-      key: presentationKeyOf(pack),
-      form: `${DOSAGE_FORMS.indexOf(pack.form)} ${formKeyOf(pack)}`,
-      strength: parseFloat(strengthKeyOf(pack)) || 0,
-    })),
-    ['form', 'strength', ({ pack }) => pack.packQty, ({ pack }) => pack.manufacturer],
+export function groupByPresentation(packs: readonly Product[]): [Product, ...Product[]][] {
+  const ordered = [...packs].sort(
+    (one, other) =>
+      byPresentation(one, other) || one.packQty - other.packQty || byText(one.manufacturer, other.manufacturer),
   )
-  const groups = Object.values(groupBy(ordered, ({ key }) => key))
-  return groups.map(group => group.map(({ pack }) => pack) as [Pack, ...Pack[]])
+  const groups: [Product, ...Product[]][] = []
+  for (const pack of ordered) {
+    const last = groups[groups.length - 1]
+    if (last && byPresentation(last[0], pack) === 0) last.push(pack)
+    else groups.push([pack])
+  }
+  return groups
 }

@@ -1,4 +1,5 @@
 import { type Brand, byRenown } from './brand'
+import type { FitOf } from './details'
 import { Dictionary } from './dictionary'
 import { type Reading, readingsOf } from './readings'
 import { soundKeyOf } from './scripts'
@@ -19,7 +20,7 @@ const COST = {
 /** A match that costs this much more than the best is left out: in medicine, a look-alike name is a hazard. */
 const SPREAD = COST.sound
 const ENOUGH_MATCHES = 5
-const MOST_CANDIDATES = 60
+const MOST_CANDIDATES = 40
 const MOST_LATER_WORDS = 8
 
 /** Ever more forgiving tries, each for names of at least `letters`. A round is made only if those before fell short. */
@@ -47,7 +48,7 @@ interface Term {
 export interface Match {
   brand: Brand
   cost: number
-  details: string[]
+  fitOf?: FitOf
   isWhole: boolean
   /** Something typed had to be corrected or ignored. */
   isApproximate: boolean
@@ -67,14 +68,15 @@ class Shortlist {
     if (rival && rival.cost <= match.cost) return
     const leaving = rival ?? worst
     if (leaving) matches.splice(matches.indexOf(leaving), 1)
-    const place = matches.findIndex(other => byCost(match, other) < 0)
-    matches.splice(place < 0 ? matches.length : place, 0, match)
+    let place = matches.length
+    for (let before; (before = matches[place - 1]) && byCost(match, before) < 0; place--) matches[place] = before
+    matches[place] = match
   }
 }
 
 function withDetails(match: Match): Match {
-  if (match.details.length === 0) return match
-  const { strayWords, figureMisses } = match.brand.bestFit(match.details)
+  if (!match.fitOf) return match
+  const { strayWords, figureMisses } = match.brand.bestFit(match.fitOf)
   const cost = match.cost + COST.details + Math.min(1, figureMisses) * COST.otherStrength + strayWords * COST.strayWord
   return { ...match, cost, isApproximate: match.isApproximate || strayWords > 0 }
 }
@@ -112,7 +114,7 @@ export class NameRanking {
     return shortlist.matches.filter(({ cost }) => cost < worthShowing())
   }
 
-  private candidates({ nameKey, details, isAsTyped }: Reading, attempt: Try): Match[] {
+  private candidates({ nameKey, fitOf, isAsTyped }: Reading, attempt: Try): Match[] {
     const key = attempt.by === 'sound' ? soundKeyOf(nameKey) : nameKey
     // The costly tries are spent on the Cyrillic readings, which reach Latin names too by their sound.
     if (key.length < attempt.letters || (costOfTry(attempt) > COST.edit && !/[а-я]/.test(nameKey))) return []
@@ -121,7 +123,7 @@ export class NameRanking {
     const baseCost = costOfTry(attempt) + (isAsTyped ? 0 : COST.otherScript)
     this.dictionaries[attempt.by].lookUp(key, attempt.edits, (term, isWhole) => {
       const cost = baseCost + term.cost + (isWhole ? 0 : COST.unfinished)
-      for (const brand of term.brands) shortlist.offer({ brand, cost, details, isWhole, isApproximate })
+      for (const brand of term.brands) shortlist.offer({ brand, cost, fitOf, isWhole, isApproximate })
     })
     return shortlist.matches
   }

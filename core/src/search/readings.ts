@@ -1,4 +1,5 @@
 import { range, uniq, uniqBy } from 'es-toolkit'
+import { type FitOf, fitterOf } from './details'
 import { inCyrillic, inOtherLayout } from './scripts'
 import { isNumber, searchWordsOf, spellingKeyOf } from './words'
 
@@ -7,7 +8,7 @@ const CUTS_OF_A_KIND = 3
 /** One way to understand a query: a name, then details such as a strength, a form or a maker. */
 export interface Reading {
   nameKey: string
-  details: string[]
+  fitOf?: FitOf
   /** False where the alphabet or the keyboard layout was changed. */
   isAsTyped: boolean
 }
@@ -27,7 +28,7 @@ export function readingsOf(query: string): Reading[] {
     .flatMap(words =>
       nameLengthsOf(words).map(length => ({
         nameKey: spellingKeyOf(words.slice(0, length)),
-        details: words.slice(length),
+        fitOf: fitterOf(words.slice(length)),
         isAsTyped: words === typed,
       })),
     )

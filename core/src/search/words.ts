@@ -22,3 +22,5 @@ export function searchWordsOf(text: string): string[] {
 
 /** Spaces and hyphens are where people differ most: "Но-шпа", "но шпа", "ношпа". */
 export const spellingKeyOf = (words: readonly string[]) => words.join('').replace(/\./g, '')
+
+export const byText = (one: string, other: string) => (one < other ? -1 : Number(one !== other))
