@@ -40,7 +40,7 @@ function listOf(found: { brand: Brand; packs: Product[] }[]): MedicineList {
     items: found.flatMap(({ packs }, place) =>
       packs.slice(0, place ? PACKS_OF_OTHER_MEDICINES : PACKS_OF_BEST_MEDICINE),
     ),
-    medicines: found.map(({ brand, packs }) => ({ product: packs[0] as Product, ...brand.range })),
+    medicines: found.map(({ brand, packs }) => ({ product: packs[0] as Product, ...brand.overview.range })),
   }
 }
 
