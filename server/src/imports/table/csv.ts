@@ -16,6 +16,9 @@ import {
 
 const SEPARATORS = [',', ';', '\t']
 const HEAD_LENGTH = 64 * 1024
+const PIECE_LENGTH = 32 * 1024
+/** Beyond one for each row. The parser is far slower on an empty line than on a full one. */
+const MAX_SPARE_EMPTY_LINES = 20_000
 const LINE_END = /\r\n?|\n/g
 // Makers' names are often written ООО "Озон" in a cell that is not itself quoted.
 const dialect = { relax_quotes: true, relax_column_count: true, ltrim: true, record_delimiter: ['\r\n', '\n', '\r'] }
@@ -35,9 +38,9 @@ function findHeader<Value>(head: string, layouts: Layout<Value>[]) {
   throw missingHeader(layouts, candidates)
 }
 
-async function* after(offset: number, texts: AsyncIterable<string>) {
+async function* piecesAfter(offset: number, texts: AsyncIterable<string>) {
   for await (const text of texts) {
-    if (offset < text.length) yield text.slice(offset)
+    for (let start = offset; start < text.length; start += PIECE_LENGTH) yield text.slice(start, start + PIECE_LENGTH)
     offset = Math.max(0, offset - text.length)
   }
 }
@@ -45,12 +48,16 @@ async function* after(offset: number, texts: AsyncIterable<string>) {
 /** Unlike the parser's own iterator, it yields every record before a fault, so that the fault's line can be counted. */
 async function* recordsOf(texts: AsyncIterable<string>, delimiter: string) {
   const records: string[][] = []
-  const parser = parse({ ...dialect, delimiter, max_record_size: MEBIBYTE })
+  const parser = parse({ ...dialect, delimiter })
+  // The parser's own limit does not count empty cells.
+  let rowLength = 0
   parser.on('data', cells => records.push(cells)).on('error', noop)
   for await (const text of texts) {
     const fault = await new Promise(resolve => parser.write(text, resolve))
+    rowLength = records.length > 0 ? 0 : rowLength + text.length
     yield records.splice(0)
     if (fault) throw fault
+    if (rowLength > MEBIBYTE) throw new CsvError('CSV_MAX_RECORD_SIZE', 'It is longer than 1 MiB.')
   }
   const fault = await finished(parser.end()).catch(error => error)
   yield records
@@ -65,6 +72,7 @@ export async function* readCsv<Value>(source: Source, layouts: Layout<Value>[]):
   const header = findHeader(head.join('').slice(0, HEAD_LENGTH), layouts)
   const { delimiter, width } = header
   let line = header.line
+  let spareEmptyLines = 0
 
   function read(row: RawRow) {
     if (row.cells.length > width && !isBlank(row.cells.slice(width)))
@@ -84,13 +92,16 @@ export async function* readCsv<Value>(source: Source, layouts: Layout<Value>[]):
   }
 
   try {
-    for await (const records of recordsOf(after(header.offset, whole), delimiter)) {
+    for await (const records of recordsOf(piecesAfter(header.offset, whole), delimiter)) {
       const rows: RawRow[] = []
       for (const cells of records) {
         if (line > header.line) rows.push({ line, cells })
         for (const cell of cells) line += lineEndsWithin(cell)
         line++
+        spareEmptyLines += isBlank(cells) ? Number(cells.length !== width) : -1
       }
+      if (spareEmptyLines > MAX_SPARE_EMPTY_LINES)
+        throw new UnreadableFile(`The file has more than ${MAX_SPARE_EMPTY_LINES} empty lines. Remove them.`)
       yield { rows, read }
     }
   } catch (error) {

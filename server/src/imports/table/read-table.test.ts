@@ -1,6 +1,7 @@
 import { chunk, range } from 'es-toolkit'
 import ExcelJS from 'exceljs'
 import fc from 'fast-check'
+import JSZip from 'jszip'
 import { ImportReport, UnreadableFile } from '../report'
 import { createDateCells, requiredCell } from './cells'
 import { defineLayout } from './layout'
@@ -64,6 +65,14 @@ describe('CSV', () => {
       ],
     }))
 
+  it.each([
+    [',', 'line 2 cannot be read'],
+    ['\n', 'empty lines'],
+  ])('refuses millions of %j, also in one chunk', async (filler, cause) => {
+    const bytes = [Buffer.from(`tradeName,batch\n${filler.repeat(2_000_000)}`)]
+    await expect(readTable({ bytes }, [layout], new ImportReport()).next()).rejects.toThrow(cause)
+  })
+
   it('reads another encoding only when it is named', async () => {
     const file = Buffer.from('tradeName,batch\n\xc9\xee\xe4,1', 'latin1')
     await expect(read(file)).rejects.toThrow('--encoding')
@@ -114,6 +123,17 @@ describe('xlsx', () => {
       [5, '5%', '007', '2027-05'],
       [6, '9520000000011', '4.60242E+12', ''],
     ])
+  })
+
+  it.each([
+    ['A row is longer', `<row><c><v>${'1'.repeat(9_000_000)}</v></c></row>`],
+    ['unpacks to more', `<row>${' '.repeat(1_000_000)}</row>`.repeat(32)],
+  ])('refuses a small file that unpacks hugely: %s', async (cause, rows) => {
+    const workbook = new ExcelJS.Workbook()
+    workbook.addWorksheet('Лист')
+    const zip = await JSZip.loadAsync(await workbook.xlsx.writeBuffer())
+    zip.file('xl/worksheets/sheet1.xml', Buffer.from(`<worksheet><sheetData>${rows}</sheetData></worksheet>`))
+    await expect(read(await zip.generateAsync({ type: 'nodebuffer', compression: 'DEFLATE' }))).rejects.toThrow(cause)
   })
 
   it('reads every sheet with a header, whole, and names the others', async () => {

@@ -1,4 +1,3 @@
-import JSZip from 'jszip'
 import { type ImportReport, UnreadableFile } from '../report'
 import { MEBIBYTE, readWholeFile, type Source } from '../source'
 import {
@@ -35,7 +34,7 @@ export async function* readXlsx<Value>(
   const candidates: RawRow[] = []
   let hasTable = false
   try {
-    const workbook = await readWorkbook(await JSZip.loadAsync(archive))
+    const workbook = await readWorkbook(archive)
     if (workbook.sheets.length === 0) throw new UnreadableFile('The file is a zip archive, but not an xlsx workbook.')
     for (const { name, path, isHidden } of workbook.sheets) {
       const above: RawRow[] = []
