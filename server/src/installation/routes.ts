@@ -1,5 +1,5 @@
-import { sql } from 'drizzle-orm'
 import { z } from 'zod'
+import { loadForChecks } from '../checks'
 import { defineRoute, guest } from '../http'
 
 export const healthRoute = defineRoute({
@@ -11,7 +11,7 @@ export const healthRoute = defineRoute({
   reply: z.object({ status: z.literal('ok') }),
   async handle({ context }) {
     // The embedded database cannot be lost, and asking it would wait for a running import.
-    if (!context.embedded) await context.db.execute(sql`select 1`)
+    if (!context.embedded) await loadForChecks(context)
     return { status: 'ok' as const }
   },
 })
