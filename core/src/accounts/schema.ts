@@ -12,7 +12,7 @@ export const userSchema = z.object({
   /** A code such as `moscow`. Absent until it is chosen or found from location. */
   city: z
     .string()
-    .regex(/^[a-z][a-z_-]{1,39}$/)
+    .regex(/^[a-z][a-z_-]{1,39}$/, 'Expected a code from GET /cities, such as moscow')
     .optional(),
   expiryWarnDays: z.literal(EXPIRY_WARNING_CHOICES),
   createdAt: z.string(),
@@ -21,6 +21,13 @@ export type User = z.infer<typeof userSchema>
 
 export const profileChangeSchema = userSchema.pick({ displayName: true, city: true, expiryWarnDays: true }).partial()
 export type ProfileChange = z.infer<typeof profileChangeSchema>
+
+/** On the wire, `null` clears an optional field. */
+export const profileRequestSchema = profileChangeSchema.extend({
+  displayName: userSchema.shape.displayName.nullable(),
+  city: userSchema.shape.city.nullable(),
+})
+export type ProfileRequest = z.infer<typeof profileRequestSchema>
 
 export const tokenPairSchema = z.object({ accessToken: z.string(), refreshToken: z.string() })
 export type TokenPair = z.infer<typeof tokenPairSchema>
@@ -37,7 +44,7 @@ export const signInRequestSchema = codeRequestSchema.extend({
   code: z.string(),
   formerRefreshToken: z
     .string()
-    .optional()
+    .nullish()
     .describe("From this phone's ended login. An account that a restore has lost gets its id back by it"),
 })
 export type SignInRequest = z.infer<typeof signInRequestSchema>

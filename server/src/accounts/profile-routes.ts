@@ -1,4 +1,4 @@
-import { profileChangeSchema, userSchema, type User } from '@sklyanka/core'
+import { profileRequestSchema, userSchema, type User } from '@sklyanka/core'
 import { eq } from 'drizzle-orm'
 import type { Domain } from '../domain'
 import { defineRoute } from '../http'
@@ -6,7 +6,7 @@ import { signedIn } from './access'
 import { forgetAddress } from './codes'
 import { accountDeleted } from './sessions'
 import { users } from './tables'
-import { changeProfile, findUser } from './users'
+import { changeProfile, deleteUser, findUser } from './users'
 
 function stillThere(user: User | undefined) {
   if (!user) throw accountDeleted()
@@ -25,9 +25,9 @@ export const createProfileRoutes = (domains: Domain[]) => [
   defineRoute({
     method: 'put',
     path: '/me',
-    summary: 'Change the fields that are sent',
+    summary: 'Change the fields that are sent. null clears the name or the city',
     access: signedIn,
-    body: profileChangeSchema,
+    body: profileRequestSchema,
     reply: userSchema,
     handle: async ({ context, caller, body }) => stillThere(await changeProfile(context.db, caller.userId, body)),
   }),
@@ -43,7 +43,7 @@ export const createProfileRoutes = (domains: Domain[]) => [
         if (!user) return
         for (const domain of domains) await domain.beforeAccountDeletion?.(tx, userId, context)
         await forgetAddress(tx, context.secret, user.authId)
-        await tx.delete(users).where(eq(users.id, userId))
+        await deleteUser(tx, userId)
       }),
   }),
 ]

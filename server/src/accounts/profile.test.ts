@@ -18,6 +18,12 @@ describe('PUT /me', () => {
     expect((await stranger.get('/me')).body).toEqual(stranger.user)
   })
 
+  it('takes null for an optional field, and clears it', async () => {
+    const phone = await server.signIn()
+    await phone.put('/me', { displayName: 'Анна', city: 'kazan' })
+    expect((await phone.put('/me', { ...phone.user, displayName: null, city: null })).body).toEqual(phone.user)
+  })
+
   it.each([{ expiryWarnDays: 10 }, { city: 'Москва' }, { displayName: 'a\0' }])('refuses %j', async change => {
     expect(outcomeOf(await (await server.signIn()).put('/me', change))).toBe('400 invalid_request')
   })

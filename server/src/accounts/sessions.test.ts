@@ -107,9 +107,17 @@ describe('after a restore', () => {
     expect(outcomeOf(await refresh(renewed.refreshToken))).toBe('ok')
   })
 
+  it('an account deleted before the backup stays deleted, for a phone that had not yet heard of it', async () => {
+    const silentPhone = await server.signIn(phone.user.authId)
+    await phone.delete('/me')
+    expect((await server.cli('renew-epoch')).exitCode).toBe(0)
+    expect(outcomeOf(await whoAmI(silentPhone.accessToken))).toBe('401 account_deleted')
+    expect(outcomeOf(await refresh(silentPhone.refreshToken))).toBe('401 account_deleted')
+    expect((await server.signIn(phone.user.authId, silentPhone.refreshToken)).user.id).not.toBe(phone.user.id)
+  })
+
   it('an account newer than the backup is not called deleted, and only its address gets its id back', async () => {
     await server.db.delete(users).where(eq(users.id, phone.user.id))
-    expect((await server.cli('renew-epoch')).exitCode).toBe(0)
     expect(outcomeOf(await whoAmI(phone.accessToken))).toBe('401 unauthorized')
     expect(outcomeOf(await refresh(phone.refreshToken))).toBe('401 invalid_refresh_token')
     expect((await server.signIn('stranger@example.com', phone.refreshToken)).user.id).not.toBe(phone.user.id)

@@ -4,11 +4,10 @@ import { eq, lt, sql } from 'drizzle-orm'
 import type { Context } from '../context'
 import { preparedSql, type Database } from '../database'
 import { ApiError, unauthorized } from '../http'
-import { readEpoch } from '../installation/queries'
 import { keyedHash } from './keyed-hash'
 import { sessions } from './tables'
 import { issueTokens, readRefreshToken, type Login } from './tokens'
-import { findOrCreateUser, findUser } from './users'
+import { findOrCreateUser, findUser, wasDeleted } from './users'
 
 export const REFRESH_GRACE_MS = 60_000
 export const SESSION_IDLE_LIFE_MS = 180 * 24 * 3_600_000
@@ -21,30 +20,32 @@ export const sessionIsLive = sql`exists (select from ${sessions} where ${session
 
 const selectLiveness = preparedSql<{ live: boolean }>('session_is_live', sql`select ${sessionIsLive} as live`)
 
-/** `account_deleted` wipes the phone, so an account that a restore has lost must not be taken for a deleted one. */
-async function fateOfAccount(db: Database, login: Login) {
-  if (await findUser(db, login.userId)) return 'present'
-  return login.epoch === (await readEpoch(db)) ? 'deleted' : 'lost'
-}
+/** `account_deleted` wipes the phone, so an account that is merely absent, as after a restore, is never called so. */
+const reasonForEnd = async (db: Database, { userId }: Login, otherwise: () => ApiError) =>
+  (await wasDeleted(db, userId)) ? accountDeleted() : otherwise()
 
-const wasDeleted = async (db: Database, login: Login) => (await fateOfAccount(db, login)) === 'deleted'
+const wasLost = async (db: Database, { userId }: Login) =>
+  !(await findUser(db, userId)) && !(await wasDeleted(db, userId))
 
 /** Throws `account_deleted` or `unauthorized` unless the login still stands. */
 export async function requireLiveSession(db: Database, login: Login) {
   const [row] = await selectLiveness(db, { sessionId: login.sessionId })
-  if (!row?.live) throw (await wasDeleted(db, login)) ? accountDeleted() : unauthorized()
+  if (!row?.live) throw await reasonForEnd(db, login, unauthorized)
 }
 
 /**
  * Logs in the owner of a proven address, making the account on first use.
  * A phone keeps its records under the user's id, so a lost account is made again with the id that it had.
  */
-export async function openSession(context: Context, address: string, formerToken?: string): Promise<SignInReply> {
+export async function openSession(
+  context: Context,
+  address: string,
+  formerToken?: string | null,
+): Promise<SignInReply> {
   const { db, now, secret } = context
   const addressHash = keyedHash(secret, 'address', address)
   const former = formerToken ? await readRefreshToken(formerToken, context) : undefined
-  const reclaims = former?.addressHash === addressHash && (await fateOfAccount(db, former)) === 'lost'
-  const epoch = await readEpoch(db)
+  const reclaims = former?.addressHash === addressHash && (await wasLost(db, former))
   const sessionId = randomUUID()
 
   const user = await db.transaction(async tx => {
@@ -52,7 +53,7 @@ export async function openSession(context: Context, address: string, formerToken
     await tx.insert(sessions).values({ id: sessionId, userId: owner.id, rotatedAt: now() })
     return owner
   })
-  return { ...(await issueTokens(context, { userId: user.id, sessionId, epoch, generation: 0, addressHash })), user }
+  return { ...(await issueTokens(context, { userId: user.id, sessionId, generation: 0, addressHash })), user }
 }
 
 export async function endSession(db: Database, sessionId: string) {
@@ -84,10 +85,9 @@ function rotate({ db, now }: Context, login: Login) {
 export async function refreshSession(context: Context, refreshToken: string) {
   const login = await readRefreshToken(refreshToken, context)
   if (!login) throw invalidRefreshToken()
-  const epoch = await readEpoch(context.db)
   const generation = await rotate(context, login)
-  if (generation === undefined) throw (await wasDeleted(context.db, login)) ? accountDeleted() : invalidRefreshToken()
-  return issueTokens(context, { ...login, epoch, generation })
+  if (generation === undefined) throw await reasonForEnd(context.db, login, invalidRefreshToken)
+  return issueTokens(context, { ...login, generation })
 }
 
 export async function forgetIdleSessions({ db, now }: Context) {

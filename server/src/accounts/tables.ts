@@ -30,6 +30,9 @@ export const sessions = pgTable(
   table => [index('sessions_user').on(table.userId)],
 )
 
+/** A hash of each deleted account's random id: all that tells such an account from one that a restore has lost. */
+export const deletedAccounts = pgTable('deleted_accounts', { idHash: text().primaryKey() })
+
 export const signInCodes = pgTable('sign_in_codes', {
   addressHash: text().primaryKey(),
   codeHash: text().notNull(),

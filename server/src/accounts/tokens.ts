@@ -9,8 +9,6 @@ export const ACCESS_TOKEN_LIFE_MS = 15 * 60_000
 export interface Login {
   userId: string
   sessionId: string
-  /** The database's epoch when the token was made. */
-  epoch: string
   generation: number
   addressHash: string
 }

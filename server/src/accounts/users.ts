@@ -1,8 +1,9 @@
-import { DEFAULT_EXPIRY_WARN_DAYS, type ProfileChange, type User } from '@sklyanka/core'
+import { hash } from 'node:crypto'
+import { DEFAULT_EXPIRY_WARN_DAYS, type ProfileRequest, type User } from '@sklyanka/core'
 import { eq } from 'drizzle-orm'
 import { invariant } from 'es-toolkit'
-import type { Database } from '../database'
-import { users } from './tables'
+import type { Database, Transaction } from '../database'
+import { deletedAccounts, users } from './tables'
 
 const toUser = (row: typeof users.$inferSelect): User => ({
   id: row.id,
@@ -28,8 +29,21 @@ export async function findOrCreateUser(db: Database, authId: string, now: Date, 
   return toUser(row)
 }
 
-export async function changeProfile(db: Database, userId: string, change: ProfileChange) {
+export async function changeProfile(db: Database, userId: string, change: ProfileRequest) {
   if (!Object.keys(change).length) return findUser(db, userId)
   const [row] = await db.update(users).set(change).where(eq(users.id, userId)).returning()
   return row && toUser(row)
 }
+
+const idHashOf = (userId: string) => hash('sha256', userId, 'base64url')
+
+export async function deleteUser(tx: Transaction, userId: string) {
+  await tx.delete(users).where(eq(users.id, userId))
+  await tx
+    .insert(deletedAccounts)
+    .values({ idHash: idHashOf(userId) })
+    .onConflictDoNothing()
+}
+
+export const wasDeleted = async (db: Database, userId: string) =>
+  (await db.$count(deletedAccounts, eq(deletedAccounts.idHash, idHashOf(userId)))) > 0
