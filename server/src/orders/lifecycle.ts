@@ -1,11 +1,14 @@
-import { canMoveOrder, isOrderOpen, orderDeadline, type OrderActor, type OrderState } from '@sklyanka/core'
-import { and, eq, lte } from 'drizzle-orm'
+import { canMoveOrder, DAY_MS, isOrderOpen, orderDeadline, type OrderActor, type OrderState } from '@sklyanka/core'
+import { and, eq, isNull, lte } from 'drizzle-orm'
 import type { Context } from '../context'
 import type { Database, Transaction } from '../database'
 import { ApiError } from '../http'
 import { reservations } from '../offers/tables'
 import { hasOrderId, isStoredAsOpen, lockOrders, onlyOrder, orderAsOf, timesOf, type OrderRow } from './queries'
 import { orders } from './tables'
+
+/** Long enough for a pharmacy to learn how the order ended, and to put its packs back. */
+export const ORDER_OUTLIVES_BUYER_MS = 7 * DAY_MS
 
 export function requireStep(actor: OrderActor, state: OrderState, wanted: OrderState) {
   if (canMoveOrder(actor, state, wanted)) return
@@ -49,7 +52,13 @@ export async function settleOverdueOrders(db: Database, now: Date, partnerId?: n
   }
 }
 
-/** Cancels what is open, ready orders too, and leaves the pharmacies their orders with no trace of the buyer. */
+const endedLongAgo = (now: Date) => lte(orders.updatedAt, new Date(now.getTime() - ORDER_OUTLIVES_BUYER_MS))
+
+export async function removeOrdersWithoutBuyer({ db, now }: Context) {
+  await db.delete(orders).where(and(isNull(orders.userId), endedLongAgo(now())))
+}
+
+/** Cancels what is open, ready orders too. Only those that ended lately stay, with no trace of the buyer. */
 export async function forgetBuyer(tx: Transaction, userId: string, context: Context) {
   const theirs = eq(orders.userId, userId)
   for (const found of await lockOrders(tx, and(theirs, isStoredAsOpen))) {
@@ -57,5 +66,6 @@ export async function forgetBuyer(tx: Transaction, userId: string, context: Cont
     const order = orderAsOf(found.order, updatedAt)
     await saveOrder(tx, isOrderOpen(order.state) ? { ...order, state: 'cancelled', updatedAt } : order)
   }
-  await tx.update(orders).set({ userId: null, requestId: null, pickupCode: '' }).where(theirs)
+  await tx.delete(orders).where(and(theirs, endedLongAgo(context.now())))
+  await tx.update(orders).set({ userId: null, requestId: null, pickupCode: '', reason: null }).where(theirs)
 }

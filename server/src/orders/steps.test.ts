@@ -18,6 +18,7 @@ import {
 } from '../../../test/support/pharmacies'
 import type { TestServer } from '../../../test/support/server'
 import { reservations } from '../offers/tables'
+import { ORDER_OUTLIVES_BUYER_MS } from './lifecycle'
 import { orders } from './tables'
 
 const { product, gtin } = SAMPLE_PACKS.approved
@@ -91,8 +92,25 @@ describe.each(ORDER_STATES)('an order that is %s', from => {
     expect((await seenByPartner()).state).toBe(isOrderOpen(from) ? 'cancelled' : from)
     expect((await offerOf())?.inStock).toBe(from === 'collected' ? 2 : 5)
     const row = (await server.db.select().from(orders)).find(({ id }) => id === order.id)
-    expect(row).toMatchObject({ userId: null, requestId: null, pickupCode: '' })
+    expect(row).toMatchObject({ userId: null, requestId: null, pickupCode: '', reason: null })
   })
+})
+
+it("removes a deleted buyer's old orders at once, and the others a week after they ended", async () => {
+  const [old, strangers] = [await orderThatIs('collected'), await orderThatIs('collected')]
+  server.clock.advance(ORDER_OUTLIVES_BUYER_MS)
+  const { partner, line } = await openPharmacy(server)
+  await placeOrder(old.buyer, line)
+  await old.buyer.delete('/me')
+  expect(await old.partner.orders()).toEqual([])
+
+  server.clock.advance(ORDER_OUTLIVES_BUYER_MS - 1)
+  await server.runJobs()
+  expect(await partner.orders()).toMatchObject([{ state: 'cancelled' }])
+  server.clock.advance(1)
+  await server.runJobs()
+  expect(await partner.orders()).toEqual([])
+  expect(await strangers.partner.orders()).toHaveLength(1)
 })
 
 describe('time-outs', () => {

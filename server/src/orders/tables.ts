@@ -12,7 +12,7 @@ export const orders = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     number: integer().notNull().generatedAlwaysAsIdentity({ startWith: 1001 }),
-    /** Null once the account is deleted, as is the phone's `requestId`. The pharmacy keeps its side of the order. */
+    /** Null once the account is deleted, as is the phone's `requestId`. The pharmacy sees its side for a week more. */
     userId: uuid().references(() => users.id),
     requestId: text(),
     partnerId: integer()
