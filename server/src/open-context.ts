@@ -1,12 +1,15 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import type { Context } from './context'
 import { openEmbedded } from './database/embedded'
+import { FolderInUseError, lockFolder } from './database/folder-lock'
 import { openPostgres } from './database/postgres'
 import { loadSecret } from './installation/queries'
 
+export const FOLDER_RETRY_MS = 200
+
 export type Surroundings = Pick<Context, 'settings' | 'log' | 'now'>
 
-/** Opens and migrates the database. Throws `FolderInUseError` if another process has the embedded one. */
-export async function openContext(surroundings: Surroundings) {
+async function openContext(surroundings: Surroundings) {
   const { settings, log } = surroundings
   const { close, ...database } = settings.DATABASE_URL
     ? await openPostgres(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log)
@@ -16,6 +19,30 @@ export async function openContext(surroundings: Surroundings) {
     return { context, close }
   } catch (error) {
     await close()
+    throw error
+  }
+}
+
+/** Opens and migrates the database. Gives nothing while another process has the embedded one. */
+export const openContextIfFree = (surroundings: Surroundings) =>
+  openContext(surroundings).catch(error => {
+    if (!(error instanceof FolderInUseError)) throw error
+  })
+
+/** A second server refuses the folder, but a command that holds it is only waited for. */
+export async function openContextToServe(surroundings: Surroundings) {
+  const { settings, log } = surroundings
+  if (settings.DATABASE_URL) return openContext(surroundings)
+  const unlock = lockFolder(settings.DATA_DIR, 'serve.lock')
+  try {
+    for (let tries = 0; ; tries++) {
+      const opened = await openContextIfFree(surroundings)
+      if (opened) return { context: opened.context, close: () => opened.close().finally(unlock) }
+      if (tries === 0) log.warn('waiting for a command to finish with the data folder')
+      await sleep(FOLDER_RETRY_MS)
+    }
+  } catch (error) {
+    unlock()
     throw error
   }
 }

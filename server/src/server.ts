@@ -5,7 +5,7 @@ import { allJobs, allRoutes } from './domains'
 import { createApp } from './http/app'
 import { listen } from './http/listen'
 import { startJobs } from './jobs'
-import { openContext, type Surroundings } from './open-context'
+import { openContextToServe, type Surroundings } from './open-context'
 import type { Settings } from './settings'
 
 const isLoopback = (host: string) => /^(localhost|::1|127(\.\d+){3})$/.test(host)
@@ -21,7 +21,7 @@ function refuseEmbeddedInPublic({ DATABASE_URL, HOST }: Settings) {
 
 export async function startServer(surroundings: Surroundings) {
   refuseEmbeddedInPublic(surroundings.settings)
-  const { context, close } = await openContext(surroundings)
+  const { context, close } = await openContextToServe(surroundings)
   const stoppers = [close, startJobs(allJobs, context)]
 
   async function stop() {

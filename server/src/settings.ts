@@ -25,45 +25,37 @@ function readProxies(text: string) {
   return /^\d+$/.test(text) ? Number(text) : text.split(',').map(proxy => proxy.trim())
 }
 
-const settingsSchema = z
-  .object({
-    HOST: z.string().default('127.0.0.1'),
-    PORT: wholeNumber(0, 65_535).default(3000),
-    DATA_DIR: z
-      .string()
-      .default('data')
-      .transform(path => resolve(path)),
-    DATABASE_URL: z
-      .string()
-      .regex(/^postgres(ql)?:\/\//, 'Expected an address such as postgres://user:password@host/database')
-      .optional(),
-    DATABASE_POOL_SIZE: wholeNumber(2, 1000).default(10),
-    SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@host:465'),
-    MAIL_FROM: z.string().includes('@', 'Expected an e-mail address').optional(),
-    SMS_GATEWAY_URL: urlOf(/^https?$/, 'https://host/send'),
-    TRUST_PROXY: z
-      .string()
-      .transform(readProxies)
-      .refine(
-        proxies => typeof proxies === 'number' || proxies.every(proxy => proxySchema.safeParse(proxy).success),
-        'Expected the number of proxies, or their addresses separated by commas',
-      )
-      .default(0),
-    RATE_LIMIT_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(1200),
-    SIGN_IN_CODES_PER_CALLER: wholeNumber(30, 100_000_000).default(60),
-    LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
-  })
-  .refine(settings => !settings.SMTP_URL || settings.MAIL_FROM, {
-    path: ['MAIL_FROM'],
-    error: 'Needed when SMTP_URL is set',
-  })
+const settingsSchema = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: wholeNumber(0, 65_535).default(3000),
+  DATA_DIR: z.string().default(() => resolve('data')),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Expected an address such as postgres://user:password@host/database')
+    .optional(),
+  DATABASE_POOL_SIZE: wholeNumber(2, 1000).default(10),
+  SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@host:465'),
+  MAIL_FROM: z.string().includes('@', 'Expected an e-mail address').optional(),
+  SMS_GATEWAY_URL: urlOf(/^https?$/, 'https://host/send'),
+  TRUST_PROXY: z
+    .string()
+    .transform(readProxies)
+    .refine(
+      proxies => typeof proxies === 'number' || proxies.every(proxy => proxySchema.safeParse(proxy).success),
+      'Expected the number of proxies, or their addresses separated by commas',
+    )
+    .default(0),
+  RATE_LIMIT_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(1200),
+  SIGN_IN_CODES_PER_CALLER: wholeNumber(30, 100_000_000).default(60),
+  LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
+})
 
 export type Settings = z.infer<typeof settingsSchema>
 export type Environment = Record<string, string | undefined>
 
-export function readSettings(environment: Environment): Settings {
+export function readSettings(environment: Environment, cwd = process.cwd()): Settings {
   const result = settingsSchema.safeParse(pickBy(environment, value => Boolean(value?.trim())))
-  if (result.success) return result.data
+  if (result.success) return { ...result.data, DATA_DIR: resolve(cwd, result.data.DATA_DIR) }
   const problems = result.error.issues.map(issue => `  ${issue.path.join('.')}: ${issue.message}`)
   throw new CommandError(['The settings are wrong:', ...problems].join('\n'))
 }

@@ -1,7 +1,8 @@
-import { readdir, readFile, stat, writeFile } from 'node:fs/promises'
+import { readdir, readFile, stat, symlink, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { gzipSync } from 'node:zlib'
 import { startServerProcess } from '../../dev/server-process'
+import { lockFolder } from '../../server/src/database/folder-lock'
 import { readEpoch } from '../../server/src/installation'
 import { createHttpClient, outcomeOf } from '../support/http-client'
 import { runCli, startServerOn } from '../support/server'
@@ -39,7 +40,22 @@ describe('the server on the embedded database', () => {
     expect((await createHttpClient(second.url, () => accessToken).get('/me')).body.city).toBe('kazan')
     expect(await cli('renew-epoch')).toMatchObject({ exitCode: 0, stdout: expect.stringContaining('Every phone') })
     await second.stop('SIGTERM')
-    expect(await readdir(database.environment.DATA_DIR)).toEqual(['database', 'lock'])
+    expect(await readdir(database.environment.DATA_DIR)).toEqual(['database', 'lock', 'serve.lock'])
+  })
+
+  it('waits for a command that holds the folder, while a second server still refuses', async () => {
+    const finishCommand = lockFolder(database.environment.DATA_DIR)
+    const health = whileServing(server => server.guest.get('/health'))
+    await expect(startServerOn(database.environment)).rejects.toThrow('is locked')
+    finishCommand()
+    expect(outcomeOf(await health)).toBe('ok')
+  })
+
+  it("is not handed a path that names the command's own stream", async () => {
+    expect(await whileServing(() => cli('import', 'registry', '/dev/fd/999'))).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringContaining('Name a file instead'),
+    })
   })
 
   it('serves on loopback only', async () => {
@@ -64,6 +80,15 @@ describe('a backup', () => {
       expect((await server.withToken(before.phone.accessToken).get('/me')).body.city).toBe('moscow')
       expect(outcomeOf(await server.withToken(before.newcomer.accessToken).get('/me'))).toBe('401 unauthorized')
       expect(await readEpoch(server.db)).not.toBe(before.epoch)
+    })
+  })
+
+  it('names a missing folder or file, and replaces nothing but a file', async () => {
+    expect((await cli('restore', backupFile)).stderr).toContain('there is no such file')
+    await symlink(join(database.folder, 'elsewhere'), backupFile)
+    await whileServing(async () => {
+      expect((await cli('backup', join(database.folder, 'absent/backup'))).stderr).toContain('there is no such folder')
+      expect((await cli('backup', backupFile)).stderr).toContain('would replace it')
     })
   })
 

@@ -42,6 +42,10 @@ describe.skipIf(!findPostgresBinaries())('two servers started at once on an empt
     expect(await outcomes()).toEqual(['ok', 'ok', 'ok'])
   })
 
+  it("have the database probe a silent connection, so that a vanished server's locks are freed", async () => {
+    expect((await first.db.execute(sql`show tcp_keepalives_idle`)).rows).toEqual([{ tcp_keepalives_idle: '10' }])
+  })
+
   it('lose more connections in mid-transaction than the pool holds, and still serve', async () => {
     for (let attempt = 0; attempt < 5; attempt++) {
       const cutOff = first.db.transaction(tx => tx.execute(sql`select pg_terminate_backend(pg_backend_pid())`))

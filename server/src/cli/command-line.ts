@@ -1,26 +1,26 @@
 import { resolve } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { CommanderError } from 'commander'
-import { FolderInUseError } from '../database/folder-lock'
+import { CommandError } from '../command-error'
 import { allRoutes } from '../domains'
 import { describeApi } from '../http/openapi'
 import { restoreBackup } from '../installation/backup'
 import { bufferedStandardOutput, createLog } from '../log'
-import { openContext } from '../open-context'
+import { FOLDER_RETRY_MS, openContextIfFree } from '../open-context'
 import { startServer } from '../server'
 import { readSettings, type Environment, type Settings } from '../settings'
 import { handOver } from './control-socket'
 import { addDomainCommands, createProgram, runProgram } from './program'
 import type { Task, Terminal } from './terminal'
 
-const RETRY_MS = 200
+const OWN_STREAM = /^\/(dev\/(std|fd\/)|proc\/self\/)/
 const now = () => new Date()
 
 async function serve(settings: Settings) {
-  // The listeners stay, because npm repeats a signal that the process group already got.
-  const stopAsked = new Promise(asked => process.on('SIGTERM', asked).on('SIGINT', asked))
   const log = createLog(settings, bufferedStandardOutput())
   const server = await startServer({ settings, log, now })
+  // The listeners stay, because npm repeats a signal that the process group already got.
+  const stopAsked = new Promise(asked => process.on('SIGTERM', asked).on('SIGINT', asked))
   log.info({ url: server.url, database: server.context.embedded ? 'embedded' : 'postgresql' }, 'listening')
   log.flush()
   await stopAsked
@@ -32,32 +32,35 @@ async function serve(settings: Settings) {
 async function runOrHandOver(task: Task, args: string[], settings: Settings, terminal: Terminal) {
   const log = createLog(settings, { write: line => terminal.warn(line.trimEnd()) })
   for (;;) {
-    const opened = await openContext({ settings, log, now }).catch(error => {
-      if (!(error instanceof FolderInUseError)) throw error
-    })
+    const opened = await openContextIfFree({ settings, log, now })
     if (opened) return task(opened.context, terminal).finally(opened.close)
+
+    // The server would take the path for a stream of its own, and wait on it with the database held.
+    const stream = args.find(argument => OWN_STREAM.test(argument))
+    if (stream) throw new CommandError(`The running server cannot reach this command's ${stream}. Name a file instead.`)
 
     const exitCode = await handOver(settings.DATA_DIR, args, terminal)
     if (exitCode === 0) return
     if (exitCode) throw new CommanderError(exitCode, 'sklyanka.handedOver', 'The server has reported the failure')
 
     terminal.progress('Waiting for another command to finish with the data folder')
-    await sleep(RETRY_MS, undefined, { signal: terminal.signal })
+    await sleep(FOLDER_RETRY_MS, undefined, { signal: terminal.signal })
   }
 }
 
 /** Gives the exit code. */
 export function runCommandLine(args: string[], environment: Environment, terminal: Terminal) {
   const program = createProgram(terminal)
+  const settings = () => readSettings(environment, terminal.cwd)
   program
     .command('serve')
     .description('migrate the database, then serve until SIGTERM')
-    .action(() => serve(readSettings(environment)))
-  addDomainCommands(program, task => runOrHandOver(task, args, readSettings(environment), terminal))
+    .action(() => serve(settings()))
+  addDomainCommands(program, task => runOrHandOver(task, args, settings(), terminal))
   program
     .command('restore <file>')
     .description('replace the embedded database with a backup, while the server is stopped')
-    .action((file: string) => restoreBackup(resolve(terminal.cwd, file), readSettings(environment), terminal))
+    .action((file: string) => restoreBackup(resolve(terminal.cwd, file), settings(), terminal))
   program
     .command('openapi')
     .description('print the OpenAPI document')

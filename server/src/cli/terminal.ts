@@ -21,7 +21,7 @@ export type RunTask = (task: Task) => Promise<void>
 const ERASE_LINE = '\r\u001b[K'
 
 export function processTerminal(): Terminal {
-  const { stdout, stderr } = process
+  const { env, stdout, stderr } = process
   const progressGapMs = stderr.isTTY ? 100 : 2000
   let progressShownAt = -Infinity
 
@@ -41,7 +41,8 @@ export function processTerminal(): Terminal {
       progressShownAt = performance.now()
       stderr.write(stderr.isTTY ? ERASE_LINE + text : `${text}\n`)
     },
-    cwd: process.cwd(),
+    // `npm run server` moves to the checkout's root, away from where the operator typed their paths.
+    cwd: (env.npm_lifecycle_event === 'server' && env.INIT_CWD) || process.cwd(),
     // Ending this process rolls its transaction back, so there is nothing to abort.
     signal: new AbortController().signal,
   }

@@ -7,9 +7,9 @@ import { CommandError } from '../command-error'
 export class FolderInUseError extends CommandError {}
 
 /** The system holds the lock for this process, so it is freed however the process ends. */
-export function lockFolder(folder: string) {
+export function lockFolder(folder: string, name = 'lock') {
   mkdirSync(folder, { recursive: true, mode: 0o700 })
-  const descriptor = openSync(join(folder, 'lock'), 'a', 0o600)
+  const descriptor = openSync(join(folder, name), 'a', 0o600)
   const unlock = () => closeSync(descriptor)
   if (tryLock(descriptor)) return unlock
   unlock()

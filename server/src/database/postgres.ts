@@ -14,6 +14,15 @@ import type { OpenDatabase } from './types'
 // Counts and revisions come as numbers, as they do from the embedded database.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number)
 
+// By default PostgreSQL would keep the locks of a server whose machine has vanished for two hours.
+const SESSION_SETTINGS = [
+  'TimeZone=UTC',
+  'DateStyle=ISO',
+  'tcp_keepalives_idle=10',
+  'tcp_keepalives_interval=5',
+  'tcp_keepalives_count=4',
+]
+
 const connect = (pool: pg.Pool) =>
   pool.connect().catch((cause: NodeJS.ErrnoException) => {
     throw new ConnectionError(`Cannot reach the database of DATABASE_URL: ${cause.message || cause.code}`, { cause })
@@ -39,7 +48,7 @@ export async function openPostgres(connectionString: string, poolSize: number, l
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     application_name: 'sklyanka',
-    options: '-c TimeZone=UTC -c DateStyle=ISO',
+    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
   })
   pool.on('error', err => log.warn({ err }, 'an idle database connection was lost'))
   // A connection lost while in use fails its query. Without a listener it would end the process too.

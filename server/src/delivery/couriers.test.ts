@@ -41,6 +41,26 @@ describe('the SMS courier', () => {
 
 describe('the mail courier', () => {
   it.each([
+    ['codes%40example.com:secret@', /^codes@example\.com$/],
+    ['', /^sklyanka@./],
+  ])('finds a sender without MAIL_FROM, given the login "%s"', async (login, sender) => {
+    const senders: string[] = []
+    const smtp = new SMTPServer({
+      disabledCommands: ['STARTTLS'],
+      disableReverseLookup: true,
+      authOptional: true,
+      onAuth: ({ username }, _session, done) => done(null, { user: username }),
+      onMailFrom({ address }, _session, done) {
+        senders.push(address)
+        done()
+      },
+    })
+    const courier = createSmtpCourier(`smtp://${login}${await hostOf(smtp.listen(0, '127.0.0.1'))}`)
+    await courier.send({ to: 'anna@example.com', text: '123456' })
+    expect(senders).toEqual([expect.stringMatching(sender)])
+  })
+
+  it.each([
     [550, true],
     [451, false],
   ])('blames the address for SMTP reply %d: %s', async (responseCode, blamed) => {

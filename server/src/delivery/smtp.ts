@@ -1,7 +1,15 @@
+import { hostname } from 'node:os'
+import { unescape } from 'node:querystring'
 import { createTransport } from 'nodemailer'
 import { DELIVERY_TIMEOUT_MS, RecipientRefusedError, type Courier } from './courier'
 
-export function createSmtpCourier(url: string, from: string): Courier {
+/** Mail services accept their login as the sender, and a local relay accepts its own host. */
+function defaultSenderAt(url: string) {
+  const login = unescape(new URL(url).username)
+  return login.includes('@') ? login : `sklyanka@${hostname()}`
+}
+
+export function createSmtpCourier(url: string, from = defaultSenderAt(url)): Courier {
   const transport = createTransport({
     url,
     dnsTimeout: DELIVERY_TIMEOUT_MS,

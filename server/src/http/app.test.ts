@@ -151,6 +151,7 @@ describe('the rate limit', () => {
 it('takes an IPv6 /64 for one caller', () => {
   expect(networkOf({ ip: '2001:db8::1' })).toBe(networkOf({ ip: '2001:db8:0:0:a:b:c:d' }))
   expect(networkOf({ ip: '2001:db8::1' })).not.toBe(networkOf({ ip: '2001:db8::1:0:0:0:1' }))
+  expect(networkOf({ ip: 'fe80::1%a:b:c:d:e:f:0:1' })).toBe(networkOf({ ip: 'fe80::2' }))
   expect(networkOf({ ip: '::ffff:192.0.2.1' })).not.toBe(networkOf({ ip: '::ffff:192.0.2.2' }))
 })
 

@@ -11,7 +11,7 @@ export const bearerTokenOf = (request: Request) => /^Bearer +(\S+)$/i.exec(reque
 
 /** The caller's IPv4 address, or its IPv6 /64, since one subscriber owns every address in that. */
 export function networkOf(request: Pick<Request, 'ip'>) {
-  const address = request.ip ?? ''
+  const [address = ''] = (request.ip ?? '').split('%')
   if (address.includes('.') || !isIPv6(address)) return address
   const [head = [], tail = []] = address.split('::').map(half => half.split(':').filter(Boolean))
   const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail]
@@ -28,8 +28,8 @@ export function checked(schema: z.ZodType, value: unknown) {
 }
 
 /** Express's parser keeps to the limit too, but reads the whole of an oversize body before it says so. */
-function jsonParserOf(limit: number) {
-  const parse = express.json({ limit })
+export function limitedParser(kind: 'json' | 'raw', limit: number) {
+  const parse = express[kind]({ limit, type: () => true })
   return (request: Request, response: Response) =>
     new Promise<void>((resolve, reject) => {
       if (Number(request.headers['content-length']) > limit) return reject(tooLarge(limit))
@@ -48,7 +48,7 @@ export function bodyReaderOf({ body, uploads = {}, bodyLimit = DEFAULT_BODY_LIMI
   const uploadTypes = Object.keys(uploads)
   const acceptedTypes = body ? ['application/json', ...uploadTypes] : uploadTypes
   if (!acceptedTypes.length) return undefined
-  const parseJson = jsonParserOf(bodyLimit)
+  const parseJson = limitedParser('json', bodyLimit)
 
   return async (request: Request, response: Response) => {
     const type = request.is(acceptedTypes)

@@ -1,5 +1,6 @@
-import { createWriteStream, existsSync } from 'node:fs'
+import { createWriteStream, existsSync, lstatSync } from 'node:fs'
 import { readFile, rename, rm } from 'node:fs/promises'
+import { dirname } from 'node:path'
 import { pipeline } from 'node:stream/promises'
 import { promisify } from 'node:util'
 import { createGzip, gunzip } from 'node:zlib'
@@ -12,6 +13,9 @@ import { renewEpoch } from './queries'
 
 export async function writeBackup(file: string, { embedded }: Context, terminal: Terminal) {
   if (!embedded) throw new CommandError('backup is for the embedded database. With DATABASE_URL, use pg_dump.')
+  if (!existsSync(dirname(file))) throw new CommandError(`Cannot write ${file}: there is no such folder.`)
+  if (lstatSync(file, { throwIfNoEntry: false })?.isFile() === false)
+    throw new CommandError(`Cannot write ${file}: it is a folder, link or device, and a backup would replace it.`)
   // An earlier backup of the same name stays whole until this one is.
   const partial = `${file}.partial`
   const archive = await embedded.dump()
@@ -26,6 +30,7 @@ export async function writeBackup(file: string, { embedded }: Context, terminal:
 }
 
 async function stageBackup(file: string, dataDir: string) {
+  if (!existsSync(file)) throw new CommandError(`Cannot open ${file}: there is no such file. Nothing was changed.`)
   const compressed = await readFile(file)
   try {
     const archive = await promisify(gunzip)(compressed)

@@ -1,4 +1,4 @@
-import { MIMEType, promisify } from 'node:util'
+import { MIMEType } from 'node:util'
 import {
   feedReportSchema,
   lowestPriceSchema,
@@ -9,11 +9,12 @@ import {
   recordIdSchema,
 } from '@sklyanka/core'
 import { Mutex } from 'es-toolkit'
-import express, { type Request, type Response } from 'express'
+import type { Request, Response } from 'express'
 import { z } from 'zod'
 import { perContext, type Context } from '../context'
 import { ApiError, defineRoute, guest } from '../http'
 import { largeReply } from '../http/large-reply'
+import { limitedParser } from '../http/read-request'
 import { ImportReport, MEBIBYTE, UnreadableFile } from '../imports'
 import { inTurns, partnerKey } from '../partners'
 import { requireOwnPharmacy } from '../pharmacies/queries'
@@ -23,7 +24,7 @@ import { storeFeed } from './store-feed'
 
 const BYTES_PER_TURN = 4096
 const CHARSET_HINT = 'Name its encoding in Content-Type, such as text/csv; charset=windows-1251.'
-const readBytes = promisify(express.raw({ type: () => true, limit: 32 * MEBIBYTE }))
+const readBytes = limitedParser('raw', 32 * MEBIBYTE)
 
 // One feed at a time, so that a chain which sends hundreds at once slows other requests no more than one does.
 const feedTurnOf = perContext(() => new Mutex())
