@@ -1,3 +1,4 @@
+import { batchCodeOf } from '../../dev/barcodes'
 import { SAMPLE_PACKS, sampleDay } from '../../dev/sample-data/packs'
 import { grantBackgroundTurn, notificationsOn } from './support/notifications'
 import { importLetter, importSamplePacks, putInCabinet, screenOf } from './support/packs'
@@ -78,4 +79,20 @@ test('a letter about every batch reaches a pack whose batch is unknown', async (
   await importLetter(backend, { ...approved, batch: 'все серии' })
   await phone.restart()
   await expect(notificationsOn(page)).toHaveText([/Batch recalled.*Велоран/])
+})
+
+test('an earlier check of a pack at home shows its recall, even offline', async ({ phone, page, camera, backend }) => {
+  const { banner, button } = screenOf(page)
+  await putInCabinet(phone, approved)
+  await camera.show(batchCodeOf(approved))
+  await phone.go('Scanner')
+  await expect(banner('Approved')).toBeVisible()
+  await phone.go('Home')
+  await importLetter(backend, approved)
+  await grantBackgroundTurn(page)
+
+  await phone.goOffline()
+  await phone.go('RecentChecks')
+  await button(/Велоран.*Recalled/).click()
+  await expect(banner('Recalled')).toBeVisible()
 })

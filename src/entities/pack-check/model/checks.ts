@@ -1,5 +1,5 @@
-import { type CheckResult, type Day, expiryStateOf, type PackCode, type Product } from '@sklyanka/core'
-import { uniq } from 'es-toolkit'
+import { type CheckResult, type Day, expiryStateOf, type PackCode, packKey, type Product } from '@sklyanka/core'
+import { keyBy, uniq } from 'es-toolkit'
 import { createPersistedStore } from '@/shared/storage'
 
 const RECENT_CHECKS_KEPT = 50
@@ -38,6 +38,16 @@ export const putCheckFirst = (newest: PackCheck) =>
 
 export const changeCheck = (id: string, change: Partial<PackCheck>) =>
   useStore.save(({ checks }) => ({ checks: checks.map(check => (check.id === id ? { ...check, ...change } : check)) }))
+
+/** Keeps an earlier check from showing "Approved" for a batch that has since been recalled. */
+export function refreshChecks(answers: readonly CheckResult[], answeredAt: string) {
+  const byPack = keyBy(answers, packKey)
+  const refreshed = (check: PackCheck) => {
+    const answer = byPack[packKey(check)]
+    return answer && check.answeredAt && check.answeredAt < answeredAt ? { ...check, answer, answeredAt } : check
+  }
+  return useStore.save(({ checks }) => ({ checks: checks.map(refreshed) }))
+}
 
 export const forgetChecks = (matches: (check: PackCheck) => boolean) =>
   useStore.save(({ checks }) => ({ checks: checks.filter(check => !matches(check)) }))

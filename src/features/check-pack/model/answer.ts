@@ -38,10 +38,11 @@ async function deliver(check: PackCheck, answer: CheckResult) {
   const seen = checkOnScreen === check.id && AppState.currentState === 'active'
   // The recall watch speaks for packs that are in the cabinet.
   const atHome = getRecords('cabinet').some(item => packKey(item) === packKey(check))
-  if (atHome) await rememberVerdicts([answer], answeredAt, { seen })
+  // Both stores change in memory first, so a full disk keeps neither the verdict nor its notification from the person.
+  if (atHome) await rememberVerdicts([answer], answeredAt, { seen }).catch(logFailure)
 
   const news = !seen && !atHome && answer.verdict !== check.answer?.verdict && withdrawalOf(answer)
-  await changeCheck(check.id, { answer, answeredAt, pending: false, ...(news && { unread: true }) })
+  await changeCheck(check.id, { answer, answeredAt, pending: false, ...(news && { unread: true }) }).catch(logFailure)
   if (!news) return
   const notice = { id: `check/${check.id}`, ...wordNews(news, nameOfCheck({ ...check, answer }), check.batch) }
   await showNotice({ ...notice, screen: 'CheckResult', params: { checkId: check.id } })

@@ -1,5 +1,6 @@
-import { type CabinetItem, itemName, packKey, toInstant, verdictNews, withdrawalOf } from '@sklyanka/core'
+import { type CabinetItem, itemName, MINUTE_MS, packKey, toInstant, verdictNews, withdrawalOf } from '@sklyanka/core'
 import { uniqBy } from 'es-toolkit'
+import { refreshChecks } from '@/entities/pack-check'
 import {
   changeItemVerdict,
   changeKnownVerdicts,
@@ -19,12 +20,16 @@ import { showNotice } from '@/shared/notifications'
 import { getRecords, onRecordsChange, onSynced, recordsReady } from '@/shared/records'
 import { getUser } from '@/shared/session'
 
+const ROUTINE_INTERVAL_MS = 10 * MINUTE_MS
+
 const hasBarcode = (item: CabinetItem): item is CabinetItem & { gtin: string } => !!item.gtin
 
 // A pack with no batch is asked about too: a letter can withdraw every batch of a medicine.
 const packsAtHome = () => uniqBy(getRecords('cabinet').filter(hasBarcode), packKey)
 
 let askedAbout = new Set<string>()
+/** Zero after a failure, so that the next sync of any kind asks again. */
+let answeredAt = 0
 
 const tellNews = oneAtATime(async () => {
   await Promise.all([recordsReady(), languageReady()])
@@ -44,8 +49,9 @@ const checkPacksAtHome = oneAtATime(async () => {
   const [userId, packs, askedAt] = [getUser()?.id, packsAtHome(), toInstant(Date.now())]
   askedAbout = new Set(packs.map(packKey))
   const answers = await fetchVerdicts(packs).catch(() => [])
+  answeredAt = answers.length ? Date.now() : 0
   if (answers.length && getUser()?.id === userId) {
-    await rememberVerdicts(answers, askedAt)
+    await Promise.all([rememberVerdicts(answers, askedAt), refreshChecks(answers, askedAt)])
     const atHome = new Set(packsAtHome().map(packKey))
     await changeKnownVerdicts(known =>
       Object.fromEntries(Object.entries(known).filter(([key, { told }]) => told || atHome.has(key))),
@@ -55,7 +61,10 @@ const checkPacksAtHome = oneAtATime(async () => {
 })
 
 export function startRecallWatch() {
-  for (const on of [onForeground, onReconnect, onSynced, onBackgroundTurn]) on(checkPacksAtHome)
+  for (const on of [onForeground, onReconnect, onBackgroundTurn]) on(checkPacksAtHome)
+  onSynced(({ isRoutine }) => {
+    if (!isRoutine || Math.abs(Date.now() - answeredAt) >= ROUTINE_INTERVAL_MS) void checkPacksAtHome()
+  })
   onRecordsChange(kinds => {
     if (kinds.includes('cabinet') && packsAtHome().some(item => !askedAbout.has(packKey(item)))) void checkPacksAtHome()
   })
