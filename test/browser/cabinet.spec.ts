@@ -119,6 +119,19 @@ test('counting in drops asks for the scheduled dose anew, and the next pack inhe
   await expect(field('Remaining quantity')).toHaveValue('250')
 })
 
+test('a pack is counted as the last one was, though that was used up and deleted', async ({ phone, page }) => {
+  const { button, field } = screenOf(page)
+  await phone.go('ItemEdit', { itemId: await putInCabinet(phone, drops, { unit: 'drop', packQty: 250, counted: 0 }) })
+  await button('Delete medicine').click()
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click()
+  await expect(field('Name')).toBeHidden()
+
+  await phone.restart()
+  await phone.go('ItemEdit', { pack: { gtin: drops.product.gtin, product: drops.product } })
+  await expect(button('Unit: drops')).toBeVisible()
+  await expect(field('Pack quantity')).toHaveValue('250')
+})
+
 test('deleting a medicine asks about its schedules', async ({ phone, page }) => {
   const { button, text } = screenOf(page)
   await phone.call('saveRecord', 'schedules', scheduleFor(await putInCabinet(phone, approved), 1))

@@ -12,8 +12,13 @@ export interface NewPacks extends Pick<CabinetItem, 'source' | 'countedAt' | 'ba
   packs?: number
 }
 
+export type PackCounting = Pick<
+  CabinetItem,
+  'productId' | 'updatedAt' | 'unit' | 'packQty' | 'lowStockAt' | 'daysAfterOpening'
+>
+
 /** How a product's packs are counted: as the latest one in the `cabinet` is, in drops say, or else as catalogued. */
-export function countingOfProduct(product: Product, cabinet: readonly CabinetItem[]) {
+export function countingOfProduct(product: Product, cabinet: readonly PackCounting[]) {
   const earlier = maxBy(
     cabinet.filter(item => item.productId === product.id && item.packQty),
     item => Date.parse(item.updatedAt),

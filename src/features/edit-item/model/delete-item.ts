@@ -3,6 +3,7 @@ import { endOrDeleteSchedulesOf } from '@/features/manage-schedule'
 import { t } from '@/shared/i18n'
 import { commitChanges } from '@/shared/records'
 import { confirm, showToast, trySaving } from '@/shared/ui'
+import { rememberCountingOf } from './former-packs'
 
 /** Asks first, and says whether the item is gone. */
 export async function askAndDeleteItem(item: CabinetItem): Promise<boolean> {
@@ -15,6 +16,7 @@ export async function askAndDeleteItem(item: CabinetItem): Promise<boolean> {
   // The question about its schedules, where there was one, stands for this one.
   if (!scheduleChanges.length && !(await confirm({ ...question, destructive: true }))) return false
 
+  rememberCountingOf(item)
   const isDeleted = await trySaving(() => commitChanges([...scheduleChanges, { kind: 'cabinet', delete: item.id }]))
   if (isDeleted) showToast(t('common.deleted'))
   return isDeleted

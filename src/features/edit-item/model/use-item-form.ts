@@ -16,10 +16,11 @@ import { useT } from '@/shared/i18n'
 import type { Routes } from '@/shared/navigation'
 import { getRecords, newId, useRecords, useStock } from '@/shared/records'
 import { trySaving } from '@/shared/ui'
+import { getFormerPacks } from './former-packs'
 import { addItem, changeItem } from './save-item'
 
 export function formValuesOfProduct(product: Product, rest: Partial<CabinetItem> = {}) {
-  const counting = countingOfProduct(product, getRecords('cabinet'))
+  const counting = countingOfProduct(product, [...getRecords('cabinet'), ...getFormerPacks()])
   return itemFormValuesOf({ ...medicineOfProduct(product), ...counting, ...rest }, counting.packQty)
 }
 
