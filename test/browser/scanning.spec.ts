@@ -104,8 +104,19 @@ test.describe('with the camera refused', () => {
     await field('Barcode').fill(caution.gtin)
     await field('Batch number').fill(caution.batch)
     await button('Check').click()
-    await expect(banner('Approved')).toBeVisible()
+    await expect(banner('Approved')).toContainText('letter names this batch')
     await expect(text('The regulator has written about this batch')).toBeVisible()
+  })
+
+  test('a barcode typed with a digit missing is doubted, also beside its result', async ({ phone, page }) => {
+    const { banner, button, field, text } = screenOf(page)
+    await phone.go('Scanner')
+    await field('Barcode').fill(recalled.gtin.slice(1))
+    await field('Batch number').fill(recalled.batch)
+    await expect(text('One of the digits may be wrong')).toBeVisible()
+    await button('Check').click()
+    await expect(banner('Not found in registry')).toBeVisible()
+    await expect(text('One of the digits may be wrong')).toBeVisible()
   })
 })
 

@@ -55,4 +55,4 @@ export function readPackCode(raw: string, today: Day): PackCode | { error: PackC
 }
 
 /** A 14-digit GTIN as it stands under the stripes. */
-export const printedGtin = (gtin: string): string => gtin.replace(/^(?:0{6}(?=\d{8}$)|0(?=\d{13}$))/, '')
+export const printedGtin = (gtin: string): string => gtin.replace(/^(?:0{6}(?=\d{8}$)|00?(?=\d{12,13}$))/, '')

@@ -1,4 +1,4 @@
-import type { MedicineFacts, Product } from '@sklyanka/core'
+import { type MedicineFacts, printedGtin, type Product } from '@sklyanka/core'
 import { compact, upperFirst } from 'es-toolkit'
 import { format } from '@/shared/i18n'
 
@@ -10,5 +10,4 @@ export const describeMedicine = ({ strength, form, formName }: Pick<MedicineFact
 export const describeProduct = (product: Product) =>
   compact([describeMedicine(product), format.amount(product.packQty, product.unit), product.manufacturer]).join(' · ')
 
-/** The 13 digits under the stripes. */
-export const printedBarcode = ({ gtin }: Product) => gtin.replace(/^0/, '')
+export const printedBarcode = ({ gtin }: Product) => printedGtin(gtin)

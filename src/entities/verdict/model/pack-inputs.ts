@@ -1,4 +1,4 @@
-import { hasValidCheckDigit, MAX_BATCH_LENGTH } from '@sklyanka/core'
+import { hasValidCheckDigit, MAX_BATCH_LENGTH, readGtin } from '@sklyanka/core'
 
 export const barcodeInput = { inputMode: 'numeric', maxLength: 24 } as const
 
@@ -9,8 +9,9 @@ export const batchInput = {
   maxLength: MAX_BATCH_LENGTH,
 } as const
 
+/** A typed barcode, once it has 13 digits or the person has left its field: some have only 8 or 12. */
+export const finishedGtin = (typed: string, isLeft = false) =>
+  isLeft || typed.replace(/\D/g, '').length >= 13 ? readGtin(typed) : undefined
+
 /** Worth a warning, never a refusal: the registry itself has barcodes whose check digit is wrong. */
-export function looksMistyped(barcode: string): boolean {
-  const digits = barcode.replace(/\D/g, '')
-  return digits.length >= 13 && !hasValidCheckDigit(digits)
-}
+export const looksMistyped = (gtin: string | undefined) => !!gtin && !hasValidCheckDigit(gtin)

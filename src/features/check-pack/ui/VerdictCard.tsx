@@ -2,7 +2,7 @@ import { type CheckResult, medicineOfProduct, printedGtin } from '@sklyanka/core
 import { compact } from 'es-toolkit'
 import { MedicineLabel } from '@/entities/cabinet-item'
 import { expiryOfCheck, isPackExpired, type PackCheck, productOfCheck } from '@/entities/pack-check'
-import { verdictLooks } from '@/entities/verdict'
+import { looksMistyped, verdictLooks } from '@/entities/verdict'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { Divider, HeroCard, KeyValueRow, Text } from '@/shared/ui'
@@ -10,12 +10,13 @@ import { BatchRow } from './BatchRow'
 import { ProductChoice } from './ProductChoice'
 import { VerdictBanner } from './VerdictBanner'
 
-function AnswerBanner({ verdict, statusDate, reason }: CheckResult) {
+function AnswerBanner({ verdict, statusDate, reason, cautions }: CheckResult) {
   const t = useT()
   const format = useFormat()
   const look = { ...verdictLooks[verdict], title: t(`recall.verdicts.${verdict}`) }
+  // A caution may be this very pack's recall, and lies below the fold.
   if (verdict === 'approved' || verdict === 'not_found')
-    return <VerdictBanner {...look} text={t(`scan.result.summary.${verdict}`)} />
+    return <VerdictBanner {...look} text={t(`scan.result.summary.${cautions.length ? 'cautioned' : verdict}`)} />
   return (
     <VerdictBanner {...look} text={statusDate && t(`recall.${verdict}.since`, { day: format.day(statusDate) })}>
       {reason ? (
@@ -76,6 +77,11 @@ export function VerdictCard({ check, isUnanswered, onCorrectBatch }: VerdictCard
         value={compact([product?.manufacturer, product?.country]).join(', ')}
       />
       {!product && <KeyValueRow label={t('scan.entry.barcode')} value={printedGtin(check.gtin)} />}
+      {!product && looksMistyped(check.gtin) && (
+        <Text variant='label' tone='amber'>
+          {t('scan.entry.checkDigit')}
+        </Text>
+      )}
       <BatchRow batch={check.batch} onCorrect={onCorrectBatch} />
       {!isExpired && <KeyValueRow label={t('scan.result.expiry')} value={expiry && format.day(expiry)} />}
       {(answer || isUnanswered) && (

@@ -1,7 +1,7 @@
 import { effectiveExpiry, MAX_NOTE_LENGTH, readTypedExpiry, splitOnOpening } from '@sklyanka/core'
-import { useWatch } from 'react-hook-form'
+import { useFormState, useWatch } from 'react-hook-form'
 import { optionOfPlace, usePlaces } from '@/entities/place'
-import { barcodeInput, batchInput, looksMistyped } from '@/entities/verdict'
+import { barcodeInput, batchInput, finishedGtin, looksMistyped } from '@/entities/verdict'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { AlertCard, FormDateField, FormSelectField, FormTextField, SectionTitle } from '@/shared/ui'
@@ -13,6 +13,7 @@ export function PackFields({ form: { control }, before }: ItemEditor) {
   const today = useToday()
   const places = usePlaces()
   const values = { ...before, ...useWatch({ control }), doses: {} }
+  const gtin = finishedGtin(values.gtin, useFormState({ control }).touchedFields.gtin)
   const expiry = readTypedExpiry(values.expiry)
   const lastDay = effectiveExpiry({
     expiry,
@@ -39,7 +40,7 @@ export function PackFields({ form: { control }, before }: ItemEditor) {
         control={control}
         name='gtin'
         label={t('scan.entry.barcode')}
-        hint={values.gtin !== before.gtin && looksMistyped(values.gtin) ? t('scan.entry.checkDigit') : undefined}
+        hint={values.gtin !== before.gtin && looksMistyped(gtin) ? t('scan.entry.checkDigit') : undefined}
       />
       {places.length > 1 && (
         <FormSelectField

@@ -1,7 +1,7 @@
 import { batchKey, type PackCode, type Product, readGtin } from '@sklyanka/core'
 import type { ReactNode } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
-import { barcodeInput, batchInput, looksMistyped, useBarcodeLookup } from '@/entities/verdict'
+import { barcodeInput, batchInput, finishedGtin, looksMistyped, useBarcodeLookup } from '@/entities/verdict'
 import { useT } from '@/shared/i18n'
 import { Button, Disclaimer, FormScreen, FormTextField } from '@/shared/ui'
 import { BarcodeFacts } from './BarcodeFacts'
@@ -24,8 +24,7 @@ export function PackEntryForm({ code, notice, onCheck, onAddUnchecked }: PackEnt
   })
   const barcode = useWatch({ control, name: 'barcode' })
   const gtin = readGtin(barcode)
-  // A typed barcode is looked up once it has all its digits, not at each of them.
-  const wholeGtin = barcode.replace(/\D/g, '').length >= 13 ? gtin : undefined
+  const wholeGtin = finishedGtin(barcode, formState.touchedFields.barcode)
   const { data: lookup, isError } = useBarcodeLookup(wholeGtin)
   const product = lookup?.items.length === 1 ? lookup.items[0] : undefined
   const withdrawn = lookup?.withdrawnBatches.map(({ batch }) => batch) ?? []
@@ -48,7 +47,7 @@ export function PackEntryForm({ code, notice, onCheck, onAddUnchecked }: PackEnt
           name='barcode'
           rules={{ validate: text => !!readGtin(text) || t('scan.entry.barcodeInvalid') }}
           label={t('scan.entry.barcode')}
-          hint={t(looksMistyped(barcode) ? 'scan.entry.checkDigit' : 'scan.entry.barcodeHint')}
+          hint={t(looksMistyped(wholeGtin) ? 'scan.entry.checkDigit' : 'scan.entry.barcodeHint')}
           autoFocus={!notice}
           enterKeyHint='next'
           onSubmitEditing={() => setFocus('batch')}

@@ -50,7 +50,8 @@ export const scan = {
     checkingText: 'Asking the registry',
     summary: {
       approved: 'This batch is approved for sale',
-      not_found: 'Neither approved nor recalled',
+      not_found: 'No approval or recall was found',
+      cautioned: 'But a regulator’s letter names this batch. Read it below',
       pending: 'The registry could not be reached',
     },
     advice: {
