@@ -22,12 +22,12 @@ export interface ProductSummary {
 
 export type SummaryFault = { error: 'no_sections' } | { error: 'repeated_section'; number: string; line: number }
 
-/** The same lines, unpadded, with no more than one empty line between any two. */
+/** The same lines, single-spaced, with no more than one empty line between any two. */
 export const tidyMonographText = (text: string) =>
   text
     .normalize()
     .split(/\r\n?|\n/)
-    .map(line => line.trim())
+    .map(line => line.replace(/\s+/g, ' ').trim())
     .join('\n')
     .replace(/\n{3,}/g, '\n\n')
     .trim()

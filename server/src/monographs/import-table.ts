@@ -23,7 +23,7 @@ const KIND_WORDINGS: Record<SectionKind, RegExp> = {
 }
 
 function kindCell(cell: string): SectionKind {
-  const wording = requiredCell(cell, 'kind')
+  const wording = requiredCell(cell, 'kind').replace(/[.:]$/, '')
   const kind = SECTION_KINDS.find(known => KIND_WORDINGS[known].test(wording))
   if (!kind) throw new BadRow(`The kind ${quoted(cell)} is not one of ${SECTION_KINDS.join(', ')}`)
   return kind
