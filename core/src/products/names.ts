@@ -1,3 +1,4 @@
+import { compact, uniq } from 'es-toolkit'
 import { foldToCyrillic } from './look-alikes'
 
 const LONGEST_NAME = 500
@@ -30,9 +31,20 @@ export const wordingKey = (text: string): string => wordsOf(text).join('')
 
 export const tradeNameKey = (tradeName: string): string => wordingKey(splitTradeName(tradeName).name)
 
+const stemsOf = (text: string) =>
+  wordsOf(text).map(word => (word.length > 5 ? word.replace(/[АЕОУИЙЫЬЮЯ]+$/, '') : word))
+
 /** A trade name's words without their case endings. */
-export const nameStemsOf = (tradeName: string): string[] =>
-  wordsOf(splitTradeName(tradeName).name).map(word => (word.length > 5 ? word.replace(/[АЕОУИЙЫЬЮЯ]+$/, '') : word))
+export const nameStemsOf = (tradeName: string): string[] => stemsOf(splitTradeName(tradeName).name)
+
+/** Two spellings of one name share a key: "Кислота борная" and "Борная кислота", "Настойка пиона" and "Пиона настойка". */
+export const nameKeysOf = (tradeName: string): string[] =>
+  uniq(
+    compact([
+      tradeNameKey(tradeName),
+      ...[nameStemsOf(tradeName), stemsOf(tradeName)].map(stems => stems.sort().join('')),
+    ]),
+  )
 
 /** "Ибупрофен" and "Ибупрофен Велфарм", or "Перекись водорода" and "Перекиси водорода раствор". */
 export function areSimilarStems(one: string[], other: string[]): boolean {

@@ -79,6 +79,11 @@ describe('a letter', () => {
     expect(judge([{ tradeName: 'Велоран (малина)' }], [], [product]).verdict).toBe('not_found')
   })
 
+  it('may put the form before the name', () => {
+    const product = listingOf({ tradeName: 'Велорана настойка', form: 'liquid' })
+    expect(outcome([{ tradeName: 'Настойка велорана', form: '' }], [], [product])).toBe('recalled')
+  })
+
   it("about a factory's paste does not recall its ointment", () => {
     const product = listingOf({ tradeName: 'Велорановая мазь', form: 'ointment', formName: 'мазь' })
     expect(outcome([{ tradeName: 'Велорановая паста', form: 'паста' }], [], [product])).toBe('not_found other_form')

@@ -5,6 +5,7 @@ import {
   formWordingOf,
   isSameMaker,
   isSharedRegNumber,
+  nameKeysOf,
   namesNoMaker,
   nameStemsOf,
   type ProductListing,
@@ -58,12 +59,6 @@ type Shelf = Map<string, FiledLetter[]>
 /** No batch's key holds a space. */
 const EVERY_BATCH = ' '
 
-/** "Кислота борная", "Борная кислота" and "Борная-кислота" are one name. */
-function readName(name: string) {
-  const stems = nameStemsOf(name)
-  return { stems, keys: compact([tradeNameKey(name), [...stems].sort().join('')]) }
-}
-
 const withoutBrackets = (name: string) => name.replace(/\([^()]*\)|\[[^[\]]*\]/g, '')
 
 /** A letter may add a description after a comma. */
@@ -88,7 +83,7 @@ export class LetterIndex {
   private readonly byBatch: Shelf = new Map()
   private readonly byHandle = new Map<string, Shelf>()
   private readonly products = new WeakMap<ProductListing, { handles: Handles; shelves: Shelf[] }>()
-  private readonly readName = memoize(readName)
+  private readonly readName = memoize((name: string) => ({ stems: nameStemsOf(name), keys: nameKeysOf(name) }))
   private readonly makerMatcherFor = memoize((maker: string) => memoize((other: string) => isSameMaker(maker, other)))
 
   constructor(letters: Iterable<RegulatorLetter>) {
