@@ -242,6 +242,8 @@ test('signing out counts the photos that it could not send, sends those it can, 
   const question = page.getByRole('alertdialog')
   await page.route(uploads, route => route.abort())
   await addPrescription(phone, 'For a cough', ['red', 'blue'])
+  await phone.go('SyncStatus')
+  await expect(page.getByRole('heading', { name: '2 photos are not sent yet' })).toBeVisible()
   await phone.go('Settings')
   await button(page, /^Sign out/).click()
   await expect(question).toContainText('2 photos have not reached your account')

@@ -5,7 +5,7 @@ import { createFakeServer, type FakeServer } from '../fakes/server'
 import type { HttpClient, RequestOptions } from '../support/http-client'
 import { startTestServer, type TestServer } from '../support/server'
 
-type Reply = Pick<Awaited<ReturnType<HttpClient['get']>>, 'status' | 'body'>
+type Reply = Pick<Awaited<ReturnType<HttpClient['get']>>, 'status' | 'body'> & { bytes?: Buffer }
 
 export interface ContractClient {
   get(path: string, options?: RequestOptions): Promise<Reply>
@@ -27,12 +27,21 @@ export interface Backend {
   stop(): Promise<unknown>
 }
 
+async function asFakeBody(body: unknown) {
+  if (!(body instanceof FormData)) return body
+  const fields = new Map()
+  for (const [name, value] of body)
+    fields.set(name, typeof value === 'string' ? value : Buffer.from(await value.arrayBuffer()))
+  return fields
+}
+
 async function startFake(): Promise<Backend> {
   let offset = 0
   const fake = createFakeServer(() => Date.now() + offset)
 
   function withToken(token?: string): ContractClient {
-    const send = (method: string) => async (url: string, body?: unknown) => fake.handle({ method, url, body, token })
+    const send = (method: string) => async (url: string, body?: unknown) =>
+      fake.handle({ method, url, body: await asFakeBody(body), token })
     const get = (path: string, { query }: RequestOptions = {}) =>
       send('GET')(query ? `${path}?${new URLSearchParams(query as Record<string, string>)}` : path)
     return { get, post: send('POST'), put: send('PUT'), delete: send('DELETE') }

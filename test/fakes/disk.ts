@@ -1,7 +1,7 @@
 import { posix } from 'node:path'
 
 /** react-native-fs in memory, failing wherever either platform does. Contents are always base64. */
-export function createFakeDisk() {
+function createFakeDisk() {
   const files = new Map<string, { bytes: Buffer; mtime: Date }>()
   const folders = new Set(['/documents', '/cache'])
   const space = { free: 2 ** 34 }
@@ -54,3 +54,5 @@ export function createFakeDisk() {
   }
   return { library, space, put, bytesOf, paths: () => [...files.keys()] }
 }
+
+export const disk = createFakeDisk()

@@ -74,6 +74,10 @@ describe('patches', () => {
     )
   })
 
+  it('let iOS read a part of a file', () => {
+    expect(read('node_modules/react-native-fs/RNFSManager.m')).not.toContain('(NSInteger *)')
+  })
+
   it('free the image resizer of AssetsLibrary and of pods that no longer exist', () => {
     const resizer = 'node_modules/@bam.tech/react-native-image-resizer'
     expect(read(`${resizer}/react-native-image-resizer.podspec`)).not.toMatch(/AssetsLibrary|React-Codegen|RCT-Folly/)

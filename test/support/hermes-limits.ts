@@ -8,3 +8,6 @@ const lacking: [owner: object, names: string[]][] = [
 ]
 
 for (const [owner, names] of lacking) for (const name of names) Reflect.deleteProperty(owner, name)
+
+// The phone's own takes a file as `{uri, name, type}`, which Node's would turn into text.
+globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default

@@ -24,8 +24,12 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: async () => !(kept = false),
   }
 })
-jest.mock('react-native-fs', () => require('../fakes/disk').createFakeDisk().library)
+jest.mock('react-native-fs', () => require('../fakes/disk').disk.library)
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }))
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }))
 jest.mock('@bam.tech/react-native-image-resizer', () => ({ createResizedImage: jest.fn() }))
-jest.mock('@react-native-documents/picker', () => ({ pick: jest.fn(), keepLocalCopy: jest.fn() }))
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
+  saveDocuments: jest.fn(),
+}))

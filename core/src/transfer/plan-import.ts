@@ -54,8 +54,8 @@ export function planImport(account: RecordLists, file: RecordLists, now: string)
     for (const given of file[kind]) {
       const held = find(kind, given.id)
       if (held && isTombstone(given)) continue
-      const version = clampStamps(given, now)
-      const merged = mergeVersions(kind, held, followParents(kind, version, find))
+      const version = followParents(kind, clampStamps(given, now), find)
+      const merged = mergeVersions(kind, held, version)
       const outcome = outcomeOf(kind, held, merged, find)
       if (!isTombstone(given)) tally[kind][outcome]++
       if (outcome !== 'added' && outcome !== 'updated') continue

@@ -14,8 +14,7 @@ import { and, eq, inArray, lt } from 'drizzle-orm'
 import type { Context } from '../context'
 import type { Database, Transaction } from '../database'
 import { ApiError, notFound } from '../http'
-import { findRecord, lockRecords, type WrittenRecords } from '../records'
-import { writeRecords } from '../records/write'
+import { findRecord, lockRecords, writeRecords, type WrittenRecords } from '../records'
 import { photos } from './tables'
 
 const isOfRecords = (userId: string, kind: PhotoOwner['kind'], recordIds: string[]) =>

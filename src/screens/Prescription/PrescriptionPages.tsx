@@ -6,7 +6,7 @@ import { useAppNavigation } from '@/shared/navigation'
 import { radius, spacing } from '@/shared/theme'
 import { IconCircle, Row, Touchable } from '@/shared/ui'
 
-/** Two to a row. Of an odd number, the first has a row to itself. */
+/** An even number go two to a row, and an odd number three, so that none is left alone. */
 export function PrescriptionPages({ photos }: { photos: PhotoRef[] }) {
   const t = useT()
   const navigation = useAppNavigation()
@@ -17,7 +17,7 @@ export function PrescriptionPages({ photos }: { photos: PhotoRef[] }) {
           key={photo.id}
           aria-label={t('photos.position', { number: index + 1, total: photos.length })}
           onPress={() => navigation.navigate('PhotoViewer', { photos, index })}
-          style={index < photos.length % 2 ? styles.whole : styles.half}
+          style={photos.length % 2 ? styles.third : styles.half}
         >
           <Photo photo={photo} style={[styles.photo, photos.length > 2 && styles.low]} />
           <View style={styles.hint}>
@@ -30,9 +30,9 @@ export function PrescriptionPages({ photos }: { photos: PhotoRef[] }) {
 }
 
 const styles = StyleSheet.create({
-  whole: { flexBasis: '100%' },
+  third: { flexBasis: '30%', flexGrow: 1 },
   half: { flexBasis: '40%', flexGrow: 1 },
   photo: { height: 240, borderRadius: radius.card },
-  low: { height: 132 },
+  low: { height: 152 },
   hint: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 })

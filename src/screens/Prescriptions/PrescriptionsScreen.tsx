@@ -12,6 +12,7 @@ import { useRecords } from '@/shared/records'
 import { ActionSheet, FloatingButton, ListScreen, Row, SearchField, Stack, useSheet } from '@/shared/ui'
 import { NoPrescriptions } from './NoPrescriptions'
 
+const GAP = 12
 const NARROWEST_COLUMN = 156
 /** Fewer than this are found by eye. */
 const SEARCHABLE_FROM = 7
@@ -45,7 +46,7 @@ export function PrescriptionsScreen({ navigation }: ScreenProps<'Prescriptions'>
     )
 
   const renderRow = ({ item: row }: { item: Prescription[] }) => (
-    <Row align='stretch'>
+    <Row align='stretch' style={{ gap: GAP }}>
       {range(columns).map(column => (
         <Stack key={column} grow>
           {renderCard(row[column])}
@@ -68,7 +69,7 @@ export function PrescriptionsScreen({ navigation }: ScreenProps<'Prescriptions'>
         data={chunk(shown, columns)}
         keyExtractor={([first]) => first?.id ?? ''}
         renderItem={renderRow}
-        gap={8}
+        gap={GAP}
         header={header}
         empty={<NoPrescriptions sources={sources} onShowAll={all.length > 0 ? handleShowAll : undefined} />}
         floating={all.length > 0 && <FloatingButton label={t('prescriptions.add')} onPress={addSheet.open} />}

@@ -1,6 +1,6 @@
 import { useMemo } from 'react'
 import { StyleSheet } from 'react-native'
-import { RefusedCard, RefusedTitle, SyncSummary, UnsentRow } from '@/features/sync-status'
+import { RefusedCard, RefusedTitle, SyncSummary, UnsentPhotos, UnsentRow } from '@/features/sync-status'
 import { useT } from '@/shared/i18n'
 import { type RefusedChange, type UnsentChange, useSyncStatus } from '@/shared/records'
 import { spacing } from '@/shared/theme'
@@ -35,6 +35,7 @@ export function SyncStatusScreen() {
       renderItem={renderChange}
       header={<SyncSummary />}
       ListHeaderComponentStyle={styles.summary}
+      ListFooterComponent={UnsentPhotos}
       gap={0}
     />
   )

@@ -1,9 +1,11 @@
+import { mapValues } from 'es-toolkit'
 import type { z } from 'zod'
 
 export interface FakeRequest {
   method: string
   /** A path with its query. */
   url: string
+  /** A multipart form is a `Map` of its texts and bytes. */
   body?: unknown
   token?: string
 }
@@ -35,13 +37,17 @@ export function parsed<Value>(schema: z.ZodType<Value>, input: unknown): Value {
 }
 
 // As on a real wire, the two sides never share an object.
-const overTheWire = (body: unknown) => (body === undefined ? undefined : JSON.parse(JSON.stringify(body)))
+function overTheWire(body: unknown) {
+  if (body instanceof Map) return new Map(body)
+  if (body instanceof Uint8Array) return new Uint8Array(body)
+  return body === undefined ? undefined : JSON.parse(JSON.stringify(body))
+}
 
 function findHandler(routes: FakeRoutes, line: string) {
   if (routes[line]) return { handler: routes[line], params: {} }
   for (const [pattern, handler] of Object.entries(routes)) {
     const params = new RegExp(`^${pattern.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`).exec(line)?.groups
-    if (params) return { handler, params }
+    if (params) return { handler, params: mapValues(params, value => decodeURIComponent(value)) }
   }
   throw new FakeRefusal(404, 'not_found')
 }

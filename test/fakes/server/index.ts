@@ -2,6 +2,7 @@ import { fakeAccounts } from './accounts'
 import { fakeChecks } from './checks'
 import { answer, type FakeRequest, type FakeRoutes } from './frame'
 import { fakePharmacies } from './pharmacies'
+import { fakePhotos } from './photos'
 import { fakeRecords } from './records'
 import { fakeReference } from './reference'
 
@@ -16,6 +17,7 @@ export function createFakeServer(now: () => number = () => Date.now()) {
     accounts,
     records,
     checks,
+    photos: fakePhotos(accounts, records),
     reference: fakeReference(checks),
     pharmacies: fakePharmacies(accounts, records, now),
   }

@@ -6,6 +6,8 @@ import {
   isTombstone,
   mapRecordKinds,
   MAX_RECORDS_PER_REQUEST,
+  type PhotoRef,
+  photosOf,
   readWrite,
   RECORD_KINDS,
   type RecordKind,
@@ -27,11 +29,22 @@ import { type FakeCall, FakeRefusal, type FakeRoutes, parsed } from './frame'
 interface Holdings {
   revision: number
   tables: Record<RecordKind, Map<string, { revision: number; record: StoredRecord }>>
+  photos: Map<string, { photo: PhotoRef; bytes: Uint8Array }>
 }
 
 const rowsOf = ({ tables }: Holdings, kind: RecordKind) => [...tables[kind].values()]
 
+function dropPhotos({ tables, photos }: Holdings, kind: RecordKind, record: StoredRecord) {
+  const before = tables[kind].get(record.id)?.record ?? record
+  for (const [name, { photo }] of photos) {
+    if (photo.kind !== kind || photo.recordId !== record.id) continue
+    const isListedIn = (version: StoredRecord) => photosOf(kind, version).some(({ id }) => id === photo.id)
+    if (isTombstone(record) || (isListedIn(before) && !isListedIn(record))) photos.delete(name)
+  }
+}
+
 function store(holdings: Holdings, kind: RecordKind, record: StoredRecord) {
+  dropPhotos(holdings, kind, record)
   holdings.tables[kind].delete(record.id)
   holdings.tables[kind].set(record.id, { revision: ++holdings.revision, record })
 }
@@ -49,7 +62,7 @@ export function fakeRecords(accounts: FakeAccounts, now: () => number) {
   const epoch = () => `epoch${restores}`
 
   function holdingsOf(userId: string) {
-    const holdings = byUser.get(userId) ?? { revision: 0, tables: mapRecordKinds(() => new Map()) }
+    const holdings = byUser.get(userId) ?? { revision: 0, tables: mapRecordKinds(() => new Map()), photos: new Map() }
     byUser.set(userId, holdings)
     return holdings
   }
@@ -100,6 +113,9 @@ export function fakeRecords(accounts: FakeAccounts, now: () => number) {
   return {
     routes,
     write,
+    find: (userId: string, kind: RecordKind, id: string) => holdingsOf(userId).tables[kind].get(id)?.record,
+    /** Kept beside the records, so that a backup takes both. */
+    photosOf: (userId: string) => holdingsOf(userId).photos,
     /** Gives the function that restores this moment's records under a new epoch. */
     backUp() {
       const backup = cloneDeep(byUser)

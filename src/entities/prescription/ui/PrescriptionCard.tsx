@@ -44,19 +44,19 @@ export function PrescriptionCard({ prescription, onPress }: PrescriptionCardProp
             </Text>
           ) : null}
         </View>
-        <PersonTag personId={personId} />
+        <Row wrap gap='xs'>
+          <PersonTag personId={personId} />
+          <ValidityBadge prescription={prescription} />
+        </Row>
       </Stack>
-      <Row wrap style={styles.marks}>
-        <ValidityBadge prescription={prescription} />
-        {photos.length > 1 && (
-          <Row aria-hidden gap='xs' style={styles.count}>
-            <Icon name='image-multiple-outline' tone='onFill' size={14} />
-            <Text variant='caption' tone='onFill'>
-              {photos.length}
-            </Text>
-          </Row>
-        )}
-      </Row>
+      {photos.length > 1 && (
+        <Row aria-hidden gap='xs' style={styles.count}>
+          <Icon name='image-multiple-outline' tone='onFill' size={14} />
+          <Text variant='caption' tone='onFill'>
+            {photos.length}
+          </Text>
+        </Row>
+      )}
     </Card>
   )
 }
@@ -65,9 +65,10 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   card: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden' },
   cover: { aspectRatio: 4 / 3, borderRadius: 0, borderWidth: 0, borderBottomWidth: 1 },
   words: { padding: 12 },
-  marks: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm },
   count: {
-    marginLeft: 'auto',
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radius.card,

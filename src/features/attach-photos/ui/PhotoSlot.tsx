@@ -37,7 +37,7 @@ const useStyles = makeStyles(({ colors, radius, spacing, tones }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderWidth: 2,
     borderStyle: 'dashed',
     borderRadius: radius.control,

@@ -5,7 +5,7 @@ import { t } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
 import { getSyncStatus, syncNow } from '@/shared/records'
 import { deleteAccount, endLogin, getUser, isLoginLapsed, syncProfile } from '@/shared/session'
-import { confirm, showToast, trySaving } from '@/shared/ui'
+import { choose, confirm, showToast, trySaving } from '@/shared/ui'
 
 /** On a slow connection the person is asked, rather than kept waiting for every photo. */
 const PHOTO_PATIENCE_MS = 30_000
@@ -40,13 +40,16 @@ export async function signOut() {
 
 export async function removeAccount() {
   if (isLoginLapsed()) return navigate('SignIn')
-  const agreed = await confirm({
+  const answer = await choose({
     title: t('settings.deleteAccount.question'),
     message: t('settings.deleteAccount.consequence'),
-    confirmLabel: t('settings.deleteAccount.confirm'),
-    destructive: true,
+    choices: [
+      { value: 'delete', label: t('settings.deleteAccount.confirm'), destructive: true },
+      { value: 'export', label: t('settings.deleteAccount.exportFirst') },
+    ],
   })
-  if (!agreed) return
+  if (answer === 'export') navigate('Transfer')
+  if (answer !== 'delete') return
   // Once the user is gone the server has agreed; a failed clean-up of the phone is finished at the next launch.
   await deleteAccount().catch(() => undefined)
   if (getUser()) return showToast(t('settings.deleteAccount.failed'), { kind: 'error' })

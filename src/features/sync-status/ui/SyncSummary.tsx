@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { getUnsentPhotos, sendPhotosNow, useUnsentPhotos } from '@/entities/photo'
 import { useFormat, useT } from '@/shared/i18n'
 import { useAppNavigation } from '@/shared/navigation'
 import { dismissRepairNotice, syncNow, useSyncStatus } from '@/shared/records'
@@ -9,11 +10,12 @@ export function SyncSummary() {
   const format = useFormat()
   const navigation = useAppNavigation()
   const { unsentCount, refused, lastSyncedAt, repairedAt, problem } = useSyncStatus()
+  const photos = useUnsentPhotos()
   const [asked, setAsked] = useState(false)
 
   async function handleSync() {
     setAsked(true)
-    const finished = await syncNow()
+    const finished = (await syncNow()) && (await sendPhotosNow().then(getUnsentPhotos)).length === 0
     setAsked(false)
     showToast(t(finished ? 'sync.synced' : 'sync.notSynced'), { kind: finished ? 'success' : 'error' })
   }
@@ -26,6 +28,15 @@ export function SyncSummary() {
     if (refused.length > 0) {
       const title = t('sync.notice.refused', { count: refused.length })
       return { icon: 'cloud-alert-outline', tone: 'red', title, hint: t('sync.notice.refusedHint') } as const
+    }
+    if (photos.length > 0) {
+      const hint = t(photos.some(photo => photo.refusal) ? 'photos.sync.refusedHint' : 'sync.unsentHint')
+      return {
+        icon: 'cloud-upload-outline',
+        tone: 'amber',
+        title: t('photos.sync.unsent', { count: photos.length }),
+        hint,
+      } as const
     }
     return {
       icon: 'cloud-check-outline',

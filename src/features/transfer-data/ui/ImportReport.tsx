@@ -1,5 +1,5 @@
 import { type ImportOutcome, mapRecordKinds } from '@sklyanka/core'
-import { sumBy } from 'es-toolkit'
+import { compact, sumBy } from 'es-toolkit'
 import { useT } from '@/shared/i18n'
 import { AlertCard } from '@/shared/ui'
 import type { ImportResult } from '../model/import'
@@ -18,7 +18,11 @@ export function ImportReport({ tally, photoCount, withSettings }: ImportResult) 
         announce
         tone='green'
         title={t(hasChanged ? 'transfer.result.done' : 'transfer.result.nothingNew')}
-        message={`${sentenceOn('updated')} ${sentenceOn('unchanged')}`.trim()}
+        message={compact([
+          sentenceOn('updated'),
+          sentenceOn('unchanged'),
+          withSettings && t('transfer.result.settings'),
+        ]).join(' ')}
       >
         <Contents counts={mapRecordKinds(kind => tally[kind].added + tally[kind].updated)} photoCount={photoCount} />
       </AlertCard>

@@ -7,7 +7,7 @@ export const photos = {
   camera: 'Camera',
   shutter: 'Take the picture',
   advice: {
-    prescriptions: 'Lay the page flat in good light and fit all of it in.',
+    prescriptions: 'Show the whole page, flat and well lit.',
     cabinet: 'Show the side of the pack with its name.',
   },
   ofPack: 'Photo of the pack',

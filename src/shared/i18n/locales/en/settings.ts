@@ -30,6 +30,7 @@ export const settings = {
     consequence:
       'Your cabinet, schedules, history, prescriptions and photos will be deleted from the server and from all your phones. Reminders stop and open reservations are cancelled. This cannot be undone.',
     confirm: 'Delete for good',
+    exportFirst: 'Export my data first',
     done: 'Your account has been deleted',
     failed: 'The server did not confirm the deletion. Check your connection and try again.',
   },

@@ -4,7 +4,7 @@ export const transfer = {
     hint: 'Your cabinets, schedules, history, prescriptions, photos and settings in one file, to keep or to take to another account.',
     start: 'Make the file',
     ready: 'The file is ready',
-    file: '{{name}}, {{megabytes}} MB',
+    file: '{{name}}, {{megabytes}}\u00a0MB',
     missingPhotos_one: '{{count}} photo is not on this phone, so it is not in the file.',
     missingPhotos_other: '{{count}} photos are not on this phone, so they are not in the file.',
     offline: 'There was no connection, so the latest changes from your other phones may be missing.',
@@ -34,6 +34,7 @@ export const transfer = {
   },
   result: {
     done: 'Imported',
+    settings: 'Settings were taken from the file.',
     nothingNew: 'Nothing new in this file',
     updated_one: '{{count}} record was newer in the file and is updated.',
     updated_other: '{{count}} records were newer in the file and are updated.',

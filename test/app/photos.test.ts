@@ -1,0 +1,167 @@
+import { photoFileName, type PhotoRef } from '@sklyanka/core'
+import {
+  getUnsentPhotos,
+  holdPhotos,
+  keepPhotoBytes,
+  retryRefusedPhotos,
+  startPhotoSync,
+  syncPhotos,
+} from '@/entities/photo'
+import { api } from '@/shared/api'
+import { pathOfUri } from '@/shared/files'
+import { saveRecord, syncNow } from '@/shared/records'
+import { endLogin, getUser, requestSignInCode, signInWithCode, startSession } from '@/shared/session'
+import { disk } from '../fakes/disk'
+import { createFakeServer, routeThroughFake } from '../fakes/server'
+import type { FakeRequest } from '../fakes/server/frame'
+import { smallJpeg } from '../support/pictures'
+import { SAMPLE_RECORDS } from '../support/record-samples'
+
+const server = createFakeServer()
+let meddle: ((request: FakeRequest) => { status: number; body: unknown } | false) | undefined
+let uploads: unknown[]
+let userId: string
+let serial = 0
+
+const idIn = ({ body }: FakeRequest) => (body instanceof Map ? body.get('id') : undefined)
+
+function handle(request: FakeRequest) {
+  if (idIn(request)) uploads.push(idIn(request))
+  return meddle?.(request) || server.handle(request)
+}
+routeThroughFake(api, { handle }, uri => disk.bytesOf(pathOfUri(uri)))
+
+const paper = { ...SAMPLE_RECORDS.prescriptions, photoPaths: ['a', 'b'] }
+const photo = (id: string): PhotoRef => ({ kind: 'prescriptions', recordId: paper.id, id })
+const onServer = () => [...server.records.photosOf(userId).values()].map(held => held.photo.id)
+const onPhone = () => disk.paths().filter(path => path.includes(`/${userId}/`))
+
+async function sync() {
+  await syncNow()
+  await syncPhotos()
+  await jest.advanceTimersByTimeAsync(1)
+}
+
+async function saveWithPhotos() {
+  const photos = paper.photoPaths.map(photo)
+  const release = holdPhotos(photos)
+  for (const each of photos) await keepPhotoBytes(userId, each, await smallJpeg())
+  await saveRecord('prescriptions', paper)
+  release()
+}
+
+async function uploadElsewhere(id: string) {
+  const bytes = new Uint8Array(await smallJpeg())
+  server.records.photosOf(userId).set(photoFileName(photo(id)), { photo: photo(id), bytes })
+}
+
+beforeAll(() => {
+  jest.useFakeTimers()
+  jest.spyOn(console, 'warn').mockImplementation()
+  startSession()
+  startPhotoSync()
+})
+
+beforeEach(async () => {
+  const address = `photographer${++serial}@example.com`
+  meddle = undefined
+  uploads = []
+  await requestSignInCode(address, 'en')
+  await signInWithCode(address, server.accounts.codeFor(address)!)
+  userId = getUser()!.id
+})
+
+describe('uploads', () => {
+  beforeEach(saveWithPhotos)
+
+  it('wait for their record, and go once', async () => {
+    await syncPhotos()
+    expect([uploads, getUnsentPhotos().length]).toEqual([[], 2])
+    await Promise.all([sync(), sync()])
+    await sync()
+    expect([uploads, getUnsentPhotos()]).toEqual([['a', 'b'], []])
+  })
+
+  it('are not repeated when only the reply was lost', async () => {
+    meddle = request => !!idIn(request) && server.handle(request) && { status: 504, body: 'Gateway timeout' }
+    await sync()
+    await sync()
+    expect([uploads, getUnsentPhotos()]).toEqual([['a', 'b'], []])
+  })
+
+  it.each([200, 403, 413])("stay waiting after a proxy's own page with status %i", async status => {
+    meddle = request => !!idIn(request) && { status, body: '<html>' }
+    await sync()
+    expect(getUnsentPhotos()).toEqual([photo('a'), photo('b')])
+    meddle = undefined
+    await sync()
+    expect(onServer()).toEqual(['a', 'b'])
+  })
+
+  it('are not held up by one that keeps failing', async () => {
+    meddle = request => idIn(request) === 'a' && { status: 500, body: '' }
+    await sync()
+    expect(onServer()).toEqual(['b'])
+  })
+
+  it('stay on the phone when refused, and go again only when asked', async () => {
+    meddle = request => idIn(request) === 'a' && { status: 409, body: { error: { code: 'account_full', message: '' } } }
+    await sync()
+    meddle = undefined
+    await sync()
+    expect([uploads, onPhone().length, getUnsentPhotos()]).toEqual([
+      ['a', 'b'],
+      2,
+      [{ ...photo('a'), refusal: 'account_full' }],
+    ])
+    await retryRefusedPhotos()
+    expect(onServer()).toEqual(['b', 'a'])
+  })
+
+  it('go again after the server is restored', async () => {
+    const restore = server.records.backUp()
+    await sync()
+    restore()
+    expect(onServer()).toEqual([])
+    await sync()
+    expect(onServer()).toEqual(['a', 'b'])
+  })
+})
+
+describe('downloads', () => {
+  beforeEach(async () => {
+    server.records.write(userId, 'prescriptions', [paper])
+    await uploadElsewhere('a')
+  })
+
+  it('bring each photo once the other phone has sent it', async () => {
+    await sync()
+    expect(onPhone()).toHaveLength(1)
+    await uploadElsewhere('b')
+    await sync()
+    expect([onPhone().length, uploads]).toEqual([2, []])
+  })
+
+  it("never take a captive portal's page for a photo", async () => {
+    meddle = ({ url }) => url.endsWith('/photos/a') && { status: 200, body: Buffer.from('<html>') }
+    await sync()
+    expect(onPhone()).toEqual([])
+  })
+
+  it('leave nothing behind once their user has signed out', async () => {
+    await sync()
+    await endLogin()
+    await expect(keepPhotoBytes(userId, photo('b'), await smallJpeg())).rejects.toThrow('signed out')
+    expect([onPhone(), disk.paths().filter(path => path.startsWith('/cache'))]).toEqual([[], []])
+  })
+})
+
+it('clears a photo that no record lists, unless a form holds it', async () => {
+  const release = holdPhotos([photo('in-form')])
+  for (const id of ['in-form', 'left-by-a-crash']) await keepPhotoBytes(userId, photo(id), await smallJpeg())
+  await sync()
+  expect(onPhone()).toEqual([expect.stringContaining('in-form')])
+  release()
+  await jest.advanceTimersByTimeAsync(1)
+  expect(onPhone()).toEqual([])
+})
