@@ -9,6 +9,7 @@ import { createPartnerClient, keyFromOutput, startSimulator } from '../partner-s
 import { buildPreview } from '../preview/build'
 import { servePreview } from '../preview/serve'
 import { runServerCommand, startServerProcess } from '../server-process'
+import { createLivedInAccount, LIVED_IN_LOGIN } from './lived-in-account'
 import { loadRealData, loadSampleData } from './load-data'
 import { demoPages } from './pages'
 
@@ -55,6 +56,10 @@ async function start() {
     if (existsSync(join(mapSource, 'tiles.pmtiles'))) await unpackMap(mapSource, PREVIEW_MAP_FOLDER)
   }
 
+  const livedInMark = join(folder, 'lived-in')
+  if (!existsSync(livedInMark)) await createLivedInAccount(server.url, inbox)
+  writeFileSync(livedInMark, '')
+
   const keyFile = join(folder, 'partner-key')
   if (!existsSync(keyFile)) writeFileSync(keyFile, keyFromOutput(await command('partner', 'add', 'Demo pharmacies')))
   const simulator = await startSimulator(createPartnerClient(server.url, readFileSync(keyFile, 'utf8')), { products })
@@ -75,6 +80,7 @@ Sklyanka is running. Ctrl+C stops it.
   App               ${preview.url}/
   Sample packs      ${preview.url}/demo   (with the app beside them: start here)
   Test login        ${LOGIN}, with the code from the inbox
+  With history      ${LIVED_IN_LOGIN}, which has ten weeks of doses
   Inbox             ${inbox.pageUrl}/
   Pharmacy counter  ${simulator.counterUrl}
   Server            ${server.url}

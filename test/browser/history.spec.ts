@@ -12,7 +12,8 @@ test('the calendar marks each day and lists its doses, offline too', async ({ ph
   await openWithHistory(phone)
   await phone.goOffline()
   await phone.restart()
-  await phone.go('History')
+  await phone.go('Today')
+  await pressButton(phone, 'History and statistics')
 
   await expect(radio(page, 'Thursday, 7 January: Pending')).toBeChecked()
   await expect(radio(page, 'Friday, 8 January')).toBeDisabled()
