@@ -10,7 +10,6 @@ import {
   nameStemsOf,
   type ProductListing,
   regNumberKeys,
-  tradeNameKey,
 } from '../products'
 import type { Day } from '../time'
 import { batchKey } from './batch'
