@@ -1,7 +1,8 @@
 import NetInfo from '@react-native-community/netinfo'
+import { MINUTE_MS } from '@sklyanka/core'
 import { focusManager, onlineManager } from '@tanstack/react-query'
 import { useSyncExternalStore } from 'react'
-import { AppState } from 'react-native'
+import { AppState, Platform } from 'react-native'
 import { SERVER_URL } from '../config'
 
 export const isOnline = () => onlineManager.isOnline()
@@ -12,11 +13,18 @@ export const onReconnect = (listener: () => unknown) =>
     if (online) listener()
   })
 
+async function judgeProbe({ status }: Response) {
+  // NetInfo still passes on Android's own verdict, and then says nothing of a probe that agrees with the last one.
+  onlineManager.setOnline(status === 200)
+  return status === 200
+}
+
 export function watchNetwork() {
   // By default both iOS and Android judge by a Google host, which says nothing about reaching ours.
   NetInfo.configure({
     reachabilityUrl: `${SERVER_URL}/health`,
-    reachabilityTest: async response => response.status === 200,
+    reachabilityTest: judgeProbe,
+    reachabilityLongTimeout: 5 * MINUTE_MS,
     useNativeReachability: false,
   })
   NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
@@ -27,6 +35,6 @@ export function watchNetwork() {
   AppState.addEventListener('change', state => {
     focusManager.setFocused(state === 'active')
     // iOS reports no change that happened in the background.
-    if (state === 'active') void NetInfo.refresh()
+    if (state === 'active' && Platform.OS === 'ios') void NetInfo.refresh()
   })
 }
