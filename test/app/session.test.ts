@@ -6,6 +6,7 @@ import { createFakeServer, routeThroughFake } from '../fakes/server'
 let now = Date.parse('2027-01-07T09:00:00Z')
 let requests = []
 let cannedRefresh
+let beforeRefreshReply
 let address
 const server = createFakeServer(() => now)
 const network = routeThroughFake(api, {
@@ -14,6 +15,9 @@ const network = routeThroughFake(api, {
     return (request.url === '/auth/refresh' && cannedRefresh) || server.handle(request)
   },
 })
+const throughFake = api.defaults.adapter
+api.defaults.adapter = config =>
+  throughFake(config).finally(() => config.url === '/auth/refresh' && beforeRefreshReply())
 const wiped = jest.fn()
 
 async function signIn() {
@@ -34,6 +38,7 @@ beforeEach(async () => {
   address = `user${now++}@example.com`
   network.online = true
   cannedRefresh = undefined
+  beforeRefreshReply = jest.fn()
   await signIn()
   requests = []
   wiped.mockClear()
@@ -59,6 +64,22 @@ it.each([
 
   cannedRefresh = undefined
   expect((await api.get('/me')).data.authId).toBe(address)
+})
+
+it('stays signed in when the reply to a refresh is lost and the phone is then offline for hours', async () => {
+  outliveAccessToken()
+  beforeRefreshReply.mockRejectedValueOnce(new Error('Timed out'))
+  await expect(api.get('/me')).rejects.toThrow('Timed out')
+  now += 9 * HOUR_MS
+  expect((await api.get('/me')).data.authId).toBe(address)
+})
+
+it('lets no late refresh of an ended login spoil the next one', async () => {
+  outliveAccessToken()
+  cannedRefresh = { status: 401, body: { error: { code: 'invalid_refresh_token', message: 'No' } } }
+  beforeRefreshReply.mockImplementationOnce(signIn)
+  await api.get('/me').catch(() => undefined)
+  expect(session.isLoginLapsed()).toBe(false)
 })
 
 it("asks to sign in again after a refused refresh, and keeps the user's data", async () => {
@@ -109,4 +130,13 @@ it('signs out offline', async () => {
   await session.endLogin()
   expect(session.getUser()).toBeUndefined()
   expect(wiped).toHaveBeenCalledTimes(1)
+})
+
+it("finishes clearing one user's data, after a failure, before the next signs in", async () => {
+  const { id } = session.getUser()
+  wiped.mockRejectedValueOnce(new Error('Busy'))
+  await expect(session.endLogin()).rejects.toThrow('Busy')
+  address = `next-${address}`
+  await signIn()
+  expect(wiped.mock.calls).toEqual([[id], [id]])
 })

@@ -49,4 +49,12 @@ export const signInRequestSchema = codeRequestSchema.extend({
 })
 export type SignInRequest = z.infer<typeof signInRequestSchema>
 
-export const refreshRequestSchema = tokenPairSchema.pick({ refreshToken: true })
+export const refreshRequestSchema = tokenPairSchema.pick({ refreshToken: true }).extend({
+  requestId: z
+    .string()
+    .regex(/^[\w-]{1,64}$/)
+    .optional()
+    .describe(
+      'Made anew for each refresh token. With the same one, a refresh whose reply was lost can be repeated later',
+    ),
+})

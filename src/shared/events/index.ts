@@ -6,8 +6,11 @@ export function createSignal<Value = void>() {
       listeners.add(listener)
       return () => void listeners.delete(listener)
     },
+    /** Ends only once every listener has, and rejects if any failed. */
     async emit(value: Value) {
-      await Promise.all([...listeners].map(async listener => listener(value)))
+      const calls = [...listeners].map(async listener => listener(value))
+      await Promise.allSettled(calls)
+      await Promise.all(calls)
     },
   }
 }

@@ -34,7 +34,7 @@ export const onSynced = (listener: (ending: SyncEnding) => unknown) =>
   onSyncEnded(ending => ending.finished && listener(ending))
 
 function problemFrom(error: unknown): SyncProblem {
-  if (error instanceof LinkError) return error.problem === 'signedOut' && !isLoginLapsed() ? 'server' : error.problem
+  if (error instanceof LinkError) return error.problem
   logFailure(error)
   return 'storage'
 }

@@ -1,8 +1,9 @@
 import { type TokenPair, tokenPairSchema } from '@sklyanka/core'
 import { type InternalAxiosRequestConfig, isAxiosError } from 'axios'
+import { attemptAsync } from 'es-toolkit'
 import { api, apiErrorOf } from '../api'
 import { logFailure } from '../events'
-import { readTokens, storeTokens } from './keychain'
+import { areInUse, readTokens, storeTokens } from './keychain'
 import { getUser, isLoginLapsed, sessionReady, useSession } from './state'
 import { wipeLocalData } from './wipe'
 
@@ -33,15 +34,19 @@ async function addBearer(request: InternalAxiosRequestConfig) {
 const lapse = () => useSession.save({ lapsed: true })
 
 async function renewTokens(userId: string, refusedHeader: unknown) {
-  const tokens = await readTokens(userId)
+  const [keychainFailure, tokens] = await attemptAsync(() => readTokens(userId))
+  // The 401 then stands, so the Sync screen offers a sign-in, which replaces an item that can no longer be decrypted.
+  if (keychainFailure) return
   if (!tokens) return lapse()
   if (bearer(tokens) !== refusedHeader) return
+  const { refreshToken, requestId } = tokens
+  const isSameLogin = () => isCurrent(userId) && areInUse(tokens)
   try {
-    const { data } = await api.post('/auth/refresh', { refreshToken: tokens.refreshToken }, { anonymous: true })
-    if (isCurrent(userId)) await storeTokens(userId, tokenPairSchema.parse(data))
+    const { data } = await api.post('/auth/refresh', { refreshToken, requestId }, { anonymous: true })
+    if (isSameLogin()) await storeTokens(userId, tokenPairSchema.parse(data))
   } catch (error) {
     const refusal = apiErrorOf(error)
-    if (refusal?.status !== 401 || !isCurrent(userId)) throw error
+    if (refusal?.status !== 401 || !isSameLogin()) throw error
     await (refusal.code === 'account_deleted' ? wipeLocalData(userId) : lapse())
   }
 }

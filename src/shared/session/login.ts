@@ -2,12 +2,12 @@ import { signInReplySchema } from '@sklyanka/core'
 import { api, apiErrorOf, onReconnect } from '../api'
 import { onForeground } from '../clock'
 import { logFailure } from '../events'
-import { setStorageOwner } from '../storage'
+import { findStorageOwnerWith, setStorageOwner } from '../storage'
 import { authorizeRequests } from './authorize'
 import { clearTokens, readTokens, storeTokens } from './keychain'
 import { syncProfile } from './profile'
 import { getUser, sessionReady, useSession } from './state'
-import { wipeLocalData } from './wipe'
+import { finishWipe, wipeLocalData } from './wipe'
 
 const SIGN_OUT_TIMEOUT_MS = 4000
 
@@ -21,11 +21,12 @@ export async function signInWithCode(address: string, code: string) {
   const formerRefreshToken = former && (await readTokens(former.id).catch(logFailure))?.refreshToken
   const { data } = await api.post('/auth/verify', { address, code, formerRefreshToken }, { anonymous: true })
   const { user, ...tokens } = signInReplySchema.parse(data)
+  await finishWipe().catch(logFailure)
   await storeTokens(user.id, tokens)
   await setStorageOwner(user.id)
   await useSession.save(previous => {
     const unsentProfile = previous.user?.id === user.id ? previous.unsentProfile : undefined
-    return { user: { ...user, ...unsentProfile }, unsentProfile, lapsed: undefined }
+    return { user: { ...user, ...unsentProfile }, unsentProfile, lapsed: undefined, wiping: undefined }
   })
   void syncProfile()
 }
@@ -56,13 +57,13 @@ export async function restoreSession() {
 }
 
 async function tidyAtLaunch() {
-  const { user, wiping } = useSession.getState()
-  if (user) return syncProfile()
+  if (getUser()) return syncProfile()
   // The iOS keychain outlives an uninstall.
-  return wiping ? wipeLocalData(wiping) : clearTokens()
+  await Promise.all([clearTokens(), finishWipe()])
 }
 
 export function startSession() {
+  findStorageOwnerWith(restoreSession)
   authorizeRequests()
   onForeground(syncProfile)
   onReconnect(syncProfile)

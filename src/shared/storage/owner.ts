@@ -4,12 +4,19 @@ const GUEST = 'guest'
 const ownerChanged = createSignal()
 let owner: string | undefined
 const ownerKnown = new Promise<void>(resolve => ownerChanged.listen(resolve))
+let findOwner = () => ownerKnown
 
 export const onOwnerChange = ownerChanged.listen
 
-/** Whose per-user stores are open. It waits until the session has been read. */
+/** `find` reads the session and sets the owner. A store that is asked for has a failed read tried again. */
+export function findStorageOwnerWith(find: () => Promise<void>) {
+  findOwner = find
+}
+
+/** Whose per-user stores are open. */
 export async function currentOwner() {
-  await ownerKnown
+  // Setting the owner waits for those stores, so they cannot wait for its end.
+  if (!owner) await Promise.race([ownerKnown, findOwner()])
   return owner ?? GUEST
 }
 

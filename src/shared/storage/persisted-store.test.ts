@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit'
 import { createPersistedStore, openStorage, setStorageOwner, wipePersistedStores } from '.'
 
 const append = line => state => ({ lines: [...state.lines, line] })
@@ -21,6 +22,29 @@ it('writes nothing over a value that it could not read', async () => {
   storage.getItem = getItem
   await restarted.ready()
   expect(restarted.getState().lines).toEqual(['stored'])
+})
+
+it('keeps the later of two saves when the earlier write is the slower', async () => {
+  const storage = openStorage('state')
+  const { setItem } = storage
+  storage.setItem = (key, text) => {
+    storage.setItem = setItem
+    return delay(1).then(() => setItem(key, text))
+  }
+  const store = createPersistedStore('raced', { lines: [] })
+  await Promise.all([store.save(append('first')), store.save(append('second'))])
+
+  const restarted = createPersistedStore('raced', { lines: [] })
+  await restarted.ready()
+  expect(restarted.getState().lines).toEqual(['first', 'second'])
+})
+
+it('starts afresh from a damaged value, and leaves one of a newer format untouched', async () => {
+  const newer = '{"format":2,"state":{"lines":"a,b"}}'
+  await openStorage('state').setMany({ 'device/damaged': '{"format":1,"sta', 'device/newer': newer })
+  await expect(createPersistedStore('damaged', { lines: [] }).ready()).resolves.toBeUndefined()
+  await expect(createPersistedStore('newer', { lines: [] }).save(append('c'))).rejects.toThrow('newer release')
+  expect(await openStorage('state').getItem('device/newer')).toBe(newer)
 })
 
 it("keeps users' states apart, and wipes one user's alone", async () => {

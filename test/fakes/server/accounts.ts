@@ -24,7 +24,7 @@ export function fakeAccounts(now: () => number) {
   const users = new Map<string, User>()
   const codes = new Map<string, { code: string; expiresAt: number }>()
   const accessTokens = new Map<string | undefined, { session: Session; expiresAt: number }>()
-  const refreshTokens = new Map<string, { session: Session; usedAt?: number }>()
+  const refreshTokens = new Map<string, { session: Session; firstUse?: { at: number; requestId?: string } }>()
   let serial = 0
 
   function addressOf(typed: string) {
@@ -74,10 +74,12 @@ export function fakeAccounts(now: () => number) {
       return signIn(address)
     },
     'POST /auth/refresh': ({ body }) => {
-      const refresh = refreshTokens.get(parsed(refreshRequestSchema, body).refreshToken)
+      const { refreshToken, requestId } = parsed(refreshRequestSchema, body)
+      const refresh = refreshTokens.get(refreshToken)
       if (refresh) {
-        refresh.usedAt ??= now()
-        if (now() - refresh.usedAt > REFRESH_GRACE_MS) refresh.session.ended = true
+        const first = (refresh.firstUse ??= { at: now(), requestId })
+        const isRepeat = now() - first.at <= REFRESH_GRACE_MS || (requestId && requestId === first.requestId)
+        if (!isRepeat) refresh.session.ended = true
       }
       return issueTokens(requireLive(refresh?.session, 'invalid_refresh_token'))
     },

@@ -1,4 +1,5 @@
 import {
+  errorReplySchema,
   type RecordKind,
   recordListSchema,
   recordPageSchema,
@@ -22,7 +23,7 @@ export interface SyncReply {
 export type Transport = (request: SyncRequest) => Promise<SyncReply>
 
 export class LinkError extends Error {
-  constructor(readonly problem: 'unreachable' | 'server' | 'signedOut') {
+  constructor(readonly problem: 'unreachable' | 'server' | 'signedOut' | 'full') {
     super(`Sync failed: ${problem}`)
   }
 }
@@ -32,8 +33,8 @@ const TRY_AGAIN_STATUSES = [401, 408, 429]
 
 function read<Body>({ status, body }: SyncReply, schema: z.ZodType<Body>): Body {
   const parsed = status === 200 ? schema.safeParse(body) : undefined
-  if (!parsed?.success) throw new LinkError(status === 401 ? 'signedOut' : 'server')
-  return parsed.data
+  if (parsed?.success) return parsed.data
+  throw new LinkError(status === 401 && errorReplySchema.safeParse(body).success ? 'signedOut' : 'server')
 }
 
 /** Only our own API's word about records that we sent. A proxy's 403 or a captive portal's page drops nothing. */

@@ -1,0 +1,113 @@
+import { checkResultSchema, HOUR_MS, orderSchema } from '@sklyanka/core'
+import { createFakeServer, routeThroughFake } from '../fakes/server'
+import records from '../fixtures/records-format-1.json'
+import stored from '../fixtures/state-format-1.json'
+
+const lasting = ['@sklyanka/core', 'axios', 'es-toolkit', 'react', 'zod'].map(name => [name, require(name)])
+
+/** Starts the app with no screen, on a phone whose storage and keychain the first release has filled. */
+async function launch({ isStorageLocked = false, isKeychainLocked = false } = {}) {
+  const phone = { isStorageLocked, isKeychainLocked, keychain: { ...stored.keychain }, serverTime: Date.now() }
+  const unless =
+    (lock, work) =>
+    async (...values) =>
+      phone[lock] ? Promise.reject(new Error('Locked')) : work(...values)
+
+  jest.resetModules()
+  for (const [name, loaded] of lasting) jest.doMock(name, () => loaded)
+  jest.doMock('react-native-keychain', () => ({
+    ACCESSIBLE: {},
+    getGenericPassword: unless('isKeychainLocked', ({ service }) => phone.keychain[service] ?? false),
+    setGenericPassword: unless('isKeychainLocked', (username, password, { service }) => {
+      phone.keychain[service] = { username, password }
+    }),
+  }))
+  for (const [name, values] of Object.entries({ ...stored.databases, 'sklyanka-records-user-1': records.storage })) {
+    const database = require('@react-native-async-storage/async-storage').createAsyncStorage(name)
+    await database.setMany(values)
+    database.getItem = unless('isStorageLocked', database.getItem)
+  }
+
+  const server = createFakeServer(() => phone.serverTime)
+  // A new fake's first login has the stored id and tokens.
+  server.accounts.signIn('family@example.com')
+  const app = Object.assign(
+    {},
+    ...[
+      'shared/api',
+      'shared/session',
+      'shared/storage',
+      'shared/records',
+      'entities/verdict/model/known-verdicts',
+    ].map(path => require(`@/${path}`)),
+  )
+  routeThroughFake(app.api, server)
+  app.startSession()
+  await new Promise(setImmediate)
+  return { phone, app }
+}
+
+const recalledPack = { gtin: '4600000000012', batch: 'a 123' }
+
+beforeAll(() => void jest.spyOn(console, 'warn').mockImplementation(() => {}))
+
+describe('what format 1 left on a phone', () => {
+  it('keeps the person signed in, and sends what was unsent', async () => {
+    const { app } = await launch()
+    await app.recordsReady()
+    expect([app.getUser().authId, app.getSyncStatus().unsentCount]).toEqual(['family@example.com', 2])
+    await app.syncNow()
+    expect((await app.api.get('/me')).data.expiryWarnDays).toBe(7)
+    expect((await app.api.get('/doses')).data.items).toHaveLength(3)
+  })
+
+  it('keeps settings, checks, recalls, notices, orders, the cart and saved texts', async () => {
+    const { app } = await launch()
+    const { getThemePreference } = require('@/shared/theme')
+    const { currentLanguage } = require('@/shared/i18n')
+    const { timedNotices, wasPermissionAsked } = require('@/shared/notifications')
+    const { useCart } = require('@/entities/cart/model/cart')
+    const { getCity } = require('@/entities/city/model/city')
+    const { listSavedMonographs, readSavedMonograph } = require('@/entities/monograph/model/saved')
+    const { useOrders } = require('@/entities/order/model/orders')
+    const { awaitsAttention, getChecks } = require('@/entities/pack-check/model/checks')
+    await app.persistedStoresReady()
+
+    expect([getThemePreference(), currentLanguage(), getCity()]).toEqual(['dark', 'ru', 'kazan'])
+    expect([await wasPermissionAsked(), await timedNotices()]).toMatchObject([true, [{ screen: 'Orders' }]])
+    expect(getChecks().map(awaitsAttention)).toEqual([true, true])
+    expect(checkResultSchema.parse(getChecks()[1].answer).verdict).toBe('recalled')
+    expect(app.getItemVerdict(recalledPack)).toMatchObject({ verdict: 'recalled', told: 'recalled' })
+    expect(orderSchema.parse(useOrders.getState().orders[0]).pickupCode).toBe('123456')
+    expect(useCart.getState()).toMatchObject({ lines: [{ qty: 2 }], requestId: 'request-2' })
+    const [{ product }] = await listSavedMonographs()
+    expect(await readSavedMonograph('user-1', product.id)).toMatchObject({ monograph: { product } })
+  })
+})
+
+it("reports a user's state as unreadable while storage is locked, and opens it at the next try", async () => {
+  const { phone, app } = await launch({ isStorageLocked: true })
+  await expect(app.verdictsReady()).rejects.toThrow('Locked')
+  phone.isStorageLocked = false
+  await app.verdictsReady()
+  expect(app.getItemVerdict(recalledPack).verdict).toBe('recalled')
+})
+
+describe('a locked keychain', () => {
+  it('signs nobody out, but offers a sign-in in case it stays so', async () => {
+    const { phone, app } = await launch({ isKeychainLocked: true })
+    await app.syncNow()
+    expect([app.isLoginLapsed(), app.getSyncStatus()]).toMatchObject([false, { problem: 'signedOut', unsentCount: 2 }])
+    phone.isKeychainLocked = false
+    expect(await app.syncNow()).toBe(true)
+  })
+
+  it('gets the renewed tokens once it opens', async () => {
+    const { phone, app } = await launch()
+    Object.assign(phone, { isKeychainLocked: true, serverTime: phone.serverTime + HOUR_MS })
+    await app.api.get('/me')
+    phone.isKeychainLocked = false
+    await app.api.get('/me')
+    expect(phone.keychain).not.toEqual(stored.keychain)
+  })
+})
