@@ -38,6 +38,18 @@ test('signing out asks before losing unsent changes, and sends them when it can'
   await expect.poll(() => namesOn(phone)).toEqual(['Mum'])
 })
 
+test('signing out asks again about a change made while its question stood', async ({ phone, page }) => {
+  await phone.signIn()
+  await phone.goOffline()
+  await phone.go('Settings')
+  await page.getByRole('button', { name: /Sign out/ }).click()
+  const dialog = page.getByRole('alertdialog')
+  await expect(dialog).toContainText('They stay in your account')
+  await addPerson(phone, 'Mum')
+  await dialog.getByRole('button', { name: 'Sign out' }).click()
+  await expect(dialog).toContainText('1 change has not reached your account')
+})
+
 test('deleting the account clears the server and every phone', async ({ phone, secondPhone, page, backend }) => {
   await phone.signIn()
   await addPerson(phone, 'Mum')

@@ -1,3 +1,5 @@
+import { sessions } from '../../server/src/accounts/tables'
+import { TEST_LOGIN } from './support/phone'
 import { expect, test } from './support/test'
 
 test('signs in with a code sent by e-mail, after a wrong one', async ({ phone, page, backend }) => {
@@ -40,4 +42,31 @@ test('signs in by phone, with a retry once the server is back and a resent code'
 
   await page.getByLabel('Code', { exact: true }).fill(backend.inbox.codeFor('+79000000001'))
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
+})
+
+test('a lapsed login keeps its queue, and warns before another account takes its place', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  await phone.signIn()
+  await phone.call('syncNow')
+  await backend.db.delete(sessions)
+  await phone.call('saveRecord', 'people', { id: 'mum', name: 'Mum', tint: 'blue' })
+  await expect(page.getByLabel('E-mail address')).toHaveValue(TEST_LOGIN)
+
+  await page.getByRole('radio', { name: 'Phone' }).click()
+  await page.getByLabel('Phone number').fill('8 900 000-00-01')
+  await page.getByRole('button', { name: 'Get a code' }).click()
+  await expect(page.getByRole('alertdialog')).toContainText(`belong to ${TEST_LOGIN}`)
+  await page.getByRole('button', { name: 'Switch account' }).click()
+  await expect(page.getByText('We sent six digits')).toBeVisible()
+  await page.getByLabel('Code', { exact: true }).fill(backend.inbox.codeFor('+79000000001'))
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
+  expect(await phone.call('getRecords', 'people')).toEqual([])
+
+  await phone.call('endLogin')
+  await phone.signIn()
+  await phone.call('syncNow')
+  expect((await (await backend.signIn(TEST_LOGIN)).get('/people')).body.items).toMatchObject([{ name: 'Mum' }])
 })

@@ -10,12 +10,13 @@ import { choose, confirm, showToast, trySaving } from '@/shared/ui'
 /** On a slow connection the person is asked, rather than kept waiting for every photo. */
 const PHOTO_PATIENCE_MS = 30_000
 
-/** Gives a sentence for each kind of thing that would be lost. */
 async function sendWhatIsLeft() {
-  if (isOnline()) {
-    const [isSynced] = await Promise.all([syncNow(), syncProfile()])
-    if (isSynced) await Promise.race([sendPhotosNow(), delay(PHOTO_PATIENCE_MS)])
-  }
+  const [isSynced] = await Promise.all([syncNow(), syncProfile()])
+  if (isSynced) await Promise.race([sendPhotosNow(), delay(PHOTO_PATIENCE_MS)])
+}
+
+/** A sentence for each kind of thing that would be lost. */
+function describeLosses() {
   const { unsentCount, refused } = getSyncStatus()
   const left = [
     ['unsentPhotos', getUnsentPhotos().length],
@@ -24,8 +25,9 @@ async function sendWhatIsLeft() {
   return left.filter(([, count]) => count > 0).map(([what, count]) => t(`settings.signOut.${what}`, { count }))
 }
 
-export async function signOut() {
-  const losses = await sendWhatIsLeft()
+export async function signOut(): Promise<void> {
+  if (isOnline()) await sendWhatIsLeft()
+  const losses = describeLosses()
   const destructive = losses.length > 0
   const agreed = await confirm({
     title: t('settings.signOut.question'),
@@ -35,7 +37,10 @@ export async function signOut() {
     confirmLabel: t(destructive ? 'settings.signOut.anyway' : 'settings.signOut.title'),
     destructive,
   })
-  if (agreed && (await trySaving(endLogin))) navigate('Home')
+  if (!agreed) return
+  // A dose may have been marked from a notification while the question stood.
+  if (!destructive && describeLosses().length > 0) return signOut()
+  if (await trySaving(endLogin)) navigate('Home')
 }
 
 export async function removeAccount() {

@@ -2,8 +2,9 @@ import { readAddress } from '@sklyanka/core'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { apiErrorOf } from '@/shared/api'
-import { currentLanguage } from '@/shared/i18n'
-import { requestSignInCode, signInWithCode } from '@/shared/session'
+import { currentLanguage, t } from '@/shared/i18n'
+import { getUser, requestSignInCode, signInWithCode } from '@/shared/session'
+import { confirm } from '@/shared/ui'
 
 export type Channel = 'email' | 'phone'
 
@@ -18,6 +19,18 @@ export type SignInProblem = (typeof REFUSALS)[number] | 'unreachable'
 
 const problemOf = (error: unknown): SignInProblem =>
   REFUSALS.find(code => code === apiErrorOf(error)?.code) ?? 'unreachable'
+
+/** Someone asked to sign in again may think that their number and their e-mail address open the same account. */
+async function agreesToUse(address: string) {
+  const former = getUser()?.authId
+  if (!former || former === address) return true
+  return confirm({
+    title: t('account.another.question'),
+    message: t('account.another.consequence', { address: former }),
+    confirmLabel: t('account.another.confirm'),
+    destructive: true,
+  })
+}
 
 export function useSignIn(onSignedIn?: () => void) {
   const [sent, setSent] = useState<{ address: string; at: number }>()
@@ -42,10 +55,10 @@ export function useSignIn(onSignedIn?: () => void) {
     clearProblem,
     isSending: sending.isPending,
     isVerifying: verifying.isPending,
-    sendCode(typed: string) {
-      const read = readAddress(typed)
-      if (read) sending.mutate(read.address)
-      else setProblem('invalid_address')
+    async sendCode(typed: string) {
+      const address = readAddress(typed)?.address
+      if (!address) setProblem('invalid_address')
+      else if (address === sending.variables || (await agreesToUse(address))) sending.mutate(address)
     },
     verify(code: string) {
       if (!verifying.isPending) verifying.mutate(code)

@@ -3,6 +3,12 @@ export const account = {
   heading: 'Sign in to Sklyanka',
   why: 'Your cabinet, schedules, prescriptions and orders are kept in your account. No password: we send a code.',
   lapsed: 'Please sign in again. Your records and reminders are still on this phone.',
+  another: {
+    question: 'Sign in to another account?',
+    consequence:
+      'The records on this phone belong to {{address}}. In another account they are hidden and their reminders stop, until you sign in to that one again.',
+    confirm: 'Switch account',
+  },
   channel: 'Where to send the code',
   email: {
     name: 'E-mail',
