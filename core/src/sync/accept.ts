@@ -1,4 +1,4 @@
-import type { RecordKind, StoredRecord } from './kinds'
+import { type RecordKind, recordLimitOf, type StoredRecord } from './kinds'
 import { isSameRecord, mergeVersions, stampAfter } from './merge'
 import { type FindRecord, followParents, parentsOf } from './parents'
 import { readRecord } from './read-record'
@@ -48,8 +48,20 @@ export interface SettledWrite {
   changed: StoredRecord[]
 }
 
-export function settleWrite(kind: RecordKind, write: CheckedWrite, find: FindRecord, now: string): SettledWrite {
+interface HeldRecords {
+  find: FindRecord
+  /** How many more of the kind the account can take. */
+  room: number
+}
+
+export function settleWrite(
+  kind: RecordKind,
+  write: CheckedWrite,
+  { find, room }: HeldRecords,
+  now: string,
+): SettledWrite {
   const { records } = write
+  let added = 0
   const refused = [...write.refused]
   const winners = new Map<string, StoredRecord>()
   for (const record of records) {
@@ -60,6 +72,9 @@ export function settleWrite(kind: RecordKind, write: CheckedWrite, find: FindRec
     if (missing && !('deletedAt' in winner)) {
       const message = `${missing.field}: Names no record in /${missing.kind}`
       refused.push({ id: record.id, message, reason: 'missing_parent' })
+    } else if (!held && ++added > room) {
+      const message = `An account holds at most ${recordLimitOf(kind)} records in /${kind}, deleted ones included`
+      refused.push({ id: record.id, message, reason: 'account_full' })
     }
   }
   const changed = [...winners.values()].filter(winner => {

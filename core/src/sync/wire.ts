@@ -27,7 +27,7 @@ export const recordPageSchema = recordListSchema.extend({ cursor: cursorSchema, 
 export const refusedRecordSchema = z.object({
   id: z.string(),
   message: z.string(),
-  /** `invalid` or `missing_parent`. */
+  /** `invalid`, `missing_parent` or `account_full`. */
   reason: z.string().optional(),
 })
 export type RefusedRecord = z.infer<typeof refusedRecordSchema>

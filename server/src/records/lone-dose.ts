@@ -1,4 +1,4 @@
-import { clampStamps, type Dose, followParents } from '@sklyanka/core'
+import { clampStamps, type Dose, followParents, recordLimitOf } from '@sklyanka/core'
 import { sql } from 'drizzle-orm'
 import { type Login, sessionIsLive } from '../accounts'
 import { users } from '../accounts/tables'
@@ -23,7 +23,7 @@ const storeIfWinning = preparedSql(
       select revision, used_item_id, used_at, used from ${doses} where user_id = ${userId} and id = ${value('id', 'text')}
     ), raised as (
       update ${users} set revision = revision + 1
-      where id = ${userId} and ${sessionIsLive}
+      where id = ${userId} and ${sessionIsLive} and revision < ${sql.raw(String(recordLimitOf('doses')))}
         and ${isStoredOrAbsent(schedules, 'scheduleId')} and ${isStoredOrAbsent(cabinetItems, 'itemId')}
       returning id, revision
     ), written as (
@@ -48,7 +48,8 @@ const storeIfWinning = preparedSql(
 
 /**
  * The commonest write by far, one tap on one dose, in a single statement. It stores the dose only where it plainly wins.
- * Otherwise it gives undefined, and `writeRecords` decides: a tie, a stale write, a missing parent or a change of item.
+ * Otherwise it gives undefined, and `writeRecords` decides: a tie, a stale write, a missing parent, a change of item
+ * or an account that may be full.
  */
 export async function storeLoneDose(db: Database, login: Login, sent: Dose, now: Date) {
   let dose = clampStamps(sent, now.toISOString())

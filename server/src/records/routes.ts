@@ -60,7 +60,9 @@ function routesOf(kind: RecordKind) {
       documentedBody: documented.write,
       bodyLimit: MAX_WRITE_BYTES,
       reply: documented.list,
-      refusals: { 422: '`error.refused` names each record that is invalid or lacks its parent. Nothing was stored.' },
+      refusals: {
+        422: '`error.refused` names each record that is invalid, lacks its parent or finds the account full. Nothing was stored.',
+      },
       handle: async ({ context, caller, body }) => ({ items: await putRecords(context, caller, kind, body.items) }),
     }),
   ]

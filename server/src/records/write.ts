@@ -7,6 +7,7 @@ import {
   parentsOf,
   readWrite,
   type RecordKind,
+  recordLimitOf,
   type Schedule,
   settleWrite,
   type StoredRecord,
@@ -36,15 +37,16 @@ export function onRecordsWritten(listener: WriteListener) {
   listeners.push(listener)
 }
 
-const selectLockedUser = preparedSql(
+const selectLockedUser = preparedSql<{ revision: number }>(
   'lock_records',
-  sql`select 1 from ${users} where id = ${sql.placeholder('userId')} for no key update`,
+  sql`select revision from ${users} where id = ${sql.placeholder('userId')} for no key update`,
 )
 
 /** One user's writes take turns, so that their revisions commit in order. */
 export async function lockRecords(tx: Transaction, userId: string) {
   const [user] = await selectLockedUser(tx, { userId })
   if (!user) throw accountDeleted()
+  return user
 }
 
 export const refsOf = (kind: RecordKind, record: StoredRecord) => [{ kind, id: record.id }, ...parentsOf(kind, record)]
@@ -108,11 +110,21 @@ async function applyChanges(tx: Transaction, written: WrittenRecords) {
 }
 
 /** Merges checked records into what is stored, and gives the winner for each. Throws a refusal before storing any. */
-export async function writeRecords(tx: Transaction, userId: string, kind: RecordKind, write: CheckedWrite, now: Date) {
-  await lockRecords(tx, userId)
+export async function writeRecords(
+  tx: Transaction,
+  userId: string,
+  kind: RecordKind,
+  write: CheckedWrite,
+  now: Date,
+  limit = recordLimitOf(kind),
+) {
+  const { revision } = await lockRecords(tx, userId)
+  // Every record has raised the revision, so only an account that may be near its limit is counted.
+  const table = tableOf(kind)
+  const taken = revision + write.records.length > limit ? await tx.$count(table, eq(table.userId, userId)) : revision
   const refs = write.records.flatMap(record => refsOf(kind, record))
   const find = await loadRecords(tx, userId, refs)
-  const { refused, changed, answers } = settleWrite(kind, write, find, now.toISOString())
+  const { refused, changed, answers } = settleWrite(kind, write, { find, room: limit - taken }, now.toISOString())
   if (refused.length > 0)
     throw new ApiError(422, 'records_refused', 'Some records were refused, so none was stored.', { refused })
   await applyChanges(tx, { userId, kind, changes: changed.map(after => ({ before: find(kind, after.id), after })) })
@@ -123,5 +135,6 @@ export type NewCabinetItem = Omit<CabinetItem, 'updatedAt' | 'countedAt'>
 
 /** Adds items, counted now, inside the caller's transaction. The user's phones get them at their next sync. */
 export async function addCabinetItems(tx: Transaction, userId: string, items: readonly NewCabinetItem[], now: Date) {
-  await writeRecords(tx, userId, 'cabinet', readWrite('cabinet', items, now.toISOString()), now)
+  // A full account must not keep a pharmacy from handing over an order.
+  await writeRecords(tx, userId, 'cabinet', readWrite('cabinet', items, now.toISOString()), now, Infinity)
 }

@@ -6,25 +6,27 @@ import { onUserChange } from '../session'
 import { onSyncEnded, type SyncEnding, syncNow, syncRoutinely } from './syncing'
 import { onLocalWrite } from './writing'
 
-const WHILE_OPEN_MS = 30_000
-const FIRST_RETRY_MS = 2000
-const LONGEST_RETRY_MS = 5 * MINUTE_MS
+/** An app that is left open asks less often, but still soon shows a dose that someone else has given. */
+const WHILE_IDLE = { firstMs: 30_000, longestMs: 2 * MINUTE_MS }
+const AFTER_FAILURE = { firstMs: 2000, longestMs: 5 * MINUTE_MS }
 
-/** Doubles with each failure. The spread keeps phones from all returning at once to a server that has just come back. */
-const retryDelay = (failures: number) =>
-  Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) * (0.75 + Math.random() / 4)
+/** Doubles with each repeat. The spread keeps phones from all returning at once to a server that has just come back. */
+const pause = ({ firstMs, longestMs }: typeof WHILE_IDLE, repeats: number) =>
+  Math.min(longestMs, firstMs * 2 ** repeats) * (0.75 + Math.random() / 4)
 
 /** Syncs at launch, on signing in, on return to the app, on reconnecting, after each write, and while the app is open. */
 export function startAutoSync() {
   let failures = 0
+  let idleSyncs = 0
   let timer: ReturnType<typeof setTimeout> | undefined
 
-  function planNext({ finished }: SyncEnding) {
+  function planNext({ finished, isRoutine }: SyncEnding) {
     failures = finished ? 0 : failures + 1
+    idleSyncs = isRoutine ? idleSyncs + 1 : 0
     clearTimeout(timer)
     timer = setTimeout(
       () => AppState.currentState !== 'background' && (finished ? syncRoutinely() : syncNow()),
-      finished ? WHILE_OPEN_MS : retryDelay(failures),
+      finished ? pause(WHILE_IDLE, idleSyncs) : pause(AFTER_FAILURE, failures - 1),
     )
   }
 

@@ -86,8 +86,21 @@ describe('syncing by itself', () => {
 
     await jest.advanceTimersByTimeAsync(20 * 60_000)
     server.records.write(getUser()!.id, 'cabinet', [sampleItem({ id: 'bought' })])
-    await jest.advanceTimersByTimeAsync(31_000)
+    await jest.advanceTimersByTimeAsync(2 * 60_000)
     expect(getRecords('cabinet')).toHaveLength(2)
+  })
+
+  it('asks about every two minutes when left open, and sooner again once it is used', async () => {
+    const asked = () => requests.mock.calls.filter(([{ url }]) => url === '/sync').length
+    requests.mockClear()
+    await jest.advanceTimersByTimeAsync(10 * 60_000)
+    expect(asked()).toBeLessThan(10)
+
+    await saveRecord('cabinet', sampleItem())
+    await jest.advanceTimersByTimeAsync(1)
+    requests.mockClear()
+    await jest.advanceTimersByTimeAsync(30_000)
+    expect(asked()).toBe(1)
   })
 
   it('tells listeners which syncs only the timer asked for', async () => {

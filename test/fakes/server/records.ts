@@ -11,6 +11,7 @@ import {
   readWrite,
   RECORD_KINDS,
   type RecordKind,
+  recordLimitOf,
   recordQuerySchema,
   recordWriteSchema,
   remainingStock,
@@ -85,7 +86,8 @@ export function fakeRecords(accounts: FakeAccounts, now: () => number) {
     const holdings = holdingsOf(userId)
     const find: FindRecord = (wanted, id) => holdings.tables[wanted].get(id)?.record
     const instant = toInstant(now())
-    const { refused, changed, answers } = settleWrite(kind, readWrite(kind, items, instant), find, instant)
+    const room = recordLimitOf(kind) - holdings.tables[kind].size
+    const { refused, changed, answers } = settleWrite(kind, readWrite(kind, items, instant), { find, room }, instant)
     if (refused.length > 0) throw new FakeRefusal(422, 'records_refused', { refused })
 
     for (const record of changed) store(holdings, kind, record)

@@ -16,7 +16,7 @@ import {
 } from '@sklyanka/core'
 import { omitBy } from 'es-toolkit'
 import type { Ledger } from './ledger'
-import { issueStamp } from './stamps'
+import { byServerClock, issueStamp } from './stamps'
 import type { RecordChange, RecordDraft } from './types'
 
 export class InvalidRecordError extends Error {}
@@ -51,8 +51,9 @@ function countOf({ counted, countedAt }: RecordDraft<'cabinet'>, held: CabinetIt
   return { counted, countedAt: countedAt === undefined || changedInPlace ? stamp : countedAt }
 }
 
-function takenAtOf({ status, takenAt }: RecordDraft<'doses'>, held: Dose | undefined, stamp: string) {
-  return { takenAt: status === 'taken' ? (takenAt ?? (held && stockUseOf(held)?.at) ?? stamp) : undefined }
+function takenAtOf({ status, takenAt }: RecordDraft<'doses'>, held: Dose | undefined, stamp: string, offset: number) {
+  if (status !== 'taken') return undefined
+  return takenAt ? byServerClock(takenAt, offset) : ((held && stockUseOf(held)?.at) ?? stamp)
 }
 
 /** Only what a person really changed may beat what another phone did in the meantime. */
@@ -65,15 +66,16 @@ function stampOfEdit(kind: RecordKind, held: StoredRecord, version: StoredRecord
   return isSameUndo ? stampAfter(held.updatedAt) : version.updatedAt
 }
 
-function versionFrom(change: RecordChange, held: StoredRecord | undefined, stamp: string): StoredRecord {
+function versionFrom(ledger: Ledger, change: RecordChange, held: StoredRecord | undefined): StoredRecord {
   const { kind } = change
+  const [stamp, offset] = [issueStamp(ledger, held), ledger.state.clockOffset]
   if ('delete' in change) return checkRecord(kind, { id: change.delete, deletedAt: stamp }, stamp)
   if (held && isTombstone(held)) throw new DeletedRecordError(`This record of ${kind} was deleted`)
 
   const fields = {
     ...change.save,
     ...(change.kind === 'cabinet' && countOf(change.save, asLive('cabinet', kind, held), stamp)),
-    ...(change.kind === 'doses' && takenAtOf(change.save, asLive('doses', kind, held), stamp)),
+    ...(change.kind === 'doses' && { takenAt: takenAtOf(change.save, asLive('doses', kind, held), stamp, offset) }),
     updatedAt: stamp,
   }
   const fromNewerRelease = omitBy({ ...held }, (_, field) => field in RECORD_SCHEMAS[kind].shape)
@@ -85,7 +87,7 @@ function versionFrom(change: RecordChange, held: StoredRecord | undefined, stamp
 export async function applyChange(ledger: Ledger, change: RecordChange): Promise<StoredRecord> {
   const id = 'delete' in change ? change.delete : change.save.id
   const held = (await ledger.get(change.kind, id))?.record
-  const version = versionFrom(change, held, issueStamp(ledger, held))
+  const version = versionFrom(ledger, change, held)
   await mergeOwnVersion(ledger, change.kind, version)
   return (await ledger.get(change.kind, id))?.record ?? version
 }

@@ -13,7 +13,14 @@ import {
 } from '@sklyanka/core'
 import { refusalPages, rowName } from './layout'
 import type { Ledger } from './ledger'
-import { type ClockReading, latestStampOf, offsetFrom, planCorrections, withCorrections } from './stamps'
+import {
+  type ClockReading,
+  latestStampOf,
+  noticeableOffset,
+  offsetFrom,
+  planCorrections,
+  withCorrections,
+} from './stamps'
 
 // What each of the server's replies does to the records on the phone.
 
@@ -29,6 +36,7 @@ export async function alignClock(ledger: Ledger, reading: ClockReading) {
     if (record !== entry.record) await ledger.put({ ...entry, record })
   })
   const latest = Math.max(serverTime, latestStampOf(ledger.unsent().map(entry => entry.record)))
+  if (noticeableOffset(clockOffset) !== noticeableOffset(believed)) ledger.stale.add('doses')
   ledger.updateState({ clockOffset, confirmedTime: latest, lastStamp: latest })
 }
 
@@ -72,8 +80,9 @@ export async function takeServerVersions(
   ledger.updateState({ lastStamp: Math.max(lastStamp, seen), confirmedTime: Math.max(confirmedTime, seen) })
 }
 
-/** False if the write stays queued, because sending its parents can still get it accepted. */
+/** False if the write stays queued: nothing is wrong with a record that lacks only room, or parents that can be sent. */
 export async function takeRefusal(ledger: Ledger, kind: RecordKind, sent: StoredRecord, refusal: RefusedRecord) {
+  if (refusal.reason === 'account_full') return false
   if (refusal.reason === 'missing_parent') {
     const parents = await Promise.all(parentsOf(kind, sent).map(parent => ledger.get(parent.kind, parent.id)))
     if (parents.length > 0 && parents.every(Boolean)) {

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type RecordStamps, STAMP_FIELDS, stampAfter, toInstant } from '@sklyanka/core'
+import { type Dose, MINUTE_MS, type RecordStamps, STAMP_FIELDS, stampAfter, toInstant } from '@sklyanka/core'
 import type { Ledger } from './ledger'
 
 // A dose's time is compared with its item's count, so the two are corrected together.
@@ -8,6 +8,7 @@ type Timed = RecordStamps & { takenAt?: string }
 /** How far the clocks of several server processes may disagree. */
 const SERVER_CLOCK_SPREAD_MS = MINUTE_MS
 export const SLOWEST_CLOCK_READING_MS = 30_000
+const NOTICEABLE_ERROR_MS = 5 * MINUTE_MS
 
 const timesOf = (records: readonly Timed[], fields: readonly (keyof Timed)[]) =>
   records.flatMap(record => fields.flatMap(field => record[field] ?? []).map(Date.parse))
@@ -22,6 +23,19 @@ export function issueStamp(ledger: Ledger, replaced: RecordStamps = {}): string 
   ledger.updateState({ lastStamp: time })
   return toInstant(time)
 }
+
+/** In coarse steps, so that a typed 08:00 never reads 07:59 on another phone. */
+export const noticeableOffset = (offset: number) => Math.round(offset / NOTICEABLE_ERROR_MS) * NOTICEABLE_ERROR_MS
+
+// `takenAt` is kept by the server's clock, as counts are. A person types and reads it by their phone's, which some set
+// by hand instead of changing the zone: a dose just taken must never look hours old.
+
+export const byServerClock = (time: string, offset: number) => toInstant(Date.parse(time) + noticeableOffset(offset))
+
+export const byPhoneClock = (dose: Dose, offset: number): Dose =>
+  dose.takenAt && noticeableOffset(offset)
+    ? { ...dose, takenAt: toInstant(Date.parse(dose.takenAt) - noticeableOffset(offset)) }
+    : dose
 
 /** The server read its clock at some moment between the two readings of ours. */
 export interface ClockReading {

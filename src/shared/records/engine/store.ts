@@ -15,7 +15,7 @@ import { applyChange, checkRecord, mergeOwnVersion } from './local-changes'
 import { UnreadablePageError } from './pages'
 import { repair } from './repair'
 import type { RecordChange, RecordSet, RecordStorage } from './types'
-import { EMPTY_VIEW, inListOrder, type RecordsView, refreshView } from './view'
+import { EMPTY_VIEW, listDoses, type RecordsView, refreshView } from './view'
 
 export interface StoreOptions {
   /** This user's own storage. */
@@ -78,7 +78,9 @@ export class RecordStore {
 
   /** `from` and `to` are milliseconds since the epoch, both included. */
   loadDoses(from: number, to: number): Promise<Dose[]> {
-    return this.transact(async ({ doses }) => inListOrder(await doses.dueBetween(toInstant(from), toInstant(to))))
+    return this.transact(async ledger =>
+      listDoses(ledger, await ledger.doses.dueBetween(toInstant(from), toInstant(to))),
+    )
   }
 
   readAll(): Promise<RecordSet> {

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@sklyanka/core'
+import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '@sklyanka/core'
 import { range } from 'es-toolkit'
 import { sampleItem } from '../../../../test/support/schedule-samples'
 import { createTestAccount, type TestAccount, type TestPhone } from '../../../../test/support/test-phone'
@@ -78,6 +78,25 @@ describe('a wrong clock', () => {
     expect(other.item().note).toBe('Later')
   })
 
+  it("that was set by hand shows a dose at the time on its own face, and the other phone's at the true one", async () => {
+    const hoursAgo = ({ store, skew }: TestPhone) =>
+      store.view.records.doses.map(dose =>
+        Math.round((account.clock.time + skew - Date.parse(dose.takenAt!)) / HOUR_MS),
+      )
+    phone.skew = 3 * HOUR_MS
+    await phone.sync()
+    await phone.mark(0)
+    await phone.mark(1, { takenAt: toInstant(account.clock.time + phone.skew - HOUR_MS) })
+    await syncBoth()
+    expect([...hoursAgo(phone), ...hoursAgo(other)]).toEqual([0, 1, 0, 1])
+    // The second was taken before the count.
+    expect([phone.stock(), other.stock()]).toEqual([18, 18])
+
+    phone.skew = 0
+    await phone.sync()
+    expect(hoursAgo(phone)).toEqual([0, 1])
+  })
+
   it('is not inferred from a reply that waited while the app was suspended', async () => {
     intercept('GET', async request => {
       const reply = await account.direct(request)
@@ -121,6 +140,18 @@ describe('the queue', () => {
 
     await phone.store.dismissRefusals(refused.map(({ key }) => key))
     expect((await account.restart(phone)).store.view.refused).toEqual([])
+  })
+
+  it('keeps what a full account has no room for, with its doses, and sends the rest', async () => {
+    await phone.saveItem(sampleItem({ id: 'extra' }))
+    await phone.mark(0, { itemId: 'extra' })
+    await phone.mark(1)
+    const refused = [{ id: 'extra', message: 'Full', reason: 'account_full' }]
+    intercept('PUT', async () => ({ status: 422, body: { error: { code: 'records_refused', refused } } }))
+    await expect(phone.sync()).rejects.toMatchObject({ problem: 'full' })
+    await other.sync()
+    const { unsent, stock } = phone.store.view
+    expect([unsent.length, stock.get('extra'), other.stock()]).toEqual([2, 18, 18])
   })
 
   it.each([

@@ -4,6 +4,7 @@ import {
   parentsOf,
   RECORD_KINDS,
   type RecordKind,
+  type RefusedRecord,
   type StoredRecord,
   toInstant,
 } from '@sklyanka/core'
@@ -34,23 +35,23 @@ function inBatches(records: readonly StoredRecord[]): StoredRecord[][] {
   return batches
 }
 
-/** False if a record has to wait for its parents to be sent again. */
+/** Gives the refusals of the records that stay queued. */
 async function send(store: RecordStore, link: ServerLink, kind: RecordKind, batch: readonly StoredRecord[]) {
   const waiting = new Map(batch.map(record => [record.id, record]))
-  let settled = true
+  const heldBack: RefusedRecord[] = []
   while (waiting.size > 0) {
     const { answers, refused } = await link.push(kind, [...waiting.values()])
     await store.transact(async ledger => {
       await takeServerVersions(ledger, kind, answers, waiting)
       await ledger.writeEach(refused, async refusal => {
         const sent = waiting.get(refusal.id)
-        if (sent && !(await takeRefusal(ledger, kind, sent, refusal))) settled = false
+        if (sent && !(await takeRefusal(ledger, kind, sent, refusal))) heldBack.push(refusal)
       })
     })
     if (refused.length === 0) break
     for (const { id } of refused) waiting.delete(id)
   }
-  return settled
+  return heldBack
 }
 
 async function fetchChanges(store: RecordStore, link: ServerLink, kind: RecordKind) {
@@ -92,11 +93,11 @@ async function exchange(store: RecordStore, link: ServerLink, now: () => number)
   // A server older than the app lacks some kinds, whose records wait for it.
   const kinds = RECORD_KINDS.filter(kind => kind in head.cursors)
   const toFetch = new Set(kinds.filter(kind => head.cursors[kind] !== (cursors[kind] ?? FIRST_CURSOR)))
-  let settled = true
+  const obstacles = new Set<RefusedRecord['reason']>()
   try {
     for (const kind of kinds) {
       for (const batch of inBatches(outbox.filter(entry => entry.kind === kind).map(entry => entry.record))) {
-        if (!(await send(store, link, kind, batch))) settled = false
+        for (const { reason } of await send(store, link, kind, batch)) obstacles.add(reason)
         toFetch.add(kind)
       }
     }
@@ -104,7 +105,8 @@ async function exchange(store: RecordStore, link: ServerLink, now: () => number)
     // A write that keeps failing must not hide the doses taken on other phones.
     for (const kind of kinds) if (toFetch.has(kind)) await fetchChanges(store, link, kind)
   }
-  return settled
+  if (obstacles.has('account_full')) throw new LinkError('full')
+  return obstacles.size === 0
 }
 
 /**

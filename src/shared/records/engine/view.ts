@@ -1,5 +1,6 @@
 import {
   asLive,
+  type Dose,
   isTombstone,
   mapRecordKinds,
   RECORD_KINDS,
@@ -7,8 +8,10 @@ import {
   type RecordOf,
   remainingStock,
 } from '@sklyanka/core'
+import { liveDoses } from './dose-archive'
 import { refusalPages } from './layout'
 import type { Ledger } from './ledger'
+import { byPhoneClock } from './stamps'
 import type { RefusedChange, UnsentChange } from './types'
 
 /** What is on disk, as screens read it. A part keeps its identity until it changes. */
@@ -32,14 +35,17 @@ export const EMPTY_VIEW: RecordsView = {
 }
 
 const compareText = (one: string, other: string) => (one < other ? -1 : Number(one > other))
-const dueTime = (record: RecordOf) => ('dueAt' in record ? record.dueAt : '')
 
-export const inListOrder = <Listed extends RecordOf>(records: Listed[]) =>
-  records.sort((one, other) => compareText(dueTime(one), dueTime(other)) || compareText(one.id, other.id))
+export const listDoses = ({ state }: Ledger, doses: readonly Dose[]) =>
+  doses
+    .map(dose => byPhoneClock(dose, state.clockOffset))
+    .sort((one, other) => compareText(one.dueAt, other.dueAt) || compareText(one.id, other.id))
 
 function listRecords(ledger: Ledger, kind: RecordKind) {
-  const records = ledger.entriesOf(kind).map(entry => entry.record)
-  return inListOrder(records.filter(record => !isTombstone(record)))
+  const entries = ledger.entriesOf(kind)
+  if (kind === 'doses') return listDoses(ledger, liveDoses(entries))
+  const records = entries.map(entry => entry.record).filter(record => !isTombstone(record))
+  return records.sort((one, other) => compareText(one.id, other.id))
 }
 
 function listStock(ledger: Ledger) {

@@ -15,6 +15,7 @@ export const sync = {
     unreachable: 'No connection to the server. The cabinet and reminders work without it.',
     server: 'The server is not answering properly. The app will try again by itself.',
     signedOut: 'Sign in again to carry on syncing. Nothing on this phone is lost.',
+    full: 'Your account has reached its limit of records. New ones stay on this phone only, and their reminders work.',
     storage: 'Could not write to this phone. Check that it has free space.',
   },
   waiting: 'Waiting to be sent',
