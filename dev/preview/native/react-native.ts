@@ -1,15 +1,16 @@
 import { createElement } from 'react'
 import * as web from 'react-native-web'
+import { Image } from '../file-uris'
 import { textScale, withTextScale } from '../text-scale'
 
 export * from 'react-native-web'
-export { Image } from '../file-uris'
+export { Image }
 
 const { State } = web.TextInput
 Object.assign(State, { currentlyFocusedInput: () => State.currentlyFocusedField() })
 Object.assign(web.PixelRatio, { getFontScale: () => textScale })
 // Vite gives an imported file as a path, where Metro gives a number.
-Object.assign(web.Image, { resolveAssetSource: (path: string) => ({ uri: new URL(path, location.href).href }) })
+Object.assign(Image, { resolveAssetSource: (path: string) => ({ uri: new URL(path, location.href).href }) })
 
 export const Text = withTextScale(web.Text)
 export const TextInput = Object.assign(withTextScale(web.TextInput), { State })

@@ -20,7 +20,8 @@ function storedDoses(): DoseDraft[] {
       )
     },
   )
-  return [...answered, asNeededDose({ id: 'extra', item: items[1], amount: 2.5 }, instantOf('05 13:10'))]
+  const takenAt = instantOf('05 13:10')
+  return [...answered, asNeededDose({ id: 'extra', item: items[1], amount: 2.5, takenAt }, takenAt)]
 }
 
 /**

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { percentInWords } from '@/entities/history'
 import { useT } from '@/shared/i18n'
-import { ProgressBar, Row, Stack, Text } from '@/shared/ui'
+import { ProgressBar, Row, Stack, Text, useLargeText } from '@/shared/ui'
 
 interface AdherenceRowProps {
   name: string
@@ -13,10 +13,11 @@ interface AdherenceRowProps {
 
 export function AdherenceRow({ name, tally, tag }: AdherenceRowProps) {
   const t = useT()
+  const isLargeText = useLargeText()
   return (
     <Stack accessible gap='xs'>
-      <Row align='flex-end' justify='space-between'>
-        <Text variant='strong' numberOfLines={3} style={styles.name}>
+      <Row wrap={isLargeText} align='flex-end' justify='space-between'>
+        <Text variant='strong' numberOfLines={3} style={!isLargeText && styles.name}>
           {name}
         </Text>
         <Text variant='strong' style={styles.percent}>

@@ -6,8 +6,10 @@ import { Text, type TextProps } from '@/shared/ui'
 
 const HEIGHT = 120
 const LABEL_WIDTH = 48
-const LETTER_WIDTH = 8.5
+const LETTER_WIDTH = 8
 const WIDEST_BAR = 36
+/** Room for a "100" that is wider than the first bar. */
+const EDGE = 2
 /** The screen's gutter, and the card's padding and outline. */
 const SIDE_ROOM = spacing.gutter + spacing.md + 1
 
@@ -26,8 +28,8 @@ interface TrendChartProps {
 export function TrendChart({ parts }: TrendChartProps) {
   const { colors, tones } = useTheme()
   const width = useWindowDimensions().width - 2 * SIDE_ROOM
-  const pitch = width / parts.length
-  const barWidth = Math.min(WIDEST_BAR, pitch * 0.7)
+  const barWidth = Math.min(WIDEST_BAR, (0.7 * width) / parts.length)
+  const pitch = (width - barWidth - 2 * EDGE) / Math.max(1, parts.length - 1)
   const barsPerTick = Math.ceil((LETTER_WIDTH * Math.max(...parts.map(({ tick }) => tick.length))) / pitch)
   // The chart clips at its edges, so a tick that is wider than its bar cannot stand first.
   const hasTick = (index: number) => barsPerTick === 1 || (index > 0 && (parts.length - 1 - index) % barsPerTick === 0)
@@ -48,7 +50,7 @@ export function TrendChart({ parts }: TrendChartProps) {
         noOfSections={2}
         barWidth={barWidth}
         spacing={pitch - barWidth}
-        initialSpacing={0}
+        initialSpacing={EDGE}
         endSpacing={0}
         barBorderTopLeftRadius={4}
         barBorderTopRightRadius={4}
