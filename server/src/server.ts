@@ -1,3 +1,4 @@
+import { loadForChecks } from './checks'
 import { acceptCommands } from './cli/control-socket'
 import { runHandedCommand } from './cli/program'
 import { CommandError } from './command-error'
@@ -33,6 +34,7 @@ export async function startServer(surroundings: Surroundings) {
     if (context.embedded) {
       stoppers.push(await acceptCommands(DATA_DIR, (args, terminal) => runHandedCommand(args, terminal, context)))
     }
+    await loadForChecks(context)
     const { url, drain } = await listen(createApp(allRoutes, context), HOST, PORT)
     stoppers.push(drain)
     return { url, context, stop }

@@ -19,7 +19,8 @@ beforeEach(async () => {
 })
 afterAll(() => server.stop())
 
-const refresh = (refreshToken: string) => server.guest.post('/auth/refresh', { refreshToken })
+const refresh = (refreshToken: string, requestId?: string) =>
+  server.guest.post('/auth/refresh', { refreshToken, requestId })
 const whoAmI = (accessToken: string) => server.withToken(accessToken).get('/me')
 
 describe('an access token', () => {
@@ -73,6 +74,13 @@ describe('a refresh token', () => {
     expect(outcomeOf(await refresh(renewed.refreshToken))).toBe('401 invalid_refresh_token')
     expect(outcomeOf(await whoAmI(renewed.accessToken))).toBe('401 unauthorized')
     expect(outcomeOf(await refresh(otherPhone.refreshToken))).toBe('ok')
+  })
+
+  it('can be repeated after the grace only with the requestId of its first use', async () => {
+    await refresh(phone.refreshToken, 'first')
+    server.clock.advance(100 * REFRESH_GRACE_MS)
+    expect(outcomeOf(await refresh(phone.refreshToken, 'first'))).toBe('ok')
+    expect(outcomeOf(await refresh(phone.refreshToken, 'other'))).toBe('401 invalid_refresh_token')
   })
 
   it('has no grace once its successor has been used', async () => {

@@ -61,7 +61,7 @@ export async function endSession(db: Database, sessionId: string) {
 }
 
 /** Gives the generation of the next pair, or nothing if the login has ended. */
-function rotate({ db, now }: Context, login: Login) {
+function rotate({ db, now }: Context, login: Login, requestId?: string) {
   const thisSession = eq(sessions.id, login.sessionId)
   return db.transaction(async tx => {
     const [session] = await tx.select().from(sessions).where(thisSession).for('update')
@@ -71,10 +71,14 @@ function rotate({ db, now }: Context, login: Login) {
     // A token newer than its session was issued after the backup from which this database was restored.
     if (login.generation >= session.generation && idleMs <= SESSION_IDLE_LIFE_MS) {
       const generation = login.generation + 1
-      await tx.update(sessions).set({ generation, rotatedAt: now() }).where(thisSession)
+      await tx
+        .update(sessions)
+        .set({ generation, rotatedAt: now(), rotatedBy: requestId ?? null })
+        .where(thisSession)
       return generation
     }
-    const repeatsLostReply = login.generation === session.generation - 1 && idleMs <= REFRESH_GRACE_MS
+    const graceMs = requestId && requestId === session.rotatedBy ? SESSION_IDLE_LIFE_MS : REFRESH_GRACE_MS
+    const repeatsLostReply = login.generation === session.generation - 1 && idleMs <= graceMs
     if (repeatsLostReply) return session.generation
 
     await endSession(tx, session.id)
@@ -82,10 +86,10 @@ function rotate({ db, now }: Context, login: Login) {
   })
 }
 
-export async function refreshSession(context: Context, refreshToken: string) {
+export async function refreshSession(context: Context, refreshToken: string, requestId?: string) {
   const login = await readRefreshToken(refreshToken, context)
   if (!login) throw invalidRefreshToken()
-  const generation = await rotate(context, login)
+  const generation = await rotate(context, login, requestId)
   if (generation === undefined) throw await reasonForEnd(context.db, login, invalidRefreshToken)
   return issueTokens(context, { ...login, generation })
 }

@@ -73,7 +73,7 @@ export const signInRoutes = [
     bodyLimit,
     reply: tokenPairSchema,
     refusals: { 401: '`invalid_refresh_token` or `account_deleted`' },
-    handle: ({ context, body }) => refreshSession(context, body.refreshToken),
+    handle: ({ context, body }) => refreshSession(context, body.refreshToken, body.requestId),
   }),
   defineRoute({
     method: 'post',

@@ -26,6 +26,8 @@ export const sessions = pgTable(
     /** The number of the newest refresh token. */
     generation: integer().notNull().default(0),
     rotatedAt: instant(),
+    /** The `requestId` of the last refresh, by which its phone can repeat it however late. */
+    rotatedBy: text(),
   },
   table => [index('sessions_user').on(table.userId)],
 )
