@@ -2,7 +2,7 @@ import type { Request } from 'express'
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible'
 import type { Context } from '../context'
 import { ApiError, tooManyRequests } from './api-error'
-import { bearerTokenOf, networkOf } from './read-request'
+import { bearerTokenOf, callerKeyOf, networkOf } from './read-request'
 import type { Route } from './route'
 
 export type Admission = ReturnType<typeof createAdmission>
@@ -16,15 +16,17 @@ export function createAdmission(context: Context) {
   const limiter = new RateLimiterMemory({ points: context.settings.RATE_LIMIT_PER_MINUTE, duration: 60, keyPrefix: '' })
   const count = (key: string) => limiter.consume(key).catch(refuse)
 
-  return async ({ access, rateLimited = true }: Route, request: Request) => {
+  return async (route: Route, request: Request) => {
+    const { access, rateLimited = true } = route
     let caller: unknown
     try {
       caller = await access.identify(bearerTokenOf(request), context)
     } catch (error) {
-      if (error instanceof ApiError) await count(`refused ${networkOf(request)}`)
+      // Access tokens expire all the time, and a phone must hear 401 to renew one, however many share its address.
+      if (error instanceof ApiError && access.scheme !== 'accessToken') await count(`refused ${networkOf(request)}`)
       throw error
     }
-    if (rateLimited) await count(access.limitKey?.(caller) ?? networkOf(request))
+    if (rateLimited) await count(callerKeyOf(route, caller, request))
     return caller
   }
 }

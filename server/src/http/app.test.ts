@@ -8,6 +8,7 @@ import { createHttpClient, outcomeOf, type HttpClient } from '../../../test/supp
 import { startTestServer, type TestServer } from '../../../test/support/server'
 import { defineRoute, guest } from '.'
 import { optionalUser } from '../accounts'
+import { allRoutes } from '../domains'
 import type { Settings } from '../settings'
 import { createApp } from './app'
 import { listen } from './listen'
@@ -54,9 +55,9 @@ const routes = [
   }),
 ]
 
-async function serve(settings: Partial<Settings> = {}) {
+async function serve(settings: Partial<Settings> = {}, served = routes) {
   const context = { ...server.context, settings: { ...server.context.settings, ...settings } }
-  running = await listen(createApp(routes, context), '127.0.0.1', 0)
+  running = await listen(createApp(served, context), '127.0.0.1', 0)
   client = createHttpClient(running.url)
 }
 
@@ -85,6 +86,7 @@ describe('a bad request', () => {
     ['an unknown route', () => client.get('/nowhere'), '404 not_found'],
     ['an oversize body', () => client.post('/echo', { text: 'a'.repeat(1000) }), '413 too_large'],
     ['a body that inflates', () => postJson(gzipSync(' '.repeat(100_000)), gzipped), '413 too_large'],
+    ['too many values', () => client.post('/echo', Array(100).fill({})), '413 too_large'],
     ['plain text', () => client.post('/echo', 'text'), '415 unsupported_media_type'],
     ['an unknown compression', () => postJson('{}', { 'Content-Encoding': 'rar' }), '415 unsupported_media_type'],
     ['an endless address', () => client.get(`/things/${'a'.repeat(20_000)}`), '431 too_large'],
@@ -138,6 +140,11 @@ describe('the rate limit', () => {
     await serve({ RATE_LIMIT_PER_MINUTE: 2 })
     const user = { Authorization: `Bearer ${(await server.signIn()).accessToken}` }
     expect(await statusesOf({}, {}, from('192.0.2.1'), user, user, user)).toEqual([200, 200, 429, 200, 200, 429])
+  })
+
+  it('tells any number of phones at one address that their token has expired', async () => {
+    await serve({ RATE_LIMIT_PER_MINUTE: 1 }, allRoutes)
+    expect([await client.get('/me'), await client.get('/me')].map(outcomeOf)).toEqual(Array(2).fill('401 unauthorized'))
   })
 
   it('believes only the address that the trusted proxy added', async () => {

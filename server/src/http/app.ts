@@ -4,7 +4,8 @@ import type { Context } from '../context'
 import { createAdmission, type Admission } from './admission'
 import { ApiError, invalidRequest, notFound } from './api-error'
 import { toApiError } from './failures'
-import { bodyReaderOf, checked } from './read-request'
+import { inCallersTurn, mayBeLarge } from './large-bodies'
+import { bodyReaderOf, callerKeyOf, checked } from './read-request'
 import { RawJson, type Route } from './route'
 
 // No reply is a page, so the headers that only steer pages are left out.
@@ -49,8 +50,13 @@ function handlerOf(route: Route, admit: Admission, context: Context): RequestHan
       if (request.url.includes('%00')) throw invalidRequest('The address holds a NUL byte.')
       const params = route.params && checked(route.params, request.params)
       const query = route.query && checked(route.query, request.query)
-      const body = readBody && (await readBody(request, response))
-      const reply = await route.handle({ context, caller, params, query, body, request, response })
+      const readAndHandle = async () => {
+        const body = readBody && (await readBody(request, response))
+        return route.handle({ context, caller, params, query, body, request, response })
+      }
+      const reply = await (mayBeLarge(route, request)
+        ? inCallersTurn(context, callerKeyOf(route, caller, request), readAndHandle)
+        : readAndHandle())
       if (route.reply) sendJson(response, route.status ?? response.statusCode, reply)
       else if (!response.headersSent) response.status(204).end()
     } catch (error) {

@@ -2,9 +2,11 @@ import { isIPv6 } from 'node:net'
 import express, { type Request, type Response } from 'express'
 import type { z } from 'zod'
 import { ApiError, invalidRequest, tooLarge } from './api-error'
+import { hasMoreValuesThan } from './json-size'
 import type { Route } from './route'
 
-const DEFAULT_BODY_LIMIT = 256 * 1024
+export const DEFAULT_BODY_LIMIT = 256 * 1024
+export const LIMIT_BYTES_PER_VALUE = 16
 const PROBLEMS_SHOWN = 3
 
 export const bearerTokenOf = (request: Request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
@@ -18,6 +20,9 @@ export function networkOf(request: Pick<Request, 'ip'>) {
   return groups.slice(0, 4).join(':')
 }
 
+export const callerKeyOf = ({ access }: Route, caller: unknown, request: Request) =>
+  access.limitKey?.(caller) ?? networkOf(request)
+
 export function checked(schema: z.ZodType, value: unknown) {
   const result = schema.safeParse(value)
   if (result.success) return result.data
@@ -27,13 +32,29 @@ export function checked(schema: z.ZodType, value: unknown) {
   throw invalidRequest(problems.join('; '))
 }
 
+const parsers = {
+  raw: (limit: number) => express.raw({ limit, type: () => true }),
+  json: (limit: number) =>
+    express.json({
+      limit,
+      verify(_request, _response, json, charset) {
+        const most = Math.floor(limit / LIMIT_BYTES_PER_VALUE)
+        if (charset !== 'utf-8') throw new ApiError(415, 'unsupported_media_type', 'Send JSON in UTF-8.')
+        if (hasMoreValuesThan(json, most))
+          throw new ApiError(413, 'too_large', `The body has more than ${most} values.`)
+      },
+    }),
+}
+
 /** Express's parser keeps to the limit too, but reads the whole of an oversize body before it says so. */
-export function limitedParser(kind: 'json' | 'raw', limit: number) {
-  const parse = express[kind]({ limit, type: () => true })
+export function limitedParser(kind: keyof typeof parsers, limit: number) {
+  const parse = parsers[kind](limit)
   return (request: Request, response: Response) =>
     new Promise<void>((resolve, reject) => {
       if (Number(request.headers['content-length']) > limit) return reject(tooLarge(limit))
-      parse(request, response, error => (error ? reject(error) : resolve()))
+      parse(request, response, error =>
+        request.body && !error ? resolve() : reject(error ?? invalidRequest('The body did not arrive.')),
+      )
       let received = 0
       request.on('data', function countBytes(chunk: Buffer) {
         received += chunk.length
