@@ -49,5 +49,5 @@ export async function startServerProcess(settings: Settings, program = FROM_SOUR
     }
     await pause(50)
   }
-  return { url, pid: child.pid, stop }
+  return { url, pid: child.pid, stop, isRunning: () => child.exitCode === null && child.signalCode === null }
 }

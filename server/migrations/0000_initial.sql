@@ -6,7 +6,8 @@ CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"generation" integer DEFAULT 0 NOT NULL,
-	"rotated_at" timestamp with time zone NOT NULL
+	"rotated_at" timestamp with time zone NOT NULL,
+	"rotated_by" text
 );
 --> statement-breakpoint
 CREATE TABLE "sign_in_codes" (
