@@ -127,6 +127,7 @@ describe('xlsx', () => {
 
   it.each([
     ['A row is longer', `<row><c><v>${'1'.repeat(9_000_000)}</v></c></row>`],
+    ['nests too deeply', '<a>'.repeat(1000)],
     ['unpacks to more', `<row>${' '.repeat(1_000_000)}</row>`.repeat(32)],
   ])('refuses a small file that unpacks hugely: %s', async (cause, rows) => {
     const workbook = new ExcelJS.Workbook()

@@ -14,6 +14,7 @@ const MAX_PACKING_RATIO = 300
 const MAX_ROW_LENGTH = 8 * MEBIBYTE
 /** worksheet > sheetData > row */
 const ROW_DEPTH = 3
+const MAX_DEPTH = 100
 
 interface Archive {
   zip: JSZip
@@ -39,7 +40,7 @@ async function* walk({ zip, size }: Archive, path: string, limit: number, visito
   let text = ''
   let [length, rowStart, depth] = [0, 0, 0]
   parser.on('opentag', ({ name, attributes }) => {
-    depth++
+    if (++depth > MAX_DEPTH) throw new UnreadableFile('The workbook nests too deeply.')
     text = ''
     visitor.open?.(withoutPrefix(name), attributes)
   })
