@@ -1,3 +1,4 @@
+import { isPlainObject } from 'es-toolkit'
 import { z } from 'zod'
 import { doseAmountSchema } from '../amounts'
 import { clockTimeSchema, daySchema, instantSchema } from '../time'
@@ -10,6 +11,17 @@ export const MAX_PATTERN_DAYS = 365
 
 const patternDaysSchema = z.int().min(1).max(MAX_PATTERN_DAYS)
 
+// Counted before any entry is read, since zod has no limit of its own for a record.
+const byTimeOfDay = <Value extends z.ZodType>(value: Value) =>
+  z.preprocess(
+    (sent, context) => {
+      if (isPlainObject(sent) && Object.keys(sent).length > MAX_TIMES_A_DAY)
+        context.addIssue(`Expected at most ${MAX_TIMES_A_DAY} times of day`)
+      return sent
+    },
+    z.record(clockTimeSchema, value),
+  )
+
 export const scheduleSchema = z.object({
   ...recordFields,
   itemId: recordIdSchema,
@@ -18,9 +30,9 @@ export const scheduleSchema = z.object({
   dose: doseAmountSchema,
   times: z.array(clockTimeSchema).min(1).max(MAX_TIMES_A_DAY),
   /** Times of day whose amount is not `dose`. */
-  doseByTime: z.record(clockTimeSchema, doseAmountSchema).optional(),
+  doseByTime: byTimeOfDay(doseAmountSchema).optional(),
   /** For a time that was moved, the times it replaced. A dose taken at one of those is not asked for again that day. */
-  formerTimes: z.record(clockTimeSchema, z.array(clockTimeSchema).max(MAX_FORMER_TIMES)).optional(),
+  formerTimes: byTimeOfDay(z.array(clockTimeSchema).max(MAX_FORMER_TIMES)).optional(),
   /** From each step's day on, its amount replaces the others. */
   steps: z
     .array(z.object({ from: daySchema, dose: doseAmountSchema }))

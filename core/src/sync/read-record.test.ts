@@ -22,9 +22,10 @@ it('rewrites an instant in UTC, so that stamps compare as text', () => {
 })
 
 it.each([
-  ['cabinet', { counted: null }, 'counted'],
-  ['cabinet', { counted: null, remaining: -1 }, 'counted'],
+  ['cabinet', { counted: -1 }, 'counted'],
+  ['cabinet', { counted: null, remaining: -1 }, 'remaining'],
   ['schedules', { pattern: 'cycle' }, 'cycle'],
+  ['schedules', { doseByTime: Object.fromEntries([...'012345678'].map(hour => [`0${hour}:00`, 1])) }, 'at most 8'],
   ['doses', { scheduleId: null, itemId: null }, 'needs a scheduleId'],
   ['prescriptions', { validUntil: '2025-12-31' }, 'validUntil'],
   ['prescriptions', { photoPaths: ['a', 'a'] }, 'photoPaths'],

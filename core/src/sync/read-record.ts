@@ -18,10 +18,13 @@ function fillIn(kind: RecordKind, sent: object, now: string) {
   return fields
 }
 
-const describeIssues = ({ issues }: z.ZodError) =>
+const nameAsSent = (field: string, sent: object) =>
+  field === 'counted' && isNil(Reflect.get(sent, field)) ? 'remaining' : field
+
+const describeIssues = ({ issues }: z.ZodError, sent: object) =>
   issues
     .slice(0, MAX_ISSUES_NAMED)
-    .map(({ path, message }) => `${path.join('.')}: ${message}`)
+    .map(({ path, message }) => `${nameAsSent(path.join('.'), sent)}: ${message}`)
     .join('; ')
 
 /** The one check of a record: the phone runs it before saving, and the server before storing. */
@@ -29,7 +32,7 @@ export function readRecord<Kind extends RecordKind>(kind: Kind, sent: object, no
   const fields = fillIn(kind, sent, now)
   const deleted = 'deletedAt' in fields
   const parsed = (deleted ? tombstoneSchema : RECORD_SCHEMAS[kind]).safeParse(fields)
-  if (!parsed.success) return { fault: describeIssues(parsed.error) }
+  if (!parsed.success) return { fault: describeIssues(parsed.error, sent) }
   const fault = deleted ? undefined : RECORD_RULES[kind]?.findFault?.(parsed.data as RecordOf<Kind>)
   return fault ? { fault } : { record: parsed.data as StoredRecord<Kind> }
 }
