@@ -54,6 +54,9 @@ test('a lapsed login keeps its queue, and warns before another account takes its
   await backend.db.delete(sessions)
   await phone.call('saveRecord', 'people', { id: 'mum', name: 'Mum', tint: 'blue' })
   await expect(page.getByLabel('E-mail address')).toHaveValue(TEST_LOGIN)
+  await phone.go('Home')
+  await page.getByRole('button', { name: /Sign in again to carry on syncing/ }).click()
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click()
 
   await page.getByRole('radio', { name: 'Phone' }).click()
   await page.getByLabel('Phone number').fill('8 900 000-00-01')

@@ -9,7 +9,7 @@ import { AlertCard } from '@/shared/ui'
 /** Being offline for a while is ordinary, and not worth a card. */
 const LONG_WAIT_MS = DAY_MS
 
-/** Renders nothing unless a write or a photo was refused, stored data was damaged, or a change has waited long. */
+/** Renders nothing unless a write or a photo was refused, data was damaged, sync has stopped or a change has waited long. */
 export function SyncNotice() {
   const t = useT()
   const format = useFormat()
@@ -29,6 +29,10 @@ export function SyncNotice() {
     return <AlertCard tone='amber' icon='cloud-alert-outline' title={title} onPress={handleOpen} />
   }
   if (repairedAt) return <AlertCard tone='amber' title={t('sync.repaired.title')} onPress={handleOpen} />
+  if (problem === 'signedOut' || problem === 'full')
+    return (
+      <AlertCard tone='amber' icon='cloud-alert-outline' message={t(`sync.problems.${problem}`)} onPress={handleOpen} />
+    )
 
   const [oldest] = unsent
   if (!oldest || !problem || now - Date.parse(oldest.since) < LONG_WAIT_MS) return null

@@ -23,7 +23,8 @@ export function SyncSummary() {
   function standing() {
     if (unsentCount > 0) {
       const title = t('sync.unsent', { count: unsentCount })
-      return { icon: 'cloud-upload-outline', tone: 'amber', title, hint: t('sync.unsentHint') } as const
+      const hint = t(problem === 'signedOut' || problem === 'full' ? 'sync.keptHint' : 'sync.unsentHint')
+      return { icon: 'cloud-upload-outline', tone: 'amber', title, hint } as const
     }
     if (refused.length > 0) {
       const title = t('sync.notice.refused', { count: refused.length })

@@ -10,6 +10,7 @@ export const sync = {
   allSentHint: 'Your records are kept in your account. Sign in on another phone and they will be there.',
   unsent_one: '{{count}} change is not sent yet',
   unsent_other: '{{count}} changes are not sent yet',
+  keptHint: 'Everything is saved on this phone.',
   unsentHint: 'Everything is saved on this phone and will be sent automatically.',
   problems: {
     unreachable: 'No connection to the server. The cabinet and reminders work without it.',
