@@ -165,3 +165,14 @@ it('clears a photo that no record lists, unless a form holds it', async () => {
   await jest.advanceTimersByTimeAsync(1)
   expect(onPhone()).toEqual([])
 })
+
+it('sends photos to the new account of someone whom the server has lost', async () => {
+  await saveWithPhotos()
+  const { authId } = getUser()!
+  server.accounts.forgetEveryone()
+  await requestSignInCode(authId, 'en')
+  await signInWithCode(authId, server.accounts.codeFor(authId)!)
+  userId = getUser()!.id
+  await sync()
+  expect(onServer()).toEqual(['a', 'b'])
+})

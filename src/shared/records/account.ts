@@ -2,7 +2,7 @@ import { isAxiosError } from 'axios'
 import { create } from 'zustand'
 import { api } from '../api'
 import { logFailure } from '../events'
-import { getUser, onLocalWipe, onUserChange, sessionReady } from '../session'
+import { getUser, onHandOver, onLocalWipe, onUserChange, sessionReady } from '../session'
 import { openStorage } from '../storage'
 import { createSync, EMPTY_VIEW, type LinkError, RecordStore, type RecordsView, type Transport } from './engine'
 
@@ -73,6 +73,11 @@ export async function recordsReady() {
 }
 
 onUserChange(() => followUser()?.store.open().catch(logFailure))
+
+onHandOver(async ({ formerId, userId }) => {
+  const storeOf = (id: string) => new RecordStore({ storage: storageOf(id), now })
+  await storeOf(userId).merge(await storeOf(formerId).readAll())
+})
 
 onLocalWipe(async userId => {
   followUser()

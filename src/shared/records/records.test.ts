@@ -71,6 +71,25 @@ it('leaves nothing on the phone after signing out, even from a sync under way', 
   expect(getSyncStatus()).toMatchObject({ unsentCount: 0, syncing: false, problem: undefined })
 })
 
+describe('an address that now opens a new account', () => {
+  const deleteElsewhere = (address: string) =>
+    server.handle({ method: 'delete', url: '/me', token: server.accounts.signIn(address).accessToken })
+
+  it.each([
+    ['brings its records along if the server lost the former one', server.accounts.forgetEveryone, 1],
+    ['starts empty if its owner deleted the former one', deleteElsewhere, 0],
+  ])('%s', async (_, endAccount, itemCount) => {
+    const { id, authId } = await signIn()
+    await saveRecord('cabinet', sampleItem())
+    await syncNow()
+    endAccount(authId)
+    await signIn(authId)
+    await syncNow()
+    expect((await api.get('/cabinet')).data.items).toHaveLength(itemCount)
+    expect([getRecords('cabinet').length, await openStorage(`records-${id}`).getAllKeys()]).toEqual([itemCount, []])
+  })
+})
+
 describe('syncing by itself', () => {
   let stop: () => void
   beforeEach(async () => {

@@ -1,3 +1,4 @@
+export { type HandOver, onHandOver } from './hand-over'
 export { deleteAccount, endLogin, requestSignInCode, restoreSession, signInWithCode, startSession } from './login'
 export { syncProfile, updateProfile } from './profile'
 export { getUser, isLoginLapsed, onUserChange, sessionReady, useLoginLapsed, useUser } from './state'

@@ -4,6 +4,7 @@ import { onForeground } from '../clock'
 import { logFailure } from '../events'
 import { findStorageOwnerWith, setStorageOwner } from '../storage'
 import { authorizeRequests } from './authorize'
+import { replaceAccount } from './hand-over'
 import { clearTokens, readTokens, storeTokens } from './keychain'
 import { syncProfile } from './profile'
 import { getUser, sessionReady, useSession } from './state'
@@ -21,6 +22,8 @@ export async function signInWithCode(address: string, code: string) {
   const formerRefreshToken = former && (await readTokens(former.id).catch(logFailure))?.refreshToken
   const { data } = await api.post('/auth/verify', { address, code, formerRefreshToken }, { anonymous: true })
   const { user, ...tokens } = signInReplySchema.parse(data)
+  if (former?.authId === user.authId && former.id !== user.id)
+    await replaceAccount({ formerId: former.id, userId: user.id }, formerRefreshToken)
   await finishWipe().catch(logFailure)
   await storeTokens(user.id, tokens)
   await setStorageOwner(user.id)

@@ -96,6 +96,10 @@ export function fakeAccounts(now: () => number) {
   return {
     routes,
     signIn,
+    /** As a server does that is set up anew, with no backup. */
+    forgetEveryone() {
+      for (const known of [users, accessTokens, refreshTokens]) known.clear()
+    },
     /** The caller of a route that needs an account. Anyone else is refused. */
     userOf: (call: FakeCall) => sessionOf(call).user,
     codeFor: (address: string) => codes.get(addressOf(address))?.code,

@@ -12,7 +12,7 @@ import {
   scratchPath,
   uriOfPath,
 } from '@/shared/files'
-import { getUser, useUser } from '@/shared/session'
+import { getUser, type HandOver, useUser } from '@/shared/session'
 
 interface Listing {
   userId?: string
@@ -72,6 +72,13 @@ export const removePhotos = (userId: string, choose: (names: string[]) => string
     const chosen = new Set(choose(names))
     for (const name of chosen) await removePath(`${folderOf(userId)}/${name}`)
     return names.filter(name => !chosen.has(name))
+  })
+
+export const handOverPhotos = ({ formerId, userId }: HandOver) =>
+  inTurn(async () => {
+    await makeFolder(folderOf(userId))
+    for (const { path, name } of await listFolder(folderOf(formerId)))
+      await moveFile(path, `${folderOf(userId)}/${name}`)
   })
 
 export const wipePhotos = (userId: string) =>

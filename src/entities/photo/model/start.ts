@@ -1,8 +1,8 @@
 import { PHOTO_KINDS } from '@sklyanka/core'
 import { onBackgroundTurn } from '@/shared/background'
 import { onRecordsChange, onSynced, syncNow } from '@/shared/records'
-import { onLocalWipe, onUserChange } from '@/shared/session'
-import { wipePhotos } from './folder'
+import { onHandOver, onLocalWipe, onUserChange } from '@/shared/session'
+import { handOverPhotos, wipePhotos } from './folder'
 import { doubtServerPhotos, syncPhotos } from './sync'
 import { tidyPhotos } from './tidy'
 
@@ -17,6 +17,7 @@ export function startPhotoSync() {
   onRecordsChange(kinds => PHOTO_KINDS.some(kind => kinds.includes(kind)) && takeStock())
   onSynced(({ isRoutine }) => (isRoutine ? syncPhotos() : takeStock().then(syncPhotos)))
   onBackgroundTurn(async () => (await syncNow()) && syncPhotos())
+  onHandOver(handOverPhotos)
   onLocalWipe(wipePhotos)
   void takeStock()
 }
