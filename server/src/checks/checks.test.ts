@@ -2,11 +2,12 @@ import { dirname } from 'node:path'
 import { checkResultSchema } from '@sklyanka/core'
 import { eq } from 'drizzle-orm'
 import { writeSampleCatalogue } from '../../../dev/sample-data/catalogue'
-import { lettersCsv } from '../../../dev/sample-data/import-files'
+import { csvText, lettersCsv, PRODUCT_HEADER, productRow } from '../../../dev/sample-data/import-files'
 import { SAMPLE_PACKS, SECOND_UNDER_BARCODE } from '../../../dev/sample-data/packs'
 import { type Operator, operatorOf } from '../../../test/support/registry-operator'
 import { startServerOn, startTestServer, type TestServer } from '../../../test/support/server'
 import { createTestDatabase } from '../../../test/support/test-database'
+import { products } from '../products/tables'
 import { checks } from './tables'
 
 let server: TestServer
@@ -102,4 +103,20 @@ it('writes the last checks when it stops', async () => {
   await second.stop()
   await database.remove()
   expect(count).toBe(1)
+})
+
+it('holds the products by the time that it says it is ready', async ({ onTestFinished }) => {
+  const database = await createTestDatabase()
+  onTestFinished(database.remove)
+  const first = await startServerOn(database.environment)
+  const file = await server.writeFile('one.csv', csvText([[...PRODUCT_HEADER], productRow(approved.product)]))
+  await first.cli('import', 'products', file)
+  await first.stop()
+
+  const second = await startServerOn(database.environment)
+  onTestFinished(second.stop)
+  expect((await second.guest.get('/health')).status).toBe(200)
+  // From here on, only what is already in memory can answer.
+  await second.db.delete(products)
+  expect((await second.guest.get(`/products/${approved.product.id}`)).status).toBe(200)
 })
