@@ -24,7 +24,8 @@ const appFolder = join(folder, 'app')
 
 const endings: (() => unknown)[] = []
 const stop = once(async () => {
-  for (const ending of endings.reverse()) await ending()
+  // All at once: on SIGTERM Vite ends the process as soon as its own server has closed.
+  await Promise.all(endings.map(ending => ending()))
   process.exit()
 })
 
