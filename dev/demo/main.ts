@@ -9,11 +9,10 @@ import { createPartnerClient, keyFromOutput, startSimulator } from '../partner-s
 import { buildPreview } from '../preview/build'
 import { servePreview } from '../preview/serve'
 import { runServerCommand, startServerProcess } from '../server-process'
-import { createLivedInAccount, LIVED_IN_LOGIN } from './lived-in-account'
 import { loadRealData, loadSampleData } from './load-data'
 import { demoPages } from './pages'
+import { fillTestLogin, LOGIN } from './test-login'
 
-const LOGIN = 'demo@example.com'
 // The browser keeps the app's data by origin, so the same port is tried first every time.
 const APP_PORT = 8090
 
@@ -57,14 +56,15 @@ async function start() {
     if (existsSync(join(mapSource, 'tiles.pmtiles'))) await unpackMap(mapSource, PREVIEW_MAP_FOLDER)
   }
 
-  const livedInMark = join(folder, 'lived-in')
-  if (!existsSync(livedInMark)) await createLivedInAccount(server.url, inbox)
-  writeFileSync(livedInMark, '')
-
   const keyFile = join(folder, 'partner-key')
   if (!existsSync(keyFile)) writeFileSync(keyFile, keyFromOutput(await command('partner', 'add', 'Demo pharmacies')))
-  const simulator = await startSimulator(createPartnerClient(server.url, readFileSync(keyFile, 'utf8')), { products })
+  const partner = createPartnerClient(server.url, readFileSync(keyFile, 'utf8'))
+  const simulator = await startSimulator(partner, { products })
   endings.push(simulator.stop)
+
+  const filledMark = join(folder, 'household')
+  if (!existsSync(filledMark)) await fillTestLogin(server.url, inbox, partner)
+  writeFileSync(filledMark, '')
 
   const pages = demoPages({ appFolder, login: LOGIN, inboxUrl: inbox.pageUrl, counterUrl: simulator.counterUrl })
   const preview = await servePreview({
@@ -80,8 +80,7 @@ Sklyanka is running. Ctrl+C stops it.
 
   App               ${preview.url}/
   Sample packs      ${preview.url}/demo   (with the app beside them: start here)
-  Test login        ${LOGIN}, with the code from the inbox
-  With history      ${LIVED_IN_LOGIN}, which has ten weeks of doses
+  Test login        ${LOGIN}, with the code from the inbox. Any other address starts empty
   Inbox             ${inbox.pageUrl}/
   Pharmacy counter  ${simulator.counterUrl}
   Server            ${server.url}

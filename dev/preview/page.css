@@ -46,3 +46,9 @@ textarea {
 [style*='hidden']:has([role='dialog']) {
   overflow: clip !important;
 }
+/* A phone's header has the platform's own back button, which is a full target. */
+[aria-label$=', back'],
+[aria-label='Go back'] {
+  padding: 7px !important;
+  margin: 0 4px !important;
+}

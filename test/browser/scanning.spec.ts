@@ -14,11 +14,11 @@ test.beforeEach(async ({ backend, phone }) => {
   await phone.open()
 })
 
-test('a genuine pack is green with no tap, and in the cabinet in two', async ({ phone, page, camera }) => {
+test('a genuine pack is green one tap from Home, and in the cabinet in two more', async ({ phone, page, camera }) => {
   const { banner, button, text } = screenOf(page)
   await phone.signIn()
   await camera.show(batchCodeOf(approved))
-  await phone.go('Scanner')
+  await button(/^Scan/).click()
   await expect(banner('Approved')).toHaveCSS('background-color', GREEN)
   for (const fact of [
     'Велоран',

@@ -1,0 +1,47 @@
+import { AxeBuilder } from '@axe-core/playwright'
+import type { Page } from '@playwright/test'
+import { findFlaws } from '../screens/flaws'
+import { LOOKS } from '../screens/looks'
+import { browserOptionsOf, playScenes } from '../screens/play'
+import { SCENES } from '../screens/scenes'
+import { expect, test } from './support/test'
+
+const PATIENCE_PER_SCENE_MS = 15_000
+
+async function findBarriers(page: Page) {
+  const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).include('main')
+  // The app has no frames, so axe needs no second page to join their results in.
+  const { violations } = await axe.setLegacyMode().analyze()
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`))
+}
+
+for (const lookName of ['ru-dark-320', 'en-light-320-large'] as const)
+  test.describe(lookName, () => {
+    const look = LOOKS[lookName]
+    test.use(browserOptionsOf(look))
+    test('every scene is accessible, translated and fits the phone', async ({ phone, backend, page }) => {
+      test.setTimeout(SCENES.length * PATIENCE_PER_SCENE_MS)
+      await playScenes({ phone, backend, look }, SCENES, async ({ name }) => {
+        expect.soft([...(await findFlaws(page)), ...(await findBarriers(page))], name).toEqual([])
+      })
+    })
+  })
+
+test('every route has a scene', async ({ phone, page }) => {
+  await phone.open()
+  await phone.go('More')
+  const stack = await page.evaluate(() => globalThis.sklyanka.navigationRef.getRootState())
+  const routes = [...stack.routeNames, ...stack.routes[0].state.routeNames].filter(name => name !== 'Tabs')
+  expect(new Set(SCENES.flatMap(({ screen }) => screen ?? []))).toEqual(new Set(routes))
+})
+
+test('the open app follows the phone into its dark theme and back', async ({ phone, page }) => {
+  await phone.open()
+  const brand = page.getByRole('heading', { name: 'Sklyanka' })
+  await page.emulateMedia({ colorScheme: 'dark' })
+  await expect(brand).toHaveCSS('color', 'rgb(255, 255, 255)')
+  await page.emulateMedia({ colorScheme: 'light' })
+  await expect(brand).toHaveCSS('color', 'rgb(26, 26, 26)')
+})

@@ -1,0 +1,82 @@
+import { dirname } from 'node:path'
+import { seedPharmacies } from '../../dev/partner-simulator'
+import { settleHousehold } from '../../dev/sample-data/household'
+import { writeSampleMonographs } from '../../dev/sample-data/monographs'
+import { SAMPLE_PACKS, sampleDay } from '../../dev/sample-data/packs'
+import type { Backend } from '../browser/support/backend'
+import { putInCabinet } from '../browser/support/packs'
+import { type Phone, TEST_LOGIN } from '../browser/support/phone'
+import { addPartner, importSampleProducts } from '../support/pharmacies'
+import { sampleSchedule } from '../support/schedule-samples'
+import type { Look } from './looks'
+import type { Chapter } from './scene'
+import { takeStep } from './steps'
+
+const PHARMACIES = 6
+const LONG_NAME =
+  'Вакцина для профилактики вымышленного недомогания комбинированная инактивированная адсорбированная жидкая, ' +
+  'с растворителем, для детей и взрослых, в комплекте с мерным стаканом и аппликатором.'
+
+/** In the preview they would push the app down. */
+function hideNotifications() {
+  const sheet = new globalThis.CSSStyleSheet()
+  sheet.replaceSync('.shade { display: none } body { display: block !important }')
+  globalThis.document.adoptedStyleSheets.push(sheet)
+}
+
+/** What happens to the phone and the server before each chapter's scenes. */
+export const openings = (phone: Phone, backend: Backend, look: Look): Record<Chapter, () => Promise<unknown>> => ({
+  async firstRun() {
+    await phone.setTime(`${sampleDay(0)}T13:05:00+03:00`)
+    await phone.page.addInitScript(hideNotifications)
+    await phone.page.goto(`${backend.appUrl}/?textScale=${look.textScale}`)
+    await phone.page.getByRole('heading').first().waitFor()
+  },
+
+  async guest() {
+    const products = await importSampleProducts(backend)
+    const folder = dirname(await backend.writeFile('monographs.csv', ''))
+    await backend.cli('import', 'monographs', await writeSampleMonographs(folder, products))
+    const partner = await addPartner(backend)
+    await seedPharmacies(partner, undefined, PHARMACIES)
+    const { accessToken } = await backend.signIn(TEST_LOGIN)
+    const moment = { now: backend.clock.now().getTime(), zone: 'Europe/Moscow' }
+    await settleHousehold({ serverUrl: backend.url, accessToken }, partner, moment)
+    await phone.call('finishFirstRun')
+    await phone.page.getByRole('tablist').waitFor()
+  },
+
+  async newcomer() {
+    await takeStep(phone, 'common.dismiss')
+    await phone.signIn('newcomer@example.com')
+    await phone.call('updateProfile', { city: 'kazan' })
+  },
+
+  async household() {
+    await phone.call('endLogin')
+    await phone.signIn()
+    await phone.call('syncNow')
+  },
+
+  async troubles() {
+    const { recalled, suspended, expired } = SAMPLE_PACKS
+    await putInCabinet(phone, recalled, { id: 'heart', counted: 5, lowStockAt: 7 })
+    await putInCabinet(phone, suspended, { counted: 0 })
+    await putInCabinet(phone, expired)
+    for (const id of ['painkiller', 'spare-painkiller']) {
+      const plan = sampleSchedule({ id, itemId: id, times: ['10:00'], startDate: sampleDay(0) })
+      await phone.call('saveRecord', 'schedules', plan)
+    }
+  },
+
+  async longNames() {
+    const id = 'long'
+    const save = (kind: string, draft: object) => phone.call('saveRecord', kind, { ...draft, id })
+    await save('people', { name: 'Двоюродная прабабушка по маминой линии из Петрозаводска', tint: 'pink' })
+    await save('places', { name: 'Дорожная аптечка в багажнике старой машины на даче', kind: 'car', tint: 'brown' })
+    await putInCabinet(phone, SAMPLE_PACKS.bottle, { id, customName: LONG_NAME, placeId: id, counted: 3 })
+    await save('schedules', sampleSchedule({ itemId: id, personId: id, times: ['13:00'], startDate: sampleDay(-2) }))
+    await save('prescriptions', { title: LONG_NAME, personId: id, issuedOn: sampleDay(0), photoPaths: ['elsewhere'] })
+    await save('purchases', { name: LONG_NAME, packs: 99, bought: false })
+  },
+})

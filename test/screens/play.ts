@@ -1,0 +1,94 @@
+import type { Page, Route } from '@playwright/test'
+import { padGtin } from '@sklyanka/core'
+import type { Backend } from '../browser/support/backend'
+import { setPhoneSettings } from '../browser/support/notifications'
+import { ON_THE_ARBAT } from '../browser/support/pharmacies'
+import type { Phone } from '../browser/support/phone'
+import { expect, test } from '../browser/support/test'
+import { openings } from './chapters'
+import type { Look } from './looks'
+import { CHAPTERS, type Scene } from './scene'
+import type { NamedScene } from './scenes'
+import { takeStep } from './steps'
+
+export const browserOptionsOf = ({ locale, colorScheme, viewport }: Look) => ({
+  ...ON_THE_ARBAT,
+  ...{ locale, colorScheme, viewport },
+})
+
+/** Resolves once nothing on the page has changed or spun for a moment. */
+export const stillness = (page: Page, { maySpin = false } = {}) =>
+  expect.poll(() => page.evaluate(watchForMotion, maySpin), { intervals: [0] }).toBe(false)
+
+async function watchForMotion(maySpin: boolean) {
+  const { document, MutationObserver, requestAnimationFrame } = globalThis
+  const QUIET_MS = 300
+  const spinners = [...document.querySelectorAll('[role=progressbar][aria-valuemax="1"]')]
+  let hasMoved = !maySpin && spinners.some(spinner => spinner.checkVisibility())
+  const observer = new MutationObserver(() => (hasMoved = true))
+  observer.observe(document.body, { subtree: true, childList: true, attributes: true })
+  await new Promise(resolve => setTimeout(() => requestAnimationFrame(resolve), QUIET_MS))
+  observer.disconnect()
+  return hasMoved
+}
+
+/** Gives the function that lifts them. */
+async function imposeConditions(phone: Phone, { network, refused, phoneSettings }: Scene) {
+  const { page } = phone
+  const context = page.context()
+  const held: Route[] = []
+  if (network) await page.evaluate('sklyanka.queryClient.clear()')
+  if (network === 'offline') await phone.goOffline()
+  if (network === 'silent') await context.route('**/api/**', route => void held.push(route))
+  if (network === 'failing') {
+    const json = { error: { code: 'internal', message: 'Something went wrong' } }
+    await context.route('**/api/**', route => route.fulfill({ status: 500, json }))
+  }
+  if (refused) await context.clearPermissions().then(() => context.grantPermissions([]))
+  if (phoneSettings) await setPhoneSettings(page, phoneSettings)
+
+  return async () => {
+    await Promise.allSettled(held.map(route => route.continue()))
+    if (network) await context.unrouteAll({ behavior: 'ignoreErrors' }).then(phone.goOnline)
+    if (refused) await context.grantPermissions(ON_THE_ARBAT.permissions)
+    if (phoneSettings) await setPhoneSettings(page, {})
+  }
+}
+
+async function enter(phone: Phone, { screen, params, check, network, steps = [] }: Scene) {
+  const checkId = check && (await phone.call('askForCheck', { gtin: padGtin(check.gtin), batch: check.batch }))
+  if (screen) await phone.go(screen, checkId ? { checkId } : params)
+  for (const step of steps) await takeStep(phone, step)
+  await stillness(phone.page, { maySpin: network === 'silent' })
+}
+
+async function returnHome(phone: Phone) {
+  const { page } = phone
+  const backOut = page.getByRole('alertdialog').getByRole('button').last()
+  if (await backOut.isVisible()) await backOut.click()
+  await page.evaluate(`sklyanka.hideToast(), sklyanka.navigationRef.resetRoot({ routes: [{ name: 'Tabs' }] })`)
+  // A form with changes asks before it closes.
+  if (await backOut.isVisible()) await phone.restart()
+  await page.locator('[role=dialog]').waitFor({ state: 'detached' })
+}
+
+/** Plays the scenes on one phone, and hands each over while it is on show. A scene that fails does not stop the rest. */
+export async function playScenes(
+  { phone, backend, look }: { phone: Phone; backend: Backend; look: Look },
+  scenes: NamedScene[],
+  onShow: (scene: NamedScene) => Promise<void>,
+) {
+  async function play(scene: NamedScene) {
+    const lift = await imposeConditions(phone, scene)
+    const shown = enter(phone, scene).then(() => onShow(scene))
+    await expect.soft(shown, scene.name).resolves.toBeUndefined()
+    if (scene.screen) await returnHome(phone)
+    await lift()
+  }
+
+  const lastChapter = CHAPTERS.findLastIndex(chapter => scenes.some(scene => scene.chapter === chapter))
+  for (const chapter of CHAPTERS.slice(0, lastChapter + 1)) {
+    await openings(phone, backend, look)[chapter]()
+    for (const scene of scenes.filter(one => one.chapter === chapter)) await test.step(scene.name, () => play(scene))
+  }
+}

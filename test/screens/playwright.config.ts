@@ -1,0 +1,10 @@
+import { defineConfig } from '@playwright/test'
+import browserTests from '../../playwright.config.mts'
+
+export default defineConfig({
+  ...browserTests,
+  testDir: '.',
+  outputDir: '../../.cache/screens-results',
+  globalSetup: '../browser/support/global-setup.ts',
+  timeout: 0,
+})

@@ -1,0 +1,29 @@
+import type { PreviewPhoneSettings } from '../../dev/preview/notifications/phone-settings'
+import type { SamplePack } from '../../dev/sample-data/packs'
+
+/** One phone's life, in order: each chapter builds on those before it. */
+export const CHAPTERS = ['firstRun', 'guest', 'newcomer', 'household', 'troubles', 'longNames'] as const
+export type Chapter = (typeof CHAPTERS)[number]
+
+/** The key of a text, so that a scene plays in any language, or a pattern for the sample data. */
+export type Label = string | RegExp
+
+/** A label alone presses the control that has it. */
+export type Step = Label | { type: string; into: Label }
+
+export interface Scene {
+  /** `household` if absent. */
+  chapter?: Chapter
+  /** Absent only on the first run, which has no navigator. */
+  screen?: string
+  params?: object
+  /** A pack whose check the screen is given. */
+  check?: Pick<SamplePack, 'gtin' | 'batch'>
+  network?: 'offline' | 'silent' | 'failing'
+  /** The camera and the location are refused. */
+  refused?: boolean
+  phoneSettings?: PreviewPhoneSettings
+  steps?: Step[]
+}
+
+export type Scenes = Record<string, Scene>

@@ -1,0 +1,36 @@
+import { SAMPLE_PACKS } from '../../../dev/sample-data/packs'
+import type { Scenes } from '../scene'
+
+const { approved, bottle } = SAMPLE_PACKS
+const offers = { screen: 'PharmacySearch', params: { productId: approved.product.id } }
+const cart = {
+  screen: 'Cart',
+  params: { add: [approved, bottle].map(({ product }) => ({ productId: product.id, packs: 1 })) },
+}
+
+export const buyingScenes: Scenes = {
+  'city-question': { chapter: 'guest', ...offers, refused: true },
+  'pharmacies-refused': { chapter: 'guest', screen: 'Pharmacies', refused: true, steps: ['pharmacy.views.list'] },
+  'pharmacies-offline': { chapter: 'guest', screen: 'Pharmacies', network: 'offline', refused: true },
+  'pharmacies-map': { screen: 'Pharmacies' },
+  'pharmacy-search': { screen: 'PharmacySearch' },
+
+  'offers-outside-moscow': { chapter: 'newcomer', ...offers },
+  offers,
+  'offers-pharmacy': { ...offers, steps: [/Тверская/] },
+  'offers-origin': { ...offers, steps: ['pharmacy.origin.nearMe'] },
+  'offers-error': { ...offers, network: 'failing' },
+
+  'cart-empty': { screen: 'Cart' },
+  cart,
+  'cart-offline': { ...cart, network: 'offline' },
+
+  'orders-empty': { chapter: 'newcomer', screen: 'Orders' },
+  orders: { screen: 'Orders' },
+  'orders-offline': { screen: 'Orders', network: 'offline', steps: ['orders.cancel.action'] },
+
+  'purchases-empty': { chapter: 'newcomer', screen: 'Purchases' },
+  purchases: { screen: 'Purchases' },
+  'purchases-line': { screen: 'Purchases', steps: ['shopping.editNamed'] },
+  'purchases-long': { chapter: 'longNames', screen: 'Purchases' },
+}

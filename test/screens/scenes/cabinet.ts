@@ -1,0 +1,49 @@
+import { SAMPLE_PACKS } from '../../../dev/sample-data/packs'
+import type { Scenes } from '../scene'
+
+const { approved, bottle, caution, expired, recalled, suspended, twoProducts, unknownBatch } = SAMPLE_PACKS
+const search = { screen: 'Reference', params: { query: 'велопрофен' } }
+
+export const cabinetScenes: Scenes = {
+  scanner: { screen: 'Scanner' },
+  'scanner-refused': { screen: 'Scanner', refused: true },
+  'pack-batch': { screen: 'PackEntry', params: { code: { gtin: recalled.product.gtin } } },
+  'pack-errors': { screen: 'PackEntry', params: {}, steps: ['scan.entry.check'] },
+
+  'checks-empty': { chapter: 'guest', screen: 'RecentChecks' },
+  'check-approved': { chapter: 'guest', screen: 'CheckResult', check: approved },
+  'check-recalled': { screen: 'CheckResult', check: recalled },
+  'check-suspended': { screen: 'CheckResult', check: suspended },
+  'check-not-found': { screen: 'CheckResult', check: unknownBatch },
+  'check-expired': { screen: 'CheckResult', check: expired },
+  'check-letter': { screen: 'CheckResult', check: caution },
+  'check-two-medicines': { screen: 'CheckResult', check: twoProducts },
+  'check-loading': { screen: 'CheckResult', check: bottle, network: 'silent' },
+  'check-offline': { screen: 'CheckResult', check: bottle, network: 'offline' },
+  checks: { screen: 'RecentChecks' },
+
+  'cabinet-empty': { chapter: 'newcomer', screen: 'Cabinet' },
+  cabinet: { screen: 'Cabinet' },
+  'cabinet-none-expired': { screen: 'Cabinet', params: { filter: 'expired' } },
+  'cabinet-troubles': { chapter: 'troubles', screen: 'Cabinet', params: { query: 'A12' } },
+  'cabinet-long': { chapter: 'longNames', screen: 'Cabinet', params: { placeId: 'long' } },
+  item: { screen: 'ItemEdit', params: { itemId: 'syrup' } },
+  'item-errors': { screen: 'ItemEdit', steps: ['common.save'] },
+  'item-form': { screen: 'ItemEdit', steps: ['cabinet.item.form'] },
+  'item-delete': { screen: 'ItemEdit', params: { itemId: 'syrup' }, steps: ['cabinet.item.delete'] },
+  'item-recalled': { chapter: 'troubles', screen: 'ItemEdit', params: { itemId: 'heart' } },
+  'item-long': { chapter: 'longNames', screen: 'ItemEdit', params: { itemId: 'long' } },
+  places: { screen: 'Places' },
+  'places-add': { screen: 'Places', steps: ['cabinet.places.add'] },
+
+  'reference-empty': { chapter: 'guest', screen: 'Reference' },
+  'reference-loading': { chapter: 'guest', ...search, network: 'silent' },
+  'reference-error': { chapter: 'guest', ...search, network: 'failing' },
+  'reference-found': search,
+  'reference-nothing': { screen: 'Reference', params: { query: 'щщщщ' } },
+  'reference-offline': { ...search, network: 'offline' },
+  monograph: { screen: 'Monograph', params: { productId: approved.product.id } },
+  'monograph-missing': { screen: 'Monograph', params: { productId: twoProducts.product.id } },
+  'monograph-offline': { screen: 'Monograph', params: { productId: expired.product.id }, network: 'offline' },
+  reference: { screen: 'Reference' },
+}

@@ -1,0 +1,35 @@
+import type { Scenes } from '../scene'
+
+const askForCode = (address: string) => [{ type: address, into: 'account.email.label' }, 'account.getCode']
+
+export const frameScenes: Scenes = {
+  'first-run': { chapter: 'firstRun' },
+  'sign-in': { chapter: 'guest', screen: 'SignIn' },
+  'sign-in-offline': { chapter: 'guest', screen: 'SignIn', network: 'offline', steps: askForCode('new@example.com') },
+  'sign-in-code': { chapter: 'guest', screen: 'SignIn', steps: askForCode('new@example.com') },
+
+  'home-guest': { chapter: 'guest', screen: 'Home' },
+  home: { screen: 'Home' },
+  'home-create': { screen: 'Home', steps: ['home.create.title'] },
+  'home-search': { screen: 'Home', steps: [{ type: 'вел', into: 'home.search.label' }] },
+  'home-troubles': { chapter: 'troubles', screen: 'Home' },
+  'home-long': { chapter: 'longNames', screen: 'Home' },
+
+  more: { screen: 'More' },
+  settings: { screen: 'Settings' },
+  'settings-theme': { screen: 'Settings', steps: ['settings.theme'] },
+  'settings-city': { screen: 'Settings', steps: ['pharmacy.city.title'] },
+  'settings-delete': { screen: 'Settings', steps: ['settings.deleteAccount.title'] },
+  notifications: { screen: 'ReminderSettings' },
+  'notifications-refused': { screen: 'ReminderSettings', phoneSettings: { notifications: false, battery: false } },
+
+  sync: { screen: 'SyncStatus' },
+  'sync-offline': { screen: 'SyncStatus', network: 'offline', steps: ['sync.syncNow'] },
+  transfer: { screen: 'Transfer' },
+  'transfer-ready': { screen: 'Transfer', steps: ['transfer.export.start'] },
+
+  'people-empty': { chapter: 'newcomer', screen: 'People' },
+  people: { screen: 'People' },
+  'people-long': { chapter: 'longNames', screen: 'People' },
+  person: { screen: 'PersonEdit', params: { personId: 'mother' } },
+}

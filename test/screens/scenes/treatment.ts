@@ -1,0 +1,47 @@
+import { doseIdOf } from '@sklyanka/core'
+import { sampleDay } from '../../../dev/sample-data/packs'
+import type { Scenes } from '../scene'
+
+const newSchedule = { screen: 'ScheduleEditor', params: { itemId: 'painkiller' } }
+const photos = ['heart-front', 'heart-back'].map(id => ({ kind: 'prescriptions', recordId: 'heart', id }))
+
+export const treatmentScenes: Scenes = {
+  'today-guest': { chapter: 'guest', screen: 'Today' },
+  'today-empty': { chapter: 'newcomer', screen: 'Today' },
+  today: { screen: 'Today' },
+  'today-refused': { screen: 'Today', phoneSettings: { notifications: false } },
+  'today-dose': { screen: 'Today', steps: [/^13:00/] },
+  'today-confirm': { screen: 'Today', params: { confirmDoseIds: [doseIdOf('syrup', sampleDay(0), '13:00')] } },
+  'today-troubles': { chapter: 'troubles', screen: 'Today' },
+  'today-long': { chapter: 'longNames', screen: 'Today', steps: [/^Двоюродная/] },
+  'as-needed-choice': { screen: 'AsNeeded' },
+  'as-needed': { screen: 'AsNeeded', params: { itemId: 'painkiller' } },
+  'as-needed-long': { chapter: 'longNames', screen: 'AsNeeded', params: { itemId: 'long' } },
+
+  'schedules-empty': { chapter: 'newcomer', screen: 'Schedules' },
+  schedules: { screen: 'Schedules' },
+  'schedules-long': { chapter: 'longNames', screen: 'Schedules' },
+  schedule: { screen: 'ScheduleEditor', params: { scheduleId: 'sugar' } },
+  'schedule-errors': { screen: 'ScheduleEditor', steps: ['common.save'] },
+  'schedule-medicine': { screen: 'ScheduleEditor', steps: ['schedule.form.item'] },
+  'schedule-unfolded': {
+    ...newSchedule,
+    steps: ['days', 'patterns.weekdays', 'duration', 'lengths.days', 'more'].map(key => `schedule.form.${key}`),
+  },
+  'schedule-time': { ...newSchedule, steps: ['schedule.form.changeTime'] },
+
+  'history-empty': { chapter: 'newcomer', screen: 'History' },
+  history: { screen: 'History', steps: [/^Мама/, 'history.calendar.previous'] },
+  statistics: { screen: 'History', steps: ['history.views.statistics'] },
+  'statistics-long': { chapter: 'longNames', screen: 'History', steps: [/^Двоюродная/, 'history.views.statistics'] },
+  report: { screen: 'DoctorReport' },
+
+  'prescriptions-empty': { chapter: 'newcomer', screen: 'Prescriptions' },
+  prescriptions: { screen: 'Prescriptions' },
+  'prescriptions-long': { chapter: 'longNames', screen: 'Prescriptions' },
+  prescription: { screen: 'Prescription', params: { prescriptionId: 'heart' } },
+  'prescription-long': { chapter: 'longNames', screen: 'Prescription', params: { prescriptionId: 'long' } },
+  'prescription-edit': { screen: 'PrescriptionEdit', params: { prescriptionId: 'heart' } },
+  'prescription-errors': { screen: 'PrescriptionEdit', steps: ['common.save'] },
+  photo: { screen: 'PhotoViewer', params: { photos, index: 0 } },
+}
