@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   chart: { marginRight: -spacing.md, pointerEvents: 'none' },
   label: { width: LABEL_WIDTH, alignSelf: 'center' },
   value: { fontWeight: '500' },
-  tight: { fontSize: 10 },
+  tight: { fontSize: 10, letterSpacing: -0.7 },
 })
