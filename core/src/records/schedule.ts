@@ -33,6 +33,11 @@ export const scheduleSchema = z.object({
   doseByTime: byTimeOfDay(doseAmountSchema).optional(),
   /** For a time that was moved, the times it replaced. A dose taken at one of those is not asked for again that day. */
   formerTimes: byTimeOfDay(z.array(clockTimeSchema).max(MAX_FORMER_TIMES)).optional(),
+  /** Doses that stay at a former time, because their new time had passed when they were moved. */
+  keptTimes: z
+    .array(z.object({ day: daySchema, time: clockTimeSchema }))
+    .max(2 * MAX_TIMES_A_DAY)
+    .optional(),
   /** From each step's day on, its amount replaces the others. */
   steps: z
     .array(z.object({ from: daySchema, dose: doseAmountSchema }))
@@ -49,6 +54,8 @@ export const scheduleSchema = z.object({
   endTime: clockTimeSchema.optional(),
   /** No dose is computed before this instant: earlier ones are stored records. */
   effectiveFrom: instantSchema.optional(),
+  /** The zone of the phone that set `effectiveFrom`. */
+  effectiveZone: nameSchema.optional(),
   /** Such as "after food". */
   note: nameSchema.optional(),
   remind: z.boolean(),

@@ -102,6 +102,13 @@ const triggerIdsOf = (schedule: Schedule) => [
   ...(schedule.endDate ? [courseEndId(schedule.endDate)] : []),
 ]
 
+function endingWithKeptTimes(schedule: Schedule): Schedule {
+  const lastDay = schedule.keptTimes?.at(-1)?.day ?? schedule.startDate
+  return schedule.endDate && schedule.endDate <= lastDay
+    ? schedule
+    : { ...schedule, endDate: lastDay, endTime: undefined }
+}
+
 export interface FirstReminders {
   triggers: PlannedTrigger[]
   stopsAt: number
@@ -151,7 +158,9 @@ export function oneShotsAndRepeats(
     const repeatedTimes = new Map(repeated.map(({ id, times }) => [id, times]))
     const rest = schedules
       .map(schedule => ({ ...schedule, times: difference(schedule.times, repeatedTimes.get(schedule.id) ?? []) }))
-      .filter(({ times }) => times.length > 0)
+      .filter(({ times, keptTimes }) => times.length > 0 || keptTimes)
+      // With every time repeated, only the kept ones are left, and the search for more must end.
+      .map(schedule => (schedule.times.length > 0 ? schedule : endingWithKeptTimes(schedule)))
     const { triggers, stopsAt } = oneShotsOnly(rest, index, moment, slots - grown.length)
     latest = {
       triggers: [...repeatsFor(repeated, moment), ...courseEndsFor(repeated, moment.zone), ...triggers],

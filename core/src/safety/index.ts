@@ -1,4 +1,5 @@
 export * from './forecast'
 export * from './ingredients'
 export * from './overlap'
+export * from './spacing'
 export * from './spare-pack'

@@ -3,6 +3,7 @@ import { DAY_MS, dayAt, MINUTE_MS, type Moment, toInstant } from '../time'
 import { canChangeDose, type DoseDraft, doseOfSlot } from './answers'
 import { type CourseLength, lengthLeftOf, withCourseLength } from './course'
 import { formerTimesAfterEdit } from './former-times'
+import { dosesMovedBy } from './moved-doses'
 import type { ScheduleDraft } from './pattern'
 import { indexDoses, isAnswered, openSlotsFrom, placeOfDose } from './slots'
 import { isKeptAsDue } from './timeline'
@@ -10,7 +11,10 @@ import { isKeptAsDue } from './timeline'
 const LONGEST_KEPT_PAST_MS = 3660 * DAY_MS
 
 /** What a person chooses in the editor, apart from the length of the course. */
-export type SchedulePlan = Omit<ScheduleDraft, 'id' | 'state' | 'effectiveFrom' | 'formerTimes' | 'endDate' | 'endTime'>
+export type SchedulePlan = Omit<
+  ScheduleDraft,
+  'id' | 'state' | 'effectiveFrom' | 'effectiveZone' | 'formerTimes' | 'keptTimes' | 'endDate' | 'endTime'
+>
 
 export interface ScheduleContext {
   schedule: Schedule
@@ -26,12 +30,11 @@ export interface ScheduleChange {
   doses: DoseDraft[]
 }
 
-/** From this instant on, the schedule's unanswered doses exist only by computation. */
-export const computedSince = (schedule: ScheduleDraft, now: number): number =>
-  Math.max(
-    schedule.effectiveFrom ? Date.parse(schedule.effectiveFrom) : Date.parse(schedule.startDate) - DAY_MS,
-    now - LONGEST_KEPT_PAST_MS,
-  )
+/** In no zone does the schedule compute a dose before this instant. */
+export const computedSince = ({ effectiveFrom, startDate }: ScheduleDraft, now: number): number =>
+  Math.max(Date.parse(effectiveFrom ?? startDate) - DAY_MS, now - LONGEST_KEPT_PAST_MS)
+
+const takingEffect = ({ now, zone }: Moment) => ({ effectiveFrom: toInstant(now), effectiveZone: zone })
 
 /** The past doses that nobody answered, as records, so that no change to the schedule can rewrite them. */
 export function unansweredPastDoses({ schedule, item, doses }: ScheduleContext, { now, zone }: Moment): DoseDraft[] {
@@ -51,12 +54,7 @@ const startOfMinute = ({ now, zone }: Moment): Moment => ({ now: now - (now % MI
 
 export function startSchedule(id: string, plan: SchedulePlan, length: CourseLength, moment: Moment): ScheduleDraft {
   const start = startOfMinute(moment)
-  return withCourseLength(
-    { ...plan, id, state: 'active', effectiveFrom: toInstant(start.now) },
-    length,
-    new Map(),
-    start,
-  )
+  return withCourseLength({ ...plan, id, state: 'active', ...takingEffect(start) }, length, new Map(), start)
 }
 
 /** The schedule as an edit would leave it. With no `length`, the course keeps what it has left. */
@@ -76,11 +74,18 @@ export function editedSchedule(
     ...plan,
     id,
     state: state === 'paused' ? 'paused' : 'active',
-    effectiveFrom: toInstant(moment.now),
+    ...takingEffect(moment),
     formerTimes: formerTimesAfterEdit(context.schedule, plan.times, takenToday),
+    keptTimes: undefined,
   }
+  const endless = { ...edited, endDate: undefined }
+  const { overtaken, putOff } = dosesMovedBy(context.schedule, endless, context.doses, moment)
+  if (overtaken.length > 0) edited.keptTimes = overtaken.map(({ day, time }) => ({ day, time }))
+
   const index = indexDoses(context.doses, moment.zone)
-  return withCourseLength(edited, length ?? lengthLeftOf(context.schedule, index, moment), index, moment)
+  const left = lengthLeftOf(context.schedule, index, moment)
+  if (left.kind === 'doses') left.count += putOff.length
+  return withCourseLength(edited, length ?? left, index, moment)
 }
 
 export const editSchedule = (
@@ -95,8 +100,8 @@ export const editSchedule = (
 
 function stopSchedule(context: ScheduleContext, state: 'paused' | 'ended', moment: Moment): ScheduleChange {
   const { schedule } = context
-  const effectiveFrom = schedule.state === 'active' ? toInstant(moment.now) : schedule.effectiveFrom
-  return { schedule: { ...schedule, state, effectiveFrom }, doses: unansweredPastDoses(context, moment) }
+  const stopped = { ...schedule, state, ...(schedule.state === 'active' && takingEffect(moment)) }
+  return { schedule: stopped, doses: unansweredPastDoses(context, moment) }
 }
 
 export const pauseSchedule = (context: ScheduleContext, moment: Moment) => stopSchedule(context, 'paused', moment)
@@ -106,7 +111,7 @@ export const endSchedule = (context: ScheduleContext, moment: Moment) => stopSch
 export function resumeSchedule({ schedule, doses }: ScheduleContext, moment: Moment): ScheduleChange {
   if (schedule.state !== 'paused') return { schedule, doses: [] }
   const index = indexDoses(doses, moment.zone)
-  const resumed: ScheduleDraft = { ...schedule, state: 'active', effectiveFrom: toInstant(moment.now) }
+  const resumed: ScheduleDraft = { ...schedule, state: 'active', ...takingEffect(moment) }
   return { schedule: withCourseLength(resumed, lengthLeftOf(schedule, index, moment), index, moment), doses: [] }
 }
 
@@ -118,7 +123,7 @@ export function moveSchedule(context: ScheduleContext, itemId: string, moment: M
     dose => dose.scheduleId === schedule.id && !isAnswered(dose) && isKeptAsDue(dose) && canChangeDose(dose, moment),
   )
   return {
-    schedule: { ...schedule, itemId, ...(schedule.state === 'active' && { effectiveFrom: toInstant(moment.now) }) },
+    schedule: { ...schedule, itemId, ...(schedule.state === 'active' && takingEffect(moment)) },
     doses: [...past, ...waiting].map(dose => (canChangeDose(dose, moment) ? { ...dose, itemId } : dose)),
   }
 }

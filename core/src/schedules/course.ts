@@ -1,7 +1,7 @@
 import { fromThousandths, toThousandths } from '../amounts'
 import { addDays, type Day, type Moment } from '../time'
 import type { ScheduleDraft } from './pattern'
-import { type DoseIndex, type DoseSlot, openSlotsFrom } from './slots'
+import { type DoseIndex, type DoseSlot, effectiveFromIn, openSlotsFrom } from './slots'
 
 export const MAX_COURSE_DAYS = 730
 export const MAX_COURSE_DOSES = 6000
@@ -12,7 +12,7 @@ export type CourseLength =
 /** A paused schedule keeps the doses that it had left when it was paused. */
 function slotsLeft(schedule: ScheduleDraft, index: DoseIndex, { now, zone }: Moment) {
   if (schedule.state !== 'paused') return openSlotsFrom(schedule, index, now, zone)
-  const pausedAt = schedule.effectiveFrom && schedule.endTime ? Date.parse(schedule.effectiveFrom) : now
+  const pausedAt = schedule.effectiveFrom && schedule.endTime ? effectiveFromIn(schedule, zone) : now
   return openSlotsFrom({ ...schedule, state: 'active' }, index, pausedAt, zone)
 }
 

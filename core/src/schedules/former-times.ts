@@ -1,16 +1,52 @@
-import { difference, minBy } from 'es-toolkit'
+import { difference, minBy, range, sumBy } from 'es-toolkit'
 import { MAX_FORMER_TIMES, type Schedule } from '../records'
-import { type ClockTime, minutesOfDay } from '../time'
-import { type ScheduleDraft, sortedTimes } from './pattern'
+import { addDays, type ClockTime, minutesOfDay } from '../time'
+import { currentTimeOf, type DosePlace, type ScheduleDraft, sortedTimes } from './pattern'
+
+const DAY_MINUTES = 24 * 60
+const LONGEST_MOVE_OVER_MIDNIGHT_MINUTES = 4 * 60
+
+/** A daily 23:00 that becomes 00:30 is the same night's dose on the next date, and the reverse on the date before. */
+function daysMoved({ pattern }: ScheduleDraft, from: ClockTime, to: ClockTime): number {
+  const earlierBy = minutesOfDay(from) - minutesOfDay(to)
+  const crossesMidnight = DAY_MINUTES - Math.abs(earlierBy) <= LONGEST_MOVE_OVER_MIDNIGHT_MINUTES
+  return pattern === 'daily' && crossesMidnight ? Math.sign(earlierBy) : 0
+}
+
+const minutesMoved = (schedule: ScheduleDraft, from: ClockTime, to: ClockTime) =>
+  Math.abs(minutesOfDay(to) - minutesOfDay(from) + daysMoved(schedule, from, to) * DAY_MINUTES)
+
+export function placeMovedTo(schedule: ScheduleDraft, place: DosePlace, time: ClockTime): DosePlace {
+  const days = daysMoved(schedule, place.time, time)
+  return { day: days === 0 ? place.day : addDays(place.day, days), time }
+}
+
+/** Where the same dose stood before its time was moved, or stands since. */
+export function otherPlacesOf(schedule: ScheduleDraft, place: DosePlace): DosePlace[] {
+  if (!schedule.formerTimes) return []
+  const current = currentTimeOf(schedule, place.time)
+  return [current, ...(schedule.formerTimes[current] ?? [])]
+    .filter(time => time !== place.time)
+    .map(time => placeMovedTo(schedule, place, time))
+}
 
 /** For each of `targets`, the nearest of `times` that no other has claimed; in order of time. */
-function nearestTo(targets: ClockTime[], times: ClockTime[]): ClockTime[] {
+function nearestTo(schedule: ScheduleDraft, targets: ClockTime[], times: ClockTime[]): ClockTime[] {
   const chosen: ClockTime[] = []
   for (const target of targets) {
-    const nearest = minBy(difference(times, chosen), time => Math.abs(minutesOfDay(time) - minutesOfDay(target)))
+    const nearest = minBy(difference(times, chosen), time => minutesMoved(schedule, target, time))
     if (nearest) chosen.push(nearest)
   }
   return chosen.sort()
+}
+
+/** Each new time with the old one that it replaces. They keep their order round the clock, and move least. */
+function pairTimes(schedule: ScheduleDraft, removed: ClockTime[], added: ClockTime[]): Map<ClockTime, ClockTime> {
+  const [replaced, replacing] = [nearestTo(schedule, added, removed), nearestTo(schedule, removed, added)]
+  const pairings = range(replaced.length).map(turn =>
+    replacing.map((time, position) => [time, replaced[(position + turn) % replaced.length]!] as const),
+  )
+  return new Map(minBy(pairings, pairs => sumBy(pairs, pair => minutesMoved(schedule, ...pair))))
 }
 
 /**
@@ -25,11 +61,10 @@ export function formerTimesAfterEdit(
   const history = before.formerTimes ?? {}
   const unclaimed = difference(takenToday, Object.values(history).flat())
   const removed = difference(sortedTimes([...before.times, ...unclaimed]), times)
-  const added = difference(sortedTimes(times), before.times)
-  const [replaced, replacing] = [nearestTo(added, removed), nearestTo(removed, added)]
+  const origins = pairTimes(before, removed, difference(sortedTimes(times), before.times))
 
   const entries = times.flatMap(time => {
-    const origin = replaced[replacing.indexOf(time)] ?? time
+    const origin = origins.get(time) ?? time
     const former = difference([origin, ...(history[origin] ?? [])], times).slice(0, MAX_FORMER_TIMES)
     return former.length > 0 ? [[time, former] as const] : []
   })

@@ -1,8 +1,15 @@
+import { findKey } from 'es-toolkit'
 import type { Schedule } from '../records'
 import { type ClockTime, type Day, daysBetween, weekdayOf } from '../time'
 
 /** A schedule before the store has stamped it. */
 export type ScheduleDraft = Omit<Schedule, 'updatedAt'>
+
+/** Where a dose stands in the calendar. */
+export interface DosePlace {
+  day: Day
+  time: ClockTime
+}
 
 export type SchedulePhase = 'running' | 'paused' | 'finished'
 
@@ -29,8 +36,12 @@ export function isDoseDay(schedule: ScheduleDraft, day: Day): boolean {
   }
 }
 
+/** The time that a former one was moved to. Any other time is its own. */
+export const currentTimeOf = ({ formerTimes = {} }: ScheduleDraft, time: ClockTime): ClockTime =>
+  findKey(formerTimes, former => former.includes(time)) ?? time
+
 export function doseAmountOn(schedule: ScheduleDraft, day: Day, time: ClockTime): number {
-  let current = { from: '', dose: schedule.doseByTime?.[time] ?? schedule.dose }
+  let current = { from: '', dose: schedule.doseByTime?.[currentTimeOf(schedule, time)] ?? schedule.dose }
   for (const step of schedule.steps ?? []) {
     if (step.from <= day && step.from >= current.from) current = step
   }
@@ -42,7 +53,7 @@ export const sortedTimes = (times: readonly ClockTime[]): ClockTime[] => [...new
 /** The day's times by the calendar alone, whatever the zone, the schedule's state or its last edit. */
 export function doseTimesOn(schedule: ScheduleDraft, day: Day): ClockTime[] {
   if (!isDoseDay(schedule, day)) return []
-  const { endDate, endTime } = schedule
-  const times = sortedTimes(schedule.times)
+  const { endDate, endTime, keptTimes = [] } = schedule
+  const times = sortedTimes(schedule.times.concat(keptTimes.flatMap(kept => (kept.day === day ? kept.time : []))))
   return day === endDate && endTime ? times.filter(time => time <= endTime) : times
 }

@@ -1,25 +1,33 @@
 import type { Dose } from '../records'
-import { addDays, type ClockTime, clockTimeAt, type Day, dayAt, instantOf, laterDay } from '../time'
+import { addDays, clockTimeAt, type Day, dayAt, instantOf, laterDay } from '../time'
+import { offsetAt } from '../time/offset'
 import { doseIdOf, readDoseId } from './dose-id'
-import { doseAmountOn, doseTimesOn, type ScheduleDraft } from './pattern'
+import { otherPlacesOf } from './former-times'
+import { doseAmountOn, type DosePlace, doseTimesOn, type ScheduleDraft } from './pattern'
 
 const LAST_SUPPORTED_DAY = '2199-12-31'
 
 /** A dose that a schedule asks for. It is computed, and becomes a stored `Dose` only when it has an outcome. */
-export interface DoseSlot {
+export interface DoseSlot extends DosePlace {
   id: string
   scheduleId: string
-  day: Day
-  time: ClockTime
   /** When it is due, in milliseconds since the epoch. */
   at: number
   amount: number
 }
 
+/** East of where a schedule was changed, the doses that were then still ahead fall before the change. They still count. */
+export function effectiveFromIn({ effectiveFrom, effectiveZone }: ScheduleDraft, zone: string): number {
+  if (!effectiveFrom) return -Infinity
+  const from = Date.parse(effectiveFrom)
+  if (!effectiveZone || effectiveZone === zone) return from
+  return from - Math.max(0, offsetAt(from, zone) - offsetAt(from, effectiveZone))
+}
+
 /** In order of time. A paused or ended schedule has none, nor has any schedule before its `effectiveFrom`. */
 export function slotsOn(schedule: ScheduleDraft, day: Day, zone: string): DoseSlot[] {
   if (schedule.state !== 'active') return []
-  const from = schedule.effectiveFrom ? Date.parse(schedule.effectiveFrom) : -Infinity
+  const from = effectiveFromIn(schedule, zone)
   return doseTimesOn(schedule, day)
     .map(time => ({
       id: doseIdOf(schedule.id, day, time),
@@ -36,7 +44,7 @@ export function slotsOn(schedule: ScheduleDraft, day: Day, zone: string): DoseSl
 /** Every slot due at `from` or later, lazily: a schedule without an end goes on for as long as it is read. */
 export function* slotsFrom(schedule: ScheduleDraft, from: number, zone: string): Generator<DoseSlot, undefined> {
   if (schedule.state !== 'active' || (schedule.pattern === 'weekdays' && !schedule.weekdays?.length)) return
-  const start = Math.max(from, Date.parse(schedule.effectiveFrom ?? '1900-01-01'))
+  const start = Math.max(from, effectiveFromIn(schedule, zone))
   const lastDay = schedule.endDate ?? LAST_SUPPORTED_DAY
   // A clock change can push a late dose of the day before past midnight.
   const firstDay = laterDay(schedule.startDate, addDays(dayAt(start, zone), -1))
@@ -46,7 +54,7 @@ export function* slotsFrom(schedule: ScheduleDraft, from: number, zone: string):
 }
 
 /** Where a stored dose stands in the calendar. A scheduled one stays there when the phone changes zone. */
-export function placeOfDose(dose: Pick<Dose, 'id' | 'dueAt'>, zone: string): { day: Day; time: ClockTime } {
+export function placeOfDose(dose: Pick<Dose, 'id' | 'dueAt'>, zone: string): DosePlace {
   const place = readDoseId(dose.id)
   if (place) return place
   const dueAt = Date.parse(dose.dueAt)
@@ -76,15 +84,12 @@ export function indexDoses(doses: Iterable<Dose>, zone: string): DoseIndex {
   return index
 }
 
-/** True when the slot's time was moved after that day's dose had been taken at the old time. */
-export const isTakenAtFormerTime = (schedule: ScheduleDraft, slot: DoseSlot, index: DoseIndex): boolean =>
-  schedule.formerTimes?.[slot.time]?.some(
-    time => index.get(doseIdOf(schedule.id, slot.day, time))?.status === 'taken',
-  ) ?? false
+const isTakenAtOtherTime = (schedule: ScheduleDraft, slot: DoseSlot, index: DoseIndex): boolean =>
+  otherPlacesOf(schedule, slot).some(({ day, time }) => index.get(doseIdOf(schedule.id, day, time))?.status === 'taken')
 
 /** True while the person has still to take or skip this slot. */
 export const isSlotOpen = (schedule: ScheduleDraft, slot: DoseSlot, index: DoseIndex): boolean =>
-  !isAnswered(index.get(slot.id)) && !isTakenAtFormerTime(schedule, slot, index)
+  !isAnswered(index.get(slot.id)) && !isTakenAtOtherTime(schedule, slot, index)
 
 /** The slots from `from` on that still need an answer: what reminders, courses and forecasts count. */
 export function* openSlotsFrom(

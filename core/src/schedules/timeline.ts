@@ -1,6 +1,6 @@
 import { memoize, sortBy } from 'es-toolkit'
 import type { CabinetItem, Dose, Schedule } from '../records'
-import { addDays, type ClockTime, type Day, dayAt, daysBetween, earlierDay, type Moment, toInstant } from '../time'
+import { addDays, type Day, dayAt, daysBetween, earlierDay, type Moment, toInstant } from '../time'
 import {
   canChangeDose,
   DOSE_CHANGE_WINDOW_MS,
@@ -10,6 +10,8 @@ import {
   MISSED_AFTER_MS,
 } from './answers'
 import { doseIdOf, readDoseId } from './dose-id'
+import { otherPlacesOf } from './former-times'
+import type { DosePlace } from './pattern'
 import { type DoseIndex, indexDoses, isAnswered, isSlotOpen, placeOfDose, slotsOn } from './slots'
 
 /** A dose due late on one day, corrected at the end of its window, can still be undone three days on. */
@@ -23,9 +25,7 @@ export interface DoseSources {
 }
 
 /** A dose at its place in the calendar, with its status as of now. */
-export interface TimelineEntry {
-  day: Day
-  time: ClockTime
+export interface TimelineEntry extends DosePlace {
   dose: DoseDraft
 }
 
@@ -33,20 +33,18 @@ export interface TimelineEntry {
 export const isKeptAsDue = (dose: Dose): boolean =>
   !dose.actedAt || dose.actedAt >= dose.dueAt || Boolean(dose.keptAsDue)
 
-/** True for an unanswered dose whose time was then moved, and that was taken at the other time. */
-function isTakenAtMovedTime(
-  dose: Dose,
-  { day, time }: Omit<TimelineEntry, 'dose'>,
-  schedule: Schedule | undefined,
-  index: DoseIndex,
-) {
-  const lineages = Object.entries(schedule?.formerTimes ?? {}).map(([current, former]) => [current, ...former])
-  return lineages
-    .find(times => times.includes(time))
-    ?.some(other => {
-      const sibling = schedule && index.get(doseIdOf(schedule.id, day, other))
-      return sibling?.status === 'taken' && sibling.updatedAt > dose.updatedAt
-    })
+/**
+ * True for an unanswered dose whose time was then moved, once it is taken at the other time. One that was still pending
+ * gives way to the later time at once, or it would be asked for twice.
+ */
+function hasGivenWay(dose: Dose, place: DosePlace, schedule: Schedule, index: DoseIndex, zone: string) {
+  return otherPlacesOf(schedule, place).some(({ day, time }) => {
+    const other = index.get(doseIdOf(schedule.id, day, time))
+    if (other?.status === 'taken') return other.updatedAt > dose.updatedAt
+    if (dose.status !== 'pending' || day + time < place.day + place.time) return false
+    const isStored = other && (isAnswered(other) || isKeptAsDue(other))
+    return isStored || slotsOn(schedule, day, zone).some(slot => slot.time === time)
+  })
 }
 
 /** Computed slots merged with stored doses, for the days from `firstDay` to `lastDay` inclusive, in order of time. */
@@ -69,11 +67,11 @@ export function timelineBetween(
   for (const [slotId, record] of stored) {
     const place = placeOfDose(record, zone)
     if (place.day < firstDay || place.day > lastDay) continue
-    const isStillOwed = () =>
-      record.scheduleId &&
-      isKeptAsDue(record) &&
-      !isTakenAtMovedTime(record, place, scheduleOf(record.scheduleId), stored)
-    if (!isAnswered(record) && !isStillOwed()) continue
+    if (!isAnswered(record)) {
+      if (!record.scheduleId || !isKeptAsDue(record)) continue
+      const schedule = scheduleOf(record.scheduleId)
+      if (schedule && hasGivenWay(record, place, schedule, stored, zone)) continue
+    }
     const { updatedAt, ...dose } = record
     entries.set(slotId, { ...place, dose: { ...dose, status: doseStatusAt(dose, now) } })
   }
