@@ -124,3 +124,19 @@ test('an edit does not ask again for a dose already taken, and deletion keeps th
   await expect(taken).toContainText(/1\stablet.*Taken/)
   await expect(missed).toContainText(/1\stablet.*Missed/)
 })
+
+test('an evening dose moved to the morning stays for tonight, and the short gap is told', async ({ phone, page }) => {
+  await openToday(phone, { at: '07 12:00', schedules: [{ times: ['22:00'] }] })
+  await editFromToday(phone, 'today at 22:00')
+  await pickOnWheels(phone, 'Change time 22:00', '06:00')
+  await pressButton(phone, 'Save')
+  const question = page.getByRole('alertdialog')
+  await expect(question).toContainText(/one dose stays today at 22:00.*the next tomorrow at 06:00/s)
+  await question.getByRole('button', { name: 'Save' }).click()
+
+  await doseCard(phone, 'today at 22:00').waitFor()
+  await phone.setTime(inJanuary('07 22:00'))
+  await doseCard(phone, 'today at 22:00').take()
+  await page.getByRole('radio', { name: 'Friday, 8 January' }).click()
+  await expect(doseCard(phone, 'tomorrow at 06:00')).toContainText('the previous dose was taken today at 22:00')
+})

@@ -60,8 +60,8 @@ export function recentRounds(sources: DoseSources, moment: Moment): DoseRound[] 
   const today = dayAt(moment.now, moment.zone)
   const reminding = new Set(sources.schedules.filter(isReminding).map(({ id }) => id))
   const open = timelineBetween(sources, addDays(today, -DAYS_BACK), today, moment).flatMap(({ day, time, dose }) => {
-    const { scheduleId, amount } = dose
-    return scheduleId && reminding.has(scheduleId) && !isAnswered(dose) ? { day, time, scheduleId, amount } : []
+    const { scheduleId } = dose
+    return scheduleId && reminding.has(scheduleId) && !isAnswered(dose) ? { ...dose, day, time, scheduleId } : []
   })
   return Object.values(groupBy(open, ({ day, time }) => day + time)).map(doses => {
     const { day, time } = doses[0]!

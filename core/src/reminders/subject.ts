@@ -1,6 +1,14 @@
 import { z } from 'zod'
-import { canChangeDose, type DoseDraft, type DoseSources, isAnswered, timelineOn } from '../schedules'
-import { type ClockTime, clockTimeSchema, type Day, daySchema, type Moment } from '../time'
+import {
+  canChangeDose,
+  type DoseSources,
+  isAnswered,
+  isSamePlace,
+  otherPlacesOf,
+  timelineBetween,
+  type TimelineEntry,
+} from '../schedules'
+import { addDays, type ClockTime, clockTimeSchema, type Day, daySchema, type Moment } from '../time'
 import { repeatDeliveryDay } from './repeats'
 import type { DoseReminder, DoseRound } from './triggers'
 
@@ -13,6 +21,7 @@ const subjectSchema = z.object({
   weekday: z.int().min(1).max(7).optional(),
   time: clockTimeSchema,
   scheduleIds: z.array(z.string()),
+  snoozedUntil: z.number().optional(),
 })
 
 export interface ReminderSubject {
@@ -20,9 +29,10 @@ export interface ReminderSubject {
   day: Day
   time: ClockTime
   scheduleIds: string[]
+  snoozedUntil?: number
 }
 
-export const writeReminderSubject = ({ kind, day, weekday, time, doses }: DoseReminder): string =>
+export const writeReminderSubject = ({ kind, day, weekday, time, doses, at }: DoseReminder): string =>
   JSON.stringify({
     format: 1,
     kind,
@@ -30,21 +40,28 @@ export const writeReminderSubject = ({ kind, day, weekday, time, doses }: DoseRe
     weekday,
     time,
     scheduleIds: doses.map(({ scheduleId }) => scheduleId),
+    snoozedUntil: kind === 'snooze' ? at : undefined,
   } satisfies z.infer<typeof subjectSchema>)
 
 /** Undefined for a notification that is not about doses. A repeat is about the day of its latest delivery. */
 export function readReminderSubject(text: string | undefined, moment: Moment): ReminderSubject | undefined {
   const written = text ? subjectSchema.safeParse(JSON.parse(text)).data : undefined
   if (!written) return undefined
-  const { kind, day, weekday, time, scheduleIds } = written
-  return { kind, day: day ?? repeatDeliveryDay(time, weekday, moment, -1), time, scheduleIds }
+  const { kind, day, weekday, time, scheduleIds, snoozedUntil } = written
+  return { kind, day: day ?? repeatDeliveryDay(time, weekday, moment, -1), time, scheduleIds, snoozedUntil }
 }
 
-/** The doses that a press on this reminder answers. */
-export const unansweredDosesOf = (subject: ReminderSubject, sources: DoseSources, moment: Moment): DoseDraft[] =>
-  timelineOn(sources, subject.day, moment)
-    .filter(({ time, dose }) => time === subject.time && subject.scheduleIds.includes(dose.scheduleId ?? ''))
-    .flatMap(({ dose }) => (!isAnswered(dose) && canChangeDose(dose, moment) ? dose : []))
+/** The doses that a press on this reminder answers. Another phone may have moved their time since it was armed. */
+export function unansweredDosesOf(subject: ReminderSubject, sources: DoseSources, moment: Moment): TimelineEntry[] {
+  const around = timelineBetween(sources, addDays(subject.day, -1), addDays(subject.day, 1), moment)
+  const waiting = around.filter(({ dose }) => !isAnswered(dose) && canChangeDose(dose, moment))
+  return subject.scheduleIds.flatMap(scheduleId => {
+    const schedule = sources.schedules.find(({ id }) => id === scheduleId)
+    return [subject, ...(schedule ? otherPlacesOf(schedule, subject) : [])]
+      .flatMap(place => waiting.filter(entry => entry.dose.scheduleId === scheduleId && isSamePlace(entry, place)))
+      .slice(0, 1)
+  })
+}
 
 /** The part of `rounds` that a reminder is about. Undefined when it has nothing left to remind of. */
 export function roundOf({ day, time, scheduleIds }: ReminderSubject, rounds: readonly DoseRound[]) {

@@ -34,11 +34,11 @@ export function tidyReminders(
   const kept: ArmedReminder[] = []
 
   for (const reminder of newestFirst) {
-    const { id, kind, day, time, shownAt } = reminder
+    const { id, kind, day, time, shownAt, snoozedUntil } = reminder
     const dueAt = instantOf(day, time, moment.zone)
     const open = roundOf(reminder, recent)?.doses ?? []
-    const isLate = kind !== 'snooze' && (shownAt ?? moment.now) - dueAt >= MISSED_AFTER_MS
-    if (isLate && open.length > 0 && kind === 'first') tidying.someCameLate = true
+    const isLate = (shownAt ?? moment.now) - (snoozedUntil ?? dueAt) >= MISSED_AFTER_MS
+    if (isLate && open.length > 0 && (kind === 'first' || kind === 'snooze')) tidying.someCameLate = true
     if (shownAt === undefined) continue
 
     const saidSince = kept.filter(newer => newer.day === day && newer.time === time).flatMap(newer => newer.scheduleIds)

@@ -4,6 +4,9 @@ export interface RemindedDose {
   scheduleId: string
   /** Absent from a repeat whose amount is going to change. */
   amount?: number
+  /** Given for a dose already due, which keeps them when its schedule or pack is edited. */
+  itemId?: string
+  unit?: string
 }
 
 /** The doses that share a day and a time. */

@@ -1,4 +1,5 @@
 export { useReminderHealth } from './model/health'
+export { secureReminders } from './model/reconcile'
 export { startReminders } from './model/start'
 export { PhoneSettingRows } from './ui/PhoneSettingRows'
 export { ReminderBanner } from './ui/ReminderBanner'

@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events'
 import type { Event } from '@notifee/react-native'
+import { mapValues } from 'es-toolkit'
 import type { FakePhone } from '../../fakes/notifee'
 
 const NOTIFEE_EVENT = 'app.notifee.notification-event'
@@ -38,6 +39,13 @@ export function startAppProcess(phone: FakePhone, screens: Screens) {
   const AppState = { currentState: 'background', addEventListener: addListener }
   const backgroundFetch = { configure: async () => 2, finish: (id: string) => turnsFinished.push(id) }
 
+  let callsLeft = Infinity
+  const notifee = mapValues(phone.native as Record<string, unknown>, member =>
+    typeof member === 'function'
+      ? (...args: unknown[]) => (callsLeft-- > 0 ? member(...args) : new Promise(() => {}))
+      : member,
+  )
+
   jest.resetModules()
   for (const [name, loaded] of lasting) jest.doMock(name, () => loaded)
   jest.doMock('react-native', () => ({
@@ -45,7 +53,7 @@ export function startAppProcess(phone: FakePhone, screens: Screens) {
     AppState,
     Platform: { ...reactNative.Platform, OS: phone.os },
     AppRegistry: { registerHeadlessTask: headlessTasks.set.bind(headlessTasks) },
-    NativeModules: { NotifeeApiModule: phone.native },
+    NativeModules: { NotifeeApiModule: notifee },
     TurboModuleRegistry: { getEnforcing: () => backgroundFetch },
     NativeEventEmitter: class {
       addListener = addListener
@@ -83,6 +91,8 @@ export function startAppProcess(phone: FakePhone, screens: Screens) {
   return {
     ...modules,
     turnsFinished,
+    /** No call to Notifee after this many reaches the phone, or returns. */
+    diesAfter: (calls: number) => void (callsLeft = calls),
     isOpen: () => AppState.currentState === 'active',
     setState(state: 'active' | 'background') {
       AppState.currentState = state

@@ -12,6 +12,7 @@ import {
   type ScheduleContext,
 } from '@sklyanka/core'
 import { briefName } from '@/entities/dose'
+import { secureReminders } from '@/features/reminders'
 import { currentMoment } from '@/shared/clock'
 import { t } from '@/shared/i18n'
 import { commitChanges, getRecord, getRecords, loadDoses, type RecordChange } from '@/shared/records'
@@ -53,8 +54,14 @@ export async function scheduleDeleteChanges(schedule: Schedule): Promise<RecordC
   return [...pastDoses, { kind: 'schedules', delete: schedule.id }]
 }
 
+/** A person who is told that a schedule is saved may close the app at once, so this also waits for its reminders. */
+export async function commitSchedule(changes: readonly RecordChange[]) {
+  await commitChanges(changes)
+  await secureReminders()
+}
+
 export const setPaused = async (schedule: Schedule, paused: boolean) =>
-  commitChanges(await changesBy(paused ? pauseSchedule : resumeSchedule, schedule))
+  commitSchedule(await changesBy(paused ? pauseSchedule : resumeSchedule, schedule))
 
 export async function moveSchedules(schedules: readonly Schedule[], itemId: string) {
   const rule: Rule = (context, moment) => moveSchedule(context, itemId, moment)

@@ -18,11 +18,12 @@ import { useForm, useWatch } from 'react-hook-form'
 import { askAboutOverlaps } from '@/features/warn-overlap'
 import { currentMoment, useToday } from '@/shared/clock'
 import { t } from '@/shared/i18n'
-import { commitChanges, getRecentDoses, getRecord, newId, type RecordChange, useRecord } from '@/shared/records'
+import { getRecentDoses, getRecord, newId, type RecordChange, useRecord } from '@/shared/records'
 import { showToast, trySaving, useDiscardGuard } from '@/shared/ui'
-import { changesBy } from './changes'
+import { changesBy, commitSchedule } from './changes'
 import { type ScheduleEntry, scheduleFormSchema } from './form-schema'
 import { formValuesOf } from './form-values'
+import { askAboutTiming } from './timing'
 
 const recentDoseIndex = () => indexDoses(getRecentDoses(), currentMoment().zone)
 
@@ -61,9 +62,10 @@ export function useScheduleEditor(stored: Schedule | undefined, firstItemId: str
     if (isItemBlocked) return refuse(t('schedule.errors.expired'))
     const draft = draftOf(entry)
     if (!nextSlotOf(draft, recentDoseIndex(), startOf(draft))) return refuse(t('schedule.errors.noDoses'))
+    if (!(await askAboutTiming(stored, draft, today))) return
     const acknowledgements = await askAboutOverlaps(draft, today)
     if (!acknowledgements) return
-    if (!(await trySaving(async () => commitChanges([...(await changesOf(entry)), ...acknowledgements])))) return
+    if (!(await trySaving(async () => commitSchedule([...(await changesOf(entry)), ...acknowledgements])))) return
     showToast(t('schedule.saved'))
     leave()
   }

@@ -1,9 +1,8 @@
 import { type Schedule, schedulePhaseOn } from '@sklyanka/core'
 import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
-import { commitChanges } from '@/shared/records'
 import { Button, confirm, showToast, Stack, trySaving } from '@/shared/ui'
-import { scheduleDeleteChanges, setPaused } from '../model/changes'
+import { commitSchedule, scheduleDeleteChanges, setPaused } from '../model/changes'
 
 interface ScheduleActionsProps {
   schedule: Schedule
@@ -23,7 +22,7 @@ export function ScheduleActions({ schedule, onDeleted }: ScheduleActionsProps) {
   const handleDelete = async () => {
     const question = { title: t('schedule.confirmDelete.title'), message: t('schedule.confirmDelete.message') }
     if (!(await confirm({ ...question, destructive: true }))) return
-    if (!(await trySaving(async () => commitChanges(await scheduleDeleteChanges(schedule))))) return
+    if (!(await trySaving(async () => commitSchedule(await scheduleDeleteChanges(schedule))))) return
     showToast(t('schedule.deleted'))
     onDeleted()
   }

@@ -1,4 +1,11 @@
-import { type Moment, readReminderSubject, type ReminderSubject, SNOOZE_MS, unansweredDosesOf } from '@sklyanka/core'
+import {
+  type Moment,
+  readReminderSubject,
+  type ReminderSubject,
+  SNOOZE_MS,
+  type TimelineEntry,
+  unansweredDosesOf,
+} from '@sklyanka/core'
 import { getDoseSources } from '@/entities/dose'
 import { takeDoses } from '@/features/take-dose'
 import { currentMoment } from '@/shared/clock'
@@ -8,12 +15,14 @@ import { navigate } from '@/shared/navigation'
 import { type NotificationEvent, notifier, type ReminderAction } from '@/shared/notifications'
 import { showToast } from '@/shared/ui'
 import { followDelivery } from './delivery'
-import { armSnooze, reconcileReminders } from './reconcile'
+import { armSnoozes, reconcileReminders } from './reconcile'
 import { sourcesReady } from './sources'
 import { useReminderStatus } from './status'
 
-async function snooze(subject: ReminderSubject, at: number) {
-  await armSnooze({ ...subject, at })
+async function snooze(entries: TimelineEntry[], at: number) {
+  await armSnoozes(
+    entries.map(({ day, time, dose }) => ({ kind: 'snooze', day, time, scheduleIds: [dose.scheduleId!], at })),
+  )
   if (!useReminderStatus.getState().failed) showToast(t('reminders.snoozed', { time: format.time(at) }))
 }
 
@@ -21,9 +30,10 @@ async function snooze(subject: ReminderSubject, at: number) {
 async function act(action: ReminderAction, subject: ReminderSubject, moment: Moment) {
   try {
     await sourcesReady()
-    const doseIds = unansweredDosesOf(subject, getDoseSources(), moment).map(({ id }) => id)
+    const entries = unansweredDosesOf(subject, getDoseSources(), moment)
+    const doseIds = entries.map(({ dose }) => dose.id)
     if (doseIds.length === 0) showToast(t('reminders.nothingWaiting'), { kind: 'info' })
-    else if (action === 'snooze') await snooze(subject, moment.now + SNOOZE_MS)
+    else if (action === 'snooze') await snooze(entries, moment.now + SNOOZE_MS)
     else if (doseIds.length === 1) await takeDoses(doseIds)
     else return doseIds
   } catch (error) {

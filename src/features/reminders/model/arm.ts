@@ -17,12 +17,22 @@ const isUpToDate = ({ when, content }: Composed, armed: PendingNotification | un
   armed.body === content.body &&
   Object.keys(content.data).every(key => armed.data[key] === content.data[key])
 
+interface Arming {
+  isOpen: boolean
+  isAllowed: boolean
+  /** Called if, before the end, the process can already be killed at no cost: a delivery will then do the rest. */
+  onSafe: () => void
+}
+
 /** Makes what the phone holds equal to `wanted`. One that fails does not keep the others from being armed. */
-export async function armOnly(wanted: readonly Composed[], pending: readonly PendingNotification[], isOpen: boolean) {
+export async function armOnly(
+  wanted: readonly Composed[],
+  pending: readonly PendingNotification[],
+  { isOpen, isAllowed, onSafe }: Arming,
+) {
   const wantedIds = new Set(wanted.map(({ id }) => id))
   for (const id of armedByThisProcess) if (!wantedIds.has(id)) armedByThisProcess.delete(id)
-  // Cancelling comes first: past its cap, iOS drops what was added earliest.
-  await notifier.cancel(...pending.flatMap(({ id }) => (wantedIds.has(id) ? [] : id)))
+  const unwantedIds = pending.flatMap(({ id }) => (wantedIds.has(id) ? [] : id))
 
   const armed = new Map(pending.map(notification => [notification.id, notification]))
   const isDoubted = (id: string, position: number) =>
@@ -30,15 +40,26 @@ export async function armOnly(wanted: readonly Composed[], pending: readonly Pen
   const lacking = wanted.filter((one, position) => isDoubted(one.id, position) || !isUpToDate(one, armed.get(one.id)))
 
   const failures: unknown[] = []
-  for (const batch of chunk(lacking, AT_ONCE)) {
-    await Promise.all(
-      batch.map(({ id, when, actions, content }) =>
-        notifier.schedule(id, when, actions, content).then(
-          () => armedByThisProcess.add(id),
-          (error: unknown) => failures.push(error),
-        ),
-      ),
+  const arm = ({ id, when, actions, content }: Composed) =>
+    notifier.schedule(id, when, actions, content).then(
+      () => armedByThisProcess.add(id),
+      (error: unknown) => failures.push(error),
     )
+
+  if (Platform.OS !== 'ios') {
+    // Cancelling hundreds takes a while, and the phone must not be left meanwhile with no alarm to wake the app.
+    const [soonest = [], ...rest] = chunk(lacking, AT_ONCE)
+    await Promise.all(soonest.map(arm))
+    await notifier.cancel(...unwantedIds)
+    onSafe()
+    for (const batch of rest) await Promise.all(batch.map(arm))
+  } else if (isAllowed) {
+    // Cancelling comes first: past its cap, iOS drops what was added earliest.
+    await notifier.cancel(...unwantedIds)
+    await Promise.all(lacking.map(arm))
+  } else {
+    // iOS refuses new requests. Those it holds ring again once allowed, even if the app is never opened.
+    await notifier.cancel(...unwantedIds, ...lacking.flatMap(({ id, actions }) => (actions.length > 0 ? id : [])))
   }
   if (failures.length > 0) throw failures[0]
 }

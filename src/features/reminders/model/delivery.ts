@@ -14,10 +14,8 @@ let deliveries = 0
 export async function followDelivery() {
   const moment = currentMoment()
   const { plannedInZone, failed } = useReminderStatus.getState()
-  deliveries += 1
-  if (isAppOpen() || failed || plannedInZone !== moment.zone || deliveries % DELIVERIES_PER_TOP_UP === 0) {
-    return reconcileReminders()
-  }
+  const isTopUpDue = deliveries++ % DELIVERIES_PER_TOP_UP === 0
+  if (isTopUpDue || isAppOpen() || failed || plannedInZone !== moment.zone) return reconcileReminders()
   const { withdrawn, someCameLate } = reviewShown(await notifier.shown(), [], moment)
   return someCameLate ? reconcileReminders() : notifier.dismiss(...withdrawn)
 }

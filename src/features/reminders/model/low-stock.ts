@@ -1,5 +1,6 @@
 import { type CabinetItem, stockCrossings } from '@sklyanka/core'
-import { difference, isEqual, Mutex } from 'es-toolkit'
+import { difference, isEqual } from 'es-toolkit'
+import { oneAtATime } from '@/shared/events'
 import { format, t } from '@/shared/i18n'
 import { type Notice, notifier, showNotice } from '@/shared/notifications'
 import { getRecords, getStock } from '@/shared/records'
@@ -9,7 +10,6 @@ import { sourcesReady } from './sources'
 import { asLines, medicineName } from './word-doses'
 
 const useSupply = createPersistedStore<{ enoughIds: string[] }>('supply', { enoughIds: [] }, { perUser: true })
-const looking = new Mutex()
 
 const noticeIdOf = (itemId: string) => `low-stock/${itemId}`
 
@@ -44,7 +44,4 @@ async function look() {
 }
 
 /** Sends one notice each time an item falls to its threshold, and takes it down if the item is refilled. */
-export async function watchStock() {
-  await looking.acquire()
-  await look().finally(() => looking.release())
-}
+export const watchStock = oneAtATime(look)

@@ -13,7 +13,7 @@ import {
 import { AppState, Platform } from 'react-native'
 import { getDoseSources } from '@/entities/dose'
 import { currentMoment } from '@/shared/clock'
-import { logFailure } from '@/shared/events'
+import { logFailure, oneAtATime } from '@/shared/events'
 import { t } from '@/shared/i18n'
 import {
   askNotificationPermission,
@@ -37,6 +37,7 @@ const FAILURE_NOTICE_ID = 'reminders-failed'
 
 const useLastOpened = createPersistedStore<{ day?: Day }>('last-opened', {})
 const newSnoozes: Snooze[] = []
+const awaitingSafety: (() => void)[] = []
 
 export const isAppOpen = () => AppState.currentState === 'active'
 
@@ -66,6 +67,7 @@ async function reconcile() {
   if (isOpen && useLastOpened.getState().day !== today) useLastOpened.setState({ day: today })
 
   const addedSnoozes = newSnoozes.length
+  const awaiting = awaitingSafety.splice(0)
   const soon = pending.filter(({ at }) => at <= moment.now + DAY_MS)
   const plan = planReminders(
     {
@@ -78,8 +80,6 @@ async function reconcile() {
     moment,
   )
   const compose = createComposer({ zone: moment.zone, exact: permission.exactAlarms, timed })
-  // iOS refuses a request until it is allowed. Android keeps it, and rings as soon as it may.
-  const wanted = permission.notifications || Platform.OS !== 'ios' ? plan.triggers.map(compose) : []
   const undelivered = plan.justDue
     .filter(due => pending.some(({ id }) => id === due.id) && !shown.some(({ id }) => id === due.id))
     .map(compose)
@@ -91,7 +91,11 @@ async function reconcile() {
 
   await notifier.dismiss(...withdrawn)
   for (const { id, actions, content } of undelivered) await notifier.show(id, actions, content).catch(logFailure)
-  await armOnly(wanted, pending, isOpen)
+  await armOnly(plan.triggers.map(compose), pending, {
+    isOpen,
+    isAllowed: permission.notifications,
+    onSafe: () => awaiting.forEach(resolve => resolve()),
+  })
   newSnoozes.splice(0, addedSnoozes)
   if (timed.some(({ at }) => at <= moment.now)) await forgetTimedNotices(moment.now)
   if (shown.some(({ id }) => id === FAILURE_NOTICE_ID)) await notifier.dismiss(FAILURE_NOTICE_ID)
@@ -107,30 +111,24 @@ async function tellOfFailure() {
   await tell('failed', FAILURE_NOTICE_ID)
 }
 
-let last: Promise<void> = Promise.resolve()
-let waiting: Promise<void> | undefined
-
-async function takeTurn() {
-  waiting = undefined
+/** Makes the armed reminders equal to the plan. It never rejects. */
+export const reconcileReminders = oneAtATime(async () => {
   try {
     await reconcile()
     useReminderStatus.setState({ failed: false })
   } catch (error) {
     logFailure(error)
     useReminderStatus.setState({ failed: true })
-    await tellOfFailure().catch(logFailure)
+    await tellOfFailure()
   }
-}
+})
 
-/** Makes the armed reminders equal to the plan. One run at a time; calls made during a run share the next one. */
-export function reconcileReminders(): Promise<void> {
-  waiting ??= last.then(takeTurn)
-  last = waiting
-  return waiting
-}
+/** Resolves once the reminders follow the records far enough that killing the app loses none. */
+export const secureReminders = () =>
+  Promise.race([new Promise<void>(resolve => awaitingSafety.push(resolve)), reconcileReminders()])
 
 /** Once armed, a snooze is kept by the phone's own list. */
-export function armSnooze(snooze: Snooze) {
-  newSnoozes.push(snooze)
+export function armSnoozes(snoozes: readonly Snooze[]) {
+  newSnoozes.push(...snoozes)
   return reconcileReminders()
 }

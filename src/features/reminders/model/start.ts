@@ -11,7 +11,7 @@ import {
   onPermissionAnswered,
   onTimedNoticesChange,
 } from '@/shared/notifications'
-import { onRecordsChange, syncNow } from '@/shared/records'
+import { onRecordsChange } from '@/shared/records'
 import { onLocalWipe, onUserChange } from '@/shared/session'
 import { answerNotification } from './answer'
 import { watchStock } from './low-stock'
@@ -28,10 +28,15 @@ async function clearNotifications() {
 
 export function startReminders() {
   let isStarting = true
-  const reconcileSoon = debounce(() => {
+  const afterDrawing = debounce(() => {
     isStarting = false
     void reconcileReminders()
   }, AFTER_DRAWING_MS)
+  // Timers stop while the app is out of sight, where a save or a sync can still end.
+  const reconcileSoon = () => {
+    afterDrawing()
+    if (AppState.currentState === 'background') afterDrawing.flush()
+  }
   const handleChange = () => void (isStarting ? reconcileSoon() : reconcileReminders())
 
   onRecordsChange(kinds => {
@@ -42,8 +47,7 @@ export function startReminders() {
   for (const onChange of [onUserChange, onVerdictsChange, onLanguageChange, onZoneChange, onPermissionAnswered]) {
     onChange(handleChange)
   }
-  // Timers stop once the app is out of sight.
-  AppState.addEventListener('change', state => (state === 'active' ? handleChange() : reconcileSoon.flush()))
+  AppState.addEventListener('change', state => (state === 'active' ? handleChange() : afterDrawing.flush()))
 
   onNotificationEvent(answerNotification)
   onTimedNoticesChange(reconcileReminders)
@@ -51,8 +55,7 @@ export function startReminders() {
 
   // Once at the start, as the network may use up the turn, and again for what a sync or a recall check has brought.
   onBackgroundTurn(reconcileReminders)
-  onBackgroundTurn(syncNow)
   afterBackgroundTurn(() => Promise.all([reconcileReminders(), watchStock()]))
 
-  reconcileSoon()
+  afterDrawing()
 }

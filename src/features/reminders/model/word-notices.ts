@@ -2,7 +2,7 @@ import type { PlannedNotice } from '@sklyanka/core'
 import { format, t } from '@/shared/i18n'
 import type { NoticeText, TimedNotice } from '@/shared/notifications'
 import { getRecord } from '@/shared/records'
-import { asLines, medicineName, scheduleName } from './word-doses'
+import { asLines, doseName, medicineName } from './word-doses'
 
 export function wordNotice(notice: PlannedNotice, timed: readonly TimedNotice[]): NoticeText {
   switch (notice.kind) {
@@ -11,7 +11,7 @@ export function wordNotice(notice: PlannedNotice, timed: readonly TimedNotice[])
     case 'courseEnd':
       return {
         title: t('reminders.courseEnd.title'),
-        body: `${asLines(notice.scheduleIds.map(scheduleName))}\n${t('reminders.courseEnd.body')}`,
+        body: `${asLines(notice.scheduleIds.map(scheduleId => doseName({ scheduleId })))}\n${t('reminders.courseEnd.body')}`,
         channel: 'doses',
         screen: 'Today',
       }

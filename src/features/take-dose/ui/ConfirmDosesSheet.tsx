@@ -9,6 +9,7 @@ import { useFormat, useT } from '@/shared/i18n'
 import { getRecord } from '@/shared/records'
 import { Button, Checkbox, Sheet, Stack, Text } from '@/shared/ui'
 import { takeDosesWithUndo } from '../model/feedback'
+import { CloseDoseWarning } from './CloseDoseWarning'
 
 interface ConfirmDosesSheetProps {
   doseIds: readonly string[]
@@ -49,6 +50,7 @@ export function ConfirmDosesSheet({ doseIds, onClose }: ConfirmDosesSheetProps) 
           value={ticked.includes(id)}
           onChange={() => setUnticked(xor(unticked, [id]))}
         />
+        <CloseDoseWarning dose={entry.dose} />
         {trouble === 'empty' && <FactLine icon='package-variant' tone='red' text={t('today.supply.out')} />}
         {trouble && trouble !== 'empty' && (
           <FactLine

@@ -8,6 +8,7 @@ import { useRecord } from '@/shared/records'
 import { makeStyles } from '@/shared/theme'
 import { Button, Card, Icon, IconButton, Row, Stack, Text, Touchable, trySaving, useLargeText } from '@/shared/ui'
 import { skipDoses, takeDoses, undoDoses } from '../model/answers'
+import { CloseDoseWarning } from './CloseDoseWarning'
 import { PackWarnings } from './PackWarnings'
 import { StockLine } from './StockLine'
 import { TimeCircle } from './TimeCircle'
@@ -82,6 +83,7 @@ function PlainDoseCard({ entry, today, isDue, canChange, remaining, onOpen }: Do
         )}
       </Row>
       {item && isOpen && <PackWarnings item={item} day={day} />}
+      {isOpen && <CloseDoseWarning dose={dose} />}
       <Row wrap gap='none' style={styles.foot}>
         <Row wrap style={styles.facts}>
           <PersonTag personId={dose.personId} />

@@ -8,6 +8,12 @@ export const safety = {
     acknowledge: 'I understand',
     saveAndAcknowledge: 'Save and don’t warn again',
   },
+  close: {
+    title: 'Two doses close together',
+    onSaving: 'One dose {{one}} and the next {{next}}: the gap is much shorter than usual.',
+    onDose: 'Sooner than usual: the previous dose was taken {{when}}.',
+    reminder: 'Sooner than usual: previous dose {{when}}',
+  },
   runsOut: 'Runs out {{day}}',
   expiresBeforeEnd: 'Expires {{day}}, before the course ends',
   expiresInUse: 'Expires {{day}}, before the pack is used up',

@@ -91,6 +91,11 @@ export const schedule = {
     blocked: 'An expired pack cannot be added to a new schedule. Choose another pack.',
   },
   summary: { title: 'Summary', next: 'Next dose', last: 'Last dose', total: 'Total', left: 'Still to take' },
+  kept: {
+    title: 'One dose keeps its old time',
+    message:
+      'The new time has passed today, so one dose stays {{when}}. If it is already taken or not needed, mark it on Today.',
+  },
   saved: 'Schedule saved',
   pause: 'Pause',
   resume: 'Resume',

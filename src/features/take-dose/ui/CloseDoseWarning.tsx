@@ -1,0 +1,23 @@
+import { type DoseDraft, lastIntakeOf } from '@sklyanka/core'
+import { wallClockOf, whenInWords } from '@/entities/dose'
+import { FactLine } from '@/entities/schedule'
+import { useToday } from '@/shared/clock'
+import { useT } from '@/shared/i18n'
+import { useRecentDoses, useRecord } from '@/shared/records'
+
+interface CloseDoseWarningProps {
+  dose: DoseDraft
+}
+
+/** Draws nothing unless a pending dose follows the last one much sooner than its schedule's doses do. */
+export function CloseDoseWarning({ dose }: CloseDoseWarningProps) {
+  const t = useT()
+  const today = useToday()
+  const doses = useRecentDoses()
+  const schedule = useRecord('schedules', dose.scheduleId)
+  const last = schedule && dose.status === 'pending' && lastIntakeOf(schedule, doses)
+  if (!last || Date.parse(dose.dueAt) > last.closeUntil) return null
+
+  const fact = t('safety.close.onDose', { when: whenInWords(wallClockOf(last.at), today) })
+  return <FactLine icon='history' tone='amber' text={`${fact} ${t('safety.askIfUnsure')}`} />
+}
