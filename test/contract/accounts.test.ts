@@ -5,7 +5,8 @@ import { describeContract } from './backends'
 const refusal = (status: number, code: string) => ({ status, body: { error: { code, message: expect.any(String) } } })
 
 describeContract('accounts', backend => {
-  const refresh = (refreshToken: string) => backend.guest.post('/auth/refresh', { refreshToken })
+  const refresh = (refreshToken: string, requestId?: string) =>
+    backend.guest.post('/auth/refresh', { refreshToken, requestId })
 
   it('signs in with the code that was sent, once', async () => {
     const address = `${randomUUID()}@example.com`
@@ -45,6 +46,14 @@ describeContract('accounts', backend => {
     backend.advanceClock(10 * MINUTE_MS)
     expect(await refresh(refreshToken)).toMatchObject(refusal(401, 'invalid_refresh_token'))
     expect((await renewed.get('/me')).status).toBe(401)
+  })
+
+  it('answers a refresh again hours later only under its own request id', async () => {
+    const { refreshToken } = await backend.signIn()
+    await refresh(refreshToken, 'lost')
+    backend.advanceClock(600 * MINUTE_MS)
+    expect((await refresh(refreshToken, 'lost')).status).toBe(200)
+    expect(await refresh(refreshToken, 'other')).toMatchObject(refusal(401, 'invalid_refresh_token'))
   })
 
   it("signs out one phone and leaves the user's other", async () => {
