@@ -1,11 +1,9 @@
 import { isJpegOrPng, MAX_PHOTO_SIDE } from '@sklyanka/core'
 import { once, Semaphore } from 'es-toolkit'
+import type { Metadata } from 'sharp'
 import { ApiError } from '../http'
 
 const MAX_SIDE = 12_000
-const MAX_MEGAPIXELS = 52
-/** A progressive JPEG or an interlaced PNG is decoded whole, not a few lines at a time. */
-const MAX_PROGRESSIVE_MEGAPIXELS = 13
 const JPEG_QUALITY = 85
 
 const decoders = new Semaphore(2)
@@ -16,6 +14,12 @@ const loadSharp = once(async () => {
   sharp.cache(false)
   return sharp
 })
+
+/** Progressive images are decoded whole, and transparent or 16-bit ones take several times the memory for each pixel. */
+function maxMegapixelsFor({ depth, isProgressive, hasAlpha }: Metadata) {
+  if (depth !== 'uchar') return 4
+  return isProgressive || hasAlpha ? 13 : 52
+}
 
 function refuseAsNoImage(): never {
   throw new ApiError(415, 'not_an_image', 'The file is not a whole JPEG or PNG image.')
@@ -28,8 +32,9 @@ export async function redrawPhoto(bytes: Buffer) {
   // Some phones' cameras write JPEGs that draw well with warnings. The pixels are limited below, with a clearer refusal.
   const image = (await loadSharp())(bytes, { failOn: 'error', limitInputPixels: false })
 
-  const { width, height, isProgressive } = await image.metadata().catch(refuseAsNoImage)
-  const megapixels = isProgressive ? MAX_PROGRESSIVE_MEGAPIXELS : MAX_MEGAPIXELS
+  const header = await image.metadata().catch(refuseAsNoImage)
+  const { width, height } = header
+  const megapixels = maxMegapixelsFor(header)
   if (width * height > megapixels * 1e6 || Math.max(width, height) > MAX_SIDE)
     throw new ApiError(413, 'too_large', `The image has over ${megapixels} megapixels or a side over ${MAX_SIDE}.`)
 
