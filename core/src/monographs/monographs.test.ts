@@ -70,6 +70,22 @@ describe('a product summary', () => {
         summaryMismatchOf({ ...read(VELORAN_SUMMARY), subjects: [subject] }, { ...VELORAN.tablets, ...change }),
       ).toBe(mismatch)
   })
+
+  it.each([
+    ['Велоран, 0,1%, капли назальные', '0,05%', 'капли назальные', 'presentation'],
+    ['Велоран, 250 мг/5 мл, сироп', '125 мг/5 мл', 'сироп', 'presentation'],
+    ['Велоран, 0,3%, капли ушные', '0,3%', 'капли глазные', 'presentation'],
+    ['Велоран, 200 мг, таблетки вагинальные', '200 мг', 'таблетки', 'presentation'],
+    ['Велоран, 200 мг, таблетки с пролонгированным\nвысвобождением', '200 мг', 'таблетки', 'presentation'],
+    ['Велоран, 400 мг, таблетки, покрытые пленочной\nоболочкой', '200 мг', 'таблетки', 'presentation'],
+    ['Велоран Плюс, 200 мг + 12,5 мг, таблетки', '200 мг', 'таблетки', 'medicine'],
+    ['Велоран Экспресс, 200 мг, таблетки', '200 мг', 'таблетки', 'name'],
+    ['Велоран, 0,3%, капли глазные и ушные', '3 мг/мл', 'капли глазные', undefined],
+    ['Велоран, 200 мг, 400 мг, таблетки', '0,4 г', 'таблетки', undefined],
+  ])('of "%s" is told from %s %s', (subject, strength, formName, mismatch) => {
+    const summary = read(`1. Наименование лекарственного препарата\n${subject}\n4.3. Противопоказания\nНет.`)
+    expect(summaryMismatchOf(summary, { ...VELORAN.tablets, strength, formName })).toBe(mismatch)
+  })
 })
 
 describe('the saved monographs', () => {

@@ -104,7 +104,8 @@ export function readProductSummary(text: string): ProductSummary | SummaryFault 
 
   const dated = /(?:документ|редакци|верси|пересмотр).*/i.exec(textUnder(''))?.[0] ?? ''
   return {
-    subjects: compact(textUnder('1').split('\n')),
+    // A line that begins with a small letter is the end of the one before.
+    subjects: compact(textUnder('1').replace(/\n+(?=\p{Ll})/gu, ' ').split('\n')),
     sections,
     revisedOn: readDay(DATE.exec(`${textUnder('10')}\n${dated}`)?.[0] ?? ''),
     missingSafetySections: SAFETY_SECTIONS.filter(number => !textUnder(number)),

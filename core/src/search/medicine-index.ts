@@ -1,12 +1,11 @@
-import { groupBy } from 'es-toolkit'
+import { groupBy, union } from 'es-toolkit'
 import type { Product } from '../products'
-import { splitIngredients } from '../safety/ingredients'
 import { Brand, byRenown } from './brand'
 import { fitterOf } from './details'
-import { presentationKeyOf } from './presentation'
 import { NameRanking } from './ranking'
 import type { MedicineList, SearchReply } from './schema'
-import { searchWordsOf } from './words'
+import { compositionKeyOf, substituteKeyOf } from './substitutes'
+import { nameKeyOf, searchWordsOf } from './words'
 
 const MEDICINES_FOUND = 20
 const PACKS_OF_BEST_MEDICINE = 10
@@ -14,20 +13,6 @@ const PACKS_OF_OTHER_MEDICINES = 3
 const MOST_ANALOGUES = 100
 const MOST_SUBSTITUTES = 200
 const MOST_PACKS = 2000
-/** Wordings that leave some of the ingredients unnamed, so two products that share one need not be alike. */
-const VAGUE_INGREDIENTS = /прочие|поливитамин|гомеопат|не присвоен|отсутствует|^нет$/i
-/** Biologicals and mixtures differ by more than the catalogue says: it lists two insulin mixes, 25% and 50%, alike. */
-const UNIQUE_TO_BRAND =
-  /инсулин|вакцин|токсин|иммуноглобулин|сыворотк|бактери|аллерген|фактор|интерферон|поэтин|маб$|питани|диализ|сложный/i
-
-const nameKeyOf = (text: string) => searchWordsOf(text).join('')
-
-/** The same for any order, salt or spelling of the same substances. Empty where they are unknown. */
-export const compositionKeyOf = (inn: string) =>
-  (VAGUE_INGREDIENTS.test(inn) ? [] : splitIngredients(inn))
-    .map(({ key }) => key)
-    .sort()
-    .join('+')
 
 const brandsOf = (products: Product[]) =>
   Object.entries(groupBy(products, ({ tradeName }) => nameKeyOf(tradeName)))
@@ -98,16 +83,11 @@ export class MedicineIndex {
     return listOf(brands.map(brand => ({ brand, packs: brand.packsFor(fitOf) })))
   }
 
-  /**
-   * Other packs with the same ingredients, strength and form. Here the salt counts too, and so does the ingredients'
-   * order, which the figures of the strength follow. Where either is unknown, only the same trade name will do.
-   */
+  /** Other packs with the same ingredients, strength and form. */
   substitutesOf(product: Product): MedicineList {
-    const alike = product.strength && !UNIQUE_TO_BRAND.test(product.inn) ? this.sharingComposition(product) : []
-    const keyOf = (pack: Product) => `${nameKeyOf(pack.inn)}|${presentationKeyOf(pack)}`
-    const key = keyOf(product)
-    const items = (alike.length > 0 ? alike : this.packsOf(product))
-      .filter(other => other.id !== product.id && other.form === product.form && keyOf(other) === key)
+    const key = substituteKeyOf(product)
+    const items = (key ? union(this.sharingComposition(product), this.packsOf(product)) : [])
+      .filter(other => other.id !== product.id && other.form === product.form && substituteKeyOf(other) === key)
       .slice(0, MOST_SUBSTITUTES)
     return { ...listOf(brandsOf(items).map(brand => ({ brand, packs: brand.packsFor() }))), items }
   }

@@ -20,6 +20,8 @@ export function searchWordsOf(text: string): string[] {
   )
 }
 
+export const nameKeyOf = (text: string) => searchWordsOf(text).join('')
+
 /** Spaces and hyphens are where people differ most: "Но-шпа", "но шпа", "ношпа". */
 export const spellingKeyOf = (words: readonly string[]) => words.join('').replace(/\./g, '')
 
