@@ -46,7 +46,7 @@ test('compares the preferences, and reserves at two pharmacies what can be had',
   await only24h.click()
   await choice(/Cheapest/).click()
 
-  await button(/Reserve for 300/).dblclick()
+  await button(/Confirm reservation · 300/).dblclick()
   await expect(button('Cancel order')).toHaveCount(2)
   expect(await pendingTotals()).toEqual([100, 200])
   await phone.go('Cart')
@@ -58,17 +58,17 @@ test('survives a restart with no connection, and never queues an order', async (
   await fillCart(phone, approved)
   await button('Increase: Packs of Велоран').click()
   await choice(/Nearest/).click()
-  await expect(button(/Reserve for 280/)).toBeVisible()
+  await expect(button(/Confirm reservation · 280/)).toBeVisible()
 
   await phone.goOffline()
   await phone.restart()
   await phone.go('Cart')
   await expect(groupOn(page, 'Packs of Велоран')).toContainText('2')
   await expect(text('Your cart is saved')).toBeVisible()
-  await expect(button(/Reserve/)).toBeHidden()
+  await expect(button(/Confirm reservation/)).toBeHidden()
 
   await phone.goOnline()
-  await expect(button(/Reserve for 280/)).toBeVisible()
+  await expect(button(/Confirm reservation · 280/)).toBeVisible()
   expect(await pendingTotals()).toEqual([])
 })
 
@@ -77,7 +77,7 @@ test('a changed price, then changed stock, shows the new basket before anything 
   page,
 }) => {
   const sheet = page.getByRole('dialog', { name: 'The basket has changed' })
-  const reserve = page.getByRole('button', { name: /Reserve for/ }).last()
+  const reserve = page.getByRole('button', { name: /Confirm reservation/ }).last()
   await fillCart(phone, approved, approved)
   await expect(reserve).toContainText('200')
 
@@ -98,7 +98,7 @@ test('a reservation whose reply was lost is not doubled, after a restart and an 
   const { button, text } = screenOf(page)
   await fillCart(phone, approved, approved)
   await page.route('**/api/orders', loseReply)
-  await button(/Reserve for 200/).click()
+  await button(/Confirm reservation · 200/).click()
   await expect(text('No answer from the server')).toBeVisible()
 
   // The first order holds the last cheap packs, so the second basket leads to another pharmacy.
@@ -106,7 +106,7 @@ test('a reservation whose reply was lost is not doubled, after a restart and an 
   await fillCart(phone, bottle)
   await expect(text('Your reservation may have gone through')).toBeVisible()
   await page.route('**/api/orders', route => (route.request().method() === 'POST' ? route.continue() : route.abort()))
-  await button(/Reserve for 441/).click()
+  await button(/Confirm reservation · 441/).click()
   await expect(text('Your earlier reservation had gone through')).toBeVisible()
   expect(await pendingTotals()).toEqual([200])
 
@@ -116,9 +116,24 @@ test('a reservation whose reply was lost is not doubled, after a restart and an 
   )
   await phone.go('Cart')
   await expect(button(/^Remove/)).toHaveAccessibleName('Remove: Бронхолея')
-  await button(/Reserve for 200/).click()
+  await button(/Confirm reservation · 200/).click()
   await expect(button('Cancel order')).toHaveCount(2)
   expect(await pendingTotals()).toEqual([200, 200])
+})
+
+test('a refused reservation is not announced as made by a cart further down the stack', async ({ phone, page }) => {
+  await fillCart(phone, approved)
+  await phone.go('Purchases')
+  await fillCart(phone, approved)
+  const reserve = screenOf(page).button(/Confirm reservation · 100/)
+  await expect(reserve).toBeVisible()
+
+  await chain.sendOffers(chain.ids.myasnitskaya, [selling(approved, 110)])
+  await reserve.click()
+  await expect(page.getByRole('dialog', { name: 'The basket has changed' })).toContainText(
+    /Велоран 200 мг, 20\stablets/,
+  )
+  expect(await page.getByText('Your reservation did go through').count()).toBe(0)
 })
 
 test('says what is at home and what is cheaper, and swaps only when asked', async ({ phone, page }) => {
@@ -134,11 +149,11 @@ test('says what is at home and what is cheaper, and swaps only when asked', asyn
   const sheet = page.getByRole('dialog')
   await expect(sheet).toHaveText(/Ask your doctor or pharmacist.*Велоран.*6\.03\s₽ per tablet.*Долнефен.*150\s₽/)
   await expect(sheet).not.toContainText('Гриппозель')
-  await expect(button(/Reserve for 361\.50/)).toBeAttached()
+  await expect(button(/Confirm reservation · 361\.50/)).toBeAttached()
 
   await button('Swap for 2 packs').click()
   await expect(button(/^Remove/)).toHaveAccessibleName('Remove: Долнефен')
   await button('Undo').click()
   await expect(button(/^Remove/)).toHaveAccessibleName('Remove: Велоран')
-  await expect(button(/Reserve for 361\.50/)).toBeVisible()
+  await expect(button(/Confirm reservation · 361\.50/)).toBeVisible()
 })

@@ -30,12 +30,12 @@ test('with the city set to Kazan there is no order button, even on a phone that 
   ]) {
     await open()
     await expect(text('Available in Moscow only')).toBeVisible()
-    await expect(button(/cart|reserve|order/i)).toHaveCount(0)
+    await expect(button(/cart|reserv|order/i)).toHaveCount(0)
   }
 
   await button('Change city').click()
   await choice(/Use my location/).click()
-  await expect(button(/Reserve for 100/)).toBeVisible()
+  await expect(button(/Confirm reservation · 100/)).toBeVisible()
 })
 
 test('a city found by location follows the phone, and a guest takes it into the account', async ({
@@ -83,7 +83,7 @@ test('a guest compares offers by price and distance, and the position stays on t
   await button(/Take from here/).click()
   await phone.signIn()
   await expect(choice(/Where I chose/)).toBeChecked()
-  await button(/Reserve for 120\.50/).click()
+  await button(/Confirm reservation · 120\.50/).click()
   await expect(text('Waiting for the pharmacy')).toBeVisible()
   expect(sent.filter(request => /55\.75\d\d|37\.59\d\d/.test(request))).toEqual([])
 })

@@ -53,7 +53,7 @@ test('a scheduled pack is recalled, replaced at a pharmacy, and its schedule goe
     await button('Replace it').click()
     await button('Moscow').click()
     await expect(text('Your pack at home is from a withdrawn batch')).toBeVisible()
-    await button(/Reserve for 100/).click()
+    await button(/Confirm reservation · 100/).click()
     const code = await pickupCodeOn(page).innerText()
     for (const order of await chain.orders('pending')) {
       await chain.prepare(order.id)

@@ -105,7 +105,11 @@ export function readProductSummary(text: string): ProductSummary | SummaryFault 
   const dated = /(?:документ|редакци|верси|пересмотр).*/i.exec(textUnder(''))?.[0] ?? ''
   return {
     // A line that begins with a small letter is the end of the one before.
-    subjects: compact(textUnder('1').replace(/\n+(?=\p{Ll})/gu, ' ').split('\n')),
+    subjects: compact(
+      textUnder('1')
+        .replace(/\n+(?=\p{Ll})/gu, ' ')
+        .split('\n'),
+    ),
     sections,
     revisedOn: readDay(DATE.exec(`${textUnder('10')}\n${dated}`)?.[0] ?? ''),
     missingSafetySections: SAFETY_SECTIONS.filter(number => !textUnder(number)),

@@ -5,7 +5,7 @@ import { getUser } from '@/shared/session'
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const [former] = useState(getUser)
-  // The screens underneath may hold the former account's records in their forms.
-  const handleSignedIn = () => (former && former.id !== getUser()?.id ? navigate('Home') : navigation.goBack())
+  // Only a renewed login goes back: the screens underneath may hold the former account's records in their forms.
+  const handleSignedIn = () => (former?.id === getUser()?.id ? navigation.goBack() : navigate('Home'))
   return <SignInForm onSignedIn={handleSignedIn} />
 }

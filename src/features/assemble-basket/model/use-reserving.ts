@@ -23,7 +23,8 @@ export function useReserving(onReserved: () => void) {
   useEffect(
     () =>
       useCart.subscribe((cart, before) => {
-        if (before.isInDoubt && cart.isInDoubt === false && !isBusy.current) showToast(t('orders.doubt.settled'))
+        const isSettled = before.isInDoubt && cart.isInDoubt === false && !cart.requestId
+        if (isSettled && !isBusy.current) showToast(t('orders.doubt.settled'))
       }),
     [],
   )

@@ -1,4 +1,5 @@
-import { groupByPresentation, type Product } from '@sklyanka/core'
+import { compositionKeyOf, groupByPresentation, type Product } from '@sklyanka/core'
+import { compact, uniqBy } from 'es-toolkit'
 import { useMemo, useState } from 'react'
 import { formIcons } from '@/entities/cabinet-item'
 import { useT } from '@/shared/i18n'
@@ -22,6 +23,8 @@ export function PackSheet({ product, onPick, onClose }: PackSheetProps) {
   const presentations = useMemo(() => groupByPresentation(data ?? []), [data])
   const [chosen, setChosen] = useState<(typeof presentations)[number]>()
   const packs = presentations.length === 1 ? presentations[0] : chosen
+  // One name's spray and lozenges can hold different substances.
+  const ingredientsVary = uniqBy(presentations, ([pack]) => compositionKeyOf(pack.inn)).length > 1
 
   function renderStep() {
     if (!data) return error ? <LoadFailure error={error} onRetry={refetch} /> : <LoadingState />
@@ -50,7 +53,7 @@ export function PackSheet({ product, onPick, onClose }: PackSheetProps) {
             key={group[0].id}
             icon={formIcons[group[0].form]}
             title={describePresentation(group[0])}
-            hint={describePacks(group)}
+            hint={compact([ingredientsVary && group[0].inn, describePacks(group)]).join(' · ')}
             onPress={() => (group.length === 1 ? onPick(group[0]) : setChosen(group))}
           />
         ))}

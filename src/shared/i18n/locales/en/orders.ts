@@ -94,7 +94,7 @@ export const orders = {
     nothing: 'Nothing available',
     needsOrigin: 'Tap to say where you are',
     payAtPickup: 'Pay at pickup',
-    reserve: 'Reserve for {{total}}',
+    reserve: 'Confirm reservation · {{total}}',
   },
   unavailable: {
     title: 'Unavailable',
