@@ -23,7 +23,7 @@ export function networkOf(request: Pick<Request, 'ip'>) {
 export const callerKeyOf = ({ access }: Route, caller: unknown, request: Request) =>
   access.limitKey?.(caller) ?? networkOf(request)
 
-export function checked(schema: z.ZodType, value: unknown) {
+export function checked<Value>(schema: z.ZodType<Value>, value: unknown) {
   const result = schema.safeParse(value)
   if (result.success) return result.data
   const problems = result.error.issues

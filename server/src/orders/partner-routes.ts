@@ -1,4 +1,4 @@
-import { instantSchema, ORDER_STATES, orderStepSchema, partnerOrderSchema } from '@sklyanka/core'
+import { instantSchema, ORDER_STATES, orderStateSchema, orderStepSchema, partnerOrderSchema } from '@sklyanka/core'
 import { and, desc, eq, gte, inArray, lt } from 'drizzle-orm'
 import { z } from 'zod'
 import { defineRoute } from '../http'
@@ -62,7 +62,8 @@ export const partnerOrderRoutes = [
     method: 'post',
     path: '/partner/orders/:id/state',
     summary: 'Confirm, reject, make ready or hand over an order. A repeat changes nothing',
-    body: orderStepSchema,
+    body: z.looseObject({ state: orderStateSchema }),
+    documentedBody: orderStepSchema,
     refusals: {
       403: '`wrong_pickup_code`',
       404: 'No such order of yours',

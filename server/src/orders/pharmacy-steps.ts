@@ -1,8 +1,9 @@
-import { DAY_MS, DEFAULT_ORDER_HOLD_MS, MAX_ORDER_HOLD_DAYS, type OrderStep } from '@sklyanka/core'
+import { DAY_MS, DEFAULT_ORDER_HOLD_MS, MAX_ORDER_HOLD_DAYS, orderStepSchema, type OrderStep } from '@sklyanka/core'
 import { and, eq } from 'drizzle-orm'
 import type { Context } from '../context'
 import type { Transaction } from '../database'
 import { ApiError, invalidRequest } from '../http'
+import { checked } from '../http/read-request'
 import { lockStock } from '../offers/stock'
 import { checkPickupCode, handOver } from './hand-over'
 import { requireStep, saveOrder } from './lifecycle'
@@ -32,14 +33,21 @@ async function lockForStep(tx: Transaction, partnerId: number, id: string) {
   return onlyOrder(await lockOrders(tx, isPartnersOrder(partnerId, id)))
 }
 
-export async function takePharmacyStep(context: Context, partnerId: number, id: string, step: OrderStep) {
+/** A repeat or a wrong step is answered as such, whatever else is sent with the state. */
+export async function takePharmacyStep(
+  context: Context,
+  partnerId: number,
+  id: string,
+  sent: Pick<OrderStep, 'state'>,
+) {
   const outcome = await context.db.transaction(async tx => {
     const { order, pharmacy } = await lockForStep(tx, partnerId, id)
     const now = context.now()
     const { state } = orderAsOf(order, now)
-    if (state === step.state) return { order, pharmacy }
-    requireStep('pharmacy', state, step.state)
+    if (state === sent.state) return { order, pharmacy }
+    requireStep('pharmacy', state, sent.state)
 
+    const step = checked(orderStepSchema, sent)
     const refusal = step.state === 'collected' && (await checkPickupCode(tx, order, step.pickupCode, now))
     if (refusal) return refusal
     const effects = await effectsOf(tx, order, step, now)

@@ -96,6 +96,15 @@ describe.each(ORDER_STATES)('an order that is %s', from => {
   })
 })
 
+it.each([
+  ['pending', 409],
+  ['ready', 400],
+  ['collected', 200],
+] as const)('answers a bare "collected" for an order that is %s with %d', async (state, status) => {
+  const { partner, order } = await orderThatIs(state)
+  expect((await partner.http.post(`/partner/orders/${order.id}/state`, { state: 'collected' })).status).toBe(status)
+})
+
 it("removes a deleted buyer's old orders at once, and the others a week after they ended", async () => {
   const [old, strangers] = [await orderThatIs('collected'), await orderThatIs('collected')]
   server.clock.advance(ORDER_OUTLIVES_BUYER_MS)
