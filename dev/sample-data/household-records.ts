@@ -61,7 +61,8 @@ export function householdRecords(moment: Moment) {
     .filter(({ dose }) => dose.status === 'missed')
     .flatMap(({ day: dueOn, time, dose }) => {
       const actedAt = toInstant(Date.parse(dose.dueAt) + random.between(0, 40) * MINUTE_MS)
-      if (dueOn >= day(-1) || random.chance(time < '12:00' ? 0.93 : 0.8)) return takenDose(dose, actedAt)
+      if (dueOn >= day(-1) || random.chance(time < '12:00' ? 0.96 : 0.88))
+        return takenDose(dose, actedAt, { takenAt: actedAt })
       return random.chance(0.3) ? skippedDose(dose, actedAt) : []
     })
   const asNeeded = [3, 4, 19].map(daysAgo =>

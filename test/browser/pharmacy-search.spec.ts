@@ -80,9 +80,9 @@ test('a guest compares offers by price and distance, and the position stays on t
   await expect(offers).toHaveText([/Тверская/])
 
   await offers.click()
-  await button(/Take from here/).click()
+  await button(/Pick up here/).click()
   await phone.signIn()
-  await expect(choice(/Where I chose/)).toBeChecked()
+  await expect(choice(/My choice/)).toBeChecked()
   await button(/Confirm reservation · 120\.50/).click()
   await expect(text('Waiting for the pharmacy')).toBeVisible()
   expect(sent.filter(request => /55\.75\d\d|37\.59\d\d/.test(request))).toEqual([])

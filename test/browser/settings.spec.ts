@@ -59,7 +59,7 @@ test('deleting the account clears the server and every phone', async ({ phone, s
 
   await phone.go('Settings')
   await page.getByRole('button', { name: /Delete account/ }).click()
-  await page.getByRole('button', { name: 'Delete for good' }).click()
+  await page.getByRole('button', { name: 'Delete permanently' }).click()
   await expect(page.getByText('Your account has been deleted')).toBeVisible()
 
   await secondPhone.returnToApp()

@@ -50,7 +50,7 @@ test('export, delete the account, sign up and import gives the same cabinet, sto
 
   await phone.go('Settings')
   await button(page, /^Delete account/).click()
-  await button(page, 'Delete for good').click()
+  await button(page, 'Delete permanently').click()
   await expect(page.getByText('Your account has been deleted')).toBeVisible()
   expect(await filesOn(phone)).toEqual([])
 

@@ -3,7 +3,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { useMemo } from 'react'
 import { navigationRef, resumeNavigation } from '@/shared/navigation'
 import { useTheme } from '@/shared/theme'
-import { UiHosts } from '@/shared/ui'
+import { Coverable, UiHosts } from '@/shared/ui'
 import { RootStack } from './RootStack'
 
 export function Navigation() {
@@ -26,7 +26,9 @@ export function Navigation() {
   return (
     <NavigationContainer ref={navigationRef} theme={theme} onReady={resumeNavigation}>
       <BottomSheetModalProvider>
-        <RootStack />
+        <Coverable>
+          <RootStack />
+        </Coverable>
       </BottomSheetModalProvider>
       <UiHosts />
     </NavigationContainer>

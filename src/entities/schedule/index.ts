@@ -1,7 +1,6 @@
 export * from './model/standings'
 export * from './model/supply'
 export * from './model/wording'
-export * from './ui/FactLine'
 export * from './ui/NoSchedules'
 export * from './ui/ScheduleCard'
 export * from './ui/SupplyOutlook'

@@ -5,7 +5,7 @@ import { ItemCard, useStandings } from '@/entities/cabinet-item'
 import { NoSchedules } from '@/entities/schedule'
 import { useT } from '@/shared/i18n'
 import { useRecentDoses } from '@/shared/records'
-import { EmptyState, ListScreen, SearchField } from '@/shared/ui'
+import { Disclaimer, EmptyState, ListScreen, SearchField } from '@/shared/ui'
 
 const SEARCH_FROM_ITEMS = 6
 
@@ -39,6 +39,7 @@ export function MedicineChooser({ onChoose }: MedicineChooserProps) {
       data={items.filter(item => matchesCabinetSearch(item, query))}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ItemCard item={item} onPress={() => onChoose(item.id)} />}
+      ListFooterComponent={items.length > 0 ? <Disclaimer /> : null}
       empty={
         items.length > 0 ? (
           <EmptyState

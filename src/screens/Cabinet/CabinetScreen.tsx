@@ -11,7 +11,7 @@ import { navigate, type ScreenProps } from '@/shared/navigation'
 import { ActionSheet, Disclaimer, FloatingButton, IconButton, ListScreen, useSheet } from '@/shared/ui'
 
 const headerRight = () => (
-  <IconButton icon='home-plus-outline' label={translate('cabinet.places.title')} onPress={() => navigate('Places')} />
+  <IconButton icon='home-city-outline' label={translate('cabinet.places.title')} onPress={() => navigate('Places')} />
 )
 
 export function CabinetScreen({ navigation, route: { params } }: ScreenProps<'Cabinet'>) {

@@ -65,7 +65,7 @@ export function CheckResultScreen({ navigation, route }: ScreenProps<'CheckResul
       {product && (
         <Button
           variant='outlined'
-          icon='book-open-variant'
+          icon='book-open-page-variant-outline'
           label={t('scan.result.reference')}
           onPress={() => navigation.navigate('Monograph', { productId: product.id })}
         />
@@ -73,7 +73,7 @@ export function CheckResultScreen({ navigation, route }: ScreenProps<'CheckResul
       {sameAtHome && (
         <AlertCard
           tone='blue'
-          icon='medical-bag'
+          icon='first-aid-kit'
           title={t('scan.result.atHome')}
           onPress={() => navigation.navigate('ItemEdit', { itemId: sameAtHome.id })}
         />

@@ -28,12 +28,12 @@ export function HomeScreen() {
         ) : (
           <>
             <RecallAlerts />
-            <ReadyOrderAlerts />
             <SyncNotice />
             <DisclaimerBanner />
             <ScanTile />
-            <CabinetAlerts />
             <HomeTiles />
+            <ReadyOrderAlerts />
+            <CabinetAlerts />
             <NothingExpiring />
             <RunningOutAlerts />
             <PlaceCards />

@@ -14,7 +14,7 @@ export function HomeTiles() {
   return (
     <Row wrap align='stretch' style={styles.grid}>
       <Tile
-        icon='medical-bag'
+        icon='first-aid-kit'
         tint='green'
         title={t('home.tiles.cabinet')}
         status={medicines ? t('home.tiles.medicines', { count: medicines }) : t('home.tiles.cabinetHint')}

@@ -19,7 +19,7 @@ export function ItemEditScreen({ navigation, route }: ScreenProps<'ItemEdit'>) {
     const action = { label: t('cabinet.item.openCabinet'), onPress: () => navigation.popTo('Cabinet') }
     return (
       <Screen>
-        <EmptyState icon='medical-bag' tone='grey' title={t('cabinet.item.gone')} action={action} />
+        <EmptyState icon='first-aid-kit' tone='grey' title={t('cabinet.item.gone')} action={action} />
       </Screen>
     )
   }

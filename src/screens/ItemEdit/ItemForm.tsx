@@ -88,7 +88,7 @@ export function ItemForm({ item, navigation, route }: ItemFormProps) {
         />
         {productId && (
           <MenuRow
-            icon='book-open-variant'
+            icon='book-open-page-variant-outline'
             title={t('scan.result.reference')}
             onPress={() => navigation.navigate('Monograph', { productId })}
           />

@@ -15,8 +15,8 @@ export const MENU = [
     section: 'medicines',
     entries: [
       entry('Reference', 'book-open-page-variant-outline'),
-      entry('RecentChecks', 'shield-check-outline'),
-      entry('Places', 'home-group'),
+      entry('RecentChecks', 'history'),
+      entry('Places', 'home-city-outline'),
     ],
   },
   {

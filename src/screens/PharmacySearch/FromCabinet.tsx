@@ -1,6 +1,6 @@
 import { itemName } from '@sklyanka/core'
 import { sortBy, uniqBy } from 'es-toolkit'
-import { describeMedicine, useStandings } from '@/entities/cabinet-item'
+import { describeMedicine, formIcons, useStandings } from '@/entities/cabinet-item'
 import { useT } from '@/shared/i18n'
 import { EmptyState, MenuRow, SectionTitle, Stack } from '@/shared/ui'
 
@@ -28,6 +28,7 @@ export function FromCabinet({ onPick }: FromCabinetProps) {
         .map(({ item, productId }) => (
           <MenuRow
             key={productId}
+            icon={formIcons[item.form ?? 'other']}
             title={itemName(item)}
             hint={describeMedicine(item)}
             onPress={() => onPick(productId)}

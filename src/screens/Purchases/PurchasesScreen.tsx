@@ -67,6 +67,7 @@ export function PurchasesScreen() {
         automaticallyAdjustKeyboardInsets
         top={
           <SearchField
+            icon={entry.isMatching ? 'magnify' : 'plus'}
             label={t('shopping.field')}
             value={entry.text}
             autoCapitalize='sentences'

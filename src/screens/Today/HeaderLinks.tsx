@@ -10,8 +10,8 @@ export function HeaderLinks() {
   const sheet = useSheet()
   return (
     <Row gap='xs' style={styles.links}>
-      <IconButton icon='history' label={t('more.History.title')} onPress={() => navigate('History')} />
-      <IconButton icon='calendar-edit-outline' label={t('schedule.title')} onPress={() => navigate('Schedules')} />
+      <IconButton icon='chart-box-outline' label={t('more.History.title')} onPress={() => navigate('History')} />
+      <IconButton icon='calendar-clock-outline' label={t('schedule.title')} onPress={() => navigate('Schedules')} />
       <IconButton icon='plus' tone='green' label={t('today.add')} onPress={sheet.open} />
       <ActionSheet
         title={t('common.add')}

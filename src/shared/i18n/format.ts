@@ -25,6 +25,13 @@ const time = (instant: Instant) => clockTimeAt(timeOf(instant), phoneTimeZone())
 const day = (value: Day, pattern = 'd MMMM yyyy') =>
   formatDate(new Date(`${value}T12:00:00`), pattern, { locale: dateLocales[currentLanguage()] })
 
+/** With a count, the word agrees with it. */
+function unitWord(unit: string, count?: number): string {
+  const code = unitCodeOf(unit)
+  if (!code) return unit
+  return count === undefined ? t(`measures.units.${code}`) : t(`measures.counted.${code}`, { count })
+}
+
 export const format = {
   number,
   day,
@@ -32,15 +39,8 @@ export const format = {
   dateTime: (instant: Instant, dayPattern = 'd MMMM') =>
     `${day(dayAt(timeOf(instant), phoneTimeZone()), dayPattern)}, ${time(instant)}`,
   form: (form: DosageForm): string => t(`measures.forms.${form}`),
-  unit(unit: string): string {
-    const code = unitCodeOf(unit)
-    return code ? t(`measures.units.${code}`) : unit
-  },
-  amount(count: number, unit = ''): string {
-    const code = unitCodeOf(unit)
-    const word = code ? t(`measures.counted.${code}`, { count }) : unit
-    return word ? number(count) + NO_BREAK_SPACE + word : number(count)
-  },
+  unit: unitWord,
+  amount: (count: number, unit = '') => (unit ? number(count) + NO_BREAK_SPACE + unitWord(unit, count) : number(count)),
   money: (roubles: number) =>
     `${Number.isInteger(roubles) ? number(roubles) : prices(currentLanguage()).format(roubles)}${NO_BREAK_SPACE}₽`,
 }
@@ -50,4 +50,9 @@ export type Format = typeof format
 export function useFormat(): Format {
   const language = useLanguage()
   return useMemo(() => ({ ...format, language }), [language])
+}
+
+export function shorten(text: string, length: number): string {
+  const letters = Array.from(text)
+  return letters.length > length ? `${letters.slice(0, length).join('').trimEnd()}…` : text
 }

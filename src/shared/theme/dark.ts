@@ -20,7 +20,7 @@ export const darkPalette: Palette = {
     green,
     blue,
     red: { text: '#FF8F87', fill: '#CF3434', tint: '#412323' },
-    amber: { text: '#FFB95C', fill: '#B35500', tint: '#3D2E19' },
+    amber: { text: '#FFB95C', fill: '#B85C00', tint: '#3D2E19' },
     grey: { text: '#BDBDBD', fill: '#707070', tint: '#353535' },
   },
   tints: {

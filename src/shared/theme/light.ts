@@ -14,7 +14,7 @@ export const lightPalette: Palette = {
     secondary: '#666666',
     brand: '#3A944E',
     onFill: '#FFFFFF',
-    shade: '#00000040',
+    shade: '#0000002E',
     clear: '#00000000',
     scrim: '#00000099',
     black: '#000000',
@@ -25,7 +25,7 @@ export const lightPalette: Palette = {
     green,
     blue,
     red: { text: '#C62828', fill: '#C62828', tint: '#FDEDED' },
-    amber: { text: '#A84B00', fill: '#A84B00', tint: '#FFF3E0' },
+    amber: { text: '#A84B00', fill: '#B85C00', tint: '#FFF3E0' },
     grey: { text: '#6B6B6B', fill: '#6B6B6B', tint: '#F3F3F3' },
   },
   tints: {

@@ -19,7 +19,7 @@ export const cabinetScenes: Scenes = {
   'check-letter': { screen: 'CheckResult', check: caution },
   'check-two-medicines': { screen: 'CheckResult', check: twoProducts },
   'check-loading': { screen: 'CheckResult', check: bottle, network: 'silent' },
-  'check-offline': { screen: 'CheckResult', check: bottle, network: 'offline' },
+  'check-offline': { screen: 'CheckResult', check: SAMPLE_PACKS.combination, network: 'offline' },
   checks: { screen: 'RecentChecks' },
 
   'cabinet-empty': { chapter: 'newcomer', screen: 'Cabinet' },

@@ -3,12 +3,12 @@ import type { Tone } from '@/shared/theme'
 import { IconCircle, type IconName } from '@/shared/ui'
 
 export const formIcons: Record<DosageForm, IconName> = {
-  tablet: 'pill-multiple',
+  tablet: 'tablets',
   capsule: 'pill',
   liquid: 'bottle-tonic-plus-outline',
   drops: 'eyedropper',
   spray: 'spray',
-  ointment: 'lotion-plus-outline',
+  ointment: 'tube',
   injection: 'needle',
   other: 'medication-outline',
 }

@@ -1,9 +1,13 @@
 import { daysBetween, withdrawalOf } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
 import type { ComponentProps } from 'react'
+import { StyleSheet } from 'react-native'
+import { placeIcons } from '@/entities/place'
 import { verdictLooks } from '@/entities/verdict'
 import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
+import { useRecord } from '@/shared/records'
+import { useTheme } from '@/shared/theme'
 import { Badge, Row } from '@/shared/ui'
 import type { Standing } from '../model/use-standings'
 
@@ -11,10 +15,12 @@ interface ItemBadgesProps {
   standing: Standing
 }
 
-/** What needs the person's attention, most urgent first. Draws nothing for an item that is fine. */
+/** What needs the person's attention, most urgent first, and the cabinet unless it is the main one. */
 export function ItemBadges({ standing: { item, known, expiry, lastDay, supply } }: ItemBadgesProps) {
   const t = useT()
   const today = useToday()
+  const { tints } = useTheme()
+  const place = useRecord('places', item.placeId)
   const withdrawal = withdrawalOf(known)
   const count = daysBetween(today, lastDay ?? today)
   const daysLeft = count ? t('cabinet.card.expiresIn', { count }) : t('cabinet.card.expiresToday')
@@ -22,18 +28,32 @@ export function ItemBadges({ standing: { item, known, expiry, lastDay, supply } 
   const badges = compact<ComponentProps<typeof Badge> | false>([
     !!withdrawal && { label: t(`recall.verdicts.${withdrawal}`), ...verdictLooks[withdrawal] },
     expiry === 'expired' && { label: t('cabinet.card.expired'), tone: 'red', icon: 'calendar-remove' },
-    expiry === 'expiring' && { label: daysLeft, tone: 'amber', icon: 'calendar-clock' },
+    expiry === 'expiring' && { label: daysLeft, tone: 'amber', icon: 'calendar-clock', variant: 'tinted' },
     !!known?.cautions.length && { label: t('recall.cautionBadge'), tone: 'amber', icon: 'email-alert-outline' },
-    supply !== 'enough' && { label: t(`cabinet.card.${supply}`), tone: supply === 'out' ? 'grey' : 'amber' },
+    supply !== 'enough' && {
+      label: t(`cabinet.card.${supply}`),
+      tone: supply === 'out' ? 'red' : 'amber',
+      icon: 'package-variant',
+      variant: 'tinted',
+    },
     !!item.openedOn && { label: t('cabinet.card.opened'), tone: 'blue', variant: 'tinted' },
+    !!place && {
+      label: place.name,
+      icon: placeIcons[place.kind],
+      swatch: tints[place.tint],
+      variant: 'tinted',
+      brief: true,
+    },
   ])
   if (!badges.length) return null
 
   return (
-    <Row wrap gap='xs'>
+    <Row wrap gap='xs' style={styles.badges}>
       {badges.map(badge => (
         <Badge key={badge.label} {...badge} />
       ))}
     </Row>
   )
 }
+
+const styles = StyleSheet.create({ badges: { marginTop: 6 } })

@@ -1,10 +1,7 @@
 import { type CabinetItem, photosOf, withdrawalOf } from '@sklyanka/core'
-import { placeIcons } from '@/entities/place'
 import { verdictLooks } from '@/entities/verdict'
 import { useFormat, useT } from '@/shared/i18n'
-import { useRecord } from '@/shared/records'
-import { useTheme } from '@/shared/theme'
-import { Card, Icon, Row, Text } from '@/shared/ui'
+import { Card, Text } from '@/shared/ui'
 import { useStandingOf } from '../model/use-standings'
 import { ItemBadges } from './ItemBadges'
 import { MedicineLabel } from './MedicineLabel'
@@ -19,8 +16,6 @@ interface ItemCardProps {
 export function ItemCard({ item, remark, onPress }: ItemCardProps) {
   const t = useT()
   const format = useFormat()
-  const { tints } = useTheme()
-  const place = useRecord('places', item.placeId)
   const standing = useStandingOf()(item)
   const withdrawal = withdrawalOf(standing.known)
   const alarm = withdrawal && verdictLooks[withdrawal].tone
@@ -44,17 +39,13 @@ export function ItemCard({ item, remark, onPress }: ItemCardProps) {
         photo={photosOf('cabinet', item)[0]}
         tone={alarm ?? (standing.expiry === 'expired' ? 'red' : 'green')}
       >
-        {remark ? <Text variant='small'>{remark}</Text> : null}
-        {place && (
-          <Row gap='xs'>
-            <Icon name={placeIcons[place.kind]} size={16} color={tints[place.tint].text} />
-            <Text variant='label' numberOfLines={1} style={{ color: tints[place.tint].text }}>
-              {place.name}
-            </Text>
-          </Row>
-        )}
+        {remark ? (
+          <Text variant='small' tone='secondary'>
+            {remark}
+          </Text>
+        ) : null}
+        <ItemBadges standing={standing} />
       </MedicineLabel>
-      <ItemBadges standing={standing} />
     </Card>
   )
 }

@@ -27,7 +27,7 @@ export function ItemField(props: Omit<SelectFieldProps<string>, 'options'>) {
         ]
         return {
           value: item.id,
-          label: compact([itemName(item), item.strength]).join(', '),
+          label: compact([itemName(item), item.strength]).join(' '),
           hint: compact(facts).join(' · '),
           icon: formIcons[item.form ?? 'other'],
         }

@@ -22,10 +22,10 @@ export function MedicineLabel({ medicine, photo, tone, brief, children }: Medici
   const description = describeMedicine(medicine)
   const hasPhoto = usePhotoUri(photo) !== undefined
   return (
-    <Row gap='md'>
+    <Row align='flex-start' style={styles.label}>
       {hasPhoto && <Photo photo={photo} style={styles.photo} />}
       {!hasPhoto && !isLargeText && <FormIcon form={medicine.form} tone={tone} size={48} />}
-      <Stack grow gap='none'>
+      <Stack grow gap='none' style={styles.words}>
         <Text variant={brief ? 'strong' : 'heading'} numberOfLines={brief ? 3 : undefined}>
           {itemName(medicine)}
         </Text>
@@ -40,4 +40,8 @@ export function MedicineLabel({ medicine, photo, tone, brief, children }: Medici
   )
 }
 
-const styles = StyleSheet.create({ photo: { width: 48, height: 48 } })
+const styles = StyleSheet.create({
+  label: { gap: 12 },
+  photo: { width: 48, height: 48 },
+  words: { alignSelf: 'center' },
+})

@@ -23,7 +23,7 @@ export function CityGate({ children }: CityGateProps) {
 
   const answers = (
     <>
-      <Button size='large' label={cityName(MOSCOW)} onPress={() => trySaving(() => chooseCity(MOSCOW))} />
+      <Button label={cityName(MOSCOW)} onPress={() => trySaving(() => chooseCity(MOSCOW))} />
       <Button variant='outlined' label={t('pharmacy.city.other')} onPress={sheet.open} />
       <Button
         variant='text'

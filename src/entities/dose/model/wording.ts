@@ -9,7 +9,7 @@ import {
   type MedicineFacts,
 } from '@sklyanka/core'
 import { currentMoment } from '@/shared/clock'
-import { format, t } from '@/shared/i18n'
+import { format, shorten, t } from '@/shared/i18n'
 
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const
 const BRIEF_NAME_LENGTH = 50
@@ -35,9 +35,6 @@ export const doseTitle = ({ name, strength }: Pick<Dose, 'name' | 'strength'>): 
   [name || t('schedule.deletedItem'), strength].filter(Boolean).join(' ')
 
 /** For the middle of a sentence, where a long name would bury the message. */
-export function briefName(medicine: MedicineFacts): string {
-  const letters = Array.from(itemName(medicine))
-  return letters.slice(0, BRIEF_NAME_LENGTH).join('') + (letters.length > BRIEF_NAME_LENGTH ? '…' : '')
-}
+export const briefName = (medicine: MedicineFacts) => shorten(itemName(medicine), BRIEF_NAME_LENGTH)
 
 export const joinFacts = (...facts: (string | false | undefined)[]): string => facts.filter(Boolean).join(' · ')

@@ -1,4 +1,5 @@
-import type { Control, FieldPath, FieldValues } from 'react-hook-form'
+import { readAmount } from '@sklyanka/core'
+import { type Control, type FieldPath, type FieldValues, useWatch } from 'react-hook-form'
 import { useFormat } from '@/shared/i18n'
 import { FormTextField, useLargeText } from '@/shared/ui'
 
@@ -15,8 +16,11 @@ export function DoseAmountField<Values extends FieldValues, Output>({
   ...field
 }: DoseAmountFieldProps<Values, Output>) {
   const format = useFormat()
-  const suffix = unit && format.unit(unit)
+  const amount = readAmount(useWatch(field) ?? '') ?? 1
   // Large text would cut the suffix short, and a dose must show its whole unit.
-  const wording = useLargeText() && suffix ? { label: `${label}, ${suffix}` } : { label, suffix }
+  const wording =
+    useLargeText() && unit
+      ? { label: `${label}, ${format.unit(unit)}` }
+      : { label, suffix: unit && format.unit(unit, amount) }
   return <FormTextField inputMode='decimal' maxLength={10} selectTextOnFocus {...wording} {...field} />
 }

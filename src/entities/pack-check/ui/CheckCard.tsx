@@ -1,9 +1,8 @@
 import { printedGtin } from '@sklyanka/core'
-import { StyleSheet } from 'react-native'
 import { VerdictBadge } from '@/entities/verdict'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
-import { Badge, Card, Row, RowLabel, Text } from '@/shared/ui'
+import { Badge, Card, Icon, Row, RowLabel } from '@/shared/ui'
 import { isPackExpired, nameOfCheck, type PackCheck } from '../model/checks'
 
 interface CheckCardProps {
@@ -15,27 +14,20 @@ export function CheckCard({ check, onPress }: CheckCardProps) {
   const t = useT()
   const format = useFormat()
   const isExpired = isPackExpired(check, useToday())
-  const footer = (
-    <>
-      <Row wrap gap='xs' style={styles.badges}>
-        {isExpired && <Badge tone='red' icon='calendar-remove' label={t('cabinet.card.expired')} />}
-        <VerdictBadge verdict={check.answer?.verdict ?? 'pending'} />
-      </Row>
-      <Text variant='small' tone='secondary'>
-        {format.dateTime(check.answeredAt ?? check.askedAt)}
-      </Text>
-    </>
-  )
+  const verdict = check.answer?.verdict ?? 'pending'
   return (
-    <Card onPress={onPress} footer={footer}>
+    <Card onPress={onPress}>
       <Row>
         <RowLabel
           title={nameOfCheck(check) || printedGtin(check.gtin)}
-          hint={t('scan.recent.batch', { batch: check.batch })}
+          hint={`${t('scan.recent.batch', { batch: check.batch })} · ${format.dateTime(check.answeredAt ?? check.askedAt)}`}
         />
+        <Icon name='chevron-right' tone='secondary' />
+      </Row>
+      <Row wrap gap='xs'>
+        {isExpired && <Badge tone='red' icon='calendar-remove' label={t('cabinet.card.expired')} />}
+        <VerdictBadge verdict={verdict} />
       </Row>
     </Card>
   )
 }
-
-const styles = StyleSheet.create({ badges: { flexShrink: 1 } })

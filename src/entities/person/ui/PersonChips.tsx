@@ -1,7 +1,10 @@
+import { shorten } from '@/shared/i18n'
 import { useTheme } from '@/shared/theme'
 import { Chip, Row } from '@/shared/ui'
 import { OWNER, type PersonChoice } from '../model/choice'
 import { personLabel, usePeople } from '../model/label'
+
+const LONGEST_NAME = 24
 
 interface PersonChipsProps {
   label: string
@@ -14,7 +17,7 @@ interface PersonChipsProps {
 export function PersonChips({ label, extra, value, onChange }: PersonChipsProps) {
   const { tints, tones } = useTheme()
   const choices = [
-    ...(extra ? [{ ...extra, swatch: tones.grey }] : []),
+    ...(extra ? [{ ...extra, swatch: tints.slate }] : []),
     { id: OWNER, name: personLabel(undefined), swatch: tones.green },
     ...usePeople().map(({ id, name, tint }) => ({ id, name, swatch: tints[tint] })),
   ]
@@ -24,7 +27,8 @@ export function PersonChips({ label, extra, value, onChange }: PersonChipsProps)
         <Chip
           key={id}
           role='radio'
-          label={name}
+          label={shorten(name, LONGEST_NAME)}
+          aria-label={name}
           icon={id === value ? 'check' : undefined}
           swatch={swatch}
           selected={id === value}

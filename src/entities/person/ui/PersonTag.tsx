@@ -12,6 +12,7 @@ export function PersonTag({ personId }: PersonTagProps) {
   if (!needsPersonLabel(personId)) return null
   return (
     <Badge
+      brief
       variant='tinted'
       icon='account'
       label={personLabel(personId)}

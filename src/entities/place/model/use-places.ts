@@ -13,7 +13,7 @@ export const placeIcons: Record<Place['kind'], IconName> = {
   car: 'car-outline',
   work: 'briefcase-outline',
   travel: 'bag-suitcase-outline',
-  other: 'medical-bag',
+  other: 'first-aid-kit',
 }
 
 /** Every cabinet, the main one first. */

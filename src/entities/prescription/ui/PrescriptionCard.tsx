@@ -44,11 +44,11 @@ export function PrescriptionCard({ prescription, onPress }: PrescriptionCardProp
             </Text>
           ) : null}
         </View>
-        <Row wrap gap='xs'>
-          <PersonTag personId={personId} />
-          <ValidityBadge prescription={prescription} />
-        </Row>
+        <PersonTag personId={personId} />
       </Stack>
+      <View style={styles.validity}>
+        <ValidityBadge prescription={prescription} />
+      </View>
       {photos.length > 1 && (
         <Row aria-hidden gap='xs' style={styles.count}>
           <Icon name='image-multiple-outline' tone='onFill' size={14} />
@@ -65,6 +65,7 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   card: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden' },
   cover: { aspectRatio: 4 / 3, borderRadius: 0, borderWidth: 0, borderBottomWidth: 1 },
   words: { padding: 12 },
+  validity: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   count: {
     position: 'absolute',
     top: spacing.sm,

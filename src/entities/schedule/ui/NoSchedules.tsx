@@ -21,7 +21,7 @@ export function NoSchedules() {
     )
   return (
     <EmptyState
-      icon='medical-bag'
+      icon='first-aid-kit'
       title={t('schedule.emptyCabinet.title')}
       hint={t('schedule.emptyCabinet.hint')}
       action={{
@@ -29,7 +29,11 @@ export function NoSchedules() {
         icon: 'barcode-scan',
         onPress: () => navigate('Scanner', { intent: 'add' }),
       }}
-      secondaryAction={{ label: t('schedule.emptyCabinet.type'), onPress: () => navigate('ItemEdit') }}
+      secondaryAction={{
+        label: t('schedule.emptyCabinet.type'),
+        icon: 'pencil-outline',
+        onPress: () => navigate('ItemEdit'),
+      }}
     />
   )
 }

@@ -1,13 +1,13 @@
+import { StyleSheet } from 'react-native'
 import { MedicineLabel } from '@/entities/cabinet-item'
 import { dateInWords, joinFacts, whenInWords } from '@/entities/dose'
 import { PersonTag } from '@/entities/person'
 import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
-import { Badge, Card, Stack, Text } from '@/shared/ui'
+import { Badge, Card, FactLine, Row, Stack, Text } from '@/shared/ui'
 import { dosesInWords, patternInWords } from '../model/wording'
 import type { ScheduleStanding } from '../model/standings'
-import { FactLine } from './FactLine'
 import { SupplyOutlook } from './SupplyOutlook'
 
 interface ScheduleCardProps {
@@ -42,17 +42,22 @@ export function ScheduleCard({ standing }: ScheduleCardProps) {
         brief
         medicine={item ?? { customName: t('schedule.deletedItem') }}
         tone={phase === 'running' ? 'green' : 'grey'}
-      />
-      <Stack gap='none'>
-        <Text>{dosesInWords(schedule, item?.unit, today).join('\n')}</Text>
-        <Text variant='small' tone='secondary' numberOfLines={4}>
-          {joinFacts(patternInWords(schedule), length, schedule.note)}
-        </Text>
-      </Stack>
-      <PersonTag personId={schedule.personId} />
-      {phase !== 'running' && (
-        <Badge tone={phase === 'paused' ? 'amber' : 'grey'} label={t(`schedule.phase.${phase}`)} />
-      )}
+      >
+        <Stack gap='none' style={styles.part}>
+          <Text>{dosesInWords(schedule, item?.unit, today).join('\n')}</Text>
+          <Text variant='small' tone='secondary' numberOfLines={4}>
+            {joinFacts(patternInWords(schedule), length, schedule.note)}
+          </Text>
+        </Stack>
+        <Row wrap gap='xs' style={styles.part}>
+          <PersonTag personId={schedule.personId} />
+          {phase !== 'running' && (
+            <Badge variant='tinted' tone={phase === 'paused' ? 'amber' : 'grey'} label={t(`schedule.phase.${phase}`)} />
+          )}
+        </Row>
+      </MedicineLabel>
     </Card>
   )
 }
+
+const styles = StyleSheet.create({ part: { marginTop: 6 } })

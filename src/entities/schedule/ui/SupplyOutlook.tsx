@@ -3,7 +3,7 @@ import { dateInWords, dayInWords } from '@/entities/dose'
 import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import { useStock } from '@/shared/records'
-import { FactLine } from './FactLine'
+import { FactLine } from '@/shared/ui'
 
 interface SupplyOutlookProps {
   item: CabinetItem

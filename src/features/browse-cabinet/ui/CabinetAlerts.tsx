@@ -1,39 +1,46 @@
 import { itemName, matchesCabinetFilter } from '@sklyanka/core'
 import { uniq } from 'es-toolkit'
+import { StyleSheet } from 'react-native'
 import { useStandings } from '@/entities/cabinet-item'
-import { useT } from '@/shared/i18n'
+import { shorten, useT } from '@/shared/i18n'
 import { useAppNavigation } from '@/shared/navigation'
 import { useUser } from '@/shared/session'
-import { AlertCard, Stack, Text } from '@/shared/ui'
+import { Card, MenuRow } from '@/shared/ui'
 
 const ALERTS = [
   { filter: 'expired', tone: 'red', icon: 'calendar-remove' },
   { filter: 'expiring', tone: 'amber', icon: 'calendar-clock' },
   { filter: 'low', tone: 'amber', icon: 'package-variant' },
 ] as const
+const LONGEST_HINT = 60
 
-/** A card each for the expired, the expiring and the low, leading to that filter. Draws nothing when all is well. */
+/** A row each for the expired, the expiring and the low, leading to that filter. Draws nothing when all is well. */
 export function CabinetAlerts() {
   const t = useT()
   const navigation = useAppNavigation()
   const standings = useStandings()
   const days = useUser()?.expiryWarnDays
 
-  const cards = ALERTS.flatMap(({ filter, ...look }) => {
-    const names = standings.filter(standing => matchesCabinetFilter(standing, filter)).map(({ item }) => itemName(item))
-    if (!names.length) return []
-    return (
-      <AlertCard
-        key={filter}
-        {...look}
-        title={t(`cabinet.alerts.${filter}`, { count: names.length, days })}
-        onPress={() => navigation.navigate('Cabinet', { filter })}
-      >
-        <Text variant='small' numberOfLines={1}>
-          {uniq(names).join(', ')}
-        </Text>
-      </AlertCard>
-    )
-  })
-  return cards.length ? <Stack gap='sm'>{cards}</Stack> : null
+  const alerts = ALERTS.map(alert => ({
+    ...alert,
+    names: standings.filter(standing => matchesCabinetFilter(standing, alert.filter)).map(({ item }) => itemName(item)),
+  })).filter(({ names }) => names.length > 0)
+  if (alerts.length === 0) return null
+
+  return (
+    <Card style={styles.card}>
+      {alerts.map(({ filter, names, ...look }, index) => (
+        <MenuRow
+          key={filter}
+          {...look}
+          title={t(`cabinet.alerts.${filter}`, { count: names.length, days })}
+          hint={shorten(uniq(names).join(', '), LONGEST_HINT)}
+          ruled={index < alerts.length - 1}
+          onPress={() => navigation.navigate('Cabinet', { filter })}
+        />
+      ))}
+    </Card>
+  )
 }
+
+const styles = StyleSheet.create({ card: { gap: 0, paddingVertical: 2, paddingHorizontal: 12 } })

@@ -41,7 +41,7 @@ export function CabinetControls({ view, onChange }: CabinetControlsProps) {
           style={styles.strip}
         >
           <Row role='radiogroup' aria-label={t('cabinet.places.title')} style={styles.places}>
-            <Chip role='radio' tone='grey' label={t('cabinet.places.everywhere')} {...choiceOf()} />
+            <Chip role='radio' swatch={tints.slate} label={t('cabinet.places.everywhere')} {...choiceOf()} />
             {places.map(({ id, name, kind, tint }) => (
               <Chip key={id} role='radio' label={name} icon={placeIcons[kind]} swatch={tints[tint]} {...choiceOf(id)} />
             ))}

@@ -15,7 +15,7 @@ export function NoItems({ view: { filter, query, placeId }, isCabinetEmpty, onSh
   const t = useT()
   const { lastSyncedAt, syncing, problem } = useSyncStatus()
   const [action, secondaryAction] = useAddActions(placeId).map(add => omit(add, ['hint']))
-  const adding = { icon: 'medical-bag', action, secondaryAction } as const
+  const adding = { icon: 'first-aid-kit', action, secondaryAction } as const
   const showAll = { label: t('cabinet.empty.showAll'), onPress: onShowAll }
 
   // On a new phone the cabinet is not empty, only not fetched yet.

@@ -2,7 +2,7 @@ import { type CheckResult, hasStaleSources } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
-import { AlertCard, Text } from '@/shared/ui'
+import { AlertCard, FactLine, Text } from '@/shared/ui'
 
 interface CheckSourcesProps {
   answer: CheckResult
@@ -21,7 +21,7 @@ export function CheckSources({ answer, answeredAt }: CheckSourcesProps) {
     lettersAsOf && t('scan.result.lettersAsOf', { day: format.day(lettersAsOf) }),
   ]).join('\n')
 
-  if (!isStale) return <AlertCard tone='grey' icon='database-clock-outline' message={dates} />
+  if (!isStale) return <FactLine icon='database-clock-outline' text={dates} />
   return (
     <AlertCard
       tone='amber'

@@ -9,25 +9,27 @@ interface VerdictBannerProps {
   icon?: IconName
   title: string
   text: string | undefined
+  /** Under another banner, which matters more. */
+  minor?: boolean
   children?: ReactNode
 }
 
-export function VerdictBanner({ tone, icon, title, text, children }: VerdictBannerProps) {
+export function VerdictBanner({ tone, icon, title, text, minor, children }: VerdictBannerProps) {
   const { colors } = useTheme()
   useAnnouncement(title)
   return (
-    <Gradient tone={tone} role='region' aria-label={title} style={styles.banner}>
+    <Gradient tone={tone} role='region' aria-label={title} style={[styles.banner, minor && styles.minor]}>
       <Stack gap='xs' align='center'>
         {icon ? (
-          <Icon name={icon} size={52} tone='onFill' />
+          !minor && <Icon name={icon} size={52} tone='onFill' />
         ) : (
           <ActivityIndicator aria-hidden size='large' color={colors.onFill} style={styles.spinner} />
         )}
-        <Text role='heading' variant='title' tone='onFill' centered maxFontSizeMultiplier={1.25}>
+        <Text role='heading' variant={minor ? 'heading' : 'title'} tone='onFill' centered maxFontSizeMultiplier={1.25}>
           {title}
         </Text>
         {text ? (
-          <Text variant='strong' tone='onFill' centered>
+          <Text variant={minor ? 'small' : 'strong'} tone='onFill' centered>
             {text}
           </Text>
         ) : null}
@@ -39,5 +41,6 @@ export function VerdictBanner({ tone, icon, title, text, children }: VerdictBann
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.md, paddingVertical: 20 },
+  minor: { paddingVertical: 12 },
   spinner: { height: 52 },
 })

@@ -10,13 +10,19 @@ import { BatchRow } from './BatchRow'
 import { ProductChoice } from './ProductChoice'
 import { VerdictBanner } from './VerdictBanner'
 
-function AnswerBanner({ verdict, statusDate, reason, cautions }: CheckResult) {
+function AnswerBanner({ verdict, statusDate, reason, cautions, isExpired }: CheckResult & { isExpired: boolean }) {
   const t = useT()
   const format = useFormat()
   const look = { ...verdictLooks[verdict], title: t(`recall.verdicts.${verdict}`) }
   // A caution may be this very pack's recall, and lies below the fold.
   if (verdict === 'approved' || verdict === 'not_found')
-    return <VerdictBanner {...look} text={t(`scan.result.summary.${cautions.length ? 'cautioned' : verdict}`)} />
+    return (
+      <VerdictBanner
+        {...look}
+        minor={isExpired}
+        text={t(`scan.result.summary.${cautions.length ? 'cautioned' : verdict}`)}
+      />
+    )
   return (
     <VerdictBanner {...look} text={statusDate && t(`recall.${verdict}.since`, { day: format.day(statusDate) })}>
       {reason ? (
@@ -63,7 +69,7 @@ export function VerdictCard({ check, isUnanswered, onCorrectBatch }: VerdictCard
           text={t('scan.result.expiredOn', { day: format.day(expiry) })}
         />
       )}
-      {answer ? <AnswerBanner {...answer} /> : waitingBanner}
+      {answer ? <AnswerBanner {...answer} isExpired={isExpired} /> : waitingBanner}
     </>
   )
 

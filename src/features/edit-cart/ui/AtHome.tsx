@@ -1,8 +1,9 @@
 import { homeSupplyOf, type Product } from '@sklyanka/core'
 import { useMemo } from 'react'
 import { briefName, doseTitle } from '@/entities/dose'
-import { FactLine, useShelf } from '@/entities/schedule'
+import { useShelf } from '@/entities/schedule'
 import { useFormat, useT } from '@/shared/i18n'
+import { FactLine } from '@/shared/ui'
 
 interface AtHomeProps {
   product: Product

@@ -39,13 +39,13 @@ export function MedicineRow({ medicine, ruled = true, onPress }: MedicineRowProp
   )
 }
 
-const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
+const useStyles = makeStyles(({ colors, sizes }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     minHeight: sizes.largeButton,
-    paddingVertical: spacing.xs,
+    paddingVertical: 10,
   },
-  ruled: { paddingVertical: 12, borderBottomWidth: 1, borderColor: colors.border },
+  ruled: { borderBottomWidth: 1, borderColor: colors.border },
 }))

@@ -1,10 +1,11 @@
 import { withdrawalOf } from '@sklyanka/core'
+import { StyleSheet } from 'react-native'
 import type { Standing } from '@/entities/cabinet-item'
 import { type PlaceFacts, placeIcons } from '@/entities/place'
 import { useT } from '@/shared/i18n'
 import { useAppNavigation } from '@/shared/navigation'
-import { makeStyles, useTheme } from '@/shared/theme'
-import { Gradient, Icon, IconButton, Stack, Text, Touchable, useLargeText } from '@/shared/ui'
+import { useTheme } from '@/shared/theme'
+import { Card, Icon, IconButton, IconCircle, Stack, Text, Touchable, useLargeText } from '@/shared/ui'
 
 const needsAttention = ({ known, expiry, supply }: Standing) =>
   !!withdrawalOf(known) || expiry === 'expired' || expiry === 'expiring' || supply !== 'enough'
@@ -18,7 +19,6 @@ interface PlaceCardProps {
 
 export function PlaceCard({ place, standings, onEdit }: PlaceCardProps) {
   const t = useT()
-  const styles = useStyles()
   const { tints } = useTheme()
   const navigation = useAppNavigation()
   const isLargeText = useLargeText()
@@ -26,38 +26,40 @@ export function PlaceCard({ place, standings, onEdit }: PlaceCardProps) {
   const troubled = kept.filter(needsAttention).length
 
   return (
-    <Gradient swatch={tints[place.tint]} style={styles.card}>
+    <Card style={styles.card}>
       <Touchable
         onPress={() => navigation.navigate('Cabinet', { placeId: place.id }, { pop: true })}
         style={styles.body}
       >
-        {!isLargeText && <Icon name={placeIcons[place.kind]} size={36} tone='onFill' />}
+        {!isLargeText && <IconCircle solid icon={placeIcons[place.kind]} size={48} swatch={tints[place.tint]} />}
         <Stack grow gap='none'>
-          <Text variant='heading' tone='onFill' numberOfLines={2}>
+          <Text variant='strong' numberOfLines={2}>
             {place.name}
           </Text>
-          <Text variant='small' tone='onFill'>
+          <Text variant='small' tone='secondary'>
             {t('cabinet.places.count', { count: kept.length })}
-            {troubled > 0 && `\n${t('cabinet.places.attention', { count: troubled })}`}
           </Text>
+          {troubled > 0 && (
+            <Text variant='label' tone='amber'>
+              {t('cabinet.places.attention', { count: troubled })}
+            </Text>
+          )}
         </Stack>
-        {!onEdit && <Icon name='chevron-right' tone='onFill' />}
+        {!onEdit && <Icon name='chevron-right' tone='secondary' />}
       </Touchable>
       {onEdit && (
         <IconButton
-          variant='overlay'
           icon='pencil-outline'
+          tone='grey'
           label={t('cabinet.places.editNamed', { name: place.name })}
           onPress={onEdit}
-          style={styles.edit}
         />
       )}
-    </Gradient>
+    </Card>
   )
 }
 
-const useStyles = makeStyles(({ colors, radius, spacing }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.hero },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 84, padding: spacing.md },
-  edit: { marginRight: spacing.md, backgroundColor: colors.shade },
-}))
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
+})

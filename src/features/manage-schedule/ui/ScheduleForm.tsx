@@ -1,7 +1,7 @@
 import type { Schedule } from '@sklyanka/core'
 import { FormProvider } from 'react-hook-form'
 import { useT } from '@/shared/i18n'
-import { AlertCard, Button, FormScreen, FormSwitchRow, Stack } from '@/shared/ui'
+import { AlertCard, Button, Disclaimer, FormScreen, FormSwitchRow, Stack } from '@/shared/ui'
 import { useScheduleEditor } from '../model/useScheduleEditor'
 import { DaysFold } from './DaysFold'
 import { DurationFold } from './DurationFold'
@@ -47,6 +47,7 @@ export function ScheduleForm({ schedule, itemId }: ScheduleFormProps) {
           {item && !isItemBlocked && <PlanSummary item={item} isUnderWay={isUnderWay} draftOf={draftOf} />}
         </Stack>
         {schedule && <ScheduleActions schedule={schedule} onDeleted={leave} />}
+        <Disclaimer />
       </FormScreen>
     </FormProvider>
   )

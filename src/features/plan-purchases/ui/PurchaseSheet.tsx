@@ -34,7 +34,7 @@ export function PurchaseSheet({ line, onMatch, onClose }: PurchaseSheetProps) {
       <Stack gap='none'>
         {productId ? (
           <MenuRow
-            icon='book-open-variant'
+            icon='book-open-page-variant-outline'
             title={t('scan.result.reference')}
             {...action(() => navigate('Monograph', { productId }))}
           />

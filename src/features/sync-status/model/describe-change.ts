@@ -11,7 +11,7 @@ interface Description {
 
 const icons: Record<RecordKind, IconName> = {
   people: 'account-outline',
-  places: 'medical-bag',
+  places: 'first-aid-kit',
   cabinet: 'pill',
   schedules: 'calendar-clock-outline',
   doses: 'clock-check-outline',

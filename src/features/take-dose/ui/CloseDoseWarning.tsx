@@ -1,9 +1,9 @@
 import { type DoseDraft, lastIntakeOf } from '@sklyanka/core'
 import { wallClockOf, whenInWords } from '@/entities/dose'
-import { FactLine } from '@/entities/schedule'
 import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import { useRecentDoses, useRecord } from '@/shared/records'
+import { FactLine } from '@/shared/ui'
 
 interface CloseDoseWarningProps {
   dose: DoseDraft

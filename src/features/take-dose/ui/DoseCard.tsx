@@ -72,19 +72,19 @@ function PlainDoseCard({ entry, today, isDue, canChange, remaining, onOpen }: Do
         </Touchable>
         {canChange && isOpen && (
           <IconButton
-            variant={state === 'due' ? 'filled' : 'plain'}
+            variant={state === 'due' ? 'tinted' : 'plain'}
             tone={state === 'due' ? 'green' : 'grey'}
             size={48}
             icon='check'
             label={labelOf(t('today.take'))}
             onPress={() => trySaving(() => takeDoses([dose.id]))}
-            style={[state !== 'due' && styles.unticked, isStacked && styles.cornered]}
+            style={[styles.unticked, state === 'due' && styles.due, isStacked && styles.cornered]}
           />
         )}
       </Row>
       {item && isOpen && <PackWarnings item={item} day={day} />}
       {isOpen && <CloseDoseWarning dose={dose} />}
-      <Row wrap gap='none' style={styles.foot}>
+      <Row wrap={isStacked} gap='none' style={styles.foot}>
         <Row wrap style={styles.facts}>
           <PersonTag personId={dose.personId} />
           <Row gap='xs' style={styles.words}>
@@ -123,9 +123,10 @@ const useStyles = makeStyles(({ colors, sizes, spacing, tones }) => ({
   cornered: { position: 'absolute', top: 6, right: 0 },
   words: { maxWidth: '100%' },
   foot: { marginTop: -spacing.xs, minHeight: sizes.target, alignContent: 'center' },
-  facts: { maxWidth: '100%', paddingVertical: spacing.xs },
+  facts: { flexShrink: 1, rowGap: spacing.xs, paddingVertical: spacing.xs },
   second: { marginLeft: 'auto' },
   done: { borderColor: tones.green.tint, backgroundColor: tones.green.tint },
   // An empty ring, so that a dose still to be taken never looks ticked off.
   unticked: { borderWidth: 1.5, borderColor: colors.fieldBorder },
+  due: { borderWidth: 2, borderColor: tones.green.text },
 }))

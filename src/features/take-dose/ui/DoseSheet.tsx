@@ -72,7 +72,7 @@ function DoseDetails({ entry, onClose }: DoseSheetProps) {
         )}
         {item && (
           <MenuRow
-            icon='medical-bag'
+            icon='first-aid-kit'
             ruled={false}
             title={t('today.openItem')}
             onPress={leaveFor(() => navigate('ItemEdit', { itemId: item.id }))}

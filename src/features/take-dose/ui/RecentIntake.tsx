@@ -1,11 +1,10 @@
 import { type CabinetItem, recentDosesLike, takenAtOf } from '@sklyanka/core'
 import { upperFirst } from 'es-toolkit'
 import { doseTitle, joinFacts, wallClockOf, whenInWords } from '@/entities/dose'
-import { FactLine } from '@/entities/schedule'
 import { useMoment, useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { useRecentDoses, useSyncStatus } from '@/shared/records'
-import { AlertCard, Stack, Text } from '@/shared/ui'
+import { AlertCard, FactLine, Stack, Text } from '@/shared/ui'
 
 interface RecentIntakeProps {
   item: CabinetItem

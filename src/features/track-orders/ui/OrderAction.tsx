@@ -45,7 +45,7 @@ export function OrderAction({ order, state }: OrderActionProps) {
   if (canCancelOrder(state))
     return (
       <Button
-        variant='outlined'
+        variant='tinted'
         tone='red'
         label={t('orders.cancel.action')}
         loading={cancelling.isPending}

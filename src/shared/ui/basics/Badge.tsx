@@ -9,16 +9,18 @@ interface BadgeProps {
   swatch?: Swatch
   icon?: IconName
   variant?: 'solid' | 'tinted'
+  /** Keeps a name that someone typed to one line. */
+  brief?: boolean
 }
 
-export function Badge({ label, tone = 'green', swatch, icon, variant = 'solid' }: BadgeProps) {
+export function Badge({ label, tone = 'green', swatch, icon, variant = 'solid', brief }: BadgeProps) {
   const { colors, tones } = useTheme()
   const { text, fill, tint } = swatch ?? tones[tone]
   const [color, backgroundColor] = variant === 'solid' ? [colors.onFill, fill] : [text, tint]
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Text variant='caption' style={[styles.label, { color }]}>
+      <Text variant='caption' numberOfLines={brief ? 1 : undefined} style={[styles.label, { color }]}>
         {label}
       </Text>
     </View>

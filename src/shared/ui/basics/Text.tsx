@@ -1,9 +1,14 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native'
+import { PixelRatio, Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native'
+import { currentLanguage } from '@/shared/i18n'
 import { typography, type TextVariant } from '@/shared/theme'
+import { typesetRussian } from './typeset'
 import { useInk, type Ink } from './useInk'
 
 // Titles start large; at the full scale one Russian word would be wider than a small phone.
 const scaleLimits: Partial<Record<TextVariant, number>> = { display: 1.4, title: 1.5, heading: 1.8 }
+
+// Enlarged, two words bound together may not fit a line.
+const bindsWords = () => currentLanguage() === 'ru' && PixelRatio.getFontScale() < 1.2
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant
@@ -11,14 +16,16 @@ export interface TextProps extends NativeTextProps {
   centered?: boolean
 }
 
-export function Text({ variant = 'body', tone = 'text', centered, style, ...rest }: TextProps) {
+export function Text({ variant = 'body', tone = 'text', centered, style, children, ...rest }: TextProps) {
   const color = useInk(tone)
   return (
     <NativeText
       maxFontSizeMultiplier={scaleLimits[variant]}
       style={[styles.text, typography[variant], { color }, centered && styles.centered, style]}
       {...rest}
-    />
+    >
+      {typeof children === 'string' && bindsWords() ? typesetRussian(children) : children}
+    </NativeText>
   )
 }
 

@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     minWidth: sizes.target,
   },
-  body: { flexShrink: 1, gap: 6, paddingHorizontal: 12, paddingVertical: spacing.xs },
+  body: { flexShrink: 1, gap: 6, paddingHorizontal: 14, paddingVertical: spacing.xs },
   beforeRemove: { paddingRight: 0 },
 })

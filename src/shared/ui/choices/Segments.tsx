@@ -1,23 +1,27 @@
-import { chunk } from 'es-toolkit'
+import { chunk, sumBy } from 'es-toolkit'
 import { useState } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { makeStyles, spacing } from '@/shared/theme'
 import { Text } from '../basics/Text'
 import { Touchable } from '../basics/Touchable'
 import { Row } from '../layout/Stack'
-import type { ChoiceProps, OptionValue } from './option'
+import type { ChoiceProps, Option, OptionValue } from './option'
 
 const LETTER_WIDTH = 8
+const SIDE_ROOM = 12
 
-/** Equal segments. Where the longest label would not fit, they fold into even rows. */
+/** One strip of equal segments. Long labels share it by their lengths, or fold it into even rows. */
 export function Segments<Value extends OptionValue>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const styles = useStyles()
   const screen = useWindowDimensions()
   const [measuredWidth, setMeasuredWidth] = useState(0)
   const width = measuredWidth || screen.width - 2 * spacing.gutter
-  const longest = Math.max(1, ...options.map(option => option.label.length))
-  const neededWidth = longest * LETTER_WIDTH * screen.fontScale + spacing.md
-  const rowCount = Math.ceil(options.length / Math.max(1, Math.floor(width / neededWidth)))
+  const roomFor = (option: Option<Value>) => option.label.length * LETTER_WIDTH * screen.fontScale + SIDE_ROOM
+  const fitsEqually = (row: Option<Value>[]) => row.every(option => roomFor(option) <= width / row.length)
+  const rows =
+    options
+      .map((_, index) => chunk(options, Math.ceil(options.length / (index + 1))))
+      .find(layout => layout.every(row => sumBy(row, roomFor) <= width)) ?? chunk(options, 1)
   return (
     <View
       role='radiogroup'
@@ -25,8 +29,8 @@ export function Segments<Value extends OptionValue>({ label, options, value, onC
       onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}
       style={styles.group}
     >
-      {chunk(options, Math.ceil(options.length / rowCount) || 1).map((row, index) => (
-        <Row key={index} align='stretch'>
+      {rows.map((row, index) => (
+        <Row key={index} gap='none' align='stretch'>
           {row.map(option => (
             <Touchable
               key={option.value}
@@ -34,7 +38,7 @@ export function Segments<Value extends OptionValue>({ label, options, value, onC
               aria-checked={option.value === value}
               disabled={option.disabled}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, option.value === value && styles.chosen]}
+              style={[styles.segment, fitsEqually(row) && styles.equal, option.value === value && styles.chosen]}
             >
               <Text variant='label' centered tone={option.value === value ? 'onFill' : 'text'}>
                 {option.label}
@@ -48,15 +52,17 @@ export function Segments<Value extends OptionValue>({ label, options, value, onC
 }
 
 const useStyles = makeStyles(({ colors, radius, sizes, tones }) => ({
-  group: { gap: spacing.sm },
+  group: { borderRadius: radius.card, backgroundColor: colors.subtle },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     minHeight: sizes.target,
-    padding: 2,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.fieldBorder,
+    minWidth: sizes.target,
+    borderRadius: radius.card,
+    borderWidth: 3,
+    borderColor: colors.subtle,
   },
-  chosen: { borderColor: tones.green.fill, backgroundColor: tones.green.fill },
+  equal: { flexBasis: 0 },
+  chosen: { backgroundColor: tones.green.fill },
 }))

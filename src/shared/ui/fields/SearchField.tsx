@@ -1,7 +1,7 @@
 import { ActivityIndicator, View } from 'react-native'
 import { useT } from '@/shared/i18n'
 import { makeStyles, useTheme } from '@/shared/theme'
-import { Icon } from '../basics/Icon'
+import { Icon, type IconName } from '../basics/Icon'
 import { IconButton } from '../basics/IconButton'
 import { Input, type InputProps } from './Input'
 
@@ -10,10 +10,11 @@ interface SearchFieldProps extends Omit<InputProps, 'style'> {
   label: string
   value: string
   onChangeText: (text: string) => void
+  icon?: IconName
   loading?: boolean
 }
 
-export function SearchField({ label, loading, ...input }: SearchFieldProps) {
+export function SearchField({ label, icon = 'magnify', loading, ...input }: SearchFieldProps) {
   const t = useT()
   const styles = useStyles()
   const { colors } = useTheme()
@@ -23,7 +24,7 @@ export function SearchField({ label, loading, ...input }: SearchFieldProps) {
         {loading ? (
           <ActivityIndicator aria-label={t('common.loading')} color={colors.brand} />
         ) : (
-          <Icon name='magnify' tone='secondary' />
+          <Icon name={icon} tone='secondary' />
         )}
       </View>
       <Input

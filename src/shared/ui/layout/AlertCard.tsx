@@ -45,7 +45,7 @@ export function AlertCard({
   children,
 }: AlertCardProps) {
   const t = useT()
-  const { tones } = useTheme()
+  const { colors, tones } = useTheme()
   const isLargeText = useLargeText()
   useAnnouncement(announce ? [title, message].filter(Boolean).join('. ') : undefined)
   const cardStyle = [styles.card, { backgroundColor: tones[tone].tint }]
@@ -63,7 +63,13 @@ export function AlertCard({
         {actions.length > 0 && (
           <Row wrap style={styles.actions}>
             {actions.map((action, index) => (
-              <Button key={action.label} variant={index === 0 ? 'outlined' : 'text'} tone={tone} {...action} />
+              <Button
+                key={action.label}
+                variant={index === 0 ? 'tinted' : 'text'}
+                tone={tone}
+                style={index === 0 && { backgroundColor: colors.background }}
+                {...action}
+              />
             ))}
           </Row>
         )}

@@ -49,5 +49,12 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  footer: { marginTop: spacing.xs, paddingTop: 12, borderTopWidth: 1, borderColor: colors.border },
+  footer: {
+    marginTop: spacing.xs,
+    marginBottom: -6,
+    paddingTop: 10,
+    rowGap: 0,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
 }))

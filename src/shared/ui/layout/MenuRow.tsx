@@ -55,8 +55,8 @@ export function MenuRow({
 }
 
 const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
-  row: { justifyContent: 'center', gap: spacing.sm, minHeight: sizes.largeButton, paddingVertical: spacing.sm },
-  ruled: { paddingVertical: 12, borderBottomWidth: 1, borderColor: colors.border },
+  row: { justifyContent: 'center', gap: spacing.sm, minHeight: sizes.largeButton, paddingVertical: 10 },
+  ruled: { borderBottomWidth: 1, borderColor: colors.border },
   line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   beside: { maxWidth: '45%' },
 }))

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react'
 import { View, type ViewStyle } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { makeStyles, sizes, spacing } from '@/shared/theme'
-import { useIsCovered } from '../overlays/useOverlay'
 import { Footer } from './Footer'
 import { useBottomInset } from './useBottomInset'
 
@@ -36,13 +35,9 @@ export function ScreenFrame({ top, footer, floating, headerless, children }: Fra
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const bottomInset = useBottomInset()
-  const isCovered = useIsCovered()
   const floatingBottom = sizes.floatingInset + (footer ? 0 : bottomInset)
   return (
-    <View
-      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
-      style={[styles.screen, headerless && { paddingTop: insets.top }]}
-    >
+    <View style={[styles.screen, headerless && { paddingTop: insets.top }]}>
       {top ? <View style={styles.top}>{top}</View> : null}
       <View style={styles.body}>
         {children}

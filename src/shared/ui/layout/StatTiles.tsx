@@ -39,7 +39,7 @@ export function StatTiles({ tiles }: StatTilesProps) {
 const styles = StyleSheet.create({
   tiles: { gap: spacing.sm },
   inRow: { flexDirection: 'row' },
-  tile: { alignItems: 'center', paddingVertical: 12, borderRadius: radius.card },
+  tile: { alignItems: 'center', paddingVertical: spacing.sm, borderRadius: radius.card },
   equal: { flex: 1, paddingHorizontal: spacing.xs },
   wide: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, paddingHorizontal: spacing.md },
 })

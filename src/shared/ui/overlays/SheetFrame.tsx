@@ -1,6 +1,6 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet'
 import { createContext, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native'
+import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createStore, useStore, type StoreApi } from 'zustand'
 import { useT } from '@/shared/i18n'
@@ -8,6 +8,7 @@ import { spacing } from '@/shared/theme'
 import { IconButton } from '../basics/IconButton'
 import { Text } from '../basics/Text'
 import { Row } from '../layout/Stack'
+import { Coverable } from './Coverable'
 import { Backdrop, Background, Handle } from './SheetParts'
 import { hideToast } from './toast'
 import { useOverlay } from './useOverlay'
@@ -37,7 +38,7 @@ export function SheetFrame({ title, onClose, tall, dragContent = true, children 
   const { height } = useWindowDimensions()
   const modal = useRef<BottomSheetModal>(null)
   const presented = useRef<BottomSheetModal>(null)
-  useOverlay(onClose)
+  const overlayId = useOverlay(onClose)
 
   // The library's portal passes children on a moment late, and a controlled input then loses keystrokes.
   const [content] = useState(() => createStore<Content>(() => ({ title, onClose, children })))
@@ -78,25 +79,26 @@ export function SheetFrame({ title, onClose, tall, dragContent = true, children 
       onChange={handleChange}
       onDismiss={handleDismiss}
     >
-      <LiveContent content={content} />
+      <LiveContent content={content} overlayId={overlayId} />
     </BottomSheetModal>
   )
 }
 
 type Content = Pick<SheetFrameProps, 'title' | 'onClose' | 'children'> & { isLeaving?: boolean }
 
-function LiveContent({ content }: { content: StoreApi<Content> }) {
+function LiveContent({ content, overlayId }: { content: StoreApi<Content>; overlayId: string }) {
   const { title, onClose, children, isLeaving } = useStore(content)
   return (
-    <View
+    <Coverable
+      overlayId={overlayId}
       role='dialog'
       aria-label={title}
       aria-hidden={isLeaving}
       onAccessibilityEscape={onClose}
-      style={[styles.dialog, isLeaving && styles.leaving]}
+      style={isLeaving && styles.leaving}
     >
       <InSheetContext value>{children}</InSheetContext>
-    </View>
+    </Coverable>
   )
 }
 
@@ -117,7 +119,6 @@ export function useSheetPadding(): ViewStyle {
 }
 
 const styles = StyleSheet.create({
-  dialog: { flex: 1 },
   // A second tap while the sheet slides out must not repeat its action.
   leaving: { pointerEvents: 'none' },
   close: { alignSelf: 'flex-start', marginRight: -10 },

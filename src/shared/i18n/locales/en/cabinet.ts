@@ -62,7 +62,7 @@ export const cabinet = {
     },
     remaining: 'Remaining quantity',
     lowStockAt: 'Low stock at',
-    lowStockHint: 'You are told when this much or less is left',
+    lowStockHint: 'We will tell you when this much or less is left',
     dosesTitle: 'This medicine has a schedule',
     dosesText: 'Enter its dose in the new unit. If you are unsure, ask your doctor or pharmacist.',
     doseInPlaceOf: 'Dose in place of {{amount}}',

@@ -5,7 +5,7 @@ export const firstRun = {
   position: 'Page {{page}} of {{total}}',
   check: {
     title: 'Check any pack',
-    text: 'Scan its code to learn whether the regulator approved or recalled the batch. Packs in your cabinet are checked again and again.',
+    text: 'Scan its code to learn whether the regulator approved or recalled the batch. Packs in your cabinet are rechecked automatically.',
   },
   remind: {
     title: 'Take every dose on time',

@@ -82,7 +82,7 @@ export const orders = {
     cheapest: 'Cheapest',
     nearest: 'Nearest',
     single: 'A single pharmacy',
-    picked: 'Where I chose',
+    picked: 'My choice',
   },
   basket: {
     title: 'Proposed basket',

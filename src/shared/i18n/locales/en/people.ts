@@ -1,5 +1,5 @@
 export const people = {
-  title: 'People',
+  title: 'Household',
   me: 'Me',
   former: 'Former household member',
   everyone: 'Everyone',

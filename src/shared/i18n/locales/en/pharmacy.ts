@@ -80,7 +80,7 @@ export const pharmacy = {
     none24h: 'No 24h pharmacy has this pack',
     otherPacks: 'See other packs',
     add: 'Add to cart',
-    addHere: 'Take from here for {{price}}',
+    addHere: 'Pick up here for {{price}}',
   },
   offer: {
     perUnit: '{{price}} per {{unit}}',

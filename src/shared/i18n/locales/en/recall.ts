@@ -15,7 +15,7 @@ export const recall = {
   unnamed: 'The medicine you checked',
   replace: 'Replace it',
   details: 'Details',
-  cautionBadge: 'See notice',
+  cautionBadge: 'Regulator’s letter',
   cautions: {
     other_maker: 'A letter names this batch from another maker',
     other_form: 'A letter names this batch in another form',

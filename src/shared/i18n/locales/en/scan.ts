@@ -56,7 +56,7 @@ export const scan = {
     },
     advice: {
       approved:
-        'This speaks of the batch, not of this very box. If the pack looks wrong or was opened, ask your pharmacist.',
+        'The registry vouches for the batch, not for a single box. If the pack looks wrong or was opened, ask your pharmacist.',
       recalled:
         'The regulator has withdrawn this batch. Keep the pack, and ask your doctor or pharmacist about a replacement.',
       suspended: 'The regulator has stopped sales of this batch while it is examined. Ask your doctor or pharmacist.',

@@ -110,6 +110,6 @@ export const schedule = {
     message_other:
       '{{name}} has {{count}} schedules. Either way their reminders stop, and past doses stay in your history.',
     delete: 'Delete with schedules',
-    end: 'Delete and end schedules',
+    end: 'Delete the medicine only',
   },
 }

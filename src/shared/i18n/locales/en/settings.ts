@@ -5,9 +5,9 @@ export const settings = {
   daysAhead_one: '{{count}} day ahead',
   daysAhead_other: '{{count}} days ahead',
   language: 'Language',
-  languages: { system: 'As on the phone', ru: 'Русский', en: 'English' },
+  languages: { system: 'System default', ru: 'Русский', en: 'English' },
   theme: 'Theme',
-  themes: { system: 'As on the phone', light: 'Light', dark: 'Dark' },
+  themes: { system: 'System default', light: 'Light', dark: 'Dark' },
   account: 'Account',
   signOut: {
     title: 'Sign out',
@@ -29,7 +29,7 @@ export const settings = {
     question: 'Delete your account?',
     consequence:
       'Your cabinet, schedules, history, prescriptions and photos will be deleted from the server and from all your phones. Reminders stop and open reservations are cancelled. This cannot be undone.',
-    confirm: 'Delete for good',
+    confirm: 'Delete permanently',
     exportFirst: 'Export my data first',
     done: 'Your account has been deleted',
     failed: 'The server did not confirm the deletion. Check your connection and try again.',

@@ -37,7 +37,7 @@ export const today = {
     title: 'Which did you take?',
     submit_one: 'Record {{count}} dose',
     submit_other: 'Record {{count}} doses',
-    nothingLeft: 'These doses need no answer any more',
+    nothingLeft: 'These doses no longer need marking',
   },
   asNeeded: {
     title: 'As-needed dose',

@@ -2,7 +2,7 @@ export const home = {
   tabs: { home: 'Главная', today: 'Сегодня', more: 'Ещё' },
   tiles: {
     scan: 'Сканировать',
-    scanHint: 'Узнайте, разрешена серия или отозвана',
+    scanHint: 'Проверьте, не отозвана ли серия',
     cabinet: 'Аптечка',
     cabinetHint: 'Остатки и сроки',
     medicines_one: '{{count}} лекарство',
@@ -10,7 +10,7 @@ export const home = {
     medicines_many: '{{count}} лекарств',
     medicines_other: '{{count}} лекарства',
     today: 'Приёмы сегодня',
-    todayHint: 'Пока ничего',
+    todayHint: 'Приёмов нет',
     taken: 'Принято {{taken}} из {{total}}',
     prescriptions: 'Рецепты',
     prescriptionsHint: 'Фото и заметки',

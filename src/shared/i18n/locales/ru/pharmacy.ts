@@ -82,11 +82,11 @@ export const pharmacy = {
     none24h: 'В круглосуточных аптеках этой упаковки нет',
     otherPacks: 'Другие упаковки',
     add: 'В корзину',
-    addHere: 'Взять здесь за {{price}}',
+    addHere: 'Забрать здесь за {{price}}',
   },
   offer: {
     perUnit: '{{price}} за {{unit}}',
-    inStock: 'В наличии: {{number}}',
+    inStock: 'В наличии: {{number}} уп.',
     soldOut: 'Нет в наличии',
     justUpdated: 'Обновлено только что',
     minutesOld: 'Обновлено {{number}} мин назад',

@@ -14,7 +14,7 @@ export const prescriptions = {
   daysLeft_few: 'Ещё {{count}} дня',
   daysLeft_many: 'Ещё {{count}} дней',
   daysLeft_other: 'Ещё {{count}} дня',
-  card: { issued: 'От {{day}}', until: 'До {{day}}' },
+  card: { issued: 'Выдан {{day}}', until: 'До {{day}}' },
   empty: {
     title: 'Рецептов пока нет',
     hint: 'Сфотографируйте рецепт, и он всегда будет под рукой, даже без интернета.',
@@ -28,7 +28,7 @@ export const prescriptions = {
     validUntil: 'Действует до',
     note: 'Заметка',
   },
-  examples: { title: 'Лекарство или от чего оно', doctorSpecialty: 'Например, кардиолог' },
+  examples: { title: 'Лекарство или диагноз', doctorSpecialty: 'Например, кардиолог' },
   term: {
     label: 'Срок действия',
     days_one: '{{count}} день',

@@ -18,7 +18,7 @@ export const recall = {
   unnamed: 'Лекарство, которое вы проверяли',
   replace: 'Заменить',
   details: 'Подробнее',
-  cautionBadge: 'Есть письмо',
+  cautionBadge: 'Письмо о серии',
   cautions: {
     other_maker: 'Есть письмо о такой серии другого производителя',
     other_form: 'Есть письмо о такой серии в другой форме',

@@ -7,7 +7,7 @@ export const today = {
   },
   noDoses: 'В этот день приёмов нет',
   nextDose: 'Следующий приём {{when}}',
-  dueNow: 'Сейчас: {{doses}}',
+  dueNow: 'Пора отметить {{doses}}',
   allSchedules: 'Все расписания',
   add: 'Добавить приём или расписание',
   createHint: 'Регулярный приём с напоминаниями',

@@ -1,4 +1,7 @@
-import { Icon, type IconName, Row, Text } from '@/shared/ui'
+import { Icon, type IconName } from '../basics/Icon'
+import { Text } from '../basics/Text'
+import { useLargeText } from '../basics/useLargeText'
+import { Row } from './Stack'
 
 interface FactLineProps {
   icon: IconName
@@ -9,7 +12,7 @@ interface FactLineProps {
 export function FactLine({ icon, tone = 'secondary', text }: FactLineProps) {
   return (
     <Row align='flex-start'>
-      <Icon name={icon} size={20} tone={tone} />
+      {!useLargeText() && <Icon name={icon} size={20} tone={tone} />}
       <Text variant='small' tone={tone}>
         {text}
       </Text>

@@ -1,0 +1,10 @@
+import { typesetRussian } from './typeset'
+
+it.each([
+  'В~аптечке и~на~даче нет лекарств',
+  'Запас закончится 12~января 2027',
+  '200~мг~· таблетки~· ООО~«Ладомед»',
+  'Ваш город~— Казань',
+])('binds the marked spaces of "%s" and no others', marked => {
+  expect(typesetRussian(marked.replaceAll('~', ' '))).toBe(marked.replaceAll('~', '\u00a0'))
+})

@@ -1,0 +1,7 @@
+const BOUND_TO_NEXT = /(?<=(?:^|[\s«(])(?:[авикосу]|до|за|из|на|не|об|от|по|[зоп]?ао|ооо)) /gi
+const BEFORE_ITS_WORD = /(?<=\d) (?=[а-я])/g
+const BEFORE_A_MARK = / (?=[—·])/g
+
+/** A Russian line never ends on a short preposition or between a number and its word, nor starts with a dash. */
+export const typesetRussian = (text: string) =>
+  [BOUND_TO_NEXT, BEFORE_ITS_WORD, BEFORE_A_MARK].reduce((typeset, space) => typeset.replace(space, '\u00a0'), text)
