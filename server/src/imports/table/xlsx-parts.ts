@@ -11,6 +11,7 @@ const MAX_SHEET_LENGTH = 2048 * MEBIBYTE
 const MAX_PART_LENGTH = 256 * MEBIBYTE
 /** Real sheets pack some 5 to 30 times. */
 const MAX_PACKING_RATIO = 300
+const MAX_DISTINCT_TEXTS = 4_000_000
 const MAX_ROW_LENGTH = 8 * MEBIBYTE
 /** worksheet > sheetData > row */
 const ROW_DEPTH = 3
@@ -93,7 +94,8 @@ export async function readWorkbook(bytes: Buffer) {
     close(tag, text) {
       if (tag === 't') runs += text
       if (tag !== 'si') return
-      strings.push(unescaped(runs))
+      if (strings.push(unescaped(runs)) > MAX_DISTINCT_TEXTS)
+        throw new UnreadableFile(`The workbook has more than ${MAX_DISTINCT_TEXTS} distinct texts. Save it as CSV.`)
       runs = ''
     },
   })
