@@ -26,6 +26,8 @@ async function checksAfter(sync: () => Promise<boolean>) {
 beforeAll(async () => {
   routeThroughFake(api, server)
   startSession()
+  // A guest's launch clears the keychain, and nobody signs in before that has ended.
+  await jest.advanceTimersByTimeAsync(1000)
   await requestSignInCode(ADDRESS, 'en')
   await signInWithCode(ADDRESS, server.accounts.codeFor(ADDRESS))
   await saveRecord('cabinet', sampleItem(pack))
