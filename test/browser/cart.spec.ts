@@ -83,11 +83,11 @@ test('a changed price, then changed stock, shows the new basket before anything 
 
   await chain.sendOffers(chain.ids.myasnitskaya, [selling(approved, 110)])
   await reserve.click()
-  await expect(sheet).toHaveText(/was 100\s₽, now 110\s₽.*Мясницкая.*Reserve for 220/)
+  await expect(sheet).toHaveText(/was 100\s₽, now 110\s₽.*Мясницкая.*Confirm reservation · 220/)
 
   await chain.sendOffers(chain.ids.myasnitskaya, [selling(approved, 110, 1)])
   await reserve.click()
-  await expect(sheet).toHaveText(/only 1 left there.*Тверская.*Reserve for 241/)
+  await expect(sheet).toHaveText(/only 1 left there.*Тверская.*Confirm reservation · 241/)
   expect(await pendingTotals()).toEqual([])
 
   await reserve.click()

@@ -56,6 +56,15 @@ test('a guest searches in the wrong layout, picks a pack and reads every tab', a
   await expect(panel).toContainText('Долнефен показан')
 })
 
+test('forms under one name say their ingredients where those differ', async ({ phone, page, backend }) => {
+  const { search, button } = referenceOf(page)
+  await loadReference(backend, [{ ...bottle.product, tradeName: 'Велоран' }], [approved.product])
+  await phone.go('Reference')
+  await search('велоран')
+  await button(/Велоран.*options/).click()
+  await expect(page.getByRole('dialog')).toContainText(new RegExp(`${approved.product.inn}.*${bottle.product.inn}`))
+})
+
 test('a missing section says so, and another strength borrows no text', async ({ phone, page }) => {
   const { openTab, panel, text } = referenceOf(page)
   await phone.go('Monograph', { productId: unknownBatch.product.id })
