@@ -111,6 +111,8 @@ describe('an upload is refused', () => {
       () => plainPicture(4000, 3300).jpeg({ progressive: true }).toBuffer(),
       '413 too_large',
     ],
+    ['a large transparent PNG', () => plainPicture(4000, 3300).ensureAlpha().png().toBuffer(), '413 too_large'],
+    ['a large 16-bit PNG', () => plainPicture(2100, 2000).toColourspace('rgb16').png().toBuffer(), '413 too_large'],
   ])('for %s', async (_, content, outcome) => {
     expect([await upload(await content()), await heldIds()]).toEqual([outcome, []])
   })
@@ -138,6 +140,17 @@ describe('an upload is refused', () => {
   it('while the same user has too much in memory, and not once that has ended', async () => {
     const uploads = range(4).map(() => startUpload(MAX_PHOTO_BYTES))
     expect(await Promise.race(uploads.map(({ status }) => status))).toBe(429)
+    for (const { breakOff } of uploads) breakOff()
+    await expect.poll(() => upload(Buffer.alloc(MAX_PHOTO_BYTES)), { timeout: 60_000 }).toBe('415 not_an_image')
+  })
+
+  it('while all users together have too much in memory, and not once that has ended', async () => {
+    const users = await Promise.all(range(3).map(() => server.signIn()))
+    for (const user of users) await user.put('/prescriptions', { items: [SAMPLE_RECORDS.prescriptions] })
+    const uploads = users.flatMap(({ accessToken }) =>
+      range(3).map(() => startUpload(MAX_PHOTO_BYTES, { authorization: `Bearer ${accessToken}` })),
+    )
+    expect(await Promise.race(uploads.map(({ status }) => status))).toBe(503)
     for (const { breakOff } of uploads) breakOff()
     await expect.poll(() => upload(Buffer.alloc(MAX_PHOTO_BYTES)), { timeout: 60_000 }).toBe('415 not_an_image')
   })

@@ -27,6 +27,7 @@ function routesOf(kind: PhotoKind) {
         409: '`too_many_photos` for the record, or `account_full`',
         413: '`too_large`, in bytes or in pixels',
         415: '`not_an_image`',
+        503: '`unavailable` while too many photos are arriving',
       },
       async handle(call) {
         const { context, caller, params } = call
