@@ -86,6 +86,11 @@ describe('by medicine', () => {
       { tally: { percent: 50 }, scheduled: { amount: 1 }, asNeeded: { amount: 3.5, days: 2, mostInADay: 2 } },
     ])
   })
+
+  it('adds scheduled doses to as-needed ones for the heaviest day', () => {
+    const doses = [...entriesOf('taken taken missed asNeeded'), entry({ ...AS_NEEDED, amount: 2 }, '2027-01-08')]
+    expect(historyByMedicine(doses)).toMatchObject([{ asNeeded: { mostInADay: 2 }, mostInADay: 3 }])
+  })
 })
 
 describe('a report', () => {

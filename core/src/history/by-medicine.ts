@@ -18,6 +18,8 @@ export interface MedicineHistory extends Pick<Dose, 'personId' | 'name' | 'stren
   tally: DoseTally
   scheduled: IntakeTotals
   asNeeded: IntakeTotals
+  /** Scheduled and as-needed doses together. */
+  mostInADay: number
 }
 
 function totalsOf(entries: TimelineEntry[]): IntakeTotals {
@@ -50,6 +52,7 @@ export function historyByMedicine(entries: readonly TimelineEntry[]): MedicineHi
       tally: tallyDoses(group),
       scheduled: totalsOf(group.filter(({ dose }) => dose.scheduleId)),
       asNeeded: totalsOf(group.filter(({ dose }) => !dose.scheduleId)),
+      mostInADay: totalsOf(group).mostInADay,
     }
   })
   return sortBy(rows, ['key'])

@@ -3,6 +3,8 @@ import {
   type CalendarUnit,
   type DayPeriod,
   type DoseTally,
+  type MedicineHistory,
+  MISSED_AFTER_MS,
   takenAtOf,
   type TimelineEntry,
 } from '@sklyanka/core'
@@ -54,4 +56,17 @@ export function outcomeInWords({ day, dose }: TimelineEntry): string {
       ? t('today.atTime', taken)
       : t('schedule.dayAtTime', { day: format.day(taken.day, 'd MMMM'), time: taken.time })
   return t('today.status.taken', { when })
+}
+
+/** Extra doses on top of a schedule would look harmless on their own. Undefined where there is no more to say. */
+export const heaviestDayInWords = ({ mostInADay, asNeeded, unit }: MedicineHistory): string | undefined =>
+  mostInADay > asNeeded.mostInADay
+    ? t('history.stats.withScheduled', { amount: format.amount(mostInADay, unit) })
+    : undefined
+
+/** A dose taken on another phone looks missed until this one syncs. Undefined after a recent sync. */
+export function syncCaveat(lastSyncedAt: string | undefined, now: number): string | undefined {
+  if (!lastSyncedAt) return t('history.unsynced')
+  if (now - Date.parse(lastSyncedAt) <= MISSED_AFTER_MS) return undefined
+  return t('history.syncedLongAgo', { when: format.dateTime(lastSyncedAt) })
 }

@@ -1,10 +1,9 @@
-import { useT } from '@/shared/i18n'
+import { useMoment } from '@/shared/clock'
 import { useSyncStatus } from '@/shared/records'
 import { AlertCard } from '@/shared/ui'
+import { syncCaveat } from '../model/wording'
 
-/** A new phone gets schedules before their doses, and until it has both, the past looks missed. */
 export function UnsyncedWarning() {
-  const t = useT()
-  const { lastSyncedAt } = useSyncStatus()
-  return lastSyncedAt ? null : <AlertCard tone='amber' icon='sync' message={t('history.unsynced')} />
+  const message = syncCaveat(useSyncStatus().lastSyncedAt, useMoment().now)
+  return message ? <AlertCard tone='amber' icon='sync' message={message} /> : null
 }

@@ -1,7 +1,7 @@
 import type { DoctorReport } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
 import { joinFacts } from '@/entities/dose'
-import { percentInWords, periodInWords, SETTLED_STATUSES, wordTrend } from '@/entities/history'
+import { percentInWords, periodInWords, SETTLED_STATUSES, syncCaveat, wordTrend } from '@/entities/history'
 import { currentLanguage, format, t } from '@/shared/i18n'
 import type { PdfBlock, PdfContent } from '@/shared/pdf'
 import { adherenceTable, asNeededTable, logTable, schedulesTable } from './report-tables'
@@ -33,9 +33,14 @@ const chart = ({ trend }: DoctorReport): PdfBlock => ({
   })),
 })
 
-export function reportDocument(report: DoctorReport, { patient, withLog }: ReportWording): PdfContent {
+export function reportDocument(
+  report: DoctorReport,
+  { patient, withLog }: ReportWording,
+  lastSyncedAt: string | undefined,
+): PdfContent {
   const { madeAt, log, schedules, tally } = report
   const period = periodInWords(report.period)
+  const caveat = syncCaveat(lastSyncedAt, madeAt.now)
   return {
     language: currentLanguage(),
     maker: t('common.appName'),
@@ -55,6 +60,7 @@ export function reportDocument(report: DoctorReport, { patient, withLog }: Repor
       },
       log.length > 0 ? totals(report) : note(`${t('history.stats.empty.title')}.`),
       log.length > 0 && note(`${t('history.document.source', { zone: madeAt.zone })} ${t('history.stats.method')}`),
+      caveat !== undefined && note(caveat),
       schedules.length > 0 ? schedulesTable(report) : note(t('history.document.noSchedules')),
       adherenceTable(report),
       tally.settled > 0 && chart(report),

@@ -1,7 +1,7 @@
 import { type Day, dayAt, type DoctorReport, type Dose, itemName } from '@sklyanka/core'
 import { compact, memoize } from 'es-toolkit'
 import { doseTitle } from '@/entities/dose'
-import { outcomeInWords, percentInWords, SETTLED_STATUSES } from '@/entities/history'
+import { heaviestDayInWords, outcomeInWords, percentInWords, SETTLED_STATUSES } from '@/entities/history'
 import { dosesInWords, patternInWords } from '@/entities/schedule'
 import { format, t } from '@/shared/i18n'
 import type { PdfCell, PdfTable, PdfText } from '@/shared/pdf'
@@ -69,13 +69,16 @@ export const asNeededTable = ({ medicines }: DoctorReport): PdfTable => ({
   ],
   rows: medicines
     .filter(({ tally }) => tally.asNeeded > 0)
-    .map(({ tally, asNeeded, ...medicine }) => [
-      medicineCell(medicine),
-      [format.number(tally.asNeeded)],
-      [format.number(asNeeded.days)],
-      [format.amount(asNeeded.amount, medicine.unit)],
-      [format.amount(asNeeded.mostInADay, medicine.unit)],
-    ]),
+    .map(medicine => {
+      const { tally, asNeeded, unit } = medicine
+      return [
+        medicineCell(medicine),
+        [format.number(tally.asNeeded)],
+        [format.number(asNeeded.days)],
+        [format.amount(asNeeded.amount, unit)],
+        compact([format.amount(asNeeded.mostInADay, unit), quiet(heaviestDayInWords(medicine))]),
+      ]
+    }),
 })
 
 export function logTable({ log }: DoctorReport): PdfTable {

@@ -4,6 +4,7 @@ import { loadHistorySources } from '@/entities/history'
 import { currentMoment } from '@/shared/clock'
 import { t } from '@/shared/i18n'
 import { makePdf } from '@/shared/pdf'
+import { getSyncStatus } from '@/shared/records'
 import { shareFile } from '@/shared/sharing'
 import { reportCsv } from './report-csv'
 import { reportDocument, type ReportWording } from './report-document'
@@ -22,7 +23,9 @@ export async function shareReport(request: ReportRequest): Promise<'shared' | 'd
   if (report.log.length === 0 && (fileFormat === 'csv' || report.schedules.length === 0)) return 'empty'
 
   const bytes =
-    fileFormat === 'pdf' ? await makePdf(reportDocument(report, request)) : strToU8(reportCsv(report, patient))
+    fileFormat === 'pdf'
+      ? await makePdf(reportDocument(report, request, getSyncStatus().lastSyncedAt))
+      : strToU8(reportCsv(report, patient))
   const stem = `${t('history.report.fileName')} ${period.last} ${patient}`.trim()
   const isShared = await shareFile({ name: `${stem}.${fileFormat}`, type: MEDIA_TYPES[fileFormat], bytes })
   return isShared ? 'shared' : 'dismissed'

@@ -1,6 +1,7 @@
 import type { MedicineHistory } from '@sklyanka/core'
 import type { ReactNode } from 'react'
 import { doseTitle, joinFacts } from '@/entities/dose'
+import { heaviestDayInWords } from '@/entities/history'
 import { useFormat, useT } from '@/shared/i18n'
 import { Row, Stack, Text } from '@/shared/ui'
 
@@ -26,7 +27,10 @@ export function AsNeededRow({ medicine, tag }: AsNeededRowProps) {
       </Text>
       <Row wrap justify='space-between'>
         <Text variant='small' tone='secondary'>
-          {t('history.stats.mostInADay', { amount: format.amount(asNeeded.mostInADay, unit) })}
+          {joinFacts(
+            t('history.stats.mostInADay', { amount: format.amount(asNeeded.mostInADay, unit) }),
+            heaviestDayInWords(medicine),
+          )}
         </Text>
         {tag}
       </Row>

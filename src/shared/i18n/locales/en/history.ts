@@ -6,6 +6,7 @@ export const history = {
   partOf: '{{taken}} of {{settled}}',
   noDoses: 'no doses',
   unsynced: 'This phone has not synced yet, so doses taken on another phone may show as missed.',
+  syncedLongAgo: 'This phone last synced on {{when}}. Doses marked since on another phone may show as missed.',
   empty: {
     title: 'No doses this month',
     hint: 'Taken and missed doses will appear here, with statistics and a report for the doctor.',
@@ -39,6 +40,7 @@ export const history = {
     asNeeded: 'As-needed doses',
     total: '{{amount}} in all',
     mostInADay: 'Most in one day: {{amount}}',
+    withScheduled: 'With scheduled doses: {{amount}}',
     method:
       '“Skipped” means marked as skipped; “missed” means not marked within 2 hours. As-needed doses and those still to take do not affect the share.',
     empty: { title: 'No doses in this period', hint: 'A dose counts here once it is taken, skipped or missed.' },
