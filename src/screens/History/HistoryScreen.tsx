@@ -7,14 +7,13 @@ import { Statistics } from '@/features/review-adherence'
 import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
-import { Button, Disclaimer, Screen, Tabs, useLargeText } from '@/shared/ui'
+import { Button, Disclaimer, Screen, Tabs } from '@/shared/ui'
 
 const VIEWS = ['calendar', 'statistics'] as const
 
 export function HistoryScreen() {
   const t = useT()
   const today = useToday()
-  const isLargeText = useLargeText()
   const [view, setView] = useState<(typeof VIEWS)[number]>('calendar')
   const [person, setPerson] = usePersonChoice(OWNER)
   const [day, setDay] = useState<Day>()
@@ -27,7 +26,7 @@ export function HistoryScreen() {
       top={<Tabs label={t('history.views.label')} options={views} value={view} onChange={setView} />}
       footer={
         <Button
-          icon={isLargeText ? undefined : 'file-document-outline'}
+          icon='file-document-outline'
           label={t('history.report.title')}
           onPress={() => navigate('DoctorReport', { personId, days })}
         />

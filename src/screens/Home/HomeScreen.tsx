@@ -29,8 +29,8 @@ export function HomeScreen() {
           <>
             <RecallAlerts />
             <SyncNotice />
-            <DisclaimerBanner />
             <ScanTile />
+            <DisclaimerBanner />
             <HomeTiles />
             <ReadyOrderAlerts />
             <CabinetAlerts />

@@ -1,5 +1,5 @@
 import { medicineOfProduct, type Product } from '@sklyanka/core'
-import { MedicineLabel } from '@/entities/cabinet-item'
+import { MedicineLabel, spaceOutParts } from '@/entities/cabinet-item'
 import { joinFacts } from '@/entities/dose'
 import { AddToListChip, useMayReserve } from '@/features/plan-purchases'
 import { useFormat, useT } from '@/shared/i18n'
@@ -20,7 +20,7 @@ export function MonographHead({ product, savedAt }: MonographHeadProps) {
     <>
       <MedicineLabel medicine={medicineOfProduct(product)}>
         <Text variant='small' tone='secondary'>
-          {joinFacts(product.inn, format.amount(product.packQty, product.unit))}
+          {joinFacts(spaceOutParts(product.inn), format.amount(product.packQty, product.unit))}
         </Text>
       </MedicineLabel>
       <Row wrap>

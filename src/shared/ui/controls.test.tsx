@@ -8,7 +8,18 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated'
 import { languageReady } from '@/shared/i18n'
 import { persistedStoresReady } from '@/shared/storage'
-import { Button, choose, confirm, FormDateField, showToast, Stepper, TimeField, UiHosts, useDiscardGuard } from '.'
+import {
+  Button,
+  choose,
+  confirm,
+  Coverable,
+  FormDateField,
+  showToast,
+  Stepper,
+  TimeField,
+  UiHosts,
+  useDiscardGuard,
+} from '.'
 
 const Routes = createNativeStackNavigator()
 const navigation = createNavigationContainerRef<{ List: undefined; Form: undefined }>()
@@ -18,10 +29,12 @@ function open(Form: ComponentType) {
   render(
     <NavigationContainer ref={navigation} initialState={{ routes: [{ name: 'List' }, { name: 'Form' }] }}>
       <BottomSheetModalProvider>
-        <Routes.Navigator>
-          <Routes.Screen name='List' component={List} />
-          <Routes.Screen name='Form' component={Form} />
-        </Routes.Navigator>
+        <Coverable>
+          <Routes.Navigator>
+            <Routes.Screen name='List' component={List} />
+            <Routes.Screen name='Form' component={Form} />
+          </Routes.Navigator>
+        </Coverable>
       </BottomSheetModalProvider>
       <UiHosts />
     </NavigationContainer>,
@@ -114,4 +127,17 @@ describe('a form with unsaved changes', () => {
     for (const name of buttons) await press(name)
     expect(navigation.getCurrentRoute()?.name).toBe(route)
   })
+})
+
+it('keeps a screen reader within the topmost sheet or dialog', async () => {
+  const reachable = () =>
+    ['Time: 08:00', 'Done', 'Continue'].filter(name => screen.queryByRole('button', { name }) !== null)
+  open(() => <TimeField label='Time' value='08:00' onChange={jest.fn()} />)
+  await press('Time: 08:00')
+  expect(reachable()).toEqual(['Done'])
+  act(() => void confirm({ title: 'Sure?' }))
+  expect(reachable()).toEqual(['Continue'])
+  await press('Continue')
+  await press('Done')
+  expect(reachable()).toEqual(['Time: 08:00'])
 })

@@ -2,15 +2,23 @@ import { type MedicineFacts, printedGtin, type Product } from '@sklyanka/core'
 import { compact, upperFirst } from 'es-toolkit'
 import { format } from '@/shared/i18n'
 
+/** Catalogues join a combination's parts with a bare plus, where no line can break. */
+export const spaceOutParts = (combination: string) => combination.replace(/ ?\+ ?/g, ' + ')
+
 /** "200 mg · Tablets". */
 export const describeMedicine = ({ strength, form, formName }: Pick<MedicineFacts, 'strength' | 'form' | 'formName'>) =>
-  upperFirst(compact([strength, formName || (form && form !== 'other' && format.form(form).toLowerCase())]).join(' · '))
+  upperFirst(
+    compact([
+      spaceOutParts(strength ?? ''),
+      formName || (form && form !== 'other' && format.form(form).toLowerCase()),
+    ]).join(' · '),
+  )
 
 /** "Tablets · 20 tablets" would say it twice. */
 const packSize = ({ packQty, unit, form }: Product) => format.amount(packQty, unit === form ? 'piece' : unit)
 
 /** Enough to tell a product from its namesakes. */
-export const describeProduct = (product: Product) =>
-  compact([describeMedicine(product), packSize(product), product.manufacturer]).join(' · ')
+export const describeProduct = (product: Product, beforeMaker = ' · ') =>
+  compact([compact([describeMedicine(product), packSize(product)]).join(' · '), product.manufacturer]).join(beforeMaker)
 
 export const printedBarcode = ({ gtin }: Product) => printedGtin(gtin)

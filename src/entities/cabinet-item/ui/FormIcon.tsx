@@ -3,7 +3,7 @@ import type { Tone } from '@/shared/theme'
 import { IconCircle, type IconName } from '@/shared/ui'
 
 export const formIcons: Record<DosageForm, IconName> = {
-  tablet: 'tablets',
+  tablet: 'scored-tablet',
   capsule: 'pill',
   liquid: 'bottle-tonic-plus-outline',
   drops: 'eyedropper',

@@ -78,7 +78,7 @@ export function PhotoField({ value, onChange, onBusyChange, error, startWith, ..
         </View>
       </View>
       {error ? (
-        <Text role='alert' variant='small' tone='red'>
+        <Text role='alert' variant='small' tone='red' style={styles.error}>
           {error}
         </Text>
       ) : null}
@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
   wideCell: { width: '50%' },
   wholeRow: { width: '100%' },
   square: { aspectRatio: 1 },
+  error: { paddingHorizontal: 12 },
   emptySlot: { minHeight: 96 },
   remove: { position: 'absolute', top: 0, right: 0, padding: spacing.sm },
 })

@@ -20,7 +20,7 @@ export function ProductChoice({ check }: ProductChoiceProps) {
         options={products.map(product => ({
           value: product.id,
           label: product.tradeName,
-          hint: describeProduct(product),
+          hint: describeProduct(product, '\n'),
         }))}
         value={check.productId}
         onChange={productId => trySaving(() => changeCheck(check.id, { productId }))}

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { spacing, type Tone, useTheme } from '@/shared/theme'
 import { Gradient, Icon, type IconName, Stack, Text, useAnnouncement } from '@/shared/ui'
@@ -11,10 +10,10 @@ interface VerdictBannerProps {
   text: string | undefined
   /** Under another banner, which matters more. */
   minor?: boolean
-  children?: ReactNode
+  reason?: string
 }
 
-export function VerdictBanner({ tone, icon, title, text, minor, children }: VerdictBannerProps) {
+export function VerdictBanner({ tone, icon, title, text, minor, reason }: VerdictBannerProps) {
   const { colors } = useTheme()
   useAnnouncement(title)
   return (
@@ -29,11 +28,15 @@ export function VerdictBanner({ tone, icon, title, text, minor, children }: Verd
           {title}
         </Text>
         {text ? (
-          <Text variant={minor ? 'small' : 'strong'} tone='onFill' centered>
+          <Text variant={minor ? 'small' : 'strong'} tone='onFill' centered maxFontSizeMultiplier={1.5}>
             {text}
           </Text>
         ) : null}
-        {children}
+        {reason ? (
+          <Text tone='onFill' centered maxFontSizeMultiplier={1.5}>
+            {reason}
+          </Text>
+        ) : null}
       </Stack>
     </Gradient>
   )

@@ -24,13 +24,11 @@ function AnswerBanner({ verdict, statusDate, reason, cautions, isExpired }: Chec
       />
     )
   return (
-    <VerdictBanner {...look} text={statusDate && t(`recall.${verdict}.since`, { day: format.day(statusDate) })}>
-      {reason ? (
-        <Text tone='onFill' centered>
-          {t('recall.reason', { reason })}
-        </Text>
-      ) : null}
-    </VerdictBanner>
+    <VerdictBanner
+      {...look}
+      text={statusDate && t(`recall.${verdict}.since`, { day: format.day(statusDate) })}
+      reason={reason && t('recall.reason', { reason })}
+    />
   )
 }
 

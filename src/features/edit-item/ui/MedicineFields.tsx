@@ -3,7 +3,7 @@ import { compact, pick } from 'es-toolkit'
 import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { Keyboard } from 'react-native'
-import { describeMedicine, formIcons } from '@/entities/cabinet-item'
+import { describeMedicine, formIcons, spaceOutParts } from '@/entities/cabinet-item'
 import { useBarcodeLookup } from '@/entities/verdict'
 import { MedicineSuggestions } from '@/features/find-medicine'
 import { useFormat, useT } from '@/shared/i18n'
@@ -60,7 +60,7 @@ export function MedicineFields({ form: { control, getValues }, before, source, i
               title={compact([values.name !== values.productName && values.productName, describeMedicine(values)]).join(
                 ' · ',
               )}
-              hint={compact([values.inn, values.manufacturer]).join(' · ')}
+              hint={compact([spaceOutParts(values.inn), values.manufacturer]).join(' · ')}
             />
             <IconButton icon='link-variant-off' tone='grey' label={t('cabinet.item.unlink')} onPress={handleUnlink} />
           </Row>

@@ -1,6 +1,6 @@
 import { type MedicineSummary, type Product, wordingKey } from '@sklyanka/core'
 import { compact, uniq, upperFirst } from 'es-toolkit'
-import { describeMedicine, describeProduct } from '@/entities/cabinet-item'
+import { describeMedicine, describeProduct, spaceOutParts } from '@/entities/cabinet-item'
 import { format } from '@/shared/i18n'
 
 const FEW = 4
@@ -18,7 +18,7 @@ export const describePacks = (packs: [Product, ...Product[]]) =>
 
 /** "200 mg, 400 mg · tablets, capsules", or the whole description of a medicine's only pack. */
 export function describeRange({ product, packCount, strengths, forms }: MedicineSummary) {
-  if (packCount === 1) return describeProduct(product)
+  if (packCount === 1) return describeProduct(product, '\n')
   const formNames = forms.map(
     form => (form === 'other' && form === product.form && product.formName) || format.form(form).toLowerCase(),
   )
@@ -27,7 +27,7 @@ export function describeRange({ product, packCount, strengths, forms }: Medicine
 
 /** Nothing where the trade name is the ingredient's own. */
 export const ingredientLineOf = ({ product: { inn, tradeName } }: MedicineSummary) =>
-  wordingKey(inn) === wordingKey(tradeName) ? '' : inn
+  wordingKey(inn) === wordingKey(tradeName) ? '' : spaceOutParts(inn)
 
 export const summaryOfPack = (product: Product): MedicineSummary => ({
   product,

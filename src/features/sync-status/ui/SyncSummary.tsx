@@ -51,7 +51,7 @@ export function SyncSummary() {
   return (
     <>
       <Stack gap='sm' align='center'>
-        <IconCircle icon={icon} tone={tone} size={80} />
+        <IconCircle icon={icon} tone={tone} size={120} />
         <Text role='heading' variant='heading' centered>
           {title}
         </Text>

@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: SIZE,
     minHeight: SIZE,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderWidth: 1.5,
     borderRadius: radius.round,
   },

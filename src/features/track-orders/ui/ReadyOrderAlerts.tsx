@@ -17,7 +17,7 @@ export function ReadyOrderAlerts() {
         tone='green'
         icon='package-variant-closed-check'
         title={t('orders.waiting', { number: order.number })}
-        message={`${order.pharmacy.address}. ${explainOrder(order)}`}
+        message={`${order.pharmacy.address}\n${explainOrder(order)}`}
         onPress={() => navigate('Orders')}
       />
     ))

@@ -3,6 +3,7 @@ import { radius, sizes, spacing, useTheme, type Tone } from '@/shared/theme'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
 import { Touchable, type TouchableProps } from './Touchable'
+import { useLargeText } from './useLargeText'
 
 /** What a card, toast or empty state offers to do. */
 export interface Action {
@@ -32,6 +33,8 @@ export function Button({
 }: ButtonProps) {
   const { colors, tones } = useTheme()
   const { text, fill, tint } = tones[tone]
+  // Beside a large label that wraps, an icon is a stray speck.
+  const sign = !useLargeText() && icon
   const color = variant === 'filled' ? colors.onFill : text
   const backgroundColor = { filled: fill, tinted: tint, outlined: colors.clear, text: colors.clear }[variant]
   const borderColor = variant === 'outlined' ? text : backgroundColor
@@ -50,7 +53,7 @@ export function Button({
       ]}
       {...rest}
     >
-      {loading ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} size={20} color={color} />}
+      {loading ? <ActivityIndicator aria-hidden color={color} /> : sign && <Icon name={sign} size={20} color={color} />}
       <Text variant='strong' centered style={{ color }}>
         {label}
       </Text>

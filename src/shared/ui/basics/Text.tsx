@@ -7,9 +7,6 @@ import { useInk, type Ink } from './useInk'
 // Titles start large; at the full scale one Russian word would be wider than a small phone.
 const scaleLimits: Partial<Record<TextVariant, number>> = { display: 1.4, title: 1.5, heading: 1.8 }
 
-// Enlarged, two words bound together may not fit a line.
-const bindsWords = () => currentLanguage() === 'ru' && PixelRatio.getFontScale() < 1.2
-
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant
   tone?: Ink
@@ -18,13 +15,17 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', tone = 'text', centered, style, children, ...rest }: TextProps) {
   const color = useInk(tone)
+  // Enlarged, a long word may not fit a line, let alone two bound together.
+  const isEnlarged = PixelRatio.getFontScale() > 1.2
+  const isTypeset = typeof children === 'string' && !isEnlarged && currentLanguage() === 'ru'
   return (
     <NativeText
+      android_hyphenationFrequency={isEnlarged ? 'normal' : 'none'}
       maxFontSizeMultiplier={scaleLimits[variant]}
       style={[styles.text, typography[variant], { color }, centered && styles.centered, style]}
       {...rest}
     >
-      {typeof children === 'string' && bindsWords() ? typesetRussian(children) : children}
+      {isTypeset ? typesetRussian(children) : children}
     </NativeText>
   )
 }

@@ -8,7 +8,7 @@ import { Row } from '../layout/Stack'
 import type { ChoiceProps, Option, OptionValue } from './option'
 
 const LETTER_WIDTH = 8
-const SIDE_ROOM = 12
+const SIDE_ROOM = 14
 
 /** One strip of equal segments. Long labels share it by their lengths, or fold it into even rows. */
 export function Segments<Value extends OptionValue>({ label, options, value, onChange }: ChoiceProps<Value>) {

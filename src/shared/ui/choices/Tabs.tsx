@@ -33,7 +33,7 @@ export function Tabs<Value extends OptionValue>({ label, options, value, onChang
           onPress={() => onChange(option.value)}
           style={[styles.tab, option.value === value && styles.current]}
         >
-          <Text variant='strong' tone={option.value === value ? 'green' : 'secondary'}>
+          <Text variant='strong' maxFontSizeMultiplier={1.5} tone={option.value === value ? 'green' : 'secondary'}>
             {option.label}
           </Text>
         </Touchable>

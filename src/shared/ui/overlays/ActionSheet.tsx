@@ -1,4 +1,5 @@
 import type { Action } from '../basics/Button'
+import { useLargeText } from '../basics/useLargeText'
 import { MenuRow, type MenuRowProps } from '../layout/MenuRow'
 import { Stack } from '../layout/Stack'
 import { Sheet } from './Sheet'
@@ -11,15 +12,17 @@ interface ActionSheetProps extends SheetBaseProps {
 }
 
 export function ActionSheet({ actions, ...sheet }: ActionSheetProps) {
+  // Large rows lose their icons, and would run together.
+  const isLargeText = useLargeText()
   return (
     <Sheet {...sheet}>
       <Stack gap='none'>
-        {actions.map(({ label, onPress, ...row }) => (
+        {actions.map(({ label, onPress, ...row }, index) => (
           <MenuRow
             key={label}
             title={label}
             chevron={false}
-            ruled={false}
+            ruled={isLargeText && index < actions.length - 1}
             onPress={() => {
               sheet.onClose()
               onPress()

@@ -37,27 +37,29 @@ function Dialog({ title, message, choices, cancelLabel, answer }: OpenQuestion) 
       ]}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={handleCancel} style={StyleSheet.absoluteFill} />
-      <View style={styles.dialog}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, isLargeText && styles.tight]}>
-          <Stack gap='sm'>
-            <Text role='heading' variant='heading'>
-              {title}
+      <View style={[styles.dialog, isLargeText && styles.wide]}>
+        <ScrollView tabIndex={0} alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={styles.words}>
+          <Text role='heading' variant='heading'>
+            {title}
+          </Text>
+          {message ? (
+            <Text variant={isLargeText ? 'small' : 'body'} tone='secondary'>
+              {message}
             </Text>
-            {message ? <Text tone='secondary'>{message}</Text> : null}
-          </Stack>
-          <Stack gap='sm'>
-            {choices.map(({ value, label, destructive }, index) => (
-              <Button
-                key={value}
-                label={label}
-                variant={index === 0 ? 'filled' : 'outlined'}
-                tone={destructive ? 'red' : 'green'}
-                onPress={() => answer(index)}
-              />
-            ))}
-            <Button variant='text' tone='grey' label={cancelLabel ?? t('common.cancel')} onPress={handleCancel} />
-          </Stack>
+          ) : null}
         </ScrollView>
+        <Stack gap='sm'>
+          {choices.map(({ value, label, destructive }, index) => (
+            <Button
+              key={value}
+              label={label}
+              variant={index === 0 ? 'filled' : 'outlined'}
+              tone={destructive ? 'red' : 'green'}
+              onPress={() => answer(index)}
+            />
+          ))}
+          <Button variant='text' tone='grey' label={cancelLabel ?? t('common.cancel')} onPress={handleCancel} />
+        </Stack>
       </View>
     </View>
   )
@@ -75,10 +77,13 @@ const useStyles = makeStyles(({ colors, radius, shadows }) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: 340,
+    gap: spacing.lg,
+    padding: spacing.lg,
+    paddingBottom: spacing.md,
     borderRadius: radius.hero,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
-  tight: { paddingHorizontal: 12 },
-  content: { gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.md },
+  wide: { maxWidth: '100%', gap: spacing.md, padding: 12, paddingBottom: spacing.xs },
+  words: { gap: spacing.sm },
 }))

@@ -4,6 +4,7 @@ import { Button, type Action } from '../basics/Button'
 import type { IconName } from '../basics/Icon'
 import { IconCircle } from '../basics/IconCircle'
 import { Text } from '../basics/Text'
+import { useLargeText } from '../basics/useLargeText'
 import { Stack } from '../layout/Stack'
 
 interface EmptyStateProps {
@@ -19,7 +20,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, hint, tone, action, secondaryAction }: EmptyStateProps) {
   return (
     <Stack gap='lg' align='center' justify='center' style={styles.state}>
-      <IconCircle icon={icon} tone={tone} size={120} />
+      <IconCircle icon={icon} tone={tone} size={useLargeText() ? 72 : 120} />
       <Stack gap='sm' style={styles.words}>
         <Text role='heading' variant='heading' centered>
           {title}
@@ -41,7 +42,7 @@ export function EmptyState({ icon, title, hint, tone, action, secondaryAction }:
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, paddingVertical: spacing.lg, paddingHorizontal: spacing.sm },
+  state: { flexGrow: 1, paddingVertical: spacing.lg },
   words: { width: '100%', maxWidth: 340 },
   actions: { minWidth: 220, maxWidth: '100%' },
 })

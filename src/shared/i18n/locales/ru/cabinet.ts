@@ -1,7 +1,7 @@
 export const cabinet = {
   title: 'Аптечка',
   search: 'Поиск в аптечке',
-  filters: { all: 'Все', expiring: 'Истекают', expired: 'Просрочены', low: 'Заканчиваются' },
+  filters: { all: 'Все', expiring: 'Истекают', expired: 'Просрочены', low: 'Кончаются' },
   sort: {
     title: 'Сортировка',
     name: 'По названию',
