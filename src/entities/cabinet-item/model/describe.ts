@@ -3,15 +3,14 @@ import { compact, upperFirst } from 'es-toolkit'
 import { format } from '@/shared/i18n'
 
 /** Catalogues join a combination's parts with a bare plus, where no line can break. */
-export const spaceOutParts = (combination: string) => combination.replace(/ ?\+ ?/g, ' + ')
+export const spaceOutParts = (combination = '') => combination.replace(/ ?\+ ?/g, ' + ')
 
 /** "200 mg · Tablets". */
 export const describeMedicine = ({ strength, form, formName }: Pick<MedicineFacts, 'strength' | 'form' | 'formName'>) =>
   upperFirst(
-    compact([
-      spaceOutParts(strength ?? ''),
-      formName || (form && form !== 'other' && format.form(form).toLowerCase()),
-    ]).join(' · '),
+    compact([spaceOutParts(strength), formName || (form && form !== 'other' && format.form(form).toLowerCase())]).join(
+      ' · ',
+    ),
   )
 
 /** "Tablets · 20 tablets" would say it twice. */

@@ -19,7 +19,7 @@ export function PersonCard({ person, onPress }: PersonCardProps) {
   return (
     <Card onPress={onPress}>
       <Row gap='md'>
-        <IconCircle solid icon='account' size={48} swatch={person && tints[person.tint]} />
+        <IconCircle solid icon='account' size={isLargeText ? 28 : 48} swatch={person && tints[person.tint]} />
         <RowLabel title={personLabel(person?.id)} hint={belongings || t('people.nothingYet')} />
         {onPress && !isLargeText && <Icon name='chevron-right' tone='secondary' />}
       </Row>
