@@ -74,6 +74,12 @@ describe('patches', () => {
     )
   })
 
+  it('keep one date field’s bounds from moving the next one’s wheels on iOS', () => {
+    expect(read('node_modules/react-native-date-picker/ios/RNDatePicker.mm')).toMatch(
+      /shouldBeRecycled\s+{\s+return NO/,
+    )
+  })
+
   it('let iOS read a part of a file', () => {
     expect(read('node_modules/react-native-fs/RNFSManager.m')).not.toContain('(NSInteger *)')
   })
