@@ -44,6 +44,10 @@ describe('the Android project', () => {
     })
   })
 
+  it('leaves the name raw/keep.xml to React Native, which writes one with each release bundle', () => {
+    expect(resourceFiles).not.toContain('raw/keep.xml')
+  })
+
   it('never signs a release with the debug key', () => {
     expect(read('android/app/build.gradle')).toMatch(/release \{\s+signingConfig signingConfigs\.release/)
   })
