@@ -122,17 +122,20 @@ test('a reservation whose reply was lost is not doubled, after a restart and an 
 })
 
 test('a refused reservation is not announced as made by a cart further down the stack', async ({ phone, page }) => {
+  const { button, text } = screenOf(page)
+  const reserve = button(/Confirm reservation · 100/)
   await fillCart(phone, approved)
-  await phone.go('Purchases')
-  await fillCart(phone, approved)
-  const reserve = screenOf(page).button(/Confirm reservation · 100/)
   await expect(reserve).toBeVisible()
+  await phone.go('Purchases')
+  await expect(text('Nothing to buy')).toBeVisible()
+  await fillCart(phone, approved)
+  await expect(page.getByText(/Confirm reservation/)).toHaveCount(2)
 
   await chain.sendOffers(chain.ids.myasnitskaya, [selling(approved, 110)])
-  await reserve.click()
-  await expect(page.getByRole('dialog', { name: 'The basket has changed' })).toContainText(
-    /Велоран 200 мг, 20\stablets/,
-  )
+  // The sheet that follows fresh offers would hide a toast, so they never come.
+  await page.route(/\/api\/offers\?/, () => {})
+  await Promise.all([page.waitForRequest(/\/api\/offers\?/), reserve.click()])
+  await expect(groupOn(page, 'Proposed basket')).toContainText(/Велоран 200 мг, 20\stablets1 × 110/)
   expect(await page.getByText('Your reservation did go through').count()).toBe(0)
 })
 
