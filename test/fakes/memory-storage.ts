@@ -35,4 +35,3 @@ export function createMemoryStorage(initial: Record<string, string> = {}) {
     },
   }
 }
-export type MemoryStorage = ReturnType<typeof createMemoryStorage>

@@ -47,7 +47,6 @@ export const signInRequestSchema = codeRequestSchema.extend({
     .nullish()
     .describe("From this phone's ended login. An account that a restore has lost gets its id back by it"),
 })
-export type SignInRequest = z.infer<typeof signInRequestSchema>
 
 export const refreshRequestSchema = tokenPairSchema.pick({ refreshToken: true }).extend({
   requestId: z

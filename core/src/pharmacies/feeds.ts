@@ -26,7 +26,6 @@ export const pharmacyEntrySchema = z.object({
 export type PharmacyEntry = z.infer<typeof pharmacyEntrySchema>
 
 export const partnerPharmacySchema = pharmacySchema.extend({ code: z.string() })
-export type PartnerPharmacy = z.infer<typeof partnerPharmacySchema>
 
 export const offerEntrySchema = z.object({
   gtin: z.string(),

@@ -38,7 +38,6 @@ export const lowestPricesRequestSchema = z.object({
 })
 
 export const lowestPriceSchema = offerSchema.pick({ productId: true, price: true })
-export type LowestPrice = z.infer<typeof lowestPriceSchema>
 
 export const districtSchema = z.object({
   id: z.string(),

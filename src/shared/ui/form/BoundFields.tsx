@@ -1,6 +1,5 @@
 import { useController, type Control, type FieldPath, type FieldValues, type UseControllerProps } from 'react-hook-form'
 import type { OptionValue } from '../choices/option'
-import { Stepper, type StepperProps } from '../choices/Stepper'
 import { SwitchRow, type SwitchRowProps } from '../choices/SwitchRow'
 import { DateField, type DateFieldProps } from '../fields/DateField'
 import { SelectField, type SelectFieldProps } from '../fields/SelectField'
@@ -79,14 +78,4 @@ export function FormSwitchRow<Values extends FieldValues, Output>({
 }: Bound<SwitchRowProps, Values, Output>) {
   const { field } = useController({ control, name, rules })
   return <SwitchRow value={Boolean(field.value)} onChange={field.onChange} {...rest} />
-}
-
-export function FormStepper<Values extends FieldValues, Output>({
-  control,
-  name,
-  rules,
-  ...rest
-}: Bound<StepperProps, Values, Output>) {
-  const { field } = useController({ control, name, rules })
-  return <Stepper value={field.value} onChange={field.onChange} {...rest} />
 }
