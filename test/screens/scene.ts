@@ -9,7 +9,7 @@ export type Chapter = (typeof CHAPTERS)[number]
 export type Label = string | RegExp
 
 /** A label alone presses the control that has it. */
-export type Step = Label | { type: string; into: Label }
+export type Step = Label | { type: string; into: Label } | { go: string }
 
 export interface Scene {
   /** `household` if absent. */

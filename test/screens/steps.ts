@@ -20,5 +20,6 @@ async function find(phone: Phone, label: Label, roles: typeof PRESSED | typeof T
 
 export async function takeStep(phone: Phone, step: Step) {
   if (typeof step === 'string' || step instanceof RegExp) await (await find(phone, step, PRESSED)).click()
+  else if ('go' in step) await phone.go(step.go)
   else await (await find(phone, step.into, TYPED_INTO)).fill(step.type)
 }

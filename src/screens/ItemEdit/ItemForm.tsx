@@ -72,8 +72,12 @@ export function ItemForm({ item, navigation, route }: ItemFormProps) {
   const productId = item?.productId
   return (
     <FormScreen footer={footer}>
-      {item && <WatchStatus item={item} onAdd={editor.form.setFocus} />}
-      {item && <ItemBadges standing={{ ...standingOf(item), known: undefined }} />}
+      {item && (
+        <Stack gap='none'>
+          <WatchStatus item={item} onAdd={editor.form.setFocus} />
+          <ItemBadges standing={{ ...standingOf(item), known: undefined }} />
+        </Stack>
+      )}
       <MedicineFields {...editor} />
       <StockFields {...editor} />
       <PackFields {...editor} />

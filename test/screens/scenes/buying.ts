@@ -23,6 +23,7 @@ export const buyingScenes: Scenes = {
 
   'cart-empty': { screen: 'Cart' },
   cart,
+  'cart-cheaper': { ...cart, steps: ['orders.cheaper.from'] },
   'cart-offline': { ...cart, network: 'offline' },
 
   'orders-empty': { chapter: 'newcomer', screen: 'Orders' },
@@ -32,5 +33,6 @@ export const buyingScenes: Scenes = {
   'purchases-empty': { chapter: 'newcomer', screen: 'Purchases' },
   purchases: { screen: 'Purchases' },
   'purchases-line': { screen: 'Purchases', steps: ['shopping.editNamed'] },
+  'sync-unsent': { screen: 'Purchases', network: 'offline', steps: [/^Пластырь/, { go: 'SyncStatus' }] },
   'purchases-long': { chapter: 'longNames', screen: 'Purchases' },
 }

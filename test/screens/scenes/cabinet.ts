@@ -2,6 +2,7 @@ import { SAMPLE_PACKS } from '../../../dev/sample-data/packs'
 import type { Scenes } from '../scene'
 
 const { approved, bottle, caution, expired, recalled, suspended, twoProducts, unknownBatch } = SAMPLE_PACKS
+const typeName = { type: 'вело', into: 'cabinet.item.name' }
 const search = { screen: 'Reference', params: { query: 'велопрофен' } }
 
 export const cabinetScenes: Scenes = {
@@ -15,6 +16,7 @@ export const cabinetScenes: Scenes = {
   'check-recalled': { screen: 'CheckResult', check: recalled },
   'check-suspended': { screen: 'CheckResult', check: suspended },
   'check-not-found': { screen: 'CheckResult', check: unknownBatch },
+  'check-correction': { screen: 'CheckResult', check: unknownBatch, steps: ['scan.result.correctBatch'] },
   'check-expired': { screen: 'CheckResult', check: expired },
   'check-letter': { screen: 'CheckResult', check: caution },
   'check-two-medicines': { screen: 'CheckResult', check: twoProducts },
@@ -29,6 +31,8 @@ export const cabinetScenes: Scenes = {
   'cabinet-long': { chapter: 'longNames', screen: 'Cabinet', params: { placeId: 'long' } },
   item: { screen: 'ItemEdit', params: { itemId: 'syrup' } },
   'item-errors': { screen: 'ItemEdit', steps: ['common.save'] },
+  'item-suggestions': { screen: 'ItemEdit', steps: [typeName] },
+  'item-discard': { screen: 'ItemEdit', steps: [typeName, /back$/] },
   'item-form': { screen: 'ItemEdit', steps: ['cabinet.item.form'] },
   'item-delete': { screen: 'ItemEdit', params: { itemId: 'syrup' }, steps: ['cabinet.item.delete'] },
   'item-recalled': { chapter: 'troubles', screen: 'ItemEdit', params: { itemId: 'heart' } },
@@ -43,6 +47,11 @@ export const cabinetScenes: Scenes = {
   'reference-nothing': { screen: 'Reference', params: { query: 'щщщщ' } },
   'reference-offline': { ...search, network: 'offline' },
   monograph: { screen: 'Monograph', params: { productId: approved.product.id } },
+  'monograph-maker': {
+    screen: 'Monograph',
+    params: { productId: approved.product.id },
+    steps: ['reference.entry.maker'],
+  },
   'monograph-missing': { screen: 'Monograph', params: { productId: twoProducts.product.id } },
   'monograph-offline': { screen: 'Monograph', params: { productId: expired.product.id }, network: 'offline' },
   reference: { screen: 'Reference' },

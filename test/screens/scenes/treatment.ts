@@ -43,5 +43,7 @@ export const treatmentScenes: Scenes = {
   'prescription-long': { chapter: 'longNames', screen: 'Prescription', params: { prescriptionId: 'long' } },
   'prescription-edit': { screen: 'PrescriptionEdit', params: { prescriptionId: 'heart' } },
   'prescription-errors': { screen: 'PrescriptionEdit', steps: ['common.save'] },
+  'photo-camera': { screen: 'PrescriptionEdit', params: { source: 'camera' } },
+  'photo-refused': { screen: 'PrescriptionEdit', params: { source: 'camera' }, refused: true },
   photo: { screen: 'PhotoViewer', params: { photos, index: 0 } },
 }

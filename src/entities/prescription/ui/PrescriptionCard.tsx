@@ -24,7 +24,17 @@ export function PrescriptionCard({ prescription, onPress }: PrescriptionCardProp
 
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Photo photo={photos[0]} style={styles.cover} />
+      <View>
+        <Photo photo={photos[0]} style={styles.cover} />{' '}
+        {photos.length > 1 && (
+          <Row aria-hidden gap='xs' style={styles.count}>
+            <Icon name='image-multiple-outline' tone='onFill' size={14} />
+            <Text variant='caption' tone='onFill'>
+              {photos.length}
+            </Text>
+          </Row>
+        )}
+      </View>
       <Stack gap='xs' style={styles.words}>
         <Text variant='strong' numberOfLines={3}>
           {title}
@@ -49,14 +59,6 @@ export function PrescriptionCard({ prescription, onPress }: PrescriptionCardProp
       <View style={styles.validity}>
         <ValidityBadge prescription={prescription} />
       </View>
-      {photos.length > 1 && (
-        <Row aria-hidden gap='xs' style={styles.count}>
-          <Icon name='image-multiple-outline' tone='onFill' size={14} />
-          <Text variant='caption' tone='onFill'>
-            {photos.length}
-          </Text>
-        </Row>
-      )}
     </Card>
   )
 }
@@ -68,7 +70,7 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   validity: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   count: {
     position: 'absolute',
-    top: spacing.sm,
+    bottom: spacing.sm,
     right: spacing.sm,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,

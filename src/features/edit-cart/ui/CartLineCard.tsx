@@ -34,7 +34,7 @@ export function CartLineCard({ productId, qty, price }: CartLineCardProps) {
   return (
     <Card role='group' aria-label={name}>
       {product ? <PackLabel brief product={product} /> : <MedicineLabel brief medicine={standIn} />}
-      <Row align='flex-start'>
+      <Row align='flex-start' gap='none'>
         <Row grow wrap>
           <Stepper
             compact
@@ -43,7 +43,7 @@ export function CartLineCard({ productId, qty, price }: CartLineCardProps) {
             max={MAX_PACKS_PER_LINE}
             onChange={next => trySaving(() => replaceLine(productId, { productId, qty: next }))}
           />
-          <Text tone='secondary'>
+          <Text variant='small' tone='secondary'>
             {price === undefined ? t('orders.cart.packs', { count: qty }) : `× ${format.money(price)}`}
           </Text>
         </Row>

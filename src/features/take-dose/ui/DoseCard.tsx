@@ -67,7 +67,10 @@ function PlainDoseCard({ entry, today, isDue, canChange, remaining, onOpen }: Do
             <Text numberOfLines={3}>
               {joinFacts(format.amount(dose.amount, dose.unit), dose.scheduleId ? note : t('today.asNeeded.tag'))}
             </Text>
-            {item && remaining !== undefined && <StockLine item={item} remaining={remaining} />}
+            <Row wrap style={styles.facts}>
+              <PersonTag personId={dose.personId} />
+              {item && remaining !== undefined && <StockLine item={item} remaining={remaining} />}
+            </Row>
           </Stack>
         </Touchable>
         {canChange && isOpen && (
@@ -85,17 +88,14 @@ function PlainDoseCard({ entry, today, isDue, canChange, remaining, onOpen }: Do
       {item && isOpen && <PackWarnings item={item} day={day} />}
       {isOpen && <CloseDoseWarning dose={dose} />}
       <Row wrap={isStacked} gap='none' style={styles.foot}>
-        <Row wrap style={styles.facts}>
-          <PersonTag personId={dose.personId} />
-          <Row gap='xs' style={styles.words}>
-            <Icon name={icon} size={18} tone={tone} />
-            <Text aria-live='polite' variant='label' tone={tone}>
-              {joinFacts(
-                t(`today.status.${state}`, { when }),
-                day < today && state !== 'taken' && dayInWords(day, today),
-              )}
-            </Text>
-          </Row>
+        <Row gap='xs' style={styles.status}>
+          <Icon name={icon} size={18} tone={tone} />
+          <Text aria-live='polite' variant='label' tone={tone}>
+            {joinFacts(
+              t(`today.status.${state}`, { when }),
+              day < today && state !== 'taken' && dayInWords(day, today),
+            )}
+          </Text>
         </Row>
         {canChange && (
           <Button
@@ -123,7 +123,8 @@ const useStyles = makeStyles(({ colors, sizes, spacing, tones }) => ({
   cornered: { position: 'absolute', top: 6, right: 0 },
   words: { maxWidth: '100%' },
   foot: { marginTop: -spacing.xs, minHeight: sizes.target, alignContent: 'center' },
-  facts: { flexShrink: 1, rowGap: spacing.xs, paddingVertical: spacing.xs },
+  facts: { marginTop: 2, rowGap: 2 },
+  status: { flexShrink: 1, paddingVertical: spacing.xs },
   second: { marginLeft: 'auto' },
   done: { borderColor: tones.green.tint, backgroundColor: tones.green.tint },
   // An empty ring, so that a dose still to be taken never looks ticked off.

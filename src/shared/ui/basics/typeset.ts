@@ -1,7 +1,11 @@
-const BOUND_TO_NEXT = /(?<=(?:^|[\s«(])(?:[авикосу]|до|за|из|на|не|но|об|от|по|[зоп]?ао|ооо)) /gi
-const BEFORE_ITS_WORD = /(?<=\d) (?=[а-я])/g
+const BOUND_TO_NEXT = /(?<=(?:^|[\s«(])(?:[авикосу№]|до|за|из|на|не|но|об|от|по|[зоп]?ао|ооо)) /gi
+const BEFORE_ITS_WORD = /(?<=\d) (?=[а-я°])/g
+const WITHIN_A_DATE = /(?<=\d\s[а-я]+,?) (?=\d{4}|\d\d:)/g
 const BEFORE_A_MARK = / (?=[—·])/g
 
-/** A Russian line never ends on a short preposition or between a number and its word, nor starts with a dash. */
+/** A Russian line never ends on a short preposition, a bare number or half a date, nor starts with a dash. */
 export const typesetRussian = (text: string) =>
-  [BOUND_TO_NEXT, BEFORE_ITS_WORD, BEFORE_A_MARK].reduce((typeset, space) => typeset.replace(space, '\u00a0'), text)
+  [BOUND_TO_NEXT, BEFORE_ITS_WORD, WITHIN_A_DATE, BEFORE_A_MARK].reduce(
+    (typeset, space) => typeset.replace(space, '\u00a0'),
+    text,
+  )

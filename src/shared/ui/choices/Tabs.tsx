@@ -23,6 +23,7 @@ export function Tabs<Value extends OptionValue>({ label, options, value, onChang
       aria-label={label}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
+      contentContainerStyle={styles.tabs}
     >
       {options.map(option => (
         <Touchable
@@ -50,10 +51,11 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
+  tabs: { paddingHorizontal: 6 },
   tab: {
     justifyContent: 'center',
     minHeight: 48,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     borderBottomWidth: 3,
     borderColor: colors.clear,
   },

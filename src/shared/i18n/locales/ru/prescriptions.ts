@@ -14,7 +14,7 @@ export const prescriptions = {
   daysLeft_few: 'Ещё {{count}} дня',
   daysLeft_many: 'Ещё {{count}} дней',
   daysLeft_other: 'Ещё {{count}} дня',
-  card: { issued: 'Выдан {{day}}', until: 'До {{day}}' },
+  card: { issued: 'От {{day}}', until: 'До {{day}}' },
   empty: {
     title: 'Рецептов пока нет',
     hint: 'Сфотографируйте рецепт, и он всегда будет под рукой, даже без интернета.',
