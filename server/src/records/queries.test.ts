@@ -1,3 +1,4 @@
+import { readWrite } from '@sklyanka/core'
 import { sql } from 'drizzle-orm'
 import { chunk, range } from 'es-toolkit'
 import { doseTakenAt } from '../../../test/support/record-samples'
@@ -7,6 +8,7 @@ import { readAccessToken } from '../accounts/tokens'
 import type { Transaction } from '../database'
 import { storeLoneDose } from './lone-dose'
 import { readLatestCursors, readPage } from './queries'
+import { writeRecords } from './write'
 
 async function dosesRead(tx: Transaction) {
   const { rows } = await tx.execute<{ read: number }>(
@@ -15,7 +17,7 @@ async function dosesRead(tx: Transaction) {
   return rows[0]!.read
 }
 
-it('answers an empty sync, lists the cabinet and marks a dose without reading the history', async () => {
+async function startWithHistory() {
   const server = await startTestServer()
   onTestFinished(server.stop)
   const client = await server.signIn()
@@ -23,15 +25,32 @@ it('answers an empty sync, lists the cabinet and marks a dose without reading th
   await client.put('/schedules', { items: [sampleSchedule()] })
   for (const minutes of chunk(range(1, 2001), 500))
     await client.put('/doses', { items: minutes.map(minute => doseTakenAt(minute)) })
-  await server.db.execute(sql`analyze`)
-  const login = (await readAccessToken(client.accessToken, server.context))!
+  return { ...server, login: (await readAccessToken(client.accessToken, server.context))! }
+}
 
-  await server.db.transaction(async tx => {
+it('answers an empty sync, lists the cabinet and marks a dose without reading the history', async () => {
+  const { db, clock, login } = await startWithHistory()
+  await db.execute(sql`analyze`)
+
+  await db.transaction(async tx => {
     const before = await dosesRead(tx)
     const { cursors } = await readLatestCursors(tx, login)
     expect((await readPage(tx, login, 'doses', cursors.doses)).items).toEqual([])
-    await storeLoneDose(tx, login, doseTakenAt(3000), server.clock.now())
+    await storeLoneDose(tx, login, doseTakenAt(3000), clock.now())
     expect((await readPage(tx, login, 'cabinet')).items).toMatchObject([{ remaining: 998 }])
     expect((await dosesRead(tx)) - before).toSatisfy(read => read > 0 && read < 20)
+  })
+})
+
+it('reads a page and stores a batch without reading the history, even where the planner has no statistics', async () => {
+  const { db, clock, login } = await startWithHistory()
+  const batch = range(3000, 3400).map(minute => doseTakenAt(minute))
+
+  await db.transaction(async tx => {
+    const before = await dosesRead(tx)
+    expect((await readPage(tx, login, 'doses')).items).toHaveLength(500)
+    await writeRecords(tx, login.userId, 'doses', readWrite('doses', batch, clock.now().toISOString()), clock.now())
+    expect((await readPage(tx, login, 'cabinet')).items).toMatchObject([{ remaining: 200 }])
+    expect((await dosesRead(tx)) - before).toBeLessThan(520)
   })
 })

@@ -55,14 +55,15 @@ export async function readLatestCursors(db: Database, login: Login) {
 
 type PageRow = [revision: number, record: StoredRecord, used: number]
 
-// A listing without tombstones still reads a last one, so that its cursor is the latest.
+// A listing without tombstones still reads a last one, so that its cursor is the latest. The limit is hidden from the
+// planner, which expects an average user's few rows and would sort a long history for every page.
 const selectPage = mapRecordKinds(kind =>
   selectForLogin<{ rows: PageRow[] | null }>(
     `page_of_${kind}`,
     sql`(select json_agg(json_build_array(revision, record, used) order by revision) from (
       select revision, record, ${usedColumnOf(kind)} from ${ownRows(kind)} and revision > ${placeholder('after')}
         and (not deleted or ${placeholder('withTombstones')} or revision = ${lastRevisionOf(kind)})
-      order by revision limit ${sql.raw(String(MAX_RECORDS_PER_REQUEST + 1))}
+      order by revision limit (select ${sql.raw(String(MAX_RECORDS_PER_REQUEST + 1))})
     ) page) as rows`,
   ),
 )
@@ -90,10 +91,12 @@ export async function readPage(db: Database, login: Login, kind: RecordKind, sin
   }
 }
 
+// One lookup for each id. Given `id = any(…)`, the planner would rather read all of the user's rows.
 const selectByIds = mapRecordKinds(kind =>
   preparedSql<{ record: StoredRecord; used: number }>(
     `${kind}_by_id`,
-    sql`select record, ${usedColumnOf(kind)} from ${ownRows(kind)} and id = any(${placeholder('ids')}::text[])`,
+    sql`select found.* from unnest(${placeholder('ids')}::text[]) wanted,
+      lateral (select record, ${usedColumnOf(kind)} from ${ownRows(kind)} and id = wanted limit 1) found`,
   ),
 )
 

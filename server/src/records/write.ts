@@ -14,7 +14,7 @@ import {
   stockUseOf,
 } from '@sklyanka/core'
 import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm'
-import { compact, mapValues, omit, uniq } from 'es-toolkit'
+import { compact, mapValues, omit } from 'es-toolkit'
 import { accountDeleted } from '../accounts'
 import { users } from '../accounts/tables'
 import { preparedSql, type Transaction } from '../database'
@@ -79,10 +79,29 @@ const addUpDoses = preparedSql(
     ) where user_id = ${sql.placeholder('userId')} and id = any(${sql.placeholder('itemIds')}::text[])`,
 )
 
-function itemsToAddUp({ kind, changes }: WrittenRecords) {
-  if (kind === 'cabinet') return changes.map(({ after }) => after.id)
-  const versions = changes.flatMap(({ before, after }) => [before, after].map(dose => asLive('doses', kind, dose)))
-  return uniq(compact(versions.map(dose => dose && stockUseOf(dose)?.itemId)))
+const addUses = preparedSql(
+  'add_uses',
+  sql`with uses as (
+      select * from json_to_recordset(${sql.placeholder('uses')}::text::json)
+        as use ("itemId" text, at timestamptz, thousandths integer)
+    )
+    update ${cabinetItems} item set used = used + (
+      select coalesce(sum(thousandths), 0) from uses where "itemId" = item.id and at > item.counted_at
+    ) where user_id = ${sql.placeholder('userId')} and id in (select "itemId" from uses)`,
+)
+
+function signedUseOf(record: StoredRecord | undefined, sign: 1 | -1) {
+  const dose = asLive('doses', 'doses', record)
+  const use = dose && stockUseOf(dose)
+  return use && { ...use, thousandths: sign * use.thousandths }
+}
+
+/** A written item is added up afresh. A dose moves its item's total by its own share, however long the history. */
+async function keepTotals(tx: Transaction, { userId, kind, changes }: WrittenRecords) {
+  if (kind === 'cabinet') await addUpDoses(tx, { userId, itemIds: changes.map(({ after }) => after.id) })
+  if (kind !== 'doses') return
+  const uses = compact(changes.flatMap(({ before, after }) => [signedUseOf(before, -1), signedUseOf(after, 1)]))
+  await addUses(tx, { userId, uses: JSON.stringify(uses) })
 }
 
 async function endSchedulesOf(tx: Transaction, userId: string, itemIds: string[]) {
@@ -102,8 +121,7 @@ async function applyChanges(tx: Transaction, written: WrittenRecords) {
   if (records.length === 0) return
   await storeRows(tx, userId, kind, records)
 
-  const itemIds = itemsToAddUp(written)
-  if (itemIds.length > 0) await addUpDoses(tx, { userId, itemIds })
+  await keepTotals(tx, written)
   const deletedIds = records.filter(isTombstone).map(({ id }) => id)
   if (kind === 'cabinet' && deletedIds.length > 0) await endSchedulesOf(tx, userId, deletedIds)
   for (const listener of listeners) await listener(tx, written)
