@@ -9,7 +9,7 @@ const { approved, bottle, unknownBatch, secondBrand } = SAMPLE_PACKS
 
 const referenceOf = (page: Page) => ({
   ...screenOf(page),
-  search: (query: string) => page.getByRole('searchbox', { name: 'Trade name or active ingredient' }).fill(query),
+  search: (query: string) => page.getByRole('searchbox', { name: 'Name or ingredient' }).fill(query),
   openTab: (name: string) => page.getByRole('tab', { name }).click(),
   group: (name: string) => page.getByRole('group', { name }),
   panel: page.getByRole('tabpanel'),

@@ -18,7 +18,7 @@ export async function writeContactSheets(folder: string, pictures: Picture[]) {
   for (const { name, png } of pictures) {
     const { width, height } = await sharp(png).metadata()
     const hasRoom = (filled: number) => filled + CAPTION + height <= SHEET.height
-    if (!sheets.at(-1)?.filled.some(hasRoom))
+    if (!sheets.some(sheet => sheet.filled.some(hasRoom)))
       sheets.push({ filled: Array(Math.floor((SHEET.width - GAP) / (width + GAP))).fill(0), layers: [] })
     const { filled, layers } = sheets.find(sheet => sheet.filled.some(hasRoom))!
     const column = filled.findIndex(hasRoom)
@@ -26,8 +26,8 @@ export async function writeContactSheets(folder: string, pictures: Picture[]) {
     layers.push(lettering(name, 16, left, top - 20), { input: png, left, top })
     filled[column] = top + height
   }
-  for (const [index, { layers }] of sheets.filter(sheet => sheet.layers.length > 0).entries())
-    await sharp({ create: SHEET })
+  for (const [index, { filled, layers }] of sheets.entries())
+    await sharp({ create: { ...SHEET, height: Math.max(...filled) + GAP } })
       .composite(layers)
       .toFile(join(folder, `sheet-${index + 1}.png`))
 }

@@ -26,7 +26,7 @@ export const treatmentScenes: Scenes = {
   'schedule-medicine': { screen: 'ScheduleEditor', steps: ['schedule.form.item'] },
   'schedule-unfolded': {
     ...newSchedule,
-    steps: ['days', 'patterns.weekdays', 'duration', 'lengths.days', 'more'].map(key => `schedule.form.${key}`),
+    steps: ['days', 'patterns.weekdays', 'duration', 'lengths.doses', 'more'].map(key => `schedule.form.${key}`),
   },
   'schedule-time': { ...newSchedule, steps: ['schedule.form.changeTime'] },
 

@@ -38,6 +38,7 @@ export function AddressStep({ flow, typed, onChange }: AddressStepProps) {
         title={t('account.heading')}
         hint={t(isLapsed ? 'account.lapsed' : 'account.why')}
       />
+      <ProblemBanner problem={flow.problem} onRetry={handleSend} />
       <Segments
         label={t('account.channel')}
         options={CHANNELS.map(value => ({ value, label: t(`account.${value}.name`) }))}
@@ -57,7 +58,6 @@ export function AddressStep({ flow, typed, onChange }: AddressStepProps) {
         onSubmitEditing={handleSend}
         error={flow.problem === 'invalid_address' ? t(`account.${channel}.invalid`) : undefined}
       />
-      <ProblemBanner problem={flow.problem} onRetry={handleSend} />
     </FormScreen>
   )
 }

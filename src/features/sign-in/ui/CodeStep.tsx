@@ -51,6 +51,7 @@ export function CodeStep({ flow, address, sentAt }: CodeStepProps) {
         title={t('account.enterCode')}
         hint={t('account.codeSent', { address })}
       />
+      <ProblemBanner problem={flow.problem} onRetry={isComplete ? handleVerify : handleResend} />
       <TextField
         autoFocus
         label={t('account.code')}
@@ -61,7 +62,6 @@ export function CodeStep({ flow, address, sentAt }: CodeStepProps) {
         onChangeText={handleChangeText}
         error={flow.problem === 'wrong_code' ? t('account.wrongCode') : undefined}
       />
-      <ProblemBanner problem={flow.problem} onRetry={isComplete ? handleVerify : handleResend} />
       <Stack gap='none'>
         <ResendButton sentAt={sentAt} loading={flow.isSending} onPress={handleResend} />
         <Button variant='text' label={t(`account.${channel}.change`)} onPress={flow.changeAddress} />

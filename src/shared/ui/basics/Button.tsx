@@ -33,8 +33,9 @@ export function Button({
 }: ButtonProps) {
   const { colors, tones } = useTheme()
   const { text, fill, tint } = tones[tone]
+  const isLargeText = useLargeText()
   // Beside a large label that wraps, an icon is a stray speck.
-  const sign = !useLargeText() && icon
+  const sign = !isLargeText && icon
   const color = variant === 'filled' ? colors.onFill : text
   const backgroundColor = { filled: fill, tinted: tint, outlined: colors.clear, text: colors.clear }[variant]
   const borderColor = variant === 'outlined' ? text : backgroundColor
@@ -46,7 +47,7 @@ export function Button({
       style={[
         styles.button,
         size === 'large' && styles.large,
-        variant === 'text' && styles.bare,
+        (variant === 'text' || isLargeText) && styles.bare,
         loading && styles.busy,
         { backgroundColor, borderColor },
         style,
@@ -54,7 +55,7 @@ export function Button({
       {...rest}
     >
       {loading ? <ActivityIndicator aria-hidden color={color} /> : sign && <Icon name={sign} size={20} color={color} />}
-      <Text variant='strong' centered style={{ color }}>
+      <Text variant='strong' centered maxFontSizeMultiplier={1.75} style={{ color }}>
         {label}
       </Text>
     </Touchable>

@@ -40,7 +40,7 @@ export function Chip({
   const content = (
     <>
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant='strong' numberOfLines={2} style={{ color }}>
+      <Text variant='strong' numberOfLines={2} maxFontSizeMultiplier={1.5} style={{ color }}>
         {label}
       </Text>
     </>

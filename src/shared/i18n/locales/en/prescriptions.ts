@@ -26,7 +26,7 @@ export const prescriptions = {
     validUntil: 'Valid until',
     note: 'Note',
   },
-  examples: { title: 'The medicine, or what it is for', doctorSpecialty: 'Such as cardiologist' },
+  examples: { title: 'Medicine or diagnosis', doctorSpecialty: 'Such as cardiologist' },
   term: { label: 'Valid for', days_one: '{{count}} day', days_other: '{{count}} days', year: '1 year' },
   faults: {
     photos: 'Add at least one photo',

@@ -2,7 +2,7 @@ export const reference = {
   title: 'Medicine reference',
   showMore: 'Show more',
   search: {
-    label: 'Trade name or active ingredient',
+    label: 'Name or ingredient',
     nothing: 'Try the first few letters, or the active ingredient printed on the pack.',
     approximate: 'No exact match. These names are close, so check yours against the pack.',
     packs_one: '{{count}}\u00a0option',
