@@ -2,6 +2,8 @@ import { readFileSync, rmSync } from 'node:fs'
 import { buildSync } from 'esbuild'
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'))
+// Loading these file by file took half of every command's start.
+const bundled = ['drizzle-orm', 'es-toolkit', 'jose', 'zod']
 
 rmSync('dist', { recursive: true, force: true })
 
@@ -15,6 +17,6 @@ buildSync({
   target: 'node20.19',
   format: 'esm',
   charset: 'utf8',
-  external: Object.keys(dependencies),
+  external: Object.keys(dependencies).filter(name => !bundled.includes(name)),
   logLevel: 'warning',
 })

@@ -1,6 +1,5 @@
 import { hostname } from 'node:os'
 import { unescape } from 'node:querystring'
-import { createTransport } from 'nodemailer'
 import { DELIVERY_TIMEOUT_MS, RecipientRefusedError, type Courier } from './courier'
 
 /** Mail services accept their login as the sender, and a local relay accepts its own host. */
@@ -10,17 +9,18 @@ function defaultSenderAt(url: string) {
 }
 
 export function createSmtpCourier(url: string, from = defaultSenderAt(url)): Courier {
-  const transport = createTransport({
+  const connection = {
     url,
     dnsTimeout: DELIVERY_TIMEOUT_MS,
     connectionTimeout: DELIVERY_TIMEOUT_MS,
     greetingTimeout: DELIVERY_TIMEOUT_MS,
     socketTimeout: DELIVERY_TIMEOUT_MS,
-  })
+  }
   return {
     async send({ to, subject, text }) {
+      const { createTransport } = await import('nodemailer')
       try {
-        await transport.sendMail({
+        await createTransport(connection).sendMail({
           from,
           to: { name: '', address: to },
           subject,
