@@ -1,14 +1,11 @@
-import type { CabinetItem } from '@sklyanka/core'
 import { useLayoutEffect, useState } from 'react'
-import { ItemCard } from '@/entities/cabinet-item'
-import { dayInWords } from '@/entities/dose'
 import { usePlaces } from '@/entities/place'
 import { useRunOutDays } from '@/entities/schedule'
 import { CabinetControls, type CabinetView, NoItems, useAddActions, useCabinetList } from '@/features/browse-cabinet'
-import { useToday } from '@/shared/clock'
 import { t as translate, useT } from '@/shared/i18n'
 import { navigate, type ScreenProps } from '@/shared/navigation'
 import { ActionSheet, Disclaimer, FloatingButton, IconButton, ListScreen, useSheet } from '@/shared/ui'
+import { CabinetRow } from './CabinetRow'
 
 const headerRight = () => (
   <IconButton icon='home-city-outline' label={translate('cabinet.places.title')} onPress={() => navigate('Places')} />
@@ -16,7 +13,6 @@ const headerRight = () => (
 
 export function CabinetScreen({ navigation, route: { params } }: ScreenProps<'Cabinet'>) {
   const t = useT()
-  const today = useToday()
   const runOutDays = useRunOutDays()
   const [query, setQuery] = useState(params?.query ?? '')
   const placeId = usePlaces().find(({ id }, _, places) => places.length > 1 && id === params?.placeId)?.id
@@ -32,12 +28,6 @@ export function CabinetScreen({ navigation, route: { params } }: ScreenProps<'Ca
     navigation.setParams(rest)
   }
 
-  function renderCard({ item }: { item: CabinetItem }) {
-    const runsOutOn = runOutDays.get(item.id)
-    const remark = runsOutOn && t('safety.runsOut', { day: dayInWords(runsOutOn, today) })
-    return <ItemCard item={item} remark={remark} onPress={() => navigation.navigate('ItemEdit', { itemId: item.id })} />
-  }
-
   const handleShowAll = () => handleViewChange({ filter: 'all', query: '', placeId: undefined })
 
   return (
@@ -45,7 +35,7 @@ export function CabinetScreen({ navigation, route: { params } }: ScreenProps<'Ca
       <ListScreen
         data={items}
         keyExtractor={item => item.id}
-        renderItem={renderCard}
+        renderItem={({ item }) => <CabinetRow item={item} runsOutOn={runOutDays.get(item.id)} />}
         header={!isCabinetEmpty && <CabinetControls view={view} onChange={handleViewChange} />}
         empty={<NoItems view={view} isCabinetEmpty={isCabinetEmpty} onShowAll={handleShowAll} />}
         ListFooterComponent={items.length ? <Disclaimer /> : null}

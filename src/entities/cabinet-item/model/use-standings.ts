@@ -1,5 +1,5 @@
 import { type CabinetItem, type ItemStanding, type KnownVerdict, packKey, placeIdOf, standingOf } from '@sklyanka/core'
-import { useCallback, useMemo } from 'react'
+import { useCallback, useDeferredValue, useMemo } from 'react'
 import { useKnownVerdicts } from '@/entities/verdict'
 import { useToday } from '@/shared/clock'
 import { useRecords, useStock } from '@/shared/records'
@@ -29,6 +29,7 @@ export function useStandingOf() {
 /** Every item, with its stock, expiry, place and verdict as they are today. */
 export function useStandings(): Standing[] {
   const items = useRecords('cabinet')
-  const toStanding = useStandingOf()
+  // Home stays mounted behind Today, and must not hold up a tick there.
+  const toStanding = useDeferredValue(useStandingOf())
   return useMemo(() => items.map(toStanding), [items, toStanding])
 }
