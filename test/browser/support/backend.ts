@@ -1,15 +1,17 @@
 import { startInbox } from '../../../dev/inbox'
 import { servePreview } from '../../../dev/preview/serve'
+import type { Environment } from '../../../server/src/settings'
 import { startTestServer } from '../../support/server'
 import { APP_FOLDER, MAP_FOLDER } from './global-setup'
 
 /** The real server on a fresh database, sending its codes over real SMTP and HTTP, and the app in front of it. */
-export async function startBackend() {
+export async function startBackend(settings: Environment = {}) {
   const inbox = await startInbox()
   const server = await startTestServer({
     SMTP_URL: inbox.smtpUrl,
     MAIL_FROM: 'codes@sklyanka.example',
     SMS_GATEWAY_URL: inbox.smsGatewayUrl,
+    ...settings,
   })
   const preview = await servePreview({ appFolder: APP_FOLDER, mapFolder: MAP_FOLDER, serverUrl: server.url })
   return {
