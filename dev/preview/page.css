@@ -46,7 +46,10 @@ textarea {
 [style*='hidden']:has([role='dialog']) {
   overflow: clip !important;
 }
-/* A phone's header has the platform's own back button, which is a full target. */
+/* A phone's header has the platform's own back button, which is a full target, and a margin at its right. */
+div:has(> div > [aria-label$=', back']) > :last-child {
+  padding-right: 8px !important;
+}
 [aria-label$=', back'],
 [aria-label='Go back'] {
   padding: 7px !important;

@@ -1,5 +1,6 @@
 import { CABINET_FILTERS, CABINET_SORTS } from '@sklyanka/core'
-import { ScrollView, StyleSheet } from 'react-native'
+import { useRef } from 'react'
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native'
 import { placeIcons, usePlaces } from '@/entities/place'
 import { useT } from '@/shared/i18n'
 import { spacing, useTheme } from '@/shared/theme'
@@ -17,6 +18,9 @@ export function CabinetControls({ view, onChange }: CabinetControlsProps) {
   const places = usePlaces()
   const { sort } = useCabinetSort()
   const sortSheet = useSheet()
+  const strip = useRef<ScrollView>(null)
+  const reveal = ({ nativeEvent }: LayoutChangeEvent) =>
+    strip.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - 2 * spacing.xxl), animated: false })
   const choiceOf = (placeId?: string) => ({ selected: view.placeId === placeId, onPress: () => onChange({ placeId }) })
 
   return (
@@ -35,6 +39,7 @@ export function CabinetControls({ view, onChange }: CabinetControlsProps) {
       />
       {places.length > 1 && (
         <ScrollView
+          ref={strip}
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps='handled'
@@ -43,7 +48,9 @@ export function CabinetControls({ view, onChange }: CabinetControlsProps) {
           <Row role='radiogroup' aria-label={t('cabinet.places.title')} style={styles.places}>
             <Chip role='radio' swatch={tints.slate} label={t('cabinet.places.everywhere')} {...choiceOf()} />
             {places.map(({ id, name, kind, tint }) => (
-              <Chip key={id} role='radio' label={name} icon={placeIcons[kind]} swatch={tints[tint]} {...choiceOf(id)} />
+              <View key={id} onLayout={event => id === view.placeId && reveal(event)}>
+                <Chip role='radio' label={name} icon={placeIcons[kind]} swatch={tints[tint]} {...choiceOf(id)} />
+              </View>
             ))}
           </Row>
         </ScrollView>
