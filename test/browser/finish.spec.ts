@@ -9,7 +9,7 @@ import { expect, test } from './support/test'
 const PATIENCE_PER_SCENE_MS = 15_000
 
 async function findBarriers(page: Page) {
-  const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).include('main')
+  const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] })
   // The app has no frames, so axe needs no second page to join their results in.
   const { violations } = await axe.setLegacyMode().analyze()
   return violations

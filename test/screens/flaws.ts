@@ -7,7 +7,7 @@ function inspect() {
   const TARGETS =
     'button, a, textarea, input:not([role=switch]), [role=button], [role=radio], [role=checkbox], [role=tab]'
   const rawText = /(^|\s)[a-z][a-zA-Z]+\.[a-zA-Z]{2}|{{|undefined|NaN|\[object/
-  const app = document.querySelector('main')!
+  const app = document.body
   const flaws = new Set<string>()
 
   const isShown = (element: Element) => element.checkVisibility() && !element.closest('[aria-hidden=true]')

@@ -32,7 +32,7 @@ export const cabinetScenes: Scenes = {
   item: { screen: 'ItemEdit', params: { itemId: 'syrup' } },
   'item-errors': { screen: 'ItemEdit', steps: ['common.save'] },
   'item-suggestions': { screen: 'ItemEdit', steps: [typeName] },
-  'item-discard': { screen: 'ItemEdit', steps: [typeName, /back$/] },
+  'item-discard': { screen: 'ItemEdit', steps: [typeName, { go: 'Home' }] },
   'item-form': { screen: 'ItemEdit', steps: ['cabinet.item.form'] },
   'item-delete': { screen: 'ItemEdit', params: { itemId: 'syrup' }, steps: ['cabinet.item.delete'] },
   'item-recalled': { chapter: 'troubles', screen: 'ItemEdit', params: { itemId: 'heart' } },

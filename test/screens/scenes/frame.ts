@@ -4,7 +4,8 @@ const askForCode = (address: string) => [{ type: address, into: 'account.email.l
 
 export const frameScenes: Scenes = {
   'first-run': { chapter: 'firstRun' },
-  'first-run-last': { chapter: 'firstRun', steps: ['firstRun.next', 'firstRun.next'] },
+  'first-run-second': { chapter: 'firstRun', steps: ['firstRun.next'] },
+  'first-run-third': { chapter: 'firstRun', steps: ['firstRun.next'] },
   'sign-in': { chapter: 'guest', screen: 'SignIn' },
   'sign-in-offline': { chapter: 'guest', screen: 'SignIn', network: 'offline', steps: askForCode('new@example.com') },
   'sign-in-code': { chapter: 'guest', screen: 'SignIn', steps: askForCode('new@example.com') },

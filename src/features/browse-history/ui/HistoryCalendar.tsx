@@ -78,7 +78,11 @@ export function HistoryCalendar({ person, day, onDayChange }: HistoryCalendarPro
         <Stack gap='none'>
           <SectionTitle
             title={upperFirst(format.day(day, 'EEEE, d\u00a0MMMM'))}
-            action={day < today ? { label: t('history.calendar.today'), onPress: () => onDayChange(today) } : undefined}
+            action={
+              day < today
+                ? { label: t('history.calendar.today'), icon: 'arrow-u-right-top', onPress: () => onDayChange(today) }
+                : undefined
+            }
           />
           {chosen && chosen.tally.settled > 0 && (
             <Text variant='small' tone='secondary'>
