@@ -1,5 +1,5 @@
 export * from './model/describe'
-export * from './model/use-standings'
+export * from './model/useStandings'
 export * from './ui/FormIcon'
 export * from './ui/ItemBadges'
 export * from './ui/ItemCard'

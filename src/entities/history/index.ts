@@ -1,3 +1,3 @@
-export * from './model/use-history'
+export * from './model/useHistory'
 export * from './model/wording'
 export * from './ui/UnsyncedWarning'

@@ -1,3 +1,3 @@
 export { startSavingMonographs } from './model/save-for-cabinet'
 export { setViewedAt, useSavedMonographs } from './model/saved'
-export { useMonograph } from './model/use-monograph'
+export { useMonograph } from './model/useMonograph'

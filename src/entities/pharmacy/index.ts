@@ -1,5 +1,5 @@
 export * from './api/queries'
-export * from './model/use-nearby'
+export * from './model/useNearby'
 export * from './model/wording'
 export * from './ui/LoadState'
 export * from './ui/OfferCard'

@@ -1,1 +1,1 @@
-export * from './model/use-places'
+export * from './model/usePlaces'

@@ -1,6 +1,6 @@
 export { settleCart } from './model/reserve'
-export * from './model/use-baskets'
-export * from './model/use-reserving'
+export * from './model/useBaskets'
+export * from './model/useReserving'
 export * from './ui/ChangedQuoteSheet'
 export * from './ui/PreferenceCards'
 export * from './ui/ProposedBasket'

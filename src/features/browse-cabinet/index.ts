@@ -1,5 +1,5 @@
-export * from './model/use-add-actions'
-export * from './model/use-cabinet-list'
+export * from './model/useAddActions'
+export * from './model/useCabinetList'
 export * from './ui/CabinetAlerts'
 export * from './ui/CabinetControls'
 export * from './ui/NoItems'

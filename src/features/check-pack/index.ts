@@ -1,5 +1,5 @@
 export { startPendingChecks } from './model/answer'
 export * from './model/ask'
-export * from './model/use-live-check'
+export * from './model/useLiveCheck'
 export * from './ui/CheckSources'
 export * from './ui/VerdictCard'

@@ -1,5 +1,5 @@
 export * from './model/delete-item'
-export * from './model/use-item-form'
+export * from './model/useItemForm'
 export * from './ui/MedicineFields'
 export * from './ui/PackFields'
 export * from './ui/PackPhotoField'

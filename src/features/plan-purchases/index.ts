@@ -1,6 +1,6 @@
 export { startTickingCollected, wantedProduct } from './model/changes'
-export * from './model/use-entry'
-export * from './model/use-purchases'
+export * from './model/useEntry'
+export * from './model/usePurchases'
 export * from './ui/AddToListChip'
 export * from './ui/BoughtHeading'
 export * from './ui/PurchaseRow'

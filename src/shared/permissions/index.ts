@@ -5,4 +5,4 @@ export {
   type PermissionState,
   requestPermission,
 } from './permissions'
-export { usePermission } from './use-permission'
+export { usePermission } from './usePermission'

@@ -9,7 +9,7 @@ import { useT } from '@/shared/i18n'
 import { useRecord } from '@/shared/records'
 import { useTheme } from '@/shared/theme'
 import { Badge, Row } from '@/shared/ui'
-import type { Standing } from '../model/use-standings'
+import type { Standing } from '../model/useStandings'
 
 interface ItemBadgesProps {
   standing: Standing

@@ -2,7 +2,7 @@ import { type CabinetItem, photosOf, withdrawalOf } from '@sklyanka/core'
 import { verdictLooks } from '@/entities/verdict'
 import { useFormat, useT } from '@/shared/i18n'
 import { Card, Text } from '@/shared/ui'
-import { useStandingOf } from '../model/use-standings'
+import { useStandingOf } from '../model/useStandings'
 import { ItemBadges } from './ItemBadges'
 import { MedicineLabel } from './MedicineLabel'
 

@@ -4,7 +4,7 @@ import { useMemo } from 'react'
 import { useFormat, useT } from '@/shared/i18n'
 import { useRecords } from '@/shared/records'
 import { SelectField, type SelectFieldProps } from '@/shared/ui'
-import { useStandings } from '../model/use-standings'
+import { useStandings } from '../model/useStandings'
 import { formIcons } from './FormIcon'
 
 /** Picks one of the cabinet's items by its id. */

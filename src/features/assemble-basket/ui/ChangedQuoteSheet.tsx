@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useCart } from '@/entities/cart'
 import { useT } from '@/shared/i18n'
 import { AlertCard, Sheet, Text } from '@/shared/ui'
-import type { ChangedQuote } from '../model/use-reserving'
+import type { ChangedQuote } from '../model/useReserving'
 import { changeInWords, lineName } from '../model/wording'
 
 interface ChangedQuoteSheetProps extends ChangedQuote {

@@ -2,7 +2,7 @@ import type { CartPreference } from '@/entities/cart'
 import { useFormat, useT } from '@/shared/i18n'
 import { makeStyles } from '@/shared/theme'
 import { Card, Icon, Row, Stack, Text, useLargeText } from '@/shared/ui'
-import type { BasketOption } from '../model/use-baskets'
+import type { BasketOption } from '../model/useBaskets'
 import { tripInWords } from '../model/wording'
 
 interface PreferenceCardsProps {

@@ -3,7 +3,7 @@ import { useCart } from '@/entities/cart'
 import { PharmacyLink, PriceLine } from '@/entities/pharmacy'
 import { useFormat, useT } from '@/shared/i18n'
 import { AlertCard, Card, Divider, KeyValueRow, Stack, Text } from '@/shared/ui'
-import type { Proposal } from '../model/use-baskets'
+import type { Proposal } from '../model/useBaskets'
 import { lineName } from '../model/wording'
 
 export function ProposedBasket({ basket, sellers }: Pick<Proposal, 'basket' | 'sellers'>) {

@@ -10,7 +10,7 @@ import { useT } from '@/shared/i18n'
 import { ImageError } from '@/shared/images'
 import { makeStyles, useTheme } from '@/shared/theme'
 import { IconButton, Row, Stack, Text, Touchable, useAnnouncement } from '@/shared/ui'
-import type { PhotoIntake } from '../model/use-photo-intake'
+import type { PhotoIntake } from '../model/usePhotoIntake'
 
 const SIDE_CONTROL = 56
 /** On Android a shot asked for before the camera has started is never answered. */

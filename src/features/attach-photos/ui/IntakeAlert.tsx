@@ -3,7 +3,7 @@ import { useT } from '@/shared/i18n'
 import { openAppSettings } from '@/shared/permissions'
 import { type Action, AlertCard } from '@/shared/ui'
 import { usePhotoSources } from '../model/sources'
-import type { IntakeProblem, PhotoIntake } from '../model/use-photo-intake'
+import type { IntakeProblem, PhotoIntake } from '../model/usePhotoIntake'
 
 export function IntakeAlert({ problem, limit, open, dismissProblem }: PhotoIntake) {
   const t = useT()

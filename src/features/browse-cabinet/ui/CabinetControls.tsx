@@ -5,7 +5,7 @@ import { placeIcons, usePlaces } from '@/entities/place'
 import { useT } from '@/shared/i18n'
 import { spacing, useTheme } from '@/shared/theme'
 import { Chip, IconButton, OptionSheet, Row, SearchField, Segments, Stack, useSheet } from '@/shared/ui'
-import { type CabinetView, useCabinetSort } from '../model/use-cabinet-list'
+import { type CabinetView, useCabinetSort } from '../model/useCabinetList'
 
 interface CabinetControlsProps {
   view: CabinetView

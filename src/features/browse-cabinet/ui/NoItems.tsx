@@ -2,8 +2,8 @@ import { omit } from 'es-toolkit'
 import { useT } from '@/shared/i18n'
 import { useSyncStatus } from '@/shared/records'
 import { EmptyState, LoadingState } from '@/shared/ui'
-import { useAddActions } from '../model/use-add-actions'
-import type { CabinetView } from '../model/use-cabinet-list'
+import { useAddActions } from '../model/useAddActions'
+import type { CabinetView } from '../model/useCabinetList'
 
 interface NoItemsProps {
   view: CabinetView

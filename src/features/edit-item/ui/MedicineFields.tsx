@@ -8,7 +8,7 @@ import { useBarcodeLookup } from '@/entities/verdict'
 import { MedicineSuggestions } from '@/features/find-medicine'
 import { useFormat, useT } from '@/shared/i18n'
 import { Card, FormTextField, IconButton, Row, RowLabel, SelectField } from '@/shared/ui'
-import { formValuesOfProduct, type ItemEditor } from '../model/use-item-form'
+import { formValuesOfProduct, type ItemEditor } from '../model/useItemForm'
 
 const UNLINKED = { productId: '', productName: '', inn: '', manufacturer: '', formName: '', strength: '' }
 const PRODUCT_FIELDS = Object.keys(UNLINKED) as (keyof typeof UNLINKED)[]

@@ -5,7 +5,7 @@ import { barcodeInput, batchInput, finishedGtin, looksMistyped } from '@/entitie
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { AlertCard, FormDateField, FormSelectField, FormTextField, SectionTitle } from '@/shared/ui'
-import type { ItemEditor } from '../model/use-item-form'
+import type { ItemEditor } from '../model/useItemForm'
 
 export function PackFields({ form: { control }, before }: ItemEditor) {
   const t = useT()

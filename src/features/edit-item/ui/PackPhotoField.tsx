@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form'
 import { PhotoField } from '@/features/attach-photos'
-import type { ItemEditor } from '../model/use-item-form'
+import type { ItemEditor } from '../model/useItemForm'
 
 interface PackPhotoFieldProps extends ItemEditor {
   onBusyChange: (isBusy: boolean) => void

@@ -3,8 +3,8 @@ import { uniq } from 'es-toolkit'
 import { useWatch } from 'react-hook-form'
 import { useFormat, useT } from '@/shared/i18n'
 import { AlertCard, FormTextField, Row, SectionTitle, SelectField, Stack, useLargeText } from '@/shared/ui'
-import { useAmounts } from '../model/use-amounts'
-import type { ItemEditor } from '../model/use-item-form'
+import { useAmounts } from '../model/useAmounts'
+import type { ItemEditor } from '../model/useItemForm'
 
 const codeOrWording = (unit: string) => unitCodeOf(unit) ?? unit
 

@@ -8,7 +8,7 @@ import { useT } from '@/shared/i18n'
 import { useAppNavigation } from '@/shared/navigation'
 import { makeStyles } from '@/shared/theme'
 import { Button, IconButton, Row, Stack, Text, useAnnouncement } from '@/shared/ui'
-import { usePackReader } from '../model/use-pack-reader'
+import { usePackReader } from '../model/usePackReader'
 import { AimingFrame } from './AimingFrame'
 
 // Larger text would cover the picture that the person is aiming by.

@@ -3,7 +3,7 @@ import { useFormat, useT } from '@/shared/i18n'
 import { saveScratchFile, shareScratchFile } from '@/shared/sharing'
 import { AlertCard, Button, showToast, Text } from '@/shared/ui'
 import { EXPORT_TYPE, exportData } from '../model/export'
-import { useTask } from '../model/use-task'
+import { useTask } from '../model/useTask'
 import { Contents } from './Contents'
 import { TaskCard } from './TaskCard'
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useT } from '@/shared/i18n'
 import { AlertCard, Card, IconCircle, ProgressBar, Row, Stack, Text } from '@/shared/ui'
-import type { Task } from '../model/use-task'
+import type { Task } from '../model/useTask'
 
 interface TaskCardProps {
   direction: 'export' | 'import'

@@ -1,7 +1,7 @@
 import { convertByPack, defaultLowStockAt, estimatePackQty, isSameUnit, readAmount } from '@sklyanka/core'
 import { pick } from 'es-toolkit'
 import { useRef, useState } from 'react'
-import type { ItemEditor } from './use-item-form'
+import type { ItemEditor } from './useItemForm'
 
 /** In a new item, and after a change of unit, the other amounts follow the pack's until the person types their own. */
 export function useAmounts({ form: { getValues }, before, isNew, fill }: ItemEditor) {

@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native'
 import type { SeenCode } from '@/shared/camera'
-import { usePackReader } from './use-pack-reader'
+import { usePackReader } from './usePackReader'
 
 const gtin = '09520000000011'
 const stripes = { text: gtin.slice(1), striped: true }
