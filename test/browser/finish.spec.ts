@@ -48,3 +48,12 @@ test('the open app follows the phone into its dark theme and back', async ({ pho
   await page.emulateMedia({ colorScheme: 'light' })
   await expect(brand).toHaveCSS('color', 'rgb(26, 26, 26)')
 })
+
+// axe may take a full-screen tab for a modal, and then leaves this undecided.
+test('a tab behind the open one is out of the keyboard’s reach', async ({ phone, page }) => {
+  const homeSearch = page.getByRole('searchbox', { includeHidden: true })
+  await phone.open()
+  await expect(homeSearch).toBeVisible()
+  await phone.go('More')
+  await expect(homeSearch).toBeHidden()
+})
