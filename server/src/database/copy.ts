@@ -4,7 +4,8 @@ export type CopyValue = string | number | boolean | null | undefined
 type Source<Item> = Iterable<Item> | AsyncIterable<Item>
 type Copier = (target: string, chunks: Source<string>) => Promise<number>
 
-const CHUNK_LENGTH = 64 * 1024
+/** V8 is slow to free texts of twice this length, and a long import's memory would creep up. */
+export const CHUNK_LENGTH = 32 * 1024
 const escapes: Record<string, string> = { '\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r' }
 const needsEscape = /[\\\t\n\r]/
 const everyEscape = new RegExp(needsEscape, 'g')
@@ -17,19 +18,12 @@ function toCopyField(value: CopyValue) {
   return needsEscape.test(value) ? value.replace(everyEscape, character => escapes[character] ?? character) : value
 }
 
-export const toCopyLine = (row: readonly CopyValue[]) => `${row.map(toCopyField).join('\t')}\n`
+const toCopyLine = (row: readonly CopyValue[]) => `${row.map(toCopyField).join('\t')}\n`
 
 /**
- * Streams chunks of whole lines in COPY's text format, and gives the number of rows stored.
+ * Streams rows in, and gives the number stored. They come in batches, since awaiting each would cost more than storing it.
  * `target` is SQL written in our source, such as `staged_rows (gtin, batch)`. The source must not query `tx`.
  */
-export function copyLines(tx: Transaction, target: string, chunks: Source<string>) {
-  const copy = copiers.get(tx._.session)
-  if (!copy) throw new TypeError('COPY needs a transaction')
-  return copy(target, chunks)
-}
-
-/** `copyLines` for rows of values. They come in batches, since awaiting each row would cost more than storing it. */
 export function copyRows(tx: Transaction, target: string, batches: Source<readonly (readonly CopyValue[])[]>) {
   async function* chunks() {
     let chunk = ''
@@ -41,5 +35,7 @@ export function copyRows(tx: Transaction, target: string, batches: Source<readon
     }
     if (chunk) yield chunk
   }
-  return copyLines(tx, target, chunks())
+  const copy = copiers.get(tx._.session)
+  if (!copy) throw new TypeError('COPY needs a transaction')
+  return copy(target, chunks())
 }

@@ -3,6 +3,7 @@ import { basename, resolve } from 'node:path'
 import { type Command, InvalidArgumentError } from 'commander'
 import { CommandError, type RunTask, type Terminal } from '../cli'
 import type { Context } from '../context'
+import { CHUNK_LENGTH } from '../database'
 import { printImports, printUndo } from './history'
 import type { Importer } from './importer'
 import { ImportReport, UnreadableFile } from './report'
@@ -40,7 +41,7 @@ async function importFile(context: Context, terminal: Terminal, importer: Import
   async function* bytes() {
     const stats = await file.stat()
     if (stats.isDirectory()) throw new UnreadableFile('This is a folder, not a file.')
-    const stream = file.createReadStream()
+    const stream = file.createReadStream({ highWaterMark: CHUNK_LENGTH })
     for await (const chunk of stream) {
       terminal.signal.throwIfAborted()
       const share = stats.size ? `, ${Math.floor((100 * stream.bytesRead) / stats.size)}% of the file` : ''

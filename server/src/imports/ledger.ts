@@ -1,7 +1,7 @@
 import { getTableColumns, getTableName, sql } from 'drizzle-orm'
 import { toSnakeCase } from 'drizzle-orm/casing'
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core'
-import { copyLines, type CopyValue, type Database, toCopyLine, type Transaction } from '../database'
+import { copyRows, type CopyValue, type Database, type Transaction } from '../database'
 import { importRepeats, imports } from './tables'
 
 /**
@@ -15,24 +15,16 @@ export interface Ledger {
   day: PgColumn
 }
 
-const CHUNK_LENGTH = 64 * 1024
-
 /** A nested loop chosen on a low estimate would take hours over these tables. */
 const planForWholeTables = (tx: Transaction) =>
   tx.execute(sql`
     select set_config('enable_nestloop', 'off', true), set_config('work_mem', '64MB', true),
       set_config('jit', 'off', true), set_config('default_statistics_target', '10', true)`)
 
-async function* numberedLines(importId: number, batches: AsyncIterable<CopyValue[][]>) {
+async function* numbered(importId: number, batches: AsyncIterable<CopyValue[][]>) {
   let position = 0
-  let chunk = ''
-  for await (const rows of batches) {
-    for (const row of rows) chunk += `${importId}\t${++position}\t${toCopyLine(row)}`
-    if (chunk.length < CHUNK_LENGTH) continue
-    yield chunk
-    chunk = ''
-  }
-  if (chunk) yield chunk
+  // V8 caches a number's plain text in its old generation, where millions would pile up. toFixed() is not cached.
+  for await (const rows of batches) yield rows.map(row => [importId, (++position).toFixed(), ...row])
 }
 
 /** Rows hold the values of the table's own columns, in its order. Gives how many there were, repeats included. */
@@ -44,7 +36,7 @@ export async function appendToLedger(
 ) {
   const { rows: earlier } = await tx.execute(sql`select 1 from ${table} limit 1`)
   // Rows go straight in and repeats are dropped afterwards, so the database indexes while the file is still being read.
-  const count = await copyLines(tx, getTableName(table), numberedLines(importId, batches))
+  const count = await copyRows(tx, getTableName(table), numbered(importId, batches))
   await planForWholeTables(tx)
   // Otherwise the plans that were made for a small table are kept for a large one.
   await tx.execute(sql`analyze ${table}`)
