@@ -1,8 +1,9 @@
 import { dirname } from 'node:path'
 import { seedPharmacies } from '../../dev/partner-simulator'
 import { settleHousehold } from '../../dev/sample-data/household'
+import { csvText, PRODUCT_HEADER, productRow } from '../../dev/sample-data/import-files'
 import { writeSampleMonographs } from '../../dev/sample-data/monographs'
-import { SAMPLE_PACKS, sampleDay } from '../../dev/sample-data/packs'
+import { SAMPLE_PACKS, sampleDay, sampleProduct } from '../../dev/sample-data/packs'
 import type { Backend } from '../browser/support/backend'
 import { putInCabinet } from '../browser/support/packs'
 import { type Phone, TEST_LOGIN } from '../browser/support/phone'
@@ -59,7 +60,15 @@ export const openings = (phone: Phone, backend: Backend, look: Look): Record<Cha
   },
 
   async troubles() {
-    const { recalled, suspended, expired } = SAMPLE_PACKS
+    const { approved, recalled, suspended, expired } = SAMPLE_PACKS
+    const otherPacks = [{ strength: '400 мг' }, { packQty: 50 }].map((change, index) =>
+      productRow(sampleProduct(900 + index, { ...approved.product, ...change })),
+    )
+    await backend.cli(
+      'import',
+      'products',
+      await backend.writeFile('packs.csv', csvText([[...PRODUCT_HEADER], ...otherPacks])),
+    )
     await putInCabinet(phone, recalled, { id: 'heart', counted: 5, lowStockAt: 7 })
     await putInCabinet(phone, suspended, { counted: 0 })
     await putInCabinet(phone, expired)

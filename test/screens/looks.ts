@@ -14,6 +14,7 @@ export const LOOKS = {
   'ru-light-390': { locale: 'ru-RU', colorScheme: 'light', viewport: USUAL, textScale: 1 },
   'ru-dark-320': { locale: 'ru-RU', colorScheme: 'dark', viewport: SMALL, textScale: 1 },
   'ru-light-390-large': { locale: 'ru-RU', colorScheme: 'light', viewport: USUAL, textScale: 2 },
+  'ru-dark-320-large': { locale: 'ru-RU', colorScheme: 'dark', viewport: SMALL, textScale: 2 },
   'en-dark-430': { locale: 'en-GB', colorScheme: 'dark', viewport: LARGE, textScale: 1 },
   'en-light-320-large': { locale: 'en-GB', colorScheme: 'light', viewport: SMALL, textScale: 2 },
 } satisfies Record<string, Look>

@@ -34,7 +34,7 @@ async function watchForMotion(maySpin: boolean) {
 }
 
 /** Gives the function that lifts them. */
-async function imposeConditions(phone: Phone, { network, refused, phoneSettings }: Scene) {
+async function imposeConditions(phone: Phone, { network, spoiled, refused, phoneSettings }: Scene) {
   const { page } = phone
   const context = page.context()
   const held: Route[] = []
@@ -45,12 +45,18 @@ async function imposeConditions(phone: Phone, { network, refused, phoneSettings 
     const json = { error: { code: 'internal', message: 'Something went wrong' } }
     await context.route('**/api/**', route => route.fulfill({ status: 500, json }))
   }
+  if (spoiled) {
+    await context.route('**/api/**', route => {
+      const body = route.request().postDataJSON() ?? undefined
+      return route.continue({ postData: JSON.stringify(body, (field, value) => spoiled[field] ?? value) })
+    })
+  }
   if (refused) await context.clearPermissions().then(() => context.grantPermissions([]))
   if (phoneSettings) await setPhoneSettings(page, phoneSettings)
 
   return async () => {
     await Promise.allSettled(held.map(route => route.continue()))
-    if (network) await context.unrouteAll({ behavior: 'ignoreErrors' }).then(phone.goOnline)
+    if (network || spoiled) await context.unrouteAll({ behavior: 'ignoreErrors' }).then(phone.goOnline)
     if (refused) await context.grantPermissions(ON_THE_ARBAT.permissions)
     if (phoneSettings) await setPhoneSettings(page, {})
   }

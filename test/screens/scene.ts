@@ -9,7 +9,7 @@ export type Chapter = (typeof CHAPTERS)[number]
 export type Label = string | RegExp
 
 /** A label alone presses the control that has it. */
-export type Step = Label | { type: string; into: Label } | { go: string }
+export type Step = Label | { type: string; into: Label } | { go: string } | { file: string; through: Label }
 
 export interface Scene {
   /** `household` if absent. */
@@ -20,6 +20,8 @@ export interface Scene {
   /** A pack whose check the screen is given. */
   check?: Pick<SamplePack, 'gtin' | 'batch'>
   network?: 'offline' | 'silent' | 'failing'
+  /** Fields replaced in each write on its way, so that the real server turns it down. */
+  spoiled?: Record<string, number>
   /** The camera and the location are refused. */
   refused?: boolean
   phoneSettings?: PreviewPhoneSettings

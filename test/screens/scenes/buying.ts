@@ -24,6 +24,7 @@ export const buyingScenes: Scenes = {
   'cart-empty': { screen: 'Cart' },
   cart,
   'cart-cheaper': { ...cart, steps: ['orders.cheaper.from'] },
+  'cart-changed': { ...cart, spoiled: { price: 299 }, steps: ['orders.basket.reserve'] },
   'cart-offline': { ...cart, network: 'offline' },
 
   'orders-empty': { chapter: 'newcomer', screen: 'Orders' },
@@ -34,5 +35,11 @@ export const buyingScenes: Scenes = {
   purchases: { screen: 'Purchases' },
   'purchases-line': { screen: 'Purchases', steps: ['shopping.editNamed'] },
   'sync-unsent': { screen: 'Purchases', network: 'offline', steps: [/^Пластырь/, { go: 'SyncStatus' }] },
+  'sync-refused': {
+    chapter: 'troubles',
+    screen: 'Purchases',
+    spoiled: { packs: 0 },
+    steps: [/^Пластырь/, { go: 'SyncStatus' }, 'sync.syncNow'],
+  },
   'purchases-long': { chapter: 'longNames', screen: 'Purchases' },
 }

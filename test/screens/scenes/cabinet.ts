@@ -44,6 +44,7 @@ export const cabinetScenes: Scenes = {
   'reference-loading': { chapter: 'guest', ...search, network: 'silent' },
   'reference-error': { chapter: 'guest', ...search, network: 'failing' },
   'reference-found': search,
+  'reference-packs': { chapter: 'troubles', ...search, steps: [/^Велоран/] },
   'reference-nothing': { screen: 'Reference', params: { query: 'щщщщ' } },
   'reference-offline': { ...search, network: 'offline' },
   monograph: { screen: 'Monograph', params: { productId: approved.product.id } },

@@ -2,6 +2,9 @@ import type { Scenes } from '../scene'
 
 const askForCode = (address: string) => [{ type: address, into: 'account.email.label' }, 'account.getCode']
 
+const AN_EXPORT = 'test/fixtures/export-format-1.zip'
+const picking = (file: string) => ({ file, through: 'transfer.import.choose' })
+
 export const frameScenes: Scenes = {
   'first-run': { chapter: 'firstRun' },
   'first-run-second': { chapter: 'firstRun', steps: ['firstRun.next'] },
@@ -28,6 +31,13 @@ export const frameScenes: Scenes = {
   sync: { screen: 'SyncStatus' },
   'sync-offline': { screen: 'SyncStatus', network: 'offline', steps: ['sync.syncNow'] },
   transfer: { screen: 'Transfer' },
+  'import-checked': { screen: 'Transfer', steps: [picking(AN_EXPORT)] },
+  'import-refused': { screen: 'Transfer', steps: [picking('app.json')] },
+  'import-done': {
+    chapter: 'longNames',
+    screen: 'Transfer',
+    steps: [picking(AN_EXPORT), 'transfer.import.settings', 'transfer.import.start'],
+  },
   'transfer-ready': { screen: 'Transfer', steps: ['transfer.export.start'] },
 
   'people-empty': { chapter: 'newcomer', screen: 'People' },
