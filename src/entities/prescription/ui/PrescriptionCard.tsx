@@ -25,7 +25,7 @@ export function PrescriptionCard({ prescription, onPress }: PrescriptionCardProp
   return (
     <Card onPress={onPress} style={styles.card}>
       <View>
-        <Photo photo={photos[0]} style={styles.cover} />{' '}
+        <Photo photo={photos[0]} style={styles.cover} />
         {photos.length > 1 && (
           <Row aria-hidden gap='xs' style={styles.count}>
             <Icon name='image-multiple-outline' tone='onFill' size={14} />
