@@ -1,9 +1,9 @@
 import type { Logger } from 'pino'
-import type { Database, EmbeddedTools } from './database/types'
+import type { DatabasePool, EmbeddedTools } from './database/types'
 import type { Settings } from './settings'
 
 export interface Context {
-  db: Database
+  db: DatabasePool
   /** Present only on the embedded database. */
   embedded?: EmbeddedTools
   settings: Settings

@@ -12,7 +12,14 @@ export type Surroundings = Pick<Context, 'settings' | 'log' | 'now'>
 async function openContext(surroundings: Surroundings) {
   const { settings, log } = surroundings
   const { close, ...database } = settings.DATABASE_URL
-    ? await openPostgres(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log)
+    ? await openPostgres(
+        {
+          connectionString: settings.DATABASE_URL,
+          size: settings.DATABASE_POOL_SIZE,
+          deadlineMs: settings.DATABASE_TIMEOUT_SECONDS * 1000,
+        },
+        log,
+      )
     : await openEmbedded(settings.DATA_DIR)
   try {
     const context: Context = { ...surroundings, ...database, secret: await loadSecret(database.db) }

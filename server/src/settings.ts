@@ -34,6 +34,7 @@ const settingsSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'Expected an address such as postgres://user:password@host/database')
     .optional(),
   DATABASE_POOL_SIZE: wholeNumber(2, 1000).default(10),
+  DATABASE_TIMEOUT_SECONDS: wholeNumber(1, 3600).default(10),
   SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@host:465'),
   MAIL_FROM: z.string().includes('@', 'Expected an e-mail address').optional(),
   SMS_GATEWAY_URL: urlOf(/^https?$/, 'https://host/send'),

@@ -42,7 +42,12 @@ export async function runCli(args: string[], environment: Environment, signal = 
 
 /** Starts the real server in this process, on a loopback port and on the database that the settings name. */
 export async function startServerOn(environment: Environment) {
-  const settings = readSettings({ PORT: '0', RATE_LIMIT_PER_MINUTE: '1000000', ...environment })
+  const settings = readSettings({
+    PORT: '0',
+    RATE_LIMIT_PER_MINUTE: '1000000',
+    DATABASE_TIMEOUT_SECONDS: '120',
+    ...environment,
+  })
   const clock = createClock()
   const logLines: string[] = []
   const log = createLog(settings, { write: line => logLines.push(line) })

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm'
 import { findPostgresBinaries, startPostgres } from '../../dev/postgres'
 import { toApiError } from '../../server/src/http/failures'
+import { inTransaction } from '../../server/src/database'
 import { outcomeOf } from '../support/http-client'
 import { runCli, startServerOn } from '../support/server'
 
@@ -48,7 +49,7 @@ describe.skipIf(!findPostgresBinaries())('two servers started at once on an empt
 
   it('lose more connections in mid-transaction than the pool holds, and still serve', async () => {
     for (let attempt = 0; attempt < 5; attempt++) {
-      const cutOff = first.db.transaction(tx => tx.execute(sql`select pg_terminate_backend(pg_backend_pid())`))
+      const cutOff = inTransaction(first.db, tx => tx.execute(sql`select pg_terminate_backend(pg_backend_pid())`))
       expect(await cutOff.catch(error => toApiError(error).status)).toBe(503)
     }
     expect(outcomeOf(await first.guest.get('/health'))).toBe('ok')

@@ -1,5 +1,6 @@
 import { profileRequestSchema, userSchema, type User } from '@sklyanka/core'
 import { eq } from 'drizzle-orm'
+import { inTransaction } from '../database'
 import type { Domain } from '../domain'
 import { defineRoute } from '../http'
 import { signedIn } from './access'
@@ -37,7 +38,7 @@ export const createProfileRoutes = (domains: Domain[]) => [
     summary: 'Delete the account with its records and photos, and cancel its open orders',
     access: signedIn,
     handle: ({ context, caller: { userId } }) =>
-      context.db.transaction(async tx => {
+      inTransaction(context.db, async tx => {
         // The lock waits for this user's writes under way, and keeps new ones out.
         const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('update')
         if (!user) return

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import type { SignInReply } from '@sklyanka/core'
 import { eq, lt, sql } from 'drizzle-orm'
 import type { Context } from '../context'
-import { preparedSql, type Database } from '../database'
+import { inTransaction, preparedSql, type Database } from '../database'
 import { ApiError, unauthorized } from '../http'
 import { keyedHash } from './keyed-hash'
 import { sessions } from './tables'
@@ -48,7 +48,7 @@ export async function openSession(
   const reclaims = former?.addressHash === addressHash && (await wasLost(db, former))
   const sessionId = randomUUID()
 
-  const user = await db.transaction(async tx => {
+  const user = await inTransaction(db, async tx => {
     const owner = await findOrCreateUser(tx, address, now(), reclaims ? former.userId : undefined)
     await tx.insert(sessions).values({ id: sessionId, userId: owner.id, rotatedAt: now() })
     return owner
@@ -63,7 +63,7 @@ export async function endSession(db: Database, sessionId: string) {
 /** Gives the generation of the next pair, or nothing if the login has ended. */
 function rotate({ db, now }: Context, login: Login, requestId?: string) {
   const thisSession = eq(sessions.id, login.sessionId)
-  return db.transaction(async tx => {
+  return inTransaction(db, async tx => {
     const [session] = await tx.select().from(sessions).where(thisSession).for('update')
     if (!session) return undefined
     const idleMs = now().getTime() - session.rotatedAt.getTime()

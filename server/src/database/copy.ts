@@ -1,17 +1,12 @@
-import type { Transaction } from './types'
+import type { Source, Transaction } from './types'
 
 export type CopyValue = string | number | boolean | null | undefined
-type Source<Item> = Iterable<Item> | AsyncIterable<Item>
-type Copier = (target: string, chunks: Source<string>) => Promise<number>
 
 /** V8 is slow to free texts of twice this length, and a long import's memory would creep up. */
 export const CHUNK_LENGTH = 32 * 1024
 const escapes: Record<string, string> = { '\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r' }
 const needsEscape = /[\\\t\n\r]/
 const everyEscape = new RegExp(needsEscape, 'g')
-
-/** Drizzle has no COPY, so each driver leaves its own here, under the session of every transaction it opens. */
-export const copiers = new WeakMap<object, Copier>()
 
 function toCopyField(value: CopyValue) {
   if (typeof value !== 'string') return String(value ?? '\\N')
@@ -35,7 +30,5 @@ export function copyRows(tx: Transaction, target: string, batches: Source<readon
     }
     if (chunk) yield chunk
   }
-  const copy = copiers.get(tx._.session)
-  if (!copy) throw new TypeError('COPY needs a transaction')
-  return copy(target, chunks())
+  return tx.driver.copy(target, chunks())
 }

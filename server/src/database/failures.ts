@@ -16,12 +16,13 @@ export function databaseFailureOf(error: unknown): DatabaseFailure | undefined {
 /** The SQLSTATE of a failed query, such as `23505` for a duplicate key. */
 export const sqlStateOf = (error: unknown) => databaseFailureOf(error)?.code
 
-// Connection, read-only standby, deadlock, exhausted resources, shutdown and disk.
-const passingStates = /^(08|25006|40|53|57|58)/
+// Connection, read-only standby, a deadline, deadlock, exhausted resources, shutdown and disk.
+const passingStates = /^(08|25006|25P03|55P03|40|53|57|58)/
 
-/** Whether the same request may succeed later. A query that failed without PostgreSQL's answer lost its connection. */
-export function isDatabaseUnavailable(error: unknown) {
-  if (error instanceof ConnectionError) return true
-  const state = sqlStateOf(error)
-  return state ? passingStates.test(state) : error instanceof DrizzleQueryError && !(error.cause instanceof TypeError)
-}
+/** A query that failed without PostgreSQL's answer has lost its connection. */
+export const isConnectionLost = (error: unknown) =>
+  error instanceof DrizzleQueryError && !sqlStateOf(error) && !(error.cause instanceof TypeError)
+
+/** Whether the same request may succeed later. */
+export const isDatabaseUnavailable = (error: unknown) =>
+  error instanceof ConnectionError || isConnectionLost(error) || passingStates.test(sqlStateOf(error) ?? '')

@@ -1,4 +1,5 @@
 export { CHUNK_LENGTH, copyRows, type CopyValue } from './copy'
 export { sqlStateOf } from './failures'
 export { preparedSql } from './prepared'
-export type { Database, Transaction } from './types'
+export { inTransaction } from './transaction'
+export type { Database, DatabasePool, Transaction } from './types'

@@ -1,35 +1,57 @@
 import { pipeline } from 'node:stream/promises'
-import { drizzle, NodePgSession } from 'drizzle-orm/node-postgres'
+import { sql } from 'drizzle-orm'
+import { drizzle } from 'drizzle-orm/node-postgres'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
-import { noop } from 'es-toolkit'
-import pg from 'pg'
+import type pg from 'pg'
 import { from as copyFrom } from 'pg-copy-streams'
 import type { Logger } from 'pino'
 import { migrationsFolder } from '../package-files'
-import { copiers } from './copy'
-import { casing, dialect } from './dialect'
-import { ConnectionError } from './failures'
-import type { OpenDatabase } from './types'
+import { casing } from './dialect'
+import { isConnectionLost } from './failures'
+import { openPool, type PoolOptions } from './pool'
+import { preparedSql } from './prepared'
+import type { DatabasePool, OpenDatabase, Transaction, Work } from './types'
 
-// Counts and revisions come as numbers, as they do from the embedded database.
-pg.types.setTypeParser(pg.types.builtins.INT8, Number)
+const LONG_DEADLINE_MS = 60 * 60_000
 
-// By default PostgreSQL would keep the locks of a server whose machine has vanished for two hours.
-const SESSION_SETTINGS = [
-  'TimeZone=UTC',
-  'DateStyle=ISO',
-  'tcp_keepalives_idle=10',
-  'tcp_keepalives_interval=5',
-  'tcp_keepalives_count=4',
-]
+const begin = preparedSql('begin', sql`begin`)
+const commit = preparedSql('commit', sql`commit`)
+const transactionsByClient = new WeakMap<pg.PoolClient, Transaction>()
 
-const connect = (pool: pg.Pool) =>
-  pool.connect().catch((cause: NodeJS.ErrnoException) => {
-    throw new ConnectionError(`Cannot reach the database of DATABASE_URL: ${cause.message || cause.code}`, { cause })
-  })
+function transactionOn(client: pg.PoolClient) {
+  const known = transactionsByClient.get(client)
+  if (known) return known
+  const driver: Transaction['driver'] = {
+    query: statement => client.query(statement),
+    async copy(target, chunks) {
+      const copy = client.query(copyFrom(`copy ${target} from stdin`))
+      await pipeline(chunks, copy)
+      return copy.rowCount
+    },
+  }
+  const tx: Transaction = Object.assign(drizzle({ client, casing }), { driver })
+  transactionsByClient.set(client, tx)
+  return tx
+}
 
-async function migrateAlone(pool: pg.Pool) {
-  const client = await connect(pool)
+async function transactAndRelease<Result>(client: pg.PoolClient, work: Work<Result>) {
+  const tx = transactionOn(client)
+  let isBroken = false
+  try {
+    await begin(tx)
+    const result = await work(tx)
+    await commit(tx)
+    return result
+  } catch (error) {
+    isBroken = isConnectionLost(error)
+    if (!isBroken) await client.query('rollback').catch(() => (isBroken = true))
+    throw error
+  } finally {
+    client.release(isBroken)
+  }
+}
+
+async function migrateAndRelease(client: pg.PoolClient) {
   try {
     await client.query(`select pg_advisory_lock(hashtext('sklyanka migrations'))`)
     await migrate(drizzle({ client }), { migrationsFolder })
@@ -39,43 +61,21 @@ async function migrateAlone(pool: pg.Pool) {
   }
 }
 
-export async function openPostgres(connectionString: string, poolSize: number, log: Logger): Promise<OpenDatabase> {
-  const pool = new pg.Pool({
-    connectionString,
-    max: poolSize,
-    connectionTimeoutMillis: 10_000,
-    idleTimeoutMillis: 60_000,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 10_000,
-    application_name: 'sklyanka',
-    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
-  })
-  pool.on('error', err => log.warn({ err }, 'an idle database connection was lost'))
-  // A connection lost while in use fails its query. Without a listener it would end the process too.
-  pool.on('connect', client => client.on('error', noop))
+export async function openPostgres(options: PoolOptions, log: Logger): Promise<OpenDatabase> {
+  const forRequests = openPool(options, log)
+  const forLongWork = openPool({ ...options, deadlineMs: LONG_DEADLINE_MS }, log)
+  const close = async () => void (await Promise.all([forRequests.close(), forLongWork.close()]))
 
   try {
-    await migrateAlone(pool)
+    await migrateAndRelease(await forLongWork.connect())
   } catch (error) {
-    await pool.end()
+    await close()
     throw error
   }
 
-  const db = drizzle({ client: pool, casing })
-  // Drizzle's own version never returns a connection whose BEGIN failed, so database restarts would drain the pool.
-  db.transaction = async (work, config) => {
-    const client = await connect(pool)
-    const session: typeof db._.session = new NodePgSession(client, dialect, undefined)
-    copiers.set(session, async (target, chunks) => {
-      const copy = client.query(copyFrom(`copy ${target} from stdin`))
-      await pipeline(chunks, copy)
-      return copy.rowCount
-    })
-    try {
-      return await session.transaction(work, config)
-    } finally {
-      client.release()
-    }
+  const driver: DatabasePool['driver'] = {
+    query: statement => forRequests.pool.query(statement),
+    transact: async (work, { long }) => transactAndRelease(await (long ? forLongWork : forRequests).connect(), work),
   }
-  return { db, close: () => pool.end() }
+  return { db: Object.assign(drizzle({ client: forRequests.pool, casing }), { driver }), close }
 }

@@ -1,25 +1,20 @@
-import type { SQL } from 'drizzle-orm'
+import { DrizzleQueryError, fillPlaceholders, type SQLWrapper } from 'drizzle-orm'
 import { dialect } from './dialect'
 import type { Database } from './types'
 
 /**
- * Raw SQL with `sql.placeholder()`s as a named statement, which PostgreSQL plans once per connection.
- * It runs on the database or inside a transaction.
+ * SQL with `sql.placeholder()`s as a named statement, which PostgreSQL plans once per connection. It runs on the pool or
+ * inside a transaction. Dates and times come as text, as they do from `db.execute`.
  */
-export function preparedSql<Row>(name: string, statement: SQL) {
-  const query = dialect.sqlToQuery(statement)
-  const prepare = (db: Database) =>
-    db._.session.prepareQuery<{ execute: { rows: Row[] }; all: unknown; values: unknown }>(
-      query,
-      undefined,
-      name,
-      false,
-    )
-  const statements = new WeakMap<Database, ReturnType<typeof prepare>>()
+export function preparedSql<Row>(name: string, statement: SQLWrapper) {
+  const { sql: text, params } = dialect.sqlToQuery(statement.getSQL())
 
-  return async (db: Database, values: Record<string, unknown> = {}) => {
-    let prepared = statements.get(db)
-    if (!prepared) statements.set(db, (prepared = prepare(db)))
-    return (await prepared.execute(values)).rows
+  return async (db: Database, placeholders: Record<string, unknown> = {}) => {
+    const values = fillPlaceholders(params, placeholders)
+    try {
+      return (await db.driver.query({ name, text, values })).rows as Row[]
+    } catch (cause) {
+      throw new DrizzleQueryError(name, [], cause as Error)
+    }
   }
 }

@@ -1,3 +1,5 @@
+import { constants } from 'node:zlib'
+import compression from 'compression'
 import express, { type ErrorRequestHandler, type RequestHandler, type Response } from 'express'
 import helmet from 'helmet'
 import type { Context } from '../context'
@@ -22,11 +24,13 @@ const securityHeaders = helmet({
   xXssProtection: false,
 })
 
+const jsonOf = (reply: unknown) => (reply instanceof RawJson ? reply.text : JSON.stringify(reply))
+
 function sendJson(response: Response, status: number, reply: unknown) {
   response.statusCode = status
   response.setHeader('Content-Type', 'application/json; charset=utf-8')
   if (!response.hasHeader('Cache-Control')) response.setHeader('Cache-Control', 'no-store')
-  response.end(reply instanceof RawJson ? reply.text : JSON.stringify(reply))
+  response.end(jsonOf(reply))
 }
 
 function sendFailure(response: Response, error: unknown, route: string, { log }: Context) {
@@ -57,7 +61,8 @@ function handlerOf(route: Route, admit: Admission, context: Context): RequestHan
       const reply = await (mayBeLarge(route, request)
         ? inCallersTurn(context, callerKeyOf(route, caller, request), readAndHandle)
         : readAndHandle())
-      if (route.reply) sendJson(response, route.status ?? response.statusCode, reply)
+      if (route.cacheable) response.set('Cache-Control', 'no-cache').type('json').send(jsonOf(reply))
+      else if (route.reply) sendJson(response, route.status ?? response.statusCode, reply)
       else if (!response.headersSent) response.status(204).end()
     } catch (error) {
       sendFailure(response, error, pattern, context)
@@ -69,9 +74,8 @@ function handlerOf(route: Route, admit: Admission, context: Context): RequestHan
 export function createApp(routes: Route[], context: Context) {
   const app = express()
   app.set('trust proxy', context.settings.TRUST_PROXY)
-  app.disable('etag')
   app.disable('x-powered-by')
-  app.use(securityHeaders)
+  app.use(securityHeaders, compression({ threshold: '4kb', level: constants.Z_BEST_SPEED }))
 
   const admit = createAdmission(context)
   for (const route of routes) app[route.method](route.path, handlerOf(route, admit, context))

@@ -3,7 +3,7 @@ import type { z } from 'zod'
 import type { Context } from '../context'
 import type { Access } from './access'
 
-/** A reply that is JSON text already, such as one built by the database. */
+/** A reply that is JSON text already, such as one kept in a cache. */
 export class RawJson {
   constructor(readonly text: string | Buffer) {}
 }
@@ -38,6 +38,8 @@ interface RouteSpec<
   uploads?: Uploads
   /** Types and documents the reply. Without it the answer is 204, unless the handler has sent one of `downloads`. */
   reply?: Reply
+  /** A public reply that a client may keep: it has an ETag, and is answered with 304 while it is the same. */
+  cacheable?: boolean
   downloads?: string[]
   status?: number
   /** The route's own refusals, by status, for the document. */

@@ -2,7 +2,7 @@ import { dayAt } from '@sklyanka/core'
 import { eq, max, sql, TransactionRollbackError } from 'drizzle-orm'
 import { CommandError } from '../command-error'
 import type { Context } from '../context'
-import type { Transaction } from '../database'
+import { inTransaction, type Transaction } from '../database'
 import { markChanged } from './datasets'
 import type { Importer, ImportJob } from './importer'
 import { withdrawFromLedger } from './ledger'
@@ -16,27 +16,37 @@ type ImportRequest = Pick<ImportJob, 'source' | 'fileName' | 'options' | 'report
 /** Gives the import's id, or undefined after a dry run. */
 export async function runImport(context: Context, importer: Importer, request: ImportRequest, signal: AbortSignal) {
   try {
-    return await context.db.transaction(async tx => {
-      await waitForTurn(tx)
-      const [last] = await tx.select({ id: max(imports.id) }).from(imports)
-      const importId = (last?.id ?? 0) + 1
-      await importer.run({ ...request, tx, context, importId, today: dayAt(context.now().getTime(), 'Europe/Moscow') })
-      signal.throwIfAborted()
-      if (request.isDryRun) tx.rollback()
+    return await inTransaction(
+      context.db,
+      async tx => {
+        await waitForTurn(tx)
+        const [last] = await tx.select({ id: max(imports.id) }).from(imports)
+        const importId = (last?.id ?? 0) + 1
+        await importer.run({
+          ...request,
+          tx,
+          context,
+          importId,
+          today: dayAt(context.now().getTime(), 'Europe/Moscow'),
+        })
+        signal.throwIfAborted()
+        if (request.isDryRun) throw new TransactionRollbackError()
 
-      const { read, stored, skipped } = request.report
-      await tx.insert(imports).values({
-        id: importId,
-        kind: importer.kind,
-        fileName: request.fileName,
-        read,
-        stored,
-        skipped: skipped.length,
-        importedAt: context.now(),
-      })
-      await markChanged(tx, importer)
-      return importId
-    })
+        const { read, stored, skipped } = request.report
+        await tx.insert(imports).values({
+          id: importId,
+          kind: importer.kind,
+          fileName: request.fileName,
+          read,
+          stored,
+          skipped: skipped.length,
+          importedAt: context.now(),
+        })
+        await markChanged(tx, importer)
+        return importId
+      },
+      { long: true },
+    )
   } catch (error) {
     if (error instanceof TransactionRollbackError) return undefined
     throw error
@@ -45,17 +55,21 @@ export async function runImport(context: Context, importer: Importer, request: I
 
 /** Gives how many rows went. */
 export const undoImport = (context: Context, importers: Importer[], id: number) =>
-  context.db.transaction(async tx => {
-    await waitForTurn(tx)
-    const [entry] = await tx.select().from(imports).where(eq(imports.id, id))
-    if (!entry) throw new CommandError(`There is no import ${id}. "import list" shows them all.`)
-    if (entry.undoneAt) throw new CommandError(`Import ${id} is undone already.`)
-    const importer = importers.find(({ kind }) => kind === entry.kind)
-    if (!importer?.ledger)
-      throw new CommandError(`An import of ${entry.kind} cannot be undone. Import a corrected file.`)
+  inTransaction(
+    context.db,
+    async tx => {
+      await waitForTurn(tx)
+      const [entry] = await tx.select().from(imports).where(eq(imports.id, id))
+      if (!entry) throw new CommandError(`There is no import ${id}. "import list" shows them all.`)
+      if (entry.undoneAt) throw new CommandError(`Import ${id} is undone already.`)
+      const importer = importers.find(({ kind }) => kind === entry.kind)
+      if (!importer?.ledger)
+        throw new CommandError(`An import of ${entry.kind} cannot be undone. Import a corrected file.`)
 
-    await tx.update(imports).set({ undoneAt: context.now() }).where(eq(imports.id, id))
-    const removed = await withdrawFromLedger(tx, importer.ledger)
-    await markChanged(tx, importer)
-    return removed
-  })
+      await tx.update(imports).set({ undoneAt: context.now() }).where(eq(imports.id, id))
+      const removed = await withdrawFromLedger(tx, importer.ledger)
+      await markChanged(tx, importer)
+      return removed
+    },
+    { long: true },
+  )

@@ -1,6 +1,5 @@
 import { haveOneLeaflet, monographSchema } from '@sklyanka/core'
 import { defineRoute } from '../http'
-import { largeReply } from '../http/large-reply'
 import { aboutProduct, requireProduct } from '../products'
 import { currentIndex } from '../search'
 import { findSections } from './queries'
@@ -11,7 +10,7 @@ export const monographRoutes = [
     path: '/products/:id/monograph',
     summary: "A product's texts. A section that the operator has not loaded is left out",
     reply: monographSchema,
-    async handle({ context, params, response }) {
+    async handle({ context, params }) {
       const product = await requireProduct(context, params.id)
       const sizes = (await currentIndex(context)).packsOf(product).filter(pack => haveOneLeaflet(product, pack))
       const sections = await findSections(
@@ -19,7 +18,7 @@ export const monographRoutes = [
         product.id,
         sizes.map(({ id }) => id),
       )
-      return largeReply(response, JSON.stringify({ product, sections }))
+      return { product, sections }
     },
   }),
 ]

@@ -13,13 +13,12 @@ import type { Request, Response } from 'express'
 import { z } from 'zod'
 import { perContext, type Context } from '../context'
 import { ApiError, defineRoute, guest } from '../http'
-import { largeReply } from '../http/large-reply'
 import { limitedParser } from '../http/read-request'
 import { ImportReport, MEBIBYTE, UnreadableFile } from '../imports'
 import { inTurns, partnerKey } from '../partners'
 import { requireOwnPharmacy } from '../pharmacies/queries'
 import { readFeed, type Feed } from './read-feed'
-import { lowestPricesOf, offersAsJson } from './stock'
+import { lowestPricesOf, listOffers } from './stock'
 import { storeFeed } from './store-feed'
 
 const BYTES_PER_TURN = 4096
@@ -58,8 +57,7 @@ export const offerRoutes = [
     access: guest,
     query: z.object({ productId: recordIdSchema }),
     reply: z.object({ items: z.array(offerSchema) }),
-    handle: async ({ context, query, response }) =>
-      largeReply(response, await offersAsJson(context.db, query.productId, context.now())),
+    handle: async ({ context, query }) => ({ items: await listOffers(context.db, query.productId, context.now()) }),
   }),
   defineRoute({
     method: 'post',

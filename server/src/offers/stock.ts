@@ -18,22 +18,23 @@ const availableOffersOf = (productId: SQL) => sql`
   ) held using (pharmacy_id)
   where o.product_id = ${productId} and f.fed_at > ${now} - interval '${sql.raw(String(OFFER_LIFETIME_MS))} ms'`
 
-// A common medicine has thousands of offers. As one text they cost this process next to nothing.
-const selectOffersAsJson = preparedSql<{ items: string | null }>(
-  'offers_as_json',
+const selectOffers = preparedSql<{ pharmacyId: string; kopecks: number; inStock: number; updatedAt: string }>(
+  'offers_of_product',
   sql`
-    select string_agg(
-      concat(
-        '{"pharmacyId":"', pharmacy_id, '","productId":', ${sql.placeholder('quotedId')}::text,
-        ',"price":', kopecks / 100::float8, ',"inStock":', packs,
-        ',"updatedAt":"', to_char(fed_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS'), 'Z"}'
-      ), ',') as items
+    select pharmacy_id::text as "pharmacyId", kopecks, packs as "inStock",
+      to_char(fed_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "updatedAt"
     from (${availableOffersOf(sql`${sql.placeholder('productId')}`)}) available`,
 )
 
-export async function offersAsJson(db: Database, productId: string, at: Date) {
-  const [row] = await selectOffersAsJson(db, { productId, quotedId: JSON.stringify(productId), now: at.toISOString() })
-  return `{"items":[${row?.items ?? ''}]}`
+export async function listOffers(db: Database, productId: string, at: Date) {
+  const rows = await selectOffers(db, { productId, now: at.toISOString() })
+  return rows.map(({ pharmacyId, kopecks, inStock, updatedAt }) => ({
+    pharmacyId,
+    productId,
+    price: fromKopecks(kopecks),
+    inStock,
+    updatedAt,
+  }))
 }
 
 const selectLowestPrices = preparedSql<{ productId: string; kopecks: number }>(

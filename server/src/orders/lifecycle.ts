@@ -1,7 +1,7 @@
 import { canMoveOrder, DAY_MS, isOrderOpen, orderDeadline, type OrderActor, type OrderState } from '@sklyanka/core'
 import { and, eq, isNull, lte } from 'drizzle-orm'
 import type { Context } from '../context'
-import type { Database, Transaction } from '../database'
+import { inTransaction, type DatabasePool, type Transaction } from '../database'
 import { ApiError } from '../http'
 import { reservations } from '../offers/tables'
 import { hasOrderId, isStoredAsOpen, lockOrders, onlyOrder, orderAsOf, timesOf, type OrderRow } from './queries'
@@ -32,7 +32,7 @@ export async function saveOrder(tx: Transaction, order: OrderRow) {
 }
 
 export const cancelOrder = ({ db, now }: Context, userId: string, id: string) =>
-  db.transaction(async tx => {
+  inTransaction(db, async tx => {
     const found = onlyOrder(await lockOrders(tx, and(hasOrderId(id), eq(orders.userId, userId))))
     const updatedAt = now()
     const { state } = orderAsOf(found.order, updatedAt)
@@ -42,10 +42,10 @@ export const cancelOrder = ({ db, now }: Context, userId: string, id: string) =>
   })
 
 /** Writes down the time-outs that have passed. */
-export async function settleOverdueOrders(db: Database, now: Date, partnerId?: number) {
+export async function settleOverdueOrders(db: DatabasePool, now: Date, partnerId?: number) {
   const overdue = and(lte(orders.deadline, now), partnerId ? eq(orders.partnerId, partnerId) : undefined)
   for (const { id } of await db.select({ id: orders.id }).from(orders).where(overdue)) {
-    await db.transaction(async tx => {
+    await inTransaction(db, async tx => {
       const [found] = await lockOrders(tx, and(eq(orders.id, id), overdue))
       if (found) await saveOrder(tx, orderAsOf(found.order, now))
     })

@@ -1,7 +1,7 @@
 import { DAY_MS, DEFAULT_ORDER_HOLD_MS, MAX_ORDER_HOLD_DAYS, orderStepSchema, type OrderStep } from '@sklyanka/core'
 import { and, eq } from 'drizzle-orm'
 import type { Context } from '../context'
-import type { Transaction } from '../database'
+import { inTransaction, type Transaction } from '../database'
 import { ApiError, invalidRequest } from '../http'
 import { checked } from '../http/read-request'
 import { lockStock } from '../offers/stock'
@@ -40,7 +40,7 @@ export async function takePharmacyStep(
   id: string,
   sent: Pick<OrderStep, 'state'>,
 ) {
-  const outcome = await context.db.transaction(async tx => {
+  const outcome = await inTransaction(context.db, async tx => {
     const { order, pharmacy } = await lockForStep(tx, partnerId, id)
     const now = context.now()
     const { state } = orderAsOf(order, now)

@@ -15,7 +15,7 @@ import { and, eq, inArray } from 'drizzle-orm'
 import { invariant, uniq } from 'es-toolkit'
 import { accountDeleted } from '../accounts'
 import type { Context } from '../context'
-import type { Transaction } from '../database'
+import { inTransaction, type Transaction } from '../database'
 import { ApiError } from '../http'
 import { lockStock, offersOn } from '../offers/stock'
 import { reservations } from '../offers/tables'
@@ -72,7 +72,7 @@ async function reserve(tx: Transaction, pharmacy: FoundOrder['pharmacy'], facts:
 
 /** Reserves the whole basket, an order for each pharmacy, or nothing. */
 export const placeOrders = (context: Context, userId: string, { id: requestId, lines }: OrderRequest) =>
-  context.db.transaction(async tx => {
+  inTransaction(context.db, async tx => {
     const buyer = await lockBuyer(tx, userId)
     if (!buyer) throw accountDeleted()
 

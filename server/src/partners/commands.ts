@@ -1,7 +1,7 @@
 import type { Command } from 'commander'
 import { and, count, eq, max } from 'drizzle-orm'
 import { CommandError, type RunTask } from '../cli'
-import type { Database } from '../database'
+import { inTransaction, type DatabasePool } from '../database'
 import { withdrawOffers } from '../offers/stock'
 import { offerFeeds } from '../offers/tables'
 import { pharmacies } from '../pharmacies/tables'
@@ -14,7 +14,7 @@ function checkedName(typed: string) {
   return name
 }
 
-async function describePartners(db: Database) {
+async function describePartners(db: DatabasePool) {
   const rows = await db
     .select({
       name: partners.name,
@@ -37,8 +37,8 @@ async function describePartners(db: Database) {
   )
 }
 
-const revokePartner = (db: Database, name: string) =>
-  db.transaction(async tx => {
+const revokePartner = (db: DatabasePool, name: string) =>
+  inTransaction(db, async tx => {
     const partnerId = await partnerIdOf(tx, name)
     await tx.update(partners).set({ keyHash: null }).where(eq(partners.id, partnerId))
     await withdrawOffers(tx, eq(pharmacies.partnerId, partnerId))

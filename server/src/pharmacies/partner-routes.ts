@@ -6,6 +6,7 @@ import {
 } from '@sklyanka/core'
 import { eq } from 'drizzle-orm'
 import { z } from 'zod'
+import { inTransaction } from '../database'
 import { defineRoute } from '../http'
 import { ImportReport, MEBIBYTE } from '../imports'
 import { withdrawOffers } from '../offers/stock'
@@ -29,7 +30,7 @@ export const partnerPharmacyRoutes = [
       const report = new ImportReport()
       const entries: CheckedPharmacy[] = []
       for await (const some of readItems(body.items, createPharmacyReader(report), report)) entries.push(...some)
-      const rows = await context.db.transaction(tx => storePharmacies(tx, caller.partnerId, entries))
+      const rows = await inTransaction(context.db, tx => storePharmacies(tx, caller.partnerId, entries))
       return { items: rows.map(toPartnerPharmacy), ...report.toJSON(), stored: rows.length }
     },
   }),
@@ -51,7 +52,7 @@ export const partnerPharmacyRoutes = [
     params: z.object({ id: z.string() }),
     refusals: { 404: 'No such pharmacy of yours' },
     handle: ({ context, caller, params }) =>
-      context.db.transaction(async tx => {
+      inTransaction(context.db, async tx => {
         await beginMapChange(tx)
         const removed = eq(pharmacies.id, await requireOwnPharmacy(tx, caller.partnerId, params.id))
         await tx.update(pharmacies).set({ listed: false }).where(removed)

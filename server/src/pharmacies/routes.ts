@@ -1,18 +1,19 @@
 import { CITIES, citySchema, districtSchema, MOSCOW, pharmacySchema, searchDistricts } from '@sklyanka/core'
 import { z } from 'zod'
-import { defineRoute, guest } from '../http'
-import { sharedReply } from '../http/large-reply'
+import { defineRoute, guest, RawJson } from '../http'
 import { untilMapChanges } from './map-cache'
 import { listPharmacies, toPharmacy } from './queries'
 import { cityMap, districts } from './tables'
 
-const pharmaciesReply = untilMapChanges(async db => sharedReply({ items: (await listPharmacies(db)).map(toPharmacy) }))
+const asJson = (reply: object) => new RawJson(Buffer.from(JSON.stringify(reply)))
+
+const pharmaciesReply = untilMapChanges(async db => asJson({ items: (await listPharmacies(db)).map(toPharmacy) }))
 
 const allDistricts = untilMapChanges(async db => await db.select().from(districts))
 
 const citiesReply = untilMapChanges(async db => {
   const outline = (await db.select().from(cityMap))[0]?.moscowOutline ?? undefined
-  return sharedReply({ items: CITIES.map(city => (city.code === MOSCOW ? { ...city, outline } : city)) })
+  return asJson({ items: CITIES.map(city => (city.code === MOSCOW ? { ...city, outline } : city)) })
 })
 
 export const mapRoutes = [
@@ -22,7 +23,8 @@ export const mapRoutes = [
     summary: 'Every pharmacy. The phone finds the nearest itself. Honours If-None-Match',
     access: guest,
     reply: z.object({ items: z.array(pharmacySchema) }),
-    handle: async ({ context, response }) => (await pharmaciesReply(context))(response),
+    cacheable: true,
+    handle: ({ context }) => pharmaciesReply(context),
   }),
   defineRoute({
     method: 'get',
@@ -39,6 +41,7 @@ export const mapRoutes = [
     summary: "The cities, with Moscow's outline so that the phone can place itself. Honours If-None-Match",
     access: guest,
     reply: z.object({ items: z.array(citySchema) }),
-    handle: async ({ context, response }) => (await citiesReply(context))(response),
+    cacheable: true,
+    handle: ({ context }) => citiesReply(context),
   }),
 ]

@@ -12,7 +12,7 @@ import {
 } from '@sklyanka/core'
 import { and, eq, inArray, lt } from 'drizzle-orm'
 import type { Context } from '../context'
-import type { Database, Transaction } from '../database'
+import { inTransaction, type Database, type Transaction } from '../database'
 import { ApiError, notFound } from '../http'
 import { findRecord, lockRecords, writeRecords, type WrittenRecords } from '../records'
 import { photos } from './tables'
@@ -41,7 +41,7 @@ export async function requireRecord(db: Database, userId: string, { kind, record
 
 /** The first upload under an id stays. */
 export const storePhoto = ({ db, now }: Context, userId: string, photo: PhotoRef, jpeg: Buffer) =>
-  db.transaction(async tx => {
+  inTransaction(db, async tx => {
     const { kind, recordId } = photo
     await lockRecords(tx, userId)
     const listed = photosOf(kind, await requireRecord(tx, userId, photo)).map(({ id }) => id)
@@ -68,7 +68,7 @@ export const storePhoto = ({ db, now }: Context, userId: string, photo: PhotoRef
 
 /** It leaves its record too, or a phone that holds it would send it again. */
 export const deletePhoto = ({ db, now }: Context, userId: string, photo: PhotoRef) =>
-  db.transaction(async tx => {
+  inTransaction(db, async tx => {
     await lockRecords(tx, userId)
     const record = withoutPhoto(photo.kind, await requireRecord(tx, userId, photo), photo.id)
     await tx.delete(photos).where(isPhoto(userId, photo))

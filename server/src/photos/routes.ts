@@ -48,7 +48,7 @@ function routesOf(kind: PhotoKind) {
       async handle({ context, caller, params, response }) {
         const jpeg = await readPhoto(context.db, caller.userId, photoAt(params))
         // A copy in the phone's HTTP cache would outlive signing out.
-        response.type('jpeg').set('Cache-Control', 'no-store').send(jpeg)
+        response.type('jpeg').set('Cache-Control', 'no-store').end(jpeg)
       },
     }),
     defineRoute({

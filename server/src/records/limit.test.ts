@@ -3,6 +3,7 @@ import { doseTakenAt, minutesLater } from '../../../test/support/record-samples'
 import { sampleItem, sampleSchedule } from '../../../test/support/schedule-samples'
 import { type SignedInClient, startTestServer, type TestServer } from '../../../test/support/server'
 import { addCabinetItems } from '.'
+import { inTransaction } from '../database'
 
 vi.mock('../../../core/src/sync/kinds', async original => ({ ...(await original<object>()), recordLimitOf: () => 5 }))
 
@@ -40,6 +41,6 @@ it('holds doses sent one at a time to the limit, and still lets them change', as
 })
 
 it('adds collected packs to a full cabinet', async () => {
-  await server.db.transaction(tx => addCabinetItems(tx, client.user.id, items('e', 'f'), server.clock.now()))
+  await inTransaction(server.db, tx => addCabinetItems(tx, client.user.id, items('e', 'f'), server.clock.now()))
   expect((await client.get('/cabinet')).body.items).toHaveLength(6)
 })

@@ -5,7 +5,7 @@ import { doseTakenAt } from '../../../test/support/record-samples'
 import { sampleItem, sampleSchedule } from '../../../test/support/schedule-samples'
 import { startTestServer } from '../../../test/support/server'
 import { readAccessToken } from '../accounts/tokens'
-import type { Transaction } from '../database'
+import { inTransaction, type Transaction } from '../database'
 import { storeLoneDose } from './lone-dose'
 import { readLatestCursors, readPage } from './queries'
 import { writeRecords } from './write'
@@ -32,7 +32,7 @@ it('answers an empty sync, lists the cabinet and marks a dose without reading th
   const { db, clock, login } = await startWithHistory()
   await db.execute(sql`analyze`)
 
-  await db.transaction(async tx => {
+  await inTransaction(db, async tx => {
     const before = await dosesRead(tx)
     const { cursors } = await readLatestCursors(tx, login)
     expect((await readPage(tx, login, 'doses', cursors.doses)).items).toEqual([])
@@ -46,7 +46,7 @@ it('reads a page and stores a batch without reading the history, even where the 
   const { db, clock, login } = await startWithHistory()
   const batch = range(3000, 3400).map(minute => doseTakenAt(minute))
 
-  await db.transaction(async tx => {
+  await inTransaction(db, async tx => {
     const before = await dosesRead(tx)
     expect((await readPage(tx, login, 'doses')).items).toHaveLength(500)
     await writeRecords(tx, login.userId, 'doses', readWrite('doses', batch, clock.now().toISOString()), clock.now())

@@ -9,6 +9,7 @@ import {
 } from '@sklyanka/core'
 import { type Login, requireLiveSession, signedInByToken } from '../accounts'
 import type { Context } from '../context'
+import { inTransaction } from '../database'
 import { defineRoute } from '../http'
 import { documentedSchemasOf } from './documented'
 import { storeLoneDose } from './lone-dose'
@@ -26,7 +27,7 @@ async function putRecords({ db, now }: Context, login: Login, kind: RecordKind, 
   if (storedDose) return [storedDose]
 
   await requireLiveSession(db, login)
-  return db.transaction(async tx => {
+  return inTransaction(db, async tx => {
     const answers = await writeRecords(tx, login.userId, kind, { records, refused }, arrivedAt)
     if (kind !== 'cabinet') return answers
     const rows = await readRows(

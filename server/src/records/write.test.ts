@@ -5,6 +5,7 @@ import { doseTakenAt, minutesLater } from '../../../test/support/record-samples'
 import { sampleItem, sampleSchedule } from '../../../test/support/schedule-samples'
 import { startTestServer, type TestServer } from '../../../test/support/server'
 import { addCabinetItems, onRecordsWritten } from '.'
+import { inTransaction } from '../database'
 
 let server: TestServer
 beforeAll(async () => {
@@ -83,9 +84,9 @@ describe('another domain', () => {
   it('adds cabinet items that stand or fall with its own transaction', async () => {
     const client = await server.signIn()
     const add = (fail: boolean) =>
-      server.db.transaction(async tx => {
+      inTransaction(server.db, async tx => {
         await addCabinetItems(tx, client.user.id, [bought], new Date(countedAt))
-        if (fail) tx.rollback()
+        if (fail) throw new Error('Rollback')
       })
     await expect(add(true)).rejects.toThrow()
     expect((await client.get('/cabinet')).body.items).toEqual([])

@@ -10,7 +10,6 @@ import {
 import { z } from 'zod'
 import { lookUpBarcode } from '../checks'
 import { defineRoute, guest } from '../http'
-import { largeReply } from '../http/large-reply'
 import { aboutProduct, requireProduct } from '../products'
 import { currentIndex, searchProducts } from './current-index'
 
@@ -32,9 +31,9 @@ export const searchRoutes = [
     path: '/products/:id/packs',
     summary: 'Every strength, form, pack and maker under this trade name',
     reply: productListSchema,
-    async handle({ context, params, response }) {
+    async handle({ context, params }) {
       const product = await requireProduct(context, params.id)
-      return largeReply(response, JSON.stringify({ items: (await currentIndex(context)).packsOf(product) }))
+      return { items: (await currentIndex(context)).packsOf(product) }
     },
   }),
 
@@ -44,13 +43,10 @@ export const searchRoutes = [
     summary: 'Other medicines with the same active ingredients',
     query: analoguesQuerySchema,
     reply: medicineListSchema,
-    async handle({ context, params, query, response }) {
+    async handle({ context, params, query }) {
       const product = await requireProduct(context, params.id)
       const index = await currentIndex(context)
-      return largeReply(
-        response,
-        JSON.stringify(query.exact ? index.substitutesOf(product) : index.analoguesOf(product)),
-      )
+      return query.exact ? index.substitutesOf(product) : index.analoguesOf(product)
     },
   }),
 ]
