@@ -50,7 +50,7 @@ it('starts as on a phone and draws every screen, for a guest and with records', 
   const register = jest.spyOn(AppRegistry, 'registerComponent')
   loadWithoutNodeGlobals()
   const { navigate, navigationRef } = require('@/shared/navigation')
-  const { stackScreens } = require('@/app/navigation/groups')
+  const { stackScreens } = require('@/app/navigation/screens')
   const { requestSignInCode, signInWithCode } = require('@/shared/session')
   routeThroughFake(require('@/shared/api').api, server)
 
@@ -67,12 +67,12 @@ it('starts as on a phone and draws every screen, for a guest and with records', 
   expect(screen.getByRole('button', { name: 'Skip' })).toBeTruthy()
   require('@/features/first-run').finishFirstRun()
   await settle()
-  for (const name of ['Home', 'Today', 'SignIn']) await visit(name)
+  for (const name of ['Home', 'Today', 'Cabinet', 'SignIn']) await visit(name)
 
   const address = 'family@example.com'
   await requestSignInCode(address, 'en')
   await signInWithCode(address, server.accounts.codeFor(address))
   await require('@/shared/records').commitChanges(RECORD_KINDS.map(kind => ({ kind, save: SAMPLE_RECORDS[kind] })))
   const signedInScreens = Object.keys(stackScreens).filter(name => name !== 'SignIn')
-  for (const name of ['Home', 'Today', 'More', ...signedInScreens]) await visit(name)
+  for (const name of ['Home', 'Today', 'Cabinet', 'More', ...signedInScreens]) await visit(name)
 }, 600_000)

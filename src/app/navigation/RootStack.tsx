@@ -1,19 +1,16 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { type ReactElement, useEffect } from 'react'
-import { AccountGate } from '@/features/sign-in'
+import { useEffect } from 'react'
+import { behindSignIn } from '@/features/sign-in'
 import { useT } from '@/shared/i18n'
 import { navigate, type RouteName, type Routes } from '@/shared/navigation'
 import { useLoginLapsed } from '@/shared/session'
 import { typography } from '@/shared/theme'
-import { stackScreens } from './groups'
-import type { ScreenEntry } from './screen-group'
+import { type ScreenEntry, stackScreens } from './screens'
 import { TabBar } from './TabBar'
 
 const Stack = createNativeStackNavigator<Routes>()
 const entries = Object.entries(stackScreens) as [RouteName, ScreenEntry<RouteName>][]
 const { fontSize, fontWeight } = typography.heading
-
-const behindSignIn = ({ children }: { children: ReactElement }) => <AccountGate>{children}</AccountGate>
 
 export function RootStack() {
   const t = useT()

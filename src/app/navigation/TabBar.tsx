@@ -1,5 +1,7 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { behindSignIn } from '@/features/sign-in'
+import { CabinetScreen } from '@/screens/Cabinet'
 import { HomeScreen } from '@/screens/Home'
 import { MoreScreen } from '@/screens/More'
 import { TodayScreen } from '@/screens/Today'
@@ -17,6 +19,7 @@ const iconPair =
 
 const homeIcon = iconPair('home-variant', 'home-variant-outline')
 const todayIcon = iconPair('calendar-check', 'calendar-check-outline')
+const cabinetIcon = iconPair('medical-bag', 'first-aid-kit')
 const moreIcon = iconPair('dots-horizontal-circle', 'dots-horizontal-circle-outline')
 
 const brand = () => (
@@ -53,6 +56,12 @@ export function TabBar() {
         name='Today'
         component={TodayScreen}
         options={{ title: t('home.tabs.today'), tabBarIcon: todayIcon }}
+      />
+      <Tab.Screen
+        name='Cabinet'
+        component={CabinetScreen}
+        layout={behindSignIn}
+        options={{ title: t('cabinet.title'), tabBarIcon: cabinetIcon }}
       />
       <Tab.Screen name='More' component={MoreScreen} options={{ title: t('home.tabs.more'), tabBarIcon: moreIcon }} />
     </Tab.Navigator>

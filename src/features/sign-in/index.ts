@@ -1,2 +1,2 @@
-export { AccountGate } from './ui/AccountGate'
+export { AccountGate, behindSignIn } from './ui/AccountGate'
 export { SignInForm } from './ui/SignInForm'

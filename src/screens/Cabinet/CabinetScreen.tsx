@@ -3,7 +3,7 @@ import { usePlaces } from '@/entities/place'
 import { useRunOutDays } from '@/entities/schedule'
 import { CabinetControls, type CabinetView, NoItems, useAddActions, useCabinetList } from '@/features/browse-cabinet'
 import { t as translate, useT } from '@/shared/i18n'
-import { navigate, type ScreenProps } from '@/shared/navigation'
+import { navigate, type TabProps, type TabRoutes } from '@/shared/navigation'
 import { ActionSheet, Disclaimer, FloatingButton, IconButton, ListScreen, useSheet } from '@/shared/ui'
 import { CabinetRow } from './CabinetRow'
 
@@ -11,24 +11,27 @@ const headerRight = () => (
   <IconButton icon='home-city-outline' label={translate('cabinet.places.title')} onPress={() => navigate('Places')} />
 )
 
-export function CabinetScreen({ navigation, route: { params } }: ScreenProps<'Cabinet'>) {
+const viewOf = ({ filter = 'all', query = '', placeId }: TabRoutes['Cabinet'] = {}): CabinetView => ({
+  filter,
+  query,
+  placeId,
+})
+
+export function CabinetScreen({ navigation, route: { params } }: TabProps<'Cabinet'>) {
   const t = useT()
   const runOutDays = useRunOutDays()
-  const [query, setQuery] = useState(params?.query ?? '')
-  const placeId = usePlaces().find(({ id }, _, places) => places.length > 1 && id === params?.placeId)?.id
-  const view = { filter: params?.filter ?? 'all', query, placeId }
+  const [chosen, setChosen] = useState(viewOf(params))
+  const placeId = usePlaces().find(({ id }, _, places) => places.length > 1 && id === chosen.placeId)?.id
+  const view = { ...chosen, placeId }
   const { items, isCabinetEmpty } = useCabinetList(view)
   const addActions = useAddActions(placeId)
   const addSheet = useSheet()
 
   useLayoutEffect(() => navigation.setOptions({ headerRight }), [navigation])
+  useLayoutEffect(() => setChosen(viewOf(params)), [params])
 
-  function handleViewChange({ query: typed, ...rest }: Partial<CabinetView>) {
-    setQuery(typed ?? query)
-    navigation.setParams(rest)
-  }
-
-  const handleShowAll = () => handleViewChange({ filter: 'all', query: '', placeId: undefined })
+  const handleViewChange = (change: Partial<CabinetView>) => setChosen({ ...view, ...change })
+  const handleShowAll = () => setChosen(viewOf())
 
   return (
     <>

@@ -1,6 +1,6 @@
 import { useLayoutEffect } from 'react'
 import { useT } from '@/shared/i18n'
-import type { ScreenProps } from '@/shared/navigation'
+import { navigate, type ScreenProps } from '@/shared/navigation'
 import { useRecord } from '@/shared/records'
 import { EmptyState, Screen } from '@/shared/ui'
 import { ItemForm } from './ItemForm'
@@ -16,7 +16,7 @@ export function ItemEditScreen({ navigation, route }: ScreenProps<'ItemEdit'>) {
   )
 
   if (itemId && !item) {
-    const action = { label: t('cabinet.item.openCabinet'), onPress: () => navigation.popTo('Cabinet') }
+    const action = { label: t('cabinet.item.openCabinet'), onPress: () => navigate('Cabinet') }
     return (
       <Screen>
         <EmptyState icon='first-aid-kit' tone='grey' title={t('cabinet.item.gone')} action={action} />

@@ -1,4 +1,3 @@
-import { CommonActions } from '@react-navigation/native'
 import type { CabinetItem } from '@sklyanka/core'
 import { useState } from 'react'
 import { ItemBadges, useStandingOf } from '@/entities/cabinet-item'
@@ -13,7 +12,7 @@ import {
 import { ItemSchedules } from '@/features/manage-schedule'
 import { WatchStatus } from '@/features/watch-recalls'
 import { useT } from '@/shared/i18n'
-import type { ScreenProps } from '@/shared/navigation'
+import { navigate, type ScreenProps } from '@/shared/navigation'
 import { Button, Disclaimer, FormScreen, MenuRow, showToast, Stack, useDiscardGuard, useLargeText } from '@/shared/ui'
 
 const SCANNING_ROUTES = ['Scanner', 'PackEntry', 'RecentChecks', 'CheckResult']
@@ -33,13 +32,11 @@ export function ItemForm({ item, navigation, route }: ItemFormProps) {
   const scanningStart = navigation.getState().routes.findIndex(({ name }) => SCANNING_ROUTES.includes(name))
   const isScanned = !item && scanningStart > 0
 
-  /** Returns to the screen that asked for the scan. The tabs don't show items, so they get the cabinet on top. */
+  /** Returns to the screen that asked for the scan. A scan begun on any tab ends on the cabinet. */
   const endScanning = () =>
-    navigation.dispatch(state => {
-      const earlier = state.routes.slice(0, scanningStart)
-      const routes = earlier.length > 1 ? earlier : [...earlier, { name: 'Cabinet' }]
-      return CommonActions.reset({ index: routes.length - 1, routes } as typeof state)
-    })
+    scanningStart > 1
+      ? navigation.pop(navigation.getState().routes.length - scanningStart)
+      : navigate('Cabinet', { placeId: route.params?.placeId })
 
   const saveAnd = (goOn?: (itemId: string) => void) =>
     editor.saveThen((itemId, { name }) => {

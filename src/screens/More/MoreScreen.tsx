@@ -1,6 +1,6 @@
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
-import { MenuRow, Screen, SectionTitle, Stack } from '@/shared/ui'
+import { MenuRow, RowGroup, Screen } from '@/shared/ui'
 import { AccountCard } from './AccountCard'
 import { MENU } from './menu'
 
@@ -9,20 +9,19 @@ export function MoreScreen() {
   return (
     <Screen>
       <AccountCard />
-      {MENU.map(({ section, entries }) => (
-        <Stack key={section} gap='none'>
-          <SectionTitle title={t(`more.sections.${section}`)} />
-          {entries.map(({ route, icon }, index) => (
+      {MENU.map(({ section, tone, entries }) => (
+        <RowGroup key={section} title={t(`more.sections.${section}`)}>
+          {entries.map(({ route, icon }) => (
             <MenuRow
               key={route}
               icon={icon}
+              tone={tone}
               title={t(`more.${route}.title`)}
               hint={t(`more.${route}.hint`)}
-              ruled={index < entries.length - 1}
               onPress={() => navigate(route)}
             />
           ))}
-        </Stack>
+        </RowGroup>
       ))}
     </Screen>
   )

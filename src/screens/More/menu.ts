@@ -5,14 +5,17 @@ const entry = <Route extends string>(route: Route, icon: IconName) => ({ route, 
 export const MENU = [
   {
     section: 'treatment',
+    tone: 'green',
     entries: [
       entry('Schedules', 'calendar-clock-outline'),
       entry('History', 'chart-box-outline'),
+      entry('Prescriptions', 'file-document-outline'),
       entry('People', 'account-multiple-outline'),
     ],
   },
   {
     section: 'medicines',
+    tone: 'blue',
     entries: [
       entry('Reference', 'book-open-page-variant-outline'),
       entry('RecentChecks', 'history'),
@@ -21,7 +24,9 @@ export const MENU = [
   },
   {
     section: 'buying',
+    tone: 'amber',
     entries: [
+      entry('Pharmacies', 'store-marker-outline'),
       entry('Purchases', 'format-list-checks'),
       entry('Cart', 'cart-outline'),
       entry('Orders', 'package-variant-closed'),
@@ -29,6 +34,7 @@ export const MENU = [
   },
   {
     section: 'app',
+    tone: 'grey',
     entries: [
       entry('Settings', 'cog-outline'),
       entry('SyncStatus', 'cloud-sync-outline'),

@@ -5,13 +5,14 @@ import type { Routes, TabRoutes } from './routes'
 /** Every screen, the tabs included. */
 export type Destinations = Routes & TabRoutes
 
-const TABS: readonly string[] = ['Home', 'Today', 'More'] satisfies (keyof TabRoutes)[]
+const TABS: readonly string[] = ['Home', 'Today', 'Cabinet', 'More'] satisfies (keyof TabRoutes)[]
 
 export const navigationRef = createNavigationContainerRef<Routes>()
 let waiting: [name: string, params?: object] | undefined
 
 function actionFor(name: string, params?: object) {
-  if (TABS.includes(name)) return CommonActions.navigate('Tabs', { screen: name, params }, { pop: true })
+  // A tab stays mounted. A new params object tells it that it was opened again.
+  if (TABS.includes(name)) return CommonActions.navigate('Tabs', { screen: name, params: { ...params } }, { pop: true })
   const shown = navigationRef.getCurrentRoute()
   // Handing new params to the form on top would throw away what is typed in it.
   if (shown?.name === name && !isEqual(shown.params, params)) return StackActions.push(name, params)

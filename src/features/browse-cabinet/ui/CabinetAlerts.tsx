@@ -1,11 +1,10 @@
 import { itemName, matchesCabinetFilter } from '@sklyanka/core'
 import { uniq } from 'es-toolkit'
-import { StyleSheet } from 'react-native'
 import { useStandings } from '@/entities/cabinet-item'
 import { shorten, useT } from '@/shared/i18n'
-import { useAppNavigation } from '@/shared/navigation'
+import { navigate } from '@/shared/navigation'
 import { useUser } from '@/shared/session'
-import { Card, MenuRow } from '@/shared/ui'
+import { MenuRow, RowGroup } from '@/shared/ui'
 
 const ALERTS = [
   { filter: 'expired', tone: 'red', icon: 'calendar-remove' },
@@ -17,7 +16,6 @@ const LONGEST_HINT = 60
 /** A row each for the expired, the expiring and the low, leading to that filter. Draws nothing when all is well. */
 export function CabinetAlerts() {
   const t = useT()
-  const navigation = useAppNavigation()
   const standings = useStandings()
   const days = useUser()?.expiryWarnDays
 
@@ -28,19 +26,16 @@ export function CabinetAlerts() {
   if (alerts.length === 0) return null
 
   return (
-    <Card style={styles.card}>
-      {alerts.map(({ filter, names, ...look }, index) => (
+    <RowGroup>
+      {alerts.map(({ filter, names, ...look }) => (
         <MenuRow
           key={filter}
           {...look}
           title={t(`cabinet.alerts.${filter}`, { count: names.length, days })}
           hint={shorten(uniq(names).join(', '), LONGEST_HINT)}
-          ruled={index < alerts.length - 1}
-          onPress={() => navigation.navigate('Cabinet', { filter })}
+          onPress={() => navigate('Cabinet', { filter })}
         />
       ))}
-    </Card>
+    </RowGroup>
   )
 }
-
-const styles = StyleSheet.create({ card: { gap: 0, paddingVertical: 2, paddingHorizontal: 12 } })

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 import type { Standing } from '@/entities/cabinet-item'
 import { type PlaceFacts, placeIcons } from '@/entities/place'
 import { useT } from '@/shared/i18n'
-import { useAppNavigation } from '@/shared/navigation'
+import { navigate } from '@/shared/navigation'
 import { useTheme } from '@/shared/theme'
 import { Card, Icon, IconButton, IconCircle, Stack, Text, Touchable, useLargeText } from '@/shared/ui'
 
@@ -20,17 +20,13 @@ interface PlaceCardProps {
 export function PlaceCard({ place, standings, onEdit }: PlaceCardProps) {
   const t = useT()
   const { tints } = useTheme()
-  const navigation = useAppNavigation()
   const isLargeText = useLargeText()
   const kept = standings.filter(({ placeId }) => placeId === place.id)
   const troubled = kept.filter(needsAttention).length
 
   return (
     <Card style={styles.card}>
-      <Touchable
-        onPress={() => navigation.navigate('Cabinet', { placeId: place.id }, { pop: true })}
-        style={styles.body}
-      >
+      <Touchable onPress={() => navigate('Cabinet', { placeId: place.id })} style={styles.body}>
         {!isLargeText && <IconCircle solid icon={placeIcons[place.kind]} size={48} swatch={tints[place.tint]} />}
         <Stack grow gap='none'>
           <Text variant='strong' numberOfLines={2}>

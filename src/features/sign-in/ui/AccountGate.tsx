@@ -10,3 +10,6 @@ interface AccountGateProps {
 export function AccountGate({ children }: AccountGateProps) {
   return useUser() ? children : <SignInForm />
 }
+
+/** The `layout` of a route that needs an account. */
+export const behindSignIn = ({ children }: AccountGateProps) => <AccountGate>{children}</AccountGate>

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query'
 import { cancelOrder, refreshOrders } from '@/entities/order'
 import { apiErrorOf } from '@/shared/api'
 import { useT } from '@/shared/i18n'
-import { useAppNavigation } from '@/shared/navigation'
+import { navigate, useAppNavigation } from '@/shared/navigation'
 import { Button, confirm, Row, showToast } from '@/shared/ui'
 
 interface OrderActionProps {
@@ -56,7 +56,7 @@ export function OrderAction({ order, state }: OrderActionProps) {
     <Row wrap>
       <Button variant='tinted' label={t('orders.again')} onPress={handleRepeat} />
       {state === 'collected' && (
-        <Button variant='text' label={t('orders.openCabinet')} onPress={() => navigation.navigate('Cabinet')} />
+        <Button variant='text' label={t('orders.openCabinet')} onPress={() => navigate('Cabinet')} />
       )}
     </Row>
   )

@@ -1,0 +1,71 @@
+import type { NavigatorScreenParams } from '@react-navigation/native'
+import type { CabinetFilter, PackCode, PhotoRef, Product } from '@sklyanka/core'
+import type { PhotoSource } from '../images'
+
+/** The cabinet that a scanned pack is offered to. */
+type ForPlace = { placeId?: string }
+
+export type TabRoutes = {
+  Home: undefined
+  Today: { confirmDoseIds?: string[] } | undefined
+  Cabinet: ({ filter?: CabinetFilter; query?: string } & ForPlace) | undefined
+  More: undefined
+}
+
+/** The params of every screen in the stack. */
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined
+
+  // Checking a pack
+  Scanner: ({ intent?: 'check' | 'add' } & ForPlace) | undefined
+  /** Asks for the batch of a scanned `code`; without one, for the barcode too. */
+  PackEntry: { code?: PackCode } & ForPlace
+  CheckResult: { checkId: string } & ForPlace
+  RecentChecks: undefined
+
+  // The cabinet
+  /** `pack` prefills a new item. */
+  ItemEdit: ({ itemId?: string; pack?: PackCode & { product?: Product } } & ForPlace) | undefined
+  Places: undefined
+
+  // Schedules and reminders
+  Schedules: undefined
+  ScheduleEditor: { scheduleId?: string; itemId?: string } | undefined
+  AsNeeded: { itemId?: string } | undefined
+  ReminderSettings: undefined
+
+  // History and reports
+  History: undefined
+  DoctorReport: { personId?: string; days?: number } | undefined
+
+  // People
+  People: undefined
+  PersonEdit: { personId?: string } | undefined
+
+  // Prescriptions
+  Prescriptions: undefined
+  Prescription: { prescriptionId: string }
+  /** A new one may start at the camera or the gallery, and with its person chosen. */
+  PrescriptionEdit: { prescriptionId?: string; source?: PhotoSource; personId?: string } | undefined
+  PhotoViewer: { photos: PhotoRef[]; index: number }
+
+  // The reference
+  Reference: { query?: string } | undefined
+  Monograph: { productId: string }
+
+  // Buying
+  Pharmacies: undefined
+  PharmacySearch: { productId?: string; query?: string } | undefined
+  Purchases: undefined
+  /** Makes sure that the cart holds these packs. `pharmacyId` says where to take them from. */
+  Cart: { add?: { productId: string; packs: number; pharmacyId?: string }[] } | undefined
+  Orders: undefined
+
+  // The account
+  SignIn: undefined
+  Settings: undefined
+  SyncStatus: undefined
+  Transfer: undefined
+}
+
+export type RouteName = keyof Routes

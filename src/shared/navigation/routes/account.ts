@@ -1,4 +1,0 @@
-export type AccountRoutes = {
-  SignIn: undefined
-  Settings: undefined
-}

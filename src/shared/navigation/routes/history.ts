@@ -1,4 +1,0 @@
-export type HistoryRoutes = {
-  History: undefined
-  DoctorReport: { personId?: string; days?: number } | undefined
-}

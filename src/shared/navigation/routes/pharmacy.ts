@@ -1,4 +1,0 @@
-export type PharmacyRoutes = {
-  Pharmacies: undefined
-  PharmacySearch: { productId?: string; query?: string } | undefined
-}

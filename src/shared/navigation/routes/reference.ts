@@ -1,5 +1,0 @@
-export type ReferenceRoutes = {
-  Reference: { query?: string } | undefined
-  Monograph: { productId: string }
-  Purchases: undefined
-}

@@ -1,5 +1,0 @@
-export type ReminderRoutes = {
-  ReminderSettings: undefined
-  People: undefined
-  PersonEdit: { personId?: string } | undefined
-}

@@ -1,3 +1,0 @@
-export type SyncRoutes = {
-  SyncStatus: undefined
-}
