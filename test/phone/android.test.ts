@@ -33,6 +33,7 @@ describe('the Android project', () => {
     'SCHEDULE_EXACT_ALARM',
     'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
+    'WAKE_LOCK',
   ])('declares %s', permission => {
     expect(manifest['uses-permission']).toContainEqual({ name: `android.permission.${permission}` })
   })

@@ -40,6 +40,9 @@ it.for(['android', 'ios'])(
 
     const sources = (JSON.parse(read(`${bundle}.map`)).sources as string[]).map(source => relative(root, source))
     expect(sources).toContain('src/shared/notifications/notifee-notifier.ts')
+    expect(sources.filter(source => source.endsWith('/NotifeeApiModule.js'))).toEqual([
+      `node_modules/${platform === 'ios' ? '@notifee/react-native' : 'react-native-notify-kit'}/dist/NotifeeApiModule.js`,
+    ])
     expect(
       sources.filter(source =>
         /^(dev|test|bench|server)\/|^(src|core)\/.*\.test\.|\/(react-native-web|react-dom)\//.test(source),

@@ -34,6 +34,21 @@ describe('the iOS project', () => {
     expect(delegate).toContain(`initWithStoryboard("${info.UILaunchStoryboardName}"`)
   })
 
+  it('has the scene life cycle that iOS 27 requires, and starts JavaScript without waiting for a scene', () => {
+    const [app, scene] = read('ios/Sklyanka/AppDelegate.swift')
+      .split(/^class /m)
+      .slice(1)
+    expect(info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+    ])
+    expect(scene).toMatch(/^SceneDelegate: UIResponder, UIWindowSceneDelegate[^]+UIWindow\(windowScene:/)
+    expect(app).toMatch(/didFinishLaunchingWithOptions[^]+withModuleName:/)
+  })
+
+  it('raises every pod target, resource bundles included, to what Xcode 27 accepts', () => {
+    expect(read('ios/Podfile')).toMatch(/pods_project\.targets[^]+DEPLOYMENT_TARGET'\] = min_ios_version_supported/)
+  })
+
   it('has its name and every usage text in both languages', () => {
     const keys = ['CFBundleDisplayName', ...Object.keys(info).filter(key => key.endsWith('UsageDescription'))]
     expect(keys).toContain('NSPhotoLibraryUsageDescription')

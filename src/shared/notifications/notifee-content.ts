@@ -10,7 +10,7 @@ import {
   RepeatFrequency,
   type TimestampTrigger,
   TriggerType,
-} from '@notifee/react-native'
+} from './library'
 import { escape, unescape } from 'es-toolkit'
 import { Platform } from 'react-native'
 import { t } from '../i18n'

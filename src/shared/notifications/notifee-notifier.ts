@@ -7,7 +7,7 @@ import notifee, {
   IOSNotificationSetting,
   type Notification,
   type NotificationSettings,
-} from '@notifee/react-native'
+} from './library'
 import { Linking, Platform } from 'react-native'
 import { logFailure } from '../events'
 import { currentLanguage, type Language, languageReady } from '../i18n'
