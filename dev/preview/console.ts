@@ -1,13 +1,29 @@
 import { askForCheck } from '@/features/check-pack'
 import { finishFirstRun } from '@/features/first-run'
-import { queryClient } from '@/shared/api'
 import * as i18n from '@/shared/i18n'
 import * as navigation from '@/shared/navigation'
-import * as records from '@/shared/records'
+import { Household } from '@/shared/records'
 import * as session from '@/shared/session'
 import { hideToast } from '@/shared/ui/overlays/toast'
 
-// `sklyanka.navigate('Cabinet')` in the browser's console, or in a test, goes straight to a screen.
+const ofShownHousehold = Object.getOwnPropertyNames(Household.prototype).map(name => [
+  name,
+  async (...values: unknown[]) => {
+    const { shownHousehold } = await session.currentAccount()
+    return Reflect.apply(Reflect.get(shownHousehold, name), shownHousehold, values)
+  },
+])
+
+// In the browser's console, or in a test: `sklyanka.navigate('Cabinet')`, or `await sklyanka.getRecords('cabinet')`.
 Object.assign(globalThis, {
-  sklyanka: { ...i18n, ...navigation, ...records, ...session, askForCheck, finishFirstRun, hideToast, queryClient },
+  sklyanka: {
+    ...i18n,
+    ...navigation,
+    ...session,
+    ...Object.fromEntries(ofShownHousehold),
+    askForCheck: async (pack: Parameters<typeof askForCheck>[1]) => askForCheck(await session.currentAccount(), pack),
+    forgetReplies: async () => (await session.currentAccount()).queryClient.clear(),
+    finishFirstRun,
+    hideToast,
+  },
 })

@@ -1,5 +1,6 @@
 import { FirstRun, useIsFirstRun } from '@/features/first-run'
 import { useT } from '@/shared/i18n'
+import { AccountProvider } from '@/shared/session'
 import { ErrorState, Screen } from '@/shared/ui'
 import { Navigation } from './navigation/Navigation'
 import { Providers } from './Providers'
@@ -7,12 +8,12 @@ import { useStartUp } from './useStartUp'
 
 export function App() {
   const t = useT()
-  const { phase, retry } = useStartUp()
+  const { account, hasFailed, retry } = useStartUp()
   const isFirstRun = useIsFirstRun()
   return (
     <Providers>
-      {phase === 'open' && (isFirstRun ? <FirstRun /> : <Navigation />)}
-      {phase === 'failed' && (
+      {account && <AccountProvider account={account}>{isFirstRun ? <FirstRun /> : <Navigation />}</AccountProvider>}
+      {hasFailed && (
         <Screen headerless>
           <ErrorState title={t('home.startFailed.title')} hint={t('home.startFailed.hint')} onRetry={retry} />
         </Screen>

@@ -1,10 +1,8 @@
-import { QueryClientProvider } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { StatusBar } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
-import { queryClient } from '@/shared/api'
 import { makeStyles, useTheme } from '@/shared/theme'
 
 interface ProvidersProps {
@@ -18,9 +16,7 @@ export function Providers({ children }: ProvidersProps) {
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-        </KeyboardProvider>
+        <KeyboardProvider>{children}</KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   )

@@ -1,21 +1,21 @@
 import { addDays, DAY_MS, doseIdOf, type Schedule, timelineBetween, toInstant } from '@sklyanka/core'
 import * as localize from 'react-native-localize'
-import { getDoseSources } from '@/entities/dose'
-import { endOrDeleteSchedulesOf, scheduleEditChanges } from '@/features/manage-schedule/model/changes'
+import { endOrDeleteSchedulesOf } from '@/features/manage-schedule/model/changes'
 import { correctDose, recordAsNeeded, skipDoses, takeDoses, undoDoses } from '@/features/take-dose/model/answers'
 import { api } from '@/shared/api'
 import { currentMoment } from '@/shared/clock'
-import { commitChanges, getRecord, getStock, loadDoses } from '@/shared/records'
-import { requestSignInCode, signInWithCode, startSession } from '@/shared/session'
+import { scheduleEditChanges } from '@/shared/records'
+import { startSession } from '@/shared/session'
 import { choose } from '@/shared/ui'
 import { createFakeServer, routeThroughFake } from '../fakes/server'
 import { momentAt, MOSCOW, sampleItem, sampleSchedule } from '../support/schedule-samples'
+import { signInTo } from '../support/sign-in'
 
 jest.mock('@/shared/ui', () => ({ choose: jest.fn() }))
 
 const server = createFakeServer(() => Date.now())
 const FIRST = doseIdOf('plan', '2027-01-07', '08:00')
-let accounts = 0
+let household
 
 function setClock(wallClock: string, zone = MOSCOW) {
   jest.spyOn(Date, 'now').mockReturnValue(momentAt(wallClock, zone).now)
@@ -23,21 +23,19 @@ function setClock(wallClock: string, zone = MOSCOW) {
 }
 
 async function startWith(counted: number, ...schedules: Partial<Schedule>[]) {
-  const address = `doses${accounts++}@example.com`
   setClock('2027-01-07 08:00')
-  await requestSignInCode(address, 'en')
-  await signInWithCode(address, server.accounts.codeFor(address))
-  await commitChanges([
+  household = (await signInTo(server)).ownHousehold
+  await household.commitChanges([
     { kind: 'cabinet', save: sampleItem({ counted }) },
     ...schedules.map(fields => ({ kind: 'schedules' as const, save: sampleSchedule(fields) })),
   ])
 }
 
-const remaining = () => getStock().get('pack')
+const remaining = () => household.getStock().get('pack')
 
 async function historyThrough(lastDay: string) {
-  const doses = await loadDoses(0, Date.now() + DAY_MS)
-  return timelineBetween({ ...getDoseSources(), doses }, '2027-01-01', lastDay, currentMoment())
+  const doses = await household.loadDoses(0, Date.now() + DAY_MS)
+  return timelineBetween({ ...household.getDoseSources(), doses }, '2027-01-01', lastDay, currentMoment())
 }
 
 beforeAll(() => {
@@ -48,49 +46,57 @@ beforeAll(() => {
 describe('answering a dose with no screen', () => {
   it('counts two presses that arrive together once, and a late Skip does not replace them', async () => {
     await startWith(20, { dose: 2 })
-    const changed = await Promise.all([takeDoses([FIRST, FIRST]), takeDoses([FIRST]), skipDoses([FIRST])])
+    const changed = await Promise.all([
+      takeDoses(household, [FIRST, FIRST]),
+      takeDoses(household, [FIRST]),
+      skipDoses(household, [FIRST]),
+    ])
     expect(changed.map(doses => doses.length)).toEqual([1, 0, 0])
     expect(remaining()).toBe(18)
   })
 
   it('takes doses of 1 and 2 at the same time from 100 to 97', async () => {
     await startWith(100, {}, { id: 'second', dose: 2 })
-    await takeDoses([FIRST, doseIdOf('second', '2027-01-07', '08:00')])
+    await takeDoses(household, [FIRST, doseIdOf('second', '2027-01-07', '08:00')])
     expect(remaining()).toBe(97)
   })
 
   it('records a dose from an empty pack', async () => {
     await startWith(0, {})
-    expect(await takeDoses([FIRST])).toMatchObject([{ status: 'taken', name: 'Testolin' }])
+    expect(await takeDoses(household, [FIRST])).toMatchObject([{ status: 'taken', name: 'Testolin' }])
     expect(remaining()).toBe(0)
   })
 
   it("refuses tomorrow's dose, an unknown one, and an undo after 24 hours", async () => {
     await startWith(20, {})
     expect(
-      await takeDoses([doseIdOf('plan', '2027-01-08', '08:00'), doseIdOf('plan', '2027-01-07', '09:00'), 'other']),
+      await takeDoses(household, [
+        doseIdOf('plan', '2027-01-08', '08:00'),
+        doseIdOf('plan', '2027-01-07', '09:00'),
+        'other',
+      ]),
     ).toEqual([])
-    await takeDoses([FIRST])
+    await takeDoses(household, [FIRST])
     setClock('2027-01-08 08:01')
-    expect(await undoDoses([FIRST])).toEqual([])
+    expect(await undoDoses(household, [FIRST])).toEqual([])
     expect(remaining()).toBe(19)
   })
 
   it('does not take again in Vladivostok what was taken in Moscow', async () => {
     await startWith(20, {})
-    await takeDoses([FIRST])
+    await takeDoses(household, [FIRST])
     setClock('2027-01-07 23:00', 'Asia/Vladivostok')
-    expect(await takeDoses([FIRST])).toEqual([])
-    await undoDoses([FIRST])
-    await takeDoses([FIRST])
+    expect(await takeDoses(household, [FIRST])).toEqual([])
+    await undoDoses(household, [FIRST])
+    await takeDoses(household, [FIRST])
     expect(remaining()).toBe(19)
     expect((await historyThrough('2027-01-08')).map(({ dose }) => dose.status)).toEqual(['taken', 'pending'])
   })
 
   it('moves an as-needed dose to its real time', async () => {
     await startWith(20)
-    await recordAsNeeded({ id: 'extra', item: sampleItem(), amount: 1 })
-    await correctDose('extra', { takenAt: toInstant(momentAt('2027-01-06 23:30').now) })
+    await recordAsNeeded(household, { id: 'extra', item: sampleItem(), amount: 1 })
+    await correctDose(household, 'extra', { takenAt: toInstant(momentAt('2027-01-06 23:30').now) })
     expect(await historyThrough('2027-01-07')).toMatchObject([{ day: '2027-01-06', time: '23:30' }])
     expect(remaining()).toBe(19)
   })
@@ -101,7 +107,7 @@ describe('a year of history, most of it not in memory', () => {
 
   async function liveAYear() {
     await startWith(20, {})
-    await takeDoses([FIRST])
+    await takeDoses(household, [FIRST])
     setClock(`${LAST_DAY} 12:00`)
     const history = await historyThrough(LAST_DAY)
     expect(history.filter(({ dose }) => dose.status === 'missed')).toHaveLength(364)
@@ -110,7 +116,7 @@ describe('a year of history, most of it not in memory', () => {
 
   it('is unchanged by an edit', async () => {
     const history = await liveAYear()
-    await commitChanges(await scheduleEditChanges(sampleSchedule({ dose: 2, times: ['09:00'] })))
+    await household.commitChanges(await scheduleEditChanges(household, sampleSchedule({ dose: 2, times: ['09:00'] })))
     expect(await historyThrough(LAST_DAY)).toEqual(history)
     expect(remaining()).toBe(19)
   })
@@ -121,9 +127,12 @@ describe('a year of history, most of it not in memory', () => {
   ])('outlives its item when the person chooses to %s the schedule', async (answer, state) => {
     const history = await liveAYear()
     jest.mocked(choose).mockResolvedValueOnce(undefined).mockResolvedValueOnce(answer)
-    expect(await endOrDeleteSchedulesOf('pack')).toBeUndefined()
-    await commitChanges([...(await endOrDeleteSchedulesOf('pack'))!, { kind: 'cabinet', delete: 'pack' }])
-    expect(getRecord('schedules', 'plan')?.state).toBe(state)
+    expect(await endOrDeleteSchedulesOf(household, 'pack')).toBeUndefined()
+    await household.commitChanges([
+      ...(await endOrDeleteSchedulesOf(household, 'pack'))!,
+      { kind: 'cabinet', delete: 'pack' },
+    ])
+    expect(household.getRecord('schedules', 'plan')?.state).toBe(state)
     expect(await historyThrough(addDays(LAST_DAY, 7))).toEqual(history)
   })
 })

@@ -25,7 +25,7 @@ async function launch({ isStorageLocked = false, isKeychainLocked = false } = {}
   for (const [name, values] of Object.entries({ ...stored.databases, 'sklyanka-records-user-1': records.storage })) {
     const database = require('@react-native-async-storage/async-storage').createAsyncStorage(name)
     await database.setMany(values)
-    database.getItem = unless('isStorageLocked', database.getItem)
+    database.getMany = unless('isStorageLocked', database.getMany)
   }
 
   const server = createFakeServer(() => phone.serverTime)
@@ -33,16 +33,10 @@ async function launch({ isStorageLocked = false, isKeychainLocked = false } = {}
   server.accounts.signIn('family@example.com')
   const app = Object.assign(
     {},
-    ...[
-      'shared/api',
-      'shared/session',
-      'shared/storage',
-      'shared/records',
-      'entities/verdict/model/known-verdicts',
-    ].map(path => require(`@/${path}`)),
+    ...['shared/api', 'shared/session', 'entities/verdict/model/known-verdicts'].map(path => require(`@/${path}`)),
   )
   routeThroughFake(app.api, server)
-  app.startSession()
+  app.startSession({ account: [app.profileSync] })
   await new Promise(setImmediate)
   return { phone, app }
 }
@@ -54,9 +48,9 @@ beforeAll(() => void jest.spyOn(console, 'warn').mockImplementation(() => {}))
 describe('what format 1 left on a phone', () => {
   it('keeps the person signed in, and sends what was unsent', async () => {
     const { app } = await launch()
-    await app.recordsReady()
-    expect([app.getUser().authId, app.getSyncStatus().unsentCount]).toEqual(['family@example.com', 2])
-    await app.syncNow()
+    const household = (await app.currentAccount()).ownHousehold
+    expect([app.getUser().authId, household.syncStatus.unsentCount]).toEqual(['family@example.com', 2])
+    await household.syncNow()
     expect((await app.api.get('/me')).data.expiryWarnDays).toBe(7)
     expect((await app.api.get('/doses')).data.items).toHaveLength(3)
   })
@@ -66,40 +60,42 @@ describe('what format 1 left on a phone', () => {
     const { getThemePreference } = require('@/shared/theme')
     const { currentLanguage } = require('@/shared/i18n')
     const { timedNotices, wasPermissionAsked } = require('@/shared/notifications')
-    const { useCart } = require('@/entities/cart/model/cart')
+    const { cartOf } = require('@/entities/cart/model/cart')
     const { getCity } = require('@/entities/city/model/city')
-    const { listSavedMonographs, readSavedMonograph } = require('@/entities/monograph/model/saved')
-    const { useOrders } = require('@/entities/order/model/orders')
+    const { getSavedMonographs, readSavedMonograph } = require('@/entities/monograph/model/saved')
+    const { ordersOf } = require('@/entities/order/model/orders')
     const { awaitsAttention, getChecks } = require('@/entities/pack-check/model/checks')
-    await app.persistedStoresReady()
+    const account = await app.currentAccount()
 
     expect([getThemePreference(), currentLanguage(), getCity()]).toEqual(['dark', 'ru', 'kazan'])
-    expect([await wasPermissionAsked(), await timedNotices()]).toMatchObject([true, [{ screen: 'Orders' }]])
-    expect(getChecks().map(awaitsAttention)).toEqual([true, true])
-    expect(checkResultSchema.parse(getChecks()[1].answer).verdict).toBe('recalled')
-    expect(app.getItemVerdict(recalledPack)).toMatchObject({ verdict: 'recalled', told: 'recalled' })
-    expect(orderSchema.parse(useOrders.getState().orders[0]).pickupCode).toBe('123456')
-    expect(useCart.getState()).toMatchObject({ lines: [{ qty: 2 }], requestId: 'request-2' })
-    const [{ product }] = await listSavedMonographs()
-    expect(await readSavedMonograph('user-1', product.id)).toMatchObject({ monograph: { product } })
+    expect([wasPermissionAsked(), timedNotices()]).toMatchObject([true, [{ screen: 'Orders' }]])
+    expect(getChecks(account).map(awaitsAttention)).toEqual([true, true])
+    expect(checkResultSchema.parse(getChecks(account)[1].answer).verdict).toBe('recalled')
+    expect(app.getItemVerdict(account, recalledPack)).toMatchObject({ verdict: 'recalled', told: 'recalled' })
+    expect(orderSchema.parse(ordersOf(account).getState().orders[0]).pickupCode).toBe('123456')
+    expect(cartOf(account).getState()).toMatchObject({ lines: [{ qty: 2 }], requestId: 'request-2' })
+    expect(account.ownHousehold.state.read('supply')).toEqual({ enoughIds: ['pack'] })
+    const [{ product }] = getSavedMonographs(account)
+    expect(await readSavedMonograph(account, product.id)).toMatchObject({ monograph: { product } })
   })
 })
 
 it("reports a user's state as unreadable while storage is locked, and opens it at the next try", async () => {
   const { phone, app } = await launch({ isStorageLocked: true })
-  await expect(app.verdictsReady()).rejects.toThrow('Locked')
+  await expect(app.currentAccount()).rejects.toThrow('Locked')
   phone.isStorageLocked = false
-  await app.verdictsReady()
-  expect(app.getItemVerdict(recalledPack).verdict).toBe('recalled')
+  const account = await app.currentAccount()
+  expect(app.getItemVerdict(account, recalledPack).verdict).toBe('recalled')
 })
 
 describe('a locked keychain', () => {
   it('signs nobody out, but offers a sign-in in case it stays so', async () => {
     const { phone, app } = await launch({ isKeychainLocked: true })
-    await app.syncNow()
-    expect([app.isLoginLapsed(), app.getSyncStatus()]).toMatchObject([false, { problem: 'signedOut', unsentCount: 2 }])
+    const household = (await app.currentAccount()).ownHousehold
+    await household.syncNow()
+    expect([app.isLoginLapsed(), household.syncStatus]).toMatchObject([false, { problem: 'signedOut', unsentCount: 2 }])
     phone.isKeychainLocked = false
-    expect(await app.syncNow()).toBe(true)
+    expect(await household.syncNow()).toBe(true)
   })
 
   it('gets the renewed tokens once it opens', async () => {

@@ -1,21 +1,23 @@
 import { MINUTE_MS } from '@sklyanka/core'
 import { getItemVerdict } from '@/entities/verdict'
-import { startRecallWatch } from '@/features/watch-recalls/model/watch'
+import { recallWatch } from '@/features/watch-recalls/model/watch'
 import { api } from '@/shared/api'
-import { saveRecord, syncNow } from '@/shared/records'
-import { syncRoutinely } from '@/shared/records/syncing'
-import { requestSignInCode, signInWithCode, startSession } from '@/shared/session'
+import { startSession } from '@/shared/session'
 import { createFakeServer, routeThroughFake } from '../fakes/server'
 import { sampleItem } from '../support/schedule-samples'
+import { signInTo } from '../support/sign-in'
 
 jest.mock('@/shared/ui', () => ({}))
 jest.mock('@/shared/notifications', () => ({ showNotice: jest.fn() }))
 jest.useFakeTimers()
 
-const ADDRESS = 'watch@example.com'
 const pack = { gtin: '09520000000011', batch: 'A1' }
 const server = createFakeServer(() => Date.now())
 const post = jest.spyOn(api, 'post')
+let household
+
+const syncNow = () => household.syncNow()
+const syncRoutinely = () => household.syncNow({ isRoutine: true })
 
 async function checksAfter(sync: () => Promise<boolean>) {
   post.mockClear()
@@ -25,13 +27,9 @@ async function checksAfter(sync: () => Promise<boolean>) {
 
 beforeAll(async () => {
   routeThroughFake(api, server)
-  startSession()
-  // A guest's launch clears the keychain, and nobody signs in before that has ended.
-  await jest.advanceTimersByTimeAsync(1000)
-  await requestSignInCode(ADDRESS, 'en')
-  await signInWithCode(ADDRESS, server.accounts.codeFor(ADDRESS))
-  await saveRecord('cabinet', sampleItem(pack))
-  startRecallWatch()
+  startSession({ household: [recallWatch] })
+  household = (await signInTo(server)).ownHousehold
+  await household.saveRecord('cabinet', sampleItem(pack))
   await checksAfter(syncNow)
 })
 
@@ -40,7 +38,7 @@ it('follows a sync that was asked for, and a routine one only now and then', asy
   server.checks.registry.push({ ...pack, status: 'recalled', statusDate: '2026-03-01' })
   await jest.advanceTimersByTimeAsync(10 * MINUTE_MS)
   expect([await checksAfter(syncRoutinely), await checksAfter(syncRoutinely)]).toEqual([1, 0])
-  expect(getItemVerdict(pack)?.verdict).toBe('recalled')
+  expect(getItemVerdict(household.account, pack)?.verdict).toBe('recalled')
 })
 
 it('makes up for a failed check at the next routine sync', async () => {

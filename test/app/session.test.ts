@@ -30,8 +30,7 @@ const onAnotherPhone = (method, url) =>
   server.handle({ method, url, token: server.accounts.signIn(address).accessToken })
 
 beforeAll(() => {
-  session.onLocalWipe(wiped)
-  session.startSession()
+  session.startSession({ household: [{ erase: ({ id }) => wiped(id) }] })
 })
 
 beforeEach(async () => {

@@ -38,7 +38,7 @@ async function imposeConditions(phone: Phone, { network, spoiled, refused, phone
   const { page } = phone
   const context = page.context()
   const held: Route[] = []
-  if (network) await page.evaluate('sklyanka.queryClient.clear()')
+  if (network) await page.evaluate('sklyanka.forgetReplies()')
   if (network === 'offline') await phone.goOffline()
   if (network === 'silent') await context.route('**/api/**', route => void held.push(route))
   if (network === 'failing') {

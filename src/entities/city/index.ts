@@ -1,4 +1,4 @@
-export { chooseCity, getCity, startCityKeeping, useCity } from './model/city'
+export { chooseCity, cityKeeping, getCity, useCity } from './model/city'
 export * from './model/whereabouts'
 export * from './ui/CityGate'
 export * from './ui/CityRow'

@@ -1,3 +1,3 @@
-export { startSavingMonographs } from './model/save-for-cabinet'
-export { setViewedAt, useSavedMonographs } from './model/saved'
+export { cabinetMonographs } from './model/save-for-cabinet'
+export { savedMonographs, setViewedAt, useSavedMonographs } from './model/saved'
 export { useMonograph } from './model/useMonograph'

@@ -1,6 +1,6 @@
 export { keepPhotoBytes, keepPhotoFile, photosOnPhone, readPhotoBytes, usePhotoUri } from './model/folder'
-export { startPhotoSync } from './model/start'
-export { getUnsentPhotos, type UnsentPhoto, useUnsentPhotos } from './model/standing'
+export { photoSync } from './model/service'
 export { retryRefusedPhotos, sendPhotosNow, syncPhotos } from './model/sync'
 export { holdPhotos } from './model/tidy'
+export { getUnsentPhotos, type UnsentPhoto, useUnsentPhotos } from './model/unsent'
 export { Photo } from './ui/Photo'

@@ -1,4 +1,4 @@
-export { settleCart } from './model/reserve'
+export { cartSettling } from './model/reserve'
 export * from './model/useBaskets'
 export * from './model/useReserving'
 export * from './ui/ChangedQuoteSheet'

@@ -1,4 +1,4 @@
-export { startPendingChecks } from './model/answer'
+export { pendingChecks } from './model/answer'
 export * from './model/ask'
 export * from './model/useLiveCheck'
 export * from './ui/CheckSources'

@@ -1,4 +1,4 @@
-export { endOrDeleteSchedulesOf, scheduleDeleteChanges, scheduleEditChanges, scheduleEndChanges } from './model/changes'
+export { endOrDeleteSchedulesOf } from './model/changes'
 export * from './ui/ItemSchedules'
 export { SparePackOffers } from './ui/SparePackOffer'
 export * from './ui/ScheduleForm'

@@ -1,4 +1,4 @@
-export { startTickingCollected, wantedProduct } from './model/changes'
+export { collectedPurchases, wantedProduct } from './model/changes'
 export * from './model/useEntry'
 export * from './model/usePurchases'
 export * from './ui/AddToListChip'

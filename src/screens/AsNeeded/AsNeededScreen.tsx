@@ -1,14 +1,15 @@
 import { useEffect } from 'react'
 import { AsNeededForm } from '@/features/take-dose'
 import type { ScreenProps } from '@/shared/navigation'
-import { syncNow, useRecord } from '@/shared/records'
+import { useHousehold, useRecord } from '@/shared/records'
 import { MedicineChooser } from './MedicineChooser'
 
 export function AsNeededScreen({ route, navigation }: ScreenProps<'AsNeeded'>) {
+  const household = useHousehold()
   const item = useRecord('cabinet', route.params?.itemId)
 
   // Someone else in the household may just have given the same medicine.
-  useEffect(() => void syncNow(), [])
+  useEffect(() => void household.syncNow(), [household])
 
   // The list and the form are two cards of this route, and both close once the dose is recorded.
   const handleRecorded = () => navigation.pop(navigation.getState().routes.at(-2)?.name === route.name ? 2 : 1)

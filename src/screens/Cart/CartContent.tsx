@@ -1,5 +1,5 @@
 import { basketLines } from '@sklyanka/core'
-import { setCartPreference, useCart } from '@/entities/cart'
+import { cartOf, setCartPreference, useCart } from '@/entities/cart'
 import { LoadState } from '@/entities/pharmacy'
 import {
   type BasketOption,
@@ -15,10 +15,12 @@ import { CartLineCard } from '@/features/edit-cart'
 import { useOnline } from '@/shared/api'
 import { useT } from '@/shared/i18n'
 import { useAppNavigation } from '@/shared/navigation'
+import { useAccount } from '@/shared/session'
 import { AlertCard, Button, Disclaimer, EmptyState, LoadingState, Screen, SectionTitle, useSheet } from '@/shared/ui'
 
 export function CartContent() {
   const t = useT()
+  const account = useAccount()
   const navigation = useAppNavigation()
   const isOnline = useOnline()
   const originSheet = useSheet()
@@ -32,7 +34,7 @@ export function CartContent() {
   const openOrders = { label: t('orders.mine'), onPress: () => navigation.navigate('Orders', undefined, { pop: true }) }
 
   function handlePreference({ preference, basket }: BasketOption) {
-    setCartPreference(preference)
+    setCartPreference(account, preference)
     if (!basket) originSheet.open()
   }
 
@@ -82,7 +84,7 @@ export function CartContent() {
             <SectionTitle title={t('orders.preferences.title')} />
             <PlaceFilters
               only24h={only24h}
-              onOnly24hChange={next => useCart.setState({ only24h: next })}
+              onOnly24hChange={next => cartOf(account).setState({ only24h: next })}
               onChooseOrigin={originSheet.open}
             />
             <PreferenceCards options={shown.options} value={shown.preference} onChange={handlePreference} />

@@ -4,19 +4,24 @@ import { addToCart } from '@/entities/cart'
 import { CityGate } from '@/entities/city'
 import { t } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
+import { useAccount } from '@/shared/session'
 import { showToast, trySaving } from '@/shared/ui'
 import { CartContent } from './CartContent'
 
 export function CartScreen({ navigation, route }: ScreenProps<'Cart'>) {
+  const account = useAccount()
   const add = route.params?.add
   useLayoutEffect(() => {
     if (!add) return
     navigation.setParams({ add: undefined })
     void trySaving(async () => {
-      const didFit = await addToCart(add.map(({ packs, ...line }) => ({ ...line, qty: packs })))
+      const didFit = await addToCart(
+        account,
+        add.map(({ packs, ...line }) => ({ ...line, qty: packs })),
+      )
       if (!didFit) showToast(t('orders.cart.full', { number: MAX_ORDER_LINES }), { kind: 'error' })
     })
-  }, [add, navigation])
+  }, [account, add, navigation])
 
   return (
     <CityGate>

@@ -6,10 +6,12 @@ import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
 import { useRecords } from '@/shared/records'
+import { useAccount } from '@/shared/session'
 import { AlertCard, Button, Disclaimer, EmptyState, IconButton, Row, Screen, showToast, Stack } from '@/shared/ui'
 
 export function CheckResultScreen({ navigation, route }: ScreenProps<'CheckResult'>) {
   const t = useT()
+  const account = useAccount()
   const { checkId, placeId } = route.params
   const { check, isUnanswered, isAsking, askAgain } = useLiveCheck(checkId)
   const today = useToday()
@@ -30,7 +32,7 @@ export function CheckResultScreen({ navigation, route }: ScreenProps<'CheckResul
   const product = productOfCheck(check)
   const sameAtHome = items.find(item => packKey(item) === packKey(check))
   const handleCorrectBatch = async (corrected: string) =>
-    navigation.setParams({ checkId: await correctBatchOf(check, corrected) })
+    navigation.setParams({ checkId: await correctBatchOf(account, check, corrected) })
   const handleAdd = () =>
     answer?.products.length && !product
       ? showToast(t('scan.result.pickFirst'), { kind: 'info' })

@@ -13,6 +13,7 @@ import { ItemSchedules } from '@/features/manage-schedule'
 import { WatchStatus } from '@/features/watch-recalls'
 import { useT } from '@/shared/i18n'
 import { navigate, type ScreenProps } from '@/shared/navigation'
+import { useHousehold } from '@/shared/records'
 import { Button, Disclaimer, FormScreen, MenuRow, showToast, Stack, useDiscardGuard, useLargeText } from '@/shared/ui'
 
 const SCANNING_ROUTES = ['Scanner', 'PackEntry', 'RecentChecks', 'CheckResult']
@@ -23,6 +24,7 @@ interface ItemFormProps extends ScreenProps<'ItemEdit'> {
 
 export function ItemForm({ item, navigation, route }: ItemFormProps) {
   const t = useT()
+  const household = useHousehold()
   const editor = useItemForm(item, route.params)
   const isLargeText = useLargeText()
   const standingOf = useStandingOf()
@@ -100,7 +102,7 @@ export function ItemForm({ item, navigation, route }: ItemFormProps) {
             tone='red'
             chevron={false}
             title={t('cabinet.item.delete')}
-            onPress={async () => (await askAndDeleteItem(item)) && leave()}
+            onPress={async () => (await askAndDeleteItem(household, item)) && leave()}
           />
         )}
       </Stack>

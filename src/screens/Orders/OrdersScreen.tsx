@@ -8,11 +8,13 @@ import { useOnline } from '@/shared/api'
 import { useMoment } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
+import { useAccount } from '@/shared/session'
 import { AlertCard, Disclaimer, EmptyState, ListScreen, SectionTitle, Stack } from '@/shared/ui'
 
 export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
   const t = useT()
   const format = useFormat()
+  const account = useAccount()
   const { now } = useMoment()
   const isOnline = useOnline()
   const { orders, listedAt } = useOrders()
@@ -28,7 +30,7 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
 
   async function handlePull() {
     setPulled(true)
-    await refreshOrders()
+    await refreshOrders(account)
     setPulled(false)
   }
 
@@ -66,7 +68,7 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
         </Stack>
       )}
       header={staleNotice}
-      empty={listedAt ? noOrders : <LoadState queries={[{ ...refresh, refetch: refreshOrders }]} />}
+      empty={listedAt ? noOrders : <LoadState queries={[{ ...refresh, refetch: () => refreshOrders(account) }]} />}
       ListFooterComponent={rows.length > 0 ? <Disclaimer /> : null}
       refreshing={isPulled}
       onRefresh={handlePull}

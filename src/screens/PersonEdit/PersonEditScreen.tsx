@@ -2,13 +2,14 @@ import { useLayoutEffect, useState } from 'react'
 import { PersonForm } from '@/features/manage-person'
 import { useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
-import { getRecord } from '@/shared/records'
+import { useHousehold } from '@/shared/records'
 import { EmptyState, Screen } from '@/shared/ui'
 
 export function PersonEditScreen({ navigation, route }: ScreenProps<'PersonEdit'>) {
   const t = useT()
+  const household = useHousehold()
   const personId = route.params?.personId
-  const [person] = useState(() => getRecord('people', personId))
+  const [person] = useState(() => household.getRecord('people', personId))
 
   useLayoutEffect(() => {
     if (!personId) navigation.setOptions({ title: t('people.newTitle') })

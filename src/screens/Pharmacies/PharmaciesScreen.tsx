@@ -5,12 +5,14 @@ import { LoadState, PharmacyLabel, useNearbyPharmacies } from '@/entities/pharma
 import { LandmarkSheet, NoOriginNotice, PlaceFilters } from '@/features/choose-origin'
 import { useT } from '@/shared/i18n'
 import { PinMap } from '@/shared/map'
+import { useAccount } from '@/shared/session'
 import { Card, EmptyState, ListScreen, Screen, useLargeText, useSheet } from '@/shared/ui'
 import { ChosenPharmacySheet } from './ChosenPharmacySheet'
 import { PharmaciesFooter, type PharmaciesView } from './PharmaciesFooter'
 
 export function PharmaciesScreen() {
   const t = useT()
+  const account = useAccount()
   const isLargeText = useLargeText()
   const { origin, landmark } = useWhereabouts()
   const { nearby, query } = useNearbyPharmacies()
@@ -81,7 +83,7 @@ export function PharmaciesScreen() {
             origin={origin}
             chosen={chosen?.pharmacy}
             onPinPress={handleChoose}
-            onReturn={() => landmark ?? locateOnRequest()}
+            onReturn={() => landmark ?? locateOnRequest(account)}
           />
         </Screen>
       ) : (

@@ -5,13 +5,14 @@ import { askAndDeletePrescription } from '@/features/edit-prescription'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
-import { useRecord } from '@/shared/records'
+import { useHousehold, useRecord } from '@/shared/records'
 import { Button, Card, EmptyState, IconButton, KeyValueRow, Row, Screen, Stack, Text } from '@/shared/ui'
 import { PrescriptionPages } from './PrescriptionPages'
 
 export function PrescriptionScreen({ navigation, route: { params } }: ScreenProps<'Prescription'>) {
   const t = useT()
   const format = useFormat()
+  const household = useHousehold()
   const today = useToday()
   const prescription = useRecord('prescriptions', params.prescriptionId)
   const showList = () => navigation.popTo('Prescriptions')
@@ -42,7 +43,7 @@ export function PrescriptionScreen({ navigation, route: { params } }: ScreenProp
         size={56}
         icon='trash-can-outline'
         label={t('prescriptions.delete.action')}
-        onPress={async () => (await askAndDeletePrescription(prescription)) && showList()}
+        onPress={async () => (await askAndDeletePrescription(household, prescription)) && showList()}
       />
     </Row>
   )

@@ -1,16 +1,18 @@
 import { awaitsAttention, CheckCard, forgetChecks, useChecks } from '@/entities/pack-check'
 import { useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
+import { useAccount } from '@/shared/session'
 import { Button, confirm, Disclaimer, EmptyState, ListScreen, Stack, trySaving } from '@/shared/ui'
 
 export function RecentChecksScreen({ navigation }: ScreenProps<'RecentChecks'>) {
   const t = useT()
+  const account = useAccount()
   const checks = useChecks()
 
   async function handleClear() {
     const question = { title: t('scan.recent.clearQuestion'), message: t('scan.recent.clearText') }
     if (await confirm({ ...question, confirmLabel: t('common.clear'), destructive: true }))
-      await trySaving(() => forgetChecks(check => !awaitsAttention(check)))
+      await trySaving(() => forgetChecks(account, check => !awaitsAttention(check)))
   }
 
   const ending = (

@@ -5,9 +5,11 @@ import { CameraTrouble, PackEntryForm, Viewfinder } from '@/features/scan-pack'
 import { useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
 import { usePermission } from '@/shared/permissions'
+import { useAccount } from '@/shared/session'
 
 export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
   const t = useT()
+  const account = useAccount()
   const { intent = 'check', placeId } = route.params ?? {}
   const permission = usePermission('camera')
   const [hasFailed, setHasFailed] = useState(false)
@@ -18,7 +20,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
 
   async function handlePack({ batch, ...code }: PackCode) {
     if (!batch) return navigation.navigate('PackEntry', { code, placeId })
-    navigation.navigate('CheckResult', { checkId: await askForCheck({ ...code, batch }), placeId })
+    navigation.navigate('CheckResult', { checkId: await askForCheck(account, { ...code, batch }), placeId })
   }
 
   if (trouble) {

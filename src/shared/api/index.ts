@@ -1,4 +1,4 @@
 export { api } from './client'
 export { type ApiError, apiErrorOf } from './errors'
 export { isOnline, onReconnect, useOnline, watchNetwork } from './network'
-export { queryClient } from './query-client'
+export { createQueryClient } from './query-client'

@@ -4,14 +4,15 @@ import { isOnline } from './network'
 
 const mayPassNextTime = (error: unknown) => isOnline() && (apiErrorOf(error)?.status ?? 500) >= 500
 
-export const queryClient = new QueryClient({
-  defaultOptions: {
-    // Offline, a request fails at once and its screen says so. A paused order would be sent at a time nobody chose.
-    queries: {
-      networkMode: 'always',
-      refetchOnReconnect: true,
-      retry: (failures, error) => failures < 1 && mayPassNextTime(error),
+export const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      // Offline, a request fails at once and its screen says so. A paused order would be sent at a time nobody chose.
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: (failures, error) => failures < 1 && mayPassNextTime(error),
+      },
+      mutations: { networkMode: 'always' },
     },
-    mutations: { networkMode: 'always' },
-  },
-})
+  })

@@ -18,13 +18,15 @@ export const afterBackgroundTurn = (work: () => unknown) => ending.listen(contai
 
 const finish = (taskId: string) => BackgroundFetch.finish(taskId)
 
-async function takeTurn(taskId: string) {
-  await started.emit()
-  await ending.emit()
-  finish(taskId)
-}
+/** `prepare` opens what is stored, which starts the services that listen here. */
+export function startBackgroundTurns(prepare: () => Promise<unknown>) {
+  async function takeTurn(taskId: string) {
+    await prepare().catch(logFailure)
+    await started.emit()
+    await ending.emit()
+    finish(taskId)
+  }
 
-export function startBackgroundTurns() {
   BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) => (timeout ? finish(taskId) : takeTurn(taskId)))
   BackgroundFetch.configure(
     { minimumFetchInterval: TURN_INTERVAL_MINUTES, stopOnTerminate: false, startOnBoot: true, enableHeadless: true },

@@ -1,3 +1,10 @@
+/** Ends only once every step has, and rejects if any failed. */
+export async function runAll(steps: readonly (() => unknown)[]) {
+  const runs = steps.map(async step => step())
+  await Promise.allSettled(runs)
+  await Promise.all(runs)
+}
+
 /** A list of listeners for one kind of event. One that fails does not keep the event from the others. */
 export function createSignal<Value = void>() {
   const listeners = new Set<(value: Value) => unknown>()
@@ -6,12 +13,7 @@ export function createSignal<Value = void>() {
       listeners.add(listener)
       return () => void listeners.delete(listener)
     },
-    /** Ends only once every listener has, and rejects if any failed. */
-    async emit(value: Value) {
-      const calls = [...listeners].map(async listener => listener(value))
-      await Promise.allSettled(calls)
-      await Promise.all(calls)
-    },
+    emit: (value: Value) => runAll([...listeners].map(listener => () => listener(value))),
   }
 }
 

@@ -23,7 +23,7 @@ export const useLanguageChoice = createPersistedStore<{ choice: LanguageChoice }
 const resolve = (choice: LanguageChoice) => (choice === 'system' ? (phoneLanguageAmong(LANGUAGES) ?? 'ru') : choice)
 
 void i18next.use(initReactI18next).init({
-  lng: resolve('system'),
+  lng: resolve(useLanguageChoice.getState().choice),
   resources: { en: { translation: { ...en } }, ru: { translation: { ...ru } } },
   initAsync: false,
   // Screens draw text as text; what parses markup escapes for itself.
@@ -36,9 +36,6 @@ export const useT = () => useTranslation().t
 
 export const currentLanguage = () => i18next.language as Language
 export const useLanguage = () => useTranslation().i18n.language as Language
-
-/** Work that runs with no screen waits for this before it words anything. */
-export const languageReady = () => useLanguageChoice.ready()
 
 export function onLanguageChange(listener: () => unknown) {
   i18next.on('languageChanged', listener)

@@ -22,13 +22,10 @@ const timedNoticesChanged = createSignal()
 
 export const onTimedNoticesChange = timedNoticesChanged.listen
 
-export async function timedNotices() {
-  await useTimedNotices.ready()
-  return useTimedNotices.getState().notices
-}
+export const timedNotices = () => useTimedNotices.getState().notices
 
 async function replaceTimed(id: string, replacement?: TimedNotice) {
-  const current = (await timedNotices()).find(notice => notice.id === id)
+  const current = timedNotices().find(notice => notice.id === id)
   if (JSON.stringify(current) === JSON.stringify(replacement)) return
   await useTimedNotices.save(({ notices }) => ({
     notices: notices.filter(notice => notice.id !== id).concat(replacement ?? []),

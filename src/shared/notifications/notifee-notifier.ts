@@ -10,7 +10,7 @@ import notifee, {
 } from './library'
 import { Linking, Platform } from 'react-native'
 import { logFailure } from '../events'
-import { currentLanguage, type Language, languageReady } from '../i18n'
+import { currentLanguage, type Language } from '../i18n'
 import { androidChannels, iosCategories, plainTextOf, toNotification, toTrigger } from './notifee-content'
 import {
   type KnownNotification,
@@ -24,7 +24,6 @@ let declaredIn: Language | undefined
 
 /** Channels and buttons carry their own labels, so they are declared again in each new language. */
 async function declareChannels() {
-  await languageReady()
   const language = currentLanguage()
   if (declaredIn === language) return
   await Promise.all([notifee.createChannels(androidChannels()), notifee.setNotificationCategories(iosCategories())])

@@ -9,14 +9,11 @@ let asking: Promise<boolean> | undefined
 
 export const onPermissionAnswered = answered.listen
 
-export async function wasPermissionAsked() {
-  await useAsked.ready()
-  return useAsked.getState().asked
-}
+export const wasPermissionAsked = () => useAsked.getState().asked
 
 async function ask() {
   const { notifications } = await notifier.permission()
-  if (await wasPermissionAsked()) return notifications
+  if (wasPermissionAsked()) return notifications
   const allowed = notifications || (await notifier.requestPermission())
   await useAsked.save({ asked: true })
   await answered.emit()

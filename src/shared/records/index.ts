@@ -1,16 +1,9 @@
-export { recordsReady, type SyncProblem } from './account'
-export { startAutoSync } from './auto-sync'
+// Nothing here imports a native library, so a household and the functions that save to it also run in plain Node.
+
 export { DeletedRecordError, InvalidRecordError } from './engine'
-export type { RecordChange, RecordDraft, RecordSet, RefusedChange, UnsentChange } from './engine'
-export * from './reading'
-export { getSyncStatus, onSynced, syncNow, type SyncStatus, useSyncStatus } from './syncing'
-export {
-  commitChanges,
-  deleteRecord,
-  dismissRefusals,
-  dismissRepairNotice,
-  mergeRecords,
-  newId,
-  saveRecord,
-  stampNow,
-} from './writing'
+export type { RecordChange, RecordDraft, RecordSet, RefusedChange, Transport, UnsentChange } from './engine'
+export * from './hooks'
+export { Household, type HouseholdService, householdState, type ListedKind, perHousehold } from './household'
+export { newId } from './new-id'
+export * from './schedule-changes'
+export type { SyncEnding, SyncProblem, SyncStatus } from './syncing'

@@ -1,24 +1,13 @@
-import { useShallow } from 'zustand/react/shallow'
 import { createSignal, logFailure } from '../events'
-import { isLoginLapsed } from '../session'
-import { currentAccount, type RecordsState, type SyncProblem, useRecordsState } from './account'
-import { LinkError } from './engine'
+import { LinkError, type RecordsView } from './engine'
 
-const statusOf = ({ unsent, refused, lastSyncedAt, repairedAt, syncing, problem }: RecordsState) => ({
-  /** Oldest first. */
-  unsent,
-  unsentCount: unsent.length,
-  refused,
-  /** Undefined until this phone has fetched the account's records for the first time. */
-  lastSyncedAt,
-  repairedAt,
-  syncing,
-  problem,
-})
-export type SyncStatus = ReturnType<typeof statusOf>
+export type SyncProblem = LinkError['problem'] | 'storage'
 
-export const useSyncStatus = (): SyncStatus => useRecordsState(useShallow(statusOf))
-export const getSyncStatus = (): SyncStatus => statusOf(useRecordsState.getState())
+export interface SyncProgress {
+  syncing: boolean
+  /** Why the last sync did not finish. */
+  problem: SyncProblem | undefined
+}
 
 export interface SyncEnding {
   finished: boolean
@@ -26,45 +15,59 @@ export interface SyncEnding {
   isRoutine: boolean
 }
 
-const syncEnded = createSignal<SyncEnding>()
-export const onSyncEnded = syncEnded.listen
+export const syncStatusOf = (view: RecordsView & SyncProgress) => ({
+  /** Oldest first. */
+  unsent: view.unsent,
+  unsentCount: view.unsent.length,
+  refused: view.refused,
+  /** Undefined until this phone has fetched the household's records for the first time. */
+  lastSyncedAt: view.lastSyncedAt,
+  repairedAt: view.repairedAt,
+  syncing: view.syncing,
+  problem: view.problem,
+})
+export type SyncStatus = ReturnType<typeof syncStatusOf>
 
-/** Fires after each sync that finished, whether or not it brought anything. */
-export const onSynced = (listener: (ending: SyncEnding) => unknown) =>
-  onSyncEnded(ending => ending.finished && listener(ending))
-
-function problemFrom(error: unknown): SyncProblem {
-  if (error instanceof LinkError) return error.problem
-  logFailure(error)
-  return 'storage'
+interface SyncRunnerOptions {
+  sync: () => Promise<void>
+  isOpen: () => boolean
+  isSignedOut: () => boolean
+  onProgress: (progress: Partial<SyncProgress>) => void
 }
 
-let latest: { run: Promise<void>; outcome: Promise<boolean>; cause: { isRoutine: boolean } } | undefined
+/** Runs the engine's sync and tells how it went. Callers who share one sync share its outcome. */
+export function createSyncRunner({ sync, isOpen, isSignedOut, onProgress }: SyncRunnerOptions) {
+  const ended = createSignal<SyncEnding>()
+  let latest: { work: Promise<void>; outcome: Promise<boolean>; cause: { isRoutine: boolean } } | undefined
 
-async function runSync(cause: { isRoutine: boolean }): Promise<boolean> {
-  const account = await currentAccount().catch(logFailure)
-  if (!account) return false
-  if (isLoginLapsed()) {
-    account.show({ problem: 'signedOut' })
-    return false
+  function problemFrom(error: unknown): SyncProblem {
+    if (error instanceof LinkError) return error.problem
+    if (isOpen()) logFailure(error)
+    return 'storage'
   }
 
-  const run = account.sync()
-  if (latest?.run === run) {
-    latest.cause.isRoutine &&= cause.isRoutine
-    return latest.outcome
+  async function run(cause: { isRoutine: boolean }): Promise<boolean> {
+    if (!isOpen()) return false
+    if (isSignedOut()) {
+      onProgress({ problem: 'signedOut' })
+      return false
+    }
+
+    const work = sync()
+    if (latest?.work === work) {
+      latest.cause.isRoutine &&= cause.isRoutine
+      return latest.outcome
+    }
+    const report = (problem?: SyncProblem) => {
+      onProgress({ problem, syncing: latest?.work !== work })
+      ended.emit({ ...cause, finished: !problem }).catch(logFailure)
+      return !problem
+    }
+    const outcome = work.then(() => undefined, problemFrom).then(report)
+    latest = { work, outcome, cause }
+    onProgress({ syncing: true })
+    return outcome
   }
-  const report = (problem?: SyncProblem) => {
-    account.show({ problem, syncing: latest?.run !== run })
-    syncEnded.emit({ ...cause, finished: !problem }).catch(logFailure)
-    return !problem
-  }
-  const outcome = run.then(() => undefined, problemFrom).then(report)
-  latest = { run, outcome, cause }
-  account.show({ syncing: true })
-  return outcome
+
+  return { run, onEnded: ended.listen }
 }
-
-/** Sends what is unsent and fetches what is new. It never rejects: false means that it did not finish. */
-export const syncNow = () => runSync({ isRoutine: false })
-export const syncRoutinely = () => runSync({ isRoutine: true })

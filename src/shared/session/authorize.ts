@@ -4,7 +4,7 @@ import { attemptAsync } from 'es-toolkit'
 import { api, apiErrorOf } from '../api'
 import { logFailure } from '../events'
 import { areInUse, readTokens, storeTokens } from './keychain'
-import { getUser, isLoginLapsed, sessionReady, useSession } from './state'
+import { getUser, isLoginLapsed, useSession } from './state'
 import { wipeLocalData } from './wipe'
 
 declare module 'axios' {
@@ -22,7 +22,6 @@ const isCurrent = (userId: string) => getUser()?.id === userId
 
 async function addBearer(request: InternalAxiosRequestConfig) {
   if (request.anonymous) return request
-  await sessionReady()
   request.senderId ??= getUser()?.id
   if (!request.senderId || isLoginLapsed()) return request
   // A pack can still be checked while the keychain is unreadable.

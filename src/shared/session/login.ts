@@ -1,37 +1,50 @@
 import { signInReplySchema } from '@sklyanka/core'
-import { api, apiErrorOf, onReconnect } from '../api'
-import { onForeground } from '../clock'
+import { api, apiErrorOf } from '../api'
 import { logFailure } from '../events'
-import { findStorageOwnerWith, setStorageOwner } from '../storage'
+import type { Account, Services } from './account'
 import { authorizeRequests } from './authorize'
+import { createAccount, currentAccount, setServices, switchAccount } from './current-account'
 import { replaceAccount } from './hand-over'
 import { clearTokens, readTokens, storeTokens } from './keychain'
-import { syncProfile } from './profile'
-import { getUser, sessionReady, useSession } from './state'
+import { getUser, loginRenewed, useSession } from './state'
 import { finishWipe, wipeLocalData } from './wipe'
 
 const SIGN_OUT_TIMEOUT_MS = 4000
+
+let launching: Promise<void> | undefined
 
 export async function requestSignInCode(address: string, language: string) {
   await api.post('/auth/code', { address }, { anonymous: true, headers: { 'Accept-Language': language } })
 }
 
+/** A guest who signs in keeps their screens, and so also their cached replies. */
+async function loadAccountAfter(open: Account, userId: string) {
+  const next = await createAccount(userId, open.isGuest ? open.queryClient : undefined)
+  await next.load()
+  if (open.isGuest) await next.takeOver(open).catch(logFailure)
+  return next
+}
+
 export async function signInWithCode(address: string, code: string) {
+  await launching
   const former = getUser()
   // A server restored from an older backup uses this to give the account its old id, which the phone's records carry.
   const formerRefreshToken = former && (await readTokens(former.id).catch(logFailure))?.refreshToken
   const { data } = await api.post('/auth/verify', { address, code, formerRefreshToken }, { anonymous: true })
   const { user, ...tokens } = signInReplySchema.parse(data)
-  if (former?.authId === user.authId && former.id !== user.id)
-    await replaceAccount({ formerId: former.id, userId: user.id }, formerRefreshToken)
   await finishWipe().catch(logFailure)
+  const open = await currentAccount()
+
+  if (open.id === user.id) {
+    await storeTokens(user.id, tokens)
+    await useSession.save(({ unsentProfile }) => ({ user: { ...user, ...unsentProfile }, lapsed: undefined }))
+    loginRenewed.emit().catch(logFailure)
+    return
+  }
+  const next = await loadAccountAfter(open, user.id)
+  if (getUser()?.authId === user.authId) await replaceAccount(open, next, formerRefreshToken)
   await storeTokens(user.id, tokens)
-  await setStorageOwner(user.id)
-  await useSession.save(previous => {
-    const unsentProfile = previous.user?.id === user.id ? previous.unsentProfile : undefined
-    return { user: { ...user, ...unsentProfile }, unsentProfile, lapsed: undefined, wiping: undefined }
-  })
-  void syncProfile()
+  await switchAccount(next, { user, unsentProfile: undefined, lapsed: undefined, wiping: undefined })
 }
 
 /** Clears the phone even when the server cannot be told: the tokens are then gone from the one place that held them. */
@@ -53,22 +66,14 @@ export async function deleteAccount() {
   await wipeLocalData(user.id)
 }
 
-/** Reads who is signed in and opens their stores. It can be repeated after a failure. */
-export async function restoreSession() {
-  await sessionReady()
-  await setStorageOwner(getUser()?.id)
-}
-
-async function tidyAtLaunch() {
-  if (getUser()) return syncProfile()
+async function tidyAtLaunch({ isGuest }: Account) {
   // The iOS keychain outlives an uninstall.
-  await Promise.all([clearTokens(), finishWipe()])
+  if (isGuest) await Promise.all([clearTokens(), finishWipe()])
 }
 
-export function startSession() {
-  findStorageOwnerWith(restoreSession)
+/** Opens the account of whoever is signed in. It, each later one and their households run these services. */
+export function startSession(services: Partial<Services> = {}) {
+  setServices({ account: [], household: [], ...services })
   authorizeRequests()
-  onForeground(syncProfile)
-  onReconnect(syncProfile)
-  restoreSession().then(tidyAtLaunch).catch(logFailure)
+  launching = currentAccount().then(tidyAtLaunch).catch(logFailure)
 }

@@ -1,12 +1,13 @@
 import { type ProfileChange, userSchema } from '@sklyanka/core'
 import { isEqual, Mutex } from 'es-toolkit'
-import { api } from '../api'
-import { sessionReady, useSession } from './state'
+import { api, onReconnect } from '../api'
+import { onForeground } from '../clock'
+import type { AccountService } from './account'
+import { loginRenewed, useSession } from './state'
 
 const oneAtATime = new Mutex()
 
 async function exchangeProfile() {
-  await sessionReady()
   const { user, lapsed, unsentProfile: sent } = useSession.getState()
   if (!user || lapsed) return
   const stored = userSchema.parse((await (sent ? api.put('/me', sent) : api.get('/me'))).data)
@@ -36,4 +37,11 @@ export async function updateProfile(change: ProfileChange) {
     user ? { user: { ...user, ...change }, unsentProfile: { ...unsentProfile, ...change } } : {},
   )
   void syncProfile()
+}
+
+export const profileSync: AccountService = {
+  start() {
+    void syncProfile()
+    return [loginRenewed.listen, onForeground, onReconnect].map(on => on(syncProfile))
+  },
 }

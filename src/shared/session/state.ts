@@ -1,7 +1,8 @@
 import type { ProfileChange, User } from '@sklyanka/core'
+import { createSignal } from '../events'
 import { createPersistedStore } from '../storage'
 
-interface SessionState {
+export interface SessionState {
   user?: User
   /** The server refused the refresh token. The user's records and reminders stay until they sign in again. */
   lapsed?: boolean
@@ -12,7 +13,6 @@ interface SessionState {
 
 export const useSession = createPersistedStore<SessionState>('session', {})
 
-export const sessionReady = () => useSession.ready()
 export const getUser = () => useSession.getState().user
 export const useUser = () => useSession(state => state.user)
 export const isLoginLapsed = () => useSession.getState().lapsed === true
@@ -23,3 +23,6 @@ export const onUserChange = (listener: (user: User | undefined) => unknown) =>
   useSession.subscribe((state, previous) => {
     if (state.user !== previous.user) listener(state.user)
   })
+
+/** Fires when the signed-in person has signed in again, as after a lapse. */
+export const loginRenewed = createSignal()

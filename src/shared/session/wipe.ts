@@ -1,27 +1,30 @@
-import { queryClient } from '../api'
-import { createSignal } from '../events'
-import { setStorageOwner, wipePersistedStores } from '../storage'
+import { Mutex } from 'es-toolkit'
+import { runAll } from '../events'
+import { createAccount, currentAccount, switchAccount } from './current-account'
 import { clearTokens } from './keychain'
 import { useSession } from './state'
 
-const wipe = createSignal<string>()
+// Several requests at once may each learn that the account is deleted.
+const wiping = new Mutex()
 
-/** Whatever keeps a user's data on the phone clears it here. The user is already signed out by then. */
-export const onLocalWipe = wipe.listen
-
-onLocalWipe(clearTokens)
-onLocalWipe(wipePersistedStores)
-
-export async function wipeLocalData(userId: string) {
-  await useSession.save({ user: undefined, lapsed: undefined, unsentProfile: undefined, wiping: userId })
-  await setStorageOwner(undefined)
-  queryClient.clear()
-  await wipe.emit(userId)
+async function wipe(userId: string) {
+  const signedOut = { user: undefined, lapsed: undefined, unsentProfile: undefined, wiping: userId }
+  const open = await currentAccount()
+  const account = open.id === userId ? open : await createAccount(userId)
+  if (account === open) await switchAccount(await createAccount(undefined), signedOut)
+  else if (useSession.getState().wiping !== userId) return
+  await runAll([clearTokens, () => account.wipe()])
   await useSession.save({ wiping: undefined })
+}
+
+/** Signs the user out, and removes all that is theirs from the phone. */
+export async function wipeLocalData(userId: string) {
+  await wiping.acquire()
+  await wipe(userId).finally(() => wiping.release())
 }
 
 /** Carries on with a wipe that a kill or a failure cut short. */
 export async function finishWipe() {
-  const { wiping } = useSession.getState()
-  if (wiping) await wipeLocalData(wiping)
+  const userId = useSession.getState().wiping
+  if (userId) await wipeLocalData(userId)
 }

@@ -1,3 +1,3 @@
 export { type KeyValueStorage, openStorage } from './open-storage'
-export { findStorageOwnerWith, setStorageOwner } from './owner'
-export { createPersistedStore, type PersistedStore, persistedStoresReady, wipePersistedStores } from './persisted-store'
+export { createPersistedStore, openPhoneState, type PersistedStore } from './persisted-store'
+export { StateFolder, type StateStore } from './state-folder'

@@ -6,8 +6,7 @@ import type { ComponentType } from 'react'
 import { useForm } from 'react-hook-form'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated'
-import { languageReady } from '@/shared/i18n'
-import { persistedStoresReady } from '@/shared/storage'
+import { openPhoneState } from '@/shared/storage'
 import {
   Button,
   choose,
@@ -51,7 +50,7 @@ const turnWheelsTo = (instant: string) =>
   fireEvent(screen.UNSAFE_getByProps({ timeZoneOffsetInMinutes: 0 }), 'dateChange', new Date(instant))
 
 beforeAll(async () => {
-  await Promise.all([languageReady(), persistedStoresReady()])
+  await openPhoneState()
   jest.useFakeTimers()
   // The sheet library passes dependency lists that only the web needs, and Reanimated warns of each.
   configureReanimatedLogger({ level: ReanimatedLogLevel.error })

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events'
 import type { Event } from '@notifee/react-native'
 import { mapValues } from 'es-toolkit'
+import type { Household } from '@/shared/records'
 import type { FakePhone } from '../../fakes/notifee'
 
 const NOTIFEE_EVENT = 'app.notifee.notification-event'
@@ -85,11 +86,21 @@ export function startAppProcess(phone: FakePhone, screens: Screens) {
     ...(require('@/features/manage-schedule/model/changes') as typeof import('@/features/manage-schedule/model/changes')),
   }
   modules.api.defaults.adapter = () => Promise.reject(new (require('axios').AxiosError)('Network Error'))
-  modules.startSession()
-  require('@/app/services/reminders').startReminderServices()
+  let ownHousehold: Household | undefined
+  const reminders = modules.startReminders()
+  modules.startSession({
+    account: [reminders.account, { start: account => void (ownHousehold = account.ownHousehold) }],
+    household: [reminders.household],
+  })
+  modules.startNotifications()
+  modules.startBackgroundTurns(modules.currentAccount)
 
   return {
     ...modules,
+    /** In a process that has only just started, wait for `currentAccount` first. */
+    get household() {
+      return ownHousehold!
+    },
     turnsFinished,
     /** No call to Notifee after this many reaches the phone, or returns. */
     diesAfter: (calls: number) => void (callsLeft = calls),

@@ -45,7 +45,7 @@ describe.each(PHONES)('on %s', (os, Model) => {
       await owner.opensApp()
       await owner.waitsUntil('2027-01-08 23:00')
       expect(owner.reminderTimes.slice(1)).toEqual(['2027-01-08 08:00'])
-      expect(owner.app.getRecentDoses()).toMatchObject([{ status: 'taken' }])
+      expect(owner.app.household.getRecentDoses()).toMatchObject([{ status: 'taken' }])
     })
 
     it('waits for the start date', async () => {
@@ -84,7 +84,7 @@ describe.each(PHONES)('on %s', (os, Model) => {
       await owner.waitsUntil('15:00')
       await owner.opensApp()
       expect(owner.phone.onShow).toEqual(owner.reminders)
-      await owner.does(app => app.takeDoses([TODAYS_DOSE]))
+      await owner.does(app => app.takeDoses(app.household, [TODAYS_DOSE]))
       expect(owner.phone.onShow).toEqual([])
     })
 
@@ -127,20 +127,20 @@ describe.each(PHONES)('on %s', (os, Model) => {
       await owner.waitsUntil('09:30')
       await owner.presses('Taken')
       expect(owner.reminderTimes.at(-1)).toBe('2027-01-07 09:21')
-      expect(owner.app.getStock().get('pack')).toBe(19)
+      expect(owner.app.household.getStock().get('pack')).toBe(19)
     })
 
     it('goes with every other trigger on a pause', async () => {
       const owner = await remindedAtNine({ followUpMinutes: 30 })
       await owner.presses('Snooze 10 min')
-      await owner.does(app => app.setPaused(app.getRecord('schedules', 'plan')!, true))
+      await owner.does(app => app.setPaused(app.household, app.household.getRecord('schedules', 'plan')!, true))
       expect(owner.phone.pending.size).toBe(0)
     })
 
     it('is called off when the dose is marked in the app', async () => {
       const owner = await remindedAtNine()
       await owner.presses('Snooze 10 min')
-      await owner.does(app => app.skipDoses([TODAYS_DOSE]))
+      await owner.does(app => app.skipDoses(app.household, [TODAYS_DOSE]))
       await owner.waitsUntil('12:00')
       expect(owner.reminders).toHaveLength(1)
     })
@@ -155,7 +155,7 @@ describe.each(PHONES)('on %s', (os, Model) => {
       await owner.closesApp()
       await owner.waitsUntil('2027-01-08 09:00')
       await owner.opensApp()
-      expect(owner.app.getStock().get('pack')).toBe(18)
+      expect(owner.app.household.getStock().get('pack')).toBe(18)
       expect(owner.reminders).toHaveLength(2)
     })
 
@@ -163,8 +163,8 @@ describe.each(PHONES)('on %s', (os, Model) => {
       const owner = await remindedAtNine({}, { counted: 0 })
       await owner.presses('Taken')
       await owner.waitsUntil('2027-01-08 09:00')
-      expect(owner.app.getRecentDoses()).toMatchObject([{ id: TODAYS_DOSE, status: 'taken' }])
-      expect(owner.app.getStock().get('pack')).toBe(0)
+      expect(owner.app.household.getRecentDoses()).toMatchObject([{ id: TODAYS_DOSE, status: 'taken' }])
+      expect(owner.app.household.getStock().get('pack')).toBe(0)
       expect(owner.reminders[1]?.body).toContain('Out of stock')
     })
 
@@ -173,7 +173,7 @@ describe.each(PHONES)('on %s', (os, Model) => {
       await owner.waitsUntil('2027-01-08 00:20')
       await owner.presses('Taken')
       await owner.waitsUntil('23:00')
-      expect(owner.app.getRecentDoses()).toMatchObject([{ id: 'plan_2027-01-07T23:00', status: 'taken' }])
+      expect(owner.app.household.getRecentDoses()).toMatchObject([{ id: 'plan_2027-01-07T23:00', status: 'taken' }])
       expect(owner.reminderTimes.at(-1)).toBe('2027-01-08 23:00')
     })
 
@@ -185,14 +185,14 @@ describe.each(PHONES)('on %s', (os, Model) => {
       await owner.closesApp()
       await owner.presses('Taken')
       expect(owner.visits.at(-1)).toEqual(['Today', { confirmDoseIds: [TODAYS_DOSE, 'second_2027-01-07T09:00'] }])
-      expect(owner.app.getRecentDoses()).toEqual([])
+      expect(owner.app.household.getRecentDoses()).toEqual([])
     })
 
     it('on a reminder left for days records nothing, and says so', async () => {
       const owner = await remindedAtNine({ pattern: 'every_n', everyN: 5 })
       await owner.waitsUntil('2027-01-10 09:00')
       await owner.presses('Taken')
-      expect(owner.app.getRecentDoses()).toEqual([])
+      expect(owner.app.household.getRecentDoses()).toEqual([])
       expect(owner.toasts).toEqual(['That dose is already marked, or can no longer be changed'])
     })
   })
@@ -201,6 +201,6 @@ describe.each(PHONES)('on %s', (os, Model) => {
     const owner = await remindedAtNine()
     await owner.presses()
     expect(owner.visits).toEqual([['Today']])
-    expect(owner.app.getRecentDoses()).toEqual([])
+    expect(owner.app.household.getRecentDoses()).toEqual([])
   })
 })

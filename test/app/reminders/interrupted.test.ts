@@ -7,7 +7,10 @@ import { Owner, PHONES } from './owner'
 const TODAYS_DOSE = 'plan_2027-01-07T08:00'
 
 const savesInEditor = async (app: AppProcess, change: Partial<Schedule>) =>
-  app.commitSchedule(await app.scheduleEditChanges({ ...app.getRecord('schedules', 'plan')!, ...change }))
+  app.commitSchedule(
+    app.household,
+    await app.scheduleEditChanges(app.household, { ...app.household.getRecord('schedules', 'plan')!, ...change }),
+  )
 
 describe.each(PHONES)('on %s', (_, Model) => {
   let owner: Owner<FakePhone>
@@ -25,8 +28,8 @@ describe.each(PHONES)('on %s', (_, Model) => {
   })
 
   it('an undo that reaches the disk after the app has left the screen arms its reminder again', async () => {
-    await owner.does(app => app.takeDoses([TODAYS_DOSE]))
-    const undoing = owner.app.undoDoses([TODAYS_DOSE])
+    await owner.does(app => app.takeDoses(app.household, [TODAYS_DOSE]))
+    const undoing = owner.app.undoDoses(owner.app.household, [TODAYS_DOSE])
     owner.app.setState('background')
     await undoing
     await owner.waitsUntil('12:00')
@@ -35,7 +38,8 @@ describe.each(PHONES)('on %s', (_, Model) => {
 
   it('a schedule that reaches a process with no screen is armed, though no timer runs there', async () => {
     await owner.closesApp()
-    await owner.app.mergeRecords({ schedules: [sampleSchedule({ id: 'synced', times: ['07:30'] })] })
+    await owner.app.currentAccount()
+    await owner.app.household.mergeRecords({ schedules: [sampleSchedule({ id: 'synced', times: ['07:30'] })] })
     await owner.waitsUntil('07:45')
     expect(owner.reminderTimes).toEqual(['2027-01-07 07:30'])
   })
@@ -48,15 +52,15 @@ describe.each(PHONES)('on %s', (_, Model) => {
   })
 
   it('Taken counts when a sync that moves the time gets in before the press', async () => {
-    const schedule = owner.app.getRecord('schedules', 'plan')!
+    const schedule = owner.app.household.getRecord('schedules', 'plan')!
     const moment = { now: Date.now(), zone: owner.phone.zone }
     const theirs = editSchedule({ schedule, doses: [] }, { ...schedule, times: ['09:00'] }, undefined, moment)
     await owner.waitsUntil('08:00')
     const { event } = owner.phone.press(owner.phone.onShow[0]!.id, 'Taken')
-    await owner.does(app => app.saveRecord('schedules', theirs.schedule))
+    await owner.does(app => app.household.saveRecord('schedules', theirs.schedule))
     owner.phone.events.push(event!)
     await owner.waitsUntil('12:00')
-    expect(owner.app.getStock().get('pack')).toBe(19)
+    expect(owner.app.household.getStock().get('pack')).toBe(19)
     expect(owner.reminders).toHaveLength(1)
   })
 
@@ -64,7 +68,7 @@ describe.each(PHONES)('on %s', (_, Model) => {
     await owner.waitsUntil('08:00')
     await owner.presses('Snooze 10 min')
     await owner.does(app =>
-      app.saveRecord('cabinet', sampleItem({ id: 'drops', customName: 'Probazol', unit: 'drop' })),
+      app.household.saveRecord('cabinet', sampleItem({ id: 'drops', customName: 'Probazol', unit: 'drop' })),
     )
     await owner.edits({ itemId: 'drops', dose: 20 })
     await owner.waitsUntil('08:15')

@@ -158,7 +158,7 @@ describe('Android', () => {
     const owner = await Owner.of(FakeAndroid)
     await owner.schedules()
     const before = owner.phone.triggersCreated
-    await owner.app.takeDoses(['plan_2027-01-07T08:00'])
+    await owner.app.takeDoses(owner.app.household, ['plan_2027-01-07T08:00'])
     expect(owner.phone.triggersCreated).toBe(before)
     await owner.closesApp()
     expect(owner.phone.triggersCreated - before).toBe(3)

@@ -23,10 +23,10 @@ describe.each(PHONES)('on %s', (_, Model) => {
     })
 
     it('says whose dose it is in a household, and follows a new name', async () => {
-      await owner.does(app => app.saveRecord('people', { id: 'child', name: 'Child', tint: 'blue' }))
+      await owner.does(app => app.household.saveRecord('people', { id: 'child', name: 'Child', tint: 'blue' }))
       await owner.schedules({ personId: 'child', note: 'after food' }, { strength: '200 mg' })
       await owner.schedules({ id: 'mine', times: ['09:00'] }, { id: 'other', customName: 'Zetalin' })
-      await owner.does(app => app.saveRecord('people', { id: 'child', name: 'Daughter', tint: 'blue' }))
+      await owner.does(app => app.household.saveRecord('people', { id: 'child', name: 'Daughter', tint: 'blue' }))
       await owner.waitsUntil('09:00')
       expect(firstLines()).toEqual(['Daughter: Testolin 200 mg — 1 tablet, after food', 'Me: Zetalin — 1 tablet'])
     })
@@ -46,7 +46,9 @@ describe.each(PHONES)('on %s', (_, Model) => {
     it('opens with a recall that a background turn has found', async () => {
       await owner.schedules({}, PACK)
       await owner.closesApp()
-      owner.app.onBackgroundTurn(() => owner.app.rememberVerdicts([RECALL], toInstant(Date.now())))
+      owner.app.onBackgroundTurn(() =>
+        owner.app.rememberVerdicts(owner.app.household.account, [RECALL], toInstant(Date.now())),
+      )
       await owner.getsBackgroundTurn()
       expect(owner.app.turnsFinished).toEqual(['turn'])
       await owner.waitsUntil('08:00')
@@ -72,7 +74,11 @@ describe.each(PHONES)('on %s', (_, Model) => {
     }
     for (const day of [10, 11, 12]) await takesOn(day)
     await owner.does(app =>
-      app.saveRecord('cabinet', { ...app.getRecord('cabinet', 'pack')!, counted: 4, countedAt: undefined }),
+      app.household.saveRecord('cabinet', {
+        ...app.household.getRecord('cabinet', 'pack')!,
+        counted: 4,
+        countedAt: undefined,
+      }),
     )
     expect(owner.phone.onShow).toEqual([])
     await takesOn(13)
@@ -142,7 +148,7 @@ describe.each(PHONES)('on %s', (_, Model) => {
     await owner.waitsUntil('2027-01-08 08:00')
     await owner.presses('Taken')
     expect(owner.app.isLoginLapsed()).toBe(true)
-    expect(owner.app.getStock().get('pack')).toBe(19)
+    expect(owner.app.household.getStock().get('pack')).toBe(19)
   })
 
   it('a background turn that runs out of time is finished at once', async () => {

@@ -63,13 +63,14 @@ export class Owner<Phone extends FakePhone> implements Screens {
   timeOf = ({ at }: Pick<Ring, 'at'>) => `${dayAt(at, this.phone.zone)} ${clockTimeAt(at, this.phone.zone)}`
 
   /** Acts in the app, and looks at the screen for a second. */
-  async does(action: (app: AppProcess) => unknown) {
+  async does(action: (app: AppProcess) => unknown, { isLoaded = true } = {}) {
     if (this.phone instanceof FakeAndroid) this.phone.lastUsedAt = Date.now()
+    if (isLoaded) await this.app.currentAccount()
     await action(this.app)
     await this.waitsUntil(Date.now() + 1000)
   }
 
-  opensApp = () => this.does(app => app.setState('active'))
+  opensApp = () => this.does(app => app.setState('active'), { isLoaded: false })
 
   /** The system then ends its process. */
   async closesApp() {
@@ -86,7 +87,7 @@ export class Owner<Phone extends FakePhone> implements Screens {
     const pack = sampleItem(item)
     const plan = sampleSchedule({ itemId: pack.id, effectiveFrom: toInstant(Date.now()), ...schedule })
     return this.does(app =>
-      app.commitChanges([
+      app.household.commitChanges([
         { kind: 'cabinet', save: pack },
         { kind: 'schedules', save: plan },
       ]),
@@ -95,7 +96,9 @@ export class Owner<Phone extends FakePhone> implements Screens {
 
   edits = (change: Partial<Schedule>, id = 'plan') =>
     this.does(async app =>
-      app.commitChanges(await app.scheduleEditChanges({ ...app.getRecord('schedules', id)!, ...change })),
+      app.household.commitChanges(
+        await app.scheduleEditChanges(app.household, { ...app.household.getRecord('schedules', id)!, ...change }),
+      ),
     )
 
   /** The newest notification's body, or its button. `arrivals` is how many times the app hears of it. */

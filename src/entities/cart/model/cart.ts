@@ -1,6 +1,7 @@
 import { type BasketPreference, type CartLine, cartWith, type Product } from '@sklyanka/core'
 import { omit, pick } from 'es-toolkit'
-import { createPersistedStore } from '@/shared/storage'
+import { useStore } from 'zustand'
+import { type Account, accountState, useAccount } from '@/shared/session'
 
 /** `picked` keeps to the pharmacies that the person chose among the offers. */
 export type CartPreference = BasketPreference | 'picked'
@@ -20,11 +21,15 @@ interface Cart {
   isInDoubt?: boolean
 }
 
-export const useCart = createPersistedStore<Cart>(
-  'cart',
-  { lines: [], products: {}, picks: {}, preference: 'cheapest', usesPicks: false, only24h: false },
-  { perUser: true },
-)
+export const cartOf = accountState<Cart>('cart', {
+  lines: [],
+  products: {},
+  picks: {},
+  preference: 'cheapest',
+  usesPicks: false,
+  only24h: false,
+})
+export const useCart = () => useStore(cartOf(useAccount()))
 
 /** The change that gives the cart these lines, and forgets what it knew of any other. */
 export function withLines(cart: Cart, lines: CartLine[]) {
@@ -37,12 +42,12 @@ export interface Addition extends CartLine {
 }
 
 /** Resolves to false if the cart had no room for some of them. */
-export async function addToCart(additions: readonly Addition[]) {
+export async function addToCart(account: Account, additions: readonly Addition[]) {
   const ids = additions.map(line => line.productId)
   const picked = additions.flatMap(({ productId, pharmacyId }) =>
     pharmacyId ? [[productId, pharmacyId] as const] : [],
   )
-  await useCart.save(cart => ({
+  await cartOf(account).save(cart => ({
     ...withLines(
       { ...cart, picks: { ...omit(cart.picks, ids), ...Object.fromEntries(picked) } },
       cartWith(cart.lines, additions),
@@ -50,19 +55,23 @@ export async function addToCart(additions: readonly Addition[]) {
     // A filter left on from last time must not hide the pharmacy that was just chosen.
     ...(picked.length > 0 && { usesPicks: true, only24h: false }),
   }))
-  return ids.every(id => useCart.getState().lines.some(line => line.productId === id))
+  return ids.every(id =>
+    cartOf(account)
+      .getState()
+      .lines.some(line => line.productId === id),
+  )
 }
 
 /** Puts another quantity or product in a line's place, or with no `next` removes it. Resolves to its undoing. */
-export async function replaceLine(productId: string, next?: CartLine) {
-  const before = useCart.getState()
+export async function replaceLine(account: Account, productId: string, next?: CartLine) {
+  const before = cartOf(account).getState()
   const lines = before.lines.flatMap(line => (line.productId === productId ? (next ?? []) : line))
-  await useCart.save(withLines(before, cartWith([], lines)))
+  await cartOf(account).save(withLines(before, cartWith([], lines)))
 
   const touched = [productId, next?.productId ?? productId]
   const isTouched = (line: CartLine) => touched.includes(line.productId)
   return () =>
-    useCart.save(cart =>
+    cartOf(account).save(cart =>
       withLines(
         {
           ...cart,
@@ -77,8 +86,10 @@ export async function replaceLine(productId: string, next?: CartLine) {
     )
 }
 
-export const rememberCartProduct = (product: Product) =>
-  useCart.setState(cart => withLines({ ...cart, products: { ...cart.products, [product.id]: product } }, cart.lines))
+export const rememberCartProduct = (account: Account, product: Product) =>
+  cartOf(account).setState(cart =>
+    withLines({ ...cart, products: { ...cart.products, [product.id]: product } }, cart.lines),
+  )
 
-export const setCartPreference = (preference: CartPreference) =>
-  useCart.setState(preference === 'picked' ? { usesPicks: true } : { preference, usesPicks: false })
+export const setCartPreference = (account: Account, preference: CartPreference) =>
+  cartOf(account).setState(preference === 'picked' ? { usesPicks: true } : { preference, usesPicks: false })

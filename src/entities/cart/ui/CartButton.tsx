@@ -12,7 +12,7 @@ export function CartButton() {
   const t = useT()
   const styles = useStyles()
   const navigation = useAppNavigation()
-  const count = useCart(cart => cart.lines.length)
+  const count = useCart().lines.length
   const { city } = useCity()
   if (city && !canReserveIn(city)) return null
   return (

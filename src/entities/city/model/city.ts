@@ -1,7 +1,7 @@
 import { CITIES } from '@sklyanka/core'
 import { logFailure } from '@/shared/events'
 import { currentLanguage, t } from '@/shared/i18n'
-import { getUser, onLocalWipe, onUserChange, updateProfile, useUser } from '@/shared/session'
+import { type AccountService, getUser, onUserChange, updateProfile, useUser } from '@/shared/session'
 import { createPersistedStore } from '@/shared/storage'
 
 /** The city last set on this phone. A guest has only this one. */
@@ -33,13 +33,15 @@ export function cityName(code: string): string {
   return city?.[currentLanguage() === 'ru' ? 'name' : 'nameEn'] ?? t('pharmacy.city.other')
 }
 
-async function giveAccountThePhonesCity() {
-  await usePhoneCity.ready()
+function giveAccountThePhonesCity() {
   const [user, { city }] = [getUser(), usePhoneCity.getState()]
-  if (user && !user.city && city) await updateProfile({ city })
+  if (user && !user.city && city) updateProfile({ city }).catch(logFailure)
 }
 
-export function startCityKeeping() {
-  onUserChange(() => giveAccountThePhonesCity().catch(logFailure))
-  onLocalWipe(() => usePhoneCity.save({ city: undefined, isLocated: undefined }))
+export const cityKeeping: AccountService = {
+  start() {
+    giveAccountThePhonesCity()
+    return [onUserChange(giveAccountThePhonesCity)]
+  },
+  leave: () => usePhoneCity.save({ city: undefined, isLocated: undefined }),
 }

@@ -2,13 +2,13 @@ import { CITIES, cityCodeAt, citySchema, DAY_MS, type GeoPoint, type Landmark, m
 import { queryOptions } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { create } from 'zustand'
-import { api, queryClient } from '@/shared/api'
+import { api } from '@/shared/api'
 import { onForeground } from '@/shared/clock'
 import { logFailure } from '@/shared/events'
 import { t } from '@/shared/i18n'
 import { readPosition } from '@/shared/location'
 import { checkPermission, openAppSettings, requestPermission } from '@/shared/permissions'
-import { onLocalWipe } from '@/shared/session'
+import { type Account, type AccountService, useAccount } from '@/shared/session'
 import { createPersistedStore } from '@/shared/storage'
 import { showToast } from '@/shared/ui'
 import { isCityChosenByHand, setCity } from './city'
@@ -29,7 +29,7 @@ const citiesQuery = queryOptions({
 })
 
 export const chooseLandmark = (landmark: Landmark | undefined) => useChoices.save({ landmark })
-onLocalWipe(() => chooseLandmark(undefined))
+export const landmarkKeeping: AccountService = { leave: () => chooseLandmark(undefined) }
 
 /** Where distances are measured from: the place chosen by hand, or else the phone's position. */
 export function useWhereabouts() {
@@ -56,12 +56,12 @@ async function findPosition(mayAsk: boolean) {
   }
 }
 
-async function locate({ mayAsk = false, replacesChosenCity = false }) {
+async function locate(account: Account, { mayAsk = false, replacesChosenCity = false }) {
   const position = await findPosition(mayAsk)
   if (!position) return false
 
   const maySetCity = () => replacesChosenCity || !isCityChosenByHand()
-  const cities = maySetCity() ? await queryClient.fetchQuery(citiesQuery).catch(() => CITIES) : CITIES
+  const cities = maySetCity() ? await account.queryClient.fetchQuery(citiesQuery).catch(() => CITIES) : CITIES
   // Asked twice, since the person may choose a city while its outline loads.
   if (maySetCity()) await setCity(cityCodeAt(position, cities), { isLocated: true }).catch(logFailure)
   usePosition.setState({ status: 'found' })
@@ -69,8 +69,8 @@ async function locate({ mayAsk = false, replacesChosenCity = false }) {
 }
 
 /** For a button: it may ask for the permission, and says why if no position is found. */
-export async function locateOnRequest(options: { replacesChosenCity?: boolean } = {}) {
-  if (await locate({ ...options, mayAsk: true })) return true
+export async function locateOnRequest(account: Account, options: { replacesChosenCity?: boolean } = {}) {
+  if (await locate(account, { ...options, mayAsk: true })) return true
   if (usePosition.getState().status === 'failed') showToast(t('pharmacy.location.failed'), { kind: 'error' })
   else {
     const action = { label: t('common.openSettings'), onPress: () => void openAppSettings().catch(logFailure) }
@@ -81,8 +81,9 @@ export async function locateOnRequest(options: { replacesChosenCity?: boolean } 
 
 /** Keeps the position fresh while a screen is open. With `asksOnce` it shows the phone's question, the first time ever. */
 export function useLocating({ asksOnce = false } = {}) {
+  const account = useAccount()
   useEffect(() => {
-    void locate({ mayAsk: asksOnce && !useChoices.getState().wasAsked })
-    return onForeground(() => locate({}))
-  }, [asksOnce])
+    void locate(account, { mayAsk: asksOnce && !useChoices.getState().wasAsked })
+    return onForeground(() => locate(account, {}))
+  }, [account, asksOnce])
 }

@@ -2,6 +2,7 @@ import { canReserveIn, MOSCOW, OTHER_CITY } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
 import type { ReactNode } from 'react'
 import { useT } from '@/shared/i18n'
+import { useAccount } from '@/shared/session'
 import { Button, EmptyState, Screen, trySaving, useSheet } from '@/shared/ui'
 import { chooseCity, cityName, useCity } from '../model/city'
 import { locateOnRequest, useLocating, useWhereabouts } from '../model/whereabouts'
@@ -14,6 +15,7 @@ interface CityGateProps {
 /** Shows a screen to someone in Moscow. Anyone else is told why not, or asked for their city. */
 export function CityGate({ children }: CityGateProps) {
   const t = useT()
+  const account = useAccount()
   const sheet = useSheet()
   const { city } = useCity()
   const { status } = useWhereabouts()
@@ -30,7 +32,7 @@ export function CityGate({ children }: CityGateProps) {
         icon='crosshairs-gps'
         label={t('pharmacy.location.use')}
         loading={status === 'locating'}
-        onPress={locateOnRequest}
+        onPress={() => locateOnRequest(account)}
       />
     </>
   )

@@ -1,5 +1,6 @@
 import { canReserveIn, CITIES, OTHER_CITY } from '@sklyanka/core'
 import { useT } from '@/shared/i18n'
+import { useAccount } from '@/shared/session'
 import { type Option, OptionSheet, trySaving } from '@/shared/ui'
 import { chooseCity, cityName, useCity } from '../model/city'
 import { locateOnRequest } from '../model/whereabouts'
@@ -14,6 +15,7 @@ interface CitySheetProps {
 
 export function CitySheet(sheet: CitySheetProps) {
   const t = useT()
+  const account = useAccount()
   const { city, isLocated } = useCity()
   const options: Option[] = [
     { value: BY_LOCATION, label: t('pharmacy.location.use'), hint: t('pharmacy.location.private') },
@@ -24,7 +26,7 @@ export function CitySheet(sheet: CitySheetProps) {
     })),
   ]
   const handleChange = (value: string) =>
-    value === BY_LOCATION ? locateOnRequest({ replacesChosenCity: true }) : trySaving(() => chooseCity(value))
+    value === BY_LOCATION ? locateOnRequest(account, { replacesChosenCity: true }) : trySaving(() => chooseCity(value))
 
   return (
     <OptionSheet

@@ -1,12 +1,6 @@
 import type { DoseSources } from '@sklyanka/core'
 import { useMemo } from 'react'
-import { getRecentDoses, getRecords, useRecentDoses, useRecords } from '@/shared/records'
-
-export const getDoseSources = (): DoseSources => ({
-  schedules: getRecords('schedules'),
-  doses: getRecentDoses(),
-  items: getRecords('cabinet'),
-})
+import { useRecentDoses, useRecords } from '@/shared/records'
 
 export function useDoseSources(): DoseSources {
   const schedules = useRecords('schedules')

@@ -7,15 +7,15 @@ import {
   type TimelineEntry,
 } from '@sklyanka/core'
 import { useEffect, useReducer, useState } from 'react'
-import { getDoseSources, useDoseSources } from '@/entities/dose'
+import { useDoseSources } from '@/entities/dose'
 import { currentMoment, useMoment } from '@/shared/clock'
 import { logFailure } from '@/shared/events'
-import { loadDoses } from '@/shared/records'
+import { type Household, useHousehold } from '@/shared/records'
 
 /** Reads only the period's days from disk, so the length of the whole history costs nothing. */
-export async function loadHistorySources(period: DayPeriod): Promise<DoseSources> {
-  const doses = await loadDoses(...dueTimesAround(period))
-  return { ...getDoseSources(), doses }
+export async function loadHistorySources(household: Household, period: DayPeriod): Promise<DoseSources> {
+  const doses = await household.loadDoses(...dueTimesAround(period))
+  return { ...household.getDoseSources(), doses }
 }
 
 interface Reading extends DayPeriod {
@@ -25,6 +25,7 @@ interface Reading extends DayPeriod {
 
 /** The whole household's doses in a period, kept up to date. `entries` is undefined until they are read. */
 export function useHistory({ first, last }: DayPeriod) {
+  const household = useHousehold()
   const records = useDoseSources()
   const { now, zone } = useMoment()
   const [attempt, reload] = useReducer((count: number) => count + 1, 0)
@@ -33,14 +34,14 @@ export function useHistory({ first, last }: DayPeriod) {
 
   useEffect(() => {
     let isWanted = true
-    void loadHistorySources({ first, last })
+    void loadHistorySources(household, { first, last })
       .then(sources => (isWanted ? timelineBetween(sources, first, last, currentMoment()) : undefined))
       .catch(logFailure)
       .then(entries => isWanted && setLatest({ first, last, entries }))
     return () => {
       isWanted = false
     }
-  }, [first, last, records, zone, attempt])
+  }, [household, first, last, records, zone, attempt])
 
   // A year of doses is too much to compute every minute, so the clock matters only when it changes a status.
   const isOvertaken = reading?.entries?.some(

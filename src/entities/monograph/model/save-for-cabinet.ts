@@ -1,42 +1,48 @@
 import { DAY_MS, MONOGRAPH_LIMITS } from '@sklyanka/core'
+import { pick } from 'es-toolkit'
 import { apiErrorOf, isOnline, onReconnect } from '@/shared/api'
 import { onForeground } from '@/shared/clock'
 import { oneAtATime } from '@/shared/events'
-import { onRecordsChange, recordsReady } from '@/shared/records'
-import { onLocalWipe, onUserChange } from '@/shared/session'
+import type { HouseholdService } from '@/shared/records'
+import { type Account, accountState, perAccount } from '@/shared/session'
 import { fetchMonograph } from '../api/fetch-monograph'
-import { currentReader, listSavedMonographs, productIdsAtHome, saveMonograph, wipeSavedMonographs } from './saved'
+import { dropUnusedMonographs, getSavedMonographs, productIdsAtHome, saveMonograph } from './saved'
 
 const REFRESH_AFTER_MS = 7 * DAY_MS
 
 /** Answers that left no saved copy: a product that the server lacks, or a text with no room left for it. */
-const answeredAt = new Map<string, number>()
+const unsavedOf = accountState('monographs-unsaved', { answeredAt: {} as Record<string, number> })
 
-const saveMissing = oneAtATime(async () => {
-  await recordsReady()
-  const reader = currentReader()
-  const savedAt = new Map((await listSavedMonographs()).map(entry => [entry.product.id, entry.savedAt]))
-  for (const id of [...productIdsAtHome()].slice(0, MONOGRAPH_LIMITS.atHome)) {
-    if (!isOnline() || reader !== currentReader()) return
-    if (Date.now() - Math.max(savedAt.get(id) ?? 0, answeredAt.get(id) ?? 0) < REFRESH_AFTER_MS) continue
+async function saveMissing(account: Account) {
+  const unsaved = unsavedOf(account)
+  const savedAtOf = (id: string) => getSavedMonographs(account).find(entry => entry.product.id === id)?.savedAt ?? 0
+  const ids = [...productIdsAtHome(account)].slice(0, MONOGRAPH_LIMITS.atHome)
+  for (const id of ids) {
+    if (!isOnline() || !account.isOpen) return
+    const savedAt = savedAtOf(id)
+    if (Date.now() - Math.max(savedAt, unsaved.getState().answeredAt[id] ?? 0) < REFRESH_AFTER_MS) continue
     try {
-      await saveMonograph(reader, await fetchMonograph(id))
+      await saveMonograph(account, await fetchMonograph(id))
     } catch (error) {
       if (apiErrorOf(error)?.status !== 404) return
     }
-    const isSaved = (await listSavedMonographs()).some(
-      entry => entry.product.id === id && entry.savedAt !== savedAt.get(id),
-    )
-    if (!isSaved) answeredAt.set(id, Date.now())
+    if (savedAtOf(id) === savedAt)
+      await unsaved.save(({ answeredAt }) => ({ answeredAt: { ...pick(answeredAt, ids), [id]: Date.now() } }))
   }
-})
+}
+
+const saverOf = perAccount(account => oneAtATime(() => saveMissing(account)))
 
 /** Keeps the texts of the cabinet's medicines on the phone, for when they are needed with no connection. */
-export function startSavingMonographs() {
-  onLocalWipe(wipeSavedMonographs)
-  onUserChange(() => answeredAt.clear())
-  onRecordsChange(kinds => void (kinds.includes('cabinet') && saveMissing()))
-  onReconnect(saveMissing)
-  onForeground(saveMissing)
-  void saveMissing()
+export const cabinetMonographs: HouseholdService = {
+  start(household) {
+    const save = saverOf(household.account)
+    void save()
+    return [
+      household.onRecordsChange(kinds => void (kinds.includes('cabinet') && save())),
+      onReconnect(save),
+      onForeground(save),
+    ]
+  },
+  erase: ({ account }) => dropUnusedMonographs(account),
 }

@@ -1,31 +1,31 @@
 import { useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { logFailure } from '@/shared/events'
-import { useUser } from '@/shared/session'
+import { useAccount } from '@/shared/session'
 import { fetchMonograph } from '../api/fetch-monograph'
-import { readerOf, readSavedMonograph, saveMonograph, setViewedAt } from './saved'
+import { readSavedMonograph, saveMonograph, setViewedAt } from './saved'
 
 /** The saved copy at once, and then the server's. `savedAt` is set while the server's cannot be had. */
 export function useMonograph(productId: string) {
-  const reader = readerOf(useUser())
+  const account = useAccount()
   const saved = useQuery({
-    queryKey: ['saved-monograph', reader, productId],
-    queryFn: () => readSavedMonograph(reader, productId),
+    queryKey: ['saved-monograph', account.id, productId],
+    queryFn: () => readSavedMonograph(account, productId),
     gcTime: 0,
     retry: false,
   })
   const latest = useQuery({
-    queryKey: ['monograph', reader, productId],
+    queryKey: ['monograph', account.id, productId],
     async queryFn() {
       const monograph = await fetchMonograph(productId)
       // A full disk must not keep the text from being read now.
-      await saveMonograph(reader, monograph, Date.now()).catch(logFailure)
+      await saveMonograph(account, monograph, Date.now()).catch(logFailure)
       return monograph
     },
     gcTime: 0,
   })
 
-  useEffect(() => void setViewedAt([productId], Date.now(), reader).catch(logFailure), [productId, reader])
+  useEffect(() => void setViewedAt(account, [productId], Date.now()).catch(logFailure), [account, productId])
 
   return {
     monograph: latest.data ?? saved.data?.monograph,

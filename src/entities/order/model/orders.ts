@@ -1,55 +1,58 @@
 import { type Order, type OrderRequest, orderSchema, toInstant } from '@sklyanka/core'
 import { orderBy, uniqBy } from 'es-toolkit'
-import { create } from 'zustand'
+import { createStore, useStore } from 'zustand'
 import { api } from '@/shared/api'
 import { createSignal, logFailure, oneAtATime } from '@/shared/events'
-import { getUser, isLoginLapsed } from '@/shared/session'
-import { createPersistedStore } from '@/shared/storage'
+import { type Account, accountState, isLoginLapsed, perAccount, useAccount } from '@/shared/session'
 
 /** On disk, because a pickup code is needed at a counter, where there may be no signal. */
-export const useOrders = createPersistedStore<{ orders: Order[]; listedAt?: string }>(
-  'orders',
-  { orders: [] },
-  { perUser: true },
-)
-export const useOrdersRefresh = create(() => ({ isFetching: false, isError: false }))
+export const ordersOf = accountState<{ orders: Order[]; listedAt?: string }>('orders', { orders: [] })
+export const useOrders = () => useStore(ordersOf(useAccount()))
 
-const received = createSignal<Order[]>()
+const trackingOf = perAccount(() => ({
+  refresh: createStore(() => ({ isFetching: false, isError: false })),
+  received: createSignal<Order[]>(),
+  ownChanges: 0,
+}))
+export const useOrdersRefresh = () => useStore(trackingOf(useAccount()).refresh)
+
 /** Gives every order known, each time that the server has told of some. */
-export const onOrdersReceived = received.listen
-
-let ownChanges = 0
+export const onOrdersReceived = (account: Account, listener: (orders: Order[]) => unknown) =>
+  trackingOf(account).received.listen(listener)
 
 /** The server has acted by now, so a failure to store its answer must not pass for a failed request. */
-async function keep(orders: Order[], listedAt = useOrders.getState().listedAt) {
-  await useOrders.save({ orders, listedAt }).catch(logFailure)
-  await received.emit(orders).catch(logFailure)
+async function keep(account: Account, orders: Order[], listedAt = ordersOf(account).getState().listedAt) {
+  await ordersOf(account).save({ orders, listedAt }).catch(logFailure)
+  await trackingOf(account).received.emit(orders).catch(logFailure)
 }
 
-async function change(request: (senderId: string | undefined) => Promise<unknown>) {
-  const senderId = getUser()?.id
-  const changed = orderSchema.array().parse(await request(senderId))
-  ownChanges += 1
-  const all = uniqBy([...changed, ...useOrders.getState().orders], order => order.id)
-  if (getUser()?.id === senderId) await keep(orderBy(all, ['number'], ['desc']))
+async function keepChanged(account: Account, reply: unknown) {
+  const changed = orderSchema.array().parse(reply)
+  trackingOf(account).ownChanges += 1
+  const all = uniqBy([...changed, ...ordersOf(account).getState().orders], order => order.id)
+  await keep(account, orderBy(all, ['number'], ['desc']))
   return changed
 }
 
-export const placeOrders = (request: OrderRequest) =>
-  change(async senderId => (await api.post('/orders', request, { senderId })).data.items)
+export const placeOrders = async (account: Account, request: OrderRequest) =>
+  keepChanged(account, (await api.post('/orders', request, { senderId: account.id })).data.items)
 
-export const cancelOrder = (id: string) =>
-  change(async senderId => [(await api.delete(`/orders/${id}`, { senderId })).data])
+export const cancelOrder = async (account: Account, id: string) =>
+  keepChanged(account, [(await api.delete(`/orders/${id}`, { senderId: account.id })).data])
 
-/** Never rejects: after a failure the orders stay as they were last seen. */
-export const refreshOrders = oneAtATime(async () => {
-  await useOrders.ready()
-  const [senderId, changesBefore] = [getUser()?.id, ownChanges]
-  if (!senderId || isLoginLapsed()) return
-  useOrdersRefresh.setState({ isFetching: true })
-  const reply = await api.get('/orders', { senderId }).catch(() => undefined)
+async function listOrders(account: Account) {
+  if (account.isGuest || !account.isOpen || isLoginLapsed()) return
+  const tracking = trackingOf(account)
+  const changesBefore = tracking.ownChanges
+  tracking.refresh.setState({ isFetching: true })
+  const reply = await api.get('/orders', { senderId: account.id }).catch(() => undefined)
   const orders = orderSchema.array().safeParse(reply?.data?.items).data
   // A list that was on its way while an order was placed or cancelled may be older than that change.
-  if (orders && getUser()?.id === senderId && ownChanges === changesBefore) await keep(orders, toInstant(Date.now()))
-  useOrdersRefresh.setState({ isFetching: false, isError: !orders })
-})
+  if (orders && tracking.ownChanges === changesBefore) await keep(account, orders, toInstant(Date.now()))
+  tracking.refresh.setState({ isFetching: false, isError: !orders })
+}
+
+const listerOf = perAccount(account => oneAtATime(() => listOrders(account)))
+
+/** Never rejects: after a failure the orders stay as they were last seen. */
+export const refreshOrders = (account: Account) => listerOf(account)()

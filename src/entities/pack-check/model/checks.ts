@@ -1,56 +1,108 @@
-import { type CheckResult, type Day, expiryStateOf, type PackCode, packKey, type Product } from '@sklyanka/core'
-import { keyBy, uniq } from 'es-toolkit'
-import { createPersistedStore } from '@/shared/storage'
+import {
+  type CheckResult,
+  type Day,
+  expiryStateOf,
+  type PackCode,
+  packKey,
+  type Product,
+  withdrawalOf,
+} from '@sklyanka/core'
+import { uniq, uniqBy } from 'es-toolkit'
+import { useMemo } from 'react'
+import { useStore } from 'zustand'
+import {
+  changeKnownVerdicts,
+  getKnownVerdicts,
+  isWholeAnswer,
+  type KnownVerdicts,
+  rememberVerdicts,
+  useKnownVerdicts,
+} from '@/entities/verdict'
+import { type Account, accountState, useAccount } from '@/shared/session'
 
 const RECENT_CHECKS_KEPT = 50
 
-export interface PackCheck extends PackCode {
+interface StoredCheck extends PackCode {
   id: string
   batch: string
   askedAt: string
   /** True until the server has answered since `askedAt`. */
   pending: boolean
-  answer?: CheckResult
-  answeredAt?: string
   /** The person's choice, where the barcode names several medicines. */
   productId?: string
   /** The answer is a withdrawal that came while the person was elsewhere. */
   unread?: boolean
 }
 
-// Kept for the phone rather than the user, so that a guest's checks are still there after signing in.
-const useStore = createPersistedStore<{ checks: PackCheck[] }>('checks', { checks: [] })
-
-export const checksReady = () => useStore.ready()
-
-/** Newest first. */
-export const useChecks = () => useStore(state => state.checks)
-export const getChecks = () => useStore.getState().checks
-export const useCheck = (id: string) => useStore(state => state.checks.find(check => check.id === id))
-export const getCheck = (id: string) => getChecks().find(check => check.id === id)
-
-export const putCheckFirst = (newest: PackCheck) =>
-  useStore.save(({ checks }) => ({
-    checks: [newest, ...checks.filter(check => check.id !== newest.id)].filter(
-      (check, index) => index < RECENT_CHECKS_KEPT || awaitsAttention(check),
-    ),
-  }))
-
-export const changeCheck = (id: string, change: Partial<PackCheck>) =>
-  useStore.save(({ checks }) => ({ checks: checks.map(check => (check.id === id ? { ...check, ...change } : check)) }))
-
-/** Keeps an earlier check from showing "Approved" for a batch that has since been recalled. */
-export function refreshChecks(answers: readonly CheckResult[], answeredAt: string) {
-  const byPack = keyBy(answers, packKey)
-  const refreshed = (check: PackCheck) => {
-    const answer = byPack[packKey(check)]
-    return answer && check.answeredAt && check.answeredAt < answeredAt ? { ...check, answer, answeredAt } : check
-  }
-  return useStore.save(({ checks }) => ({ checks: checks.map(refreshed) }))
+/** A check with the verdict store's latest answer about its pack. */
+export interface PackCheck extends StoredCheck {
+  answer?: CheckResult
+  answeredAt?: string
 }
 
-export const forgetChecks = (matches: (check: PackCheck) => boolean) =>
-  useStore.save(({ checks }) => ({ checks: checks.filter(check => !matches(check)) }))
+const checksOf = accountState<{ checks: StoredCheck[] }>('checks', { checks: [] })
+
+const withAnswers = (checks: readonly StoredCheck[], verdicts: KnownVerdicts) =>
+  checks.map((check): PackCheck => {
+    const known = verdicts[packKey(check)]
+    // A known withdrawal stays on show while the check is pending. An old approval must not.
+    if (!isWholeAnswer(known) || (check.pending && !withdrawalOf(known))) return check
+    return { ...check, answer: known, answeredAt: known.checkedAt }
+  })
+
+/** Newest first. */
+export function useChecks() {
+  const { checks } = useStore(checksOf(useAccount()))
+  const verdicts = useKnownVerdicts()
+  return useMemo(() => withAnswers(checks, verdicts), [checks, verdicts])
+}
+export const getChecks = (account: Account) =>
+  withAnswers(checksOf(account).getState().checks, getKnownVerdicts(account))
+export const useCheck = (id: string) => useChecks().find(check => check.id === id)
+export const getCheck = (account: Account, id: string) => getChecks(account).find(check => check.id === id)
+
+/** The `packKey` of every pack in any of the account's households. */
+export const packKeysAtHome = ({ households }: Account) =>
+  new Set(households.flatMap(household => household.getRecords('cabinet').map(packKey)))
+
+/** A withdrawal that was told stays, so that a pack which comes back has its warning at once. */
+export function forgetUnusedVerdicts(account: Account) {
+  const [checked, atHome] = [new Set(getChecks(account).map(packKey)), packKeysAtHome(account)]
+  return changeKnownVerdicts(account, known => {
+    const used = Object.entries(known).filter(([key, { told }]) => told || checked.has(key) || atHome.has(key))
+    return Object.fromEntries(
+      used.map(([key, verdict]) => [key, checked.has(key) ? verdict : { ...verdict, products: undefined }]),
+    )
+  })
+}
+
+async function changeList(account: Account, change: (checks: StoredCheck[]) => StoredCheck[]) {
+  const store = checksOf(account)
+  const checks = uniqBy(change(store.getState().checks), packKey).filter(
+    (check, index) => index < RECENT_CHECKS_KEPT || awaitsAttention(check),
+  )
+  await Promise.all([store.save({ checks }), forgetUnusedVerdicts(account)])
+}
+
+export const putCheckFirst = (account: Account, newest: StoredCheck) =>
+  changeList(account, checks => [newest, ...checks])
+
+export const changeCheck = (account: Account, id: string, change: Partial<StoredCheck>) =>
+  checksOf(account).save(({ checks }) => ({
+    checks: checks.map(check => (check.id === id ? { ...check, ...change } : check)),
+  }))
+
+export const forgetChecks = (account: Account, matches: (check: StoredCheck) => boolean) =>
+  changeList(account, checks => checks.filter(check => !matches(check)))
+
+export const handOverChecks = (former: Account, next: Account) =>
+  Promise.all([
+    changeList(next, checks => [...checksOf(former).getState().checks, ...checks]),
+    ...getChecks(former).map(
+      ({ answer, answeredAt }) =>
+        answer && answeredAt && rememberVerdicts(next, [answer], answeredAt, { asked: true, seen: true }),
+    ),
+  ])
 
 export const awaitsAttention = (check: PackCheck) => check.pending || check.unread === true
 

@@ -1,15 +1,16 @@
 import { t, useT } from '@/shared/i18n'
-import { getRecord, getRecords, useRecords } from '@/shared/records'
+import { type Household, useRecords } from '@/shared/records'
 import { getUser, useUser } from '@/shared/session'
 
 /** No id means the account's owner. A deleted person's records keep their id, so they never pass for the owner's. */
-export function personLabel(personId: string | undefined): string {
+export function personLabel(household: Household, personId: string | undefined): string {
   if (!personId) return getUser()?.displayName || t('people.me')
-  return getRecord('people', personId)?.name ?? t('people.former')
+  return household.getRecord('people', personId)?.name ?? t('people.former')
 }
 
 /** False for the records of someone who lives alone, which need no name on them. */
-export const needsPersonLabel = (personId: string | undefined) => Boolean(personId) || getRecords('people').length > 0
+export const needsPersonLabel = (household: Household, personId: string | undefined) =>
+  Boolean(personId) || household.getRecords('people').length > 0
 
 /** The others in the household, by name. The component is also drawn again whenever a `personLabel` changes. */
 export function usePeople() {

@@ -1,4 +1,5 @@
 import { shorten } from '@/shared/i18n'
+import { useHousehold } from '@/shared/records'
 import { useTheme } from '@/shared/theme'
 import { Chip, Row } from '@/shared/ui'
 import { OWNER, type PersonChoice } from '../model/choice'
@@ -15,10 +16,11 @@ interface PersonChipsProps {
 }
 
 export function PersonChips({ label, extra, value, onChange }: PersonChipsProps) {
+  const household = useHousehold()
   const { tints, tones } = useTheme()
   const choices = [
     ...(extra ? [{ ...extra, swatch: tints.slate }] : []),
-    { id: OWNER, name: personLabel(undefined), swatch: tones.green },
+    { id: OWNER, name: personLabel(household, undefined), swatch: tones.green },
     ...usePeople().map(({ id, name, tint }) => ({ id, name, swatch: tints[tint] })),
   ]
   return (

@@ -1,4 +1,5 @@
 import { useT } from '@/shared/i18n'
+import { useHousehold } from '@/shared/records'
 import { Stack, Text } from '@/shared/ui'
 import { OWNER } from '../model/choice'
 import { personLabel, usePeople } from '../model/label'
@@ -12,8 +13,10 @@ interface PersonFieldProps {
 
 export function PersonField({ value, onChange }: PersonFieldProps) {
   const t = useT()
+  const household = useHousehold()
   const people = usePeople()
-  const former = value && !people.some(({ id }) => id === value) ? { id: value, name: personLabel(value) } : undefined
+  const former =
+    value && !people.some(({ id }) => id === value) ? { id: value, name: personLabel(household, value) } : undefined
   if (people.length === 0 && !former) return null
   return (
     <Stack gap='sm'>

@@ -1,3 +1,4 @@
+import { useHousehold } from '@/shared/records'
 import { useTheme } from '@/shared/theme'
 import { Badge } from '@/shared/ui'
 import { needsPersonLabel, personLabel, usePeople } from '../model/label'
@@ -7,15 +8,16 @@ interface PersonTagProps {
 }
 
 export function PersonTag({ personId }: PersonTagProps) {
+  const household = useHousehold()
   const { tints } = useTheme()
   const person = usePeople().find(({ id }) => id === personId)
-  if (!needsPersonLabel(personId)) return null
+  if (!needsPersonLabel(household, personId)) return null
   return (
     <Badge
       brief
       variant='tinted'
       icon='account'
-      label={personLabel(personId)}
+      label={personLabel(household, personId)}
       tone={personId ? 'grey' : 'green'}
       swatch={person && tints[person.tint]}
     />

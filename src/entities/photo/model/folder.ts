@@ -1,6 +1,6 @@
 import { photoFileName, type PhotoRef } from '@sklyanka/core'
 import { Mutex } from 'es-toolkit'
-import { create } from 'zustand'
+import { createStore, useStore } from 'zustand'
 import {
   appendBytes,
   lastingPath,
@@ -12,85 +12,76 @@ import {
   scratchPath,
   uriOfPath,
 } from '@/shared/files'
-import { getUser, type HandOver, useUser } from '@/shared/session'
+import { type Household, newId, perHousehold, useHousehold } from '@/shared/records'
 
-interface Listing {
-  userId?: string
-  names: ReadonlySet<string>
+/** The names of the files in a household's folder. */
+export const listingOf = perHousehold(() =>
+  createStore<{ isRead: boolean; names: ReadonlySet<string> }>(() => ({ isRead: false, names: new Set() })),
+)
+
+const lockOf = perHousehold(() => new Mutex())
+const folderOf = ({ storageId }: Household) => lastingPath(`photos/${storageId}`)
+const pathOf = (household: Household, photo: PhotoRef) => `${folderOf(household)}/${photoFileName(photo)}`
+
+export const photoUri = (household: Household, photo: PhotoRef) => uriOfPath(pathOf(household, photo))
+export const readPhotoBytes = (household: Household, photo: PhotoRef) => readBytes(pathOf(household, photo))
+
+async function withLock<Result>(household: Household, work: () => Promise<Result>) {
+  await lockOf(household).acquire()
+  return work().finally(() => lockOf(household).release())
 }
 
-export const useListing = create<Listing>(() => ({ names: new Set() }))
-
-const turn = new Mutex()
-const folderOf = (userId: string) => lastingPath(`photos/${userId}`)
-const pathOf = (userId: string, photo: PhotoRef) => `${folderOf(userId)}/${photoFileName(photo)}`
-
-export const photoUri = (userId: string, photo: PhotoRef) => uriOfPath(pathOf(userId, photo))
-export const readPhotoBytes = (userId: string, photo: PhotoRef) => readBytes(pathOf(userId, photo))
-
-async function inTurn<Result>(work: () => Promise<Result>) {
-  await turn.acquire()
-  return work().finally(() => turn.release())
-}
-
-/** Work that was under way when its user signed out must not bring their folder back. */
-const inFolder = (userId: string, change?: (names: string[]) => Promise<string[]>) =>
-  inTurn(async () => {
-    if (getUser()?.id !== userId) throw new Error('The user has signed out')
-    if (useListing.getState().userId !== userId) {
-      const files = await listFolder(folderOf(userId))
+/** Work that was under way when its household was wiped must not bring the folder back. */
+const inFolder = (household: Household, change?: (names: string[]) => Promise<string[]>) =>
+  withLock(household, async () => {
+    if (!household.isOpen) throw new Error('The household is closed')
+    const listing = listingOf(household)
+    if (!listing.getState().isRead) {
+      const files = await listFolder(folderOf(household))
       // A power cut can leave an empty file, which is then fetched again.
-      useListing.setState({ userId, names: new Set(files.filter(({ size }) => size > 0).map(({ name }) => name)) })
+      listing.setState({ isRead: true, names: new Set(files.filter(({ size }) => size > 0).map(({ name }) => name)) })
     }
-    if (change) useListing.setState({ names: new Set(await change([...useListing.getState().names])) })
-    return useListing.getState().names
+    if (change) listing.setState({ names: new Set(await change([...listing.getState().names])) })
+    return listing.getState().names
   })
 
 /** By their `photoFileName`. */
-export const photosOnPhone = (userId: string) => inFolder(userId)
+export const photosOnPhone = (household: Household) => inFolder(household)
 
 /** Takes over a finished file, so that a photo is in the folder whole or not at all. */
-export async function keepPhotoFile(userId: string, photo: PhotoRef, path: string) {
-  await inFolder(userId, async names => {
-    await makeFolder(folderOf(userId))
-    await moveFile(path, pathOf(userId, photo))
+export async function keepPhotoFile(household: Household, photo: PhotoRef, path: string) {
+  await inFolder(household, async names => {
+    await makeFolder(folderOf(household))
+    await moveFile(path, pathOf(household, photo))
     return [...names, photoFileName(photo)]
   }).finally(() => removePath(path))
 }
 
-let written = 0
-
-export async function keepPhotoBytes(userId: string, photo: PhotoRef, bytes: Uint8Array) {
-  const path = await scratchPath(`photo-${++written}`)
+export async function keepPhotoBytes(household: Household, photo: PhotoRef, bytes: Uint8Array) {
+  const path = await scratchPath(`photo-${newId()}`)
   await appendBytes(path, bytes)
-  await keepPhotoFile(userId, photo, path)
+  await keepPhotoFile(household, photo, path)
 }
 
-/** `choose` is called once it is this work's turn, so that it judges by the latest state. */
-export const removePhotos = (userId: string, choose: (names: string[]) => string[]) =>
-  inFolder(userId, async names => {
+/** `choose` is called once the folder is locked, so that it judges by the latest state. */
+export const removePhotos = (household: Household, choose: (names: string[]) => string[]) =>
+  inFolder(household, async names => {
     const chosen = new Set(choose(names))
-    for (const name of chosen) await removePath(`${folderOf(userId)}/${name}`)
+    for (const name of chosen) await removePath(`${folderOf(household)}/${name}`)
     return names.filter(name => !chosen.has(name))
   })
 
-export const handOverPhotos = ({ formerId, userId }: HandOver) =>
-  inTurn(async () => {
-    await makeFolder(folderOf(userId))
-    for (const { path, name } of await listFolder(folderOf(formerId)))
-      await moveFile(path, `${folderOf(userId)}/${name}`)
+export const handOverPhotos = (former: Household, next: Household) =>
+  withLock(former, async () => {
+    await makeFolder(folderOf(next))
+    for (const { path, name } of await listFolder(folderOf(former))) await moveFile(path, `${folderOf(next)}/${name}`)
   })
 
-export const wipePhotos = (userId: string) =>
-  inTurn(async () => {
-    if (useListing.getState().userId === userId) useListing.setState({ userId: undefined, names: new Set() })
-    await removePath(folderOf(userId))
-  })
+export const erasePhotos = (household: Household) => withLock(household, () => removePath(folderOf(household)))
 
 /** Undefined until the photo is on this phone. */
 export function usePhotoUri(photo: PhotoRef | undefined) {
-  const userId = useUser()?.id
-  const name = photo ? photoFileName(photo) : ''
-  const isHere = useListing(listing => listing.userId === userId && listing.names.has(name))
-  return isHere && userId && photo ? photoUri(userId, photo) : undefined
+  const household = useHousehold()
+  const isHere = useStore(listingOf(household), ({ names }) => !!photo && names.has(photoFileName(photo)))
+  return isHere && photo ? photoUri(household, photo) : undefined
 }

@@ -1,95 +1,105 @@
-import { MINUTE_MS, photoFileName, type PhotoRef, photosOf } from '@sklyanka/core'
-import { isAxiosError } from 'axios'
+import { DAY_MS, photoFileName, type PhotoRef, photosOf } from '@sklyanka/core'
+import { sortBy } from 'es-toolkit'
 import { apiErrorOf } from '@/shared/api'
 import { oneAtATime } from '@/shared/events'
-import { getSyncStatus } from '@/shared/records'
-import { getUser } from '@/shared/session'
+import { type Household, perHousehold } from '@/shared/records'
 import { downloadPhoto, listServerPhotos, uploadPhoto } from '../api/photos'
 import { keepPhotoBytes, photosOnPhone, photoUri } from './folder'
-import { getUnsentPhotos, listedPhotos, useServerPhotos } from './standing'
+import { getUnsentPhotos, listedPhotos, noteWaitingPhotos, serverPhotosOf } from './unsent'
 
-/** The server is asked again this often even when all seems sent, since a restore makes it forget photos. */
-const RECHECK_MS = 5 * MINUTE_MS
-/** These are about the connection or the login, so every other photo would meet them too. */
-const ROUND_ENDING_STATUSES = [401, 408, 429, 502, 503]
+/** The server is asked again this often even when all seems sent, in case it has lost photos and no records. */
+const RECHECK_MS = 7 * DAY_MS
+/** From our own API these are about the login or the server, so every other photo would meet them too. */
+const ROUND_ENDING_STATUSES = [401, 408, 429, 503]
+/** This many in a row point to the connection rather than to the photos. */
+const ROUND_ENDING_FAILURES = 3
 
-let checkedAt = 0
+/** When each photo's transfer last failed, by file name. */
+const failuresOf = perHousehold(() => new Map<string, number>())
 
 /** Has the next round ask what the server holds. */
-export function doubtServerPhotos() {
-  checkedAt = 0
+export function doubtServerPhotos(household: Household) {
+  const server = serverPhotosOf(household)
+  if (server.getState().askedAt) server.setState({ askedAt: 0 })
 }
 
-async function noteFor(userId: string, change: Parameters<typeof useServerPhotos.save>[0]) {
-  if (getUser()?.id === userId) await useServerPhotos.save(change)
-}
+export const photosOfUnsentRecords = ({ syncStatus }: Household) =>
+  syncStatus.unsent.flatMap(({ kind, record }) => photosOf(kind, record))
 
-/** A photo that keeps failing must not hold up the others. */
-async function forEachPhoto(photos: PhotoRef[], transfer: (photo: PhotoRef) => Promise<void>) {
-  for (const photo of photos) {
-    await transfer(photo).catch((error: unknown) => {
-      const status = isAxiosError(error) && error.response?.status
-      if (!status || ROUND_ENDING_STATUSES.includes(status)) throw error
-    })
+/** A photo that keeps failing must not hold up the others, so it goes last. */
+async function forEachPhoto(household: Household, photos: PhotoRef[], transfer: (photo: PhotoRef) => Promise<void>) {
+  const failedAt = failuresOf(household)
+  let failuresInARow = 0
+  for (const photo of sortBy(photos, [each => failedAt.get(photoFileName(each)) ?? 0])) {
+    if (!household.isOpen) return
+    try {
+      await transfer(photo)
+      failuresInARow = 0
+    } catch (error) {
+      failedAt.set(photoFileName(photo), Date.now())
+      const { status = 0 } = apiErrorOf(error) ?? {}
+      if (ROUND_ENDING_STATUSES.includes(status) || ++failuresInARow === ROUND_ENDING_FAILURES) throw error
+    }
   }
 }
 
-async function send(userId: string, photo: PhotoRef) {
-  const name = photoFileName(photo)
+async function send(household: Household, photo: PhotoRef) {
+  const [server, name] = [serverPhotosOf(household), photoFileName(photo)]
   try {
-    await uploadPhoto(userId, photo, photoUri(userId, photo))
-    await noteFor(userId, ({ held }) => ({ held: [...held, name] }))
+    await uploadPhoto(household, photo, photoUri(household, photo))
+    await server.save(({ held }) => ({ held: [...held, name] }))
   } catch (error) {
     const { status = 500, code = '' } = apiErrorOf(error) ?? {}
     // A 404 is about the record, which the next sync sends again or deletes here.
     if (status >= 500 || status === 404 || ROUND_ENDING_STATUSES.includes(status)) throw error
-    await noteFor(userId, ({ refusals }) => ({ refusals: { ...refusals, [name]: code } }))
+    await server.save(({ refusals }) => ({ refusals: { ...refusals, [name]: code } }))
   }
 }
 
-async function missingPhotos(userId: string) {
-  const onPhone = await photosOnPhone(userId)
-  return listedPhotos().filter(photo => !onPhone.has(photoFileName(photo)))
+async function missingPhotos(household: Household) {
+  const onPhone = await photosOnPhone(household)
+  return listedPhotos(household).filter(photo => !onPhone.has(photoFileName(photo)))
 }
 
-const sendPhotos = oneAtATime(async () => {
-  const userId = getUser()?.id
-  if (!userId || listedPhotos().length === 0) return
-  await useServerPhotos.ready()
-  const waiting = () => getUnsentPhotos().filter(({ refusal }) => !refusal)
-  const hasWork = (await missingPhotos(userId)).length > 0 || waiting().length > 0
-  if (!hasWork && Math.abs(Date.now() - checkedAt) < RECHECK_MS) return
+async function sendPhotos(household: Household) {
+  if (!household.isOpen || listedPhotos(household).length === 0) return
+  const server = serverPhotosOf(household)
+  const waiting = () => getUnsentPhotos(household).filter(({ refusal }) => !refusal)
+  const hasWork = (await missingPhotos(household)).length > 0 || waiting().length > 0
+  noteWaitingPhotos(household)
+  if (!hasWork && Math.abs(Date.now() - server.getState().askedAt) < RECHECK_MS) return
 
-  await noteFor(userId, { held: (await listServerPhotos(userId)).map(photoFileName) })
-  const behindRecord = new Set(
-    getSyncStatus().unsent.flatMap(({ kind, record }) => photosOf(kind, record).map(photoFileName)),
-  )
-  checkedAt = Date.now()
-  await forEachPhoto(
-    waiting().filter(photo => !behindRecord.has(photoFileName(photo))),
-    photo => send(userId, photo),
-  )
-})
+  await server.save({ held: (await listServerPhotos(household)).map(photoFileName), askedAt: Date.now() })
+  const behindRecord = new Set(photosOfUnsentRecords(household).map(photoFileName))
+  const ready = waiting().filter(photo => !behindRecord.has(photoFileName(photo)))
+  await forEachPhoto(household, ready, photo => send(household, photo))
+}
 
-// Apart from sending, so that a new phone's long download delays no upload.
-const fetchPhotos = oneAtATime(async () => {
-  const userId = getUser()?.id
-  if (!userId) return
-  const onServer = new Set(useServerPhotos.getState().held)
-  const ready = (await missingPhotos(userId)).filter(photo => onServer.has(photoFileName(photo)))
-  await forEachPhoto(ready, async photo => keepPhotoBytes(userId, photo, await downloadPhoto(userId, photo)))
-})
+async function fetchPhotos(household: Household) {
+  if (!household.isOpen) return
+  const onServer = new Set(serverPhotosOf(household).getState().held)
+  const ready = (await missingPhotos(household)).filter(photo => onServer.has(photoFileName(photo)))
+  await forEachPhoto(household, ready, async photo =>
+    keepPhotoBytes(household, photo, await downloadPhoto(household, photo)),
+  )
+}
+
+// Two queues, so that a new phone's long download delays no upload.
+const queuesOf = perHousehold(household => ({
+  send: oneAtATime(() => sendPhotos(household)),
+  fetch: oneAtATime(() => fetchPhotos(household)),
+}))
 
 /** For after the records' sync. It never rejects: what is left waits for the next round. */
-export const syncPhotos = () => sendPhotos().then(fetchPhotos)
+export const syncPhotos = (household: Household) => queuesOf(household).send().then(queuesOf(household).fetch)
 
 /** Afterwards `getUnsentPhotos` is exact if the server could be reached. */
-export function sendPhotosNow() {
-  doubtServerPhotos()
-  return sendPhotos()
+export function sendPhotosNow(household: Household) {
+  doubtServerPhotos(household)
+  return queuesOf(household).send()
 }
 
-export async function retryRefusedPhotos() {
-  await useServerPhotos.save({ refusals: {} })
-  await sendPhotos()
+export async function retryRefusedPhotos(household: Household) {
+  await serverPhotosOf(household).save({ refusals: {} })
+  await queuesOf(household).send()
 }

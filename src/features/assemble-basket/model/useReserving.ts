@@ -1,9 +1,10 @@
 import { type Basket, basketLines, type QuotedLine, type RequestedLine } from '@sklyanka/core'
 import { useEffect, useRef, useState } from 'react'
-import { useCart } from '@/entities/cart'
+import { cartOf } from '@/entities/cart'
 import { logFailure } from '@/shared/events'
 import { t } from '@/shared/i18n'
 import { askNotificationPermission } from '@/shared/notifications'
+import { useAccount } from '@/shared/session'
 import { showToast, trySaving } from '@/shared/ui'
 import { reserve } from './reserve'
 
@@ -14,6 +15,7 @@ export interface ChangedQuote {
 }
 
 export function useReserving(onReserved: () => void) {
+  const account = useAccount()
   const [isSending, setSending] = useState(false)
   const [changed, setChanged] = useState<ChangedQuote>()
   // Two quick taps can both come before the button is drawn as busy.
@@ -22,15 +24,15 @@ export function useReserving(onReserved: () => void) {
   // A refresh of the orders can settle a doubt by itself, and the packs then leave the cart before the person's eyes.
   useEffect(
     () =>
-      useCart.subscribe((cart, before) => {
+      cartOf(account).subscribe((cart, before) => {
         const isSettled = before.isInDoubt && cart.isInDoubt === false && !cart.requestId
         if (isSettled && !isBusy.current) showToast(t('orders.doubt.settled'))
       }),
-    [],
+    [account],
   )
 
   async function attempt(asked: RequestedLine[]) {
-    const outcome = await reserve(asked)
+    const outcome = await reserve(account, asked)
     if (outcome.kind === 'changed') return setChanged({ asked, quote: outcome.quote })
 
     setChanged(undefined)

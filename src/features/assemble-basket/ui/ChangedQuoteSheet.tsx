@@ -14,7 +14,7 @@ interface ChangedQuoteSheetProps extends ChangedQuote {
 
 export function ChangedQuoteSheet({ asked, quote, onClose, children }: ChangedQuoteSheetProps) {
   const t = useT()
-  const products = useCart(cart => cart.products)
+  const { products } = useCart()
   const changes = zip(asked, quote)
     .map(([line, quoted]) => ({ productId: line.productId, change: changeInWords(line, quoted) }))
     .filter(({ change }) => change)

@@ -5,8 +5,7 @@ import { logFailure } from '@/shared/events'
 import { DiskFullError, pathOfUri, removePath } from '@/shared/files'
 import { ImageError, type PhotoSource, pickFromGallery, shrinkImage, type SourceImage } from '@/shared/images'
 import { requestPermission } from '@/shared/permissions'
-import { newId } from '@/shared/records'
-import { useUser } from '@/shared/session'
+import { newId, useHousehold } from '@/shared/records'
 
 export type IntakeProblem = ImageError['problem'] | 'tooMany' | 'diskFull' | 'cameraRefused' | 'failed'
 
@@ -19,7 +18,7 @@ export function usePhotoIntake(
   ids: readonly string[],
   onChange: (ids: string[]) => void,
 ) {
-  const userId = useUser()?.id ?? ''
+  const household = useHousehold()
   const limit = MAX_PHOTOS_PER_RECORD[kind]
   const [problem, setProblem] = useState<IntakeProblem>()
   const [isBusy, setIsBusy] = useState(false)
@@ -27,7 +26,7 @@ export function usePhotoIntake(
   const [held] = useState<PhotoRef[]>([])
   const latest = useRef(ids)
 
-  useEffect(() => holdPhotos(held), [held])
+  useEffect(() => holdPhotos(household, held), [household, held])
   useLayoutEffect(() => {
     latest.current = ids
     // Another phone may take a photo off the record while this form still shows it.
@@ -41,7 +40,7 @@ export function usePhotoIntake(
     if (room() <= 0) return setProblem('tooMany')
     const photo = { kind, recordId, id: newId() }
     held.push(photo)
-    await keepPhotoFile(userId, photo, await shrinkImage(image, MAX_PHOTO_SIDE))
+    await keepPhotoFile(household, photo, await shrinkImage(image, MAX_PHOTO_SIDE))
     onChange((latest.current = [...staying(), photo.id]))
     if (latest.current.length >= limit) setIsCameraOpen(false)
   }

@@ -5,15 +5,17 @@ import { changeCheck, useCheck } from '@/entities/pack-check'
 import { useOnline } from '@/shared/api'
 import { logFailure } from '@/shared/events'
 import { askNotificationPermission } from '@/shared/notifications'
+import { useAccount } from '@/shared/session'
 import { answerCheck, markCheckOnScreen } from './answer'
 
 /** A check for its screen, which asks the server again whenever it opens or the person returns to the app. */
 export function useLiveCheck(id: string) {
+  const account = useAccount()
   const check = useCheck(id)
   const isOnline = useOnline()
   const { errorUpdatedAt, isFetching, refetch } = useQuery({
     queryKey: ['check', id, check?.askedAt],
-    queryFn: () => answerCheck(id).then(() => null),
+    queryFn: () => answerCheck(account, id).then(() => null),
     gcTime: 0,
   })
   // A retry in the background may have succeeded since this screen's own attempt failed.
@@ -23,12 +25,12 @@ export function useLiveCheck(id: string) {
 
   useFocusEffect(
     useCallback(() => {
-      const unmark = markCheckOnScreen(id)
+      const unmark = markCheckOnScreen(account, id)
       return () => {
         unmark()
-        changeCheck(id, { unread: false }).catch(logFailure)
+        changeCheck(account, id, { unread: false }).catch(logFailure)
       }
-    }, [id]),
+    }, [account, id]),
   )
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import { describeProduct } from '@/entities/cabinet-item'
 import { changeCheck, type PackCheck } from '@/entities/pack-check'
 import { useT } from '@/shared/i18n'
+import { useAccount } from '@/shared/session'
 import { ChoiceCards, Stack, Text, trySaving } from '@/shared/ui'
 
 interface ProductChoiceProps {
@@ -10,6 +11,7 @@ interface ProductChoiceProps {
 /** Draws nothing unless the barcode names several medicines. */
 export function ProductChoice({ check }: ProductChoiceProps) {
   const t = useT()
+  const account = useAccount()
   const products = check.answer?.products ?? []
   if (products.length < 2) return null
   return (
@@ -23,7 +25,7 @@ export function ProductChoice({ check }: ProductChoiceProps) {
           hint: describeProduct(product, '\n'),
         }))}
         value={check.productId}
-        onChange={productId => trySaving(() => changeCheck(check.id, { productId }))}
+        onChange={productId => trySaving(() => changeCheck(account, check.id, { productId }))}
       />
     </Stack>
   )

@@ -4,6 +4,7 @@ import { useDeferredValue, useMemo, useState } from 'react'
 import { chooseCity, chooseLandmark, getCity, locateOnRequest } from '@/entities/city'
 import { districtsQuery, LoadState, pharmaciesQuery } from '@/entities/pharmacy'
 import { useT } from '@/shared/i18n'
+import { useAccount } from '@/shared/session'
 import { EmptyState, MenuRow, SearchField, Sheet, Stack, trySaving } from '@/shared/ui'
 
 interface LandmarkSheetProps {
@@ -22,6 +23,7 @@ export function LandmarkSheet(sheet: LandmarkSheetProps) {
 
 function LandmarkSearch({ onClose }: Pick<LandmarkSheetProps, 'onClose'>) {
   const t = useT()
+  const account = useAccount()
   const [typed, setTyped] = useState('')
   const query = useDeferredValue(typed.trim())
   const districts = useQuery(districtsQuery)
@@ -34,7 +36,7 @@ function LandmarkSearch({ onClose }: Pick<LandmarkSheetProps, 'onClose'>) {
 
   async function handleLocate() {
     onClose()
-    if (await locateOnRequest()) await trySaving(() => chooseLandmark(undefined))
+    if (await locateOnRequest(account)) await trySaving(() => chooseLandmark(undefined))
   }
 
   function handleChoose(landmark: Landmark) {

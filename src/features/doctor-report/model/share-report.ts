@@ -4,7 +4,7 @@ import { loadHistorySources } from '@/entities/history'
 import { currentMoment } from '@/shared/clock'
 import { t } from '@/shared/i18n'
 import { makePdf } from '@/shared/pdf'
-import { getSyncStatus } from '@/shared/records'
+import type { Household } from '@/shared/records'
 import { shareFile } from '@/shared/sharing'
 import { reportCsv } from './report-csv'
 import { reportDocument, type ReportWording } from './report-document'
@@ -12,19 +12,22 @@ import { reportDocument, type ReportWording } from './report-document'
 const MEDIA_TYPES = { pdf: 'application/pdf', csv: 'text/csv' }
 export type ReportFormat = keyof typeof MEDIA_TYPES
 
-interface ReportRequest extends ReportScope, ReportWording {
+export interface ReportRequest extends ReportScope, ReportWording {
   fileFormat: ReportFormat
 }
 
-export async function shareReport(request: ReportRequest): Promise<'shared' | 'dismissed' | 'empty'> {
+export async function shareReport(
+  household: Household,
+  request: ReportRequest,
+): Promise<'shared' | 'dismissed' | 'empty'> {
   const { period, patient, fileFormat } = request
-  const report = doctorReportOf(await loadHistorySources(period), request, currentMoment())
+  const report = doctorReportOf(await loadHistorySources(household, period), request, currentMoment())
   // With no doses yet, a document still tells the doctor what is being taken.
   if (report.log.length === 0 && (fileFormat === 'csv' || report.schedules.length === 0)) return 'empty'
 
   const bytes =
     fileFormat === 'pdf'
-      ? await makePdf(reportDocument(report, request, getSyncStatus().lastSyncedAt))
+      ? await makePdf(reportDocument(report, request, household.syncStatus.lastSyncedAt))
       : strToU8(reportCsv(report, patient))
   const stem = `${t('history.report.fileName')} ${period.last} ${patient}`.trim()
   const isShared = await shareFile({ name: `${stem}.${fileFormat}`, type: MEDIA_TYPES[fileFormat], bytes })

@@ -6,9 +6,10 @@ import { PersonField, personLabel } from '@/entities/person'
 import { useToday } from '@/shared/clock'
 import { logFailure } from '@/shared/events'
 import { useT } from '@/shared/i18n'
+import { useHousehold } from '@/shared/records'
 import { useUser } from '@/shared/session'
 import { Button, ChoiceCards, FormScreen, showToast, SwitchRow, Text, TextField, useDiscardGuard } from '@/shared/ui'
-import { type ReportFormat, shareReport } from '../model/share-report'
+import { type ReportFormat, type ReportRequest, shareReport } from '../model/share-report'
 import { PeriodField } from './PeriodField'
 
 const FORMATS = [
@@ -22,6 +23,7 @@ interface ReportFormProps {
 
 export function ReportForm({ initial }: ReportFormProps) {
   const t = useT()
+  const household = useHousehold()
   const today = useToday()
   const ownName = useUser()?.displayName ?? ''
   const [personId, setPersonId] = useState(initial?.personId)
@@ -30,11 +32,11 @@ export function ReportForm({ initial }: ReportFormProps) {
   const [withLog, setWithLog] = useState(true)
   // Kept per person, so that one person's name never heads another's doses.
   const [typedNames, setTypedNames] = useState(new Map<string | undefined, string>())
-  const patient = typedNames.get(personId) ?? (personId ? personLabel(personId) : ownName)
+  const patient = typedNames.get(personId) ?? (personId ? personLabel(household, personId) : ownName)
   const periodError = periodLength(period) > MAX_REPORT_DAYS ? t('history.report.tooLong') : undefined
 
   const sharing = useMutation({
-    mutationFn: shareReport,
+    mutationFn: (request: ReportRequest) => shareReport(household, request),
     onSuccess(outcome) {
       if (outcome === 'empty') showToast(t('history.report.nothing'), { kind: 'info' })
     },

@@ -6,6 +6,7 @@ import { rememberCartProduct, replaceLine, useCart } from '@/entities/cart'
 import { PackLabel, productQuery } from '@/entities/pharmacy'
 import { useFormat, useT } from '@/shared/i18n'
 import { useRecords } from '@/shared/records'
+import { useAccount } from '@/shared/session'
 import { Card, IconButton, Row, showToast, Stepper, Text, trySaving } from '@/shared/ui'
 import { AtHome } from './AtHome'
 import { CheaperPacks } from './CheaperPacks'
@@ -18,9 +19,10 @@ interface CartLineCardProps extends CartLine {
 export function CartLineCard({ productId, qty, price }: CartLineCardProps) {
   const t = useT()
   const format = useFormat()
+  const account = useAccount()
   const fresh = useQuery(productQuery(productId)).data
-  const product = useCart(cart => cart.products[productId]) ?? fresh
-  useEffect(() => fresh && rememberCartProduct(fresh), [fresh])
+  const product = useCart().products[productId] ?? fresh
+  useEffect(() => fresh && rememberCartProduct(account, fresh), [account, fresh])
 
   // A replacement asked for offline is known only by the pack that it replaces.
   const standIn = useRecords('cabinet').find(item => item.productId === productId) ?? {
@@ -29,7 +31,7 @@ export function CartLineCard({ productId, qty, price }: CartLineCardProps) {
   const name = product?.tradeName ?? itemName(standIn)
 
   const handleRemove = () =>
-    trySaving(async () => showToast(t('orders.cart.removed'), { onUndo: await replaceLine(productId) }))
+    trySaving(async () => showToast(t('orders.cart.removed'), { onUndo: await replaceLine(account, productId) }))
 
   return (
     <Card role='group' aria-label={name}>
@@ -41,7 +43,7 @@ export function CartLineCard({ productId, qty, price }: CartLineCardProps) {
             label={t('orders.cart.packsOf', { name })}
             value={qty}
             max={MAX_PACKS_PER_LINE}
-            onChange={next => trySaving(() => replaceLine(productId, { productId, qty: next }))}
+            onChange={next => trySaving(() => replaceLine(account, productId, { productId, qty: next }))}
           />
           <Text variant='small' tone='secondary'>
             {price === undefined ? t('orders.cart.packs', { count: qty }) : `× ${format.money(price)}`}

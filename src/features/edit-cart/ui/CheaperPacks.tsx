@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query'
 import { replaceLine } from '@/entities/cart'
 import { lowestPricesQuery, PackLabel, PriceTag, substitutesQuery, unitPriceInWords } from '@/entities/pharmacy'
 import { useT } from '@/shared/i18n'
+import { useAccount } from '@/shared/session'
 import { Button, Card, Chip, Disclaimer, Row, Sheet, showToast, Text, trySaving, useSheet } from '@/shared/ui'
 
 const MOST_SHOWN = 10
@@ -14,6 +15,7 @@ interface CheaperPacksProps extends PricedProduct {
 /** Shows products of the same ingredient, strength and form that cost less per unit. Only the person swaps one in. */
 export function CheaperPacks({ qty, ...own }: CheaperPacksProps) {
   const t = useT()
+  const account = useAccount()
   const sheet = useSheet()
   const analogues = useQuery(substitutesQuery(own.product.id)).data ?? []
   const cheaper = cheaperPerUnit(own, useQuery(lowestPricesQuery(analogues)).data ?? []).slice(0, MOST_SHOWN)
@@ -25,7 +27,7 @@ export function CheaperPacks({ qty, ...own }: CheaperPacksProps) {
   function handleSwap(other: Product) {
     sheet.close()
     void trySaving(async () => {
-      const onUndo = await replaceLine(own.product.id, { productId: other.id, qty: packsOf(other) })
+      const onUndo = await replaceLine(account, own.product.id, { productId: other.id, qty: packsOf(other) })
       showToast(t('orders.cheaper.swapped'), { onUndo })
     })
   }

@@ -1,15 +1,15 @@
 import type { CabinetItem, PackCounting } from '@sklyanka/core'
 import { pick, uniqBy } from 'es-toolkit'
-import { createPersistedStore } from '@/shared/storage'
+import { type Household, householdState } from '@/shared/records'
 
 // A deleted record is emptied of its content, so this is kept beside the records.
-const useStore = createPersistedStore<{ packs: PackCounting[] }>('former-packs', { packs: [] }, { perUser: true })
+const formerPacksOf = householdState<{ packs: PackCounting[] }>('former-packs', { packs: [] })
 
 /** How the last deleted pack of each product was counted. */
-export const getFormerPacks = () => useStore.getState().packs
+export const getFormerPacks = (household: Household) => formerPacksOf(household).getState().packs
 
-export function rememberCountingOf(item: CabinetItem) {
+export function rememberCountingOf(household: Household, item: CabinetItem) {
   if (!item.productId) return
   const counting = pick(item, ['productId', 'updatedAt', 'unit', 'packQty', 'lowStockAt', 'daysAfterOpening'])
-  useStore.setState(({ packs }) => ({ packs: uniqBy([counting, ...packs], pack => pack.productId) }))
+  formerPacksOf(household).setState(({ packs }) => ({ packs: uniqBy([counting, ...packs], pack => pack.productId) }))
 }

@@ -12,20 +12,23 @@ import {
 } from '@sklyanka/core'
 import { useMemo, useState } from 'react'
 import { useForm } from 'react-hook-form'
+import { logFailure } from '@/shared/events'
 import { useT } from '@/shared/i18n'
 import type { Routes } from '@/shared/navigation'
-import { getRecords, newId, useRecords, useStock } from '@/shared/records'
+import { askNotificationPermission } from '@/shared/notifications'
+import { type Household, newId, useHousehold, useRecords, useStock } from '@/shared/records'
 import { trySaving } from '@/shared/ui'
 import { getFormerPacks } from './former-packs'
 import { addItem, changeItem } from './save-item'
 
-export function formValuesOfProduct(product: Product, rest: Partial<CabinetItem> = {}) {
-  const counting = countingOfProduct(product, [...getRecords('cabinet'), ...getFormerPacks()])
+export function formValuesOfProduct(household: Household, product: Product, rest: Partial<CabinetItem> = {}) {
+  const counting = countingOfProduct(product, [...household.getRecords('cabinet'), ...getFormerPacks(household)])
   return itemFormValuesOf({ ...medicineOfProduct(product), ...counting, ...rest }, counting.packQty)
 }
 
 export function useItemForm(item: CabinetItem | undefined, { pack, placeId }: Routes['ItemEdit'] = {}) {
   const t = useT()
+  const household = useHousehold()
   const stock = useStock()
   const places = useRecords('places')
   const schedules = useRecords('schedules')
@@ -38,7 +41,9 @@ export function useItemForm(item: CabinetItem | undefined, { pack, placeId }: Ro
 
   const [prefilled] = useState(() => {
     const { product, ...code } = pack ?? {}
-    return product ? formValuesOfProduct(product, { ...code, placeId }) : itemFormValuesOf({ ...code, placeId })
+    return product
+      ? formValuesOfProduct(household, product, { ...code, placeId })
+      : itemFormValuesOf({ ...code, placeId })
   })
   const before = item
     ? itemFormValuesOf({ ...item, placeId: placeIdOf(item, places) }, stock.get(id), scheduledAmounts)
@@ -62,8 +67,10 @@ export function useItemForm(item: CabinetItem | undefined, { pack, placeId }: Ro
 
   const saveThen = (onSaved: (id: string, values: ItemFormValues) => void) =>
     form.handleSubmit(async after => {
-      const write = () => (item ? changeItem(item, before, after) : addItem(id, source, after))
-      if (await trySaving(write)) onSaved(id, after)
+      const write = () => (item ? changeItem(household, item, before, after) : addItem(household, id, source, after))
+      if (!(await trySaving(write))) return
+      if (!item) askNotificationPermission().catch(logFailure)
+      onSaved(id, after)
     })
 
   // `keepDirtyValues` works only in a form that reads `dirtyFields`.

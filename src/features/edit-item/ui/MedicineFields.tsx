@@ -7,6 +7,7 @@ import { describeMedicine, formIcons, spaceOutParts } from '@/entities/cabinet-i
 import { useBarcodeLookup } from '@/entities/verdict'
 import { MedicineSuggestions } from '@/features/find-medicine'
 import { useFormat, useT } from '@/shared/i18n'
+import { useHousehold } from '@/shared/records'
 import { Card, FormTextField, IconButton, Row, RowLabel, SelectField } from '@/shared/ui'
 import { formValuesOfProduct, type ItemEditor } from '../model/useItemForm'
 
@@ -17,6 +18,7 @@ const COUNTING_FIELDS = ['unit', 'packQty', 'remaining', 'lowStockAt', 'daysAfte
 export function MedicineFields({ form: { control, getValues }, before, source, isNew, fill }: ItemEditor) {
   const t = useT()
   const format = useFormat()
+  const household = useHousehold()
   const values = useWatch({ control })
   const [typedName, setTypedName] = useState('')
   // A pack that was added offline has a barcode and no product yet.
@@ -25,7 +27,7 @@ export function MedicineFields({ form: { control, getValues }, before, source, i
   const isUncounted = isNew && !values.remaining
 
   function handlePick(product: Product) {
-    const picked = formValuesOfProduct(product)
+    const picked = formValuesOfProduct(household, product)
     fill({ ...pick(picked, ['name', 'form', ...PRODUCT_FIELDS]), gtin: getValues('gtin') || picked.gtin })
     if (isUncounted) fill(pick(picked, COUNTING_FIELDS))
     Keyboard.dismiss()

@@ -1,42 +1,42 @@
 import { photoFileName, type Prescription, type PrescriptionFormValues, prescriptionFromForm } from '@sklyanka/core'
 import { holdPhotos, keepPhotoBytes, photosOnPhone, readPhotoBytes } from '@/entities/photo'
 import { t } from '@/shared/i18n'
-import { DeletedRecordError, deleteRecord, newId, type RecordDraft, saveRecord } from '@/shared/records'
-import { getUser } from '@/shared/session'
+import { DeletedRecordError, type Household, newId, type RecordDraft } from '@/shared/records'
 import { confirm, showToast, trySaving } from '@/shared/ui'
+import { savePrescription } from './save-prescription'
 
-async function saveAsNew(draft: RecordDraft<'prescriptions'>) {
-  const userId = getUser()?.id ?? ''
+async function saveAsNew(household: Household, draft: RecordDraft<'prescriptions'>) {
   const recordId = newId()
   const copies = draft.photoPaths.map(id => ({ kind: 'prescriptions', recordId, id }) as const)
-  const release = holdPhotos(copies)
+  const release = holdPhotos(household, copies)
   try {
-    const onPhone = await photosOnPhone(userId)
+    const onPhone = await photosOnPhone(household)
     for (const copy of copies) {
       const photo = { ...copy, recordId: draft.id }
-      if (onPhone.has(photoFileName(photo))) await keepPhotoBytes(userId, copy, await readPhotoBytes(userId, photo))
+      if (onPhone.has(photoFileName(photo)))
+        await keepPhotoBytes(household, copy, await readPhotoBytes(household, photo))
     }
-    return await saveRecord('prescriptions', { ...draft, id: recordId })
+    return await household.saveRecord('prescriptions', { ...draft, id: recordId })
   } finally {
     release()
   }
 }
 
 /** If another phone deleted it while the form was open, what was entered is kept as a new prescription. */
-export function savePrescription(id: string, values: PrescriptionFormValues) {
-  const draft = { id, ...prescriptionFromForm(values) }
-  return saveRecord('prescriptions', draft).catch((error: unknown) =>
-    error instanceof DeletedRecordError ? saveAsNew(draft) : Promise.reject(error),
+export const saveOrCopyPrescription = (household: Household, id: string, values: PrescriptionFormValues) =>
+  savePrescription(household, id, values).catch((error: unknown) =>
+    error instanceof DeletedRecordError
+      ? saveAsNew(household, { id, ...prescriptionFromForm(values) })
+      : Promise.reject(error),
   )
-}
 
-export async function askAndDeletePrescription({ id, title }: Prescription) {
+export async function askAndDeletePrescription(household: Household, { id, title }: Prescription) {
   const agreed = await confirm({
     title: t('prescriptions.delete.question'),
     message: t('prescriptions.delete.consequence', { title }),
     destructive: true,
   })
-  const isDeleted = agreed && (await trySaving(() => deleteRecord('prescriptions', id)))
+  const isDeleted = agreed && (await trySaving(() => household.deleteRecord('prescriptions', id)))
   if (isDeleted) showToast(t('prescriptions.delete.done'))
   return isDeleted
 }

@@ -13,13 +13,14 @@ import { PhotoField } from '@/features/attach-photos'
 import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import { type Routes, useAppNavigation } from '@/shared/navigation'
-import { newId, useRecord } from '@/shared/records'
+import { newId, useHousehold, useRecord } from '@/shared/records'
 import { AlertCard, Button, FormScreen, FormTextField, showToast, trySaving, useDiscardGuard } from '@/shared/ui'
-import { savePrescription } from '../model/changes'
+import { saveOrCopyPrescription } from '../model/changes'
 import { ValidityFields } from './ValidityFields'
 
 export function PrescriptionForm({ prescriptionId, personId, source }: NonNullable<Routes['PrescriptionEdit']>) {
   const t = useT()
+  const household = useHousehold()
   const navigation = useAppNavigation()
   const [id] = useState(() => prescriptionId ?? newId())
   const [openedOn] = useState(useToday())
@@ -41,7 +42,7 @@ export function PrescriptionForm({ prescriptionId, personId, source }: NonNullab
 
   const handleSave = form.handleSubmit(
     async values => {
-      if (!(await trySaving(() => savePrescription(id, values)))) return
+      if (!(await trySaving(() => saveOrCopyPrescription(household, id, values)))) return
       showToast(t('prescriptions.saved'))
       leave(saved ? undefined : () => navigation.popTo('Prescriptions'))
     },

@@ -1,33 +1,31 @@
-import { delay } from 'es-toolkit'
+import { delay, sumBy } from 'es-toolkit'
 import { getUnsentPhotos, sendPhotosNow } from '@/entities/photo'
 import { isOnline } from '@/shared/api'
 import { t } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
-import { getSyncStatus, syncNow } from '@/shared/records'
-import { deleteAccount, endLogin, getUser, isLoginLapsed, syncProfile } from '@/shared/session'
+import type { Household } from '@/shared/records'
+import { type Account, deleteAccount, endLogin, getUser, isLoginLapsed, syncProfile } from '@/shared/session'
 import { choose, confirm, showToast, trySaving } from '@/shared/ui'
 
 /** On a slow connection the person is asked, rather than kept waiting for every photo. */
 const PHOTO_PATIENCE_MS = 30_000
 
-async function sendWhatIsLeft() {
-  const [isSynced] = await Promise.all([syncNow(), syncProfile()])
-  if (isSynced) await Promise.race([sendPhotosNow(), delay(PHOTO_PATIENCE_MS)])
+async function sendWhatIsLeft(household: Household) {
+  if (await household.syncNow()) await Promise.race([sendPhotosNow(household), delay(PHOTO_PATIENCE_MS)])
 }
 
 /** A sentence for each kind of thing that would be lost. */
-function describeLosses() {
-  const { unsentCount, refused } = getSyncStatus()
+function describeLosses({ households }: Account) {
   const left = [
-    ['unsentPhotos', getUnsentPhotos().length],
-    ['unsent', unsentCount + refused.length],
+    ['unsentPhotos', households.flatMap(getUnsentPhotos).length],
+    ['unsent', sumBy(households, ({ syncStatus }) => syncStatus.unsentCount + syncStatus.refused.length)],
   ] as const
   return left.filter(([, count]) => count > 0).map(([what, count]) => t(`settings.signOut.${what}`, { count }))
 }
 
-export async function signOut(): Promise<void> {
-  if (isOnline()) await sendWhatIsLeft()
-  const losses = describeLosses()
+export async function signOut(account: Account): Promise<void> {
+  if (isOnline()) await Promise.all([syncProfile(), ...account.households.map(sendWhatIsLeft)])
+  const losses = describeLosses(account)
   const destructive = losses.length > 0
   const agreed = await confirm({
     title: t('settings.signOut.question'),
@@ -39,7 +37,7 @@ export async function signOut(): Promise<void> {
   })
   if (!agreed) return
   // A dose may have been marked from a notification while the question stood.
-  if (!destructive && describeLosses().length > 0) return signOut()
+  if (!destructive && describeLosses(account).length > 0) return signOut(account)
   if (await trySaving(endLogin)) navigate('Home')
 }
 

@@ -1,11 +1,13 @@
 import { useMutation } from '@tanstack/react-query'
 import { useT } from '@/shared/i18n'
+import { useAccount } from '@/shared/session'
 import { MenuRow, Stack } from '@/shared/ui'
 import { removeAccount, signOut } from '../model/leave-account'
 
 export function LeaveAccountRows() {
   const t = useT()
-  const signingOut = useMutation({ mutationFn: signOut })
+  const account = useAccount()
+  const signingOut = useMutation({ mutationFn: () => signOut(account) })
   const removing = useMutation({ mutationFn: removeAccount })
   const isBusy = signingOut.isPending || removing.isPending
   return (

@@ -1,33 +1,29 @@
 import type { Person } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
-import { scheduleDeleteChanges, scheduleEndChanges } from '@/features/manage-schedule'
 import { t } from '@/shared/i18n'
-import { commitChanges, getRecords, type RecordChange, useRecords } from '@/shared/records'
+import { type Household, useHousehold, useRecords } from '@/shared/records'
 import { choose, confirm } from '@/shared/ui'
-
-const recordsOf = <Kind extends 'schedules' | 'prescriptions'>(kind: Kind, personId: string | undefined) =>
-  getRecords(kind).filter(record => record.personId === personId)
+import { recordsOf, type Removal } from './remove-person'
 
 /** Such as "2 schedules, 1 prescription". Empty for a person who has neither. */
-const wordBelongings = (personId: string | undefined) =>
+const wordBelongings = (household: Household, personId: string | undefined) =>
   compact(
     (['schedules', 'prescriptions'] as const).map(kind => {
-      const count = recordsOf(kind, personId).length
+      const count = recordsOf(household, kind, personId).length
       return count > 0 && t(`people.${kind}`, { count })
     }),
   ).join(', ')
 
 export function useBelongings(personId: string | undefined) {
+  const household = useHousehold()
   useRecords('schedules')
   useRecords('prescriptions')
-  return wordBelongings(personId)
+  return wordBelongings(household, personId)
 }
 
-type Removal = 'keep' | 'withAll'
-
 /** Undefined when the person backs out. */
-export async function askAboutRemoval({ id, name }: Person): Promise<Removal | undefined> {
-  const belongings = wordBelongings(id)
+export async function askAboutRemoval(household: Household, { id, name }: Person): Promise<Removal | undefined> {
+  const belongings = wordBelongings(household, id)
   const [title, history] = [t('people.removal.title', { name }), t('people.removal.history')]
   if (!belongings) return (await confirm({ title, message: history, destructive: true })) ? 'keep' : undefined
   return choose({
@@ -38,17 +34,4 @@ export async function askAboutRemoval({ id, name }: Person): Promise<Removal | u
       { value: 'withAll', label: t('people.removal.withAll'), destructive: true },
     ],
   })
-}
-
-/** What is kept still carries the person's id: without one it would read as the owner's. */
-export async function removePerson(personId: string, removal: Removal) {
-  const isKeeping = removal === 'keep'
-  const ofSchedules = await Promise.all(
-    recordsOf('schedules', personId).map(isKeeping ? scheduleEndChanges : scheduleDeleteChanges),
-  )
-  const ofPrescriptions = (isKeeping ? [] : recordsOf('prescriptions', personId)).map(({ id }): RecordChange => ({
-    kind: 'prescriptions',
-    delete: id,
-  }))
-  await commitChanges([...ofSchedules.flat(), ...ofPrescriptions, { kind: 'people', delete: personId }])
 }

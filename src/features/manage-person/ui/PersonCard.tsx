@@ -1,6 +1,7 @@
 import type { Person } from '@sklyanka/core'
 import { personLabel } from '@/entities/person'
 import { useT } from '@/shared/i18n'
+import { useHousehold } from '@/shared/records'
 import { useTheme } from '@/shared/theme'
 import { Card, Icon, IconCircle, Row, RowLabel, useLargeText } from '@/shared/ui'
 import { useBelongings } from '../model/belongings'
@@ -13,6 +14,7 @@ interface PersonCardProps {
 
 export function PersonCard({ person, onPress }: PersonCardProps) {
   const t = useT()
+  const household = useHousehold()
   const { tints } = useTheme()
   const isLargeText = useLargeText()
   const belongings = useBelongings(person?.id)
@@ -20,7 +22,7 @@ export function PersonCard({ person, onPress }: PersonCardProps) {
     <Card onPress={onPress}>
       <Row gap='md'>
         <IconCircle solid icon='account' size={isLargeText ? 28 : 48} swatch={person && tints[person.tint]} />
-        <RowLabel title={personLabel(person?.id)} hint={belongings || t('people.nothingYet')} />
+        <RowLabel title={personLabel(household, person?.id)} hint={belongings || t('people.nothingYet')} />
         {onPress && !isLargeText && <Icon name='chevron-right' tone='secondary' />}
       </Row>
     </Card>

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { personLabel, usePeople } from '@/entities/person'
 import { useT } from '@/shared/i18n'
-import { newId, saveRecord } from '@/shared/records'
+import { newId, useHousehold } from '@/shared/records'
 import { useTheme } from '@/shared/theme'
 import {
   Button,
@@ -15,7 +15,8 @@ import {
   trySaving,
   useDiscardGuard,
 } from '@/shared/ui'
-import { askAboutRemoval, removePerson } from '../model/belongings'
+import { askAboutRemoval } from '../model/belongings'
+import { removePerson } from '../model/remove-person'
 
 const MAX_PERSON_NAME_LENGTH = 60
 
@@ -30,6 +31,7 @@ interface PersonFormProps {
 
 export function PersonForm({ person }: PersonFormProps) {
   const t = useT()
+  const household = useHousehold()
   const { tints } = useTheme()
   const [id] = useState(() => person?.id ?? newId())
   const others = usePeople().filter(other => other.id !== id)
@@ -42,18 +44,19 @@ export function PersonForm({ person }: PersonFormProps) {
   // A reminder has no colour, so the name alone must tell two people apart.
   function checkName(typed: string) {
     const name = typed.trim().toLowerCase()
-    const taken = [personLabel(undefined), ...others.map(other => other.name)]
+    const taken = [personLabel(household, undefined), ...others.map(other => other.name)]
     if (!name) return t('common.required')
     return taken.some(other => other.toLowerCase() === name) ? t('people.nameTaken') : true
   }
 
   const handleSave = handleSubmit(async values => {
-    if (await trySaving(() => saveRecord('people', { id, tint: values.tint, name: values.name.trim() }))) leave()
+    if (await trySaving(() => household.saveRecord('people', { id, tint: values.tint, name: values.name.trim() })))
+      leave()
   })
 
   async function handleDelete() {
-    const removal = person && (await askAboutRemoval(person))
-    if (removal && (await trySaving(() => removePerson(id, removal)))) leave()
+    const removal = person && (await askAboutRemoval(household, person))
+    if (removal && (await trySaving(() => removePerson(household, id, removal)))) leave()
   }
 
   return (

@@ -2,7 +2,7 @@ import { PLACE_KINDS, TINTS } from '@sklyanka/core'
 import { useState } from 'react'
 import { type PlaceFacts, placeIcons } from '@/entities/place'
 import { t as translate, useT } from '@/shared/i18n'
-import { deleteRecord, getRecord, newId, saveRecord } from '@/shared/records'
+import { newId, useHousehold } from '@/shared/records'
 import { Button, Chip, confirm, Row, Sheet, TextField, TintPicker, trySaving } from '@/shared/ui'
 
 const MAX_PLACE_NAME_LENGTH = 40
@@ -21,13 +21,14 @@ interface PlaceSheetProps {
 
 function PlaceForm({ place, isNew, onClose }: PlaceSheetProps & { isNew: boolean }) {
   const t = useT()
+  const household = useHousehold()
   const [draft, setDraft] = useState(place)
   const name = draft.name.trim()
   const wordKind = (kind: PlaceFacts['kind']) => t(`cabinet.places.kinds.${kind}`)
   const hasOwnName = name && name !== wordKind(draft.kind)
 
   async function handleSave() {
-    if (name && (await trySaving(() => saveRecord('places', { ...draft, name })))) onClose()
+    if (name && (await trySaving(() => household.saveRecord('places', { ...draft, name })))) onClose()
   }
 
   async function handleDelete() {
@@ -37,7 +38,7 @@ function PlaceForm({ place, isNew, onClose }: PlaceSheetProps & { isNew: boolean
     }
     if (
       (await confirm({ ...question, destructive: true })) &&
-      (await trySaving(() => deleteRecord('places', place.id)))
+      (await trySaving(() => household.deleteRecord('places', place.id)))
     )
       onClose()
   }
@@ -73,7 +74,8 @@ function PlaceForm({ place, isNew, onClose }: PlaceSheetProps & { isNew: boolean
 
 export function PlaceSheet({ place, onClose }: PlaceSheetProps) {
   const t = useT()
-  const [isNew] = useState(() => !getRecord('places', place.id))
+  const household = useHousehold()
+  const [isNew] = useState(() => !household.getRecord('places', place.id))
   return (
     <Sheet visible title={t(isNew ? 'cabinet.places.add' : 'cabinet.places.edit')} onClose={onClose}>
       <PlaceForm place={place} isNew={isNew} onClose={onClose} />

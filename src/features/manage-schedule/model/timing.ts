@@ -3,12 +3,17 @@ import { differenceWith } from 'es-toolkit'
 import { wallClockOf, whenInWords } from '@/entities/dose'
 import { currentMoment } from '@/shared/clock'
 import { t } from '@/shared/i18n'
-import { getRecentDoses } from '@/shared/records'
+import type { Household } from '@/shared/records'
 import { choose } from '@/shared/ui'
 
 /** Says what saving would do to the nearest doses, where that is not plain from the form. False if the person goes back. */
-export async function askAboutTiming(stored: Schedule | undefined, draft: ScheduleDraft, today: Day): Promise<boolean> {
-  const crowded = dosesCrowdedBy(stored, draft, getRecentDoses(), currentMoment())
+export async function askAboutTiming(
+  household: Household,
+  stored: Schedule | undefined,
+  draft: ScheduleDraft,
+  today: Day,
+): Promise<boolean> {
+  const crowded = dosesCrowdedBy(stored, draft, household.getRecentDoses(), currentMoment())
   const [one, next] = (crowded ?? []).map(at => whenInWords(wallClockOf(at), today))
   const kept = differenceWith(draft.keptTimes ?? [], stored?.keptTimes ?? [], isSamePlace)
   const facts = [

@@ -18,21 +18,24 @@ import { useForm, useWatch } from 'react-hook-form'
 import { askAboutOverlaps } from '@/features/warn-overlap'
 import { currentMoment, useToday } from '@/shared/clock'
 import { t } from '@/shared/i18n'
-import { getRecentDoses, getRecord, newId, type RecordChange, useRecord } from '@/shared/records'
+import { changesBy, type Household, newId, type RecordChange, useHousehold, useRecord } from '@/shared/records'
 import { showToast, trySaving, useDiscardGuard } from '@/shared/ui'
-import { changesBy, commitSchedule } from './changes'
+import { commitSchedule } from './changes'
 import { type ScheduleEntry, scheduleFormSchema } from './form-schema'
 import { formValuesOf } from './form-values'
 import { askAboutTiming } from './timing'
 
-const recentDoseIndex = () => indexDoses(getRecentDoses(), currentMoment().zone)
+const recentDoseIndex = (household: Household) => indexDoses(household.getRecentDoses(), currentMoment().zone)
 
 /** `stored` is absent for a new schedule, and for one that another phone deletes meanwhile, which is saved as new. */
 export function useScheduleEditor(stored: Schedule | undefined, firstItemId: string | undefined) {
+  const household = useHousehold()
   const today = useToday()
   const [opened] = useState(() => {
-    const length: CourseLength = stored ? lengthLeftOf(stored, recentDoseIndex(), currentMoment()) : { kind: 'ongoing' }
-    const itemId = getRecord('cabinet', stored?.itemId ?? firstItemId)?.id
+    const length: CourseLength = stored
+      ? lengthLeftOf(stored, recentDoseIndex(household), currentMoment())
+      : { kind: 'ongoing' }
+    const itemId = household.getRecord('cabinet', stored?.itemId ?? firstItemId)?.id
     return { newId: newId(), length, values: formValuesOf({ ...stored, itemId }, length, today) }
   })
   const form = useForm({ defaultValues: opened.values, resolver: zodResolver(scheduleFormSchema) })
@@ -47,12 +50,21 @@ export function useScheduleEditor(stored: Schedule | undefined, firstItemId: str
 
   const draftOf = ({ plan, length }: ScheduleEntry): ScheduleDraft =>
     stored
-      ? editedSchedule({ schedule: stored, doses: getRecentDoses() }, plan, changedLength(length), currentMoment())
+      ? editedSchedule(
+          { schedule: stored, doses: household.getRecentDoses() },
+          plan,
+          changedLength(length),
+          currentMoment(),
+        )
       : startSchedule(opened.newId, plan, length, currentMoment())
 
   const changesOf = async (entry: ScheduleEntry): Promise<RecordChange[]> =>
     stored
-      ? changesBy((context, moment) => editSchedule(context, entry.plan, changedLength(entry.length), moment), stored)
+      ? changesBy(
+          household,
+          (context, moment) => editSchedule(context, entry.plan, changedLength(entry.length), moment),
+          stored,
+        )
       : [{ kind: 'schedules', save: draftOf(entry) }]
 
   const refuse = (message: string) => showToast(message, { kind: 'error' })
@@ -61,11 +73,12 @@ export function useScheduleEditor(stored: Schedule | undefined, firstItemId: str
     if (!item) return refuse(t('schedule.errors.item'))
     if (isItemBlocked) return refuse(t('schedule.errors.expired'))
     const draft = draftOf(entry)
-    if (!nextSlotOf(draft, recentDoseIndex(), startOf(draft))) return refuse(t('schedule.errors.noDoses'))
-    if (!(await askAboutTiming(stored, draft, today))) return
-    const acknowledgements = await askAboutOverlaps(draft, today)
+    if (!nextSlotOf(draft, recentDoseIndex(household), startOf(draft))) return refuse(t('schedule.errors.noDoses'))
+    if (!(await askAboutTiming(household, stored, draft, today))) return
+    const acknowledgements = await askAboutOverlaps(household, draft, today)
     if (!acknowledgements) return
-    if (!(await trySaving(async () => commitSchedule([...(await changesOf(entry)), ...acknowledgements])))) return
+    if (!(await trySaving(async () => commitSchedule(household, [...(await changesOf(entry)), ...acknowledgements]))))
+      return
     showToast(t('schedule.saved'))
     leave()
   }

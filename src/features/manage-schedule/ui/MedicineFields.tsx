@@ -4,7 +4,7 @@ import { ItemField } from '@/entities/cabinet-item'
 import { PersonField } from '@/entities/person'
 import { RecallWarning } from '@/entities/verdict'
 import { useFormat, useT } from '@/shared/i18n'
-import { getRecord } from '@/shared/records'
+import { useHousehold } from '@/shared/records'
 import { AlertCard } from '@/shared/ui'
 import { useScheduleFields } from '../model/form-schema'
 
@@ -17,13 +17,14 @@ interface MedicineFieldsProps {
 export function MedicineFields({ item, isBlocked }: MedicineFieldsProps) {
   const t = useT()
   const format = useFormat()
+  const household = useHousehold()
   const { control, getValues, setValue } = useScheduleFields()
   const { field, fieldState } = useController({ control, name: 'itemId' })
   const person = useController({ control, name: 'personId' }).field
   const expiry = isBlocked && item && effectiveExpiry(item)
 
   const handleItemChange = (itemId: string) => {
-    const next = getRecord('cabinet', itemId)
+    const next = household.getRecord('cabinet', itemId)
     field.onChange(itemId)
     if (!item || !next || isSameUnit(item.unit, next.unit)) return
     // 20 drops must not turn into 20 tablets.

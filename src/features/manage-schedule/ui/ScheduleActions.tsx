@@ -1,8 +1,9 @@
 import { type Schedule, schedulePhaseOn } from '@sklyanka/core'
 import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
+import { scheduleDeleteChanges, useHousehold } from '@/shared/records'
 import { Button, confirm, showToast, Stack, trySaving } from '@/shared/ui'
-import { commitSchedule, scheduleDeleteChanges, setPaused } from '../model/changes'
+import { commitSchedule, setPaused } from '../model/changes'
 
 interface ScheduleActionsProps {
   schedule: Schedule
@@ -11,18 +12,20 @@ interface ScheduleActionsProps {
 
 export function ScheduleActions({ schedule, onDeleted }: ScheduleActionsProps) {
   const t = useT()
+  const household = useHousehold()
   const phase = schedulePhaseOn(schedule, useToday())
   const isPaused = phase === 'paused'
 
   const handlePause = async () => {
-    if (await trySaving(() => setPaused(schedule, !isPaused)))
+    if (await trySaving(() => setPaused(household, schedule, !isPaused)))
       showToast(t(isPaused ? 'schedule.resumed' : 'schedule.paused'))
   }
 
   const handleDelete = async () => {
     const question = { title: t('schedule.confirmDelete.title'), message: t('schedule.confirmDelete.message') }
     if (!(await confirm({ ...question, destructive: true }))) return
-    if (!(await trySaving(async () => commitSchedule(await scheduleDeleteChanges(schedule))))) return
+    if (!(await trySaving(async () => commitSchedule(household, await scheduleDeleteChanges(household, schedule)))))
+      return
     showToast(t('schedule.deleted'))
     onDeleted()
   }

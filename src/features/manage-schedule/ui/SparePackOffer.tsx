@@ -2,7 +2,7 @@ import { type CabinetItem, effectiveExpiry, packTroubleOf, schedulePhaseOn, spar
 import { briefName } from '@/entities/dose'
 import { useShelf } from '@/entities/schedule'
 import { useFormat, useT } from '@/shared/i18n'
-import { getRecord, useRecords } from '@/shared/records'
+import { useHousehold, useRecords } from '@/shared/records'
 import { AlertCard, showToast, trySaving } from '@/shared/ui'
 import { moveSchedules } from '../model/changes'
 
@@ -14,6 +14,7 @@ interface SparePackOfferProps {
 export function SparePackOffer({ item }: SparePackOfferProps) {
   const t = useT()
   const format = useFormat()
+  const household = useHousehold()
   const shelf = useShelf()
   const schedules = useRecords('schedules').filter(
     schedule => schedule.itemId === item.id && schedulePhaseOn(schedule, shelf.today) !== 'finished',
@@ -26,12 +27,12 @@ export function SparePackOffer({ item }: SparePackOfferProps) {
   const facts = [
     format.amount(shelf.stock.get(spare.id) ?? 0, spare.unit),
     expiry && t('safety.spare.goodUntil', { day: format.day(expiry) }),
-    getRecord('places', spare.placeId)?.name,
+    household.getRecord('places', spare.placeId)?.name,
   ]
 
   const handleMove = async () => {
-    if (await trySaving(() => moveSchedules(schedules, spare.id)))
-      showToast(t('safety.spare.moved'), { onUndo: () => moveSchedules(schedules, item.id) })
+    if (await trySaving(() => moveSchedules(household, schedules, spare.id)))
+      showToast(t('safety.spare.moved'), { onUndo: () => moveSchedules(household, schedules, item.id) })
   }
 
   return (

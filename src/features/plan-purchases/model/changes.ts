@@ -1,8 +1,6 @@
 import {
-  isSamePurchase,
   itemName,
   MAX_NAME_LENGTH,
-  MAX_PURCHASE_PACKS,
   type Product,
   type Purchase,
   purchasesCollected,
@@ -10,12 +8,11 @@ import {
 } from '@sklyanka/core'
 import { describeMedicine, describeProduct } from '@/entities/cabinet-item'
 import { joinFacts } from '@/entities/dose'
+import { logFailure } from '@/shared/events'
 import { format, t } from '@/shared/i18n'
-import { commitChanges, getRecords, newId, onRecordsChange, type RecordDraft } from '@/shared/records'
+import { type Household, type HouseholdService, newId } from '@/shared/records'
 import { showToast, trySaving } from '@/shared/ui'
-
-type Line = RecordDraft<'purchases'>
-export type Wanted = Pick<Purchase, 'name' | 'details' | 'productId' | 'itemId'> & { packs?: number }
+import { addLines, type Line, saveLineChange, saveLines, type Wanted } from './save-lines'
 
 const fitted = (details: string) => details.slice(0, MAX_NAME_LENGTH) || undefined
 
@@ -35,31 +32,36 @@ export const wantedRestock = ({ item, packs }: PurchaseSuggestion): Wanted => ({
   packs,
 })
 
-const saveLines = (lines: Line[]) => commitChanges(lines.map(line => ({ kind: 'purchases', save: line })))
+export const addToList = (household: Household, ...wanted: Wanted[]) => trySaving(() => addLines(household, wanted))
 
-/** What is on the list already gets more packs, or is unticked, rather than a twin. */
-function lineFor({ packs = 1, ...wanted }: Wanted): Line {
-  const twin = getRecords('purchases').find(line => isSamePurchase(line, wanted))
-  const packsBefore = twin && !twin.bought ? twin.packs : 0
-  return { id: newId(), ...wanted, ...twin, packs: Math.min(MAX_PURCHASE_PACKS, packsBefore + packs), bought: false }
-}
+export const changeLine = (household: Household, line: Purchase, change: Partial<Line>) =>
+  trySaving(() => saveLineChange(household, line, change))
 
-export const addToList = (...wanted: Wanted[]) => trySaving(() => saveLines(wanted.map(lineFor)))
-
-export const changeLine = (line: Purchase, change: Partial<Line>) =>
-  trySaving(() => saveLines([{ ...line, ...change }]))
-
-export async function removeLines(lines: readonly Purchase[]) {
-  if (!(await trySaving(() => commitChanges(lines.map(({ id }) => ({ kind: 'purchases', delete: id })))))) return
+export async function removeLines(household: Household, lines: readonly Purchase[]) {
+  if (!(await trySaving(() => household.commitChanges(lines.map(({ id }) => ({ kind: 'purchases', delete: id }))))))
+    return
   // A deleted id is never used again.
-  showToast(t('shopping.removed'), { onUndo: () => saveLines(lines.map(line => ({ ...line, id: newId() }))) })
+  showToast(t('shopping.removed'), {
+    onUndo: () =>
+      saveLines(
+        household,
+        lines.map(line => ({ ...line, id: newId() })),
+      ),
+  })
 }
 
-export function startTickingCollected() {
-  onRecordsChange(async kinds => {
-    const collected = kinds.includes('cabinet')
-      ? purchasesCollected(getRecords('purchases'), getRecords('cabinet'))
-      : []
-    if (collected.length > 0) await saveLines(collected.map(line => ({ ...line, bought: true })))
-  })
+async function tickCollected(household: Household) {
+  const collected = purchasesCollected(household.getRecords('purchases'), household.getRecords('cabinet'))
+  if (collected.length > 0)
+    await saveLines(
+      household,
+      collected.map(line => ({ ...line, bought: true })),
+    )
+}
+
+export const collectedPurchases: HouseholdService = {
+  start(household) {
+    tickCollected(household).catch(logFailure)
+    return [household.onRecordsChange(kinds => kinds.includes('cabinet') && tickCollected(household))]
+  },
 }

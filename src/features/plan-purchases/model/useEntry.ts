@@ -1,19 +1,22 @@
 import type { Purchase } from '@sklyanka/core'
 import { useState } from 'react'
-import { getRecord } from '@/shared/records'
-import { addToList, changeLine, type Wanted } from './changes'
+import { useHousehold } from '@/shared/records'
+import { addToList, changeLine } from './changes'
+import type { Wanted } from './save-lines'
 
 /** What is being typed: a new line, or a search for the product that a typed line means. */
 export function useEntry() {
+  const household = useHousehold()
   const [{ text, matchedId }, setEntry] = useState<{ text: string; matchedId?: string }>({ text: '' })
   const name = text.trim()
 
   // The field is cleared at once, ready for the next line, and refilled if the save fails.
   async function submit(wanted: Wanted = { name }) {
     if (!wanted.name) return
-    const matched = getRecord('purchases', matchedId)
+    const matched = household.getRecord('purchases', matchedId)
     setEntry({ text: '' })
-    if (!(await (matched ? changeLine(matched, wanted) : addToList(wanted)))) setEntry({ text, matchedId })
+    if (!(await (matched ? changeLine(household, matched, wanted) : addToList(household, wanted))))
+      setEntry({ text, matchedId })
   }
 
   return {

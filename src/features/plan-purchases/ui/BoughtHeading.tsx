@@ -1,6 +1,7 @@
 import type { Purchase } from '@sklyanka/core'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
+import { useHousehold } from '@/shared/records'
 import { AlertCard, SectionTitle, Stack } from '@/shared/ui'
 import { removeLines } from '../model/changes'
 
@@ -10,11 +11,12 @@ interface BoughtHeadingProps {
 
 export function BoughtHeading({ bought }: BoughtHeadingProps) {
   const t = useT()
+  const household = useHousehold()
   return (
     <Stack gap='sm'>
       <SectionTitle
         title={t('shopping.bought')}
-        action={{ label: t('common.clear'), onPress: () => void removeLines(bought) }}
+        action={{ label: t('common.clear'), onPress: () => void removeLines(household, bought) }}
       />
       <AlertCard
         tone='green'

@@ -1,5 +1,6 @@
 import type { Purchase } from '@sklyanka/core'
 import { useT } from '@/shared/i18n'
+import { useHousehold } from '@/shared/records'
 import { makeStyles } from '@/shared/theme'
 import { Badge, Icon, IconButton, Row, Stack, Text, Touchable } from '@/shared/ui'
 import { changeLine } from '../model/changes'
@@ -12,13 +13,14 @@ interface PurchaseRowProps {
 export function PurchaseRow({ line, onEdit }: PurchaseRowProps) {
   const t = useT()
   const styles = useStyles()
+  const household = useHousehold()
   const { name, details, packs, bought } = line
   return (
     <Row gap='none' style={styles.row}>
       <Touchable
         role='checkbox'
         aria-checked={bought}
-        onPress={() => changeLine(line, { bought: !bought })}
+        onPress={() => changeLine(household, line, { bought: !bought })}
         style={styles.tick}
       >
         <Icon name={bought ? 'check-circle' : 'circle-outline'} size={28} tone={bought ? 'green' : 'secondary'} />

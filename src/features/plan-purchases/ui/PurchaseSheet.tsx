@@ -1,6 +1,7 @@
 import { MAX_PURCHASE_PACKS, type Purchase } from '@sklyanka/core'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
+import { useHousehold } from '@/shared/records'
 import { MenuRow, Sheet, Stack, Stepper, Text } from '@/shared/ui'
 import { changeLine, removeLines } from '../model/changes'
 
@@ -13,6 +14,7 @@ interface PurchaseSheetProps {
 
 export function PurchaseSheet({ line, onMatch, onClose }: PurchaseSheetProps) {
   const t = useT()
+  const household = useHousehold()
   const { productId } = line
   const action = (run: () => unknown) => ({
     ruled: false,
@@ -29,7 +31,7 @@ export function PurchaseSheet({ line, onMatch, onClose }: PurchaseSheetProps) {
         label={t('shopping.howMany')}
         value={line.packs}
         max={MAX_PURCHASE_PACKS}
-        onChange={packs => changeLine(line, { packs })}
+        onChange={packs => changeLine(household, line, { packs })}
       />
       <Stack gap='none'>
         {productId ? (
@@ -45,7 +47,7 @@ export function PurchaseSheet({ line, onMatch, onClose }: PurchaseSheetProps) {
           icon='trash-can-outline'
           tone='red'
           title={t('shopping.remove')}
-          {...action(() => removeLines([line]))}
+          {...action(() => removeLines(household, [line]))}
         />
       </Stack>
     </Sheet>

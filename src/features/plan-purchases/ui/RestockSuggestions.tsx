@@ -4,6 +4,7 @@ import { MedicineLabel } from '@/entities/cabinet-item'
 import { briefName, dayInWords, joinFacts } from '@/entities/dose'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
+import { useHousehold } from '@/shared/records'
 import { Button, Card, IconButton, Row, SectionTitle, Stack, Text } from '@/shared/ui'
 import { addToList, wantedRestock } from '../model/changes'
 
@@ -16,11 +17,12 @@ interface RestockSuggestionsProps {
 export function RestockSuggestions({ suggestions }: RestockSuggestionsProps) {
   const t = useT()
   const format = useFormat()
+  const household = useHousehold()
   const today = useToday()
   const [limit, setLimit] = useState(SHOWN_AT_A_TIME)
   const addAll = {
     label: t('shopping.suggestions.addAll'),
-    onPress: () => void addToList(...suggestions.map(wantedRestock)),
+    onPress: () => void addToList(household, ...suggestions.map(wantedRestock)),
   }
 
   function reasonOf({ item, available, runsOutOn }: PurchaseSuggestion) {
@@ -49,7 +51,7 @@ export function RestockSuggestions({ suggestions }: RestockSuggestionsProps) {
               icon='plus'
               variant='tinted'
               label={t('shopping.addNamed', { name: briefName(suggestion.item) })}
-              onPress={() => addToList(wantedRestock(suggestion))}
+              onPress={() => addToList(household, wantedRestock(suggestion))}
             />
           </Row>
         </Card>

@@ -4,6 +4,7 @@ import { setViewedAt, useSavedMonographs } from '@/entities/monograph'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
 import { useRecords } from '@/shared/records'
+import { useAccount } from '@/shared/session'
 import { confirm, EmptyState, Stack, trySaving } from '@/shared/ui'
 import { SavedEntries } from './SavedEntries'
 
@@ -14,6 +15,7 @@ interface ReferenceStartProps {
 /** What the reference shows before anything is typed. All of it opens offline. */
 export function ReferenceStart({ onOpen }: ReferenceStartProps) {
   const t = useT()
+  const account = useAccount()
   const saved = useSavedMonographs()
   const idsAtHome = new Set(useRecords('cabinet').map(item => item.productId))
   const recent = recentlyViewed(saved).map(entry => entry.product)
@@ -24,6 +26,7 @@ export function ReferenceStart({ onOpen }: ReferenceStartProps) {
     if (await confirm({ ...question, confirmLabel: t('common.clear'), destructive: true }))
       await trySaving(() =>
         setViewedAt(
+          account,
           recent.map(({ id }) => id),
           undefined,
         ),

@@ -6,17 +6,16 @@ import {
   type TimelineEntry,
   unansweredDosesOf,
 } from '@sklyanka/core'
-import { getDoseSources } from '@/entities/dose'
 import { takeDoses } from '@/features/take-dose'
 import { currentMoment } from '@/shared/clock'
 import { logFailure } from '@/shared/events'
 import { format, t } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
 import { type NotificationEvent, notifier, type ReminderAction } from '@/shared/notifications'
+import { currentAccount } from '@/shared/session'
 import { showToast } from '@/shared/ui'
 import { followDelivery } from './delivery'
 import { armSnoozes, reconcileReminders } from './reconcile'
-import { sourcesReady } from './sources'
 import { useReminderStatus } from './status'
 
 async function snooze(entries: TimelineEntry[], at: number) {
@@ -29,12 +28,12 @@ async function snooze(entries: TimelineEntry[], at: number) {
 /** Resolves to the doses that the person has still to confirm: one press cannot say which of several were taken. */
 async function act(action: ReminderAction, subject: ReminderSubject, moment: Moment) {
   try {
-    await sourcesReady()
-    const entries = unansweredDosesOf(subject, getDoseSources(), moment)
+    const household = (await currentAccount()).ownHousehold
+    const entries = unansweredDosesOf(subject, household.getDoseSources(), moment)
     const doseIds = entries.map(({ dose }) => dose.id)
     if (doseIds.length === 0) showToast(t('reminders.nothingWaiting'), { kind: 'info' })
     else if (action === 'snooze') await snooze(entries, moment.now + SNOOZE_MS)
-    else if (doseIds.length === 1) await takeDoses(doseIds)
+    else if (doseIds.length === 1) await takeDoses(household, doseIds)
     else return doseIds
   } catch (error) {
     logFailure(error)

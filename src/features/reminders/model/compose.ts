@@ -7,6 +7,7 @@ import {
   type ReminderAction,
   type TimedNotice,
 } from '@/shared/notifications'
+import type { Household } from '@/shared/records'
 import { createDoseWording } from './word-doses'
 import { wordNotice } from './word-notices'
 
@@ -24,15 +25,15 @@ interface Circumstances {
 }
 
 /** Turns planned triggers into notifications, by the records as they stand. Make a new one for each plan. */
-export function createComposer({ zone, exact, timed }: Circumstances) {
-  const word = createDoseWording()
+export function createComposer(household: Household, { zone, exact, timed }: Circumstances) {
+  const word = createDoseWording(household)
   // Neither shows in a listing of triggers, and a change of either calls for arming again.
   const armedFor = `${zone} ${exact ? 'exact' : 'inexact'}`
 
   return (trigger: PlannedTrigger): Composed => {
     const { id, at } = trigger
     if (!('doses' in trigger)) {
-      const content = noticeContent(wordNotice(trigger, timed))
+      const content = noticeContent(wordNotice(household, trigger, timed))
       return { id, when: { at, exact }, actions: [], content: { ...content, data: { ...content.data, armedFor } } }
     }
     const repeat = trigger.kind === 'repeat' ? (trigger.weekday ? 'weekly' : 'daily') : undefined

@@ -1,5 +1,6 @@
 import { currentMoment } from '@/shared/clock'
 import { notifier } from '@/shared/notifications'
+import { currentAccount } from '@/shared/session'
 import { VOUCHED_IN_BACKGROUND } from './arm'
 import { reviewShown } from './on-show'
 import { isAppOpen, reconcileReminders } from './reconcile'
@@ -16,6 +17,7 @@ export async function followDelivery() {
   const { plannedInZone, failed } = useReminderStatus.getState()
   const isTopUpDue = deliveries++ % DELIVERIES_PER_TOP_UP === 0
   if (isTopUpDue || isAppOpen() || failed || plannedInZone !== moment.zone) return reconcileReminders()
-  const { withdrawn, someCameLate } = reviewShown(await notifier.shown(), [], moment)
+  const { ownHousehold } = await currentAccount()
+  const { withdrawn, someCameLate } = reviewShown(ownHousehold, await notifier.shown(), [], moment)
   return someCameLate ? reconcileReminders() : notifier.dismiss(...withdrawn)
 }

@@ -32,7 +32,7 @@ export function useReminderHealth() {
 
 /** The phone asks its own question only once. After that, the answer is changed in its settings. */
 async function change(setting: PhoneSetting) {
-  if (setting === 'notifications' && !(await wasPermissionAsked())) await askNotificationPermission()
+  if (setting === 'notifications' && !wasPermissionAsked()) await askNotificationPermission()
   else await notifier.openSettings(setting)
 }
 

@@ -3,18 +3,15 @@ import { difference, isEqual } from 'es-toolkit'
 import { oneAtATime } from '@/shared/events'
 import { format, t } from '@/shared/i18n'
 import { type Notice, notifier, showNotice } from '@/shared/notifications'
-import { getRecords, getStock } from '@/shared/records'
-import { getUser } from '@/shared/session'
-import { createPersistedStore } from '@/shared/storage'
-import { sourcesReady } from './sources'
+import { type Household, householdState, perHousehold } from '@/shared/records'
 import { asLines, medicineName } from './word-doses'
 
-const useSupply = createPersistedStore<{ enoughIds: string[] }>('supply', { enoughIds: [] }, { perUser: true })
+const supplyOf = householdState<{ enoughIds: string[] }>('supply', { enoughIds: [] })
 
 const noticeIdOf = (itemId: string) => `low-stock/${itemId}`
 
-function lowStockNotice(fallen: readonly CabinetItem[]): Notice | undefined {
-  const remainingOf = ({ id }: CabinetItem) => getStock().get(id) ?? 0
+function lowStockNotice(household: Household, fallen: readonly CabinetItem[]): Notice | undefined {
+  const remainingOf = ({ id }: CabinetItem) => household.getStock().get(id) ?? 0
   const line = (item: CabinetItem) =>
     t('reminders.stock.left', { name: medicineName(item), amount: format.amount(remainingOf(item), item.unit) })
   return (
@@ -28,20 +25,20 @@ function lowStockNotice(fallen: readonly CabinetItem[]): Notice | undefined {
   )
 }
 
-async function look() {
-  await useSupply.ready()
-  await sourcesReady()
-  const hadEnough = useSupply.getState().enoughIds
-  const { fallen, enoughIds } = stockCrossings(getRecords('cabinet'), getStock(), hadEnough)
-  if (!getUser() || isEqual(enoughIds, hadEnough)) return
+async function look(household: Household) {
+  const hadEnough = supplyOf(household).getState().enoughIds
+  const { fallen, enoughIds } = stockCrossings(household.getRecords('cabinet'), household.getStock(), hadEnough)
+  if (!household.isOpen || isEqual(enoughIds, hadEnough)) return
 
-  const notice = lowStockNotice(fallen)
+  const notice = lowStockNotice(household, fallen)
   await Promise.all([
-    useSupply.save({ enoughIds }),
+    supplyOf(household).save({ enoughIds }),
     notice && showNotice(notice),
     notifier.dismiss(...difference(enoughIds, hadEnough).map(noticeIdOf)),
   ])
 }
 
+const watcherOf = perHousehold(household => oneAtATime(() => look(household)))
+
 /** Sends one notice each time an item falls to its threshold, and takes it down if the item is refilled. */
-export const watchStock = oneAtATime(look)
+export const watchStock = (household: Household) => watcherOf(household)()

@@ -1,7 +1,7 @@
 import { type Moment, readReminderSubject, tidyReminders } from '@sklyanka/core'
 import { orderBy, unionBy } from 'es-toolkit'
-import { getDoseSources } from '@/entities/dose'
 import type { KnownNotification, PendingNotification, ShownNotification } from '@/shared/notifications'
+import type { Household } from '@/shared/records'
 
 /** With the reminders that stay on show, this keeps below the number at which Android drops new notifications. */
 const MOST_NOTICES_ON_SHOW = 12
@@ -14,6 +14,7 @@ export const withSubjects = <Listed extends KnownNotification>(notifications: re
   })
 
 export function reviewShown(
+  household: Household,
   shown: readonly ShownNotification[],
   pending: readonly PendingNotification[],
   moment: Moment,
@@ -23,7 +24,7 @@ export function reviewShown(
       unionBy<KnownNotification, string>(shown, pending, ({ id }) => id),
       moment,
     ),
-    getDoseSources(),
+    household.getDoseSources(),
     moment,
   )
   const notices = orderBy(shown, ['shownAt'], ['desc']).flatMap(({ id, data }) => (data.link ? id : []))

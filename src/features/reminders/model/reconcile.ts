@@ -11,7 +11,6 @@ import {
   type Snooze,
 } from '@sklyanka/core'
 import { AppState, Platform } from 'react-native'
-import { getDoseSources } from '@/entities/dose'
 import { currentMoment } from '@/shared/clock'
 import { logFailure, oneAtATime } from '@/shared/events'
 import { t } from '@/shared/i18n'
@@ -24,13 +23,12 @@ import {
   timedNotices,
   wasPermissionAsked,
 } from '@/shared/notifications'
-import { getRecords, getStock } from '@/shared/records'
-import { getUser } from '@/shared/session'
+import type { Household } from '@/shared/records'
+import { currentAccount, getUser } from '@/shared/session'
 import { createPersistedStore } from '@/shared/storage'
 import { armOnly } from './arm'
 import { createComposer } from './compose'
 import { reviewShown, withSubjects } from './on-show'
-import { sourcesReady } from './sources'
 import { useReminderStatus } from './status'
 
 const FAILURE_NOTICE_ID = 'reminders-failed'
@@ -41,8 +39,8 @@ const awaitingSafety: (() => void)[] = []
 
 export const isAppOpen = () => AppState.currentState === 'active'
 
-function noticesToPlan(timed: readonly TimedNotice[], zone: string): PlannedNotice[] {
-  const inStock = getRecords('cabinet').filter(({ id }) => getStock().get(id) !== 0)
+function noticesToPlan(household: Household, timed: readonly TimedNotice[], zone: string): PlannedNotice[] {
+  const inStock = household.getRecords('cabinet').filter(({ id }) => household.getStock().get(id) !== 0)
   return [
     ...timed.map(({ id, at }) => ({ id, at, kind: 'other' as const })),
     ...expiryNotices(inStock, getUser()?.expiryWarnDays ?? DEFAULT_EXPIRY_WARN_DAYS, zone),
@@ -50,16 +48,12 @@ function noticesToPlan(timed: readonly TimedNotice[], zone: string): PlannedNoti
 }
 
 async function reconcile() {
-  const [permission, wasAsked, timed] = await Promise.all([
-    notifier.permission(),
-    wasPermissionAsked(),
-    timedNotices(),
-    useLastOpened.ready(),
-  ])
+  const permission = await notifier.permission()
   // In this order, one that is delivered between the two readings is in both and not in neither.
   const pending = await notifier.pending()
   const shown = await notifier.shown()
-  await sourcesReady()
+  const household = (await currentAccount()).ownHousehold
+  const [wasAsked, timed] = [wasPermissionAsked(), timedNotices()]
 
   const moment = currentMoment()
   const today = dayAt(moment.now, moment.zone)
@@ -71,19 +65,19 @@ async function reconcile() {
   const soon = pending.filter(({ at }) => at <= moment.now + DAY_MS)
   const plan = planReminders(
     {
-      ...getDoseSources(),
+      ...household.getDoseSources(),
       snoozes: [...withSubjects(soon, moment).filter(({ kind }) => kind === 'snooze'), ...newSnoozes],
-      notices: noticesToPlan(timed, moment.zone),
+      notices: noticesToPlan(household, timed, moment.zone),
       unusedSince: permission.battery ? undefined : useLastOpened.getState().day,
     },
     Platform.OS === 'ios' ? IOS_REMINDER_BUDGET : ANDROID_REMINDER_BUDGET,
     moment,
   )
-  const compose = createComposer({ zone: moment.zone, exact: permission.exactAlarms, timed })
+  const compose = createComposer(household, { zone: moment.zone, exact: permission.exactAlarms, timed })
   const undelivered = plan.justDue
     .filter(due => pending.some(({ id }) => id === due.id) && !shown.some(({ id }) => id === due.id))
     .map(compose)
-  const { withdrawn, someCameLate } = reviewShown(shown, soon, moment)
+  const { withdrawn, someCameLate } = reviewShown(household, shown, soon, moment)
 
   const { hasReminders, stopsAt } = plan
   useReminderStatus.setState({ permission, wasAsked, hasReminders, stopsAt, plannedInZone: moment.zone })

@@ -11,8 +11,8 @@ import {
   onPermissionAnswered,
   onTimedNoticesChange,
 } from '@/shared/notifications'
-import { onRecordsChange } from '@/shared/records'
-import { onLocalWipe, onUserChange } from '@/shared/session'
+import type { HouseholdService } from '@/shared/records'
+import { type AccountService, onUserChange } from '@/shared/session'
 import { answerNotification } from './answer'
 import { watchStock } from './low-stock'
 import { reconcileReminders } from './reconcile'
@@ -26,6 +26,7 @@ async function clearNotifications() {
   await notifier.dismiss(...(await notifier.shown()).map(({ id }) => id))
 }
 
+/** There is one reconciler for the phone, whose budget of alarms is shared. Gives the services that keep it informed. */
 export function startReminders() {
   let isStarting = true
   const afterDrawing = debounce(() => {
@@ -39,23 +40,35 @@ export function startReminders() {
   }
   const handleChange = () => void (isStarting ? reconcileSoon() : reconcileReminders())
 
-  onRecordsChange(kinds => {
-    if (kinds.some(kind => kind === 'schedules' || kind === 'cabinet' || kind === 'people')) handleChange()
-    else if (kinds.includes('doses')) reconcileSoon()
-    return watchStock()
-  })
-  for (const onChange of [onUserChange, onVerdictsChange, onLanguageChange, onZoneChange, onPermissionAnswered]) {
-    onChange(handleChange)
-  }
+  for (const onChange of [onUserChange, onLanguageChange, onZoneChange, onPermissionAnswered]) onChange(handleChange)
   AppState.addEventListener('change', state => (state === 'active' ? handleChange() : afterDrawing.flush()))
 
   onNotificationEvent(answerNotification)
   onTimedNoticesChange(reconcileReminders)
-  onLocalWipe(clearNotifications)
 
   // Once at the start, as the network may use up the turn, and again for what a sync or a recall check has brought.
   onBackgroundTurn(reconcileReminders)
-  afterBackgroundTurn(() => Promise.all([reconcileReminders(), watchStock()]))
+  afterBackgroundTurn(reconcileReminders)
 
   afterDrawing()
+
+  const accountService: AccountService = {
+    start: account => [onVerdictsChange(account, handleChange), account.onHouseholdsChange(handleChange)],
+    leave: clearNotifications,
+  }
+  const householdService: HouseholdService = {
+    start(household) {
+      handleChange()
+      void watchStock(household)
+      return [
+        household.onRecordsChange(kinds => {
+          if (kinds.some(kind => kind === 'schedules' || kind === 'cabinet' || kind === 'people')) handleChange()
+          else if (kinds.includes('doses')) reconcileSoon()
+          return watchStock(household)
+        }),
+        afterBackgroundTurn(() => watchStock(household)),
+      ]
+    },
+  }
+  return { account: accountService, household: householdService }
 }

@@ -11,7 +11,7 @@ import { compact, memoize, uniq } from 'es-toolkit'
 import { needsPersonLabel, personLabel } from '@/entities/person'
 import { getItemVerdict } from '@/entities/verdict'
 import { format, t } from '@/shared/i18n'
-import { getRecentDoses, getRecord, getStock } from '@/shared/records'
+import type { Household } from '@/shared/records'
 
 // A notification shows only its first lines, and a long name must not push an amount out of sight.
 const LONGEST_NAME = 60
@@ -32,14 +32,16 @@ export function asLines(lines: readonly string[]) {
   return (left > 1 ? [...lines.slice(0, MOST_LINES), t('reminders.more', { number: left })] : lines).join('\n')
 }
 
-const itemOf = ({ scheduleId, itemId }: RemindedDose) =>
-  getRecord('cabinet', itemId ?? getRecord('schedules', scheduleId)?.itemId)
+const itemOf = (household: Household, { scheduleId, itemId }: RemindedDose) =>
+  household.getRecord('cabinet', itemId ?? household.getRecord('schedules', scheduleId)?.itemId)
 
 /** The medicine, and in a household whose it is. */
-export function doseName(dose: RemindedDose) {
-  const personId = getRecord('schedules', dose.scheduleId)?.personId
-  const medicine = medicineName(itemOf(dose))
-  return needsPersonLabel(personId) ? `${shortened(personLabel(personId))}: ${medicine}` : medicine
+export function doseName(household: Household, dose: RemindedDose) {
+  const personId = household.getRecord('schedules', dose.scheduleId)?.personId
+  const medicine = medicineName(itemOf(household, dose))
+  return needsPersonLabel(household, personId)
+    ? `${shortened(personLabel(household, personId))}: ${medicine}`
+    : medicine
 }
 
 interface Cautions {
@@ -48,39 +50,44 @@ interface Cautions {
   previousAt: number | undefined
 }
 
-function doseLine(dose: RemindedDose, { kind }: DoseReminder, { isExpired, previousAt }: Cautions) {
-  const { note, endDate } = getRecord('schedules', dose.scheduleId) ?? {}
-  const item = itemOf(dose)
+function doseLine(
+  household: Household,
+  dose: RemindedDose,
+  { kind }: DoseReminder,
+  { isExpired, previousAt }: Cautions,
+) {
+  const { note, endDate } = household.getRecord('schedules', dose.scheduleId) ?? {}
+  const item = itemOf(household, dose)
   const facts = compact([
     dose.amount === undefined ? t('reminders.dose.changing') : format.amount(dose.amount, dose.unit ?? item?.unit),
     note && shortened(note),
     kind === 'repeat' && endDate && t('reminders.dose.until', { day: format.day(endDate) }),
   ])
   return compact([
-    `${doseName(dose)} — ${facts.join(', ')}`,
-    item && getStock().get(item.id) === 0 && t('reminders.stock.out'),
+    `${doseName(household, dose)} — ${facts.join(', ')}`,
+    item && household.getStock().get(item.id) === 0 && t('reminders.stock.out'),
     isExpired && t('reminders.dose.expired'),
     previousAt && t('safety.close.reminder', { when: format.dateTime(previousAt) }),
   ]).join(' · ')
 }
 
-function recallLine(dose: RemindedDose) {
-  const item = itemOf(dose)
-  const withdrawal = withdrawalOf(getItemVerdict(item))
+function recallLine(household: Household, dose: RemindedDose) {
+  const item = itemOf(household, dose)
+  const withdrawal = withdrawalOf(getItemVerdict(household.account, item))
   return withdrawal && `${t(`recall.${withdrawal}.title`)}: ${medicineName(item)}. ${t('recall.advice')}`
 }
 
 /** Most of the hundreds of reminders that Android holds read alike. Make a new one whenever the records may differ. */
-export function createDoseWording() {
+export function createDoseWording(household: Household) {
   const lastGoodDayOf = memoize((item: CabinetItem | undefined) => effectiveExpiry(item ?? {}) ?? '9999-12-31')
   const lastIntakeBy = memoize((scheduleId: string) =>
-    lastIntakeOf(getRecord('schedules', scheduleId)!, getRecentDoses()),
+    lastIntakeOf(household.getRecord('schedules', scheduleId)!, household.getRecentDoses()),
   )
 
   function cautionsOf(dose: RemindedDose, { kind, day, at }: DoseReminder): Cautions {
     const last = kind === 'repeat' ? undefined : lastIntakeBy(dose.scheduleId)
     return {
-      isExpired: day > lastGoodDayOf(itemOf(dose)),
+      isExpired: day > lastGoodDayOf(itemOf(household, dose)),
       previousAt: last && at <= last.closeUntil ? last.at : undefined,
     }
   }
@@ -88,8 +95,8 @@ export function createDoseWording() {
   const word = (reminder: DoseReminder) => ({
     title: t(`reminders.dose.${reminder.kind}`, { time: reminder.time }),
     body: compact([
-      ...uniq(reminder.doses.map(recallLine)),
-      asLines(reminder.doses.map(dose => doseLine(dose, reminder, cautionsOf(dose, reminder))).sort()),
+      ...uniq(reminder.doses.map(dose => recallLine(household, dose))),
+      asLines(reminder.doses.map(dose => doseLine(household, dose, reminder, cautionsOf(dose, reminder))).sort()),
       reminder.kind === 'repeat' && t('reminders.dose.mayBeMarked'),
     ]).join('\n'),
   })

@@ -1,17 +1,17 @@
 import type { PlannedNotice } from '@sklyanka/core'
 import { format, t } from '@/shared/i18n'
 import type { NoticeText, TimedNotice } from '@/shared/notifications'
-import { getRecord } from '@/shared/records'
+import type { Household } from '@/shared/records'
 import { asLines, doseName, medicineName } from './word-doses'
 
-export function wordNotice(notice: PlannedNotice, timed: readonly TimedNotice[]): NoticeText {
+export function wordNotice(household: Household, notice: PlannedNotice, timed: readonly TimedNotice[]): NoticeText {
   switch (notice.kind) {
     case 'other':
       return timed.find(({ id }) => id === notice.id)!
     case 'courseEnd':
       return {
         title: t('reminders.courseEnd.title'),
-        body: `${asLines(notice.scheduleIds.map(scheduleId => doseName({ scheduleId })))}\n${t('reminders.courseEnd.body')}`,
+        body: `${asLines(notice.scheduleIds.map(scheduleId => doseName(household, { scheduleId })))}\n${t('reminders.courseEnd.body')}`,
         channel: 'doses',
         screen: 'Today',
       }
@@ -29,7 +29,7 @@ export function wordNotice(notice: PlannedNotice, timed: readonly TimedNotice[])
     case 'expired':
       return {
         title: t(`reminders.${notice.kind}`, { day: format.day(notice.lastDay, 'd MMMM') }),
-        body: asLines(notice.itemIds.map(id => medicineName(getRecord('cabinet', id)))),
+        body: asLines(notice.itemIds.map(id => medicineName(household.getRecord('cabinet', id)))),
         screen: 'Cabinet',
         params: { filter: notice.kind },
       }

@@ -1,6 +1,6 @@
 import { type Day, isTombstone, itemName, type RecordKind, type RecordOf, type StoredRecord } from '@sklyanka/core'
 import { format, t } from '@/shared/i18n'
-import { getRecord } from '@/shared/records'
+import type { Household } from '@/shared/records'
 import type { IconName } from '@/shared/ui'
 
 interface Description {
@@ -22,12 +22,12 @@ const icons: Record<RecordKind, IconName> = {
 
 const day = (value: Day | undefined) => value && format.day(value)
 
-function medicineOf(itemId: string | undefined) {
-  const item = getRecord('cabinet', itemId)
+function medicineOf(household: Household, itemId: string | undefined) {
+  const item = household.getRecord('cabinet', itemId)
   return { name: item && itemName(item), unit: item?.unit }
 }
 
-const describers: { [Kind in RecordKind]: (record: RecordOf<Kind>) => Description } = {
+const describers: { [Kind in RecordKind]: (record: RecordOf<Kind>, household: Household) => Description } = {
   people: ({ name }) => ({ name }),
   places: ({ name }) => ({ name }),
   cabinet: item => ({
@@ -39,18 +39,18 @@ const describers: { [Kind in RecordKind]: (record: RecordOf<Kind>) => Descriptio
       [t('sync.fields.note'), item.note],
     ],
   }),
-  schedules: schedule => ({
-    name: medicineOf(schedule.itemId).name,
+  schedules: (schedule, household) => ({
+    name: medicineOf(household, schedule.itemId).name,
     fields: [
-      [t('sync.fields.dose'), format.amount(schedule.dose, medicineOf(schedule.itemId).unit)],
+      [t('sync.fields.dose'), format.amount(schedule.dose, medicineOf(household, schedule.itemId).unit)],
       [t('sync.fields.times'), schedule.times.join(', ')],
       [t('sync.fields.start'), day(schedule.startDate)],
       [t('sync.fields.end'), day(schedule.endDate)],
       [t('sync.fields.note'), schedule.note],
     ],
   }),
-  doses: dose => ({
-    name: dose.name ?? medicineOf(dose.itemId).name,
+  doses: (dose, household) => ({
+    name: dose.name ?? medicineOf(household, dose.itemId).name,
     fields: [
       [t('sync.fields.status'), t(`sync.statuses.${dose.status}`)],
       [t('sync.fields.dose'), format.amount(dose.amount, dose.unit)],
@@ -78,10 +78,14 @@ interface Change<Kind extends RecordKind> {
 }
 
 /** A change in a person's words. A deletion is named after the record that it removed. */
-export function describeChange<Kind extends RecordKind>({ kind, record, previous }: Change<Kind>, at: string) {
+export function describeChange<Kind extends RecordKind>(
+  household: Household,
+  { kind, record, previous }: Change<Kind>,
+  at: string,
+) {
   const deleted = isTombstone(record)
   const shown = deleted ? previous : record
-  const { name, fields = [] } = shown && !isTombstone(shown) ? describers[kind](shown) : {}
+  const { name, fields = [] } = shown && !isTombstone(shown) ? describers[kind](shown, household) : {}
   const kindName = t(`sync.kinds.${kind as RecordKind}`)
   const what = deleted ? t('sync.deletion', { kind: kindName }) : kindName
   return {

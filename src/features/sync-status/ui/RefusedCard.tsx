@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native'
 import { useT } from '@/shared/i18n'
-import { dismissRefusals, type RefusedChange } from '@/shared/records'
+import { type RefusedChange, useHousehold } from '@/shared/records'
 import { spacing } from '@/shared/theme'
 import { Button, Card, Divider, KeyValueRow, RowLabel, Stack, Text, trySaving } from '@/shared/ui'
 import { describeChange } from '../model/describe-change'
@@ -11,9 +11,10 @@ interface RefusedCardProps {
 
 export function RefusedCard({ change }: RefusedCardProps) {
   const t = useT()
-  const { title, hint, fields } = describeChange(change, change.refusedAt)
+  const household = useHousehold()
+  const { title, hint, fields } = describeChange(household, change, change.refusedAt)
   const reason = change.reason === 'invalid' || change.reason === 'missing_parent' ? change.reason : 'other'
-  const handleDismiss = () => trySaving(() => dismissRefusals([change.key]))
+  const handleDismiss = () => trySaving(() => household.dismissRefusals([change.key]))
 
   return (
     <Card tone='red' style={styles.card}>

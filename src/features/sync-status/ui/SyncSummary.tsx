@@ -2,12 +2,13 @@ import { useState } from 'react'
 import { getUnsentPhotos, sendPhotosNow, useUnsentPhotos } from '@/entities/photo'
 import { useFormat, useT } from '@/shared/i18n'
 import { useAppNavigation } from '@/shared/navigation'
-import { dismissRepairNotice, syncNow, useSyncStatus } from '@/shared/records'
+import { useHousehold, useSyncStatus } from '@/shared/records'
 import { AlertCard, Button, IconCircle, showToast, Stack, Text, trySaving } from '@/shared/ui'
 
 export function SyncSummary() {
   const t = useT()
   const format = useFormat()
+  const household = useHousehold()
   const navigation = useAppNavigation()
   const { unsentCount, refused, lastSyncedAt, repairedAt, problem } = useSyncStatus()
   const photos = useUnsentPhotos()
@@ -15,7 +16,9 @@ export function SyncSummary() {
 
   async function handleSync() {
     setAsked(true)
-    const finished = (await syncNow()) && (await sendPhotosNow().then(getUnsentPhotos)).length === 0
+    const areRecordsSent = await household.syncNow()
+    if (areRecordsSent) await sendPhotosNow(household)
+    const finished = areRecordsSent && getUnsentPhotos(household).length === 0
     setAsked(false)
     showToast(t(finished ? 'sync.synced' : 'sync.notSynced'), { kind: finished ? 'success' : 'error' })
   }
@@ -67,7 +70,7 @@ export function SyncSummary() {
           tone='amber'
           title={t('sync.repaired.title')}
           message={t('sync.repaired.message')}
-          onDismiss={() => trySaving(dismissRepairNotice)}
+          onDismiss={() => trySaving(() => household.dismissRepairNotice())}
         />
       ) : null}
       <Stack gap='sm'>

@@ -1,4 +1,4 @@
-import type { UnsentChange } from '@/shared/records'
+import { type UnsentChange, useHousehold } from '@/shared/records'
 import { MenuRow } from '@/shared/ui'
 import { describeChange } from '../model/describe-change'
 
@@ -7,6 +7,7 @@ interface UnsentRowProps {
 }
 
 export function UnsentRow({ change }: UnsentRowProps) {
-  const { icon, title, hint } = describeChange(change, change.since)
+  const household = useHousehold()
+  const { icon, title, hint } = describeChange(household, change, change.since)
   return <MenuRow icon={icon} tone='grey' title={title} hint={hint} />
 }

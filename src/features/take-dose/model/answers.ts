@@ -12,45 +12,42 @@ import {
   undoneDose,
 } from '@sklyanka/core'
 import { Mutex } from 'es-toolkit'
-import { getDoseSources } from '@/entities/dose'
-import { currentMoment } from '@/shared/clock'
-import { commitChanges, recordsReady, saveRecord } from '@/shared/records'
+import { type Household, perHousehold } from '@/shared/records'
 
 /** Gives the dose's new record, or nothing where the answer would change nothing. */
 type Answer = (dose: DoseDraft, actedAt: string) => DoseDraft | false
 
 // A second tap has to see what the first one wrote.
-const turn = new Mutex()
+const lockOf = perHousehold(() => new Mutex())
 
 /** Works with no screen mounted. Resolves, once they are on disk, with the doses that it changed. */
-async function answerDoses(ids: readonly string[], answer: Answer): Promise<DoseDraft[]> {
-  await recordsReady()
-  await turn.acquire()
+async function answerDoses(household: Household, ids: readonly string[], answer: Answer): Promise<DoseDraft[]> {
+  await lockOf(household).acquire()
   try {
-    const moment = currentMoment()
-    const changed = findDoses(getDoseSources(), ids, moment).flatMap(
+    const moment = household.moment()
+    const changed = findDoses(household.getDoseSources(), ids, moment).flatMap(
       ({ dose }) => (canChangeDose(dose, moment) && answer(dose, toInstant(moment.now))) || [],
     )
-    if (changed.length > 0) await commitChanges(changed.map(save => ({ kind: 'doses', save })))
+    if (changed.length > 0) await household.commitChanges(changed.map(save => ({ kind: 'doses', save })))
     return changed
   } finally {
-    turn.release()
+    lockOf(household).release()
   }
 }
 
-export const takeDoses = (ids: readonly string[]) =>
-  answerDoses(ids, (dose, actedAt) => dose.status !== 'taken' && takenDose(dose, actedAt))
+export const takeDoses = (household: Household, ids: readonly string[]) =>
+  answerDoses(household, ids, (dose, actedAt) => dose.status !== 'taken' && takenDose(dose, actedAt))
 
 /** Never replaces a Taken, which may just have come from another phone. */
-export const skipDoses = (ids: readonly string[]) =>
-  answerDoses(ids, (dose, actedAt) => !isAnswered(dose) && skippedDose(dose, actedAt))
+export const skipDoses = (household: Household, ids: readonly string[]) =>
+  answerDoses(household, ids, (dose, actedAt) => !isAnswered(dose) && skippedDose(dose, actedAt))
 
-export const undoDoses = (ids: readonly string[]) =>
-  answerDoses(ids, (dose, actedAt) => isAnswered(dose) && undoneDose(dose, actedAt))
+export const undoDoses = (household: Household, ids: readonly string[]) =>
+  answerDoses(household, ids, (dose, actedAt) => isAnswered(dose) && undoneDose(dose, actedAt))
 
 /** Records a dose as taken with its real amount or time, whatever its status was. */
-export const correctDose = (id: string, correction: DoseCorrection) =>
-  answerDoses([id], (dose, actedAt) => takenDose(dose, actedAt, correction))
+export const correctDose = (household: Household, id: string, correction: DoseCorrection) =>
+  answerDoses(household, [id], (dose, actedAt) => takenDose(dose, actedAt, correction))
 
-export const recordAsNeeded = (intake: AsNeededIntake) =>
-  saveRecord('doses', asNeededDose(intake, toInstant(currentMoment().now)))
+export const recordAsNeeded = (household: Household, intake: AsNeededIntake) =>
+  household.saveRecord('doses', asNeededDose(intake, toInstant(household.moment().now)))

@@ -5,7 +5,7 @@ import { briefName } from '@/entities/dose'
 import { PersonField } from '@/entities/person'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
-import { newId, useStock } from '@/shared/records'
+import { newId, useHousehold, useStock } from '@/shared/records'
 import { Button, Disclaimer, FormScreen, showToast, trySaving, useDiscardGuard } from '@/shared/ui'
 import { recordAsNeeded, undoDoses } from '../model/answers'
 import { useIntakeForm } from '../model/intake-form'
@@ -22,6 +22,7 @@ interface AsNeededFormProps {
 export function AsNeededForm({ item, onRecorded }: AsNeededFormProps) {
   const t = useT()
   const format = useFormat()
+  const household = useHousehold()
   const today = useToday()
   const remaining = useStock().get(item.id) ?? 0
   // One id for the whole visit, so that a second press records no second dose.
@@ -31,9 +32,11 @@ export function AsNeededForm({ item, onRecorded }: AsNeededFormProps) {
   const leave = useDiscardGuard(formState.isDirty)
 
   const handleRecord = handleSubmit(async intake => {
-    if (!(await trySaving(() => recordAsNeeded({ ...intake, id, item, personId })))) return
+    if (!(await trySaving(() => recordAsNeeded(household, { ...intake, id, item, personId })))) return
     const amount = format.amount(intake.amount, item.unit)
-    showToast(t('today.asNeeded.recorded', { name: briefName(item), amount }), { onUndo: () => undoDoses([id]) })
+    showToast(t('today.asNeeded.recorded', { name: briefName(item), amount }), {
+      onUndo: () => undoDoses(household, [id]),
+    })
     leave(onRecorded)
   })
 

@@ -6,7 +6,7 @@ import { needsPersonLabel, personLabel } from '@/entities/person'
 import { useShelf } from '@/entities/schedule'
 import { currentMoment } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
-import { getRecord } from '@/shared/records'
+import { useHousehold } from '@/shared/records'
 import { Button, Checkbox, FactLine, Sheet, Stack, Text } from '@/shared/ui'
 import { takeDosesWithUndo } from '../model/feedback'
 import { CloseDoseWarning } from './CloseDoseWarning'
@@ -20,6 +20,7 @@ interface ConfirmDosesSheetProps {
 export function ConfirmDosesSheet({ doseIds, onClose }: ConfirmDosesSheetProps) {
   const t = useT()
   const format = useFormat()
+  const household = useHousehold()
   const shelf = useShelf()
   const [unticked, setUnticked] = useState<string[]>([])
   const moment = currentMoment()
@@ -29,18 +30,18 @@ export function ConfirmDosesSheet({ doseIds, onClose }: ConfirmDosesSheetProps) 
   const ticked = entries.map(({ dose }) => dose.id).filter(id => !unticked.includes(id))
 
   const handleConfirm = async () => {
-    if (await takeDosesWithUndo(ticked)) onClose()
+    if (await takeDosesWithUndo(household, ticked)) onClose()
   }
 
   const renderEntry = (entry: TimelineEntry) => {
     const { id, amount, unit, personId, itemId, scheduleId } = entry.dose
-    const item = getRecord('cabinet', itemId)
+    const item = household.getRecord('cabinet', itemId)
     const trouble = item && packTroubleOf(item, shelf)
     const hint = joinFacts(
       format.amount(amount, unit),
-      getRecord('schedules', scheduleId)?.note,
+      household.getRecord('schedules', scheduleId)?.note,
       whenInWords(entry, shelf.today),
-      needsPersonLabel(personId) && personLabel(personId),
+      needsPersonLabel(household, personId) && personLabel(household, personId),
     )
     return (
       <Stack key={id} gap='none'>

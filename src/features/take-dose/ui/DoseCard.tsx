@@ -4,7 +4,7 @@ import { memo } from 'react'
 import { dayInWords, doseTitle, joinFacts, wallClockOf, whenInWords } from '@/entities/dose'
 import { PersonTag } from '@/entities/person'
 import { useFormat, useT } from '@/shared/i18n'
-import { useRecord } from '@/shared/records'
+import { useHousehold, useRecord } from '@/shared/records'
 import { makeStyles } from '@/shared/theme'
 import { Button, Card, Icon, IconButton, Row, Stack, Text, Touchable, trySaving, useLargeText } from '@/shared/ui'
 import { skipDoses, takeDoses, undoDoses } from '../model/answers'
@@ -36,6 +36,7 @@ function PlainDoseCard({ entry, today, isDue, canChange, remaining, onOpen }: Do
   const t = useT()
   const format = useFormat()
   const styles = useStyles()
+  const household = useHousehold()
   const isStacked = useLargeText()
   const { dose, day, time } = entry
   const item = useRecord('cabinet', dose.itemId)
@@ -80,7 +81,7 @@ function PlainDoseCard({ entry, today, isDue, canChange, remaining, onOpen }: Do
             size={48}
             icon='check'
             label={labelOf(t('today.take'))}
-            onPress={() => trySaving(() => takeDoses([dose.id]))}
+            onPress={() => trySaving(() => takeDoses(household, [dose.id]))}
             style={[styles.unticked, state === 'due' && styles.due, isStacked && styles.cornered]}
           />
         )}
@@ -103,7 +104,7 @@ function PlainDoseCard({ entry, today, isDue, canChange, remaining, onOpen }: Do
             tone='grey'
             label={secondLabel}
             aria-label={labelOf(secondLabel)}
-            onPress={() => trySaving(() => secondAnswer([dose.id]))}
+            onPress={() => trySaving(() => secondAnswer(household, [dose.id]))}
             style={styles.second}
           />
         )}

@@ -3,7 +3,7 @@ import { doseTitle, whenInWords } from '@/entities/dose'
 import { useMoment, useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
-import { useRecord } from '@/shared/records'
+import { useHousehold, useRecord } from '@/shared/records'
 import { Button, MenuRow, Sheet, showToast, Stack, Text, trySaving } from '@/shared/ui'
 import { correctDose } from '../model/answers'
 import { useIntakeForm } from '../model/intake-form'
@@ -25,6 +25,7 @@ export function DoseSheet(props: DoseSheetProps) {
 
 function DoseDetails({ entry, onClose }: DoseSheetProps) {
   const t = useT()
+  const household = useHousehold()
   const today = useToday()
   const { dose } = entry
   const canChange = canChangeDose(dose, useMoment())
@@ -34,7 +35,7 @@ function DoseDetails({ entry, onClose }: DoseSheetProps) {
 
   const handleSave = handleSubmit(correction =>
     trySaving(async () => {
-      const changed = await correctDose(dose.id, correction)
+      const changed = await correctDose(household, dose.id, correction)
       if (changed.length === 0) showToast(t('today.tooLate'), { kind: 'error' })
       onClose()
     }),

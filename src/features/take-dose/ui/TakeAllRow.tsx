@@ -4,6 +4,7 @@ import { memo } from 'react'
 import { StyleSheet } from 'react-native'
 import { joinFacts } from '@/entities/dose'
 import { useT } from '@/shared/i18n'
+import { useHousehold } from '@/shared/records'
 import { sizes } from '@/shared/theme'
 import { Button, Row, Text } from '@/shared/ui'
 import { takeDosesWithUndo } from '../model/feedback'
@@ -18,6 +19,7 @@ interface TakeAllRowProps {
 /** Heads the doses that share a time. It keeps its height when its button goes, so no card slides under a thumb. */
 function PlainTakeAllRow({ time, count, openIds }: TakeAllRowProps) {
   const t = useT()
+  const household = useHousehold()
   return (
     <Row wrap justify='space-between' style={styles.row}>
       <Text variant='strong' tone='secondary'>
@@ -29,7 +31,7 @@ function PlainTakeAllRow({ time, count, openIds }: TakeAllRowProps) {
           icon='check-all'
           label={t('today.takeAll')}
           aria-label={t('today.takeAllAt', { time })}
-          onPress={() => takeDosesWithUndo(openIds)}
+          onPress={() => takeDosesWithUndo(household, openIds)}
         />
       )}
     </Row>

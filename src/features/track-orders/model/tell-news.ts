@@ -1,18 +1,11 @@
 import { holdWarningAt, isOrderOpen, type Order, type OrderState } from '@sklyanka/core'
 import { isEqual } from 'es-toolkit'
-import { explainOrder, useOrders } from '@/entities/order'
-import { oneAtATime } from '@/shared/events'
-import { format, languageReady, t } from '@/shared/i18n'
+import { explainOrder, ordersOf } from '@/entities/order'
+import { format, t } from '@/shared/i18n'
 import { cancelNotice, showNotice } from '@/shared/notifications'
-import { syncNow } from '@/shared/records'
-import { getUser } from '@/shared/session'
-import { createPersistedStore } from '@/shared/storage'
+import { type Account, accountState } from '@/shared/session'
 
-const useTold = createPersistedStore<{ states: Record<string, OrderState> }>(
-  'orders-told',
-  { states: {} },
-  { perUser: true },
-)
+const toldOf = accountState<{ states: Record<string, OrderState> }>('orders-told', { states: {} })
 
 /** Placing and cancelling are the person's own doing, and an order that ended before this phone saw it is history. */
 const isNews = ({ state }: Order, told: OrderState | undefined) =>
@@ -41,15 +34,15 @@ async function tellChange(order: Order, told: OrderState | undefined) {
   } else if (told === 'ready') await cancelNotice(`hold/${id}`)
 }
 
-export const tellOrderNews = oneAtATime(async () => {
-  await Promise.all([useTold.ready(), languageReady()])
-  const [userId, { orders }, told] = [getUser()?.id, useOrders.getState(), useTold.getState().states]
+export async function tellOrderNews(account: Account) {
+  const [{ orders }, told] = [ordersOf(account).getState(), toldOf(account).getState().states]
   const changed = orders.filter(order => order.state !== told[order.id])
-  // The server has put the packs in the cabinet.
-  if (changed.some(order => order.state === 'collected')) void syncNow()
+  // The server has put the packs in a cabinet.
+  if (changed.some(order => order.state === 'collected'))
+    for (const household of account.households) void household.syncNow()
 
   // Shown before it is marked as told: if the app dies in between, the same id replaces it.
-  for (const order of changed) if (getUser()?.id === userId) await tellChange(order, told[order.id])
+  for (const order of changed) if (account.isOpen) await tellChange(order, told[order.id])
   const states = Object.fromEntries(orders.map(order => [order.id, order.state]))
-  if (getUser()?.id === userId && !isEqual(states, told)) await useTold.save({ states })
-})
+  if (!isEqual(states, told)) await toldOf(account).save({ states })
+}

@@ -4,6 +4,7 @@ import { cancelOrder, refreshOrders } from '@/entities/order'
 import { apiErrorOf } from '@/shared/api'
 import { useT } from '@/shared/i18n'
 import { navigate, useAppNavigation } from '@/shared/navigation'
+import { useAccount } from '@/shared/session'
 import { Button, confirm, Row, showToast } from '@/shared/ui'
 
 interface OrderActionProps {
@@ -14,14 +15,15 @@ interface OrderActionProps {
 /** What can still be done with an order. One that is ready can only be collected. */
 export function OrderAction({ order, state }: OrderActionProps) {
   const t = useT()
+  const account = useAccount()
   const navigation = useAppNavigation()
   const cancelling = useMutation({
-    mutationFn: () => cancelOrder(order.id),
+    mutationFn: () => cancelOrder(account, order.id),
     onSuccess: () => showToast(t('orders.cancel.done')),
     onError(error) {
       const isTooLate = apiErrorOf(error)?.code === 'wrong_step'
       showToast(t(isTooLate ? 'orders.cancel.tooLate' : 'orders.cancel.failed'), { kind: 'error' })
-      void refreshOrders()
+      void refreshOrders(account)
     },
   })
 

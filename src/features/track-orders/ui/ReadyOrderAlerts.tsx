@@ -9,7 +9,8 @@ import { AlertCard } from '@/shared/ui'
 export function ReadyOrderAlerts() {
   const t = useT()
   const { now } = useMoment()
-  return useOrders(state => state.orders)
+  const { orders } = useOrders()
+  return orders
     .filter(order => lastKnownOrderState(order, now) === 'ready')
     .map(order => (
       <AlertCard

@@ -3,8 +3,7 @@ import { photosOnPhone, readPhotoBytes, syncPhotos } from '@/entities/photo'
 import { isOnline } from '@/shared/api'
 import { currentMoment } from '@/shared/clock'
 import { removePath, scratchPath } from '@/shared/files'
-import { getSyncStatus, readAllRecords, stampNow, syncNow } from '@/shared/records'
-import { getUser } from '@/shared/session'
+import type { Household } from '@/shared/records'
 import { refuse } from './problems'
 import { currentSettings } from './settings'
 import { type OnProgress, writeArchive } from './write-archive'
@@ -15,19 +14,18 @@ export const countLive = (records: RecordLists) =>
   mapRecordKinds(kind => records[kind].filter(record => !isTombstone(record)).length)
 
 /** Either way it works offline, but not before this phone has once learnt what the account holds. */
-export async function catchUp() {
-  const userId = getUser()?.id
-  const isFresh = isOnline() && (await syncNow())
-  if (!userId || !getSyncStatus().lastSyncedAt) refuse('notSynced')
-  return { userId, isFresh }
+export async function catchUp(household: Household) {
+  const isFresh = isOnline() && (await household.syncNow())
+  if (!household.syncStatus.lastSyncedAt) refuse('notSynced')
+  return { isFresh }
 }
 
-export async function exportData(onProgress: OnProgress) {
-  const { userId, isFresh } = await catchUp()
-  if (isFresh) await syncPhotos()
-  const records = await readAllRecords()
+export async function exportData(household: Household, onProgress: OnProgress) {
+  const { isFresh } = await catchUp(household)
+  if (isFresh) await syncPhotos(household)
+  const records = await household.readAllRecords()
   const readPhoto = async (photo: PhotoRef) =>
-    (await photosOnPhone(userId)).has(photoFileName(photo)) ? readPhotoBytes(userId, photo) : undefined
+    (await photosOnPhone(household)).has(photoFileName(photo)) ? readPhotoBytes(household, photo) : undefined
 
   const { now, zone } = currentMoment()
   const name = `sklyanka-${dayAt(now, zone)}.zip`
@@ -35,7 +33,7 @@ export async function exportData(onProgress: OnProgress) {
   try {
     const written = await writeArchive(
       path,
-      { exportedAt: stampNow(), settings: currentSettings(), records, readPhoto },
+      { exportedAt: household.stampNow(), settings: currentSettings(), records, readPhoto },
       onProgress,
     )
     return { ...written, name, path, isFresh, counts: countLive(records) }

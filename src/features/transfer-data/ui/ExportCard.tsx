@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useFormat, useT } from '@/shared/i18n'
+import { useHousehold } from '@/shared/records'
 import { saveScratchFile, shareScratchFile } from '@/shared/sharing'
 import { AlertCard, Button, showToast, Text } from '@/shared/ui'
 import { EXPORT_TYPE, exportData } from '../model/export'
@@ -10,11 +11,12 @@ import { TaskCard } from './TaskCard'
 export function ExportCard() {
   const t = useT()
   const format = useFormat()
+  const household = useHousehold()
   const task = useTask()
   const [file, setFile] = useState<Awaited<ReturnType<typeof exportData>>>()
 
   if (!file) {
-    const handleExport = () => task.run(onProgress => exportData(onProgress).then(setFile))
+    const handleExport = () => task.run(onProgress => exportData(household, onProgress).then(setFile))
     return (
       <TaskCard direction='export' task={task}>
         <Button label={t('transfer.export.start')} loading={task.isRunning} onPress={handleExport} />

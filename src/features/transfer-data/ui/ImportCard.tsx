@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useFormat, useT } from '@/shared/i18n'
+import { useHousehold } from '@/shared/records'
 import { AlertCard, Button, Checkbox } from '@/shared/ui'
 import { countLive } from '../model/export'
 import { chooseArchive, type ChosenArchive, importArchive, type ImportResult } from '../model/import'
@@ -12,6 +13,7 @@ import { TaskCard } from './TaskCard'
 export function ImportCard() {
   const t = useT()
   const format = useFormat()
+  const household = useHousehold()
   const task = useTask()
   const [archive, setArchive] = useState<ChosenArchive>()
   const [wantsSettings, setWantsSettings] = useState(true)
@@ -38,7 +40,7 @@ export function ImportCard() {
   const hasOtherSettings = differFromCurrent(archive.settings)
   const handleImport = () =>
     task.run(async onProgress => {
-      setResult(await importArchive(archive, hasOtherSettings && wantsSettings, onProgress))
+      setResult(await importArchive(household, archive, hasOtherSettings && wantsSettings, onProgress))
       setArchive(undefined)
     })
   const handleCancel = () => task.run(() => archive.discard().finally(() => setArchive(undefined)))

@@ -3,7 +3,7 @@ import { useMemo } from 'react'
 import { briefName } from '@/entities/dose'
 import { useToday } from '@/shared/clock'
 import { t } from '@/shared/i18n'
-import { getRecord, getRecords, type RecordChange, useRecords } from '@/shared/records'
+import { type Household, type RecordChange, useRecords } from '@/shared/records'
 import { choose } from '@/shared/ui'
 
 /** More than this at once would go unread; the rest wait on Today for their turn. */
@@ -33,10 +33,16 @@ export function useUnacknowledgedOverlaps(): IngredientOverlap[] {
 }
 
 /** Before a schedule is saved: gives the acknowledgements to save with it, or undefined if the person goes back. */
-export async function askAboutOverlaps(draft: ScheduleDraft, today: Day): Promise<RecordChange[] | undefined> {
-  const schedules = [...getRecords('schedules').filter(({ id }) => id !== draft.id), draft]
-  const overlaps = findIngredientOverlaps(schedules, getRecords('cabinet'), today)
-    .filter(({ id, pair }) => pair.some(({ schedule }) => schedule === draft) && !getRecord('acknowledgements', id))
+export async function askAboutOverlaps(
+  household: Household,
+  draft: ScheduleDraft,
+  today: Day,
+): Promise<RecordChange[] | undefined> {
+  const schedules = [...household.getRecords('schedules').filter(({ id }) => id !== draft.id), draft]
+  const overlaps = findIngredientOverlaps(schedules, household.getRecords('cabinet'), today)
+    .filter(
+      ({ id, pair }) => pair.some(({ schedule }) => schedule === draft) && !household.getRecord('acknowledgements', id),
+    )
     .slice(0, OVERLAPS_AT_ONCE)
   if (overlaps.length === 0) return []
 

@@ -1,6 +1,6 @@
 import { isForPerson, type PersonChoice, PersonTag } from '@/entities/person'
 import { useT } from '@/shared/i18n'
-import { saveRecord } from '@/shared/records'
+import { useHousehold } from '@/shared/records'
 import { AlertCard, trySaving } from '@/shared/ui'
 import { overlapInWords, OVERLAPS_AT_ONCE, useUnacknowledgedOverlaps } from '../model/overlaps'
 
@@ -10,8 +10,9 @@ interface OverlapAlertsProps {
 
 export function OverlapAlerts({ person }: OverlapAlertsProps) {
   const t = useT()
+  const household = useHousehold()
   const overlaps = useUnacknowledgedOverlaps().filter(overlap => isForPerson(overlap, person))
-  const acknowledge = (id: string) => trySaving(() => saveRecord('acknowledgements', { id }))
+  const acknowledge = (id: string) => trySaving(() => household.saveRecord('acknowledgements', { id }))
 
   return overlaps.slice(0, OVERLAPS_AT_ONCE).map(overlap => (
     <AlertCard

@@ -1,0 +1,45 @@
+import { DAY_MS } from '@sklyanka/core'
+import { cityKeeping, landmarkKeeping } from '@/entities/city'
+import { cabinetMonographs, savedMonographs } from '@/entities/monograph'
+import { photoSync } from '@/entities/photo'
+import { cartSettling } from '@/features/assemble-basket'
+import { pendingChecks } from '@/features/check-pack'
+import { collectedPurchases } from '@/features/plan-purchases'
+import { startReminders } from '@/features/reminders'
+import { orderWatch } from '@/features/track-orders'
+import { recallWatch } from '@/features/watch-recalls'
+import { watchNetwork } from '@/shared/api'
+import { startBackgroundTurns } from '@/shared/background'
+import { logFailure } from '@/shared/events'
+import { clearScratch } from '@/shared/files'
+import { startNotifications } from '@/shared/notifications'
+import { type AccountService, autoSync, currentAccount, profileSync, startSession } from '@/shared/session'
+import { closeOverlays } from '@/shared/ui'
+
+const scratchFiles: AccountService = { leave: () => clearScratch() }
+const overlays: AccountService = { leave: closeOverlays }
+
+/** Runs as the bundle loads: a notification or a background turn can start the app with no screen. */
+export function startServices() {
+  watchNetwork()
+  const reminders = startReminders()
+  startSession({
+    account: [
+      profileSync,
+      reminders.account,
+      pendingChecks,
+      savedMonographs,
+      cityKeeping,
+      landmarkKeeping,
+      orderWatch,
+      cartSettling,
+      scratchFiles,
+      overlays,
+    ],
+    household: [autoSync, reminders.household, recallWatch, photoSync, cabinetMonographs, collectedPurchases],
+  })
+  startNotifications()
+  startBackgroundTurns(currentAccount)
+  // Another app may go on reading a shared export or report for a while.
+  clearScratch(Date.now() - DAY_MS).catch(logFailure)
+}

@@ -1,0 +1,27 @@
+import type { RecordKind, RecordOf } from '@sklyanka/core'
+import { createContext, useContext } from 'react'
+import { useStore } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
+import { findRecord, type Household, type HouseholdView, type ListedKind } from './household'
+import { type SyncStatus, syncStatusOf } from './syncing'
+
+export const HouseholdContext = createContext<Household | undefined>(undefined)
+
+/** The household that the screens show. A guest's is empty, and refuses every write. */
+export function useHousehold() {
+  const household = useContext(HouseholdContext)
+  if (!household) throw new Error('No household is open here')
+  return household
+}
+
+const useView = <Part>(select: (view: HouseholdView) => Part) => useStore(useHousehold().view, select)
+
+// Each follows the household's getter of the same name.
+
+export const useRecords = <Kind extends ListedKind>(kind: Kind): readonly RecordOf<Kind>[] =>
+  useView(view => view.records[kind])
+export const useRecord = <Kind extends RecordKind>(kind: Kind, id: string | undefined) =>
+  useView(view => findRecord(view, kind, id))
+export const useRecentDoses = () => useView(view => view.records.doses)
+export const useStock = () => useView(view => view.stock)
+export const useSyncStatus = (): SyncStatus => useView(useShallow(syncStatusOf))

@@ -1,0 +1,224 @@
+import { type DoseSources, type Moment, RECORD_KINDS, type RecordKind, type RecordOf } from '@sklyanka/core'
+import { createStore } from 'zustand'
+import { createSignal, logFailure, runAll } from '../events'
+import { perOwner, type Service, type Stop } from '../lifetime'
+import type { Account } from '../session'
+import type { StateFolder } from '../storage'
+import {
+  createSync,
+  EMPTY_VIEW,
+  type RecordChange,
+  type RecordDraft,
+  type RecordSet,
+  type RecordStorage,
+  RecordStore,
+  type RecordsView,
+  type Transport,
+} from './engine'
+import { createSyncRunner, type SyncEnding, type SyncProgress, syncStatusOf } from './syncing'
+
+export type HouseholdService = Service<Household>
+export type HouseholdView = RecordsView & SyncProgress
+
+/** Doses are too many to list whole: see `getRecentDoses` and `loadDoses`. */
+export type ListedKind = Exclude<RecordKind, 'doses'>
+
+interface HouseholdOptions {
+  id: string
+  account: Account
+  storageId: string
+  storage: RecordStorage & { clear(): Promise<void> }
+  state: StateFolder
+  transport: Transport
+  isSignedOut: () => boolean
+  now: () => number
+  zone: () => string
+  services: readonly HouseholdService[]
+}
+
+const indexOf = perOwner((list: readonly RecordOf[]) => new Map(list.map(record => [record.id, record])))
+
+export const findRecord = <Kind extends RecordKind>({ records }: RecordsView, kind: Kind, id: string | undefined) =>
+  id === undefined ? undefined : (indexOf(records[kind]).get(id) as RecordOf<Kind> | undefined)
+
+/** One household on this phone: its records, their sync, its small state and its services. Any number can be open. */
+export class Household {
+  readonly id: string
+  /** Whoever has it open on this phone. */
+  readonly account: Account
+  /** Names its database and folders. */
+  readonly storageId: string
+  readonly state: StateFolder
+  readonly view = createStore<HouseholdView>(() => ({ ...EMPTY_VIEW, syncing: false, problem: undefined }))
+  /** Work that outlasts the household checks this before it shows a notification. */
+  isOpen = true
+
+  private readonly store: RecordStore
+  private readonly syncRunner: ReturnType<typeof createSyncRunner>
+  private readonly written = createSignal()
+  private readonly changed = createSignal<readonly RecordKind[]>()
+  private stops: Stop[] = []
+
+  constructor(private readonly options: HouseholdOptions) {
+    const { storage, transport, isSignedOut, now } = options
+    this.id = options.id
+    this.account = options.account
+    this.storageId = options.storageId
+    this.state = options.state
+    this.store = new RecordStore({ storage, now, onView: this.view.setState })
+    this.syncRunner = createSyncRunner({
+      sync: createSync(this.store, transport, now),
+      isOpen: () => this.isOpen,
+      isSignedOut,
+      onProgress: this.view.setState,
+    })
+    this.view.subscribe(({ records }, previous) => {
+      const kinds = RECORD_KINDS.filter(kind => records[kind] !== previous.records[kind])
+      if (kinds.length > 0) this.changed.emit(kinds).catch(logFailure)
+    })
+  }
+
+  /** Reads the records into memory. It needs no token or network, and can be tried again. */
+  load() {
+    return this.store.open()
+  }
+
+  start() {
+    if (this.isOpen) this.stops = this.options.services.flatMap(service => service.start?.(this) ?? [])
+  }
+
+  /** Stops its services and leaves its data on the phone. Resolves once the last write has ended; later ones fail. */
+  async close() {
+    this.isOpen = false
+    this.state.close()
+    await runAll([...this.stops.splice(0), () => this.store.close()])
+  }
+
+  /** Closes it and removes it from the phone. It need not have been loaded, and can be tried again. */
+  async wipe() {
+    const { services, storage } = this.options
+    await this.close()
+    await runAll([
+      ...services.map(service => () => service.erase?.(this)),
+      () => storage.clear(),
+      () => this.state.erase(),
+    ])
+  }
+
+  /** Takes in what the phone may hold the only copy of, from a household that the server has lost. */
+  async takeOver(former: Household) {
+    await this.mergeRecords(await former.readAllRecords())
+    await runAll(this.options.services.map(service => () => service.handOver?.(former, this)))
+  }
+
+  /** The phone's clock and zone. */
+  moment(): Moment {
+    return { now: this.options.now(), zone: this.options.zone() }
+  }
+
+  /** The time by the server's clock, as far as this phone knows it. Counts and taken doses are timed by it. */
+  stampNow() {
+    return this.store.stampNow()
+  }
+
+  getRecords<Kind extends ListedKind>(kind: Kind): readonly RecordOf<Kind>[] {
+    return this.view.getState().records[kind]
+  }
+
+  /** Undefined for a deleted record, and for a dose that is not recent. */
+  getRecord<Kind extends RecordKind>(kind: Kind, id: string | undefined) {
+    return findRecord(this.view.getState(), kind, id)
+  }
+
+  /** Stored doses of at least the last 15 days and everything later, by due time. */
+  getRecentDoses() {
+    return this.view.getState().records.doses
+  }
+
+  getDoseSources(): DoseSources {
+    return { schedules: this.getRecords('schedules'), doses: this.getRecentDoses(), items: this.getRecords('cabinet') }
+  }
+
+  /** What remains of each item, by its id. */
+  getStock() {
+    return this.view.getState().stock
+  }
+
+  /** Stored doses due from `from` to `to`, both included, in milliseconds since the epoch. */
+  loadDoses(from: number, to: number) {
+    return this.store.loadDoses(from, to)
+  }
+
+  /** The whole history, with tombstones: a past dose needs its deleted item's to be accepted in another household. */
+  readAllRecords() {
+    return this.store.readAll()
+  }
+
+  /** Fires with the kinds that a save or a sync has changed. */
+  onRecordsChange(listener: (kinds: readonly RecordKind[]) => unknown) {
+    return this.changed.listen(listener)
+  }
+
+  /** All or nothing. Resolves once on disk, and rejects if a record is invalid or deleted, or the write fails. */
+  async commitChanges(changes: readonly RecordChange[]) {
+    await this.announce(this.store.commit(changes))
+  }
+
+  async saveRecord<Kind extends RecordKind>(kind: Kind, draft: RecordDraft<Kind>) {
+    const [record] = await this.announce(this.store.commit([{ kind, save: draft } as RecordChange]))
+    return record as RecordOf<Kind>
+  }
+
+  /** Final: the id can never be saved again. Deleting an item ends its schedules. */
+  deleteRecord(kind: RecordKind, id: string) {
+    return this.commitChanges([{ kind, delete: id }])
+  }
+
+  /** Merges records in with their own stamps, as sync would. Gives how many of each kind it changed. */
+  mergeRecords(records: Partial<RecordSet>) {
+    return this.announce(this.store.merge(records))
+  }
+
+  onLocalWrite(listener: () => unknown) {
+    return this.written.listen(listener)
+  }
+
+  get syncStatus() {
+    return syncStatusOf(this.view.getState())
+  }
+
+  /** Sends what is unsent and fetches what is new. It never rejects: false means that it did not finish. */
+  syncNow({ isRoutine = false } = {}) {
+    return this.syncRunner.run({ isRoutine })
+  }
+
+  onSyncEnded(listener: (ending: SyncEnding) => unknown) {
+    return this.syncRunner.onEnded(listener)
+  }
+
+  /** Fires after each sync that finished, whether or not it brought anything. */
+  onSynced(listener: (ending: SyncEnding) => unknown) {
+    return this.onSyncEnded(ending => ending.finished && listener(ending))
+  }
+
+  dismissRefusals(keys: readonly string[]) {
+    return this.store.dismissRefusals(keys)
+  }
+
+  dismissRepairNotice() {
+    return this.store.dismissRepair()
+  }
+
+  private async announce<Result>(write: Promise<Result>) {
+    const result = await write
+    this.written.emit().catch(logFailure)
+    return result
+  }
+}
+
+/** A value in memory that each household has its own of: a lock, a queue, a timer. */
+export const perHousehold = <Value>(create: (household: Household) => Value) => perOwner(create)
+
+/** Small state that each household keeps on this phone, and that is wiped with it. */
+export const householdState = <State extends object>(name: string, initial: State) =>
+  perHousehold(({ state }) => state.createStore(name, initial))
