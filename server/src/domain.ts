@@ -8,6 +8,10 @@ import type { Job } from './jobs'
 /** What one folder adds to the server. */
 export interface Domain {
   routes?: Route[]
+  /** Routes that a browser shows. They are no part of the API or its document. */
+  pages?: Route[]
+  /** Runs before the first request. A failure stops the start. */
+  beforeServing?(context: Context): unknown
   jobs?: Job[]
   /** An action does all of its work inside `run`, which may carry it out in the serving process. */
   commands?(program: Command, run: RunTask): void

@@ -7,11 +7,13 @@ import { importsDomain } from './imports'
 import { installationDomain } from './installation'
 import { monographsDomain } from './monographs'
 import { offersDomain } from './offers'
+import { operatorDomain } from './operator'
 import { ordersDomain } from './orders'
 import { partnersDomain } from './partners'
 import { pharmaciesDomain } from './pharmacies'
 import { photosDomain } from './photos'
 import { productsDomain } from './products'
+import { quotasDomain } from './quotas'
 import { recordsDomain } from './records'
 import { searchDomain } from './search'
 
@@ -29,10 +31,17 @@ const dataDomains = [
   partnersDomain,
 ]
 
-export const domains: Domain[] = [...dataDomains, createAccountsDomain(dataDomains), installationDomain]
+export const domains: Domain[] = [
+  ...dataDomains,
+  createAccountsDomain(dataDomains),
+  installationDomain,
+  operatorDomain,
+  quotasDomain,
+]
 
 export const allRoutes: Route[] = [
   ...domains.flatMap(domain => domain.routes ?? []),
   createOpenApiRoute(() => allRoutes),
 ]
+export const allPages = domains.flatMap(domain => domain.pages ?? [])
 export const allJobs = domains.flatMap(domain => domain.jobs ?? [])

@@ -1,4 +1,5 @@
 import type { Context } from './context'
+import { metricsOf } from './metrics/metrics'
 
 /** Periodic work. Every serving process runs it, so it must be safe to run twice at once. */
 export interface Job {
@@ -13,14 +14,17 @@ export function startJobs(jobs: Job[], context: Context) {
   const running = new Map<Job, Promise<unknown>>()
 
   function runUnlessRunning(job: Job) {
-    const turn =
+    const run =
       running.get(job) ??
       job
         .run(context)
-        .catch(err => context.log.error({ err, job: job.name }, 'job failed'))
+        .catch(err => {
+          context.log.error({ err, job: job.name }, 'job failed')
+          metricsOf(context).failedJobs.inc({ name: job.name })
+        })
         .finally(() => running.delete(job))
-    running.set(job, turn)
-    return turn
+    running.set(job, run)
+    return run
   }
 
   const timers = jobs.map(job => setInterval(runUnlessRunning, job.everyMs, job))

@@ -1,4 +1,6 @@
+import { accessSync, constants, mkdirSync } from 'node:fs'
 import { setTimeout as sleep } from 'node:timers/promises'
+import { CommandError } from './command-error'
 import type { Context } from './context'
 import { openEmbedded } from './database/embedded'
 import { FolderInUseError, lockFolder } from './database/folder-lock'
@@ -36,9 +38,19 @@ export const openContextIfFree = (surroundings: Surroundings) =>
     if (!(error instanceof FolderInUseError)) throw error
   })
 
+function requireWritable(dataDir: string) {
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 })
+    accessSync(dataDir, constants.W_OK)
+  } catch (cause) {
+    throw new CommandError(`Cannot write in ${dataDir}. Set DATA_DIR to a folder that lasts.`, { cause })
+  }
+}
+
 /** A second server refuses the folder, but a command that holds it is only waited for. */
 export async function openContextToServe(surroundings: Surroundings) {
   const { settings, log } = surroundings
+  requireWritable(settings.DATA_DIR)
   if (settings.DATABASE_URL) return openContext(surroundings)
   const unlock = lockFolder(settings.DATA_DIR, 'serve.lock')
   try {

@@ -24,6 +24,8 @@ describe('readSettings', () => {
     [{ TRUST_PROXY: 'yes' }, 'TRUST_PROXY'],
     [{ DATABASE_URL: 'mysql://root:hunter2@db.example' }, 'DATABASE_URL'],
     [{ SMS_GATEWAY_URL: 'gateway.example/hunter2' }, 'SMS_GATEWAY_URL'],
+    [{ SMS_COUNTRIES: 'RU,Russia' }, 'SMS_COUNTRIES'],
+    [{ SMS_GATEWAY_SUCCESS: '(' }, 'SMS_GATEWAY_SUCCESS'],
     [{ MAIL_FROM: 'Sklyanka' }, 'MAIL_FROM'],
   ])('refuses %j by name, without repeating the value', (environment, name) => {
     expect(() => readSettings(environment)).toThrow(new RegExp(`${name}: (?!.*hunter2)`))

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path'
-import { pickBy } from 'es-toolkit'
+import { isPhoneCountry } from '@sklyanka/core'
+import { attempt, pickBy } from 'es-toolkit'
 import { z } from 'zod'
 import { CommandError } from './command-error'
 
@@ -35,9 +36,33 @@ const settingsSchema = z.object({
     .optional(),
   DATABASE_POOL_SIZE: wholeNumber(2, 1000).default(10),
   DATABASE_TIMEOUT_SECONDS: wholeNumber(1, 3600).default(10),
+  MIN_FREE_DISK_MB: wholeNumber(0, Number.MAX_SAFE_INTEGER).default(100),
   SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@host:465'),
   MAIL_FROM: z.string().includes('@', 'Expected an e-mail address').optional(),
   SMS_GATEWAY_URL: urlOf(/^https?$/, 'https://host/send'),
+  SMS_GATEWAY_SUCCESS: z
+    .string()
+    .transform(pattern => attempt(() => new RegExp(pattern))[1])
+    .pipe(z.instanceof(RegExp, { error: 'Expected a regular expression' }))
+    .optional(),
+  SMS_COUNTRIES: z
+    .string()
+    .transform(codes =>
+      codes
+        .toUpperCase()
+        .split(',')
+        .map(code => code.trim()),
+    )
+    .refine(codes => codes.every(isPhoneCountry), 'Expected country codes separated by commas, such as RU,BY,KZ')
+    .default(['RU']),
+  SMS_PER_DAY: wholeNumber(1, 100_000_000).default(1000),
+  // Longer than the 10 s for which fetch tries to connect, so that an unreachable gateway is known to have sent nothing.
+  DELIVERY_TIMEOUT_SECONDS: wholeNumber(1, 600).default(11),
+  OPERATOR_NAME: z.string().trim().optional(),
+  OPERATOR_CONTACT: z.string().trim().optional(),
+  OPERATOR_POLICY_FILE: z.string().optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: wholeNumber(0, 65_535).optional(),
   TRUST_PROXY: z
     .string()
     .transform(readProxies)
@@ -56,7 +81,10 @@ export type Environment = Record<string, string | undefined>
 
 export function readSettings(environment: Environment, cwd = process.cwd()): Settings {
   const result = settingsSchema.safeParse(pickBy(environment, value => Boolean(value?.trim())))
-  if (result.success) return { ...result.data, DATA_DIR: resolve(cwd, result.data.DATA_DIR) }
+  if (result.success) {
+    const { DATA_DIR, OPERATOR_POLICY_FILE: policy } = result.data
+    return { ...result.data, DATA_DIR: resolve(cwd, DATA_DIR), OPERATOR_POLICY_FILE: policy && resolve(cwd, policy) }
+  }
   const problems = result.error.issues.map(issue => `  ${issue.path.join('.')}: ${issue.message}`)
   throw new CommandError(['The settings are wrong:', ...problems].join('\n'))
 }

@@ -21,6 +21,21 @@ describeContract('accounts', backend => {
     expect(await verify(code)).toMatchObject(refusal(400, 'wrong_code'))
   })
 
+  it('takes a used code again only under its own request id', async () => {
+    const address = `${randomUUID()}@example.com`
+    await backend.guest.post('/auth/code', { address })
+    const verify = async (requestId: string) =>
+      (await backend.guest.post('/auth/verify', { address, code: backend.codeFor(address), requestId })).status
+    expect([await verify('lost'), await verify('lost'), await verify('other')]).toEqual([200, 200, 400])
+  })
+
+  it('keeps a consent with the user', async () => {
+    const client = await backend.signIn()
+    await client.put('/me/consent', { version: 7 })
+    expect((await client.get('/me')).body).toMatchObject({ consentVersion: 7, consentedAt: expect.any(String) })
+    expect((await backend.guest.get('/operator')).body).toEqual({})
+  })
+
   it('refuses what is no address, a missing token and an unknown route', async () => {
     expect(await backend.guest.post('/auth/code', { address: 'x' })).toMatchObject(refusal(400, 'invalid_address'))
     expect(await backend.guest.get('/me')).toMatchObject(refusal(401, 'unauthorized'))

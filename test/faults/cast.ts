@@ -43,7 +43,10 @@ export async function gatherCast(server: Server) {
   await partner.makeReady(ready.id)
 
   const newcomer = { address: [`${randomUUID()}@example.com`], code: [] as string[] }
-  await issueCode(server.context, newcomer.address[0]!, 'cast', async code => void newcomer.code.push(code))
+  await issueCode(server.context, newcomer.address[0]!, 'cast', async code => {
+    newcomer.code.push(code)
+    return 'sent'
+  })
 
   const { gtin, batch, product } = SAMPLE_PACKS.approved
   const { lat, lon } = INVENTED_PHARMACIES[0]!

@@ -51,7 +51,7 @@ export async function startServerOn(environment: Environment) {
   const clock = createClock()
   const logLines: string[] = []
   const log = createLog(settings, { write: line => logLines.push(line) })
-  const { url, context, stop } = await startServer({ settings, log, now: clock.now })
+  const { url, metricsUrl, context, stop } = await startServer({ settings, log, now: clock.now })
 
   /** A client of a new user, or of another phone of a known one. It logs in again when the clock outruns its token. */
   async function signIn(address = `${randomUUID()}@example.com`, formerRefreshToken?: string) {
@@ -69,6 +69,7 @@ export async function startServerOn(environment: Environment) {
 
   return {
     url,
+    metricsUrl,
     context,
     db: context.db,
     environment,

@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min'
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min'
 
 export const MAX_ADDRESS_LENGTH = 254
 
@@ -31,3 +31,8 @@ export function readAddress(typed: string): SignInAddress | undefined {
   if (phone.country === 'RU' && !phone.nationalNumber.startsWith('9')) return undefined
   return { kind: 'phone', address: phone.number }
 }
+
+/** A code such as `RU`. Kazakhstan's numbers begin with +7 too. */
+export const countryOfPhone = (number: string): string | undefined => parsePhoneNumberFromString(number)?.country
+
+export const isPhoneCountry = (code: string): boolean => isSupportedCountry(code)

@@ -1,7 +1,8 @@
 import type { SignInAddress } from '@sklyanka/core'
 import type { Context } from '../context'
-import { couriersOf, RecipientRefusedError } from '../delivery'
+import { senderTo } from '../delivery'
 import { ApiError } from '../http'
+import type { SendCode } from './codes'
 
 // A Cyrillic SMS longer than 70 characters is billed as two.
 const wording = {
@@ -36,16 +37,22 @@ const unavailable = {
   phone: 'Signing in by phone is not set up on this server: it has no SMS_GATEWAY_URL.',
 }
 
-/** Gives what sends a code to this address, or refuses if the server has no way to reach it. */
-export function codeSenderFor(context: Context, { kind, address }: SignInAddress, language: keyof typeof wording) {
-  const courier = couriersOf(context)[kind]
-  if (!courier) throw new ApiError(400, 'channel_unavailable', unavailable[kind])
+const failures = {
+  no_such_address: () => new ApiError(422, 'delivery_failed', 'The mail server knows no such address.'),
+  over_daily_total: () =>
+    new ApiError(429, 'sms_limit_reached', 'This server has sent all the SMS that it may in a day.'),
+  failed: () => new ApiError(503, 'delivery_failed', "The server's mail or SMS service failed. Try again shortly."),
+}
 
-  return (code: string) =>
-    courier.send({ to: address, ...wording[language](code)[kind] }).catch(err => {
-      context.log.error({ err, channel: kind }, 'a sign-in code was not delivered')
-      throw err instanceof RecipientRefusedError
-        ? new ApiError(422, 'delivery_failed', 'The mail server refused this address.')
-        : new ApiError(503, 'delivery_failed', 'The code could not be sent. Try again shortly.')
-    })
+/** Gives what sends a code to this address, or refuses if the server has no way to reach it. */
+export function codeSenderFor(context: Context, recipient: SignInAddress, language: keyof typeof wording): SendCode {
+  const send = senderTo(context, recipient)
+  if (send === 'channel_unavailable') throw new ApiError(400, send, unavailable[recipient.kind])
+  if (send === 'country_not_served') throw new ApiError(400, send, 'This server sends no SMS to that country.')
+
+  return async code => {
+    const outcome = await send(wording[language](code)[recipient.kind])
+    if (outcome === 'sent' || outcome === 'unconfirmed') return outcome
+    throw failures[outcome]()
+  }
 }

@@ -1,83 +1,104 @@
-import { randomInt } from 'node:crypto'
-import { SIGN_IN_CODE_LENGTH } from '@sklyanka/core'
-import { and, eq, gt, lt, sql } from 'drizzle-orm'
+import { randomInt, randomUUID } from 'node:crypto'
+import { DAY_MS, MINUTE_MS, SIGN_IN_CODE_LENGTH } from '@sklyanka/core'
+import { and, eq, gt, isNull, lt, ne, sql } from 'drizzle-orm'
+import { invariant } from 'es-toolkit'
 import type { Context } from '../context'
-import type { Database } from '../database'
-import { keyedHash } from './keyed-hash'
-import { countersOf, refund, spend, type Quota } from './quotas'
-import { signInCodes, signInCounters } from './tables'
+import { keyedHash } from '../keyed-hash'
+import { defineQuota } from '../quotas'
+import { signInCodes } from './tables'
 
-export const CODE_LIFE_MS = 10 * 60_000
+export const CODE_LIFE_MS = 10 * MINUTE_MS
 const TRIES_PER_CODE = 5
 
 // The daily quota keeps a patient guesser to a hundred tries a day at one address.
-const addressQuotas = (secret: Buffer, address: string): Quota[] => [
-  { keyHash: keyedHash(secret, 'codes lately', address), limit: 5, windowMs: CODE_LIFE_MS },
-  { keyHash: keyedHash(secret, 'codes a day', address), limit: 20, windowMs: 24 * 3_600_000 },
+const addressQuotas = [
+  defineQuota({ name: 'codes lately', limit: () => 5, windowMs: CODE_LIFE_MS }),
+  defineQuota({ name: 'codes a day', limit: () => 20, windowMs: DAY_MS }),
 ]
-
-const callerQuota = ({ secret, settings }: Context, kind: 'codes' | 'tries', network: string): Quota => ({
-  keyHash: keyedHash(secret, kind, network),
-  limit: settings.SIGN_IN_CODES_PER_CALLER * (kind === 'tries' ? TRIES_PER_CODE : 1),
+const callersCodes = defineQuota({
+  name: 'codes',
+  limit: settings => settings.SIGN_IN_CODES_PER_CALLER,
+  windowMs: CODE_LIFE_MS,
+})
+const callersTries = defineQuota({
+  name: 'tries',
+  limit: settings => settings.SIGN_IN_CODES_PER_CALLER * TRIES_PER_CODE,
   windowMs: CODE_LIFE_MS,
 })
 
-const codeOf = (secret: Buffer, address: string) => eq(signInCodes.addressHash, keyedHash(secret, 'address', address))
+const codesOf = (secret: Buffer, address: string) => eq(signInCodes.addressHash, keyedHash(secret, 'address', address))
 
-/** A delivered code replaces the address's earlier one. A failed delivery costs the address nothing. */
-export async function issueCode(
-  context: Context,
-  address: string,
-  network: string,
-  send: (code: string) => Promise<void>,
-) {
+/** Throws if the code has certainly not left. */
+export type SendCode = (code: string) => Promise<'sent' | 'unconfirmed'>
+
+/**
+ * The code is stored first, since it may arrive before the service answers. Once delivered it replaces the earlier ones.
+ * An unconfirmed one works beside them and counts. A failed one costs the address nothing.
+ */
+export async function issueCode(context: Context, address: string, network: string, send: SendCode) {
   const { db, now, secret } = context
-  const quotas = addressQuotas(secret, address)
-  await spend(context, [callerQuota(context, 'codes', network), ...quotas])
+  await callersCodes.spend(context, network)
+  for (const quota of addressQuotas) await quota.spend(context, address)
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0')
-  try {
-    await send(code)
-  } catch (error) {
-    await refund(context, quotas)
-    throw error
-  }
-
-  const codeHash = keyedHash(secret, 'code', address, code)
-  const fresh = { codeHash, tries: 0, expiresAt: new Date(now().getTime() + CODE_LIFE_MS) }
-  await db
+  const [stored] = await db
     .insert(signInCodes)
-    .values({ addressHash: keyedHash(secret, 'address', address), ...fresh })
-    .onConflictDoUpdate({ target: signInCodes.addressHash, set: fresh })
+    .values({
+      addressHash: keyedHash(secret, 'address', address),
+      codeHash: keyedHash(secret, 'code', address, code),
+      expiresAt: new Date(now().getTime() + CODE_LIFE_MS),
+    })
+    .returning({ id: signInCodes.id })
+  invariant(stored, 'An insert returns its row')
+
+  const outcome = await send(code).catch(async error => {
+    const [unsent] = await db.delete(signInCodes).where(eq(signInCodes.id, stored.id)).returning()
+    // A code that was guessed at meanwhile stays counted, or an outage would give guesses without end.
+    if (unsent?.tries === 0) for (const quota of addressQuotas) await quota.refund(context, address)
+    throw error
+  })
+  if (outcome === 'sent')
+    await db.delete(signInCodes).where(and(codesOf(secret, address), lt(signInCodes.id, stored.id)))
+  return outcome
 }
 
-/** Whether this is the address's current code, which it then stops being. */
-export async function redeemCode(context: Context, address: string, network: string, typedCode: string) {
+export interface Attempt {
+  address: string
+  code: string
+  /** With the same one, a right code whose reply was lost can be sent again. */
+  requestId?: string
+}
+
+/** Whether this is a current code of the address. It then works for no other request. */
+export async function redeemCode(
+  context: Context,
+  network: string,
+  { address, code, requestId = randomUUID() }: Attempt,
+) {
   const { db, now, secret } = context
-  await spend(context, [callerQuota(context, 'tries', network)])
+  const { id, tries, codeHash, redeemedBy, expiresAt } = signInCodes
+  await callersTries.spend(context, network)
+  const isCurrent = and(codesOf(secret, address), gt(expiresAt, now()))
+  const matches = eq(codeHash, keyedHash(secret, 'code', address, code.replace(/\s/g, '')))
 
-  // The try is counted before it is judged, so parallel guesses get no extra ones.
-  const tried = await db
+  // One statement counts the try and judges it, so parallel guesses get no extra ones.
+  await db
     .update(signInCodes)
-    .set({ tries: sql`${signInCodes.tries} + 1` })
-    .where(and(codeOf(secret, address), lt(signInCodes.tries, TRIES_PER_CODE), gt(signInCodes.expiresAt, now())))
-    .returning()
-  if (!tried.length) return false
-
-  const matches = eq(signInCodes.codeHash, keyedHash(secret, 'code', address, typedCode.replace(/\s/g, '')))
-  const redeemed = await db
-    .delete(signInCodes)
-    .where(and(codeOf(secret, address), matches))
-    .returning()
-  return redeemed.length > 0
+    .set({ tries: sql`${tries} + 1`, redeemedBy: sql`case when ${matches} then ${requestId} end` })
+    .where(and(isCurrent, isNull(redeemedBy), lt(tries, TRIES_PER_CODE)))
+  const [redeemed] = await db
+    .select({ id })
+    .from(signInCodes)
+    .where(and(isCurrent, matches, eq(redeemedBy, requestId)))
+  if (redeemed) await db.delete(signInCodes).where(and(codesOf(secret, address), ne(id, redeemed.id)))
+  return Boolean(redeemed)
 }
 
-export async function forgetAddress(db: Database, secret: Buffer, address: string) {
-  await db.delete(signInCodes).where(codeOf(secret, address))
-  await db.delete(signInCounters).where(countersOf(addressQuotas(secret, address)))
+export async function forgetAddress(context: Context, address: string) {
+  await context.db.delete(signInCodes).where(codesOf(context.secret, address))
+  for (const quota of addressQuotas) await quota.forget(context, address)
 }
 
 export async function forgetExpiredCodes({ db, now }: Context) {
   await db.delete(signInCodes).where(lt(signInCodes.expiresAt, now()))
-  await db.delete(signInCounters).where(lt(signInCounters.resetsAt, now()))
 }

@@ -1,10 +1,13 @@
+import { appendFile, readFile, rm } from 'node:fs/promises'
+import { join } from 'node:path'
 import { RECORD_KINDS } from '@sklyanka/core'
 import { sql } from 'drizzle-orm'
 import { photoForm, smallJpeg } from '../../../test/support/pictures'
 import { SAMPLE_RECORDS } from '../../../test/support/record-samples'
 import { startTestServer, type SignedInClient, type TestServer } from '../../../test/support/server'
+import { keyedHash } from '../keyed-hash'
 import { issueCode } from './codes'
-import { keyedHash } from './keyed-hash'
+import { idHashOf } from './users'
 
 // The pharmacy must see the cancellation, so an order loses its buyer instead.
 // Its foreign key blocks the deletion otherwise.
@@ -50,6 +53,7 @@ async function tablesMentioning({ user }: SignedInClient) {
   return mentioning
 }
 
+const deletionList = () => join(server.context.settings.DATA_DIR, 'deleted-accounts')
 const checkPack = (phone: SignedInClient) => phone.get('/checks?gtin=4600000000012&batch=A123')
 
 async function signInWithData() {
@@ -57,7 +61,7 @@ async function signInWithData() {
   for (const kind of RECORD_KINDS) await phone.put(`/${kind}`, { items: [SAMPLE_RECORDS[kind]] })
   await phone.post('/prescriptions/paper/photos', photoForm('photo', await smallJpeg()))
   await checkPack(phone)
-  await issueCode(server.context, phone.user.authId, '192.0.2.1', async () => {})
+  await issueCode(server.context, phone.user.authId, '192.0.2.1', async () => 'sent')
   await server.runJobs()
   return phone
 }
@@ -77,6 +81,23 @@ describe('deleting an account', () => {
 
     expect(await tablesMentioning(leaving)).toEqual([])
     expect(await tablesMentioning(staying)).toEqual(tablesInUse)
+  })
+
+  it('is done again under a running server whose database has gone back to before it', async () => {
+    const [returned, staying] = [await signInWithData(), await server.signIn()]
+    await appendFile(deletionList(), `half a li\n${idHashOf(returned.user.id)}\n`)
+    await server.runJobs()
+    expect(await tablesMentioning(returned)).toEqual([])
+    expect((await returned.get('/me')).body.error.code).toBe('account_deleted')
+    expect((await staying.get('/me')).status).toBe(200)
+  })
+
+  it('is listed also on a machine that had no part in it', async () => {
+    const phone = await server.signIn()
+    await phone.delete('/me')
+    await rm(deletionList())
+    await server.runJobs()
+    expect(await readFile(deletionList(), 'utf8')).toContain(`${idHashOf(phone.user.id)}\n`)
   })
 
   it("reaches every table that can hold a user's rows", async () => {

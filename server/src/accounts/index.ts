@@ -1,5 +1,8 @@
+import type { Context } from '../context'
 import type { Domain } from '../domain'
 import { CODE_LIFE_MS, forgetExpiredCodes } from './codes'
+import { createAccountDeleter, keepDeletions } from './deletion'
+import { createDeletionPages } from './deletion-page'
 import { createProfileRoutes } from './profile-routes'
 import { forgetIdleSessions } from './sessions'
 import { signInRoutes } from './sign-in-routes'
@@ -10,10 +13,17 @@ export type { Login } from './tokens'
 export { findUser } from './users'
 
 /** `domains` are those that hear of an account's deletion. */
-export const createAccountsDomain = (domains: Domain[]): Domain => ({
-  routes: [...signInRoutes, ...createProfileRoutes(domains)],
-  jobs: [
-    { name: 'forget expired codes', everyMs: CODE_LIFE_MS, run: forgetExpiredCodes },
-    { name: 'forget idle sessions', everyMs: 6 * 3_600_000, run: forgetIdleSessions },
-  ],
-})
+export function createAccountsDomain(domains: Domain[]): Domain {
+  const deleteAccount = createAccountDeleter(domains)
+  const deleteAgain = (context: Context) => keepDeletions(context, deleteAccount)
+  return {
+    routes: [...signInRoutes, ...createProfileRoutes(deleteAccount)],
+    pages: createDeletionPages(deleteAccount),
+    beforeServing: deleteAgain,
+    jobs: [
+      { name: 'keep deletions', everyMs: 5000, run: deleteAgain },
+      { name: 'forget expired codes', everyMs: CODE_LIFE_MS, run: forgetExpiredCodes },
+      { name: 'forget idle sessions', everyMs: 6 * 3_600_000, run: forgetIdleSessions },
+    ],
+  }
+}

@@ -1,20 +1,16 @@
-import { profileRequestSchema, userSchema, type User } from '@sklyanka/core'
-import { eq } from 'drizzle-orm'
-import { inTransaction } from '../database'
-import type { Domain } from '../domain'
+import { consentRequestSchema, profileRequestSchema, userSchema, type User } from '@sklyanka/core'
 import { defineRoute } from '../http'
 import { signedIn } from './access'
-import { forgetAddress } from './codes'
+import type { DeleteAccount } from './deletion'
 import { accountDeleted } from './sessions'
-import { users } from './tables'
-import { changeProfile, deleteUser, findUser } from './users'
+import { changeProfile, findUser, recordConsent } from './users'
 
 function stillThere(user: User | undefined) {
   if (!user) throw accountDeleted()
   return user
 }
 
-export const createProfileRoutes = (domains: Domain[]) => [
+export const createProfileRoutes = (deleteAccount: DeleteAccount) => [
   defineRoute({
     method: 'get',
     path: '/me',
@@ -33,18 +29,20 @@ export const createProfileRoutes = (domains: Domain[]) => [
     handle: async ({ context, caller, body }) => stillThere(await changeProfile(context.db, caller.userId, body)),
   }),
   defineRoute({
+    method: 'put',
+    path: '/me/consent',
+    summary: 'Record that the user agreed to this version of the text on processing health data',
+    access: signedIn,
+    body: consentRequestSchema,
+    reply: userSchema,
+    handle: async ({ context: { db, now }, caller, body }) =>
+      stillThere(await recordConsent(db, caller.userId, body.version, now())),
+  }),
+  defineRoute({
     method: 'delete',
     path: '/me',
     summary: 'Delete the account with its records and photos, and cancel its open orders',
     access: signedIn,
-    handle: ({ context, caller: { userId } }) =>
-      inTransaction(context.db, async tx => {
-        // The lock waits for this user's writes under way, and keeps new ones out.
-        const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('update')
-        if (!user) return
-        for (const domain of domains) await domain.beforeAccountDeletion?.(tx, userId, context)
-        await forgetAddress(tx, context.secret, user.authId)
-        await deleteUser(tx, userId)
-      }),
+    handle: ({ context, caller }) => deleteAccount(context, caller.userId),
   }),
 ]

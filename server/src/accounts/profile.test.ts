@@ -28,3 +28,18 @@ describe('PUT /me', () => {
     expect(outcomeOf(await (await server.signIn()).put('/me', change))).toBe('400 invalid_request')
   })
 })
+
+it('stores a consent with its version and date, which only a newer text replaces', async () => {
+  const phone = await server.signIn()
+  async function agree(version: number, at: string) {
+    server.clock.set(at)
+    const { consentVersion, consentedAt } = (await phone.put('/me/consent', { version })).body
+    return [consentVersion, consentedAt]
+  }
+  const [march, april, may] = ['03', '04', '05'].map(month => `2027-${month}-01T00:00:00.000Z`)
+  expect((await phone.put('/me', { consentVersion: 1 })).body).not.toHaveProperty('consentVersion')
+  expect(await agree(2, march)).toEqual([2, march])
+  expect([await agree(2, april), await agree(1, april)]).toEqual(Array(2).fill([2, march]))
+  expect(await agree(3, may)).toEqual([3, may])
+  expect((await server.signIn(phone.user.authId)).user.consentVersion).toBe(3)
+})

@@ -1,26 +1,18 @@
 import {
   codeReplySchema,
   codeRequestSchema,
-  readAddress,
   refreshRequestSchema,
   signInReplySchema,
   signInRequestSchema,
   tokenPairSchema,
 } from '@sklyanka/core'
-import { ApiError, defineRoute, guest } from '../http'
-import { networkOf } from '../http/read-request'
+import { defineRoute, guest } from '../http'
 import { signedIn } from './access'
-import { codeSenderFor } from './code-delivery'
-import { CODE_LIFE_MS, issueCode, redeemCode } from './codes'
+import { proveAddress, sendCodeTo } from './address-proof'
+import { CODE_LIFE_MS } from './codes'
 import { endSession, openSession, refreshSession } from './sessions'
 
 const bodyLimit = 8 * 1024
-
-function addressOf(typed: string) {
-  const address = readAddress(typed)
-  if (!address) throw new ApiError(400, 'invalid_address', 'This is neither an e-mail address nor a phone number.')
-  return address
-}
 
 // The first two have quotas of their own, kept in the database.
 export const signInRoutes = [
@@ -34,16 +26,14 @@ export const signInRoutes = [
     bodyLimit,
     reply: codeReplySchema,
     refusals: {
-      400: '`invalid_address`, or `channel_unavailable` if the server cannot reach that kind of address',
-      422: '`delivery_failed`: the mail server refused the address',
-      429: '`too_many_requests` for this address or from this caller',
+      400: '`invalid_address`; `channel_unavailable` or `country_not_served` if the server does not send to such an address',
+      422: '`delivery_failed`: the mail server knows no such address',
+      429: '`too_many_requests` for this address or from this caller, or `sms_limit_reached` for the whole server',
       503: '`delivery_failed`: the mail server or SMS gateway failed',
     },
     async handle({ context, body, request }) {
-      const recipient = addressOf(body.address)
-      const language = request.acceptsLanguages('ru', 'en') === 'en' ? 'en' : 'ru'
-      await issueCode(context, recipient.address, networkOf(request), codeSenderFor(context, recipient, language))
-      return { expiresIn: CODE_LIFE_MS / 1000 }
+      const { outcome } = await sendCodeTo(context, request, body.address)
+      return { expiresIn: CODE_LIFE_MS / 1000, unconfirmed: outcome === 'unconfirmed' || undefined }
     },
   }),
   defineRoute({
@@ -57,11 +47,7 @@ export const signInRoutes = [
     reply: signInReplySchema,
     refusals: { 400: '`wrong_code`, also for an expired or used one', 429: '`too_many_requests` from this caller' },
     async handle({ context, body, request }) {
-      const { address } = addressOf(body.address)
-      if (!(await redeemCode(context, address, networkOf(request), body.code))) {
-        throw new ApiError(400, 'wrong_code', 'The code is wrong or no longer valid.')
-      }
-      return openSession(context, address, body.formerRefreshToken)
+      return openSession(context, await proveAddress(context, request, body), body.formerRefreshToken)
     },
   }),
   defineRoute({

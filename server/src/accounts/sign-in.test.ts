@@ -4,7 +4,8 @@ import { range } from 'es-toolkit'
 import { startInbox, type Inbox } from '../../../dev/inbox'
 import { outcomeOf } from '../../../test/support/http-client'
 import { startTestServer, type TestServer } from '../../../test/support/server'
-import { signInCodes, signInCounters } from './tables'
+import { quotaCounters } from '../quotas/tables'
+import { signInCodes } from './tables'
 
 const MINUTE = 60_000
 let inbox: Inbox
@@ -79,7 +80,7 @@ describe('signing in', () => {
     const code = await receiveCode()
     const stored = async () => [
       ...(await server.db.select().from(signInCodes)),
-      ...(await server.db.select().from(signInCounters)),
+      ...(await server.db.select().from(quotaCounters)),
     ]
     expect(JSON.stringify([await stored(), server.logLines])).not.toMatch(new RegExp(`\\b${code}\\b|@|192\\.0\\.2`))
     server.clock.advance(25 * 60 * MINUTE)
@@ -114,6 +115,16 @@ describe('a code', () => {
     expect(outcomeOf(await verify(code))).toBe(outcome)
   })
 
+  it('can be sent again after a lost reply, even on the last try, but only by the same request', async () => {
+    const code = await receiveCode()
+    const send = (typed: string, requestId?: string) => post('/auth/verify', { address, code: typed, requestId })
+    await Promise.all(range(4).map(() => send(otherThan(code), 'mine')))
+    const [lost, repeated] = [await send(code, 'mine'), await send(code, 'mine')]
+    expect((await server.withToken(repeated.body.accessToken).get('/me')).body).toEqual(lost.body.user)
+    const others = [await send(code), await send(code, 'other'), await send(otherThan(code), 'mine')]
+    expect(others.map(outcomeOf)).toEqual(Array(3).fill('400 wrong_code'))
+  })
+
   it('opens only its own address', async () => {
     expect(outcomeOf(await verify(await receiveCode(), 'other@example.com'))).toBe('400 wrong_code')
   })
@@ -127,14 +138,16 @@ describe('a code', () => {
 
 describe('the quotas', () => {
   it('give an address 5 codes in 10 minutes and 20 a day, whoever asks', async () => {
+    // The counters' library reads the system's clock.
+    onTestFinished(() => void vi.useRealTimers())
     const sentPerRound = []
     for (let round = 0; round < 5; round++, caller++) {
       const replies = await Promise.all(range(7).map(() => askCode('+79160000002')))
       sentPerRound.push(replies.filter(reply => reply.status === 200).length)
-      server.clock.advance(10 * MINUTE)
+      vi.setSystemTime(Date.now() + 10 * MINUTE)
     }
     expect(sentPerRound).toEqual([5, 5, 5, 5, 0])
-    server.clock.advance(24 * 60 * MINUTE)
+    vi.setSystemTime(Date.now() + 24 * 60 * MINUTE)
     expect(outcomeOf(await askCode('+79160000002'))).toBe('ok')
   })
 

@@ -12,6 +12,9 @@ export const users = pgTable('users', {
   /** Raised inside every transaction that writes this user's records. */
   revision: bigint({ mode: 'number' }).notNull().default(0),
   createdAt: instant().defaultNow(),
+  /** The version of the text by which the user agreed to the processing of their health data. */
+  consentVersion: smallint(),
+  consentedAt: timestamp({ withTimezone: true }),
 })
 
 /** The `user_id` of any table whose rows go with the account. */
@@ -35,15 +38,16 @@ export const sessions = pgTable(
 /** A hash of each deleted account's random id: all that tells such an account from one that a restore has lost. */
 export const deletedAccounts = pgTable('deleted_accounts', { idHash: text().primaryKey() })
 
-export const signInCodes = pgTable('sign_in_codes', {
-  addressHash: text().primaryKey(),
-  codeHash: text().notNull(),
-  tries: smallint().notNull().default(0),
-  expiresAt: instant(),
-})
-
-export const signInCounters = pgTable('sign_in_counters', {
-  keyHash: text().primaryKey(),
-  count: integer().notNull(),
-  resetsAt: instant(),
-})
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    addressHash: text().notNull(),
+    codeHash: text().notNull(),
+    tries: smallint().notNull().default(0),
+    expiresAt: instant(),
+    /** The `requestId` that used the code. */
+    redeemedBy: text(),
+  },
+  table => [index('sign_in_codes_address').on(table.addressHash)],
+)

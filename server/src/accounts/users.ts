@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto'
 import { DEFAULT_EXPIRY_WARN_DAYS, type ProfileRequest, type User } from '@sklyanka/core'
-import { eq } from 'drizzle-orm'
+import { and, eq, isNull, lt, or } from 'drizzle-orm'
 import { invariant } from 'es-toolkit'
 import type { Database, Transaction } from '../database'
 import { deletedAccounts, users } from './tables'
@@ -12,11 +12,18 @@ const toUser = (row: typeof users.$inferSelect): User => ({
   city: row.city ?? undefined,
   expiryWarnDays: row.expiryWarnDays,
   createdAt: row.createdAt.toISOString(),
+  consentVersion: row.consentVersion ?? undefined,
+  consentedAt: row.consentedAt?.toISOString(),
 })
 
 export async function findUser(db: Database, userId: string) {
   const [row] = await db.select().from(users).where(eq(users.id, userId))
   return row && toUser(row)
+}
+
+export async function findUserIdByAddress(db: Database, address: string) {
+  const [row] = await db.select({ id: users.id }).from(users).where(eq(users.authId, address))
+  return row?.id
 }
 
 export async function findOrCreateUser(db: Database, authId: string, now: Date, id?: string) {
@@ -35,7 +42,16 @@ export async function changeProfile(db: Database, userId: string, change: Profil
   return row && toUser(row)
 }
 
-const idHashOf = (userId: string) => hash('sha256', userId, 'base64url')
+/** A repeat, or an older text on another phone, leaves the date alone. */
+export async function recordConsent(db: Database, userId: string, version: number, now: Date) {
+  await db
+    .update(users)
+    .set({ consentVersion: version, consentedAt: now })
+    .where(and(eq(users.id, userId), or(isNull(users.consentVersion), lt(users.consentVersion, version))))
+  return findUser(db, userId)
+}
+
+export const idHashOf = (userId: string) => hash('sha256', userId, 'base64url')
 
 export async function deleteUser(tx: Transaction, userId: string) {
   await tx.delete(users).where(eq(users.id, userId))

@@ -14,6 +14,8 @@ import { addDomainCommands, createProgram, runProgram } from './program'
 import type { Task, Terminal } from './terminal'
 
 const OWN_STREAM = /^\/(dev\/(std|fd\/)|proc\/self\/)/
+/** Draining takes up to 20 s of this. */
+const STOP_LIMIT_MS = 25_000
 const now = () => new Date()
 
 async function serve(settings: Settings) {
@@ -24,6 +26,10 @@ async function serve(settings: Settings) {
   log.info({ url: server.url, database: server.context.embedded ? 'embedded' : 'postgresql' }, 'listening')
   log.flush()
   await stopAsked
+  setTimeout(() => {
+    log.error('gave up on a clean stop')
+    process.exit(1)
+  }, STOP_LIMIT_MS).unref()
   await server.stop()
   log.info('stopped')
 }

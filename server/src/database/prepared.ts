@@ -1,6 +1,12 @@
 import { DrizzleQueryError, fillPlaceholders, type SQLWrapper } from 'drizzle-orm'
 import { dialect } from './dialect'
-import type { Database } from './types'
+import type { Database, Statement } from './types'
+
+/** Fails as Drizzle's own queries do, so that a lost connection is told apart in one place. */
+export const runStatement = (db: Database, statement: Statement) =>
+  db.driver.query(statement).catch((cause: Error) => {
+    throw new DrizzleQueryError(statement.name, [], cause)
+  })
 
 /**
  * SQL with `sql.placeholder()`s as a named statement, which PostgreSQL plans once per connection. It runs on the pool or
@@ -10,11 +16,7 @@ export function preparedSql<Row>(name: string, statement: SQLWrapper) {
   const { sql: text, params } = dialect.sqlToQuery(statement.getSQL())
 
   return async (db: Database, placeholders: Record<string, unknown> = {}) => {
-    const values = fillPlaceholders(params, placeholders)
-    try {
-      return (await db.driver.query({ name, text, values })).rows as Row[]
-    } catch (cause) {
-      throw new DrizzleQueryError(name, [], cause as Error)
-    }
+    const { rows } = await runStatement(db, { name, text, values: fillPlaceholders(params, placeholders) })
+    return rows as Row[]
   }
 }

@@ -1,6 +1,25 @@
 import { hostname } from 'node:os'
 import { unescape } from 'node:querystring'
-import { DELIVERY_TIMEOUT_MS, RecipientRefusedError, type Courier } from './courier'
+import ipaddr from 'ipaddr.js'
+import { RecipientRefusedError, UnconfirmedError, type Courier } from './courier'
+
+interface MailServer {
+  url: string
+  from?: string
+  timeoutMs: number
+}
+
+interface SmtpFailure {
+  command?: string
+  response?: string
+  responseCode?: number
+  timeoutType?: string
+}
+
+/** RFC 3463's codes for a bad recipient, and the words of servers that give none. */
+const NO_SUCH_RECIPIENT =
+  /\b5\.(1\.(1|2|3|6|10)|2\.1)\b|(unknown|no such|invalid) (user|mailbox|recipient)|(user|mailbox|recipient) (unknown|not found|unavailable)/i
+const OUR_FAULT = /relay(ing)? (access|denied|not)|to relay|sender (address|verify)/i
 
 /** Mail services accept their login as the sender, and a local relay accepts its own host. */
 function defaultSenderAt(url: string) {
@@ -8,13 +27,30 @@ function defaultSenderAt(url: string) {
   return login.includes('@') ? login : `sklyanka@${hostname()}`
 }
 
-export function createSmtpCourier(url: string, from = defaultSenderAt(url)): Courier {
+/** Codes and the password may cross a network in the clear only if the address itself says so. */
+function needsTls(url: URL) {
+  const host = url.hostname.replace(/^\[|\]$/g, '').toLowerCase()
+  const isThisMachine = host === 'localhost' || (ipaddr.isValid(host) && ipaddr.process(host).range() === 'loopback')
+  return !isThisMachine && url.searchParams.get('requireTLS') !== 'false'
+}
+
+function explain(cause: unknown) {
+  const { command, response = '', responseCode = 0, timeoutType } = cause as SmtpFailure
+  if (timeoutType === 'SOCKET_TIMEOUT') return new UnconfirmedError('The mail server fell silent', { cause })
+  const blamesAddress =
+    command === 'RCPT TO' && responseCode >= 500 && NO_SUCH_RECIPIENT.test(response) && !OUR_FAULT.test(response)
+  return blamesAddress ? new RecipientRefusedError('There is no such address', { cause }) : cause
+}
+
+export function createSmtpCourier({ url, from = defaultSenderAt(url), timeoutMs }: MailServer): Courier {
   const connection = {
     url,
-    dnsTimeout: DELIVERY_TIMEOUT_MS,
-    connectionTimeout: DELIVERY_TIMEOUT_MS,
-    greetingTimeout: DELIVERY_TIMEOUT_MS,
-    socketTimeout: DELIVERY_TIMEOUT_MS,
+    requireTLS: needsTls(new URL(url)),
+    // These run out first, so that a server that never greets is known to have sent nothing.
+    dnsTimeout: timeoutMs * 0.8,
+    connectionTimeout: timeoutMs * 0.8,
+    greetingTimeout: timeoutMs * 0.8,
+    socketTimeout: timeoutMs,
   }
   return {
     async send({ to, subject, text }) {
@@ -29,9 +65,8 @@ export function createSmtpCourier(url: string, from = defaultSenderAt(url)): Cou
           textEncoding: 'quoted-printable',
           headers: { 'Auto-Submitted': 'auto-generated' },
         })
-      } catch (cause) {
-        const { command, responseCode = 0 } = cause as { command?: string; responseCode?: number }
-        throw command === 'RCPT TO' && responseCode >= 500 ? new RecipientRefusedError('Refused', { cause }) : cause
+      } catch (error) {
+        throw explain(error)
       }
     },
   }

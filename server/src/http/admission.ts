@@ -26,7 +26,8 @@ export function createAdmission(context: Context) {
       if (error instanceof ApiError && access.scheme !== 'accessToken') await count(`refused ${networkOf(request)}`)
       throw error
     }
-    if (rateLimited) await count(callerKeyOf(route, caller, request))
-    return caller
+    const callerKey = callerKeyOf(route, caller, request)
+    if (rateLimited) await count(callerKey)
+    return { caller, callerKey }
   }
 }

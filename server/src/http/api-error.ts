@@ -27,3 +27,6 @@ export function tooManyRequests(waitMs: number) {
   const retryAfter = Math.max(1, Math.ceil(waitMs / 1000))
   return new ApiError(429, 'too_many_requests', `Too many requests. Try again in ${retryAfter} s.`, { retryAfter })
 }
+
+export const unavailable = () =>
+  new ApiError(503, 'unavailable', 'The database is unavailable. Try again shortly.', { retryAfter: 1 })

@@ -3,14 +3,15 @@ import compression from 'compression'
 import express, { type ErrorRequestHandler, type RequestHandler, type Response } from 'express'
 import helmet from 'helmet'
 import type { Context } from '../context'
+import { metricsOf } from '../metrics/metrics'
 import { createAdmission, type Admission } from './admission'
 import { ApiError, invalidRequest, notFound } from './api-error'
+import { createCallerQueues, type CallerQueues } from './caller-queues'
 import { toApiError } from './failures'
-import { inCallersTurn, mayBeLarge } from './large-bodies'
-import { bodyReaderOf, callerKeyOf, checked } from './read-request'
+import { bodyReaderOf, checked } from './read-request'
 import { RawJson, type Route } from './route'
 
-// No reply is a page, so the headers that only steer pages are left out.
+// The few pages have no script, so the headers that only restrain scripts and old browsers are left out.
 const securityHeaders = helmet({
   contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'", frameAncestors: "'none'" } },
   crossOriginOpenerPolicy: false,
@@ -42,32 +43,33 @@ function sendFailure(response: Response, error: unknown, route: string, { log }:
   sendJson(response, failure.status, failure)
 }
 
-function handlerOf(route: Route, admit: Admission, context: Context): RequestHandler {
+function handlerOf(route: Route, admit: Admission, queues: CallerQueues, context: Context): RequestHandler {
   const pattern = `${route.method.toUpperCase()} ${route.path}`
   const readBody = bodyReaderOf(route)
   const log = context.log.child({ route: pattern })
+  const { requests } = metricsOf(context)
 
   return async (request, response) => {
     const startedAt = performance.now()
     try {
-      const caller = await admit(route, request)
+      const { caller, callerKey } = await admit(route, request)
       if (request.url.includes('%00')) throw invalidRequest('The address holds a NUL byte.')
       const params = route.params && checked(route.params, request.params)
       const query = route.query && checked(route.query, request.query)
-      const readAndHandle = async () => {
+      const reply = await queues.limitBodies(route, request, callerKey, async () => {
         const body = readBody && (await readBody(request, response))
-        return route.handle({ context, caller, params, query, body, request, response })
-      }
-      const reply = await (mayBeLarge(route, request)
-        ? inCallersTurn(context, callerKeyOf(route, caller, request), readAndHandle)
-        : readAndHandle())
+        const handle = () => route.handle({ context, caller, params, query, body, request, response })
+        return queues.limitWrites(route, callerKey, handle)
+      })
       if (route.cacheable) response.set('Cache-Control', 'no-cache').type('json').send(jsonOf(reply))
       else if (route.reply) sendJson(response, route.status ?? response.statusCode, reply)
       else if (!response.headersSent) response.status(204).end()
     } catch (error) {
       sendFailure(response, error, pattern, context)
     }
-    log.info({ status: response.statusCode, ms: Math.round(performance.now() - startedAt) })
+    const [status, ms] = [response.statusCode, performance.now() - startedAt]
+    log.info({ status, ms: Math.round(ms) })
+    requests.observe({ route: pattern, status }, ms / 1000)
   }
 }
 
@@ -78,7 +80,8 @@ export function createApp(routes: Route[], context: Context) {
   app.use(securityHeaders, compression({ threshold: '4kb', level: constants.Z_BEST_SPEED }))
 
   const admit = createAdmission(context)
-  for (const route of routes) app[route.method](route.path, handlerOf(route, admit, context))
+  const queues = createCallerQueues(context.settings)
+  for (const route of routes) app[route.method](route.path, handlerOf(route, admit, queues, context))
 
   const answerUnrouted: ErrorRequestHandler = (error, _request, response, _next) => {
     sendFailure(response, error, 'unknown', context)

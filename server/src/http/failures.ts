@@ -1,5 +1,5 @@
 import { isDatabaseUnavailable, sqlStateOf } from '../database/failures'
-import { ApiError, invalidRequest, tooLarge } from './api-error'
+import { ApiError, invalidRequest, tooLarge, unavailable } from './api-error'
 
 // A value that its column or index cannot hold: a NUL byte, a number out of range, an overlong key.
 const unstorableStates = /^(22|54)/
@@ -16,9 +16,7 @@ function fromExpress(error: unknown) {
 
 export function toApiError(error: unknown) {
   if (error instanceof ApiError) return error
-  if (isDatabaseUnavailable(error)) {
-    return new ApiError(503, 'unavailable', 'The database is unavailable. Try again shortly.', { retryAfter: 1 })
-  }
+  if (isDatabaseUnavailable(error)) return unavailable()
   if (unstorableStates.test(sqlStateOf(error) ?? '')) {
     return invalidRequest('The request holds a value that cannot be stored.')
   }

@@ -1,3 +1,3 @@
 export { bearerAccess, guest, type Access } from './access'
-export { ApiError, invalidRequest, notFound, tooLarge, tooManyRequests, unauthorized } from './api-error'
+export { ApiError, invalidRequest, notFound, tooLarge, tooManyRequests, unauthorized, unavailable } from './api-error'
 export { defineRoute, RawJson, type Route } from './route'

@@ -30,7 +30,7 @@ function answerBrokenHttp(error: NodeJS.ErrnoException, socket: Duplex) {
 export async function listen(app: RequestListener, host: string, port: number) {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app).on('clientError', answerBrokenHttp)
   await once(server.listen(port, host), 'listening').catch((error: NodeJS.ErrnoException) => {
-    throw new CommandError(`Cannot listen on HOST ${host}, PORT ${port}: ${error.code}`)
+    throw new CommandError(`Cannot listen on ${host}, port ${port}: ${error.code}`)
   })
 
   /** Stops accepting, and resolves once the requests under way have their answers. */

@@ -1,5 +1,5 @@
-import { isIPv6 } from 'node:net'
 import express, { type Request, type Response } from 'express'
+import ipaddr from 'ipaddr.js'
 import type { z } from 'zod'
 import { ApiError, invalidRequest, tooLarge } from './api-error'
 import { hasMoreValuesThan } from './json-size'
@@ -14,11 +14,12 @@ export const bearerTokenOf = (request: Request) => /^Bearer +(\S+)$/i.exec(reque
 /** The caller's IPv4 address, or its IPv6 /64, since one subscriber owns every address in that. */
 export function networkOf(request: Pick<Request, 'ip'>) {
   const [address = ''] = (request.ip ?? '').split('%')
-  if (address.includes('.') || !isIPv6(address)) return address
-  const [head = [], tail = []] = address.split('::').map(half => half.split(':').filter(Boolean))
-  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail]
-  return groups.slice(0, 4).join(':')
+  if (!ipaddr.IPv6.isValid(address)) return address
+  const parsed = ipaddr.process(address)
+  return String(parsed.kind() === 'ipv4' ? parsed : ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`))
 }
+
+export const languageOf = (request: Request) => (request.acceptsLanguages('ru', 'en') === 'en' ? 'en' : 'ru')
 
 export const callerKeyOf = ({ access }: Route, caller: unknown, request: Request) =>
   access.limitKey?.(caller) ?? networkOf(request)
@@ -34,6 +35,7 @@ export function checked<Value>(schema: z.ZodType<Value>, value: unknown) {
 
 const parsers = {
   raw: (limit: number) => express.raw({ limit, type: () => true }),
+  form: (limit: number) => express.urlencoded({ limit }),
   json: (limit: number) =>
     express.json({
       limit,

@@ -6,9 +6,10 @@ import { promisify } from 'node:util'
 import { createGzip, gunzip } from 'node:zlib'
 import { CommandError, type Terminal } from '../cli'
 import type { Context } from '../context'
-import { liveFolderOf, stageDatabase } from '../database/embedded'
+import { liveFolderOf, makeLive, stageDatabase } from '../database/embedded'
 import { lockFolder } from '../database/folder-lock'
 import type { Settings } from '../settings'
+import { syncToDisk } from '../sync-to-disk'
 import { renewEpoch } from './queries'
 
 export async function writeBackup(file: string, { embedded }: Context, terminal: Terminal) {
@@ -23,6 +24,7 @@ export async function writeBackup(file: string, { embedded }: Context, terminal:
     const output = createWriteStream(partial, { mode: 0o600, flush: true })
     await pipeline(archive.stream(), createGzip(), output, { signal: terminal.signal })
     await rename(partial, file)
+    await syncToDisk(dirname(file))
   } finally {
     await rm(partial, { force: true })
   }
@@ -55,7 +57,7 @@ export async function restoreBackup(file: string, { DATA_DIR, DATABASE_URL }: Se
       await rename(live, replaced)
       terminal.print(`The replaced database is kept in ${replaced}. Delete it once you no longer need it.`)
     }
-    await rename(staged, live)
+    await makeLive(staged, DATA_DIR)
     terminal.print(`Restored from ${file}`)
   } finally {
     unlock()

@@ -3,6 +3,7 @@ import { sql, type SQL } from 'drizzle-orm'
 import type { Domain } from '../domain'
 import type { Job } from '../jobs'
 import { writeBackup } from './backup'
+import { forgetGuestChecksJob } from './guest-checks'
 import { renewEpoch } from './queries'
 import { healthRoute } from './routes'
 
@@ -18,6 +19,7 @@ const embeddedUpkeep = (name: string, everyMs: number, statement: SQL): Job => (
 export const installationDomain: Domain = {
   routes: [healthRoute],
   jobs: [
+    forgetGuestChecksJob,
     embeddedUpkeep('checkpoint', 5 * 60_000, sql`checkpoint`),
     embeddedUpkeep('vacuum', 3_600_000, sql`vacuum (analyze)`),
   ],

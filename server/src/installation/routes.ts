@@ -1,17 +1,17 @@
 import { z } from 'zod'
-import { loadForChecks } from '../checks'
 import { defineRoute, guest } from '../http'
+import { requireHealth } from './health'
 
 export const healthRoute = defineRoute({
   method: 'get',
   path: '/health',
-  summary: 'Whether the server and its database are ready',
+  summary: 'Whether the server can read and write its database',
   access: guest,
   rateLimited: false,
   reply: z.object({ status: z.literal('ok') }),
+  refusals: { 503: '`unavailable` or `disk_full`' },
   async handle({ context }) {
-    // The embedded database cannot be lost, and asking it would wait for a running import.
-    if (!context.embedded) await loadForChecks(context)
+    await requireHealth(context)
     return { status: 'ok' as const }
   },
 })

@@ -1,7 +1,9 @@
 import {
   codeRequestSchema,
+  consentRequestSchema,
   DEFAULT_EXPIRY_WARN_DAYS,
   MINUTE_MS,
+  type Operator,
   profileChangeSchema,
   readAddress,
   refreshRequestSchema,
@@ -22,7 +24,7 @@ interface Session {
 
 export function fakeAccounts(now: () => number) {
   const users = new Map<string, User>()
-  const codes = new Map<string, { code: string; expiresAt: number }>()
+  const codes = new Map<string, { code: string; expiresAt: number; redeemedBy?: string }>()
   const accessTokens = new Map<string | undefined, { session: Session; expiresAt: number }>()
   const refreshTokens = new Map<string, { session: Session; firstUse?: { at: number; requestId?: string } }>()
   let serial = 0
@@ -67,10 +69,10 @@ export function fakeAccounts(now: () => number) {
       return { expiresIn: CODE_LIFE_MS / 1000 }
     },
     'POST /auth/verify': ({ body }) => {
-      const { address, code } = parsed(signInRequestSchema, body)
+      const { address, code, requestId = `request-${++serial}` } = parsed(signInRequestSchema, body)
       const sent = codes.get(addressOf(address))
       if (sent?.code !== code || sent.expiresAt <= now()) throw new FakeRefusal(400, 'wrong_code')
-      codes.delete(addressOf(address))
+      if ((sent.redeemedBy ??= requestId) !== requestId) throw new FakeRefusal(400, 'wrong_code')
       return signIn(address)
     },
     'POST /auth/refresh': ({ body }) => {
@@ -88,6 +90,13 @@ export function fakeAccounts(now: () => number) {
     },
     'GET /me': call => sessionOf(call).user,
     'PUT /me': call => Object.assign(sessionOf(call).user, parsed(profileChangeSchema, call.body)),
+    'PUT /me/consent': call => {
+      const { user } = sessionOf(call)
+      const { version } = parsed(consentRequestSchema, call.body)
+      const isNewer = version > (user.consentVersion ?? 0)
+      return Object.assign(user, isNewer && { consentVersion: version, consentedAt: toInstant(now()) })
+    },
+    'GET /operator': (): Operator => ({}),
     'DELETE /me': call => {
       users.delete(sessionOf(call).user.authId)
     },

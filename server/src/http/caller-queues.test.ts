@@ -3,7 +3,7 @@ import { request } from 'node:http'
 import { range } from 'es-toolkit'
 import { outcomeOf } from '../../../test/support/http-client'
 import { startTestServer } from '../../../test/support/server'
-import { LARGE_BODIES_PER_CALLER } from './large-bodies'
+import { LARGE_BODIES_PER_CALLER } from './caller-queues'
 
 it("reads only a few of one caller's large bodies at a time, and holds up nothing else", async () => {
   const server = await startTestServer()
