@@ -9,6 +9,7 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 
 // These ship none.
 jest.mock('react-native-geolocation-service', () => ({ getCurrentPosition: (_found, fail) => fail({ code: 2 }) }))
+jest.mock('react-native-haptic-feedback', () => ({ trigger: () => {} }))
 jest.mock('react-native-bootsplash', () => ({ hide: async () => {} }))
 jest.mock('react-native-background-fetch', () => ({
   configure: async () => 2,

@@ -1,6 +1,7 @@
 export * from './counting'
 export * from './draft'
 export * from './expiry'
+export * from './face'
 export * from './identity'
 export * from './item-edit'
 export * from './item-form'

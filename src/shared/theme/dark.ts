@@ -33,5 +33,16 @@ export const darkPalette: Palette = {
     brown: { text: '#D4B2A4', fill: '#8D6656', tint: '#463832' },
     slate: { text: '#A9C0CD', fill: '#587484', tint: '#313F47' },
   },
+  // Things keep their own colours, a little dimmed.
+  picture: {
+    ...lightPalette.picture,
+    paper: '#E6EAEE',
+    recess: '#CBD2D9',
+    outline: '#7D8893',
+    writing: '#B4BDC6',
+    strong: '#59616B',
+    mint: '#C4E2CB',
+    glass: '#BFD8EE',
+  },
   shadows: { hero: '0 4px 20px #00000066', floating: '0 4px 12px #00000080' },
 }

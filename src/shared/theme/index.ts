@@ -1,3 +1,4 @@
+export * from './face-colours'
 export * from './makeStyles'
 export * from './palette'
 export * from './radius'

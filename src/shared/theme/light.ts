@@ -38,5 +38,17 @@ export const lightPalette: Palette = {
     brown: { text: '#795548', fill: '#795548', tint: '#F4EEEB' },
     slate: { text: '#4A6270', fill: '#4A6270', tint: '#ECF0F3' },
   },
+  picture: {
+    paper: '#FFFFFF',
+    recess: '#F1F4F6',
+    outline: '#8F99A3',
+    writing: '#D5DBE0',
+    strong: '#41464D',
+    pen: '#437BDE',
+    mint: '#DFF1E3',
+    glass: '#E3F0FC',
+    skin: '#F6CDAE',
+    features: '#5A3B2A',
+  },
   shadows: { hero: '0 4px 20px #0000001A', floating: '0 4px 12px #00000040' },
 }

@@ -37,6 +37,11 @@ export interface Palette {
   tones: Record<Tone, Swatch>
   /** The colours that people and cabinets can be given. */
   tints: Record<Tint, Swatch>
+  /** For the pictures of `shared/drawings`. */
+  picture: Record<
+    'paper' | 'recess' | 'outline' | 'writing' | 'strong' | 'pen' | 'mint' | 'glass' | 'skin' | 'features',
+    string
+  >
   /** Values for `boxShadow`. */
   shadows: { hero: string; floating: string }
 }

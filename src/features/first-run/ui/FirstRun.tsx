@@ -1,26 +1,27 @@
 import { type ComponentRef, useRef, useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { useT } from '@/shared/i18n'
 import { spacing } from '@/shared/theme'
-import { Button, IconCircle, Row, Screen, Stack, Text, useLargeText } from '@/shared/ui'
+import { Button, Picture, Row, Screen, Stack, Text } from '@/shared/ui'
 import { finishFirstRun } from '../model/first-run'
 import { PageMarks } from './PageMarks'
 
 const PAGES = [
-  { name: 'check', icon: 'shield-check-outline', tone: 'green' },
-  { name: 'remind', icon: 'bell-ring-outline', tone: 'blue' },
-  { name: 'reserve', icon: 'store-marker-outline', tone: 'amber' },
+  { name: 'check', picture: 'scan' },
+  { name: 'remind', picture: 'reminder' },
+  { name: 'reserve', picture: 'pharmacy' },
 ] as const
 
 export function FirstRun() {
   const t = useT()
-  const isLargeText = useLargeText()
+  const animated = !useReducedMotion()
   const { width } = useWindowDimensions()
   const pager = useRef<ComponentRef<typeof ScrollView>>(null)
   const [current, setCurrent] = useState(0)
   const isLast = current === PAGES.length - 1
-  const handleNext = () => pager.current?.scrollTo({ x: (current + 1) * width })
+  const handleNext = () => pager.current?.scrollTo({ x: (current + 1) * width, animated })
 
   return (
     <Screen headerless scroll={false} padded={false}>
@@ -36,7 +37,7 @@ export function FirstRun() {
         scrollEventThrottle={32}
         onScroll={event => setCurrent(Math.round(event.nativeEvent.contentOffset.x / width))}
       >
-        {PAGES.map(({ name, icon, tone }, index) => (
+        {PAGES.map(({ name, picture }, index) => (
           <ScrollView
             key={name}
             aria-hidden={index !== current}
@@ -44,7 +45,7 @@ export function FirstRun() {
             style={{ width }}
             contentContainerStyle={styles.page}
           >
-            <IconCircle icon={icon} tone={tone} size={isLargeText ? 96 : 160} />
+            <Picture name={picture} width={Math.min(330, width - 2 * spacing.lg)} />
             <Text role='heading' variant='display' centered>
               {t(`firstRun.${name}.title`)}
             </Text>

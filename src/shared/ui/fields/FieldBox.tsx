@@ -1,9 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react'
 import { Animated, useWindowDimensions, View } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
 import { makeStyles, typography } from '@/shared/theme'
 import { Text } from '../basics/Text'
 import { useAnnouncement } from '../basics/useAnnouncement'
 import type { Ink } from '../basics/useInk'
+import { TRANSITION_MS } from '../basics/useTransitionTo'
 import { Stack } from '../layout/Stack'
 
 export interface FieldProps {
@@ -35,7 +37,6 @@ export function FieldBox({ error, hint, focused, children }: FieldBoxProps) {
 }
 
 export const LABEL_HEIGHT = 22
-const FLOAT_MS = 200
 const AnimatedText = Animated.createAnimatedComponent(Text)
 
 interface FloatingLabelProps {
@@ -48,13 +49,14 @@ interface FloatingLabelProps {
 export function FloatingLabel({ label, raised, tone }: FloatingLabelProps) {
   const styles = useStyles()
   const { fontScale } = useWindowDimensions()
+  const duration = useReducedMotion() ? 0 : TRANSITION_MS
   const [rise] = useState(() => new Animated.Value(Number(raised)))
 
   useEffect(() => {
-    const animation = Animated.timing(rise, { toValue: Number(raised), duration: FLOAT_MS, useNativeDriver: false })
+    const animation = Animated.timing(rise, { toValue: Number(raised), duration, useNativeDriver: false })
     animation.start()
     return () => animation.stop()
-  }, [raised, rise])
+  }, [duration, raised, rise])
 
   const between = (low: number, high: number) => rise.interpolate({ inputRange: [0, 1], outputRange: [low, high] })
   const fontSize = between(typography.body.fontSize, typography.caption.fontSize)

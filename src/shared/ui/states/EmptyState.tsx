@@ -1,14 +1,18 @@
 import { StyleSheet } from 'react-native'
+import type { PictureName } from '@/shared/drawings'
 import { spacing, type Tone } from '@/shared/theme'
 import { Button, type Action } from '../basics/Button'
 import type { IconName } from '../basics/Icon'
 import { IconCircle } from '../basics/IconCircle'
+import { Picture } from '../basics/Picture'
 import { Text } from '../basics/Text'
 import { useLargeText } from '../basics/useLargeText'
 import { Stack } from '../layout/Stack'
 
 interface EmptyStateProps {
-  icon: IconName
+  /** For a screen that is yet to be filled. A failure or a fruitless search takes an `icon`. */
+  picture?: PictureName
+  icon?: IconName
   title: string
   hint?: string
   tone?: Tone
@@ -17,10 +21,12 @@ interface EmptyStateProps {
   secondaryAction?: Action
 }
 
-export function EmptyState({ icon, title, hint, tone, action, secondaryAction }: EmptyStateProps) {
+export function EmptyState({ picture, icon, title, hint, tone, action, secondaryAction }: EmptyStateProps) {
+  const isLargeText = useLargeText()
   return (
     <Stack gap='lg' align='center' justify='center' style={styles.state}>
-      <IconCircle icon={icon} tone={tone} size={useLargeText() ? 72 : 120} />
+      {picture && <Picture name={picture} />}
+      {icon && <IconCircle icon={icon} tone={tone} size={isLargeText ? 72 : 120} />}
       <Stack gap='sm' style={styles.words}>
         <Text role='heading' variant='heading' centered>
           {title}

@@ -1,6 +1,7 @@
 export { account } from './account'
 export { cabinet } from './cabinet'
 export { common } from './common'
+export { face } from './face'
 export { firstRun } from './firstRun'
 export { history } from './history'
 export { home } from './home'

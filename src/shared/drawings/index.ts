@@ -1,0 +1,3 @@
+export * from './face'
+export type { Drawing, Layer } from './layers'
+export * from './pictures'
