@@ -11,7 +11,7 @@ interface Pack {
   expiry?: string
 }
 
-const SERIAL = '5Kq8ZtR3mB7xW'
+export const SERIAL = '5Kq8ZtR3mB7xW'
 const SIGNATURE = 'dGhpcyBpcyBhIHNhbXBsZSwgbm90IGEgcmVhbCBvbmU='
 
 const dataMatrix = (gtin: string, fields: string[]): Barcode => ({
