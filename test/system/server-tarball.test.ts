@@ -16,6 +16,7 @@ it('installs from its tarball in an empty folder, then imports and serves as `sk
   await run('npm', ['install', '--prefix', folder, '--prefer-offline', '--no-audit', join(folder, tarball)], {
     cwd: folder,
   })
+  expect(await readdir(join(folder, 'node_modules/@sklyanka/server/deploy'))).toEqual(await readdir('server/deploy'))
 
   const sklyanka = join(folder, 'node_modules/.bin/sklyanka')
   const environment = { PATH: process.env.PATH, DATA_DIR: join(folder, 'data') }
