@@ -1,12 +1,7 @@
 import { compact } from 'es-toolkit'
 import { padGtin } from '../products'
 import { type Day, daysBetween } from '../time'
-import { batchKey, type CheckResult, type Verdict } from '../verdicts'
-
-export type Withdrawal = Extract<Verdict, 'recalled' | 'suspended'>
-
-export const withdrawalOf = (answer?: { verdict: Verdict }): Withdrawal | undefined =>
-  answer?.verdict === 'recalled' || answer?.verdict === 'suspended' ? answer.verdict : undefined
+import { batchKey, type CheckResult, type Withdrawal, withdrawalOf } from '../verdicts'
 
 /** What all packs of one batch of one product share. */
 export const packKey = ({ gtin = '', batch = '' }: { gtin?: string; batch?: string }): string =>

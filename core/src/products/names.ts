@@ -5,9 +5,11 @@ const LONGEST_NAME = 500
 const FORM_WORDS =
   'таб(?:л|лет[ко][а-я]*)?|капс(?:ул[аы])?|драже|пастилк[аи]|раствор|р-р|концентрат|суспензия|эмульсия|сироп|капли|спрей|аэрозоль|' +
   'мазь|крем|гель|линимент|паста|суппозитори[ийя]|свечи|порошок|гранул[аы]|лиофилизат|пластырь|субстанция|' +
-  'растворитель|жидкость|настойка|эликсир|газ|микросферы|система|пленк[аи]|губка|набор|шампунь|имплантат|всех? сери[ий]'
+  'растворитель|жидкость|настойка|эликсир|газ|микросферы|система|пленк[аи]|губка|набор|шампунь|имплантат|' +
+  'для ин(?:ъекц|фуз)ий|всех? сери[ий]'
 const STRENGTH = String.raw`\d[\d.,+]*\s?(?:мг|мкг|г|мл|ме|ед|%)`
 const descriptionStart = new RegExp(String.raw`[\s,(®-](?:${FORM_WORDS}|${STRENGTH})(?![а-яё])`, 'i')
+const leadingForm = new RegExp(`^(?:${FORM_WORDS}) (?!для )`, 'i')
 
 /** Publishers often put form, strength and packaging in the name's cell: "Анальгин, таблетки 500 мг 10 шт.". */
 export function splitTradeName(text: string): { name: string; description: string } {
@@ -20,7 +22,7 @@ const wordsOf = (text: string) =>
   foldToCyrillic(
     text
       .normalize()
-      .replace(/\((r|tm|тм)\)|&\w+;|<\/?\w+>/gi, ' ')
+      .replace(/\((r|tm|тм)\)| (tm|тм)$|&\w+;|<\/?\w+>/gi, ' ')
       .replace(/ё/gi, 'е'),
   )
     .split(/[^\p{L}\d]+/u)
@@ -37,12 +39,14 @@ const stemsOf = (text: string) =>
 /** A trade name's words without their case endings. */
 export const nameStemsOf = (tradeName: string): string[] => stemsOf(splitTradeName(tradeName).name)
 
-/** Two spellings of one name share a key: "Кислота борная" and "Борная кислота", "Настойка пиона" and "Пиона настойка". */
+/** Two spellings of one name share a key: "Кислота борная" and "Борная кислота", "Раствор глюкозы" and "Глюкоза". */
 export const nameKeysOf = (tradeName: string): string[] =>
   uniq(
     compact([
       tradeNameKey(tradeName),
-      ...[nameStemsOf(tradeName), stemsOf(tradeName)].map(stems => stems.sort().join('')),
+      ...[nameStemsOf(tradeName), nameStemsOf(tradeName.replace(leadingForm, '')), stemsOf(tradeName)].map(stems =>
+        stems.sort().join(''),
+      ),
     ]),
   )
 

@@ -1,113 +1,127 @@
-import { orderBy } from 'es-toolkit'
-import { namesNoMaker, type ProductListing } from '../products'
-import { batchKey } from './batch'
-import { singleBatchesOf } from './letter-batches'
-import type { FiledLetter, LetterIndex } from './letters'
+import { groupBy, sortBy } from 'es-toolkit'
+import type { Product } from '../products'
+import { batchKey, looseBatchKey } from './batch'
+import { batchesResembling, coversBatch } from './letter-batches'
+import type { LetterMatch } from './letter-matcher'
+import { defectOf, distinctQuotes, isAlarming, nameOneMedicine, outcomeOf, quoteOf } from './quotes'
 import { mostSevereRuling, registryExpiryOf, type RegistryRow, registryRulingOf, type Ruling } from './registry-rows'
-import type { BarcodeLookup, Caution, CheckResult } from './schema'
+import { type Caution, cautionSchema, type CheckResult, type Judgement, type LetterQuote } from './schema'
 
-/** What is known about one barcode. */
+/** What is known about one barcode. It may hold more than bears on the batch in question. */
 export interface BarcodeEvidence {
-  products: ProductListing[]
-  /** In the order of their import. */
+  medicines: { product: Product; matches: LetterMatch[] }[]
+  /** Each batch's in the order of their import. */
   rows: RegistryRow[]
-  letters: LetterIndex
 }
 
-export type Judgement = Pick<CheckResult, 'verdict' | 'statusDate' | 'reason' | 'expiry' | 'cautions'>
-
-/** A batch number such as "1" has been in letters for decades. */
-const MAX_LETTERS_FOR_UNKNOWN_BARCODE = 50
-
-const reasonOf = (letter: FiledLetter) => letter.defect || [letter.status, letter.type].filter(Boolean).join(', ')
-
-function rulingsOf(applying: FiledLetter[]): Ruling[] {
-  const isLifted = (suspension: FiledLetter) =>
-    applying.some(letter => letter.effect === 'permits' && letter.date > suspension.date)
-  const standing = applying.filter(it => it.effect === 'recalls' || (it.effect === 'suspends' && !isLifted(it)))
-  // Sorted, so that among letters of one day the reason does not depend on the order of import.
-  return orderBy(standing, [letter => letter.defect !== '', reasonOf], ['asc']).map(letter => ({
-    status: letter.effect === 'recalls' ? 'recalled' : 'suspended',
-    statusDate: letter.date,
-    reason: reasonOf(letter),
-  }))
+/** What letters say about a batch. */
+interface Findings {
+  withdrawals: LetterQuote[]
+  cautions: Caution[]
 }
 
-const cautionOf = (kind: Caution['kind'], letter: FiledLetter, key: string): Caution => ({
-  kind,
-  tradeName: letter.tradeName || letter.regNumber,
-  manufacturer: namesNoMaker(letter.manufacturer) ? undefined : letter.manufacturer,
-  batch: letter.scope.batches[letter.batchKeys.indexOf(key)] ?? letter.batches,
-  action: letter.type,
-  reason: letter.defect || letter.status || undefined,
-  letterNumber: letter.number || undefined,
-  date: letter.date,
+/** Sorts the quotes of letters that apply to a pack into those that withdraw it and those that only warn. */
+export function findingsOf(applying: LetterQuote[]): Findings {
+  const findings: Findings = { withdrawals: [], cautions: [] }
+  for (const quote of applying) {
+    const { outcome = 'informational' } = quote
+    if (outcome === 'recalled' || outcome === 'suspended') findings.withdrawals.push(quote)
+    else if (outcome !== 'lifted') findings.cautions.push({ ...quote, kind: outcome })
+  }
+  return findings
+}
+
+function quotesOn(key: string, matches: LetterMatch[]) {
+  const covering = matches.filter(({ letter }) => coversBatch(letter.scope, key))
+  const permitting = covering.filter(({ letter }) => letter.effect === 'permits')
+  return covering.map(({ letter, bearing }) => {
+    const permissions = permitting
+      .filter(it => it.bearing === bearing && (bearing === 'applies' || nameOneMedicine(it.letter.row, letter.row)))
+      .map(it => it.letter)
+    return { letter, bearing, quote: quoteOf(letter, key, outcomeOf(letter, permissions)) }
+  })
+}
+
+function letterFindings(key: string, matches: LetterMatch[]): Findings {
+  const quotes = quotesOn(key, matches)
+  const findings = findingsOf(quotes.filter(({ bearing }) => bearing === 'applies').map(({ quote }) => quote))
+  for (const { bearing, quote } of quotes) {
+    if (bearing === 'applies' || quote.outcome === 'lifted') continue
+    // A letter that would not alarm the owner of its own medicine must not alarm the owner of a similar one.
+    const isHarmless = !isAlarming(quote.outcome) && (bearing === 'other_strength' || bearing === 'similar_name')
+    findings.cautions.push({ ...quote, kind: isHarmless ? 'informational' : bearing })
+  }
+  return findings
+}
+
+function similarInLetters(key: string, matches: LetterMatch[]): Caution[] {
+  const applying = matches.filter(({ bearing }) => bearing === 'applies')
+  return applying
+    .flatMap(({ letter }) => batchesResembling(letter.scope, key))
+    .flatMap(batch => quotesOn(batchKey(batch), applying))
+    .filter(({ letter, quote }) => isAlarming(quote.outcome) && !coversBatch(letter.scope, key))
+    .map(({ quote }) => ({ ...quote, kind: 'similar_batch' }))
+}
+
+function similarInRegistry(key: string, rowsByKey: Record<string, RegistryRow[]>, tradeName = ''): Caution[] {
+  return Object.entries(rowsByKey).flatMap(([other, rows]) => {
+    const ruling = other !== key && looseBatchKey(other) === looseBatchKey(key) && registryRulingOf(rows)
+    if (!ruling || ruling.status === 'approved') return []
+    const { status, statusDate: date, reason } = ruling
+    const batch = rows[0]?.batch ?? other
+    return {
+      kind: 'similar_batch',
+      inRegistry: true,
+      outcome: status,
+      action: status,
+      tradeName,
+      batch,
+      date,
+      reason: reason ?? undefined,
+    }
+  })
+}
+
+const rulingOf = (quote: LetterQuote): Ruling => ({
+  status: quote.outcome === 'recalled' ? 'recalled' : 'suspended',
+  statusDate: quote.date,
+  reason: defectOf(quote) ?? [quote.status, quote.action].filter(Boolean).join(', '),
 })
 
-function distinctNewestFirst(cautions: Caution[]): Caution[] {
-  const distinct = new Map(cautions.map(caution => [caution.date + JSON.stringify(caution), caution]))
-  return [...distinct].sort(([a], [b]) => (a < b ? 1 : -1)).map(([, caution]) => caution)
-}
-
-/** The verdict on the batch whose `batchKey` is `key`. `rows` are that batch's only. */
-export function judgeBatch(key: string, { products, rows, letters }: BarcodeEvidence): Judgement {
-  const registered = registryRulingOf(rows)
-  const rulings = registered ? [registered] : []
-  const strangers = products.length > 0 ? [] : letters.listing(key).slice(0, MAX_LETTERS_FOR_UNKNOWN_BARCODE)
-  const cautions = strangers.map(letter => cautionOf('unknown_product', letter, key))
-
-  for (const product of products) {
-    const applying: FiledLetter[] = []
-    for (const letter of letters.covering(key, product)) {
-      const bearing = letters.bearingOn(product, letter)
-      if (!bearing) continue
-      if (bearing !== 'applies') cautions.push(cautionOf(bearing, letter, key))
-      else if (letter.effect === 'informs' || letter.effect === 'unknown')
-        cautions.push(cautionOf('informational', letter, key))
-      else applying.push(letter)
-    }
-    if (applying.length > 0) rulings.push(...rulingsOf(applying))
-  }
-
-  const ruling = mostSevereRuling(rulings)
+/** Between the registry and the letters the more severe wins. */
+export function weighFindings(registered: Ruling | undefined, findings: Findings[]): Judgement {
+  const withdrawals = distinctQuotes(findings.flatMap(it => it.withdrawals))
+  const letters = sortBy(withdrawals, [quote => quote.outcome !== 'recalled'])
+  const ruling = mostSevereRuling([...(registered ? [registered] : []), ...letters.slice(0, 1).map(rulingOf)])
+  const cautions = findings
+    .flatMap(it => it.cautions)
+    .filter(it => it.kind !== 'similar_batch' || ruling?.status !== 'recalled')
   return {
     verdict: ruling?.status ?? 'not_found',
     statusDate: ruling?.statusDate,
     reason: ruling?.reason ?? undefined,
-    expiry: registryExpiryOf(rows),
-    cautions: cautions.length > 1 ? distinctNewestFirst(cautions) : cautions,
+    letters: letters.length > 0 ? letters : undefined,
+    cautions: sortBy(distinctQuotes(cautions), [({ kind }) => cautionSchema.shape.kind.options.indexOf(kind)]),
   }
 }
 
-/** No batch has this key, so only letters about every batch cover it. */
-export const UNLISTED_BATCH = ''
+export type BatchJudgement = Judgement & Pick<CheckResult, 'byProduct' | 'expiry'>
 
-/** The verdict on every batch of a barcode that the registry or a letter names, and on `UNLISTED_BATCH`, by key. */
-export function judgeKnownBatches(evidence: BarcodeEvidence): Map<string, Judgement & { batch: string }> {
-  const known = new Map<string, { batch: string; rows: RegistryRow[] }>()
-  const entryFor = (batch: string) => {
-    const entry = known.get(batchKey(batch)) ?? { batch, rows: [] }
-    known.set(batchKey(batch), entry)
-    return entry
+/** The verdict on the batch whose `batchKey` is `key`. */
+export function judgeBatch(key: string, { medicines, rows }: BarcodeEvidence): BatchJudgement {
+  const rowsByKey = groupBy(rows, row => batchKey(row.batch))
+  const ownRows = rowsByKey[key] ?? []
+  const registered = registryRulingOf(ownRows)
+  const findingsFor = (matches: LetterMatch[], tradeName?: string) => {
+    const findings = letterFindings(key, matches)
+    findings.cautions.push(...similarInLetters(key, matches), ...similarInRegistry(key, rowsByKey, tradeName))
+    return findings
   }
-  entryFor(UNLISTED_BATCH)
-  for (const row of evidence.rows) entryFor(row.batch).rows.push(row)
-  for (const letter of evidence.products.flatMap(product => evidence.letters.applyingTo(product)))
-    singleBatchesOf(letter.scope).forEach(entryFor)
-  return new Map(
-    [...known].map(([key, { batch, rows }]) => [key, { batch, ...judgeBatch(key, { ...evidence, rows }) }]),
-  )
-}
-
-/** What to warn about before the batch is known. `rows` are all of the barcode's. */
-export function withdrawalsOf(evidence: BarcodeEvidence): Omit<BarcodeLookup, 'items'> {
-  const withdrawn = orderBy(
-    [...judgeKnownBatches(evidence).values()],
-    [it => it.statusDate ?? '', 'batch'],
-    ['desc', 'asc'],
-  ).flatMap(({ batch, verdict }) => (verdict === 'recalled' || verdict === 'suspended' ? { batch, verdict } : []))
+  const each = medicines.map(({ product, matches }) => ({ id: product.id, ...findingsFor(matches, product.tradeName) }))
   return {
-    withdrawnBatches: withdrawn.filter(({ batch }) => batch !== UNLISTED_BATCH),
-    everyBatch: withdrawn.find(({ batch }) => batch === UNLISTED_BATCH)?.verdict,
+    ...weighFindings(registered, each.length > 0 ? each : [findingsFor([])]),
+    byProduct:
+      each.length > 1 ? Object.fromEntries(each.map(it => [it.id, weighFindings(registered, [it])])) : undefined,
+    expiry: registryExpiryOf(ownRows),
   }
 }

@@ -1,20 +1,10 @@
-import { compact, memoize, uniq } from 'es-toolkit'
-import {
-  arePlainlyDifferentForms,
-  areSimilarStems,
-  formWordingOf,
-  isSameMaker,
-  isSharedRegNumber,
-  nameKeysOf,
-  namesNoMaker,
-  nameStemsOf,
-  type ProductListing,
-  regNumberKeys,
-} from '../products'
+import { memoize, uniq } from 'es-toolkit'
+import { regNumberKeys, splitTradeName } from '../products'
 import type { Day } from '../time'
-import { batchKey } from './batch'
+import { looseBatchKey } from './batch'
 import { type BatchScope, readBatchScope } from './letter-batches'
 import { type LetterEffect, letterEffectOf } from './letter-types'
+import { areOneName, areSimilarNames, type MedicineName, readMedicineName } from './medicine-names'
 
 /** A row of the regulator's letters, in its own words. What it does not give is empty. */
 export interface RegulatorLetter {
@@ -30,126 +20,101 @@ export interface RegulatorLetter {
   defect: string
   number: string
   date: Day
+  link: string
 }
 
-export interface FiledLetter extends RegulatorLetter {
+/** A row with its type and its batch cell understood. */
+export interface ReadLetter {
+  row: RegulatorLetter
   effect: LetterEffect
   scope: BatchScope
-  batchKeys: string[]
-  handles: Handles
 }
 
-/** How a letter bears on a product. Only `applies` can change a verdict. */
-export type LetterBearing = 'applies' | 'other_maker' | 'other_form' | 'similar_name'
-
-/** What a letter and a product must have one of in common, for the letter to be worth a closer look. */
-interface Handles {
-  names: string[]
-  /** The names less what they add in brackets. Two that differ only there may be two medicines. */
-  bareNames: string[]
-  stems: string[][]
-  numbers: string[]
-  all: string[]
+export interface FiledLetter extends ReadLetter {
+  name: MedicineName
+  regNumbers: string[]
 }
 
-/** Letters by the keys of their batches. */
-type Shelf = Map<string, FiledLetter[]>
+export const readLetter = (row: RegulatorLetter): ReadLetter => ({
+  row,
+  effect: letterEffectOf(row.type),
+  scope: readBatchScope(row.batches),
+})
 
-/** No batch's key holds a space. */
-const EVERY_BATCH = ' '
+/** Where a letter gives its medicine's form and strength. */
+export const descriptionOf = ({ form, tradeName }: RegulatorLetter): string =>
+  /\d/.test(form) ? form : `${form} ${splitTradeName(tradeName).description}`.trim()
 
-const withoutBrackets = (name: string) => name.replace(/\([^()]*\)|\[[^[\]]*\]/g, '')
-
-/** A letter may add a description after a comma. */
-const namesIn = ({ tradeName }: RegulatorLetter) => uniq([tradeName, tradeName.replace(/, (?![^([]*[)\]]).*/, '')])
-
-const overlap = (one: string[], other: string[]) => one.some(name => other.includes(name))
-
-const shareName = (one: Handles, other: Handles) =>
-  overlap(one.names, other.names) || overlap(one.bareNames, other.names) || overlap(one.names, other.bareNames)
-
-function fileOn(shelf: Shelf, letter: FiledLetter) {
-  for (const key of letter.scope.isEveryBatch ? [EVERY_BATCH] : letter.batchKeys) {
-    const filed = shelf.get(key)
-    if (filed) filed.push(letter)
-    else shelf.set(key, [letter])
-  }
-  return shelf
+export function append<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value) {
+  const list = lists.get(key)
+  if (list) list.push(value)
+  else lists.set(key, [value])
 }
 
-/** The regulator's letters carry no barcode, so they are filed by batch, name and registration number. */
+/** Letters by the loose keys of their batches. */
+type ByBatch = Map<string, FiledLetter[]>
+
+/** Ranges and "все серии" are filed under this, since no batch's key holds a space. */
+const MANY_BATCHES = ' '
+
+const lettersNear = (byBatch: ByBatch, looseKey: string) => [
+  ...(byBatch.get(looseKey) ?? []),
+  ...(byBatch.get(MANY_BATCHES) ?? []),
+]
+
+/**
+ * The regulator's letters carry no barcode, so they are filed by batch, name and registration number. It only narrows
+ * the search: `LetterMatcher` says what a letter means for a product.
+ */
 export class LetterIndex {
-  private readonly byBatch: Shelf = new Map()
-  private readonly byHandle = new Map<string, Shelf>()
-  private readonly products = new WeakMap<ProductListing, { handles: Handles; shelves: Shelf[] }>()
-  private readonly readName = memoize((name: string) => ({ stems: nameStemsOf(name), keys: nameKeysOf(name) }))
-  private readonly makerMatcherFor = memoize((maker: string) => memoize((other: string) => isSameMaker(maker, other)))
+  newestDate: Day | undefined
+  private readonly byBatch: ByBatch = new Map()
+  private readonly byName = new Map<MedicineName, ByBatch>()
+  private readonly byRegNumber = new Map<string, ByBatch>()
+  private readonly namesByWord = new Map<string, MedicineName[]>()
+  private readonly nameOf = memoize(readMedicineName)
+  private readonly regNumbersOf = memoize(regNumberKeys)
 
-  constructor(letters: Iterable<RegulatorLetter>) {
-    const effectOf = memoize(letterEffectOf)
-    for (const letter of [...letters].sort((a, b) => Number(a.date < b.date) - Number(a.date > b.date))) {
-      const scope = readBatchScope(letter.batches)
-      const handles = this.handlesOf(namesIn(letter), [letter.regNumber])
-      const filed = { scope, handles, effect: effectOf(letter.type), batchKeys: scope.batches.map(batchKey), ...letter }
-      fileOn(this.byBatch, filed)
-      for (const handle of handles.all) this.byHandle.set(handle, fileOn(this.byHandle.get(handle) ?? new Map(), filed))
+  constructor(rows: Iterable<RegulatorLetter> = []) {
+    for (const row of rows) this.add(row)
+  }
+
+  add(row: RegulatorLetter) {
+    const { effect, scope } = readLetter(row)
+    const name = this.nameOf(row.tradeName)
+    const letter = { row, effect, scope, name, regNumbers: this.regNumbersOf(row.regNumber) }
+    const keys = uniq([...scope.keys.map(looseBatchKey), ...(scope.isEveryBatch || scope.ranges ? [MANY_BATCHES] : [])])
+    function fileIn(byBatch: ByBatch = new Map()) {
+      for (const key of keys) append(byBatch, key, letter)
+      return byBatch
     }
+
+    if (!this.byName.has(name)) for (const word of wordsOf(name)) append(this.namesByWord, word, name)
+    fileIn(this.byBatch)
+    this.byName.set(name, fileIn(this.byName.get(name)))
+    for (const number of letter.regNumbers) this.byRegNumber.set(number, fileIn(this.byRegNumber.get(number)))
+    if (!this.newestDate || row.date > this.newestDate) this.newestDate = row.date
   }
 
-  /** The letters that list this batch, whatever their medicine, newest first. */
-  listing(key: string): FiledLetter[] {
-    return this.byBatch.get(key) ?? []
+  /** The letters, about any medicine, that may cover this batch or one like it. */
+  nearBatch(key: string): FiledLetter[] {
+    return uniq(lettersNear(this.byBatch, looseBatchKey(key)))
   }
 
-  /** The letters that may be about this product, and that list this batch or are about every batch. */
-  covering(key: string, product: ProductListing): FiledLetter[] {
-    const found: FiledLetter[] = []
-    for (const shelf of this.placeOf(product).shelves) {
-      for (const letter of shelf.get(key) ?? []) found.push(letter)
-      for (const letter of shelf.get(EVERY_BATCH) ?? []) if (!letter.batchKeys.includes(key)) found.push(letter)
-    }
-    return found.length > 1 ? uniq(found) : found
+  /** The names in letters that are this one or similar to it. */
+  namesLike(name: MedicineName): MedicineName[] {
+    const sharingWord = uniq(wordsOf(name).flatMap(word => this.namesByWord.get(word) ?? []))
+    return sharingWord.filter(other => areOneName(name, other) || areSimilarNames(name, other))
   }
 
-  /** The letters that apply to some batch of this product. */
-  applyingTo(product: ProductListing): FiledLetter[] {
-    const named = this.placeOf(product).shelves.flatMap(shelf => [...shelf.values()].flat())
-    return uniq(named).filter(letter => this.bearingOn(product, letter) === 'applies')
-  }
-
-  /** Undefined for a letter about an unrelated medicine. */
-  bearingOn(product: ProductListing, letter: FiledLetter): LetterBearing | undefined {
-    const own = this.placeOf(product).handles
-    const numbers = letter.handles.numbers.filter(number => own.numbers.includes(number))
-    if (!numbers.every(isSharedRegNumber)) return 'applies'
-    if (numbers.length === 0 && !shareName(letter.handles, own)) {
-      const isSimilar = own.stems.some(stems => letter.handles.stems.some(others => areSimilarStems(stems, others)))
-      return isSimilar && this.mayBeMadeBy(product, letter.manufacturer) ? 'similar_name' : undefined
-    }
-    if (!this.mayBeMadeBy(product, letter.manufacturer)) return 'other_maker'
-    return arePlainlyDifferentForms(letter.form, formWordingOf(product)) ? 'other_form' : 'applies'
-  }
-
-  private mayBeMadeBy({ aliases: { makers } }: ProductListing, maker: string): boolean {
-    return namesNoMaker(maker) || makers.length === 0 || makers.some(own => this.makerMatcherFor(maker)(own))
-  }
-
-  private handlesOf(tradeNames: string[], regNumbers: string[]): Handles {
-    const read = tradeNames.map(name => this.readName(name))
-    const names = uniq(read.flatMap(name => name.keys))
-    const bareNames = tradeNames.flatMap(name => this.readName(withoutBrackets(name)).keys)
-    const numbers = regNumberKeys(regNumbers.join(';'))
-    const stems = read.map(name => name.stems)
-    return { names, bareNames, stems, numbers, all: uniq(names.concat(bareNames, numbers, ...stems)) }
-  }
-
-  /** Where a product's letters lie. It is worked out once, and may be asked for ahead of a check. */
-  placeOf(product: ProductListing) {
-    const known = this.products.get(product)
-    if (known) return known
-    const handles = this.handlesOf(product.aliases.tradeNames, product.aliases.regNumbers)
-    const place = { handles, shelves: compact(handles.all.map(handle => this.byHandle.get(handle))) }
-    this.products.set(product, place)
-    return place
+  /** The letters under any of these names or numbers. With a key, only those that may cover that batch or one like it. */
+  under(names: MedicineName[], regNumbers: string[], key?: string): FiledLetter[] {
+    const found: FiledLetter[][] = []
+    for (const byBatch of [...names.map(it => this.byName.get(it)), ...regNumbers.map(it => this.byRegNumber.get(it))])
+      if (byBatch)
+        found.push(key === undefined ? [...byBatch.values()].flat() : lettersNear(byBatch, looseBatchKey(key)))
+    return found.length > 0 ? uniq(found.flat()) : []
   }
 }
+
+const wordsOf = ({ keys, bareKeys, stems }: MedicineName) => uniq(keys.concat(bareKeys, ...stems))
