@@ -26,8 +26,8 @@ export async function loadSampleData(command: Command, folder: string) {
 /** Loads whichever of the publishers' files the folder has. */
 export async function loadRealData(command: Command, dataFolder: string, scratchFolder: string) {
   const sources = [
-    ['products', 'medicines/regulator-catalogue-2018.csv', '--encoding', 'windows-1251'],
-    ['letters', 'medicines/regulator-letters.csv'],
+    ['products', 'medicines/barcode-registry-2026.csv'],
+    ['letters', 'medicines/regulator-letters-2020-2026.csv'],
     ['districts', 'moscow/districts.geojson'],
     ['pharmacies', 'moscow/pharmacies-2013.csv'],
   ] as const

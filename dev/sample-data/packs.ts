@@ -9,7 +9,7 @@ import {
   withCheckDigit,
 } from '@sklyanka/core'
 
-export type SampleProduct = Required<Product>
+export type SampleProduct = Required<Omit<Product, 'isRegistered'>>
 export type ProductFacts = Omit<SampleProduct, 'id' | 'gtin' | 'form' | 'regNumber'>
 
 export interface SamplePack {

@@ -56,6 +56,7 @@ const completed = (main: ProductListing, other: ProductListing): ProductListing 
   manufacturer: main.manufacturer || other.manufacturer,
   country: main.country || other.country,
   regNumber: main.regNumber ?? other.regNumber,
+  isRegistered: main.isRegistered ?? other.isRegistered,
   aliases: {
     tradeNames: uniq([...other.aliases.tradeNames, ...main.aliases.tradeNames]),
     makers: uniq([...other.aliases.makers, ...main.aliases.makers]),

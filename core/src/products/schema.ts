@@ -19,5 +19,7 @@ export const productSchema = z.object({
   manufacturer: z.string(),
   country: z.string(),
   regNumber: z.string().optional(),
+  /** False once its registration has lapsed. Left out where the catalogue does not say. */
+  isRegistered: z.boolean().optional(),
 })
 export type Product = z.infer<typeof productSchema>

@@ -99,22 +99,19 @@ export class LetterMatcher {
     return arePlainlyDifferentForms(letter.row.form, formWordingOf(product)) ? 'other_form' : 'applies'
   }
 
-  /** The products with the letter's very name and maker. */
-  private subjectsOf({ row }: FiledLetter): Products {
-    const products = this.ownershipOf(row.tradeName).sources.map(source => source.product)
-    return products.filter(product => this.mayBeMadeBy(product, row.manufacturer))
-  }
-
   /** In a letter about many medicines, the regulator's file may give every row the registration number of one. */
-  private namesOtherMedicine(product: ProductListing, letter: FiledLetter): boolean {
-    const subjects = this.subjectsOf(letter)
+  private namesOtherMedicine(product: ProductListing, { row }: FiledLetter): boolean {
+    const namesakes = this.ownershipOf(row.tradeName).sources.map(source => source.product)
+    const subjects = namesakes.filter(other => this.mayBeMadeBy(other, row.manufacturer))
     return subjects.length > 0 && !subjects.some(other => mayShareIngredient(product.inn, other.inn))
   }
 
-  private mayBeOfItsFamily(product: ProductListing, letter: FiledLetter): boolean {
-    if (this.mayBeMadeBy(product, letter.row.manufacturer)) return true
-    const isUnplaced = this.subjectsOf(letter).length === 0 && !isIngredientName(letter.row.tradeName, product.inn)
-    return isUnplaced && this.ownershipOf(product.tradeName).isBrand
+  /** A letter about "Тобрекс 2Х", which the catalogue lacks, may be about the brand Тобрекс, whoever made it. */
+  private mayBeOfItsFamily(product: ProductListing, { row }: FiledLetter): boolean {
+    if (this.mayBeMadeBy(product, row.manufacturer)) return true
+    const isUncatalogued =
+      this.namesakes.of(row.tradeName).length === 0 && !isIngredientName(row.tradeName, product.inn)
+    return isUncatalogued && this.ownershipOf(product.tradeName).isBrand
   }
 
   private isFromItsMaker(product: ProductListing, { row, regNumbers }: FiledLetter): boolean {

@@ -1,75 +1,58 @@
 import {
   type BarcodeLookup,
-  baseGtin,
   batchKey,
+  cautionsForUnknownPack,
   type CheckResult,
+  describeBarcode,
   judgeBatch,
-  type PackQuery,
+  type ListedPack,
   readGtin,
-  type RegistryRow,
-  withdrawalsOf,
 } from '@sklyanka/core'
-import { uniq } from 'es-toolkit'
 import type { Context } from '../context'
-import type { Database } from '../database'
-import { type Catalogue, currentCatalogue, publicProduct } from '../products'
-import { type BatchLookup, currentLetters, fillBatchRows, findWithdrawalRows } from '../registry'
+import { findBatchRows } from '../registry'
+import { barcodesSpeakingFor, currentKnowledge, medicinesUnder, warningsUnder } from './knowledge'
 
-/** The base barcode's rows speak for a pack only where no product has the pack's own. */
-const rowsFor = (gtin: string, rows: RegistryRow[], catalogue: Catalogue) =>
-  catalogue.byGtin.has(gtin) ? rows.filter(row => row.gtin === gtin) : rows
-
-/** The verdicts on many packs, in order, at the cost of one query. Inside a transaction, pass it as `db`. */
-export async function checkPacks(
-  context: Context,
-  packs: PackQuery[],
-  db: Database = context.db,
-): Promise<CheckResult[]> {
-  const lookups: BatchLookup[] = []
+/** The verdicts on many packs, in order, at the cost of one query. Call it outside a transaction. */
+export async function checkPacks(context: Context, packs: ListedPack[]): Promise<CheckResult[]> {
+  const knowledge = await currentKnowledge(context)
+  const { catalogue, matcher, withdrawnRows, registryAsOf } = knowledge
   const cases = packs.map(pack => {
-    const lookup = { pack, gtin: readGtin(pack.gtin) ?? '', key: batchKey(pack.batch), rows: [] }
-    if (!lookup.gtin) return lookup
-    const base = baseGtin(lookup.gtin)
-    if (base !== lookup.gtin) lookups.push({ ...lookup, gtin: base })
-    lookups.push(lookup)
-    return lookup
+    const [gtin, key] = [readGtin(pack.gtin), batchKey(pack.batch)]
+    const lookups = gtin ? barcodesSpeakingFor(gtin, catalogue).map(barcode => ({ gtin: barcode, key })) : []
+    return { pack, gtin, key, lookups }
   })
-  const states = await fillBatchRows(db, lookups)
-  const catalogue = await currentCatalogue(context, db, states)
-  const letters = await currentLetters(context, db, states)
+  const rowsOf = await findBatchRows(
+    context.db,
+    cases.flatMap(({ lookups }) => lookups),
+  )
 
-  return cases.map(({ pack, gtin, key, rows }) => {
-    const products = gtin ? catalogue.withBarcode(gtin) : []
-    const { verdict, statusDate, reason, expiry, cautions } = judgeBatch(key, {
-      products,
-      rows: rowsFor(gtin, rows, catalogue),
-      letters,
-    })
+  return cases.map(({ pack, gtin, key, lookups }) => {
+    const medicines = gtin ? medicinesUnder(knowledge, gtin, key) : []
+    const ownRows = lookups.flatMap(lookup => rowsOf.get(lookup) ?? [])
+    const otherRows = lookups
+      .flatMap(lookup => withdrawnRows[lookup.gtin] ?? [])
+      .filter(row => batchKey(row.batch) !== key)
+    const judged = judgeBatch(key, { medicines, rows: ownRows.concat(otherRows) })
     return {
       gtin: pack.gtin,
       batch: pack.batch,
-      verdict,
-      statusDate,
-      reason,
-      expiry,
-      cautions,
-      products: products.map(publicProduct),
-      registryAsOf: states.registry?.asOf ?? undefined,
-      lettersAsOf: states.letters?.asOf ?? undefined,
+      name: pack.name,
+      verdict: judged.verdict,
+      statusDate: judged.statusDate,
+      reason: judged.reason,
+      letters: judged.letters,
+      cautions:
+        medicines.length > 0 ? judged.cautions : judged.cautions.concat(cautionsForUnknownPack(matcher.letters, pack)),
+      products: medicines.map(({ product }) => product),
+      byProduct: judged.byProduct,
+      expiry: judged.expiry,
+      listsOtherBatches: (ownRows.length === 0 && lookups.some(lookup => rowsOf.has(lookup))) || undefined,
+      registryAsOf,
+      lettersAsOf: matcher.letters.newestDate,
     }
   })
 }
 
 /** The medicines under a 14-digit barcode, and which of their batches are withdrawn. */
-export async function lookUpBarcode(context: Context, gtin: string): Promise<BarcodeLookup> {
-  const [catalogue, letters, rows] = await Promise.all([
-    currentCatalogue(context),
-    currentLetters(context),
-    findWithdrawalRows(context.db, uniq([gtin, baseGtin(gtin)])),
-  ])
-  const products = catalogue.withBarcode(gtin)
-  return {
-    items: products.map(publicProduct),
-    ...withdrawalsOf({ products, rows: rowsFor(gtin, rows, catalogue), letters }),
-  }
-}
+export const lookUpBarcode = async (context: Context, gtin: string): Promise<BarcodeLookup> =>
+  describeBarcode(warningsUnder(await currentKnowledge(context), gtin))

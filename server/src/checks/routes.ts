@@ -1,10 +1,22 @@
-import { checkResultSchema, packListSchema, packQuerySchema, readGtin } from '@sklyanka/core'
-import { z } from 'zod'
+import {
+  batchKey,
+  checkResultSchema,
+  checkResultsSchema,
+  letterListSchema,
+  lettersByName,
+  lettersQuerySchema,
+  packListSchema,
+  packQuerySchema,
+  readGtin,
+  warningListSchema,
+} from '@sklyanka/core'
+import { invariant } from 'es-toolkit'
 import { optionalUser } from '../accounts'
-import { defineRoute } from '../http'
+import { defineRoute, guest } from '../http'
 import { recordCheck } from './check-log'
 import { checkPacks } from './check-packs'
-import { checkPack } from './check-queue'
+import { currentKnowledge, verdictsVersion } from './knowledge'
+import { currentWarningList } from './warning-list'
 
 export const checkRoutes = [
   defineRoute({
@@ -15,7 +27,8 @@ export const checkRoutes = [
     query: packQuerySchema,
     reply: checkResultSchema,
     async handle({ context, caller, query }) {
-      const result = await checkPack(context, query)
+      const [result] = await checkPacks(context, [query])
+      invariant(result, 'Every pack gets a verdict')
       recordCheck(context, {
         userId: caller?.userId,
         gtin: readGtin(query.gtin) ?? query.gtin,
@@ -32,7 +45,32 @@ export const checkRoutes = [
     summary: 'The verdicts on many packs, in order. They are not recorded as checks',
     access: optionalUser,
     body: packListSchema,
-    reply: z.object({ items: z.array(checkResultSchema) }),
-    handle: async ({ context, body }) => ({ items: await checkPacks(context, body.items) }),
+    reply: checkResultsSchema,
+    // The version is read first, so that the answers are never older than it says.
+    handle: async ({ context, body }) => ({
+      version: await verdictsVersion(context),
+      items: await checkPacks(context, body.items),
+    }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/letters',
+    summary: "The regulator's letters that cover a batch of a medicine so named, for a pack with no known barcode",
+    access: guest,
+    query: lettersQuerySchema,
+    reply: letterListSchema,
+    async handle({ context, query }) {
+      const { letters } = (await currentKnowledge(context)).matcher
+      return { items: lettersByName(letters, query.name, batchKey(query.batch)), lettersAsOf: letters.newestDate }
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/warnings',
+    summary: 'Every withdrawal and serious caution by barcode, for a phone to check against with no connection',
+    access: guest,
+    cacheable: true,
+    reply: warningListSchema,
+    handle: ({ context }) => currentWarningList(context),
   }),
 ]

@@ -1,40 +1,52 @@
-import { type BarcodeEvidence, judgeKnownBatches, UNLISTED_BATCH } from '@sklyanka/core'
-import { chunk, groupBy, union } from 'es-toolkit'
+import { type BarcodeEvidence, judgeBatch, judgeKnownBatches, LetterMatcher } from '@sklyanka/core'
+import { chunk, union } from 'es-toolkit'
 import type { Transaction } from '../database'
-import type { Importer, ImportJob } from '../imports'
+import { type Importer, type ImportJob, inSlices } from '../imports'
 import { loadCatalogue } from '../products'
-import { findBarcodeRows, findBarcodesAddedBy, loadLetters } from '../registry'
+import { findBarcodesAddedBy, findRowsByBarcode, loadLetters } from '../registry'
+import { medicinesUnder, namesakesIn } from './knowledge'
 
 const BARCODES_PER_QUERY = 200
 
-const loadKnowledge = async (tx: Transaction) => ({
-  catalogue: await loadCatalogue(tx),
-  letters: await loadLetters(tx),
-})
-type Knowledge = Awaited<ReturnType<typeof loadKnowledge>>
+async function loadMatches(tx: Transaction) {
+  const catalogue = await loadCatalogue(tx)
+  const matcher = new LetterMatcher(await loadLetters(tx), await namesakesIn(catalogue))
+  const barcodesInLetters: string[] = []
+  await inSlices(
+    catalogue.all,
+    product => matcher.matchesOf(product).length > 0 && barcodesInLetters.push(product.gtin),
+  )
+  return { catalogue, matcher, barcodesInLetters }
+}
+type Matches = Awaited<ReturnType<typeof loadMatches>>
 
-const barcodesWithLetters = ({ catalogue, letters }: Knowledge) =>
-  catalogue.all.filter(product => letters.applyingTo(product).length > 0).map(product => product.gtin)
-
-/** The batches that nothing lists by number count as one. */
-function countDifferences(before: BarcodeEvidence, after: BarcodeEvidence): number {
-  const [earlier, later] = [judgeKnownBatches(before), judgeKnownBatches(after)]
-  const verdictOn = (key: string, judged: typeof earlier) => (judged.get(key) ?? judged.get(UNLISTED_BATCH))?.verdict
-  return union([...earlier.keys()], [...later.keys()]).filter(key => verdictOn(key, earlier) !== verdictOn(key, later))
-    .length
+function verdictsBy(evidence: BarcodeEvidence) {
+  const known = new Map(judgeKnownBatches(evidence).map(({ key, verdict }) => [key, verdict]))
+  return {
+    keys: [...known.keys()],
+    on: (key: string) => known.get(key) ?? judgeBatch(key, { ...evidence, rows: [] }).verdict,
+  }
 }
 
-async function countChanges({ tx, importId }: ImportJob, before: Knowledge, after: Knowledge) {
-  const barcodes = union(await findBarcodesAddedBy(tx, importId), [before, after].flatMap(barcodesWithLetters))
+/** A range counts as one batch, and so do all those that nothing lists by number. */
+function countDifferences(before: BarcodeEvidence, after: BarcodeEvidence): number {
+  const [earlier, later] = [verdictsBy(before), verdictsBy(after)]
+  return union(earlier.keys, later.keys).filter(key => earlier.on(key) !== later.on(key)).length
+}
+
+async function countChanges({ tx, importId }: ImportJob, before: Matches, after: Matches) {
+  const barcodes = union(await findBarcodesAddedBy(tx, importId), [
+    ...before.barcodesInLetters,
+    ...after.barcodesInLetters,
+  ])
   let changes = 0
   for (const gtins of chunk(barcodes, BARCODES_PER_QUERY)) {
-    const rowsByGtin = groupBy(await findBarcodeRows(tx, gtins), row => row.gtin)
+    const rowsByGtin = await findRowsByBarcode(tx, gtins)
     for (const gtin of gtins) {
       const rows = rowsByGtin[gtin] ?? []
-      const earlierRows = rows.filter(row => row.importId !== importId)
       changes += countDifferences(
-        { products: before.catalogue.withBarcode(gtin), letters: before.letters, rows: earlierRows },
-        { products: after.catalogue.withBarcode(gtin), letters: after.letters, rows },
+        { medicines: medicinesUnder(before, gtin), rows: rows.filter(row => row.importId !== importId) },
+        { medicines: medicinesUnder(after, gtin), rows },
       )
     }
   }
@@ -46,8 +58,8 @@ export const countingVerdictChanges = (importer: Importer): Importer => ({
   ...importer,
   async run(job) {
     if (!job.isDryRun) return importer.run(job)
-    const before = await loadKnowledge(job.tx)
+    const before = await loadMatches(job.tx)
     await importer.run(job)
-    job.report.verdictChanges = await countChanges(job, before, await loadKnowledge(job.tx))
+    job.report.verdictChanges = await countChanges(job, before, await loadMatches(job.tx))
   },
 })

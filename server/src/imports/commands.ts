@@ -1,6 +1,6 @@
 import { open } from 'node:fs/promises'
 import { basename, resolve } from 'node:path'
-import { type Command, InvalidArgumentError } from 'commander'
+import { type Command, CommanderError, InvalidArgumentError } from 'commander'
 import { CommandError, type RunTask, type Terminal } from '../cli'
 import type { Context } from '../context'
 import { CHUNK_LENGTH } from '../database'
@@ -55,6 +55,10 @@ async function importFile(context: Context, terminal: Terminal, importer: Import
     const id = await runImport(context, importer, request, terminal.signal)
     if (json) terminal.print(JSON.stringify({ ...report.toJSON(), id }))
     else printReport(terminal, report, id)
+    if (importer.needsEveryRow && report.skipped.length > 0) {
+      terminal.warn('A skipped row may be a recall. Correct the skipped rows, and import the file again.')
+      throw new CommanderError(2, 'sklyanka.rowsSkipped', 'Rows were skipped')
+    }
   } catch (error) {
     throw error instanceof UnreadableFile ? new CommandError(`${path}: ${error.message} Nothing was imported.`) : error
   } finally {
@@ -67,7 +71,7 @@ function readId(text: string): number {
   return Number(text)
 }
 
-const importGroupOf = (program: Command) =>
+export const importGroupOf = (program: Command) =>
   program.commands.find(command => command.name() === 'import') ??
   program.command('import').description('load a file of reference data, or list or undo imports')
 

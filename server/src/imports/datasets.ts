@@ -1,67 +1,174 @@
+// How serving processes follow imports. An import gives its dataset a new revision and a short grace period, in which
+// processes answer from what they hold. One that is still loading extends the grace, and the command returns once it
+// has run out. After that a process that is behind makes its requests wait, so none can show the old data.
 import { randomUUID } from 'node:crypto'
+import { setTimeout as sleep } from 'node:timers/promises'
 import type { Day } from '@sklyanka/core'
-import { getTableColumns, sql } from 'drizzle-orm'
-import type { PgTable } from 'drizzle-orm/pg-core'
+import { and, eq, gt, sql } from 'drizzle-orm'
+import { noop } from 'es-toolkit'
 import { type Context, perContext } from '../context'
 import { type Database, preparedSql, type Transaction } from '../database'
+import { isDatabaseUnavailable } from '../database/failures'
+import type { Job } from '../jobs'
 import type { Importer } from './importer'
 import { datasets } from './tables'
 
-export type DatasetStates = Record<string, { revision: string; asOf: Day | null } | undefined>
+const POLL_MS = 150
+/** How long a reading of the revisions is relied on. A command waits this long, so none outlives it. */
+const TRUSTED_MS = 300
+const FIRST_GRACE_MS = 400
+const EXTENDED_GRACE_MS = 1000
+const QUICK_LOAD_MS = 50
 
-/** A `DatasetStates`, for a query that wants to learn in passing whether its caches still hold. */
-export const datasetStatesSql = sql`(
-  select coalesce(json_object_agg(kind, json_build_object('revision', revision, 'asOf', as_of)), '{}') from ${datasets}
-)`
+const fromNow = (ms: number) => sql`clock_timestamp() + ${`${ms} ms`}::interval`
+const isInGrace = gt(datasets.graceUntil, sql`clock_timestamp()`)
 
-const selectStates = preparedSql<{ states: DatasetStates }>('dataset_states', sql`select ${datasetStatesSql} as states`)
+interface DatasetState {
+  kind: string
+  revision: string
+  asOf: Day | null
+  graceMs: number | null
+}
+
+const selectStates = preparedSql<DatasetState>(
+  'dataset_states',
+  sql`
+    select kind, revision, as_of::text as "asOf", date_part('epoch', grace_until - clock_timestamp()) * 1000 as "graceMs"
+    from ${datasets}`,
+)
+
+interface Reading {
+  askedAt: number
+  states: Promise<DatasetState[]>
+}
+
+const followerOf = perContext((): { reading?: Reading; reloads: (() => Promise<unknown>)[] } => ({ reloads: [] }))
+
+function readAnew(context: Context): Reading {
+  return (followerOf(context).reading = { askedAt: performance.now(), states: selectStates(context.db) })
+}
+
+function recentReading(context: Context): Reading {
+  const { reading } = followerOf(context)
+  return reading && performance.now() - reading.askedAt < TRUSTED_MS ? reading : readAnew(context)
+}
+
+/** The date of the newest row of this kind. */
+export const newestDateOf = async (db: Database, kind: string) =>
+  (await selectStates(db)).find(state => state.kind === kind)?.asOf ?? undefined
 
 export async function markChanged(tx: Transaction, { kind, ledger }: Importer) {
-  const state = { revision: randomUUID(), asOf: ledger ? sql`(select max(${ledger.day}) from ${ledger.table})` : null }
+  const state = {
+    revision: randomUUID(),
+    asOf: ledger ? sql`(select max(${ledger.day}) from ${ledger.table})` : null,
+  }
   await tx
     .insert(datasets)
     .values({ kind, ...state })
-    .onConflictDoUpdate({
-      target: datasets.kind,
-      set: { revision: state.revision, asOf: sql`excluded.as_of` },
-    })
+    .onConflictDoUpdate({ target: datasets.kind, set: { revision: state.revision, asOf: sql`excluded.as_of` } })
+  // Last of all, since finding the newest date may take as long as the grace lasts.
+  await tx
+    .update(datasets)
+    .set({ graceUntil: fromNow(FIRST_GRACE_MS) })
+    .where(eq(datasets.kind, kind))
 }
 
-/** A whole table, without its nulls. As JSON it loads several times faster than through Drizzle's row mapping. */
-export async function loadTable<Row>(db: Database, table: PgTable): Promise<Row[]> {
-  const fields = Object.entries(getTableColumns(table)).map(
-    ([name, column]) => sql`${column} as ${sql.identifier(name)}`,
-  )
-  const { rows } = await db.execute<{ item: Row }>(
-    sql`select json_strip_nulls(row_to_json(named)) as item from (select ${sql.join(fields, sql`, `)} from ${table}) named`,
-  )
-  return rows.map(({ item }) => item)
-}
+type Load<Value> = (db: Database, facts: { context: Context; revision: string }) => Promise<Value>
 
 /**
- * Keeps what `load` gives until any process imports or undoes a file of this kind. Asking costs one tiny query, or none
- * if `states` is at hand. Inside a transaction, pass it as `db`.
+ * Keeps what `load` gives until any process imports or undoes a file of these kinds. All callers share one load, and
+ * asking costs no query. Ask before opening a transaction: the load needs a connection too.
  */
-export function cachedUntilImport<Value>(kind: string, load: (db: Database) => Promise<Value>) {
-  type Entry = { revision?: string; value: Promise<Value> }
-  const cacheOf = perContext((): { loaded?: Entry; loading?: Entry } => ({}))
+export function cachedUntilImport<Value>(kindOrKinds: string | string[], load: Load<Value>) {
+  const kinds = [kindOrKinds].flat()
+  const revisionIn = (states: DatasetState[]) => kinds.map(kind => states.find(it => it.kind === kind)?.revision).join()
 
-  return async (context: Context, db: Database = context.db, states?: DatasetStates): Promise<Value> => {
-    const revision = (states ?? (await selectStates(db))[0]?.states)?.[kind]?.revision
+  type Entry = { askedAt: number; revision: string; value: Promise<Value> }
+  const cacheOf = perContext((context): { loaded?: Entry; newest?: Entry } => {
+    followerOf(context).reloads.push(() => newest(context))
+    return {}
+  })
+
+  function entryFor(context: Context, askedAt: number, states: DatasetState[]): Entry {
     const cache = cacheOf(context)
-    // A transaction must not wait for another caller's load, which may itself be waiting for this connection.
-    const mayShare = db === context.db
-    const known = [cache.loaded, mayShare ? cache.loading : undefined].find(it => it && it.revision === revision)
-    if (known) return known.value
-
-    const entry = { revision, value: load(db) }
-    if (mayShare) cache.loading = entry
-    try {
-      const value = await entry.value
-      cache.loaded = entry
-      return value
-    } finally {
-      if (cache.loading === entry) cache.loading = undefined
+    if (cache.newest && (askedAt <= cache.newest.askedAt || revisionIn(states) === cache.newest.revision)) {
+      cache.newest.askedAt = Math.max(askedAt, cache.newest.askedAt)
+      return cache.newest
     }
+    const revision = revisionIn(states)
+    const entry = { askedAt, revision, value: load(context.db, { context, revision }) }
+    entry.value.then(
+      () => cache.newest === entry && (cache.loaded = entry),
+      () => cache.newest === entry && (cache.newest = undefined),
+    )
+    return (cache.newest = entry)
   }
+
+  /** Waits for the load, if there is one. A cache that is built from this one must use it. */
+  async function newest(context: Context): Promise<Value> {
+    const { askedAt, states } = recentReading(context)
+    return entryFor(context, askedAt, await states).value
+  }
+
+  async function withinImport(context: Context, tx: Transaction) {
+    const revision = revisionIn(await selectStates(tx))
+    return load(tx, { context, revision })
+  }
+
+  /** An importer passes its transaction, and gets a copy of its own. */
+  async function current(context: Context, importTx?: Transaction): Promise<Value> {
+    if (importTx) return withinImport(context, importTx)
+    const reading = recentReading(context)
+    const states = await reading.states
+    const [entry, { loaded }] = [entryFor(context, reading.askedAt, states), cacheOf(context)]
+    if (!loaded || loaded === entry) return entry.value
+    const mayLag = ({ kind, revision, graceMs }: DatasetState) =>
+      !kinds.includes(kind) ||
+      loaded.revision.includes(revision) ||
+      performance.now() < reading.askedAt + (graceMs ?? 0)
+    return (states.length > 0 && states.every(mayLag) ? loaded : entry).value
+  }
+
+  return Object.assign(current, { newest })
+}
+
+async function reloadCaches(context: Context) {
+  await readAnew(context).states
+  await Promise.all(followerOf(context).reloads.map(reload => reload()))
+}
+
+export const followImportsJob: Job = {
+  name: 'follow imports',
+  everyMs: POLL_MS,
+  async run(context) {
+    const reloaded = reloadCaches(context).then(() => true)
+    reloaded.catch(noop)
+    try {
+      for (let pause = QUICK_LOAD_MS; !(await Promise.race([reloaded, sleep(pause)])); pause = POLL_MS) {
+        await context.db
+          .update(datasets)
+          .set({ graceUntil: fromNow(EXTENDED_GRACE_MS) })
+          .where(isInGrace)
+        await readAnew(context).states
+      }
+    } catch (error) {
+      // Requests report a lost database. This job would do so several times a second.
+      if (!isDatabaseUnavailable(error)) throw error
+    }
+  },
+}
+
+/** Resolves once no serving process can answer from the data as it was before the import of this kind. */
+export async function waitUntilServed(context: Context, kind: string) {
+  // The embedded database has no process but this one.
+  if (context.embedded) return reloadCaches(context)
+  await sleep(TRUSTED_MS)
+  // The lock waits out an extension that is being written.
+  const inGrace = () =>
+    context.db
+      .select()
+      .from(datasets)
+      .where(and(eq(datasets.kind, kind), isInGrace))
+      .for('share')
+  while ((await inGrace()).length > 0) await sleep(QUICK_LOAD_MS)
 }

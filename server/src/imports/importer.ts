@@ -28,6 +28,8 @@ export interface Importer {
   options?: Record<string, string>
   /** Where its rows go, if an import of this kind can be undone. */
   ledger?: Ledger
+  /** A skipped row may be a recall, so the command stores the rest and exits with 2. */
+  needsEveryRow?: boolean
   /** Stores the file and counts `report.stored`. Throws `UnreadableFile` to refuse it. */
   run(job: ImportJob): Promise<void>
 }

@@ -1,11 +1,14 @@
 import type { Domain } from '../domain'
 import { addListCommand } from './commands'
+import { followImportsJob } from './datasets'
 
-export { addImportCommands, addUndoCommand } from './commands'
-export { cachedUntilImport, datasetStatesSql, loadTable, type DatasetStates } from './datasets'
+export { addImportCommands, addUndoCommand, importGroupOf } from './commands'
+export { cachedUntilImport, newestDateOf } from './datasets'
 export type { Importer, ImportJob } from './importer'
 export { appendToLedger, type Ledger } from './ledger'
+export { createTextPool, forEachRow, inSlices } from './loading'
 export { BadRow, ImportReport, UnreadableFile } from './report'
+export { runImport } from './run-import'
 export { MEBIBYTE, readWholeFile, readWholeText, type Source } from './source'
 export {
   createDateCells,
@@ -20,4 +23,4 @@ export {
 export { defineLayout, type Layout } from './table/layout'
 export { readTable } from './table/read-table'
 
-export const importsDomain: Domain = { commands: addListCommand }
+export const importsDomain: Domain = { commands: addListCommand, jobs: [followImportsJob] }

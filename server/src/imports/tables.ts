@@ -29,4 +29,6 @@ export const datasets = pgTable('datasets', {
   revision: uuid().notNull(),
   /** The newest row's date. */
   asOf: date(),
+  /** Until then, a serving process may answer from the revision before this one. */
+  graceUntil: timestamp({ withTimezone: true }),
 })

@@ -21,7 +21,7 @@ import { lockStock, offersOn } from '../offers/stock'
 import { reservations } from '../offers/tables'
 import { pharmacyKeyOf } from '../pharmacies/queries'
 import { pharmacies } from '../pharmacies/tables'
-import { currentCatalogue, publicProduct } from '../products'
+import { findProducts } from '../products'
 import { isStoredAsOpen, lockBuyer, selectOrders, type FoundOrder } from './queries'
 import { orders } from './tables'
 
@@ -90,11 +90,11 @@ export const placeOrders = (context: Context, userId: string, { id: requestId, l
     const createdAt = context.now()
     await requireSameQuote(tx, lines, createdAt)
 
-    const catalogue = await currentCatalogue(context, tx)
+    const products = await findProducts(tx, uniq(lines.map(line => line.productId)))
     function toOrderLine({ productId, qty, price }: RequestedLine) {
-      const product = catalogue.withId(productId)
+      const product = products.find(({ id }) => id === productId)
       invariant(product, 'An offer has its product')
-      return { productId, qty, price: fromKopecks(toKopecks(price)), product: publicProduct(product) }
+      return { productId, qty, price: fromKopecks(toKopecks(price)), product }
     }
 
     for (const pharmacy of sellers.sort((a, b) => pharmacyIds.indexOf(a.id) - pharmacyIds.indexOf(b.id))) {

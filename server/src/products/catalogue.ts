@@ -1,49 +1,89 @@
-import { baseGtin, type ListedProduct, type Product } from '@sklyanka/core'
+import { baseGtin, type DosageForm, type ListedProduct, type Product, type ProductAliases } from '@sklyanka/core'
+import { gt, inArray } from 'drizzle-orm'
+import { mapValues, memoize } from 'es-toolkit'
+import { sortedIndex } from 'es-toolkit/compat'
 import type { Database } from '../database'
-import { cachedUntilImport, loadTable } from '../imports'
+import { cachedUntilImport, createTextPool, forEachRow } from '../imports'
 import { products } from './tables'
 
 /** Every product, as of one import. A new import gives a new object, so it can key a `WeakMap` of derived data. */
 export class Catalogue {
-  private readonly byId = new Map<string, ListedProduct>()
-  readonly byGtin = new Map<string, ListedProduct[]>()
+  private readonly gtins: string[]
 
+  /** `all` is in the order of its ids, each of which is a barcode, a hyphen and a number. */
   constructor(readonly all: readonly ListedProduct[]) {
-    for (const product of all) {
-      this.byId.set(product.id, product)
-      this.byGtin.set(product.gtin, this.byGtin.get(product.gtin)?.concat(product) ?? [product])
-    }
+    this.gtins = all.map(product => product.gtin)
+  }
+
+  /** The medicines under exactly this 14-digit barcode. */
+  under(gtin: string): ListedProduct[] {
+    const start = sortedIndex(this.gtins, gtin)
+    let end = start
+    while (this.gtins[end] === gtin) end++
+    return this.all.slice(start, end)
   }
 
   withId(id: string): ListedProduct | undefined {
-    return this.byId.get(id)
+    return this.under(id.slice(0, id.indexOf('-'))).find(product => product.id === id)
   }
 
   /** The medicines under a 14-digit barcode or, if it is unknown, under its base. */
   withBarcode(gtin: string): ListedProduct[] {
-    return this.byGtin.get(gtin) ?? this.byGtin.get(baseGtin(gtin)) ?? []
+    const own = this.under(gtin)
+    return own.length > 0 ? own : this.under(baseGtin(gtin))
   }
 }
 
+type ProductRow = typeof products.$inferSelect
+
+/** The pack sizes of a medicine repeat all its texts and aliases, so they share one copy. */
+function createProductReader() {
+  const pooled = createTextPool()
+  const listOf = memoize((texts: string[]) => texts.map(pooled), { getCacheKey: texts => texts.join('\n') })
+  const aliasesOf = memoize((aliases: ProductAliases) => mapValues(aliases, texts => listOf(texts)), {
+    getCacheKey: aliases => JSON.stringify(aliases),
+  })
+  return (row: ProductRow): ListedProduct => ({
+    id: row.id,
+    gtin: row.gtin,
+    tradeName: pooled(row.tradeName),
+    inn: pooled(row.inn),
+    form: pooled(row.form) as DosageForm,
+    formName: row.formName ? pooled(row.formName) : undefined,
+    strength: pooled(row.strength),
+    packQty: row.packQty,
+    unit: pooled(row.unit),
+    manufacturer: pooled(row.manufacturer),
+    country: pooled(row.country),
+    regNumber: row.regNumber ? pooled(row.regNumber) : undefined,
+    isRegistered: row.isRegistered ?? undefined,
+    aliases: aliasesOf(row.aliases),
+  })
+}
+
 export async function loadCatalogue(db: Database): Promise<Catalogue> {
-  const rows = await loadTable<ListedProduct>(db, products)
-  return new Catalogue(rows.sort((a, b) => (a.id < b.id ? -1 : 1)))
+  const all: ListedProduct[] = []
+  const productOf = createProductReader()
+  await forEachRow<ProductRow>(
+    (last, size) =>
+      db
+        .select()
+        .from(products)
+        .where(last && gt(products.id, last.id))
+        .orderBy(products.id)
+        .limit(size),
+    row => all.push(productOf(row)),
+  )
+  return new Catalogue(all)
 }
 
 export const currentCatalogue = cachedUntilImport('products', loadCatalogue)
 
 /** A product as the API shows it. */
-export const publicProduct = (product: ListedProduct): Product => ({
-  id: product.id,
-  gtin: product.gtin,
-  tradeName: product.tradeName,
-  inn: product.inn,
-  form: product.form,
-  formName: product.formName,
-  strength: product.strength,
-  packQty: product.packQty,
-  unit: product.unit,
-  manufacturer: product.manufacturer,
-  country: product.country,
-  regNumber: product.regNumber,
-})
+export const publicProduct = ({ aliases: _aliases, ...product }: ListedProduct): Product => product
+
+/** For a transaction, which must not wait for the catalogue. */
+export async function findProducts(db: Database, ids: string[]): Promise<Product[]> {
+  const rows = await db.select().from(products).where(inArray(products.id, ids))
+  return rows.map(createProductReader()).map(publicProduct)
+}

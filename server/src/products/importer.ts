@@ -49,7 +49,7 @@ export const productsImporter: Importer = {
 
     const catalogue = await loadCatalogue(tx)
     const changed = [...listed].flatMap(([gtin, { line, listings }]) => {
-      const stored = catalogue.byGtin.get(gtin) ?? []
+      const stored = catalogue.under(gtin)
       const settled = settleBarcode(listings, stored)
       if (new Set([...stored, ...settled].map(({ id }) => id)).size > 1)
         report.warn('A barcode names more than one medicine, so the app will ask which', line)

@@ -1,7 +1,7 @@
 import type { Domain } from '../domain'
 import { productRoutes } from './routes'
 
-export { Catalogue, currentCatalogue, loadCatalogue, publicProduct } from './catalogue'
+export { Catalogue, currentCatalogue, findProducts, loadCatalogue, publicProduct } from './catalogue'
 export { productsImporter } from './importer'
 export { aboutProduct, requireProduct } from './product-route'
 

@@ -15,7 +15,7 @@ import { rejoinDescription } from './split-description'
 const MAX_INGREDIENTS_LENGTH = 2000
 
 type Facts = Record<'gtin' | 'tradeName' | 'inn' | 'form' | 'strength' | 'regNumber', string> &
-  Pick<ProductListing, 'packQty' | 'unit'> & { country?: string; makers: string[] }
+  Pick<ProductListing, 'packQty' | 'unit'> & { country?: string; regStatus?: string; makers: string[] }
 
 /** A cabinet item copies these texts, and cannot hold longer ones. */
 function shown(cell: string, maxLength = MAX_NAME_LENGTH) {
@@ -24,6 +24,11 @@ function shown(cell: string, maxLength = MAX_NAME_LENGTH) {
 }
 
 const isUpperCase = (text: string) => text === text.toUpperCase()
+
+function isRegisteredCell(cell = ''): boolean | undefined {
+  if (/^не ?действ|отмен|исключ|аннулир|ист[её]к/i.test(cell)) return false
+  return /^действ/i.test(cell) || undefined
+}
 
 function packQtyCell(cell: string): number {
   const packQty = readAmount(requiredCell(cell, 'pack quantity'))
@@ -55,6 +60,7 @@ export function productLayouts(report: ImportReport) {
       manufacturer: shown(makers[0] ?? ''),
       country: shown(facts.country ?? ''),
       regNumber,
+      isRegistered: isRegisteredCell(facts.regStatus),
       aliases: { tradeNames: [tradeName], makers, regNumbers: regNumber ? [regNumber] : [] },
     }
     return { listing, line }
@@ -122,8 +128,9 @@ export function productLayouts(report: ImportReport) {
       country: ['glf_country'],
       holder: ['reg_holder'],
       regNumber: ['reg_id'],
+      regStatus: ['reg_status'],
     },
-    optional: ['containers', 'country', 'holder', 'regNumber'],
+    optional: ['containers', 'country', 'holder', 'regNumber', 'regStatus'],
     read(cells, line) {
       const containers = readAmount(cells.containers)
       const packaging =

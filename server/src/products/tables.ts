@@ -1,5 +1,5 @@
 import type { DosageForm, ProductAliases } from '@sklyanka/core'
-import { doublePrecision, index, json, pgTable, text } from 'drizzle-orm/pg-core'
+import { boolean, doublePrecision, index, json, pgTable, text } from 'drizzle-orm/pg-core'
 
 /** A product is never deleted, since cabinets and orders hold its id. */
 export const products = pgTable(
@@ -19,6 +19,7 @@ export const products = pgTable(
     country: text().notNull(),
     regNumber: text(),
     aliases: json().$type<ProductAliases>().notNull(),
+    isRegistered: boolean(),
   },
   table => [index('products_gtin').on(table.gtin)],
 )

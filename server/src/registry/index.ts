@@ -1,11 +1,5 @@
 export { lettersImporter } from './letters-importer'
-export {
-  type BatchLookup,
-  currentLetters,
-  findBarcodeRows,
-  findBarcodesAddedBy,
-  findWithdrawalRows,
-  fillBatchRows,
-  loadLetters,
-} from './queries'
+export { currentWithdrawnRows, findBarcodesAddedBy, findBatchRows, findRowsByBarcode } from './queries'
 export { registryImporter } from './registry-importer'
+export { addRetractCommand } from './retract-command'
+export { currentLetters, loadLetters } from './stored-letters'

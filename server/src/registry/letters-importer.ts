@@ -1,6 +1,16 @@
-import { letterEffectOf, readBatchScope, splitTradeName } from '@sklyanka/core'
-import { BadRow, defineLayout, quoted, refuseRounded, textCell } from '../imports'
-import { ledgerImporter } from './ledger-importer'
+import { letterEffectOf, readBatchScope, type RegulatorLetter, splitTradeName } from '@sklyanka/core'
+import {
+  BadRow,
+  type DateCells,
+  defineLayout,
+  type Importer,
+  type ImportReport,
+  quoted,
+  refuseRounded,
+  textCell,
+} from '../imports'
+import { appendTable } from './append-table'
+import { createCorrectionWatch } from './corrections'
 import { letters } from './tables'
 
 const columns = {
@@ -13,9 +23,10 @@ const columns = {
   status: ['status', 'статус', 'статус ЛС'],
   type: ['regulatory_action', 'type', 'тип', 'вид решения'],
   defect: ['defect_parameter', 'показатель'],
+  link: ['letter_link', 'link', 'url', 'ссылка'],
 }
 // The maker's column is required: without it every letter would name no maker, and so apply to them all.
-const optional = ['form', 'scope', 'regNumber', 'status', 'defect'] as const
+const optional = ['form', 'scope', 'regNumber', 'status', 'defect', 'link'] as const
 
 type Cells = Record<keyof typeof columns | 'number' | 'date', string>
 
@@ -36,47 +47,72 @@ function batchesCell({ batches, scope, tradeName, type }: Cells): string {
   throw new BadRow('The batch is missing')
 }
 
-export const lettersImporter = ledgerImporter({
+const MAX_LINK_LENGTH = 500
+
+/** People tap this, so it can only be a secure web address. */
+function linkCell(cell: string): string {
+  const url = cell.length <= MAX_LINK_LENGTH && URL.canParse(cell) ? new URL(cell) : undefined
+  return url?.protocol === 'https:' ? url.href : ''
+}
+
+function letterOf(cells: Cells, dates: DateCells): RegulatorLetter {
+  const tradeName = textCell(cells.tradeName)
+  const regNumber = textCell(cells.regNumber.replaceAll('\n', '; '))
+  if (!tradeName && !regNumber) throw new BadRow('The trade name is missing')
+  // In the order of the table's columns.
+  return {
+    tradeName,
+    form: textCell(cells.form) || splitTradeName(tradeName).description,
+    batches: batchesCell(cells),
+    manufacturer: textCell(cells.manufacturer),
+    regNumber,
+    status: textCell(cells.status),
+    type: textCell(cells.type),
+    defect: textCell(cells.defect),
+    number: textCell(cells.number).replace(/^№ ?/, ''),
+    date: dates.pastDay(cells.date, "letter's date"),
+    link: linkCell(cells.link),
+  }
+}
+
+function warnIfUnread({ type, batches }: RegulatorLetter, line: number, report: ImportReport) {
+  if (letterEffectOf(type) === 'unknown')
+    report.warn(`The letter type ${quoted(type)} is unknown, so it is shown as a caution and changes no verdict`, line)
+  if (readBatchScope(batches).isUnread)
+    report.warn(`The batch cell ${quoted(batches)} could not be read in full, so checks may miss its packs`, line)
+}
+
+const letterLayouts = (read: (cells: Cells, line: number) => string[]) => [
+  // The regulator's open data, and then its search results.
+  defineLayout({
+    columns: { ...columns, number: ['letter_number', 'номер письма'], date: ['letter_date', 'дата письма'] },
+    optional: [...optional, 'number'],
+    read,
+  }),
+  defineLayout({
+    columns: { ...columns, heading: ['letter_raw', 'информационное письмо', 'письмо'] },
+    optional: [...optional],
+    read: (cells, line) => read({ ...cells, ...splitHeading(cells.heading) }, line),
+  }),
+]
+
+const ledger = { table: letters, day: letters.date }
+
+export const lettersImporter: Importer = {
   kind: 'letters',
   summary: "add the regulator's withdrawal, suspension and permission letters",
-  ledger: { table: letters, day: letters.date },
-  layouts(report, dates) {
-    function read(cells: Cells, line: number) {
-      const name = textCell(cells.tradeName)
-      const regNumber = textCell(cells.regNumber.replaceAll('\n', '; '))
-      if (!name && !regNumber) throw new BadRow('The trade name is missing')
-      const batches = batchesCell(cells)
-      const date = dates.pastDay(cells.date, "letter's date")
-      const type = textCell(cells.type)
-      if (letterEffectOf(type) === 'unknown')
-        report.warn(
-          `The letter type ${quoted(type)} is unknown, so it is shown as a caution and changes no verdict`,
-          line,
-        )
-      return [
-        name,
-        textCell(cells.form) || splitTradeName(name).description,
-        batches,
-        textCell(cells.manufacturer),
-        regNumber,
-        textCell(cells.status),
-        type,
-        textCell(cells.defect),
-        textCell(cells.number).replace(/^№ ?/, ''),
-        date,
-      ]
-    }
-
-    const openData = defineLayout({
-      columns: { ...columns, number: ['letter_number', 'номер письма'], date: ['letter_date', 'дата письма'] },
-      optional: [...optional, 'number'],
-      read,
-    })
-    const searchResults = defineLayout({
-      columns: { ...columns, heading: ['letter_raw', 'информационное письмо', 'письмо'] },
-      optional: [...optional],
-      read: (cells, line) => read({ ...cells, ...splitHeading(cells.heading) }, line),
-    })
-    return [openData, searchResults]
+  ledger,
+  needsEveryRow: true,
+  async run(job) {
+    const corrections = createCorrectionWatch()
+    await appendTable(job, ledger, dates =>
+      letterLayouts((cells, line) => {
+        const letter = letterOf(cells, dates)
+        warnIfUnread(letter, line, job.report)
+        corrections.notice(letter, line)
+        return Object.values(letter)
+      }),
+    )
+    await corrections.warn(job)
   },
-})
+}

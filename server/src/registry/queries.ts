@@ -1,66 +1,54 @@
-import { LetterIndex, padGtin, type RegistryRow, type RegulatorLetter } from '@sklyanka/core'
-import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm'
+import { padGtin, type RegistryRow } from '@sklyanka/core'
+import { eq, inArray, type SQL, sql } from 'drizzle-orm'
+import { groupBy } from 'es-toolkit'
 import { type Database, preparedSql } from '../database'
-import { cachedUntilImport, type DatasetStates, datasetStatesSql, loadTable } from '../imports'
-import { letters, registryRows } from './tables'
-
-export const loadLetters = async (db: Database) => new LetterIndex(await loadTable<RegulatorLetter>(db, letters))
-
-export const currentLetters = cachedUntilImport('letters', loadLetters)
-
-/** One batch to look up, and the list that its rows are to be added to. */
-export interface BatchLookup {
-  gtin: string
-  key: string
-  rows: RegistryRow[]
-}
+import { cachedUntilImport } from '../imports'
+import { registryRows } from './tables'
 
 // Behind a subquery the list's length is hidden from the planner, which would otherwise plan every call anew.
 const wordsOf = (name: string) => sql`string_to_array((select ${sql.placeholder(name)}::text), ' ')`
 
-const selectBatches = preparedSql<RegistryRow & { place: number; states: DatasetStates | null }>(
+const rowFields = sql`batch, status, status_date::text as "statusDate", reason, expiry::text`
+
+const selectBatches = preparedSql<{ place: number } & (Omit<RegistryRow, 'gtin'> | { batch: null })>(
   'registry_batches',
   sql`
-    select place::int, null::json as states, wanted.gtin, found.*
-    from unnest(${wordsOf('gtins')}, ${wordsOf('keys')}) with ordinality as wanted (gtin, key, place),
-    lateral (
-      select batch, status, status_date::text as "statusDate", reason, expiry::text
-      from ${registryRows} stored where stored.gtin = wanted.gtin::bigint and batch_key = key
-      order by import_id, position
-    ) found
-    union all
-    select 0, ${datasetStatesSql}, null, null, null, null, null, null`,
+    select place::int, ${rowFields}
+    from unnest(${wordsOf('gtins')}::bigint[], ${wordsOf('keys')}) with ordinality as wanted (gtin, key, place)
+    left join lateral (
+      select * from ${registryRows} where gtin = wanted.gtin and batch_key = key order by import_id, position
+    ) found on true
+    where batch is not null or (select true from ${registryRows} where gtin = wanted.gtin order by batch_key limit 1)`,
 )
 
-/** Finds the rows of many batches and gives the state of every dataset, in one round trip and as of one instant. */
-export async function fillBatchRows(db: Database, lookups: BatchLookup[]): Promise<DatasetStates> {
+/** The rows of many batches, in one round trip. A batch has no entry at all if the registry lacks its barcode. */
+export async function findBatchRows(db: Database, batches: { gtin: string; key: string }[]) {
   const found = await selectBatches(db, {
-    gtins: lookups.map(({ gtin }) => gtin).join(' '),
-    keys: lookups.map(({ key }) => key).join(' '),
+    gtins: batches.map(({ gtin }) => gtin).join(' '),
+    keys: batches.map(({ key }) => key).join(' '),
   })
-  for (const row of found) lookups[row.place - 1]?.rows.push(row)
-  return found.findLast(({ states }) => states)?.states ?? {}
+  const rowsOf = new Map<(typeof batches)[number], RegistryRow[]>()
+  for (const row of found) {
+    const asked = batches[row.place - 1]
+    if (asked) rowsOf.set(asked, row.batch === null ? [] : [...(rowsOf.get(asked) ?? []), { ...row, gtin: asked.gtin }])
+  }
+  return rowsOf
 }
 
-const underBarcodes = (gtins: string[]) => inArray(registryRows.gtin, gtins.map(Number))
-
-export async function findBarcodeRows(db: Database, gtins: string[], condition?: SQL) {
-  const rows = await db
-    .select()
-    .from(registryRows)
-    .where(and(underBarcodes(gtins), condition))
-    .orderBy(registryRows.importId, registryRows.position)
-  return rows.map(row => ({ ...row, gtin: padGtin(String(row.gtin)) }))
+async function findRows(db: Database, condition: SQL) {
+  const { rows } = await db.execute<Pick<RegistryRow, keyof RegistryRow> & { importId: number }>(sql`
+    select lpad(gtin::text, 14, '0') as gtin, ${rowFields}, import_id as "importId"
+    from ${registryRows} where ${condition} order by import_id, position`)
+  return groupBy(rows, row => row.gtin)
 }
 
-/** All rows of the batches that have ever been recalled or suspended. */
-export function findWithdrawalRows(db: Database, gtins: string[]) {
-  const withdrawn = db
-    .select({ key: registryRows.batchKey })
-    .from(registryRows)
-    .where(and(underBarcodes(gtins), ne(registryRows.status, 'approved')))
-  return findBarcodeRows(db, gtins, inArray(registryRows.batchKey, withdrawn))
-}
+export const findRowsByBarcode = (db: Database, gtins: string[]) =>
+  findRows(db, inArray(registryRows.gtin, gtins.map(Number)))
+
+/** By barcode, all rows of the batches that have ever been recalled or suspended. */
+export const currentWithdrawnRows = cachedUntilImport('registry', db =>
+  findRows(db, sql`(gtin, batch_key) in (select gtin, batch_key from ${registryRows} where status <> 'approved')`),
+)
 
 export async function findBarcodesAddedBy(db: Database, importId: number) {
   const rows = await db

@@ -1,6 +1,17 @@
 import { BATCH_STATUSES, batchKey, MAX_BATCH_LENGTH, readBatchStatus } from '@sklyanka/core'
-import { BadRow, defineLayout, gtinCell, quoted, refuseRounded, remembered, textCell } from '../imports'
-import { ledgerImporter } from './ledger-importer'
+import {
+  BadRow,
+  type DateCells,
+  defineLayout,
+  gtinCell,
+  type Importer,
+  type ImportReport,
+  quoted,
+  refuseRounded,
+  remembered,
+  textCell,
+} from '../imports'
+import { appendTable } from './append-table'
 import { registryRows } from './tables'
 
 function batchKeyCell(cell: string): string {
@@ -11,37 +22,42 @@ function batchKeyCell(cell: string): string {
   return key
 }
 
-export const registryImporter = ledgerImporter({
+function registryLayouts(report: ImportReport, dates: DateCells) {
+  const statusOf = remembered(readBatchStatus)
+  return [
+    defineLayout({
+      columns: {
+        gtin: ['gtin', 'barcode', 'ean', 'штрихкод'],
+        batch: ['batch', 'batch number', 'series', 'серия', 'номер серии'],
+        status: ['status', 'статус'],
+        statusDate: ['statusDate', 'дата статуса', 'дата решения', 'date', 'дата'],
+        reason: ['reason', 'причина'],
+        expiry: ['expiry', 'expiry date', 'срок годности', 'годен до'],
+      },
+      optional: ['reason', 'expiry'],
+      read(cells, line) {
+        const gtin = gtinCell(cells.gtin, line, report)
+        const key = batchKeyCell(cells.batch)
+        const status = statusOf(cells.status)
+        if (!status) throw new BadRow(`The status ${quoted(cells.status)} is none of ${BATCH_STATUSES.join(', ')}`)
+        const statusDate = dates.pastDay(cells.statusDate, 'status date')
+        const expiry = dates.expiry(cells.expiry)
+        if (!expiry && textCell(cells.expiry)) {
+          if (status === 'approved') throw new BadRow(`The expiry ${quoted(cells.expiry)} is not a date or a month`)
+          report.warn('A withdrawn batch has an unreadable expiry, and was stored without it', line)
+        }
+        return [gtin, key, cells.batch, status, statusDate, textCell(cells.reason) || null, expiry]
+      },
+    }),
+  ]
+}
+
+const ledger = { table: registryRows, day: registryRows.statusDate }
+
+export const registryImporter: Importer = {
   kind: 'registry',
   summary: 'add approved, suspended and recalled batches',
-  ledger: { table: registryRows, day: registryRows.statusDate },
-  layouts(report, dates) {
-    const statusOf = remembered(readBatchStatus)
-    return [
-      defineLayout({
-        columns: {
-          gtin: ['gtin', 'barcode', 'ean', 'штрихкод'],
-          batch: ['batch', 'batch number', 'series', 'серия', 'номер серии'],
-          status: ['status', 'статус'],
-          statusDate: ['statusDate', 'дата статуса', 'дата решения', 'date', 'дата'],
-          reason: ['reason', 'причина'],
-          expiry: ['expiry', 'expiry date', 'срок годности', 'годен до'],
-        },
-        optional: ['reason', 'expiry'],
-        read(cells, line) {
-          const gtin = gtinCell(cells.gtin, line, report)
-          const key = batchKeyCell(cells.batch)
-          const status = statusOf(cells.status)
-          if (!status) throw new BadRow(`The status ${quoted(cells.status)} is none of ${BATCH_STATUSES.join(', ')}`)
-          const statusDate = dates.pastDay(cells.statusDate, 'status date')
-          const expiry = dates.expiry(cells.expiry)
-          if (!expiry && textCell(cells.expiry)) {
-            if (status === 'approved') throw new BadRow(`The expiry ${quoted(cells.expiry)} is not a date or a month`)
-            report.warn('A withdrawn batch has an unreadable expiry, and was stored without it', line)
-          }
-          return [gtin, key, cells.batch, status, statusDate, textCell(cells.reason) || null, expiry]
-        },
-      }),
-    ]
-  },
-})
+  ledger,
+  needsEveryRow: true,
+  run: job => appendTable(job, ledger, dates => registryLayouts(job.report, dates)),
+}

@@ -1,0 +1,31 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises'
+import { memoize } from 'es-toolkit'
+
+const SLICE_MS = 8
+const ROWS_PER_PAGE = 1000
+
+/** Long work that lets requests in every few milliseconds. */
+export async function inSlices<Item>(items: Iterable<Item>, each: (item: Item) => void) {
+  let startedAt = performance.now()
+  for (const item of items) {
+    each(item)
+    if (performance.now() - startedAt < SLICE_MS) continue
+    await yieldToRequests()
+    startedAt = performance.now()
+  }
+}
+
+/** Reads a large table a page at a time, so that it holds up neither a connection nor the requests. */
+export async function forEachRow<Row>(
+  pageAfter: (last: Row | undefined, size: number) => Promise<Row[]>,
+  each: (row: Row) => void,
+) {
+  for (let rows = await pageAfter(undefined, ROWS_PER_PAGE); ; rows = await pageAfter(rows.at(-1), ROWS_PER_PAGE)) {
+    await inSlices(rows, each)
+    if (rows.length < ROWS_PER_PAGE) return
+    await yieldToRequests()
+  }
+}
+
+/** Gives one copy of each text, however many rows repeat it. */
+export const createTextPool = (): ((text: string) => string) => memoize((text: string) => text)
