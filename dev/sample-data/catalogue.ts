@@ -51,6 +51,7 @@ const packRows = packs.flatMap(({ gtin, batch, verdict, statusDate, reason, expi
 const packLetter: SampleLetter = {
   ...SAMPLE_PACKS.caution,
   type: 'Информационное',
+  status: 'оригинальное ЛС',
   reason: 'Упаковка',
   date: sampleDay(-2),
 }

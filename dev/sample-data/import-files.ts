@@ -47,6 +47,7 @@ export interface SampleLetter {
   product: SampleProduct
   batch: string
   type?: 'Отзыв' | 'Приостановление реализации' | 'Разрешение реализации' | 'Информационное'
+  status?: string
   reason?: string
   date?: Day
 }
@@ -64,7 +65,14 @@ export const LETTER_HEADER = [
 ]
 
 export function letterRow(
-  { product, batch, type = 'Отзыв', reason = 'Растворение', date = sampleDay(-1) }: SampleLetter,
+  {
+    product,
+    batch,
+    type = 'Отзыв',
+    status = 'недоброкачественное ЛС',
+    reason = 'Растворение',
+    date = sampleDay(-1),
+  }: SampleLetter,
   index: number,
 ): CsvRow {
   const heading = `№ ДЕМО-${index + 1} от ${date.split('-').reverse().join('.')}`
@@ -73,7 +81,7 @@ export function letterRow(
     product.formName,
     batch,
     product.manufacturer,
-    'недоброкачественное ЛС',
+    status,
     type,
     heading,
     reason,

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { type CheckResult, type Verdict, verdictSchema } from '../verdicts'
-import { hasStaleSources, type KnownVerdict, learnVerdict, packKey, verdictNews, withdrawalOf, withNewsTold } from '.'
+import { hasStaleSources, type KnownVerdict, learnVerdict, packKey, verdictNews, withNewsTold } from '.'
 
 const answerOf = (verdict: Verdict): CheckResult => ({ gtin: '', batch: '', verdict, products: [], cautions: [] })
 

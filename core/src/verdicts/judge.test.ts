@@ -1,35 +1,20 @@
 import fc from 'fast-check'
+import { evidenceOf as evidence, permission, RECALL, suspension } from '../../../test/support/letter-samples'
 import { listingOf } from '../../../test/support/product-listings'
-import { judgeBatch, UNLISTED_BATCH, withdrawalsOf } from './judge'
-import { LetterIndex, type RegulatorLetter } from './letters'
-import { BATCH_STATUSES, type RegistryRow } from './registry-rows'
+import { batchKey } from './batch'
+import { judgeBatch } from './judge'
+import { describeBarcode, UNLISTED_BATCH } from './known-batches'
+import type { RegulatorLetter } from './letters'
+import { BATCH_STATUSES } from './registry-rows'
+import { checkInList, WarningListBuilder } from './warning-list'
+import { answerForProduct, warningOf } from './warnings'
 
-const RECALL: RegulatorLetter = {
-  tradeName: 'ВЕЛОРАН®',
-  form: 'таблетки 200 мг',
-  batches: 'Н100',
-  manufacturer: 'Акционерное общество "Ясеньфарм"',
-  regNumber: '',
-  status: 'недоброкачественное ЛС',
-  type: 'Отзыв',
-  defect: 'Растворение',
-  number: '1',
-  date: '2026-03-01',
-}
-const APPROVAL: RegistryRow = { gtin: '09520000000011', batch: 'H100', status: 'approved', statusDate: '2026-03-01' }
-const suspension = { type: 'Приостановление реализации' }
-const permission = { type: 'Разрешение реализации', date: '2026-04-01' }
+const rival = listingOf({ manufacturer: 'Ладомед ООО', regNumber: 'ЛП-009902' })
+const information = { type: 'Информационное', status: 'оригинальное ЛС' }
 
-const evidence = (
-  letters: Partial<RegulatorLetter>[],
-  rows: Partial<RegistryRow>[] = [],
-  products = [listingOf()],
-) => ({
-  products,
-  letters: new LetterIndex(letters.map(letter => ({ ...RECALL, ...letter }))),
-  rows: rows.map(row => ({ ...APPROVAL, ...row })),
-})
-const judge = (...given: Parameters<typeof evidence>) => judgeBatch('H100', evidence(...given))
+/** Unless told otherwise, a second maker has the name too, so it is no brand. */
+const judge = (...[letters, rows, products, others = [rival]]: Parameters<typeof evidence>) =>
+  judgeBatch('H100', evidence(letters, rows, products, others))
 
 function outcome(...given: Parameters<typeof evidence>) {
   const { verdict, cautions } = judge(...given)
@@ -61,8 +46,15 @@ describe('a letter', () => {
     ['another maker', { manufacturer: 'Ладомед' }, 'not_found other_maker'],
     ['another form', { form: 'раствор для инъекций' }, 'not_found other_form'],
     ['a similar name', { tradeName: 'Велоран Ясень' }, 'not_found similar_name'],
-    ['information', { type: 'Информационное' }, 'not_found informational'],
-    ['an unknown type', { type: 'Перевод на контроль' }, 'not_found informational'],
+    ['information', information, 'not_found informational'],
+    ['news of fakes', { ...information, status: 'Фальсифицированное ЛС' }, 'not_found counterfeit'],
+    ['news of illegal sales', { ...information, status: 'незаконный оборот' }, 'not_found counterfeit'],
+    ['news of a defect', { type: 'Информационное' }, 'not_found substandard'],
+    ['information on a similar name', { ...information, tradeName: 'Велоран Ясень' }, 'not_found informational'],
+    ['the form first', { tradeName: 'Таблетки велорана' }, 'recalled'],
+    ['the strength as a figure in the name', { tradeName: 'Велоран 200' }, 'recalled'],
+    ['a long range', { batches: 'с Н001 по Н90000' }, 'recalled'],
+    ['an unknown type', { ...information, type: 'Перевод на контроль' }, 'not_found informational'],
     ['a permission', permission, 'not_found'],
   ])('with %s', (_, letter, expected) => expect(outcome([letter])).toBe(expected))
 
@@ -98,15 +90,82 @@ describe('a letter', () => {
   it('gives its status and type as the reason where it names no defect', () =>
     expect(judge([{ defect: '' }]).reason).toBe('недоброкачественное ЛС, Отзыв'))
 
-  it('is a caution naming its medicine for an unknown barcode', () =>
-    expect(judge([{}, { batches: 'все серии' }], [], [])).toMatchObject({
-      verdict: 'not_found',
-      cautions: [{ kind: 'unknown_product', tradeName: 'ВЕЛОРАН®', batch: 'Н100' }],
-    }))
+  it('recalls a barcode through either of its two medicines, until the person picks theirs', () => {
+    const judged = judge([{}], [{}], [listingOf({ tradeName: 'Кардовель' }), listingOf()])
+    expect([undefined, '0', '1'].map(id => answerForProduct(judged, id).verdict)).toEqual([
+      'recalled',
+      'approved',
+      'recalled',
+    ])
+    expect(answerForProduct(JSON.parse(JSON.stringify(judged)), '0')).toMatchObject({
+      reason: undefined,
+      letters: undefined,
+    })
+  })
 
-  it('recalls a barcode through either of its two medicines', () =>
-    expect(outcome([{}], [], [listingOf({ tradeName: 'Кардовель' }), listingOf()])).toBe('recalled'))
+  it("applies to a brand whoever it says made it, but not to an ingredient's name", () => {
+    const holder = { manufacturer: 'Нордвальд' }
+    expect(outcome([holder], [], [listingOf()], [])).toBe('recalled')
+    for (const tradeName of ['Велопрофен', 'Велопрофена гидрохлорид'])
+      expect(outcome([{ ...holder, tradeName }], [], [listingOf({ tradeName })], [])).toBe('not_found other_maker')
+  })
+
+  it("applies to both of a holder's plants, unless it names one of them", () => {
+    const plants = [[listingOf()], [listingOf({ manufacturer: 'Ладомед' })]] as const
+    expect(outcome([{ manufacturer: 'Нордвальд' }], [], ...plants)).toBe('recalled')
+    expect(outcome([{ manufacturer: 'Ладомед' }], [], ...plants)).toBe('not_found other_maker')
+  })
+
+  it("only warns where a row about another medicine carries the product's number", () => {
+    const letter = { tradeName: 'Кардовель', regNumber: 'ЛП-009901' }
+    const named = (inn: string) => [listingOf({ tradeName: 'Кардовель', inn, regNumber: 'ЛП-009903' })]
+    expect(outcome([letter], [], undefined, named('Дорвеприл'))).toBe('not_found similar_name')
+    expect(outcome([letter], [], undefined, named('Велопрофен'))).toBe('recalled')
+  })
+
+  it('is about another strength only where its maker has a product of that strength', () => {
+    const [letter, strength] = [{ form: 'таблетки 0.4 г 10 шт.', regNumber: 'ЛП-009901' }, '400 мг']
+    expect(outcome([letter], [], undefined, [listingOf({ strength })])).toBe('not_found other_strength')
+    expect(outcome([letter], [], undefined, [{ ...rival, strength }])).toBe('recalled')
+    expect(
+      outcome(
+        [
+          { ...letter, ...suspension },
+          { ...letter, ...permission },
+        ],
+        [],
+        undefined,
+        [listingOf({ strength })],
+      ),
+    ).toBe('not_found')
+    expect(outcome([suspension, { ...letter, ...permission }], [], undefined, [listingOf({ strength })])).toBe(
+      'suspended',
+    )
+  })
 })
+
+it.each([
+  ['010325', '10325', true],
+  ['22/0001', '22-0001', true],
+  ['A0576A', 'AO576A', true],
+  ['B1301', '8lЗ0I', true],
+  ['Б1S', '615', true],
+  ['010325', '020325', false],
+])('warns that the withdrawn %s may have been read as %s: %s', (batch, typed, warns) => {
+  const sources = [
+    evidence([{ batches: batch }]),
+    evidence([{ batches: batch, type: 'Информационное' }]),
+    evidence([], [{ batch, status: 'recalled' }]),
+  ]
+  for (const known of sources)
+    expect(judgeBatch(batchKey(typed), known)).toMatchObject({
+      verdict: 'not_found',
+      cautions: warns ? [{ kind: 'similar_batch', batch }] : [],
+    })
+})
+
+it('warns of a misread batch inside a range', () =>
+  expect(warningOf(judgeBatch('2O325', evidence([{ batches: '010325-090325' }])))).toBe('similar_batch'))
 
 it('lifts a suspension only by a later permission for the same medicine, and never a recall', () => {
   expect(outcome([suspension, permission], [{}])).toBe('approved')
@@ -145,7 +204,7 @@ it('gives one verdict in any order of import, never loses a recall and never app
   const letter = fc.record({
     date: day,
     type: fc.constantFrom('Отзыв', suspension.type, permission.type, 'Информационное'),
-    batches: fc.constantFrom('Н100', 'все серии', 'X1'),
+    batches: fc.constantFrom('Н100', 'все серии', 'Н001-Н900', 'X1'),
   })
   const row = fc.record({
     statusDate: day,
@@ -156,6 +215,11 @@ it('gives one verdict in any order of import, never loses a recall and never app
     fc.property(fc.array(letter, { maxLength: 5 }), fc.array(row, { maxLength: 4 }), (letters, rows) => {
       const judged = judge(letters, rows)
       expect(judge([...letters].reverse(), [...rows].reverse())).toEqual(judged)
+      const builder = new WarningListBuilder()
+      builder.add(listingOf().gtin, evidence(letters, rows))
+      expect(warningOf(checkInList({ version: '', ...builder }, { gtin: listingOf().gtin, batch: 'н100' }))).toBe(
+        warningOf(judged),
+      )
       if (letters.some(it => it.type === 'Отзыв' && it.batches !== 'X1')) expect(judged.verdict).toBe('recalled')
       if (rows.every(it => it.status !== 'approved')) expect(judged.verdict).not.toBe('approved')
     }),
@@ -164,16 +228,17 @@ it('gives one verdict in any order of import, never loses a recall and never app
 })
 
 it('names the withdrawn batches before one is typed', () => {
-  const letters = [{ batches: 'A1, A2' }, { ...suspension, batches: 'A3' }, { ...permission, batches: 'A3' }]
-  expect(withdrawalsOf(evidence(letters, [{}, { batch: 'B1', status: 'suspended' }]))).toEqual({
+  const letters = [{ batches: 'A1, A2, A100–A900' }, { ...suspension, batches: 'A3' }, { ...permission, batches: 'A3' }]
+  expect(describeBarcode(evidence(letters, [{}, { batch: 'B1', status: 'suspended' }]))).toMatchObject({
     withdrawnBatches: [
       { batch: 'A1', verdict: 'recalled' },
+      { batch: 'A100', through: 'A900', verdict: 'recalled' },
       { batch: 'A2', verdict: 'recalled' },
       { batch: 'B1', verdict: 'suspended' },
     ],
   })
   const general = evidence([{ batches: 'всех серий' }])
-  expect([withdrawalsOf(general).everyBatch, judgeBatch(UNLISTED_BATCH, general).verdict]).toEqual([
+  expect([describeBarcode(general).everyBatch, judgeBatch(UNLISTED_BATCH, general).verdict]).toEqual([
     'recalled',
     'recalled',
   ])

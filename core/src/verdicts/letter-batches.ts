@@ -94,7 +94,7 @@ function readList(text: string): BatchScope {
     .replace(WORD, '$1,')
     .split(SEPARATOR)
     .map(entry => entry.replace(EDGES, ''))
-    .filter(entry => hasDigit(entry) || /^[A-ZА-Я][A-ZА-Я -]+$|^[a-z]{3,}$/.test(entry))
+    .filter(entry => hasDigit(entry) || /^[A-ZА-Я][A-ZА-Я -]{2,}$|^[a-z]{3,}$/.test(entry))
   const pieces = uniqBy(entries.flatMap(batchesSideBySide), batchKey)
   // A date alone in its cell is the batch: some makers number them so.
   const batches = pieces.every(piece => LONE_DATE.test(piece)) ? pieces : pieces.filter(piece => !LONE_DATE.test(piece))

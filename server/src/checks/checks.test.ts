@@ -1,9 +1,9 @@
 import { dirname } from 'node:path'
-import { checkResultSchema } from '@sklyanka/core'
+import { checkInList, checkResultSchema, warningOf } from '@sklyanka/core'
 import { eq } from 'drizzle-orm'
 import { writeSampleCatalogue } from '../../../dev/sample-data/catalogue'
 import { csvText, lettersCsv, PRODUCT_HEADER, productRow } from '../../../dev/sample-data/import-files'
-import { SAMPLE_PACKS, SECOND_UNDER_BARCODE } from '../../../dev/sample-data/packs'
+import { SAMPLE_PACKS, SECOND_UNDER_BARCODE, UNKNOWN_BARCODE } from '../../../dev/sample-data/packs'
 import { type Operator, operatorOf } from '../../../test/support/registry-operator'
 import { startServerOn, startTestServer, type TestServer } from '../../../test/support/server'
 import { createTestDatabase } from '../../../test/support/test-database'
@@ -52,6 +52,42 @@ it('sees a recall, and its undoing, at once', async () => {
   expect((await checkAll([{ gtin: approved.gtin, batch: '' }])).body.items).toMatchObject([{ verdict: 'recalled' }])
   await server.cli('import', 'undo', String(id))
   expect((await operator.check(approved)).verdict).toBe('approved')
+})
+
+it('finds letters by name and batch, alone and among packs', async () => {
+  const query = { name: 'глюкорель 500', batch: `Серия ${caution.batch}` }
+  const found = [{ tradeName: 'Глюкорель', batch: caution.batch }]
+  expect((await server.guest.get('/letters', { query })).body.items).toMatchObject(found)
+  expect((await checkAll([query, { ...query, name: 'Велоран' }])).body.items).toMatchObject([
+    { cautions: found },
+    { cautions: [] },
+  ])
+  expect((await server.guest.get('/letters', { query: { ...query, name: ' ' } })).status).toBe(400)
+})
+
+it('says whether the registry lists other batches, and warns of one like a withdrawn one', async () => {
+  expect(await operator.check({ ...recalled, batch: 'AI234' })).toMatchObject({
+    listsOtherBatches: true,
+    cautions: [{ kind: 'similar_batch', batch: 'A1234' }],
+  })
+  expect(await operator.check({ gtin: UNKNOWN_BARCODE, batch: 'A1' })).not.toHaveProperty('listsOtherBatches')
+})
+
+it('gives phones a list that agrees with it, under a version that follows the imports', async () => {
+  const { body: list } = await server.guest.get('/warnings')
+  const packs = Object.entries(list.barcodes).flatMap(([gtin, { rows = [] }]) =>
+    rows.map(({ batch }) => ({ gtin, batch })),
+  )
+  const { body } = await checkAll([...packs, ...Object.values(SAMPLE_PACKS), { ...recalled, gtin: '19520000000025' }])
+  expect(body.items.map(pack => warningOf(checkInList(list, pack)))).toEqual(body.items.map(warningOf))
+  expect([packs.length > 5, body.version]).toEqual([true, list.version])
+
+  await operator.importText('letters', lettersCsv({ ...approved, batch: 'Z1' }))
+  const { body: next } = await server.guest.get('/warnings')
+  expect([next.version === list.version, checkInList(next, { ...approved, batch: 'z1' })?.verdict]).toEqual([
+    false,
+    'recalled',
+  ])
 })
 
 it('lets no odd pack spoil the verdicts on the others', async () => {

@@ -1,6 +1,7 @@
 import { createReadStream, readFileSync } from 'node:fs'
-import { judgeBatch, LetterIndex, settleBarcode } from '@sklyanka/core'
+import { judgeBatch, settleBarcode } from '@sklyanka/core'
 import { groupBy, mapValues } from 'es-toolkit'
+import { evidenceOf } from '../../../test/support/letter-samples'
 import { operatorOf } from '../../../test/support/registry-operator'
 import { startTestServer } from '../../../test/support/server'
 import { lacksSharedFile, sharedFile } from '../../../test/support/shared-files'
@@ -75,8 +76,8 @@ it.skipIf(lacksSharedFile(FILES.products[0]))(
       const byName = { tradeName: `${tradeName.toUpperCase()}® ${formName} ${strength}`, regNumber: '' }
       const byNumber = { tradeName: 'Иное', regNumber: `Изм. №1 к ${regNumber}-250613` }
       return (regNumber ? [byName, byNumber] : [byName]).filter(letter => {
-        const letters = new LetterIndex([{ ...recall, ...letter, manufacturer }])
-        return judgeBatch('1', { products: products[gtin] ?? [], rows: [], letters }).verdict !== 'recalled'
+        const evidence = evidenceOf([{ ...recall, ...letter, manufacturer }], [], products[gtin])
+        return judgeBatch('1', evidence).verdict !== 'recalled'
       })
     })
     expect(rows.length).toBeGreaterThan(14_000)

@@ -46,6 +46,7 @@ it('stores the good rows, and reports each bad one with its line and cause', asy
   )
   const causes = ['spreadsheet', 'batch is missing', 'maybe', 'future', 'not a date', 'expiry']
   expect(report).toMatchObject({
+    exitCode: 2,
     read: 8,
     stored: 2,
     skipped: causes.map((cause, index) => ({ line: index + 3, reason: expect.stringContaining(cause) })),

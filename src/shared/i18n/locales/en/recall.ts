@@ -17,6 +17,10 @@ export const recall = {
   details: 'Details',
   cautionBadge: 'Regulator’s letter',
   cautions: {
+    counterfeit: 'Fakes with this batch number have been found',
+    substandard: 'Defects have been found in this batch',
+    similar_batch: 'A batch with a similar number is withdrawn',
+    other_strength: 'A letter names this batch in another strength',
     other_maker: 'A letter names this batch from another maker',
     other_form: 'A letter names this batch in another form',
     similar_name: 'A letter names this batch under a similar name',
