@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { type CheckResult, type Verdict, verdictSchema } from '../verdicts'
+import { type CheckResult, type Verdict, verdictSchema, withdrawalOf } from '../verdicts'
 import { hasStaleSources, type KnownVerdict, learnVerdict, packKey, verdictNews, withNewsTold } from '.'
 
 const answerOf = (verdict: Verdict): CheckResult => ({ gtin: '', batch: '', verdict, products: [], cautions: [] })

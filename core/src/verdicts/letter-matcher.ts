@@ -8,7 +8,7 @@ import {
   type ProductListing,
   regNumberKeys,
 } from '../products'
-import { descriptionOf, type FiledLetter, type LetterIndex, type ReadLetter } from './letters'
+import { descriptionOf, type LetterIndex, type LetterMedicine, type ReadLetter } from './letters'
 import { areOneName, isIngredientName, mayShareIngredient, type MedicineName, readMedicineName } from './medicine-names'
 import type { Namesakes } from './namesakes'
 import { compareStrengths, readStrengths } from './strengths'
@@ -71,22 +71,27 @@ export class LetterMatcher {
   /** The letters that bear on a product. With a key, only those that may cover that batch or one like it. */
   matchesOf(product: ProductListing, key?: string): LetterMatch[] {
     const names = product.aliases.tradeNames.flatMap(name => this.namesInLetters(name).alike)
-    const bearings = new Map<string, LetterBearing | undefined>()
+    const bearings = new Map<LetterMedicine, LetterBearing | undefined>()
     return this.letters.under(names, regNumbersOf(product), key).flatMap(letter => {
       // A letter has a row for each batch, and may have hundreds about one medicine.
-      const medicine = [letter.row.tradeName, letter.row.form, letter.row.manufacturer, letter.regNumbers].join('\n')
-      if (!bearings.has(medicine)) bearings.set(medicine, this.bearingOn(product, letter))
+      const { medicine } = letter
+      if (!bearings.has(medicine)) bearings.set(medicine, this.bearingOn(product, medicine))
       const bearing = bearings.get(medicine)
       return bearing ? { letter, bearing } : []
     })
   }
 
-  private bearingOn(product: ProductListing, letter: FiledLetter): LetterBearing | undefined {
+  /** Not the ingredient's name, and given by the catalogue to one maker only. */
+  isBrand(tradeName: string): boolean {
+    return this.ownershipOf(tradeName).isBrand
+  }
+
+  private bearingOn(product: ProductListing, letter: LetterMedicine): LetterBearing | undefined {
     const bearing = this.bearingAtAnyStrength(product, letter)
     return bearing === 'applies' && this.isAboutOtherStrength(product, letter) ? 'other_strength' : bearing
   }
 
-  private bearingAtAnyStrength(product: ProductListing, letter: FiledLetter): LetterBearing | undefined {
+  private bearingAtAnyStrength(product: ProductListing, letter: LetterMedicine): LetterBearing | undefined {
     const numbers = regNumbersOf(product).filter(number => letter.regNumbers.includes(number))
     const names = product.aliases.tradeNames.map(name => this.namesInLetters(name))
     const hasName = names.some(({ same }) => same.includes(letter.name))
@@ -100,21 +105,21 @@ export class LetterMatcher {
   }
 
   /** In a letter about many medicines, the regulator's file may give every row the registration number of one. */
-  private namesOtherMedicine(product: ProductListing, { row }: FiledLetter): boolean {
+  private namesOtherMedicine(product: ProductListing, { row }: LetterMedicine): boolean {
     const namesakes = this.ownershipOf(row.tradeName).sources.map(source => source.product)
     const subjects = namesakes.filter(other => this.mayBeMadeBy(other, row.manufacturer))
     return subjects.length > 0 && !subjects.some(other => mayShareIngredient(product.inn, other.inn))
   }
 
   /** A letter about "Тобрекс 2Х", which the catalogue lacks, may be about the brand Тобрекс, whoever made it. */
-  private mayBeOfItsFamily(product: ProductListing, { row }: FiledLetter): boolean {
+  private mayBeOfItsFamily(product: ProductListing, { row }: LetterMedicine): boolean {
     if (this.mayBeMadeBy(product, row.manufacturer)) return true
     const isUncatalogued =
       this.namesakes.of(row.tradeName).length === 0 && !isIngredientName(row.tradeName, product.inn)
-    return isUncatalogued && this.ownershipOf(product.tradeName).isBrand
+    return isUncatalogued && this.isBrand(product.tradeName)
   }
 
-  private isFromItsMaker(product: ProductListing, { row, regNumbers }: FiledLetter): boolean {
+  private isFromItsMaker(product: ProductListing, { row, regNumbers }: LetterMedicine): boolean {
     if (this.mayBeMadeBy(product, row.manufacturer)) return true
     const { sources, isBrand, hasOneHolder } = this.ownershipOf(product.tradeName)
     if (isBrand) return true
@@ -124,7 +129,7 @@ export class LetterMatcher {
     return hasOneHolder || registered.some(source => this.shareMaker(product, source.product))
   }
 
-  private isAboutOtherStrength(product: ProductListing, letter: FiledLetter): boolean {
+  private isAboutOtherStrength(product: ProductListing, letter: LetterMedicine): boolean {
     const strengths = this.strengthsIn(descriptionOf(letter.row))
     const compared = (other: ProductListing) => compareStrengths(strengths, this.strengthsIn(other.strength))
     const isItsSubject = (other: ProductListing) =>

@@ -1,4 +1,4 @@
-import { memoize, uniq } from 'es-toolkit'
+import { difference, memoize, uniq } from 'es-toolkit'
 import { regNumberKeys, splitTradeName } from '../products'
 import type { Day } from '../time'
 import { looseBatchKey } from './batch'
@@ -30,16 +30,17 @@ export interface ReadLetter {
   scope: BatchScope
 }
 
-export interface FiledLetter extends ReadLetter {
+/** One object for all the rows that describe their medicine in the same words. */
+export interface LetterMedicine {
+  /** The first of them. */
+  row: RegulatorLetter
   name: MedicineName
   regNumbers: string[]
 }
 
-export const readLetter = (row: RegulatorLetter): ReadLetter => ({
-  row,
-  effect: letterEffectOf(row.type),
-  scope: readBatchScope(row.batches),
-})
+export interface FiledLetter extends ReadLetter {
+  medicine: LetterMedicine
+}
 
 /** Where a letter gives its medicine's form and strength. */
 export const descriptionOf = ({ form, tradeName }: RegulatorLetter): string =>
@@ -73,16 +74,28 @@ export class LetterIndex {
   private readonly byRegNumber = new Map<string, ByBatch>()
   private readonly namesByWord = new Map<string, MedicineName[]>()
   private readonly nameOf = memoize(readMedicineName)
+  private readonly effectOf = memoize(letterEffectOf)
   private readonly regNumbersOf = memoize(regNumberKeys)
+  private readonly numbersGivenFor = memoize((_wording: string): string[] => [])
+
+  /** A row with no registration number has those that any other row gives for the same name, maker and form. */
+  private readonly medicineOf = memoize(
+    (row: RegulatorLetter): LetterMedicine => {
+      const [own, givenAnywhere] = [this.regNumbersOf(row.regNumber), this.numbersGivenFor(wordingOf(row))]
+      givenAnywhere.push(...difference(own, givenAnywhere))
+      return { row, name: this.nameOf(row.tradeName), regNumbers: own.length > 0 ? own : givenAnywhere }
+    },
+    { getCacheKey: row => wordingOf(row) + row.regNumber },
+  )
 
   constructor(rows: Iterable<RegulatorLetter> = []) {
     for (const row of rows) this.add(row)
   }
 
   add(row: RegulatorLetter) {
-    const { effect, scope } = readLetter(row)
-    const name = this.nameOf(row.tradeName)
-    const letter = { row, effect, scope, name, regNumbers: this.regNumbersOf(row.regNumber) }
+    const scope = readBatchScope(row.batches)
+    const letter = { row, scope, effect: this.effectOf(row.type), medicine: this.medicineOf(row) }
+    const { name } = letter.medicine
     const keys = uniq([...scope.keys.map(looseBatchKey), ...(scope.isEveryBatch || scope.ranges ? [MANY_BATCHES] : [])])
     function fileIn(byBatch: ByBatch = new Map()) {
       for (const key of keys) append(byBatch, key, letter)
@@ -92,7 +105,8 @@ export class LetterIndex {
     if (!this.byName.has(name)) for (const word of wordsOf(name)) append(this.namesByWord, word, name)
     fileIn(this.byBatch)
     this.byName.set(name, fileIn(this.byName.get(name)))
-    for (const number of letter.regNumbers) this.byRegNumber.set(number, fileIn(this.byRegNumber.get(number)))
+    for (const number of this.regNumbersOf(row.regNumber))
+      this.byRegNumber.set(number, fileIn(this.byRegNumber.get(number)))
     if (!this.newestDate || row.date > this.newestDate) this.newestDate = row.date
   }
 
@@ -109,12 +123,19 @@ export class LetterIndex {
 
   /** The letters under any of these names or numbers. With a key, only those that may cover that batch or one like it. */
   under(names: MedicineName[], regNumbers: string[], key?: string): FiledLetter[] {
-    const found: FiledLetter[][] = []
-    for (const byBatch of [...names.map(it => this.byName.get(it)), ...regNumbers.map(it => this.byRegNumber.get(it))])
-      if (byBatch)
-        found.push(key === undefined ? [...byBatch.values()].flat() : lettersNear(byBatch, looseBatchKey(key)))
-    return found.length > 0 ? uniq(found.flat()) : []
+    const found = new Set<FiledLetter>()
+    for (const byBatch of [
+      ...names.map(it => this.byName.get(it)),
+      ...regNumbers.map(it => this.byRegNumber.get(it)),
+    ]) {
+      if (!byBatch) continue
+      const lists = key === undefined ? byBatch.values() : [lettersNear(byBatch, looseBatchKey(key))]
+      for (const letters of lists) for (const letter of letters) found.add(letter)
+    }
+    return [...found]
   }
 }
+
+const wordingOf = ({ tradeName, manufacturer, form }: RegulatorLetter) => tradeName + manufacturer + form
 
 const wordsOf = ({ keys, bareKeys, stems }: MedicineName) => uniq(keys.concat(bareKeys, ...stems))

@@ -19,7 +19,7 @@ function quotesAmong(letters: FiledLetter[], key: string): LetterQuote[] {
 
 function namedLike(name: string, letters: FiledLetter[]) {
   const typed = readMedicineName(name)
-  return letters.filter(letter => mayMeanName(typed, letter.name))
+  return letters.filter(letter => mayMeanName(typed, letter.medicine.name))
 }
 
 /** The letters that cover a batch of a medicine so named, newest first. */

@@ -3,8 +3,10 @@ import { baseGtin, readGtin } from '../products'
 import { batchKey } from './batch'
 import { type BarcodeEvidence, judgeBatch } from './judge'
 import { describeBarcode } from './known-batches'
+import { readBatchScope } from './letter-batches'
 import type { LetterMatch } from './letter-matcher'
-import { type ReadLetter, readLetter } from './letters'
+import { letterEffectOf } from './letter-types'
+import type { ReadLetter } from './letters'
 import { outcomeOf, withoutPackaging } from './quotes'
 import type { BarcodeLookup, CheckResult, PackQuery, WarningList } from './schema'
 import { warningOf } from './warnings'
@@ -53,7 +55,8 @@ export class WarningListBuilder {
       date,
       link,
     }
-    const text = JSON.stringify(shared)
+    // Rows that differ in anything but their batches may bear on different products.
+    const text = JSON.stringify({ ...letter.row, batches: '' })
     const place = this.placesByText.get(text) ?? this.letters.push({ ...shared, cells: [] }) - 1
     this.letters[place]?.cells.push(batches)
     this.placesByText.set(text, place)
@@ -62,14 +65,16 @@ export class WarningListBuilder {
   }
 }
 
+function rowsOf({ cells, ...letter }: WarningList['letters'][number]): ReadLetter[] {
+  const [effect, blank] = [letterEffectOf(letter.type), { ...letter, batches: '', regNumber: '' }]
+  return cells.map(batches => ({ row: { ...blank, batches }, effect, scope: readBatchScope(batches) }))
+}
+
 function listedEvidence({ barcodes, letters }: WarningList, barcode: string): BarcodeEvidence | undefined {
   const gtin = readGtin(barcode)
   const entry = gtin && (barcodes[gtin] ?? barcodes[baseGtin(gtin)])
   if (!entry) return undefined
-  function rowsAt(place: number) {
-    const letter = letters[place]
-    return letter?.cells.map(batches => readLetter({ ...letter, batches, regNumber: '' })) ?? []
-  }
+  const rowsAt = (place: number) => (letters[place] ? rowsOf(letters[place]) : [])
   const medicines = entry.medicines.map(medicine => ({
     product: medicine.product,
     matches: LISTED_BEARINGS.flatMap(bearing =>

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto'
 import { batchKey, readBatchScope, type RegulatorLetter, wordingKey } from '@sklyanka/core'
-import { groupBy } from 'es-toolkit'
+import { groupBy, uniqBy } from 'es-toolkit'
 import { CommandError } from '../command-error'
 import type { Database } from '../database'
 import { type ImportJob, quoted } from '../imports'
@@ -53,9 +53,10 @@ export function createCorrectionWatch() {
         report.warn(`A retracted row stays so until "import undo ${row.retractedBy}": ${describeRow(row)}`, letter.line)
     })
 
-    for (const [number, { repeated, dropped }] of earlier) {
+    for (const [number, found] of earlier) {
+      const dropped = uniqBy(found.dropped, contentOf)
       const letter = inFile.get(number)
-      const added = (letter?.contents.size ?? 0) - repeated.size
+      const added = (letter?.contents.size ?? 0) - found.repeated.size
       if (added + dropped.length === 0) continue
       const difference = `Letter ${number} differs from its earlier rows: ${added} added, ${dropped.length} missing here but still in force`
       report.warn([difference, ...dropped.slice(0, ROWS_NAMED).map(offerRetraction)].join('. '), letter?.line)
