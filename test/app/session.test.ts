@@ -51,6 +51,19 @@ it('shares one refresh among parallel requests', async () => {
 })
 
 it.each([
+  ['an hour later', HOUR_MS],
+  ["after the phone's clock is set back", -HOUR_MS],
+])('renews the tokens first %s, so that no request is refused', async (_name, shift) => {
+  const senderId = session.getUser().id
+  outliveAccessToken()
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + shift)
+  await Promise.all([1, 2].map(() => api.get('/orders', { senderId })))
+  await api.get('/orders', { senderId })
+  clock.mockRestore()
+  expect(requests).toEqual(['/auth/refresh', '/orders', '/orders', '/orders'])
+})
+
+it.each([
   ['a server error', { status: 503, body: { error: { code: 'unavailable', message: 'Later' } } }],
   ['a rate limit', { status: 429, body: { error: { code: 'too_many_requests', message: 'Later' } } }],
   ["a proxy's 401", { status: 401, body: '<html>Proxy</html>' }],

@@ -4,7 +4,7 @@ import { placeOrder } from '../support/pharmacies'
 import { armedNotifications, grantBackgroundTurn, notificationsOn } from './support/notifications'
 import { inWords, screenOf } from './support/packs'
 import { type Chain, groupOn, openPharmacies, pickupCodeOn, signInFromMoscow, SOLD_EXPIRY } from './support/pharmacies'
-import { TEST_LOGIN } from './support/phone'
+import { type Phone, TEST_LOGIN } from './support/phone'
 import { expect, test } from './support/test'
 
 const DAYS = [1, 2, 3].map(sampleDay)
@@ -12,6 +12,14 @@ const onDay = (number: number, time: string) => `${DAYS[number - 1]}T${time}:00+
 
 let chain: Chain
 let reserve: (qty?: number) => Promise<Order>
+
+/** The phone then follows it, as it would one that it had placed itself. */
+async function seeOnce(phone: Phone, order: Order) {
+  await phone.go('Orders')
+  await groupOn(phone.page, `Order ${order.number}`).waitFor()
+  await phone.go('Home')
+  return order
+}
 
 test.beforeEach(async ({ backend, phone }) => {
   await phone.setTime(onDay(1, '15:00'))
@@ -27,7 +35,7 @@ test('a ready order that the pharmacy marks collected arrives in the cabinet wit
   page,
 }) => {
   const { button, field, text } = screenOf(page)
-  const order = await reserve(2)
+  const order = await seeOnce(phone, await reserve(2))
   await chain.prepare(order.id)
   await phone.returnToApp()
   await button(/is ready to collect/).click()
@@ -48,7 +56,7 @@ test('each step is told once in the background; offline the code shows until the
   page,
 }) => {
   const notices = notificationsOn(page)
-  const order = await reserve()
+  const order = await seeOnce(phone, await reserve())
   const card = groupOn(page, `Order ${order.number}`)
   await chain.confirm(order.id)
   await grantBackgroundTurn(page)
@@ -71,6 +79,16 @@ test('each step is told once in the background; offline the code shows until the
   await phone.setTime(onDay(3, '15:01'))
   await expect(card).toContainText('Expired')
   await expect(pickupCodeOn(page)).toBeHidden()
+})
+
+test('an order placed on another phone is found in the background within half a day', async ({ phone, page }) => {
+  await phone.go('Orders')
+  await expect(screenOf(page).text('No orders yet')).toBeVisible()
+  await phone.go('Home')
+  await chain.prepare((await reserve()).id)
+  await phone.setTime(onDay(2, '03:30'))
+  await grantBackgroundTurn(page)
+  await expect(screenOf(page).button(/is ready to collect/)).toBeVisible()
 })
 
 test('cancels an order unless it became ready first, and says why others were rejected', async ({ phone, page }) => {

@@ -1,2 +1,3 @@
 export * from './address'
 export * from './schema'
+export * from './tokens'

@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto'
-import type { TokenPair } from '@sklyanka/core'
+import { ACCESS_TOKEN_LIFE_MS, type TokenPair } from '@sklyanka/core'
 import { errors, jwtVerify, SignJWT } from 'jose'
 import { LRUCache } from 'lru-cache'
 import { perContext, type Context } from '../context'
 
-export const ACCESS_TOKEN_LIFE_MS = 15 * 60_000
+export { ACCESS_TOKEN_LIFE_MS }
 
 export interface Login {
   userId: string

@@ -1,9 +1,11 @@
 import NetInfo from '@react-native-community/netinfo'
 import { MINUTE_MS } from '@sklyanka/core'
 import { focusManager, onlineManager } from '@tanstack/react-query'
+import { isAxiosError, isCancel } from 'axios'
 import { useSyncExternalStore } from 'react'
 import { AppState, Platform } from 'react-native'
 import { SERVER_URL } from '../config'
+import { api } from './client'
 
 export const isOnline = () => onlineManager.isOnline()
 export const useOnline = () => useSyncExternalStore(onlineManager.subscribe, isOnline)
@@ -19,18 +21,29 @@ async function judgeProbe({ status }: Response) {
   return status === 200
 }
 
+/** The app's own requests show that the server can be reached. It is probed only once there has been reason to doubt it. */
 export function watchNetwork() {
+  let isInDoubt = false
+  api.interceptors.response.use(undefined, (error: unknown) => {
+    if (!isInDoubt && isAxiosError(error) && !error.response && !isCancel(error)) {
+      isInDoubt = true
+      void NetInfo.refresh()
+    }
+    throw error
+  })
   // By default both iOS and Android judge by a Google host, which says nothing about reaching ours.
   NetInfo.configure({
     reachabilityUrl: `${SERVER_URL}/health`,
     reachabilityTest: judgeProbe,
+    reachabilityShouldRun: () => isInDoubt,
     reachabilityLongTimeout: 5 * MINUTE_MS,
     useNativeReachability: false,
   })
   NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    isInDoubt ||= isConnected === false
     const online = isConnected === false ? false : isInternetReachable
-    // Null means that the probe is still under way.
-    if (online !== null) onlineManager.setOnline(online)
+    // NetInfo says false while it may not probe, and null while a probe is under way.
+    if (isInDoubt && online !== null) onlineManager.setOnline(online)
   })
   AppState.addEventListener('change', state => {
     focusManager.setFocused(state === 'active')

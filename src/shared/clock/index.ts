@@ -5,6 +5,9 @@ import { phoneTimeZone } from '../locale'
 
 export const currentMoment = (): Moment => ({ now: Date.now(), zone: phoneTimeZone() })
 
+/** False in a process that a notification or a background turn has started, until `onForeground` fires. */
+export const isAppInSight = () => AppState.currentState !== 'background' && AppState.currentState !== 'inactive'
+
 export function onForeground(listener: () => unknown) {
   const subscription = AppState.addEventListener('change', state => {
     if (state === 'active') listener()

@@ -1,4 +1,4 @@
-import { type TokenPair, tokenPairSchema } from '@sklyanka/core'
+import { isTokenDueForRenewal, type TokenPair, tokenPairSchema } from '@sklyanka/core'
 import { type InternalAxiosRequestConfig, isAxiosError } from 'axios'
 import { attemptAsync } from 'es-toolkit'
 import { api, apiErrorOf } from '../api'
@@ -11,7 +11,7 @@ declare module 'axios' {
   interface AxiosRequestConfig {
     /** Sent with no bearer token. */
     anonymous?: boolean
-    /** Whose request it is, so that a repeat never goes out under another user's token. */
+    /** Whose request it is. It then never goes out under another user's token, nor under one about to expire. */
     senderId?: string
     repeated?: boolean
   }
@@ -22,6 +22,8 @@ const isCurrent = (userId: string) => getUser()?.id === userId
 
 async function addBearer(request: InternalAxiosRequestConfig) {
   if (request.anonymous) return request
+  // Routes that are open to guests take any token, so a pack check never waits for a renewal.
+  if (request.senderId) await renewIfDue(request.senderId)
   request.senderId ??= getUser()?.id
   if (!request.senderId || isLoginLapsed()) return request
   // A pack can still be checked while the keychain is unreadable.
@@ -32,12 +34,12 @@ async function addBearer(request: InternalAxiosRequestConfig) {
 
 const lapse = () => useSession.save({ lapsed: true })
 
-async function renewTokens(userId: string, refusedHeader: unknown) {
+async function renewTokens(userId: string, staleHeader: unknown) {
   const [keychainFailure, tokens] = await attemptAsync(() => readTokens(userId))
   // The 401 then stands, so the Sync screen offers a sign-in, which replaces an item that can no longer be decrypted.
   if (keychainFailure) return
   if (!tokens) return lapse()
-  if (bearer(tokens) !== refusedHeader) return
+  if (bearer(tokens) !== staleHeader) return
   const { refreshToken, requestId } = tokens
   const isSameLogin = () => isCurrent(userId) && areInUse(tokens)
   try {
@@ -52,6 +54,15 @@ async function renewTokens(userId: string, refusedHeader: unknown) {
 
 let renewal: Promise<void> | undefined
 
+const renewOnce = (userId: string, staleHeader: unknown) =>
+  (renewal ??= renewTokens(userId, staleHeader).finally(() => (renewal = undefined)))
+
+async function renewIfDue(userId: string) {
+  if (!isCurrent(userId) || isLoginLapsed()) return
+  const [, tokens] = await attemptAsync(() => readTokens(userId))
+  if (tokens && isTokenDueForRenewal(tokens.receivedAt, Date.now())) await renewOnce(userId, bearer(tokens))
+}
+
 async function repeatWithNewTokens(error: unknown) {
   const refusal = apiErrorOf(error)
   const request = isAxiosError(error) ? error.config : undefined
@@ -60,7 +71,7 @@ async function repeatWithNewTokens(error: unknown) {
   if (refusal.code === 'account_deleted') await wipeLocalData(userId)
   if (request.repeated || !isCurrent(userId)) throw error
 
-  await (renewal ??= renewTokens(userId, request.headers.Authorization).finally(() => (renewal = undefined)))
+  await renewOnce(userId, request.headers.Authorization)
   request.headers.delete('Authorization')
   return api.request({ ...request, repeated: true })
 }

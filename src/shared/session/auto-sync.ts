@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@sklyanka/core'
 import { AppState } from 'react-native'
 import { onReconnect } from '../api'
 import { onBackgroundTurn } from '../background'
-import { onForeground } from '../clock'
+import { isAppInSight, onForeground } from '../clock'
 import type { HouseholdService, SyncEnding } from '../records'
 import { loginRenewed } from './state'
 
@@ -14,7 +14,7 @@ const AFTER_FAILURE = { firstMs: 2000, longestMs: 5 * MINUTE_MS }
 const pause = ({ firstMs, longestMs }: typeof WHILE_IDLE, repeats: number) =>
   Math.min(longestMs, firstMs * 2 ** repeats) * (0.75 + Math.random() / 4)
 
-/** Syncs at launch, on signing in, on return to the app, on reconnecting, after each write, and while the app is open. */
+/** Syncs on opening the app and while it is open, on signing in or reconnecting, after each write and in background turns. */
 export const autoSync: HouseholdService = {
   start(household) {
     const sync = () => household.syncNow()
@@ -32,7 +32,8 @@ export const autoSync: HouseholdService = {
       )
     }
 
-    void sync()
+    const { lastSyncedAt, unsentCount } = household.syncStatus
+    if (isAppInSight() || !lastSyncedAt || unsentCount > 0) void sync()
     return [
       household.onSyncEnded(planNext),
       household.onLocalWrite(sync),

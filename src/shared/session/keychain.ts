@@ -1,10 +1,10 @@
 import { refreshRequestSchema, type TokenPair, tokenPairSchema } from '@sklyanka/core'
 import { ACCESSIBLE, getGenericPassword, resetGenericPassword, setGenericPassword } from 'react-native-keychain'
 import uuid from 'react-native-uuid'
-import type { z } from 'zod'
+import { z } from 'zod'
 import { logFailure } from '../events'
 
-const keptTokensSchema = tokenPairSchema.extend(refreshRequestSchema.shape)
+const keptTokensSchema = tokenPairSchema.extend({ ...refreshRequestSchema.shape, receivedAt: z.number().default(0) })
 type KeptTokens = z.infer<typeof keptTokensSchema>
 
 const service = 'ru.sklyanka.app.tokens'
@@ -37,7 +37,7 @@ export async function readTokens(userId: string): Promise<KeptTokens | undefined
 export const areInUse = (tokens: KeptTokens) => held?.tokens === tokens
 
 export async function storeTokens(userId: string, pair: TokenPair) {
-  held = { userId, tokens: { ...pair, requestId: uuid.v4() }, unsaved: true }
+  held = { userId, tokens: { ...pair, requestId: uuid.v4(), receivedAt: Date.now() }, unsaved: true }
   await saveHeld()
 }
 

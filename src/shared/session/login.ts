@@ -59,7 +59,7 @@ export async function deleteAccount() {
   const user = getUser()
   if (!user) return
   try {
-    await api.delete('/me')
+    await api.delete('/me', { senderId: user.id })
   } catch (error) {
     if (apiErrorOf(error)?.code !== 'account_deleted') throw error
   }
