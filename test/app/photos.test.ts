@@ -143,6 +143,24 @@ describe('downloads', () => {
     expect(onPhone()).toEqual([])
   })
 
+  it.each([200, 403, 502, 503])("bring the others when one gets a proxy's page with status %i", async status => {
+    await uploadElsewhere('b')
+    meddle = ({ url }) => url.endsWith('/photos/a') && { status, body: Buffer.from('<html>') }
+    await sync()
+    expect(onPhone()).toEqual([expect.stringContaining(photoFileName(photo('b')))])
+    meddle = undefined
+    await sync()
+    expect(onPhone()).toHaveLength(2)
+  })
+
+  it('ask for nothing more once all have arrived', async () => {
+    await uploadElsewhere('b')
+    await sync()
+    meddle = jest.fn()
+    await sync()
+    expect(meddle.mock.calls.filter(([{ url }]) => url.includes('photos'))).toEqual([])
+  })
+
   it('leave nothing behind once their user has signed out', async () => {
     await sync()
     await endLogin()

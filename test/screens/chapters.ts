@@ -47,9 +47,15 @@ export const openings = (phone: Phone, backend: Backend, look: Look): Record<Cha
     await phone.page.getByRole('tablist').waitFor()
   },
 
-  async newcomer() {
+  async notLoaded() {
     await takeStep(phone, 'common.dismiss')
+    await phone.page.route('**/api/sync', route => route.fulfill({ status: 503 }))
     await phone.signIn('newcomer@example.com')
+  },
+
+  async newcomer() {
+    await phone.page.unroute('**/api/sync')
+    await phone.call('syncNow')
     await phone.call('updateProfile', { city: 'kazan' })
   },
 

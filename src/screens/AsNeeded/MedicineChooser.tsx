@@ -2,6 +2,7 @@ import { matchesCabinetSearch, sortCabinet } from '@sklyanka/core'
 import { sortBy } from 'es-toolkit'
 import { useMemo, useState } from 'react'
 import { ItemCard, useStandings } from '@/entities/cabinet-item'
+import { WhenLoaded } from '@/entities/household'
 import { NoSchedules } from '@/entities/schedule'
 import { useT } from '@/shared/i18n'
 import { useRecentDoses } from '@/shared/records'
@@ -42,12 +43,14 @@ export function MedicineChooser({ onChoose }: MedicineChooserProps) {
       ListFooterComponent={items.length > 0 ? <Disclaimer /> : null}
       empty={
         items.length > 0 ? (
-          <EmptyState
-            icon='magnify'
-            tone='grey'
-            title={t('common.nothingFound.title')}
-            hint={t('common.nothingFound.hint')}
-          />
+          <WhenLoaded>
+            <EmptyState
+              icon='magnify'
+              tone='grey'
+              title={t('common.nothingFound.title')}
+              hint={t('common.nothingFound.hint')}
+            />
+          </WhenLoaded>
         ) : (
           <NoSchedules />
         )

@@ -1,4 +1,5 @@
 import { useLayoutEffect, useState } from 'react'
+import { WhenLoaded } from '@/entities/household'
 import { usePlaces } from '@/entities/place'
 import { useRunOutDays } from '@/entities/schedule'
 import { CabinetControls, type CabinetView, NoItems, useAddActions, useCabinetList } from '@/features/browse-cabinet'
@@ -40,7 +41,11 @@ export function CabinetScreen({ navigation, route: { params } }: TabProps<'Cabin
         keyExtractor={item => item.id}
         renderItem={({ item }) => <CabinetRow item={item} runsOutOn={runOutDays.get(item.id)} />}
         header={!isCabinetEmpty && <CabinetControls view={view} onChange={handleViewChange} />}
-        empty={<NoItems view={view} isCabinetEmpty={isCabinetEmpty} onShowAll={handleShowAll} />}
+        empty={
+          <WhenLoaded>
+            <NoItems view={view} isCabinetEmpty={isCabinetEmpty} onShowAll={handleShowAll} />
+          </WhenLoaded>
+        }
         ListFooterComponent={items.length ? <Disclaimer /> : null}
         floating={!isCabinetEmpty && <FloatingButton label={t('cabinet.add.title')} onPress={addSheet.open} />}
       />

@@ -1,6 +1,7 @@
 import { type Day, earlierDay } from '@sklyanka/core'
 import { useState } from 'react'
 import { UnsyncedWarning, USUAL_PERIOD_DAYS } from '@/entities/history'
+import { WhenLoaded } from '@/entities/household'
 import { EVERYONE, OWNER, PersonFilter, usePersonChoice } from '@/entities/person'
 import { HistoryCalendar } from '@/features/browse-history'
 import { Statistics } from '@/features/review-adherence'
@@ -32,14 +33,16 @@ export function HistoryScreen() {
         />
       }
     >
-      <UnsyncedWarning />
-      <PersonFilter value={person} onChange={setPerson} />
-      {view === 'calendar' ? (
-        <HistoryCalendar person={person} day={earlierDay(day ?? today, today)} onDayChange={setDay} />
-      ) : (
-        <Statistics person={person} days={days} onDaysChange={setDays} />
-      )}
-      <Disclaimer />
+      <WhenLoaded>
+        <UnsyncedWarning />
+        <PersonFilter value={person} onChange={setPerson} />
+        {view === 'calendar' ? (
+          <HistoryCalendar person={person} day={earlierDay(day ?? today, today)} onDayChange={setDay} />
+        ) : (
+          <Statistics person={person} days={days} onDaysChange={setDays} />
+        )}
+        <Disclaimer />
+      </WhenLoaded>
     </Screen>
   )
 }

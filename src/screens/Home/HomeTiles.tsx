@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native'
 import { useTodaySummary } from '@/entities/dose'
+import { useIsLoaded } from '@/entities/household'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
 import { useRecords } from '@/shared/records'
@@ -11,6 +12,7 @@ export function HomeTiles() {
   const medicines = useRecords('cabinet').length
   const prescriptions = useRecords('prescriptions').length
   const { taken, total } = useTodaySummary()
+  const noDoses = t(useIsLoaded() ? 'home.tiles.todayHint' : 'sync.notLoaded.brief')
   return (
     <Row wrap align='stretch' style={styles.grid}>
       <Tile
@@ -24,7 +26,7 @@ export function HomeTiles() {
         icon='clock-check-outline'
         tint='blue'
         title={t('home.tiles.today')}
-        status={total ? t('home.tiles.taken', { taken, total }) : t('home.tiles.todayHint')}
+        status={total ? t('home.tiles.taken', { taken, total }) : noDoses}
         onPress={() => navigate('Today')}
       />
       <Tile

@@ -1,4 +1,5 @@
 import { useStandings } from '@/entities/cabinet-item'
+import { useIsLoaded } from '@/entities/household'
 import { useT } from '@/shared/i18n'
 import { useUser } from '@/shared/session'
 import { FactLine } from '@/shared/ui'
@@ -7,8 +8,9 @@ import { FactLine } from '@/shared/ui'
 export function NothingExpiring() {
   const t = useT()
   const standings = useStandings()
+  const isLoaded = useIsLoaded()
   const days = useUser()?.expiryWarnDays
   const has = (state: string) => standings.some(({ expiry }) => expiry === state)
-  if (has('expiring') || !has('good')) return null
+  if (!isLoaded || has('expiring') || !has('good')) return null
   return <FactLine icon='calendar-check-outline' text={t('home.nothingExpiring', { days })} />
 }

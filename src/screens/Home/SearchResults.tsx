@@ -1,4 +1,5 @@
 import { ItemCard } from '@/entities/cabinet-item'
+import { useIsLoaded } from '@/entities/household'
 import { useCabinetList } from '@/features/browse-cabinet'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
@@ -13,6 +14,7 @@ interface SearchResultsProps {
 export function SearchResults({ query }: SearchResultsProps) {
   const t = useT()
   const { items, isCabinetEmpty } = useCabinetList({ filter: 'all', query, placeId: undefined })
+  const noMatch = t(useIsLoaded() ? 'home.search.notAtHome' : 'sync.notLoaded.brief')
   const showAll = {
     label: t('home.search.all', { total: items.length }),
     onPress: () => navigate('Cabinet', { query }),
@@ -36,7 +38,7 @@ export function SearchResults({ query }: SearchResultsProps) {
       {!isCabinetEmpty && (
         <SectionTitle title={t('home.search.atHome')} action={items.length > MOST_SHOWN ? showAll : undefined} />
       )}
-      {!isCabinetEmpty && items.length === 0 && <Text tone='secondary'>{t('home.search.notAtHome')}</Text>}
+      {!isCabinetEmpty && items.length === 0 && <Text tone='secondary'>{noMatch}</Text>}
       {items.slice(0, MOST_SHOWN).map(item => (
         <ItemCard key={item.id} item={item} onPress={() => navigate('ItemEdit', { itemId: item.id })} />
       ))}

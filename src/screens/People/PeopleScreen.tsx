@@ -1,3 +1,4 @@
+import { WhenLoaded } from '@/entities/household'
 import { usePeople } from '@/entities/person'
 import { PersonCard } from '@/features/manage-person'
 import { useT } from '@/shared/i18n'
@@ -17,12 +18,14 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
         <PersonCard person={item} onPress={() => navigation.navigate('PersonEdit', { personId: item.id })} />
       )}
       empty={
-        <EmptyState
-          icon='account-multiple-outline'
-          title={t('people.empty.title')}
-          hint={t('people.empty.hint')}
-          action={{ ...add, icon: 'plus' }}
-        />
+        <WhenLoaded>
+          <EmptyState
+            icon='account-multiple-outline'
+            title={t('people.empty.title')}
+            hint={t('people.empty.hint')}
+            action={{ ...add, icon: 'plus' }}
+          />
+        </WhenLoaded>
       }
       floating={isHousehold && <FloatingButton {...add} />}
     />

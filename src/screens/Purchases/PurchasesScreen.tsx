@@ -2,6 +2,7 @@ import type { Purchase } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { WhenLoaded } from '@/entities/household'
 import { MedicineSuggestions } from '@/features/find-medicine'
 import {
   BoughtHeading,
@@ -83,7 +84,9 @@ export function PurchasesScreen() {
         renderItem={renderRow}
         empty={
           isTyping ? null : (
-            <EmptyState icon='format-list-checks' title={t('shopping.empty.title')} hint={t('shopping.empty.hint')} />
+            <WhenLoaded>
+              <EmptyState icon='format-list-checks' title={t('shopping.empty.title')} hint={t('shopping.empty.hint')} />
+            </WhenLoaded>
           )
         }
         contentContainerStyle={styles.list}

@@ -1,6 +1,7 @@
 import { addDays, type Day, instantOf, slotsFrom } from '@sklyanka/core'
 import { minBy } from 'es-toolkit'
 import { whenInWords } from '@/entities/dose'
+import { WhenLoaded } from '@/entities/household'
 import { isForPerson, type PersonChoice } from '@/entities/person'
 import { useMoment, useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
@@ -24,11 +25,13 @@ export function FreeDay({ day, person }: FreeDayProps) {
   const next = minBy(firstSlots, slot => slot.at)
 
   return (
-    <EmptyState
-      icon='calendar-blank-outline'
-      title={t('today.noDoses')}
-      hint={next && t('today.nextDose', { when: whenInWords(next, today) })}
-      secondaryAction={{ label: t('today.allSchedules'), onPress: () => navigate('Schedules') }}
-    />
+    <WhenLoaded>
+      <EmptyState
+        icon='calendar-blank-outline'
+        title={t('today.noDoses')}
+        hint={next && t('today.nextDose', { when: whenInWords(next, today) })}
+        secondaryAction={{ label: t('today.allSchedules'), onPress: () => navigate('Schedules') }}
+      />
+    </WhenLoaded>
   )
 }

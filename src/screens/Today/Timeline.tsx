@@ -2,6 +2,7 @@ import { canChangeDose, changeableEarlierDoses, type Day, type TimelineEntry, ti
 import { upperFirst } from 'es-toolkit'
 import { useMemo, useState } from 'react'
 import { dayInWords, useDoseSources } from '@/entities/dose'
+import { NotLoadedAlert, useIsLoaded } from '@/entities/household'
 import { isForPerson, PersonFilter, usePersonChoice } from '@/entities/person'
 import { NoSchedules } from '@/entities/schedule'
 import { SparePackOffers } from '@/features/manage-schedule'
@@ -39,6 +40,7 @@ export function Timeline({ today }: TimelineProps) {
   const moment = useMoment()
   const sources = useDoseSources()
   const stock = useStock()
+  const isLoaded = useIsLoaded()
   const [day, setDay] = useChosenDay(today)
   const [person, setPerson] = usePersonChoice()
   const [openedId, setOpenedId] = useState<string>()
@@ -77,12 +79,13 @@ export function Timeline({ today }: TimelineProps) {
         top={<DayStrip today={today} person={person} value={day} onChange={setDay} />}
         header={
           <>
+            {rows.length > 0 && <NotLoadedAlert />}
             <ReminderBanner />
             <DayOverview day={day} entries={day === today ? ofDay : []} />
             <PersonFilter value={person} onChange={setPerson} />
             <OverlapAlerts person={person} />
             <SparePackOffers />
-            {ofDay.length === 0 && earlier.length > 0 && <Text tone='secondary'>{t('today.noDoses')}</Text>}
+            {isLoaded && ofDay.length === 0 && earlier.length > 0 && <Text tone='secondary'>{t('today.noDoses')}</Text>}
           </>
         }
         data={rows}

@@ -28,6 +28,9 @@ export const frameScenes: Scenes = {
   notifications: { screen: 'ReminderSettings' },
   'notifications-refused': { screen: 'ReminderSettings', phoneSettings: { notifications: false, battery: false } },
 
+  'home-not-loaded': { chapter: 'notLoaded', screen: 'Home' },
+  'today-not-loaded': { chapter: 'notLoaded', screen: 'Today' },
+  'sync-not-loaded': { chapter: 'notLoaded', screen: 'SyncStatus' },
   sync: { screen: 'SyncStatus' },
   'sync-offline': { screen: 'SyncStatus', network: 'offline', steps: ['sync.syncNow'] },
   transfer: { screen: 'Transfer' },

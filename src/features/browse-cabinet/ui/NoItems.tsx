@@ -1,7 +1,6 @@
 import { omit } from 'es-toolkit'
 import { useT } from '@/shared/i18n'
-import { useSyncStatus } from '@/shared/records'
-import { EmptyState, LoadingState } from '@/shared/ui'
+import { EmptyState } from '@/shared/ui'
 import { useAddActions } from '../model/useAddActions'
 import type { CabinetView } from '../model/useCabinetList'
 
@@ -13,13 +12,10 @@ interface NoItemsProps {
 
 export function NoItems({ view: { filter, query, placeId }, isCabinetEmpty, onShowAll }: NoItemsProps) {
   const t = useT()
-  const { lastSyncedAt, syncing, problem } = useSyncStatus()
   const [action, secondaryAction] = useAddActions(placeId).map(add => omit(add, ['hint']))
   const adding = { icon: 'first-aid-kit', action, secondaryAction } as const
   const showAll = { label: t('cabinet.empty.showAll'), onPress: onShowAll }
 
-  // On a new phone the cabinet is not empty, only not fetched yet.
-  if (isCabinetEmpty && !lastSyncedAt && syncing && !problem) return <LoadingState />
   if (isCabinetEmpty) return <EmptyState {...adding} title={t('cabinet.empty.title')} hint={t('cabinet.empty.hint')} />
   if (query.trim())
     return (

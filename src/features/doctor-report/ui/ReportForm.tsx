@@ -2,6 +2,7 @@ import { daysEndingOn, MAX_NAME_LENGTH, MAX_REPORT_DAYS, periodLength } from '@s
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { UnsyncedWarning, USUAL_PERIOD_DAYS } from '@/entities/history'
+import { useIsLoaded } from '@/entities/household'
 import { PersonField, personLabel } from '@/entities/person'
 import { useToday } from '@/shared/clock'
 import { logFailure } from '@/shared/events'
@@ -35,10 +36,11 @@ export function ReportForm({ initial }: ReportFormProps) {
   const patient = typedNames.get(personId) ?? (personId ? personLabel(household, personId) : ownName)
   const periodError = periodLength(period) > MAX_REPORT_DAYS ? t('history.report.tooLong') : undefined
 
+  const isLoaded = useIsLoaded()
   const sharing = useMutation({
     mutationFn: (request: ReportRequest) => shareReport(household, request),
     onSuccess(outcome) {
-      if (outcome === 'empty') showToast(t('history.report.nothing'), { kind: 'info' })
+      if (outcome === 'empty') showToast(t(isLoaded ? 'history.report.nothing' : 'sync.neverSynced'), { kind: 'info' })
     },
     onError(error) {
       logFailure(error)

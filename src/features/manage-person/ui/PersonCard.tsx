@@ -1,4 +1,5 @@
 import type { Person } from '@sklyanka/core'
+import { useIsLoaded } from '@/entities/household'
 import { personLabel } from '@/entities/person'
 import { useT } from '@/shared/i18n'
 import { useHousehold } from '@/shared/records'
@@ -14,6 +15,7 @@ interface PersonCardProps {
 
 export function PersonCard({ person, onPress }: PersonCardProps) {
   const t = useT()
+  const isLoaded = useIsLoaded()
   const household = useHousehold()
   const { tints } = useTheme()
   const isLargeText = useLargeText()
@@ -22,7 +24,10 @@ export function PersonCard({ person, onPress }: PersonCardProps) {
     <Card onPress={onPress}>
       <Row gap='md'>
         <IconCircle solid icon='account' size={isLargeText ? 28 : 48} swatch={person && tints[person.tint]} />
-        <RowLabel title={personLabel(household, person?.id)} hint={belongings || t('people.nothingYet')} />
+        <RowLabel
+          title={personLabel(household, person?.id)}
+          hint={belongings || t(isLoaded ? 'people.nothingYet' : 'sync.notLoaded.brief')}
+        />
         {onPress && !isLargeText && <Icon name='chevron-right' tone='secondary' />}
       </Row>
     </Card>

@@ -1,6 +1,7 @@
 import { withdrawalOf } from '@sklyanka/core'
 import { StyleSheet } from 'react-native'
 import type { Standing } from '@/entities/cabinet-item'
+import { useIsLoaded } from '@/entities/household'
 import { type PlaceFacts, placeIcons } from '@/entities/place'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
@@ -21,6 +22,7 @@ export function PlaceCard({ place, standings, onEdit }: PlaceCardProps) {
   const t = useT()
   const { tints } = useTheme()
   const isLargeText = useLargeText()
+  const isLoaded = useIsLoaded()
   const kept = standings.filter(({ placeId }) => placeId === place.id)
   const troubled = kept.filter(needsAttention).length
 
@@ -33,7 +35,7 @@ export function PlaceCard({ place, standings, onEdit }: PlaceCardProps) {
             {place.name}
           </Text>
           <Text variant='small' tone='secondary'>
-            {t('cabinet.places.count', { count: kept.length })}
+            {isLoaded ? t('cabinet.places.count', { count: kept.length }) : t('sync.notLoaded.brief')}
           </Text>
           {troubled > 0 && (
             <Text variant='label' tone='amber'>

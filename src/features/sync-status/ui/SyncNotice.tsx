@@ -1,4 +1,5 @@
 import { DAY_MS } from '@sklyanka/core'
+import { NotLoadedAlert, useIsLoaded } from '@/entities/household'
 import { useUnsentPhotos } from '@/entities/photo'
 import { useMoment } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
@@ -9,14 +10,16 @@ import { AlertCard } from '@/shared/ui'
 /** Being offline for a while is ordinary, and not worth a card. */
 const LONG_WAIT_MS = DAY_MS
 
-/** Renders nothing unless a write or a photo was refused, data was damaged, sync has stopped or a change has waited long. */
+/** Draws nothing unless a change or photo was refused or has waited long, data was damaged, or sync or the first load failed. */
 export function SyncNotice() {
   const t = useT()
   const format = useFormat()
   const navigation = useAppNavigation()
   const { now } = useMoment()
   const { refused, repairedAt, unsent, problem } = useSyncStatus()
-  const refusedPhotos = useUnsentPhotos().filter(photo => photo.refusal).length
+  const isLoaded = useIsLoaded()
+  const photos = useUnsentPhotos()
+  const refusedPhotos = photos.filter(photo => photo.refusal).length
   const handleOpen = () => navigation.navigate('SyncStatus')
 
   if (refused.length > 0) {
@@ -34,14 +37,26 @@ export function SyncNotice() {
       <AlertCard tone='amber' icon='cloud-alert-outline' message={t(`sync.problems.${problem}`)} onPress={handleOpen} />
     )
 
-  const [oldest] = unsent
-  if (!oldest || !problem || now - Date.parse(oldest.since) < LONG_WAIT_MS) return null
+  if (!isLoaded) return <NotLoadedAlert />
+
+  const waits = [
+    {
+      title: t('sync.unsent', { count: unsent.length }),
+      since: problem && unsent[0] ? Date.parse(unsent[0].since) : now,
+    },
+    {
+      title: t('photos.sync.unsent', { count: photos.length }),
+      since: Math.min(...photos.map(({ since = now }) => since)),
+    },
+  ]
+  const longWait = waits.find(({ since }) => now - since >= LONG_WAIT_MS)
+  if (!longWait) return null
   return (
     <AlertCard
       tone='amber'
       icon='cloud-upload-outline'
-      title={t('sync.unsent', { count: unsent.length })}
-      message={t('sync.notice.waitingHint', { when: format.dateTime(oldest.since) })}
+      title={longWait.title}
+      message={t('sync.notice.waitingHint', { when: format.dateTime(longWait.since) })}
       onPress={handleOpen}
     />
   )

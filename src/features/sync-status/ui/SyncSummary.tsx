@@ -23,7 +23,7 @@ export function SyncSummary() {
     showToast(t(finished ? 'sync.synced' : 'sync.notSynced'), { kind: finished ? 'success' : 'error' })
   }
 
-  function standing() {
+  function summary() {
     if (unsentCount > 0) {
       const title = t('sync.unsent', { count: unsentCount })
       const hint = t(problem === 'signedOut' || problem === 'full' ? 'sync.keptHint' : 'sync.unsentHint')
@@ -42,6 +42,10 @@ export function SyncSummary() {
         hint,
       } as const
     }
+    if (!lastSyncedAt) {
+      const title = t(problem ? 'sync.notLoaded.failed' : 'sync.notLoaded.loading')
+      return { icon: 'cloud-download-outline', tone: 'amber', title, hint: t('sync.notLoaded.consequence') } as const
+    }
     return {
       icon: 'cloud-check-outline',
       tone: 'green',
@@ -49,7 +53,7 @@ export function SyncSummary() {
       hint: t('sync.allSentHint'),
     } as const
   }
-  const { icon, tone, title, hint } = standing()
+  const { icon, tone, title, hint } = summary()
 
   return (
     <>

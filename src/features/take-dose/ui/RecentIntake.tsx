@@ -37,13 +37,14 @@ export function RecentIntake({ item, personId }: RecentIntakeProps) {
           <Text variant='small'>{t('safety.askIfUnsure')}</Text>
         </AlertCard>
       ) : (
-        <AlertCard tone='grey' icon='history' message={t('today.asNeeded.noneRecent')} />
+        !!lastSyncedAt && <AlertCard tone='grey' icon='history' message={t('today.asNeeded.noneRecent')} />
       )}
       {!item.inn && <FactLine icon='help-circle-outline' text={t('today.asNeeded.unknownIngredient')} />}
-      <FactLine
-        icon='sync'
-        text={lastSyncedAt ? t('today.asNeeded.synced', { when: when(lastSyncedAt) }) : t('today.asNeeded.neverSynced')}
-      />
+      {lastSyncedAt ? (
+        <FactLine icon='sync' text={t('today.asNeeded.synced', { when: when(lastSyncedAt) })} />
+      ) : (
+        <AlertCard tone='amber' icon='sync' message={t('today.asNeeded.neverSynced')} />
+      )}
     </Stack>
   )
 }

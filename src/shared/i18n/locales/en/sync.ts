@@ -6,6 +6,14 @@ export const sync = {
   signIn: 'Sign in',
   lastSync: 'Last sync: {{when}}',
   neverSynced: 'This phone has not synced yet',
+  notLoaded: {
+    loading: 'Loading your records…',
+    failed: 'Could not load your records',
+    brief: 'Not loaded yet',
+    unreachable: 'No connection to the server. They will appear as soon as there is one.',
+    consequence:
+      'The medicines and doses in your account are not on this phone yet, so their reminders will not ring here.',
+  },
   allSent: 'Everything is sent',
   allSentHint: 'Your records are kept in your account. Sign in on another phone and they will be there.',
   unsent_one: '{{count}} change is not sent yet',

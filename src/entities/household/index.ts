@@ -1,0 +1,3 @@
+export * from './model/useIsLoaded'
+export * from './ui/NotLoadedAlert'
+export * from './ui/WhenLoaded'
