@@ -26,6 +26,7 @@ interface CameraProps {
   allowedBarcodeTypes?: string[]
   scanThrottleDelay?: number
   onReadCode?(event: { nativeEvent: { codeStringValue: string; codeFormat: string } }): void
+  onZoom?(event: { nativeEvent: { zoom: number } }): void
   onError?(event: { nativeEvent: { errorMessage: string } }): void
 }
 
@@ -43,7 +44,7 @@ const asNativeEvent = ({ text, format, contentType }: ReadResult) => ({
   codeFormat: formatNames[format] ?? 'unknown',
 })
 
-/** The computer's camera. Like the native view, it reports a frame's first allowed code and then pauses. */
+/** The computer's camera. Like the native view, it reports its zoom on starting, and one code of a frame, a DataMatrix first. */
 export function Camera({ ref, resizeMode, torchMode, scanThrottleDelay = 2000, ...props }: CameraProps) {
   const videoRef = useRef<HTMLVideoElement>(null)
 
@@ -60,10 +61,12 @@ export function Camera({ ref, resizeMode, torchMode, scanThrottleDelay = 2000, .
     if (!props.scanBarcode || !video.videoWidth) return delay(FRAME_INTERVAL_MS)
     const frame = drawFrame(video).getImageData(0, 0, video.videoWidth, video.videoHeight)
     const codes = (await readBarcodes(frame, { textMode: 'Plain' })).map(asNativeEvent)
-    const nativeEvent = codes.find(code => props.allowedBarcodeTypes?.includes(code.codeFormat) ?? true)
+    const allowed = codes.filter(code => props.allowedBarcodeTypes?.includes(code.codeFormat) ?? true)
+    const nativeEvent = allowed.find(code => code.codeFormat === 'data-matrix') ?? allowed[0]
     if (nativeEvent && video.isConnected) props.onReadCode?.({ nativeEvent })
-    return delay(nativeEvent ? scanThrottleDelay : FRAME_INTERVAL_MS)
+    return delay(Math.max(nativeEvent ? scanThrottleDelay : 0, FRAME_INTERVAL_MS))
   })
+  const reportZoom = useEffectEvent(() => props.onZoom?.({ nativeEvent: { zoom: 1 } }))
   const reportFailure = useEffectEvent((error: unknown) =>
     props.onError?.({ nativeEvent: { errorMessage: String(error) } }),
   )
@@ -74,6 +77,7 @@ export function Camera({ ref, resizeMode, torchMode, scanThrottleDelay = 2000, .
       const stream = await navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment', width: 1280 } })
       try {
         if (!mounted) return
+        reportZoom()
         video.srcObject = stream
         await video.play()
         while (mounted) await scanFrame(video)

@@ -1,9 +1,11 @@
+import { useRef } from 'react'
 import { StyleSheet } from 'react-native'
 import { Camera, CameraType, type CodeFormat } from 'react-native-camera-kit'
+import { useCameraStart } from './useCameraStart'
 
 const STRIPED: CodeFormat[] = ['ean-13', 'ean-8', 'upc-a']
 const FORMATS: CodeFormat[] = [...STRIPED, 'data-matrix', 'qr']
-// The library reports one code of a frame and then, by default, nothing for two seconds.
+/** Kept for each format apart. The library's own pause would let a barcode in view hide a DataMatrix beside it. */
 const PAUSE_BETWEEN_CODES_MS = 200
 
 export interface SeenCode {
@@ -16,11 +18,23 @@ interface CodeCameraProps {
   torch: boolean
   /** Called again and again while a code stays in view. */
   onCode(code: SeenCode): void
+  /** The camera failed, or never started. */
   onFailure(): void
 }
 
 /** Fills its parent. Mount it only with the camera's permission, and only while its screen is in front. */
 export function CodeCamera({ torch, onCode, onFailure }: CodeCameraProps) {
+  const markStarted = useCameraStart(onFailure)
+  const reportedAt = useRef<Partial<Record<CodeFormat, number>>>({})
+
+  function handleCode(format: CodeFormat, text: string) {
+    markStarted()
+    const now = Date.now()
+    if (Math.abs(now - (reportedAt.current[format] ?? 0)) < PAUSE_BETWEEN_CODES_MS) return
+    reportedAt.current[format] = now
+    onCode({ text, striped: STRIPED.includes(format) })
+  }
+
   return (
     <Camera
       style={StyleSheet.absoluteFill}
@@ -29,11 +43,10 @@ export function CodeCamera({ torch, onCode, onFailure }: CodeCameraProps) {
       torchMode={torch ? 'on' : 'off'}
       scanBarcode
       allowedBarcodeTypes={FORMATS}
-      scanThrottleDelay={PAUSE_BETWEEN_CODES_MS}
-      onReadCode={({ nativeEvent: { codeStringValue, codeFormat } }) =>
-        // Android gives null for a code that is not text.
-        onCode({ text: codeStringValue ?? '', striped: STRIPED.includes(codeFormat) })
-      }
+      scanThrottleDelay={0}
+      // Android gives null for a code that is not text.
+      onReadCode={({ nativeEvent }) => handleCode(nativeEvent.codeFormat, nativeEvent.codeStringValue ?? '')}
+      onZoom={markStarted}
       onError={onFailure}
     />
   )

@@ -25,7 +25,12 @@ export class ImageError extends Error {
 
 /** Empty if the person backed out. Older Android pickers ignore the limit. */
 export async function pickFromGallery(selectionLimit: number): Promise<SourceImage[]> {
-  const { assets = [], errorCode } = await launchImageLibrary({ mediaType: 'photo', selectionLimit })
+  const { assets = [], errorCode } = await launchImageLibrary({
+    mediaType: 'photo',
+    selectionLimit,
+    // Otherwise Android's picker decodes a HEIC photo at full size to convert it. The resizer reads it scaled down.
+    assetRepresentationMode: 'current',
+  })
   if (!errorCode) return assets.map(({ uri = '', ...asset }) => ({ ...asset, uri }))
   if (errorCode === 'permission') throw new ImageError('galleryRefused')
   await requireFreeSpace()
