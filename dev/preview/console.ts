@@ -1,7 +1,9 @@
 import { askForCheck } from '@/features/check-pack'
 import { finishFirstRun } from '@/features/first-run'
+import { setPhoneGuideSeen } from '@/features/reminders'
 import * as i18n from '@/shared/i18n'
 import * as navigation from '@/shared/navigation'
+import { chooseMedicineNames } from '@/shared/notifications'
 import { Household } from '@/shared/records'
 import * as session from '@/shared/session'
 import { hideToast } from '@/shared/ui/overlays/toast'
@@ -24,6 +26,8 @@ Object.assign(globalThis, {
     askForCheck: async (pack: Parameters<typeof askForCheck>[1]) => askForCheck(await session.currentAccount(), pack),
     forgetReplies: async () => (await session.currentAccount()).queryClient.clear(),
     finishFirstRun,
+    setRemindersSetUp: (isDone: boolean) =>
+      Promise.all([chooseMedicineNames(isDone ? 'shown' : undefined), setPhoneGuideSeen(isDone)]),
     hideToast,
   },
 })

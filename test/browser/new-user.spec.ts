@@ -50,6 +50,7 @@ test('a new user reaches every part of the app by taps and typing alone', async 
     await field('Dose').fill('2')
     await expect(text('Consult your doctor')).toBeVisible()
     await button('Save').click()
+    await button(/^Show names/).click()
     await waitForReminder(phone, `${DAY}T08:00:00+03:00`)
     await notificationsOn(page).getByRole('button', { name: 'Taken' }).click()
     await expect(doseCard(phone, 'Велоран 200 мг, today')).toContainText('18 left')

@@ -1,5 +1,5 @@
 import { doseCard, inJanuary, openToday, pressButton } from './support/doses'
-import { notificationsOn, setPhoneSettings, waitForReminder } from './support/notifications'
+import { armedNotifications, notificationsOn, setPhoneSettings, waitForReminder } from './support/notifications'
 import type { Phone } from './support/phone'
 import { expect, test } from './support/test'
 
@@ -93,4 +93,32 @@ test('the settings say how far reminders reach, offer a button only where one is
   await expect(page.getByRole('status')).toContainText('It will ring in 10 seconds')
   await page.clock.fastForward(10_000)
   await expect(notificationsOn(page)).toContainText('Test reminder')
+})
+
+test('the first reminder brings the question of names and the maker’s guide, once', async ({ phone, page }) => {
+  await openToday(phone, { at: '07 08:00', schedules: [{ ...AT_NINE, remind: false }] })
+  await phone.call('setRemindersSetUp', false)
+  await setPhoneSettings(page, { autostart: false, doNotDisturb: false })
+  await expect(page.getByRole('dialog')).toHaveCount(0)
+
+  const [schedule] = await phone.call('getRecords', 'schedules')
+  await phone.call('saveRecord', 'schedules', { ...schedule, remind: true })
+  await expect(page.getByRole('button', { name: /^Show names/ })).toContainText('Testolin')
+  await pressButton(phone, /^Hide names/)
+  await expect(page.getByRole('heading', { name: 'Autostart on Xiaomi, Redmi and POCO' })).toBeVisible()
+  await pressButton(phone, 'Change: Ringing in Do Not Disturb')
+  await allowInSystemSettings(phone, 'Override Do Not Disturb')
+  await expect(page.getByText('Ringing in Do Not Disturb')).toBeHidden()
+  await pressButton(phone, 'Done')
+  await expect(page.getByRole('dialog')).toHaveCount(0)
+
+  await phone.restart()
+  await waitForReminder(phone, inJanuary('07 09:00'))
+  await expect(notificationsOn(page)).toContainText('Time for medicineOpen the app to see what to take.')
+  await expect(page.getByRole('dialog')).toHaveCount(0)
+
+  await pressButton(phone, 'Taken')
+  await phone.go('ReminderSettings')
+  await page.getByRole('switch', { name: 'Medicine names' }).click()
+  await expect.poll(async () => (await armedNotifications(page))[0]?.text).toContain('Testolin')
 })

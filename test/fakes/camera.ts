@@ -1,5 +1,6 @@
 import { createElement, useLayoutEffect } from 'react'
 import { Platform } from 'react-native'
+import type { CameraProps } from 'react-native-camera-kit/src/CameraProps'
 
 const FRAME_MS = 50
 
@@ -9,10 +10,10 @@ export interface PrintedCode {
   isLightOnDark?: boolean
 }
 
-let view: Record<string, any> = {}
+let view: Required<CameraProps>
 
 /** The native view of camera-kit as patched. test/phone/linking.test.ts holds the library's source to this. */
-export function NativeCamera(props: object) {
+export function NativeCamera(props: typeof view) {
   useLayoutEffect(() => void (view = props))
   return createElement('CKCamera', props)
 }

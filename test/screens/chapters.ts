@@ -43,6 +43,7 @@ export const openings = (phone: Phone, backend: Backend, look: Look): Record<Cha
     const { accessToken } = await backend.signIn(TEST_LOGIN)
     const moment = { now: backend.clock.now().getTime(), zone: 'Europe/Moscow' }
     await settleHousehold({ serverUrl: backend.url, accessToken }, partner, moment)
+    await phone.call('setRemindersSetUp', true)
     await phone.call('finishFirstRun')
     await phone.page.getByRole('tablist').waitFor()
   },

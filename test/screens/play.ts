@@ -34,7 +34,7 @@ async function watchForMotion(maySpin: boolean) {
 }
 
 /** Gives the function that lifts them. */
-async function imposeConditions(phone: Phone, { network, spoiled, refused, phoneSettings }: Scene) {
+async function imposeConditions(phone: Phone, { network, spoiled, refused, phoneSettings, firstReminder }: Scene) {
   const { page } = phone
   const context = page.context()
   const held: Route[] = []
@@ -53,6 +53,7 @@ async function imposeConditions(phone: Phone, { network, spoiled, refused, phone
   }
   if (refused) await context.clearPermissions().then(() => context.grantPermissions([]))
   if (phoneSettings) await setPhoneSettings(page, phoneSettings)
+  if (firstReminder) await phone.call('setRemindersSetUp', false)
 
   return async () => {
     await Promise.allSettled(held.map(route => route.continue()))
@@ -73,6 +74,7 @@ async function returnHome(phone: Phone) {
   const { page } = phone
   const backOut = page.getByRole('alertdialog').getByRole('button').last()
   if (await backOut.isVisible()) await backOut.click()
+  await phone.call('setRemindersSetUp', true)
   await page.evaluate(`sklyanka.hideToast(), sklyanka.navigationRef.resetRoot({ routes: [{ name: 'Tabs' }] })`)
   // A form with changes asks before it closes.
   if (await backOut.isVisible()) await phone.restart()

@@ -25,6 +25,8 @@ export interface Scene {
   /** The camera and the location are refused. */
   refused?: boolean
   phoneSettings?: PreviewPhoneSettings
+  /** The questions that come with a phone's first reminder are still to be answered. */
+  firstReminder?: boolean
   steps?: Step[]
 }
 

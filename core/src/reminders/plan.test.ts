@@ -9,7 +9,7 @@ import {
   sampleSchedule,
 } from '../../../test/support/schedule-samples'
 import type { Dose, Schedule } from '../records'
-import { doseIdOf, slotsOn } from '../schedules'
+import { doseIdOf, slotsFrom, slotsOn } from '../schedules'
 import { addDays, clockTimeAt, dayAt, instantOf, type Moment, toInstant, weekdayOf } from '../time'
 import {
   ANDROID_REMINDER_BUDGET as ANDROID,
@@ -159,6 +159,33 @@ describe('repeats on iOS', () => {
     const course = sampleSchedule({ times: ['08:00', '14:00', '20:00'], endDate: '2027-01-13' })
     const endless = sampleSchedule({ id: 'other', pattern: 'every_n', everyN: 3 })
     expect(ofKind(plan({ schedules: [course, endless] }, IOS).triggers, 'repeat')).toEqual([])
+  })
+
+  it('are not used for a course that fits when another schedule’s repeats would crowd it out', () => {
+    const course = sampleSchedule({ times: ['09:30', '21:30'], endDate: '2027-01-11' })
+    const times = range(10, 18).map(hour => `${hour}:00`)
+    const costly = sampleSchedule({ id: 'other', times, pattern: 'weekdays', weekdays: range(1, 7) })
+    const repeats = ofKind(plan({ schedules: [course, costly] }, IOS).triggers, 'repeat')
+    expect(repeats.filter(({ id }) => id.endsWith(':30'))).toEqual([])
+  })
+
+  it('are never given to a course that ends within the reach of the one-shots', () => {
+    const anyLength = fc.option(fc.integer({ min: 0, max: 40 }), { nil: undefined })
+    fc.assert(
+      fc.property(anyHousehold, fc.infiniteStream(anyLength), anyMoment, (drawn, lengths, moment) => {
+        const today = dayAt(moment.now, moment.zone)
+        const schedules = drawn.map(schedule => {
+          const days = lengths.next().value
+          return { ...schedule, endDate: days === undefined ? undefined : addDays(today, days) }
+        })
+        const reach = plan({ schedules }, { ...IOS, repeats: false }, moment).stopsAt
+        const repeated = plan({ schedules }, IOS, moment).triggers.flatMap(trigger =>
+          trigger.kind === 'repeat' ? trigger.doses.map(({ scheduleId }) => scheduleId) : [],
+        )
+        const endsWithinReach = schedule => slotsFrom(schedule, reach, moment.zone).next().done
+        expect(schedules.filter(schedule => repeated.includes(schedule.id) && endsWithinReach(schedule))).toEqual([])
+      }),
+    )
   })
 
   it('carry a long course, with word of its end, until the rest of it fits', () => {

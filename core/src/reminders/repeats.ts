@@ -134,23 +134,22 @@ export function oneShotsAndRepeats(
   moment: Moment,
   slots: number,
 ): FirstReminders {
-  let latest = oneShotsOnly(schedules, index, moment, slots)
-  let best = latest
+  let best = oneShotsOnly(schedules, index, moment, slots)
   let fixedIds: string[] = []
+  const outlastsBest = (part: Schedule) =>
+    best.stopsAt < Infinity && !slotsFrom(part, best.stopsAt, moment.zone).next().done
 
   const candidates = orderBy(
     schedules.flatMap(schedule => {
       const part = { ...schedule, times: repeatableTimes(schedule, schedules, index, moment) }
-      return part.times.length > 0 ? { part, ids: triggerIdsOf(part) } : []
+      return part.times.length > 0 && outlastsBest(part) ? { part, ids: triggerIdsOf(part) } : []
     }),
     [({ part }) => part.endDate ?? '9999', ({ ids }) => ids.length],
     ['desc', 'asc'],
   )
   for (const candidate of candidates) {
-    if (latest.stopsAt === Infinity) break
     const grown = union(fixedIds, candidate.ids)
-    if (grown.length === fixedIds.length || grown.length > slots) continue
-    if (slotsFrom(candidate.part, latest.stopsAt, moment.zone).next().done) continue
+    if (grown.length === fixedIds.length || grown.length > slots || !outlastsBest(candidate.part)) continue
 
     // Any schedule that needs no further trigger comes along.
     fixedIds = grown
@@ -162,11 +161,11 @@ export function oneShotsAndRepeats(
       // With every time repeated, only the kept ones are left, and the search for more must end.
       .map(schedule => (schedule.times.length > 0 ? schedule : endingWithKeptTimes(schedule)))
     const { triggers, stopsAt } = oneShotsOnly(rest, index, moment, slots - grown.length)
-    latest = {
-      triggers: [...repeatsFor(repeated, moment), ...courseEndsFor(repeated, moment.zone), ...triggers],
-      stopsAt,
-    }
-    if (latest.stopsAt > best.stopsAt) best = latest
+    if (stopsAt > best.stopsAt)
+      best = {
+        triggers: [...repeatsFor(repeated, moment), ...courseEndsFor(repeated, moment.zone), ...triggers],
+        stopsAt,
+      }
   }
   return best
 }

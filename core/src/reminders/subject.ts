@@ -8,17 +8,21 @@ import {
   timelineBetween,
   type TimelineEntry,
 } from '../schedules'
-import { addDays, type ClockTime, clockTimeSchema, type Day, daySchema, type Moment } from '../time'
+import { addDays, type ClockTime, clockTimeSchema, type Day, daySchema, HOUR_MS, instantOf, type Moment } from '../time'
 import { repeatDeliveryDay } from './repeats'
-import type { DoseReminder, DoseRound } from './triggers'
+import { type DoseReminder, type DoseRound, REMINDER_KINDS } from './triggers'
+
+/** A repeat pressed later than this may be the next day's, delivered early in a zone further east. */
+const REPEAT_IS_CERTAIN_FOR_MS = 12 * HOUR_MS
 
 /** What a reminder is about. It travels inside the notification, which can outlive the release that armed it. */
 const subjectSchema = z.object({
   format: z.literal(1),
-  kind: z.enum(['first', 'followUp', 'snooze', 'repeat']),
+  kind: z.enum(REMINDER_KINDS),
   /** Absent for a repeat. */
   day: daySchema.optional(),
   weekday: z.int().min(1).max(7).optional(),
+  armedInZone: z.string().optional(),
   time: clockTimeSchema,
   scheduleIds: z.array(z.string()),
   snoozedUntil: z.number().optional(),
@@ -29,15 +33,19 @@ export interface ReminderSubject {
   day: Day
   time: ClockTime
   scheduleIds: string[]
+  armedInZone?: string
   snoozedUntil?: number
+  /** True for a repeat that may have been delivered for another day. A press on it must record nothing. */
+  isDayInDoubt?: boolean
 }
 
-export const writeReminderSubject = ({ kind, day, weekday, time, doses, at }: DoseReminder): string =>
+export const writeReminderSubject = ({ kind, day, weekday, time, doses, at }: DoseReminder, zone: string): string =>
   JSON.stringify({
     format: 1,
     kind,
     day: kind === 'repeat' ? undefined : day,
     weekday,
+    armedInZone: zone,
     time,
     scheduleIds: doses.map(({ scheduleId }) => scheduleId),
     snoozedUntil: kind === 'snooze' ? at : undefined,
@@ -47,8 +55,21 @@ export const writeReminderSubject = ({ kind, day, weekday, time, doses, at }: Do
 export function readReminderSubject(text: string | undefined, moment: Moment): ReminderSubject | undefined {
   const written = text ? subjectSchema.safeParse(JSON.parse(text)).data : undefined
   if (!written) return undefined
-  const { kind, day, weekday, time, scheduleIds, snoozedUntil } = written
-  return { kind, day: day ?? repeatDeliveryDay(time, weekday, moment, -1), time, scheduleIds, snoozedUntil }
+  const { kind, day, weekday, armedInZone = moment.zone, time, scheduleIds, snoozedUntil } = written
+  if (day) return { kind, day, time, scheduleIds, armedInZone, snoozedUntil }
+
+  // A press does not say when or where its notification was delivered.
+  const latestDayIn = (zone: string) => repeatDeliveryDay(time, weekday, { now: moment.now, zone }, -1)
+  const latestDay = latestDayIn(moment.zone)
+  const isOld = moment.now - instantOf(latestDay, time, moment.zone) >= REPEAT_IS_CERTAIN_FOR_MS
+  return {
+    kind,
+    day: latestDay,
+    time,
+    scheduleIds,
+    armedInZone,
+    isDayInDoubt: isOld || latestDayIn(armedInZone) !== latestDay,
+  }
 }
 
 /** The doses that a press on this reminder answers. Another phone may have moved their time since it was armed. */

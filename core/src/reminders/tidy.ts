@@ -1,7 +1,9 @@
+import { orderBy, takeRight } from 'es-toolkit'
 import { type DoseSources, MISSED_AFTER_MS } from '../schedules'
 import { DAY_MS, instantOf, MINUTE_MS, type Moment } from '../time'
 import { recentRounds } from './rounds'
 import { type ReminderSubject, roundOf } from './subject'
+import { type DoseReminder, type DoseRound, roundIdOf } from './triggers'
 
 /** Android drops a new notification, without a word, once an app has two dozen on show. */
 const MOST_ON_SHOW = 10
@@ -12,11 +14,27 @@ export interface ArmedReminder extends ReminderSubject {
   shownAt?: number
 }
 
+/** Kept on a phone whose tray can be emptied without the person's doing, as a restart does on Android. */
+export interface TrayMemory {
+  /** When this phone first armed a reminder. Earlier doses never had one here. */
+  remindingSince?: number
+  /** The rounds whose reminder the person has pressed or swiped away, or that were told of as late. */
+  closedRoundIds: readonly string[]
+}
+
 export interface ReminderTidying {
   /** The ids of reminders on show that should be taken down. */
   withdrawn: string[]
-  /** True when an unanswered dose's reminder came too late to act on, or never came. */
-  someCameLate: boolean
+  /** The rounds with an unanswered dose whose reminder came too late to act on, or never came. */
+  lateRoundIds: string[]
+  /** To be shown in place of reminders that have vanished, oldest first. */
+  restored: DoseReminder[]
+}
+
+function restoredReminderOf(round: DoseRound): DoseReminder[] {
+  // Someone who has undone a dose since it was due knows of it.
+  const doses = round.doses.filter(({ actedAt }) => !actedAt || Date.parse(actedAt) < round.at)
+  return doses.length > 0 ? [{ ...round, doses, id: `restored/${roundIdOf(round)}`, kind: 'restored' }] : []
 }
 
 /**
@@ -25,28 +43,39 @@ export interface ReminderTidying {
  */
 export function tidyReminders(
   reminders: readonly ArmedReminder[],
+  { remindingSince = Infinity, closedRoundIds }: TrayMemory,
   sources: DoseSources,
   moment: Moment,
 ): ReminderTidying {
-  const recent = reminders.length > 0 ? recentRounds(sources, moment) : []
-  const newestFirst = [...reminders].sort((one, other) => (other.shownAt ?? 0) - (one.shownAt ?? 0))
-  const tidying: ReminderTidying = { withdrawn: [], someCameLate: false }
-  const kept: ArmedReminder[] = []
+  const recent = recentRounds(sources, moment)
+  const [withdrawn, lateRoundIds, kept]: [string[], string[], ArmedReminder[]] = [[], [], []]
+  const toCome = reminders.filter(({ kind, shownAt }) => shownAt === undefined && kind !== 'followUp')
+  const notToRestore = [...closedRoundIds, ...toCome.map(roundIdOf)]
+  const newestFirst = orderBy(reminders, [({ kind }) => kind === 'restored', one => one.shownAt ?? 0], ['asc', 'desc'])
 
   for (const reminder of newestFirst) {
-    const { id, kind, day, time, shownAt, snoozedUntil } = reminder
+    const { id, kind, day, time, shownAt, snoozedUntil, armedInZone = moment.zone } = reminder
+    const roundId = roundIdOf(reminder)
     const dueAt = instantOf(day, time, moment.zone)
     const open = roundOf(reminder, recent)?.doses ?? []
-    const isLate = (shownAt ?? moment.now) - (snoozedUntil ?? dueAt) >= MISSED_AFTER_MS
-    if (isLate && open.length > 0 && (kind === 'first' || kind === 'snooze')) tidying.someCameLate = true
+    // One that came before a flight east was on time where it came.
+    const expectedAt = shownAt === undefined ? dueAt : Math.max(dueAt, instantOf(day, time, armedInZone))
+    const isLate = (shownAt ?? moment.now) - (snoozedUntil ?? expectedAt) >= MISSED_AFTER_MS
+    if (isLate && open.length > 0 && (kind === 'first' || kind === 'snooze')) lateRoundIds.push(roundId)
     if (shownAt === undefined) continue
 
-    const saidSince = kept.filter(newer => newer.day === day && newer.time === time).flatMap(newer => newer.scheduleIds)
+    const saidSince = kept.filter(newer => roundIdOf(newer) === roundId).flatMap(newer => newer.scheduleIds)
     const isNeeded = open.some(({ scheduleId }) => !saidSince.includes(scheduleId))
+    const isWanted = kind === 'restored' ? !notToRestore.includes(roundId) : !isLate
     // It is early when the phone has travelled west since it was armed.
-    const isTimely = !isLate && dueAt <= moment.now + MINUTE_MS && dueAt > moment.now - DAY_MS
-    if (isNeeded && isTimely && kept.length < MOST_ON_SHOW) kept.push(reminder)
-    else tidying.withdrawn.push(id)
+    const isTimely = dueAt <= moment.now + MINUTE_MS && dueAt > moment.now - DAY_MS
+    if (isNeeded && isWanted && isTimely && kept.length < MOST_ON_SHOW) kept.push(reminder)
+    else withdrawn.push(id)
   }
-  return tidying
+
+  const accountedFor = [...notToRestore, ...lateRoundIds, ...kept.map(roundIdOf)]
+  const vanished = recent
+    .filter(({ at }) => at <= moment.now && at > Math.max(remindingSince, moment.now - DAY_MS))
+    .flatMap(round => (accountedFor.includes(roundIdOf(round)) ? [] : restoredReminderOf(round)))
+  return { withdrawn, lateRoundIds, restored: takeRight(vanished, MOST_ON_SHOW - kept.length) }
 }

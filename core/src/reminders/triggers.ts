@@ -7,6 +7,8 @@ export interface RemindedDose {
   /** Given for a dose already due, which keeps them when its schedule or pack is edited. */
   itemId?: string
   unit?: string
+  /** Given for a dose that was marked and then undone. */
+  actedAt?: string
 }
 
 /** The doses that share a day and a time. */
@@ -17,9 +19,15 @@ export interface DoseRound {
   doses: RemindedDose[]
 }
 
+/** Sorts in order of time, and after the day alone. */
+export const roundIdOf = ({ day, time }: Pick<DoseRound, 'day' | 'time'>): string => `${day}/${time}`
+
+export const REMINDER_KINDS = ['first', 'followUp', 'snooze', 'repeat', 'restored'] as const
+
 export interface DoseReminder extends DoseRound {
   id: string
-  kind: 'first' | 'followUp' | 'snooze' | 'repeat'
+  /** A `restored` one is never armed: it stands for one that rang and has vanished unanswered. */
+  kind: (typeof REMINDER_KINDS)[number]
   /** For a weekly repeat. A repeat's `day` and `at` are those of one coming delivery. */
   weekday?: number
 }
@@ -38,7 +46,7 @@ export type PlannedTrigger = DoseReminder | PlannedNotice
 export const firstReminderOf = (round: DoseRound): DoseReminder => ({
   ...round,
   kind: 'first',
-  id: `dose/${round.day}/${round.time}`,
+  id: `dose/${roundIdOf(round)}`,
 })
 
 export const soonestFirst = <Timed extends { at: number }>(triggers: readonly Timed[]): Timed[] =>

@@ -6,6 +6,7 @@ const labels = {
   notifications: 'Allow notifications',
   doseChannel: 'Show dose reminders',
   sound: 'Play a sound',
+  doNotDisturb: 'Override Do Not Disturb',
   exactAlarms: 'Allow exact alarms',
   battery: 'Leave battery use unrestricted',
   autostart: 'This phone has no autostart list',

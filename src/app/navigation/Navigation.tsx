@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native'
 import { useMemo } from 'react'
+import { ReminderSetup } from '@/features/reminders'
 import { navigationRef, resumeNavigation } from '@/shared/navigation'
 import { useTheme } from '@/shared/theme'
 import { Coverable, UiHosts } from '@/shared/ui'
@@ -29,6 +30,7 @@ export function Navigation() {
         <Coverable>
           <RootStack />
         </Coverable>
+        <ReminderSetup />
       </BottomSheetModalProvider>
       <UiHosts />
     </NavigationContainer>

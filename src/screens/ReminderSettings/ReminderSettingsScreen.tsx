@@ -1,4 +1,11 @@
-import { PhoneSettingRows, ReminderBanner, ReminderReach, useReminderHealth } from '@/features/reminders'
+import {
+  AutostartGuide,
+  NamesSwitch,
+  PhoneSettingRows,
+  ReminderBanner,
+  ReminderReach,
+  useReminderHealth,
+} from '@/features/reminders'
 import { useT } from '@/shared/i18n'
 import { LoadingState, Screen, SectionTitle } from '@/shared/ui'
 
@@ -11,7 +18,9 @@ export function ReminderSettingsScreen() {
       {permission ? (
         <>
           <ReminderReach />
+          <NamesSwitch />
           <SectionTitle title={t('reminders.screen.phone')} />
+          {permission.maker && <AutostartGuide maker={permission.maker} />}
           <PhoneSettingRows permission={permission} />
         </>
       ) : (

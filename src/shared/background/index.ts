@@ -1,4 +1,7 @@
+import { once } from 'es-toolkit'
+import { AppRegistry, AppState, Platform } from 'react-native'
 import BackgroundFetch from 'react-native-background-fetch'
+import { onForeground } from '../clock'
 import { createSignal, logFailure } from '../events'
 
 /** The least time between turns. The phone decides the real one, and iOS gives none to an app that was swiped away. */
@@ -6,6 +9,7 @@ const TURN_INTERVAL_MINUTES = 60
 
 const started = createSignal()
 const ending = createSignal()
+const systemChanged = createSignal<{ isRestart: boolean }>()
 
 // A failure must not end the turn while other work is still going.
 const contained = (work: () => unknown) => () => Promise.resolve().then(work).catch(logFailure)
@@ -15,6 +19,13 @@ export const onBackgroundTurn = (work: () => unknown) => started.listen(containe
 
 /** Runs once all of a turn's work is done, for what follows from it. */
 export const afterBackgroundTurn = (work: () => unknown) => ending.listen(contained(work))
+
+/** Android only: runs for a few seconds after a restart, an update of the app, or a change of clock or time zone. */
+export const onSystemChange = systemChanged.listen
+
+/** Started by SystemChangeReceiver.kt. */
+const followSystemChange = ({ action }: { action: string }) =>
+  systemChanged.emit({ isRestart: action === 'android.intent.action.BOOT_COMPLETED' }).catch(logFailure)
 
 const finish = (taskId: string) => BackgroundFetch.finish(taskId)
 
@@ -28,9 +39,17 @@ export function startBackgroundTurns(prepare: () => Promise<unknown>) {
   }
 
   BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) => (timeout ? finish(taskId) : takeTurn(taskId)))
-  BackgroundFetch.configure(
-    { minimumFetchInterval: TURN_INTERVAL_MINUTES, stopOnTerminate: false, startOnBoot: true, enableHeadless: true },
-    takeTurn,
-    finish,
-  ).catch(logFailure)
+  const configure = once(() => {
+    BackgroundFetch.configure(
+      { minimumFetchInterval: TURN_INTERVAL_MINUTES, stopOnTerminate: false, startOnBoot: true, enableHeadless: true },
+      takeTurn,
+      finish,
+    ).catch(logFailure)
+  })
+  if (Platform.OS !== 'android') return configure()
+
+  AppRegistry.registerHeadlessTask('SystemChange', () => followSystemChange)
+  // On Android, configuring ends the job that is running, and that job may be what has started the app.
+  if (AppState.currentState === 'active') configure()
+  else onForeground(configure)
 }

@@ -17,7 +17,7 @@ const isEcho = ({ id, type }: NotificationEvent) =>
 async function handle(event: NotificationEvent) {
   if (event.type === 'delivered') {
     if (lastPress?.id === event.id) lastPress = undefined
-  } else {
+  } else if (event.type !== 'dismissed') {
     if (isEcho(event)) return
     lastPress = { ...event, at: Date.now() }
     openNoticeScreen(event)

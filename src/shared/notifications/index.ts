@@ -1,4 +1,5 @@
 export { onNotificationEvent, startNotifications } from './events'
+export { chooseMedicineNames, onMedicineNamesChange, useMedicineNames, visibleText } from './medicine-names'
 export {
   cancelNotice,
   forgetTimedNotices,
@@ -13,3 +14,4 @@ export {
 export { notifier } from './notifee-notifier'
 export * from './notifier'
 export { askNotificationPermission, onPermissionAnswered, wasPermissionAsked } from './permission'
+export type { PhoneMaker } from './phone-maker'

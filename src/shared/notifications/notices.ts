@@ -2,11 +2,11 @@ import { createSignal } from '../events'
 import { type Destinations, navigate } from '../navigation'
 import { createPersistedStore } from '../storage'
 import { notifier } from './notifee-notifier'
-import type { KnownNotification, NotificationContent } from './notifier'
+import type { KnownNotification, NotificationContent, NotificationWording } from './notifier'
 
 type Link = { [Name in keyof Destinations]: { screen: Name; params?: Destinations[Name] } }[keyof Destinations]
 
-export type NoticeText = Link & { title: string; body: string; channel?: NotificationContent['channel'] }
+export type NoticeText = Link & NotificationWording & { channel?: NotificationContent['channel'] }
 
 /** A notification without buttons, which opens a screen. A later one with the same id replaces it. */
 export type Notice = NoticeText & {
@@ -36,9 +36,17 @@ async function replaceTimed(id: string, replacement?: TimedNotice) {
 export const forgetTimedNotices = (dueBy: number) =>
   useTimedNotices.save(({ notices }) => ({ notices: notices.filter(({ at }) => at > dueBy) }))
 
-export const noticeContent = ({ title, body, channel, screen, params }: NoticeText): NotificationContent => ({
+export const noticeContent = ({
   title,
   body,
+  withoutNames,
+  channel,
+  screen,
+  params,
+}: NoticeText): NotificationContent => ({
+  title,
+  body,
+  withoutNames,
   channel: channel ?? 'notices',
   data: { link: JSON.stringify({ screen, params }) },
 })

@@ -1,3 +1,7 @@
+import { DAY_MS } from '@sklyanka/core'
+import { escape, unescape } from 'es-toolkit'
+import { Platform } from 'react-native'
+import { t } from '../i18n'
 import {
   AlarmType,
   AndroidCategory,
@@ -11,9 +15,7 @@ import {
   type TimestampTrigger,
   TriggerType,
 } from './library'
-import { escape, unescape } from 'es-toolkit'
-import { Platform } from 'react-native'
-import { t } from '../i18n'
+import { visibleText } from './medicine-names'
 import { type NotificationContent, type NotificationTime, REMINDER_ACTIONS, type ReminderAction } from './notifier'
 
 /** Notifee throws at a time that has just passed, and iOS, which counts in whole seconds, never fires one. */
@@ -22,12 +24,16 @@ const LEAST_LEAD_MS = 2000
 const categoryOf = (actions: readonly ReminderAction[]) => actions.join('+')
 
 // A channel is silent unless it names a sound, and that cannot be changed once it exists.
+const loudnessOf = (channel: NotificationContent['channel']) =>
+  channel === 'unmarked'
+    ? { importance: AndroidImportance.LOW }
+    : { importance: AndroidImportance.HIGH, sound: 'default' }
+
 export const androidChannels = (): AndroidChannel[] =>
-  (['doses', 'notices'] as const).map(id => ({
+  (['doses', 'unmarked', 'notices'] as const).map(id => ({
     id,
     name: t(`reminders.channels.${id}`),
-    sound: 'default',
-    importance: AndroidImportance.HIGH,
+    ...loudnessOf(id),
     visibility: AndroidVisibility.PRIVATE,
   }))
 
@@ -47,8 +53,10 @@ export const plainTextOf = (stored = '') => (Platform.OS === 'ios' ? stored : un
 export function toNotification(
   id: string,
   actions: readonly ReminderAction[],
-  { title, body, channel, data }: NotificationContent,
+  content: NotificationContent,
 ): Notification {
+  const { channel, data } = content
+  const { title, body } = visibleText(content)
   if (Platform.OS === 'ios') {
     const interruptionLevel = channel === 'doses' ? 'timeSensitive' : 'active'
     const buttons = actions.length > 0 && { categoryId: categoryOf(actions) }
@@ -66,9 +74,10 @@ export function toNotification(
       category: AndroidCategory.REMINDER,
       visibility: AndroidVisibility.PRIVATE,
       showTimestamp: true,
+      // A full tray takes no more, and the app may never be woken to clear it.
+      ...(actions.length > 0 && { timeoutAfter: DAY_MS }),
       // Android 7 has no channels to take these from.
-      sound: 'default',
-      importance: AndroidImportance.HIGH,
+      ...loudnessOf(channel),
       ...(text && { style: { type: AndroidStyle.BIGTEXT, text } }),
       pressAction: { id: 'default', launchActivity: 'default' },
       actions: actions.map(action => ({
@@ -79,10 +88,10 @@ export function toNotification(
   }
 }
 
-export const toTrigger = ({ at, repeat, exact }: NotificationTime): TimestampTrigger => ({
+export const toTrigger = ({ at, repeat, isAlarmClock }: NotificationTime): TimestampTrigger => ({
   type: TriggerType.TIMESTAMP,
   timestamp: repeat ? at : Math.max(at, Date.now() + LEAST_LEAD_MS),
   repeatFrequency: repeat && { daily: RepeatFrequency.DAILY, weekly: RepeatFrequency.WEEKLY }[repeat],
-  // Every other type waits for Doze to end.
-  alarmManager: { type: exact ? AlarmType.SET_ALARM_CLOCK : AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+  // Every other type waits for Doze to end. Without the permission for exact alarms, the library sets an inexact one.
+  alarmManager: { type: isAlarmClock ? AlarmType.SET_ALARM_CLOCK : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
 })

@@ -1,3 +1,6 @@
+import { Linking, Platform } from 'react-native'
+import { logFailure } from '../events'
+import { currentLanguage, type Language } from '../i18n'
 import notifee, {
   AndroidImportance,
   AndroidNotificationSetting,
@@ -8,9 +11,6 @@ import notifee, {
   type Notification,
   type NotificationSettings,
 } from './library'
-import { Linking, Platform } from 'react-native'
-import { logFailure } from '../events'
-import { currentLanguage, type Language } from '../i18n'
 import { androidChannels, iosCategories, plainTextOf, toNotification, toTrigger } from './notifee-content'
 import {
   type KnownNotification,
@@ -19,6 +19,7 @@ import {
   type PhoneSetting,
   REMINDER_ACTIONS,
 } from './notifier'
+import { makerWithAutostartList } from './phone-maker'
 
 let declaredIn: Language | undefined
 
@@ -36,6 +37,7 @@ const isAllowed = (settings: NotificationSettings) => settings.authorizationStat
 function eventOf({ type, detail: { notification, pressAction } }: Event): NotificationEvent | undefined {
   if (!notification) return undefined
   if (type === EventType.DELIVERED) return { ...known(notification), type: 'delivered' }
+  if (type === EventType.DISMISSED) return { ...known(notification), type: 'dismissed' }
   if (type !== EventType.PRESS && type !== EventType.ACTION_PRESS) return undefined
   return { ...known(notification), type: REMINDER_ACTIONS.find(action => action === pressAction?.id) ?? 'opened' }
 }
@@ -45,9 +47,9 @@ const androidSettings: Record<PhoneSetting, () => Promise<void>> = {
   doseChannel: () => notifee.openNotificationSettings('doses'),
   noticeChannel: () => notifee.openNotificationSettings('notices'),
   sound: () => notifee.openNotificationSettings('doses'),
+  doNotDisturb: () => notifee.openNotificationSettings('doses'),
   exactAlarms: () => notifee.openAlarmPermissionSettings(),
   battery: () => notifee.openBatteryOptimizationSettings(),
-  autostart: () => notifee.openPowerManagerSettings(),
 }
 
 export const notifier: Notifier = {
@@ -85,7 +87,8 @@ export const notifier: Notifier = {
     })),
 
   async permission() {
-    const [settings, doses, notices, optimised, maker] = await Promise.all([
+    await declareChannels()
+    const [settings, doses, notices, optimised, { manufacturer }] = await Promise.all([
       notifee.getNotificationSettings(),
       notifee.getChannel('doses'),
       notifee.getChannel('notices'),
@@ -98,9 +101,10 @@ export const notifier: Notifier = {
       doseChannel: !doses?.blocked,
       noticeChannel: !notices?.blocked,
       sound: !silenced && settings.ios.sound !== IOSNotificationSetting.DISABLED,
+      doNotDisturb: !doses || Boolean(doses.bypassDnd),
       exactAlarms: settings.android.alarm !== AndroidNotificationSetting.DISABLED,
       battery: !optimised,
-      autostart: !maker.activity,
+      maker: Platform.OS === 'ios' ? undefined : makerWithAutostartList(manufacturer),
     }
   },
 

@@ -1,12 +1,22 @@
+import type { PhoneMaker } from './phone-maker'
+
 export const REMINDER_ACTIONS = ['taken', 'snooze'] as const
 export type ReminderAction = (typeof REMINDER_ACTIONS)[number]
 
-export interface NotificationContent {
+export interface NotificationText {
   /** Plain text, like `body`: markup in a name is shown as written. */
   title: string
   body: string
-  /** A person can silence the two apart. Doses also break through a Focus on iOS. */
-  channel: 'doses' | 'notices'
+}
+
+export interface NotificationWording extends NotificationText {
+  /** Shown instead where medicines are not to be named. `same` is for a text that names none. */
+  withoutNames: NotificationText | 'same'
+}
+
+export interface NotificationContent extends NotificationWording {
+  /** A person can silence each apart. Doses also break through a Focus on iOS. `unmarked` is silent, and Android's alone. */
+  channel: 'doses' | 'unmarked' | 'notices'
   /** Comes back with every event and listing. */
   data: Record<string, string>
 }
@@ -15,17 +25,17 @@ export interface NotificationTime {
   at: number
   /** For iOS only: Android would add a flat 24 hours, and so drift at a clock change. */
   repeat?: 'daily' | 'weekly'
-  /** Must follow `permission().exactAlarms`: without it an exact trigger sets no alarm and reports no error. */
-  exact: boolean
+  /** For Android, which never delays an alarm clock, but shows it as the phone's next alarm. */
+  isAlarmClock: boolean
 }
 
 export interface KnownNotification {
   id: string
   data: Partial<Record<string, string>>
 }
-export type PendingNotification = KnownNotification & { at: number; title: string; body: string }
+export type PendingNotification = KnownNotification & NotificationText & { at: number }
 export type ShownNotification = KnownNotification & { shownAt: number }
-export type NotificationEvent = KnownNotification & { type: 'delivered' | 'opened' | ReminderAction }
+export type NotificationEvent = KnownNotification & { type: 'delivered' | 'dismissed' | 'opened' | ReminderAction }
 
 /** Each is true when the phone puts nothing in a reminder's way, as it is where the platform has no such setting. */
 export interface NotifierPermission {
@@ -33,12 +43,14 @@ export interface NotifierPermission {
   doseChannel: boolean
   noticeChannel: boolean
   sound: boolean
+  /** Whether doses get through Do Not Disturb. Whether it is on cannot be read. */
+  doNotDisturb: boolean
   exactAlarms: boolean
   battery: boolean
-  /** False on a phone whose maker has an autostart list. Whether the app is on that list cannot be read. */
-  autostart: boolean
+  /** Given if this maker's phones may have an autostart list. Whether the app is on it cannot be read. */
+  maker?: PhoneMaker
 }
-export type PhoneSetting = keyof NotifierPermission
+export type PhoneSetting = Exclude<keyof NotifierPermission, 'maker'>
 
 export interface Notifier {
   /** Replaces what was scheduled under the same id. */
@@ -58,6 +70,6 @@ export interface Notifier {
   dismiss(...ids: string[]): Promise<void>
   pending(): Promise<PendingNotification[]>
   shown(): Promise<ShownNotification[]>
-  /** Called once, as the bundle loads. The phone keeps the app awake until the listener's promise settles. */
+  /** Called once, as the bundle loads. */
   listen(listener: (event: NotificationEvent) => Promise<void>): void
 }

@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events'
 import type { Event } from '@notifee/react-native'
 import { mapValues } from 'es-toolkit'
 import type { Household } from '@/shared/records'
+import { createFakeBackgroundFetch } from '../../fakes/background-fetch'
 import type { FakePhone } from '../../fakes/notifee'
 
 const NOTIFEE_EVENT = 'app.notifee.notification-event'
@@ -29,20 +30,20 @@ export interface Screens {
 }
 
 /** Starts the app's reminder services afresh, as the phone does: no screen, no token and no network. */
-export function startAppProcess(phone: FakePhone, screens: Screens) {
+export function startAppProcess(phone: FakePhone, screens: Screens, startedByTurn?: string) {
   const nativeEvents = new EventEmitter()
   const headlessTasks = new Map<string, () => (data: object) => Promise<void>>()
-  const turnsFinished: string[] = []
   const addListener = (name: string, listener: () => void) => {
     nativeEvents.on(name, listener)
     return { remove: () => nativeEvents.off(name, listener) }
   }
   const AppState = { currentState: 'background', addEventListener: addListener }
-  const backgroundFetch = { configure: async () => 2, finish: (id: string) => turnsFinished.push(id) }
+  const { turns, native: backgroundFetch } = createFakeBackgroundFetch(phone.os)
+  turns.running = startedByTurn
 
   let callsLeft = Infinity
-  const notifee = mapValues(phone.native as Record<string, unknown>, member =>
-    typeof member === 'function'
+  const notifee = mapValues(phone.native as Record<string, unknown>, (member, name) =>
+    typeof member === 'function' && name !== 'getConstants'
       ? (...args: unknown[]) => (callsLeft-- > 0 ? member(...args) : new Promise(() => {}))
       : member,
   )
@@ -55,13 +56,19 @@ export function startAppProcess(phone: FakePhone, screens: Screens) {
     Platform: { ...reactNative.Platform, OS: phone.os },
     AppRegistry: { registerHeadlessTask: headlessTasks.set.bind(headlessTasks) },
     NativeModules: { NotifeeApiModule: notifee },
-    TurboModuleRegistry: { getEnforcing: () => backgroundFetch },
+    TurboModuleRegistry: { getEnforcing: (name: string) => (name === 'NotifeeApiModule' ? notifee : backgroundFetch) },
     NativeEventEmitter: class {
       addListener = addListener
       removeAllListeners = (name: string) => nativeEvents.removeAllListeners(name)
     },
   }))
   jest.dontMock('@notifee/react-native')
+  // Jest resolves every import as for iOS.
+  jest.doMock('@/shared/notifications/library', () =>
+    phone.os === 'android'
+      ? require('@/shared/notifications/library.android')
+      : jest.requireActual('@/shared/notifications/library'),
+  )
   jest.dontMock('react-native-background-fetch')
   jest.doMock('react-native-localize', () => ({
     getTimeZone: () => phone.zone,
@@ -101,7 +108,8 @@ export function startAppProcess(phone: FakePhone, screens: Screens) {
     get household() {
       return ownHousehold!
     },
-    turnsFinished,
+    turns,
+    runTask: ({ name, data }: { name: string; data: object }) => headlessTasks.get(name)?.()(data),
     /** No call to Notifee after this many reaches the phone, or returns. */
     diesAfter: (calls: number) => void (callsLeft = calls),
     isOpen: () => AppState.currentState === 'active',

@@ -1,19 +1,20 @@
 import { addDays, DAY_MS, dayAt, slotsOn, toInstant } from '@sklyanka/core'
-import { range } from 'es-toolkit'
+import { compact, range } from 'es-toolkit'
 import fc from 'fast-check'
 import { FakeAndroid, FakeIphone, type FakePhone } from '../../fakes/notifee'
 import { anySchedule } from '../../support/schedule-samples'
 import { Owner, PHONES } from './owner'
 
 const BERLIN = 'Europe/Berlin'
+const RESTART_DAY = 2
 const OPEN_THE_APP = 'Open Sklyanka to keep reminders coming'
 
 it.each([
   ['Android', 365, FakeAndroid],
   ['iOS', 120, FakeIphone],
 ])(
-  '%s rings for every dose, on time and with sound, for %i days without the app being opened',
-  async (_, days, Model) => {
+  '%s rings for every dose, on time and with sound, for %i days of flights and restarts without the app being opened',
+  async (os, days, Model) => {
     const times = ['08:00', '12:00', '16:00', '20:00']
     const names = range(8).map(n => `Medicine ${n}`)
     const owner = await Owner.of<FakePhone>(Model, '2027-01-07 07:00', BERLIN)
@@ -21,12 +22,22 @@ it.each([
     await owner.schedules({ times: ['10:00'], pattern: 'every_n', everyN: 3 })
 
     for (let passed = 0; passed < days; passed += 30) {
+      const dayOfMonth = (count: number) => addDays('2027-01-07', passed + count)
       await owner.closesApp()
+      await owner.waitsUntil(`${dayOfMonth(0)} 21:00`)
+      await owner.travelsTo('Asia/Vladivostok')
+      await owner.waitsUntil(`${dayOfMonth(RESTART_DAY)} 08:02`)
+      await owner.keepsPhoneOffUntil('08:05')
+      await owner.waitsUntil(`${dayOfMonth(4)} 06:30`)
+      await owner.travelsTo(BERLIN)
       await owner.waitsUntil(`${addDays('2027-01-07', Math.min(passed + 30, days))} 00:00`)
     }
 
     const due = range(days).flatMap(count =>
-      [...times, ...(count % 3 === 0 ? ['10:00'] : [])].sort().map(time => `${addDays('2027-01-07', count)} ${time}`),
+      // A restart empties Android's tray, so the 08:00 reminder comes once more.
+      compact([...times, count % 3 === 0 && '10:00', os === 'Android' && count % 30 === RESTART_DAY && '08:05'])
+        .sort()
+        .map(time => `${addDays('2027-01-07', count)} ${time}`),
     )
     expect(owner.reminderTimes).toEqual(due)
     const faulty = owner.reminders.filter(
@@ -90,7 +101,7 @@ it('iOS says when a course that it repeats has ended, and stops once the app is 
   await owner.schedules({ times: ['08:00', '20:00'], endDate: '2027-03-07' })
   await owner.closesApp()
   await owner.waitsUntil('2027-03-07 21:00')
-  expect(owner.reminders.at(-1)?.body).toContain('until 7 March 2027')
+  expect(owner.reminders.at(-1)?.body).toContain('last day 7 March 2027')
   expect(owner.notices).toMatchObject([{ title: 'The course ends today' }])
   await owner.presses()
   expect(owner.phone.pending.size).toBe(0)
@@ -132,18 +143,37 @@ describe('Android', () => {
   })
 
   it.each(['opensApp', 'getsBackgroundTurn'] as const)(
-    'sets the alarms that a restart lost, though they are still listed, when the owner %s',
+    'sets the alarms that a force stop removed, though they are still listed, when the owner %s',
     async wakesApp => {
       const owner = await Owner.of(FakeAndroid)
-      owner.phone.sendsBootBroadcast = false
       await owner.schedules()
-      await owner.keepsPhoneOffUntil('07:30')
+      await owner.closesApp()
+      owner.phone.forceStop()
       await owner[wakesApp]()
       await owner.closesApp()
       await owner.waitsUntil('2027-02-06 00:00')
       expect(owner.reminders).toHaveLength(30)
     },
   )
+
+  it('goes on ringing on a phone that sleeps as soon as each reminder is shown', async () => {
+    const owner = await Owner.of(FakeAndroid)
+    owner.phone.sleepsOnceShown = true
+    await owner.schedules()
+    await owner.closesApp()
+    await owner.waitsUntil('2028-01-07 07:00')
+    expect(owner.reminders).toHaveLength(365)
+  })
+
+  it('lets a background turn that has started the app run to its end, and asks for turns once opened', async () => {
+    const owner = await Owner.of(FakeAndroid)
+    await owner.closesApp()
+    await owner.getsBackgroundTurn()
+    expect(owner.app.turns).toMatchObject({ finished: ['turn'], timesConfigured: 0 })
+    await owner.opensApp()
+    await owner.opensApp()
+    expect(owner.app.turns.timesConfigured).toBe(1)
+  })
 
   it('keeps room on show for reminders, however many notices pile up', async () => {
     const owner = await Owner.of(FakeAndroid)

@@ -50,7 +50,7 @@ describe.each(PHONES)('on %s', (_, Model) => {
         owner.app.rememberVerdicts(owner.app.household.account, [RECALL], toInstant(Date.now())),
       )
       await owner.getsBackgroundTurn()
-      expect(owner.app.turnsFinished).toEqual(['turn'])
+      expect(owner.app.turns.finished).toEqual(['turn'])
       await owner.waitsUntil('08:00')
       expect(firstLines()).toEqual(['Batch recalled: Testolin. Ask your doctor or pharmacist.'])
     })
@@ -155,9 +155,9 @@ describe.each(PHONES)('on %s', (_, Model) => {
     await owner.closesApp()
     owner.app.onBackgroundTurn(() => new Promise(() => {}))
     await owner.getsBackgroundTurn()
-    expect(owner.app.turnsFinished).toEqual([])
+    expect(owner.app.turns.finished).toEqual([])
     await owner.getsBackgroundTurn({ timeout: true })
-    expect(owner.app.turnsFinished).toEqual(['turn'])
+    expect(owner.app.turns.finished).toEqual(['turn'])
   })
 
   describe('a failure', () => {

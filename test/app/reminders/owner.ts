@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises'
-import { type CabinetItem, clockTimeAt, dayAt, type Schedule, toInstant } from '@sklyanka/core'
+import { type CabinetItem, dayAt, type Schedule, toInstant } from '@sklyanka/core'
 import { FakeAndroid, FakeIphone, type FakePhone, type Ring } from '../../fakes/notifee'
 import { momentAt, MOSCOW, sampleItem, sampleSchedule } from '../../support/schedule-samples'
 import { type AppProcess, type Screens, startAppProcess } from './app-process'
@@ -28,7 +28,7 @@ export class Owner<Phone extends FakePhone> implements Screens {
     this.phone = phone
   }
 
-  /** Signed in, with the app open. */
+  /** Signed in, with the app open and medicines named. */
   static async of<Phone extends FakePhone>(Model: new () => Phone, start = '2027-01-07 07:00', zone = MOSCOW) {
     jest.useFakeTimers({ now: momentAt(start, zone).now })
     clearAllMockStorages()
@@ -39,12 +39,12 @@ export class Owner<Phone extends FakePhone> implements Screens {
     defaults.adapter = async config => ({ data: SIGN_IN_REPLY, status: 200, statusText: '', headers: {}, config })
     await owner.does(app => app.signInWithCode('owner@example.test', '000000'))
     defaults.adapter = offline
+    await owner.app.chooseMedicineNames('shown')
     return owner
   }
 
   get app() {
-    this.running ??= startAppProcess(this.phone, this)
-    return this.running
+    return this.running ?? this.startProcess()
   }
 
   /** The dose reminders that have rung, as against notices. */
@@ -60,7 +60,7 @@ export class Owner<Phone extends FakePhone> implements Screens {
     return this.reminders.map(this.timeOf)
   }
 
-  timeOf = ({ at }: Pick<Ring, 'at'>) => `${dayAt(at, this.phone.zone)} ${clockTimeAt(at, this.phone.zone)}`
+  timeOf = ({ localTime }: Ring) => localTime
 
   /** Acts in the app, and looks at the screen for a second. */
   async does(action: (app: AppProcess) => unknown, { isLoaded = true } = {}) {
@@ -80,7 +80,7 @@ export class Owner<Phone extends FakePhone> implements Screens {
     const now = Date.now()
     jest.clearAllTimers()
     jest.setSystemTime(now)
-    if (this.phone instanceof FakeAndroid) this.phone.finishActivity()
+    if (this.phone instanceof FakeAndroid) this.phone.endProcess()
   }
 
   schedules(schedule: Partial<Schedule> = {}, item: Partial<CabinetItem> = {}) {
@@ -110,6 +110,8 @@ export class Owner<Phone extends FakePhone> implements Screens {
   }
 
   async getsBackgroundTurn({ timeout = false } = {}) {
+    if (this.running) this.running.turns.running = 'turn'
+    else this.startProcess('turn')
     this.app.startTurn({ taskId: 'turn', timeout })
     await this.settle()
   }
@@ -131,10 +133,20 @@ export class Owner<Phone extends FakePhone> implements Screens {
 
   async keepsPhoneOffUntil(time: string) {
     await this.closesApp()
-    if (this.phone instanceof FakeAndroid) this.phone.dropAlarms()
+    if (this.phone instanceof FakeAndroid) this.phone.forceStop()
     jest.setSystemTime(this.instantOf(time))
     if (this.phone instanceof FakeAndroid) this.phone.boot()
     await this.waitsUntil(time)
+  }
+
+  async travelsTo(zone: string) {
+    this.phone.travelTo(zone)
+    await this.settle()
+  }
+
+  private startProcess(turn?: string) {
+    if (this.phone instanceof FakeAndroid) this.phone.startProcess()
+    return (this.running = startAppProcess(this.phone, this, turn))
   }
 
   private instantOf(time: string | number) {
@@ -144,6 +156,13 @@ export class Owner<Phone extends FakePhone> implements Screens {
   }
 
   private async settle() {
+    const tasks = this.phone instanceof FakeAndroid ? this.phone.tasks.splice(0) : []
+    for (const task of tasks) {
+      const { runTask } = this.app
+      // The app's own first pass gets in before the task, as it may on a phone.
+      await setImmediate()
+      await runTask(task)
+    }
     do {
       await Promise.all(this.phone.events.splice(0).map(event => this.app.receive(event)))
       await setImmediate()

@@ -15,6 +15,7 @@ export function createPhone(page: Page, backend: Backend) {
 
   async function open(query = '') {
     await page.goto(`${backend.appUrl}/${query}`)
+    await call('setRemindersSetUp', true)
     await call('finishFirstRun')
     await page.getByRole('tablist', { includeHidden: true }).first().waitFor({ state: 'attached' })
   }

@@ -60,6 +60,12 @@ export class FakeIphone extends FakePhone {
     return Math.min(...[...this.pending.values()].map(request => this.dueAt(request)))
   }
 
+  /** What the wall clock skips on the way east never fires. What it passes twice on the way west fires twice. */
+  travelTo(zone: string) {
+    this.zone = zone
+    for (const request of this.pending.values()) this.matches.get(request)!.after = Date.now()
+  }
+
   deliverDue(isAppOpen: boolean) {
     for (const request of [...this.pending.values()].filter(one => this.dueAt(one) <= Date.now())) {
       const match = this.matches.get(request)!

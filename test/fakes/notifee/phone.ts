@@ -1,6 +1,7 @@
 import type { Event, Notification, TimestampTrigger } from '@notifee/react-native'
+import { clockTimeAt, dayAt } from '@sklyanka/core'
 
-export const EVENT = { press: 1, actionPress: 2, delivered: 3, triggerCreated: 7 }
+export const EVENT = { dismissed: 0, press: 1, actionPress: 2, delivered: 3, triggerCreated: 7 }
 export const REPEAT = { none: -1, daily: 1, weekly: 2 }
 
 export interface Request {
@@ -12,6 +13,8 @@ export interface Request {
 export interface Ring {
   id: string
   at: number
+  /** Like `2027-01-07 08:00`, in the zone where the phone then was. */
+  localTime: string
   title: string
   body: string
   sound: boolean
@@ -41,6 +44,7 @@ export abstract class FakePhone {
   triggersCreated = 0
   /** Makes every attempt to arm a trigger fail. */
   isDiskFull = false
+  /** What came up on the screen, as against straight into the tray. */
   readonly rings: Ring[] = []
   readonly pending = new Map<string, Request>()
   /** Events on their way to the app, which starts if it has to. */
@@ -48,6 +52,7 @@ export abstract class FakePhone {
   protected readonly tray = new Map<string, { notification: Request['notification']; ring: Ring }>()
 
   abstract nextDeliveryAt(): number
+  abstract travelTo(zone: string): void
   abstract deliverDue(isAppOpen: boolean): void
   /** A tap on a notification's body, or on the button with this label. */
   abstract press(id: string, button?: string): Press
@@ -56,11 +61,17 @@ export abstract class FakePhone {
     return [...this.tray.values()].map(({ ring }) => ring)
   }
 
-  protected present(notification: Request['notification'], look: Omit<Ring, 'id' | 'at'>) {
-    const ring = { ...look, id: notification.id, at: Date.now() }
+  protected present(notification: Request['notification'], look: Omit<Ring, 'id' | 'at' | 'localTime'>, alerts = true) {
+    const at = Date.now()
+    const ring = {
+      ...look,
+      id: notification.id,
+      at,
+      localTime: `${dayAt(at, this.zone)} ${clockTimeAt(at, this.zone)}`,
+    }
     this.tray.delete(ring.id)
     this.tray.set(ring.id, { notification, ring })
-    this.rings.push(ring)
+    if (alerts) this.rings.push(ring)
   }
 
   protected keep(request: Request) {

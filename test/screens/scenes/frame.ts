@@ -27,6 +27,14 @@ export const frameScenes: Scenes = {
   'settings-delete': { screen: 'Settings', steps: ['settings.deleteAccount.title'] },
   notifications: { screen: 'ReminderSettings' },
   'notifications-refused': { screen: 'ReminderSettings', phoneSettings: { notifications: false, battery: false } },
+  'notifications-autostart': { screen: 'ReminderSettings', phoneSettings: { autostart: false, doNotDisturb: false } },
+  'first-reminder-names': { screen: 'Today', firstReminder: true },
+  'first-reminder-phone': {
+    screen: 'Today',
+    firstReminder: true,
+    phoneSettings: { autostart: false, doNotDisturb: false, exactAlarms: false },
+    steps: ['reminders.names.shown'],
+  },
 
   'home-not-loaded': { chapter: 'notLoaded', screen: 'Home' },
   'today-not-loaded': { chapter: 'notLoaded', screen: 'Today' },

@@ -60,7 +60,10 @@ function draw() {
   drawShade(
     inOrder.map(entry => entry.notification),
     {
-      onDismiss: ({ id }) => takeDown(id),
+      onDismiss(notification) {
+        takeDown(notification.id)
+        emit(EventType.DISMISSED, notification)
+      },
       onPress(notification, id) {
         takeDown(notification.id)
         emit(id === 'default' ? EventType.PRESS : EventType.ACTION_PRESS, notification, { id })
@@ -124,13 +127,13 @@ export default {
   requestPermission: settings,
   getChannel: async (id: string) => ({
     blocked: isBlocked(id),
+    bypassDnd: isOn('doNotDisturb'),
     importance: AndroidImportance.HIGH,
     soundURI: isOn('sound') ? 'default' : undefined,
   }),
   isBatteryOptimizationEnabled: async () => !isOn('battery'),
-  getPowerManagerInfo: async () => ({ activity: isOn('autostart') ? null : 'Autostart' }),
+  getPowerManagerInfo: async () => ({ manufacturer: isOn('autostart') ? 'Google' : 'Xiaomi' }),
   openNotificationSettings: openPhoneSettings,
   openAlarmPermissionSettings: openPhoneSettings,
   openBatteryOptimizationSettings: openPhoneSettings,
-  openPowerManagerSettings: openPhoneSettings,
 }

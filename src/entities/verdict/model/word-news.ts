@@ -6,7 +6,9 @@ export const namePack = (name: string, batch?: string) => {
   return batch ? t('recall.pack', { name: medicine, batch }) : medicine
 }
 
-export const wordNews = (news: Withdrawal | 'lifted', name: string, batch?: string) => ({
-  title: t(`recall.${news}.title`),
-  body: `${namePack(name, batch)}. ${t(news === 'lifted' ? 'recall.lifted.text' : 'recall.advice')}`,
-})
+export function wordNews(news: Withdrawal | 'lifted', name: string, batch?: string) {
+  const title = t(`recall.${news}.title`)
+  const advice = t(news === 'lifted' ? 'recall.lifted.text' : 'recall.advice')
+  const withoutNames = { title, body: t('reminders.withoutNames.medicines') }
+  return { title, body: `${namePack(name, batch)}. ${advice}`, withoutNames }
+}

@@ -2,6 +2,7 @@ import {
   type Moment,
   readReminderSubject,
   type ReminderSubject,
+  roundIdOf,
   SNOOZE_MS,
   type TimelineEntry,
   unansweredDosesOf,
@@ -15,6 +16,7 @@ import { type NotificationEvent, notifier, type ReminderAction } from '@/shared/
 import { currentAccount } from '@/shared/session'
 import { showToast } from '@/shared/ui'
 import { followDelivery } from './delivery'
+import { closeRounds } from './on-show'
 import { armSnoozes, reconcileReminders } from './reconcile'
 import { useReminderStatus } from './status'
 
@@ -31,7 +33,8 @@ async function act(action: ReminderAction, subject: ReminderSubject, moment: Mom
     const household = (await currentAccount()).ownHousehold
     const entries = unansweredDosesOf(subject, household.getDoseSources(), moment)
     const doseIds = entries.map(({ dose }) => dose.id)
-    if (doseIds.length === 0) showToast(t('reminders.nothingWaiting'), { kind: 'info' })
+    if (subject.isDayInDoubt) showToast(t('reminders.dayInDoubt'), { kind: 'info' })
+    else if (doseIds.length === 0) showToast(t('reminders.nothingWaiting'), { kind: 'info' })
     else if (action === 'snooze') await snooze(entries, moment.now + SNOOZE_MS)
     else if (doseIds.length === 1) await takeDoses(household, doseIds)
     else return doseIds
@@ -44,10 +47,15 @@ async function act(action: ReminderAction, subject: ReminderSubject, moment: Mom
 
 /** Needs no screen, token or network: the press may be what has started the app. */
 export async function answerNotification({ id, type, data }: NotificationEvent) {
-  if (type === 'delivered') return followDelivery()
   const moment = currentMoment()
   const subject = readReminderSubject(data.subject, moment)
+  // Showing one is reported as its delivery even if the phone blocks it, and a pass would then show it again for ever.
+  if (type === 'delivered' && subject?.kind === 'restored') return
+  if (type === 'delivered') return followDelivery()
   if (!subject) return
+
+  if (type !== 'snooze') await closeRounds([roundIdOf(subject)], moment)
+  if (type === 'dismissed') return reconcileReminders()
 
   navigate('Today')
   const confirmDoseIds = type === 'opened' ? undefined : await act(type, subject, moment)

@@ -1,20 +1,20 @@
 import { chunk } from 'es-toolkit'
 import { Platform } from 'react-native'
-import { notifier, type PendingNotification } from '@/shared/notifications'
+import { notifier, type PendingNotification, visibleText } from '@/shared/notifications'
 import type { Composed } from './compose'
 
 const AT_ONCE = 20
 /** Deliveries wake the app to vouch for the next ones, so a short background turn need go no further. */
 export const VOUCHED_IN_BACKGROUND = 20
 
-/** Notifee's list on Android outlives the alarms, which a force stop or a withheld boot broadcast removes. */
+/** Notifee's list on Android outlives the alarms, which a force stop removes. */
 const armedByThisProcess = new Set<string>()
 
 const isUpToDate = ({ when, content }: Composed, armed: PendingNotification | undefined) =>
   armed !== undefined &&
   (when.repeat !== undefined || armed.at === when.at) &&
-  armed.title === content.title &&
-  armed.body === content.body &&
+  armed.title === visibleText(content).title &&
+  armed.body === visibleText(content).body &&
   Object.keys(content.data).every(key => armed.data[key] === content.data[key])
 
 interface Arming {

@@ -34,14 +34,21 @@ export function createComposer(household: Household, { zone, exact, timed }: Cir
     const { id, at } = trigger
     if (!('doses' in trigger)) {
       const content = noticeContent(wordNotice(household, trigger, timed))
-      return { id, when: { at, exact }, actions: [], content: { ...content, data: { ...content.data, armedFor } } }
+      // Of the notices, only the test reminder must come exactly as a dose's does.
+      const isAlarmClock = trigger.kind === 'other' && content.channel === 'doses'
+      return {
+        id,
+        when: { at, isAlarmClock },
+        actions: [],
+        content: { ...content, data: { ...content.data, armedFor } },
+      }
     }
     const repeat = trigger.kind === 'repeat' ? (trigger.weekday ? 'weekly' : 'daily') : undefined
     return {
       id,
-      when: { at, exact, repeat },
+      when: { at, repeat, isAlarmClock: true },
       actions: REMINDER_ACTIONS,
-      content: { ...word(trigger), channel: 'doses', data: { subject: writeReminderSubject(trigger), armedFor } },
+      content: { ...word(trigger), channel: 'doses', data: { subject: writeReminderSubject(trigger, zone), armedFor } },
     }
   }
 }

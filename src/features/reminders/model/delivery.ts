@@ -18,6 +18,6 @@ export async function followDelivery() {
   const isTopUpDue = deliveries++ % DELIVERIES_PER_TOP_UP === 0
   if (isTopUpDue || isAppOpen() || failed || plannedInZone !== moment.zone) return reconcileReminders()
   const { ownHousehold } = await currentAccount()
-  const { withdrawn, someCameLate } = reviewShown(ownHousehold, await notifier.shown(), [], moment)
-  return someCameLate ? reconcileReminders() : notifier.dismiss(...withdrawn)
+  const { withdrawn, lateRoundIds } = reviewShown(ownHousehold, { shown: await notifier.shown() }, moment)
+  return lateRoundIds.length > 0 ? reconcileReminders() : notifier.dismiss(...withdrawn)
 }

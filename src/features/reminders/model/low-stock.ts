@@ -4,7 +4,8 @@ import { oneAtATime } from '@/shared/events'
 import { format, t } from '@/shared/i18n'
 import { type Notice, notifier, showNotice } from '@/shared/notifications'
 import { type Household, householdState, perHousehold } from '@/shared/records'
-import { asLines, medicineName } from './word-doses'
+import { medicineName } from './word-doses'
+import { listOfMedicines } from './word-notices'
 
 const supplyOf = householdState<{ enoughIds: string[] }>('supply', { enoughIds: [] })
 
@@ -17,8 +18,7 @@ function lowStockNotice(household: Household, fallen: readonly CabinetItem[]): N
   return (
     fallen[0] && {
       id: noticeIdOf(fallen[0].id),
-      title: t(fallen.some(remainingOf) ? 'reminders.stock.low' : 'reminders.stock.out'),
-      body: asLines(fallen.map(line)),
+      ...listOfMedicines(t(fallen.some(remainingOf) ? 'reminders.stock.low' : 'reminders.stock.out'), fallen.map(line)),
       screen: 'Cabinet',
       params: { filter: 'low' },
     }

@@ -6,6 +6,7 @@ import {
   DEFAULT_EXPIRY_WARN_DAYS,
   expiryNotices,
   IOS_REMINDER_BUDGET,
+  MISSED_AFTER_MS,
   type PlannedNotice,
   planReminders,
   type Snooze,
@@ -27,8 +28,8 @@ import type { Household } from '@/shared/records'
 import { currentAccount, getUser } from '@/shared/session'
 import { createPersistedStore } from '@/shared/storage'
 import { armOnly } from './arm'
-import { createComposer } from './compose'
-import { reviewShown, withSubjects } from './on-show'
+import { type Composed, createComposer } from './compose'
+import { closeRounds, reviewShown, startRememberingTray, withSubjects } from './on-show'
 import { useReminderStatus } from './status'
 
 const FAILURE_NOTICE_ID = 'reminders-failed'
@@ -36,6 +37,7 @@ const FAILURE_NOTICE_ID = 'reminders-failed'
 const useLastOpened = createPersistedStore<{ day?: Day }>('last-opened', {})
 const newSnoozes: Snooze[] = []
 const awaitingSafety: (() => void)[] = []
+let hasPhoneRestarted = false
 
 export const isAppOpen = () => AppState.currentState === 'active'
 
@@ -46,6 +48,8 @@ function noticesToPlan(household: Household, timed: readonly TimedNotice[], zone
     ...expiryNotices(inStock, getUser()?.expiryWarnDays ?? DEFAULT_EXPIRY_WARN_DAYS, zone),
   ]
 }
+
+const silenced = (one: Composed): Composed => ({ ...one, content: { ...one.content, channel: 'unmarked' } })
 
 async function reconcile() {
   const permission = await notifier.permission()
@@ -77,15 +81,28 @@ async function reconcile() {
   const undelivered = plan.justDue
     .filter(due => pending.some(({ id }) => id === due.id) && !shown.some(({ id }) => id === due.id))
     .map(compose)
-  const { withdrawn, someCameLate } = reviewShown(household, shown, soon, moment)
+
+  // Only a restart rings again, and only for a dose not yet missed. An earlier pass may have restored it silently.
+  const ringsAgainFrom = hasPhoneRestarted ? moment.now - MISSED_AFTER_MS : Infinity
+  const inTray = hasPhoneRestarted ? withSubjects(shown, moment).filter(({ kind }) => kind !== 'restored') : shown
+  hasPhoneRestarted = false
+  const tray = reviewShown(household, { shown: inTray, pending: soon, snoozes: newSnoozes }, moment)
+  const restored = (permission.notifications && permission.doseChannel ? tray.restored : []).map(reminder =>
+    reminder.at > ringsAgainFrom ? compose(reminder) : silenced(compose(reminder)),
+  )
 
   const { hasReminders, stopsAt } = plan
-  useReminderStatus.setState({ permission, wasAsked, hasReminders, stopsAt, plannedInZone: moment.zone })
+  const wanted = plan.triggers.map(compose)
+  const nextReminder = wanted.find(({ actions }) => actions.length > 0)?.content
+  useReminderStatus.setState({ permission, wasAsked, hasReminders, nextReminder, stopsAt, plannedInZone: moment.zone })
+  if (hasReminders) startRememberingTray(moment.now)
   if (isOpen && !wasAsked && plan.triggers.length > 0) askNotificationPermission().catch(logFailure)
 
-  await notifier.dismiss(...withdrawn)
-  for (const { id, actions, content } of undelivered) await notifier.show(id, actions, content).catch(logFailure)
-  await armOnly(plan.triggers.map(compose), pending, {
+  if (tray.lateRoundIds.length > 0) await closeRounds(tray.lateRoundIds, moment)
+  await notifier.dismiss(...tray.withdrawn)
+  for (const { id, actions, content } of [...restored, ...undelivered])
+    await notifier.show(id, actions, content).catch(logFailure)
+  await armOnly(wanted, pending, {
     isOpen,
     isAllowed: permission.notifications,
     onSafe: () => awaiting.forEach(resolve => resolve()),
@@ -93,11 +110,17 @@ async function reconcile() {
   newSnoozes.splice(0, addedSnoozes)
   if (timed.some(({ at }) => at <= moment.now)) await forgetTimedNotices(moment.now)
   if (shown.some(({ id }) => id === FAILURE_NOTICE_ID)) await notifier.dismiss(FAILURE_NOTICE_ID)
-  if (someCameLate) await tell('late', 'reminders-late')
+  if (tray.lateRoundIds.length > 0) await tell('late', 'reminders-late')
 }
 
 const tell = (news: 'late' | 'failed', id: string) =>
-  showNotice({ id, title: t(`reminders.${news}.title`), body: t(`reminders.${news}.body`), screen: 'Today' })
+  showNotice({
+    id,
+    title: t(`reminders.${news}.title`),
+    body: t(`reminders.${news}.body`),
+    withoutNames: 'same',
+    screen: 'Today',
+  })
 
 /** An open app shows the failure on Today. */
 async function tellOfFailure() {
@@ -120,6 +143,11 @@ export const reconcileReminders = oneAtATime(async () => {
 /** Resolves once the reminders follow the records far enough that killing the app loses none. */
 export const secureReminders = () =>
   Promise.race([new Promise<void>(resolve => awaitingSafety.push(resolve)), reconcileReminders()])
+
+export function followSystemChange({ isRestart }: { isRestart: boolean }) {
+  hasPhoneRestarted ||= isRestart
+  return reconcileReminders()
+}
 
 /** Once armed, a snooze is kept by the phone's own list. */
 export function armSnoozes(snoozes: readonly Snooze[]) {

@@ -1,12 +1,13 @@
 import { debounce } from 'es-toolkit'
 import { AppState } from 'react-native'
 import { onVerdictsChange } from '@/entities/verdict'
-import { afterBackgroundTurn, onBackgroundTurn } from '@/shared/background'
+import { afterBackgroundTurn, onBackgroundTurn, onSystemChange } from '@/shared/background'
 import { onZoneChange } from '@/shared/clock'
 import { onLanguageChange } from '@/shared/i18n'
 import {
   forgetTimedNotices,
   notifier,
+  onMedicineNamesChange,
   onNotificationEvent,
   onPermissionAnswered,
   onTimedNoticesChange,
@@ -15,13 +16,14 @@ import type { HouseholdService } from '@/shared/records'
 import { type AccountService, onUserChange } from '@/shared/session'
 import { answerNotification } from './answer'
 import { watchStock } from './low-stock'
-import { reconcileReminders } from './reconcile'
+import { forgetTray } from './on-show'
+import { followSystemChange, reconcileReminders } from './reconcile'
 
 /** Long enough for the first screen, or a tick, to be drawn before planning takes the thread. */
 const AFTER_DRAWING_MS = 700
 
 async function clearNotifications() {
-  await forgetTimedNotices(Infinity)
+  await Promise.all([forgetTimedNotices(Infinity), forgetTray()])
   await reconcileReminders()
   await notifier.dismiss(...(await notifier.shown()).map(({ id }) => id))
 }
@@ -40,11 +42,13 @@ export function startReminders() {
   }
   const handleChange = () => void (isStarting ? reconcileSoon() : reconcileReminders())
 
-  for (const onChange of [onUserChange, onLanguageChange, onZoneChange, onPermissionAnswered]) onChange(handleChange)
+  for (const onChange of [onUserChange, onLanguageChange, onZoneChange, onPermissionAnswered, onMedicineNamesChange])
+    onChange(handleChange)
   AppState.addEventListener('change', state => (state === 'active' ? handleChange() : afterDrawing.flush()))
 
   onNotificationEvent(answerNotification)
   onTimedNoticesChange(reconcileReminders)
+  onSystemChange(followSystemChange)
 
   // Once at the start, as the network may use up the turn, and again for what a sync or a recall check has brought.
   onBackgroundTurn(reconcileReminders)

@@ -1,11 +1,12 @@
 import { create } from 'zustand'
-import type { NotifierPermission } from '@/shared/notifications'
+import type { NotificationWording, NotifierPermission } from '@/shared/notifications'
 
 interface ReminderStatus {
   /** Absent until the phone has answered. */
   permission?: NotifierPermission
   wasAsked: boolean
   hasReminders: boolean
+  nextReminder?: NotificationWording
   /** When the first reminder that is not armed is due. */
   stopsAt: number
   plannedInZone?: string

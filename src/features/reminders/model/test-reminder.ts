@@ -12,6 +12,7 @@ export async function sendTestReminder() {
     id: 'test-reminder',
     title: t('reminders.test.title'),
     body: t('reminders.test.body'),
+    withoutNames: 'same',
     channel: 'doses',
     screen: 'ReminderSettings',
     at: Date.now() + TEST_REMINDER_SECONDS * 1000,

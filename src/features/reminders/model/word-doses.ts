@@ -11,6 +11,7 @@ import { compact, memoize, uniq } from 'es-toolkit'
 import { needsPersonLabel, personLabel } from '@/entities/person'
 import { getItemVerdict } from '@/entities/verdict'
 import { format, t } from '@/shared/i18n'
+import type { NotificationWording } from '@/shared/notifications'
 import type { Household } from '@/shared/records'
 
 // A notification shows only its first lines, and a long name must not push an amount out of sight.
@@ -50,6 +51,7 @@ interface Cautions {
   previousAt: number | undefined
 }
 
+/** Gives the dose's line, and what must still be said where its medicine is not named. */
 function doseLine(
   household: Household,
   dose: RemindedDose,
@@ -58,23 +60,29 @@ function doseLine(
 ) {
   const { note, endDate } = household.getRecord('schedules', dose.scheduleId) ?? {}
   const item = itemOf(household, dose)
+  const lastDay = kind === 'repeat' && endDate && { day: format.day(endDate) }
   const facts = compact([
     dose.amount === undefined ? t('reminders.dose.changing') : format.amount(dose.amount, dose.unit ?? item?.unit),
+    lastDay && t('reminders.dose.until', lastDay),
     note && shortened(note),
-    kind === 'repeat' && endDate && t('reminders.dose.until', { day: format.day(endDate) }),
   ])
-  return compact([
-    `${doseName(household, dose)} — ${facts.join(', ')}`,
+  const warnings = compact([
     item && household.getStock().get(item.id) === 0 && t('reminders.stock.out'),
     isExpired && t('reminders.dose.expired'),
     previousAt && t('safety.close.reminder', { when: format.dateTime(previousAt) }),
-  ]).join(' · ')
+  ])
+  return {
+    line: [`${doseName(household, dose)} — ${facts.join(', ')}`, ...warnings].join(' · '),
+    warnings: compact([lastDay && t('reminders.withoutNames.until', lastDay), ...warnings]),
+  }
 }
 
 function recallLine(household: Household, dose: RemindedDose) {
   const item = itemOf(household, dose)
   const withdrawal = withdrawalOf(getItemVerdict(household.account, item))
-  return withdrawal && `${t(`recall.${withdrawal}.title`)}: ${medicineName(item)}. ${t('recall.advice')}`
+  if (!withdrawal) return undefined
+  const [news, advice] = [t(`recall.${withdrawal}.title`), t('recall.advice')]
+  return { line: `${news}: ${medicineName(item)}. ${advice}`, warnings: [`${news}. ${advice}`] }
 }
 
 /** Most of the hundreds of reminders that Android holds read alike. Make a new one whenever the records may differ. */
@@ -92,21 +100,27 @@ export function createDoseWording(household: Household) {
     }
   }
 
-  const word = (reminder: DoseReminder) => ({
-    title: t(`reminders.dose.${reminder.kind}`, { time: reminder.time }),
-    body: compact([
-      ...uniq(reminder.doses.map(dose => recallLine(household, dose))),
-      asLines(reminder.doses.map(dose => doseLine(household, dose, reminder, cautionsOf(dose, reminder))).sort()),
-      reminder.kind === 'repeat' && t('reminders.dose.mayBeMarked'),
-    ]).join('\n'),
-  })
+  function word(reminder: DoseReminder): NotificationWording {
+    const { kind, time, at, doses } = reminder
+    const title = t(`reminders.dose.${kind}`, { time: kind === 'restored' ? format.dateTime(at) : time })
+    const recalls = compact(doses.map(dose => recallLine(household, dose)))
+    const due = doses.map(dose => doseLine(household, dose, reminder, cautionsOf(dose, reminder)))
+    const bodyOf = (lines: string[]) =>
+      uniq(kind === 'repeat' ? [...lines, t('reminders.dose.mayBeMarked')] : lines).join('\n')
+    const warnings = [...recalls, ...due].flatMap(worded => worded.warnings)
+    return {
+      title,
+      body: bodyOf([...recalls.map(({ line }) => line), asLines(due.map(({ line }) => line).sort())]),
+      withoutNames: { title, body: bodyOf([...warnings, t('reminders.withoutNames.doses')]) },
+    }
+  }
 
   function keyOf(reminder: DoseReminder) {
     const doses = reminder.doses.map(dose => {
       const { isExpired, previousAt } = cautionsOf(dose, reminder)
       return `${dose.scheduleId}/${dose.itemId}/${dose.amount}/${dose.unit}/${isExpired}/${previousAt}`
     })
-    return reminder.kind + reminder.time + doses.join()
+    return reminder.kind + (reminder.kind === 'restored' ? reminder.id : reminder.time) + doses.join()
   }
   return memoize(word, { getCacheKey: keyOf })
 }

@@ -1,8 +1,14 @@
 import type { PlannedNotice } from '@sklyanka/core'
 import { format, t } from '@/shared/i18n'
-import type { NoticeText, TimedNotice } from '@/shared/notifications'
+import type { NoticeText, NotificationWording, TimedNotice } from '@/shared/notifications'
 import type { Household } from '@/shared/records'
 import { asLines, doseName, medicineName } from './word-doses'
+
+export const listOfMedicines = (title: string, lines: readonly string[]): NotificationWording => ({
+  title,
+  body: asLines(lines),
+  withoutNames: { title, body: t('reminders.withoutNames.medicines') },
+})
 
 export function wordNotice(household: Household, notice: PlannedNotice, timed: readonly TimedNotice[]): NoticeText {
   switch (notice.kind) {
@@ -12,6 +18,7 @@ export function wordNotice(household: Household, notice: PlannedNotice, timed: r
       return {
         title: t('reminders.courseEnd.title'),
         body: `${asLines(notice.scheduleIds.map(scheduleId => doseName(household, { scheduleId })))}\n${t('reminders.courseEnd.body')}`,
+        withoutNames: { title: t('reminders.courseEnd.title'), body: t('reminders.courseEnd.body') },
         channel: 'doses',
         screen: 'Today',
       }
@@ -20,16 +27,25 @@ export function wordNotice(household: Household, notice: PlannedNotice, timed: r
       return {
         title: t('reminders.openApp'),
         body: t(`reminders.${notice.kind}`, { when: format.dateTime(notice.stopsAt) }),
+        withoutNames: 'same',
         channel: 'doses',
         screen: 'Today',
       }
     case 'idle':
-      return { title: t('reminders.openApp'), body: t('reminders.idle'), channel: 'doses', screen: 'ReminderSettings' }
+      return {
+        title: t('reminders.openApp'),
+        body: t('reminders.idle'),
+        withoutNames: 'same',
+        channel: 'doses',
+        screen: 'ReminderSettings',
+      }
     case 'expiring':
     case 'expired':
       return {
-        title: t(`reminders.${notice.kind}`, { day: format.day(notice.lastDay, 'd MMMM') }),
-        body: asLines(notice.itemIds.map(id => medicineName(household.getRecord('cabinet', id)))),
+        ...listOfMedicines(
+          t(`reminders.${notice.kind}`, { day: format.day(notice.lastDay, 'd MMMM') }),
+          notice.itemIds.map(id => medicineName(household.getRecord('cabinet', id))),
+        ),
         screen: 'Cabinet',
         params: { filter: notice.kind },
       }

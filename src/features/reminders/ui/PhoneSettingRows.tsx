@@ -4,7 +4,7 @@ import type { NotifierPermission, PhoneSetting } from '@/shared/notifications'
 import { Button, type IconName, MenuRow, Stack } from '@/shared/ui'
 import { changePhoneSetting } from '../model/health'
 
-const hasAlarms = Platform.OS !== 'ios'
+const isLikeAndroid = Platform.OS !== 'ios'
 
 /** A setting that is off always has a row. */
 const ROWS: { setting: PhoneSetting; icon: IconName; shownWhenOn?: boolean }[] = [
@@ -12,24 +12,26 @@ const ROWS: { setting: PhoneSetting; icon: IconName; shownWhenOn?: boolean }[] =
   { setting: 'doseChannel', icon: 'pill' },
   { setting: 'noticeChannel', icon: 'alert-octagon-outline' },
   { setting: 'sound', icon: 'volume-off' },
-  { setting: 'exactAlarms', icon: 'alarm', shownWhenOn: hasAlarms },
-  { setting: 'battery', icon: 'battery-outline', shownWhenOn: hasAlarms },
-  { setting: 'autostart', icon: 'restart' },
+  { setting: 'exactAlarms', icon: 'alarm', shownWhenOn: isLikeAndroid },
+  { setting: 'doNotDisturb', icon: 'minus-circle-outline', shownWhenOn: isLikeAndroid },
+  { setting: 'battery', icon: 'battery-outline', shownWhenOn: isLikeAndroid },
 ]
 
 interface PhoneSettingRowsProps {
   permission: NotifierPermission
+  /** Leaves out what needs no change. */
+  onlyOff?: boolean
 }
 
-export function PhoneSettingRows({ permission }: PhoneSettingRowsProps) {
+export function PhoneSettingRows({ permission, onlyOff }: PhoneSettingRowsProps) {
   const t = useT()
+  const action = t('reminders.screen.change')
   return (
     <Stack gap='none'>
       {ROWS.map(({ setting, icon, shownWhenOn }) => {
         const isOn = permission[setting]
-        if (isOn && !shownWhenOn) return null
+        if (isOn && (onlyOff || !shownWhenOn)) return null
         const name = t(`reminders.settings.${setting}.title`)
-        const action = t(setting === 'autostart' ? 'reminders.screen.check' : 'reminders.screen.change')
         return (
           <MenuRow
             key={setting}
@@ -50,14 +52,16 @@ export function PhoneSettingRows({ permission }: PhoneSettingRowsProps) {
           />
         )
       })}
-      <MenuRow
-        icon='cog-outline'
-        tone='grey'
-        ruled={false}
-        title={t('reminders.screen.system')}
-        hint={t('reminders.screen.systemHint')}
-        onPress={() => changePhoneSetting('sound')}
-      />
+      {!onlyOff && (
+        <MenuRow
+          icon='cog-outline'
+          tone='grey'
+          ruled={false}
+          title={t('reminders.screen.system')}
+          hint={t('reminders.screen.systemHint')}
+          onPress={() => changePhoneSetting('sound')}
+        />
+      )}
     </Stack>
   )
 }

@@ -15,7 +15,13 @@ const isNews = ({ state }: Order, told: OrderState | undefined) =>
 async function tellChange(order: Order, told: OrderState | undefined) {
   const { id, number, state, pharmacy, holdUntil } = order
   const notice = (kind: string, title: string, text: string) =>
-    ({ id: `${kind}/${id}`, title, body: `${pharmacy.address}. ${text}`, screen: 'Orders' }) as const
+    ({
+      id: `${kind}/${id}`,
+      title,
+      body: `${pharmacy.address}. ${text}`,
+      withoutNames: 'same',
+      screen: 'Orders',
+    }) as const
 
   if (isNews(order, told))
     await showNotice(

@@ -1,5 +1,5 @@
 export const reminders = {
-  channels: { doses: 'Dose reminders', notices: 'Recalls, stock and orders' },
+  channels: { doses: 'Dose reminders', unmarked: 'Doses not marked', notices: 'Recalls, stock and orders' },
   actions: { taken: 'Taken', snooze: 'Snooze 10 min' },
   hiddenPreview: 'Medicine reminder',
   unnamed: 'Medicine',
@@ -9,11 +9,20 @@ export const reminders = {
     followUp: '{{time}} · Dose not marked yet',
     snooze: '{{time}} · Snoozed reminder',
     repeat: '{{time}} · On your schedule',
+    restored: '{{time}} · Dose not marked',
     mayBeMarked: 'Not sure if it is already marked? Open the app.',
     changing: 'see the app for today’s amount',
-    until: 'until {{day}}',
+    until: 'last day {{day}}',
     expired: 'This pack has expired',
   },
+  withoutNames: {
+    title: 'Sklyanka',
+    notice: 'Open the app to read more.',
+    doses: 'Open the app to see what to take.',
+    medicines: 'Open the app to see which medicine.',
+    until: 'Last day of a course: {{day}}',
+  },
+  dayInDoubt: 'That reminder may be for another day. Mark the dose in this list.',
   snoozed: 'We will remind you again at {{time}}',
   nothingWaiting: 'That dose is already marked, or can no longer be changed',
   stock: { low: 'Low stock', out: 'Out of stock', left: '{{name}}: {{amount}} left' },
@@ -62,7 +71,6 @@ export const reminders = {
     title: 'Notifications',
     phone: 'Phone settings',
     change: 'Change',
-    check: 'Check',
     inOrder: 'Allowed',
     system: 'Sound and lock screen',
     systemHint: 'Choose how reminders look in the phone’s settings',
@@ -72,12 +80,56 @@ export const reminders = {
     doseChannel: { title: 'Dose reminders', off: 'Switched off' },
     noticeChannel: { title: 'Recalls, stock and orders', off: 'Switched off' },
     sound: { title: 'Sound', off: 'Off' },
+    doNotDisturb: { title: 'Ringing in Do Not Disturb', off: 'Reminders are silent while it is on' },
     exactAlarms: { title: 'Exact alarms', off: 'Not allowed' },
-    battery: {
-      title: 'Background battery use',
-
-      off: 'Restricted, so reminders may stop',
+    battery: { title: 'Background battery use', off: 'Restricted, so reminders may stop' },
+  },
+  setup: { names: 'Name medicines in notifications?', phone: 'So that reminders always ring' },
+  names: {
+    why: 'Anyone near your phone may read its lock screen.',
+    shown: 'Show names',
+    hidden: 'Hide names',
+    later: 'This also covers recalls, stock and expiry. You can change it in the app’s settings.',
+    label: 'Medicine names',
+    hint: 'In notifications and on the lock screen',
+  },
+  autostart: {
+    why: 'This phone may stop reminders after a restart or once the app is closed. Open the settings and follow these steps; the wording varies by model.',
+    xiaomi: {
+      title: 'Autostart on Xiaomi, Redmi and POCO',
+      first: 'Turn on “Autostart”. On newer models it is under “Permissions”.',
+      second: 'Under “Battery” or “Battery saver”, choose “No restrictions”.',
     },
-    autostart: { title: 'Autostart', off: 'Must be on, or a restart stops reminders' },
+    samsung: {
+      title: 'Background work on Samsung',
+      first: 'Under “Battery”, choose “Unrestricted”.',
+      second:
+        'In the phone’s main settings, open “Battery”, then “Background usage limits”, and turn off “Put unused apps to sleep”.',
+    },
+    huawei: {
+      title: 'Autostart on Huawei and Honor',
+      first: 'Open “Power usage details”, then “App launch”.',
+      second: 'Turn off “Manage automatically”, and turn on all three switches.',
+    },
+    oppo: {
+      title: 'Autostart on realme, OPPO and OnePlus',
+      first: 'Open “Battery usage”.',
+      second: 'Allow background activity and auto launch.',
+    },
+    vivo: {
+      title: 'Autostart on vivo and iQOO',
+      first: 'Under “Permissions”, turn on “Autostart”.',
+      second: 'Under “Battery”, allow high power use in the background.',
+    },
+    transsion: {
+      title: 'Autostart on Tecno, Infinix and itel',
+      first: 'Under “Battery”, choose “Unrestricted”.',
+      second: 'In the Phone Master app, open “Auto-start management” and allow Sklyanka.',
+    },
+    other: {
+      title: 'Autostart and background work',
+      first: 'Under “Battery”, choose “Unrestricted”.',
+      second: 'If the phone’s settings have an autostart list, allow Sklyanka there.',
+    },
   },
 }
