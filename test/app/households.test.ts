@@ -1,8 +1,10 @@
+import { act, renderHook } from '@testing-library/react-native'
+import { createElement, useState } from 'react'
 import { holdPhotos, keepPhotoBytes, photoSync } from '@/entities/photo'
 import { api } from '@/shared/api'
-import { householdState } from '@/shared/records'
-import { currentAccount, endLogin, getUser, startSession } from '@/shared/session'
-import { openStorage } from '@/shared/storage'
+import { householdState, useRecord } from '@/shared/records'
+import { AccountProvider, currentAccount, endLogin, getUser, startSession } from '@/shared/session'
+import { openPhoneState, openStorage } from '@/shared/storage'
 import { disk } from '../fakes/disk'
 import { createFakeServer, routeThroughFake } from '../fakes/server'
 import { sampleItem } from '../support/schedule-samples'
@@ -70,6 +72,14 @@ it("names the household in its requests, unless it is the account's own", async 
   }
 })
 
+it('starts the screens afresh on the household that is shown', async () => {
+  const wrapper = props => createElement(AccountProvider, { ...props, account })
+  const { result } = renderHook(() => useState(useRecord('cabinet', 'pack').customName)[0], { wrapper })
+  expect(result.current).toBe('mine')
+  await act(() => account.showHousehold('dacha'))
+  expect(result.current).toBe('ours')
+})
+
 it('closes one, which keeps its data and takes no more, while the other carries on', async () => {
   await dacha.close()
   await expect(fill(dacha, 'late')).rejects.toThrow('closed')
@@ -106,8 +116,10 @@ it('gives another account nothing of them, even in the same households, and reop
   expect((await signInTo(server, authId)).households.flatMap(contentsOf)).toEqual(['mine', 'mine', 'ours', 'ours'])
 })
 
-it('wipes them all at sign-out', async () => {
+it('wipes them all at sign-out, and leaves a guest with no history', async () => {
+  await (await openPhoneState()).write('user/guest/monographs', { saved: ['from before the sign-in'] })
   await endLogin()
   expect([await tracesOf(own), await tracesOf(dacha), running.size]).toEqual([NONE, NONE, 0])
-  expect((await currentAccount()).households).toEqual([])
+  const guest = await currentAccount()
+  expect([guest.households, guest.state.read('monographs')]).toEqual([[], undefined])
 })

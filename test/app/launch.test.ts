@@ -78,6 +78,18 @@ describe('what format 1 left on a phone', () => {
     const [{ product }] = getSavedMonographs(account)
     expect(await readSavedMonograph(account, product.id)).toMatchObject({ monograph: { product } })
   })
+
+  it('is upgraded the same if the app is killed before the old keys are removed', async () => {
+    const { openStorage, StateFolder } = require('@/shared/storage')
+    const [plain, killed] = ['plain', 'killed'].map(name => openStorage(name))
+    for (const disk of [plain, killed]) await disk.setMany(stored.databases['sklyanka-state'])
+    jest.spyOn(killed, 'removeMany').mockRejectedValueOnce(new Error('Killed'))
+    await expect(StateFolder.open(killed)).rejects.toThrow('Killed')
+
+    const upgraded = async disk => StateFolder.open(disk).then(async () => disk.getMany(await disk.getAllKeys()))
+    expect(await upgraded(killed)).toEqual(await upgraded(plain))
+    expect(await killed.getAllKeys()).not.toContain('device/checks')
+  })
 })
 
 it("reports a user's state as unreadable while storage is locked, and opens it at the next try", async () => {

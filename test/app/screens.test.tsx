@@ -51,7 +51,7 @@ it('starts as on a phone and draws every screen, for a guest and with records', 
   loadWithoutNodeGlobals()
   const { navigate, navigationRef } = require('@/shared/navigation')
   const { stackScreens } = require('@/app/navigation/screens')
-  const { requestSignInCode, signInWithCode } = require('@/shared/session')
+  const { signInTo } = require('../support/sign-in')
   routeThroughFake(require('@/shared/api').api, server)
 
   async function visit(name: string) {
@@ -69,10 +69,8 @@ it('starts as on a phone and draws every screen, for a guest and with records', 
   await settle()
   for (const name of ['Home', 'Today', 'Cabinet', 'SignIn']) await visit(name)
 
-  const address = 'family@example.com'
-  await requestSignInCode(address, 'en')
-  await signInWithCode(address, server.accounts.codeFor(address))
-  await require('@/shared/records').commitChanges(RECORD_KINDS.map(kind => ({ kind, save: SAMPLE_RECORDS[kind] })))
+  const { ownHousehold } = await signInTo(server)
+  await ownHousehold.commitChanges(RECORD_KINDS.map(kind => ({ kind, save: SAMPLE_RECORDS[kind] })))
   const signedInScreens = Object.keys(stackScreens).filter(name => name !== 'SignIn')
   for (const name of ['Home', 'Today', 'Cabinet', 'More', ...signedInScreens]) await visit(name)
 }, 600_000)

@@ -1,3 +1,4 @@
+import { ACCESS_TOKEN_LIFE_MS } from '@sklyanka/core'
 import { eq } from 'drizzle-orm'
 import { outcomeOf } from '../../../test/support/http-client'
 import { startTestServer, type SignedInClient, type TestServer } from '../../../test/support/server'
@@ -5,7 +6,6 @@ import { allRoutes } from '../domains'
 import { renewEpoch } from '../installation'
 import { REFRESH_GRACE_MS, SESSION_IDLE_LIFE_MS } from './sessions'
 import { sessions, users } from './tables'
-import { ACCESS_TOKEN_LIFE_MS } from './tokens'
 
 let server: TestServer
 let phone: SignedInClient

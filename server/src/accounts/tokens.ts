@@ -4,8 +4,6 @@ import { errors, jwtVerify, SignJWT } from 'jose'
 import { LRUCache } from 'lru-cache'
 import { perContext, type Context } from '../context'
 
-export { ACCESS_TOKEN_LIFE_MS }
-
 export interface Login {
   userId: string
   sessionId: string

@@ -100,8 +100,11 @@ export class Account {
     const household = this.householdWith(id)
     await this.finishRemoval(id)
     await household.load()
-    if (!this.isOpen) await household.wipe()
-    if (!household.isOpen || this.households.includes(household)) return household
+    if (this.listedHouseholds().includes(household)) return household
+    if (!this.isOpen || !household.isOpen) {
+      await household.wipe()
+      throw new Error('The household was closed while it was being added')
+    }
 
     const saving = this.list.save(({ joinedIds }) => ({ joinedIds: [...joinedIds, id] }))
     if (this.isStarted) household.start()
