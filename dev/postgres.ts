@@ -11,6 +11,9 @@ import pg from 'pg'
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql'
 
+/** For a server on a throw-away database, so that it leaves the developer's own `data` alone. */
+export const SCRATCH_DATA_DIR = '.cache/server-data'
+
 /** The folder of `initdb` and `pg_ctl`, if PostgreSQL is installed. */
 export function findPostgresBinaries() {
   const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : []

@@ -3,7 +3,7 @@ import { once } from 'node:events'
 import { resolve } from 'node:path'
 import { setTimeout as pause } from 'node:timers/promises'
 import { promisify } from 'node:util'
-import { freePort } from './postgres'
+import { freePort, SCRATCH_DATA_DIR } from './postgres'
 
 export type Settings = Record<string, string>
 
@@ -16,7 +16,7 @@ export const FROM_SOURCE = [
 const START_LIMIT_MS = 120_000
 
 // Only what is passed in counts: a DATABASE_URL in the developer's shell must never receive sample data.
-const environment = (settings: Settings) => ({ PATH: process.env.PATH, ...settings })
+const environment = (settings: Settings) => ({ PATH: process.env.PATH, DATA_DIR: SCRATCH_DATA_DIR, ...settings })
 
 /** Runs one command to its end, and gives its standard output. */
 export async function runServerCommand(settings: Settings, args: string[], program = FROM_SOURCE) {

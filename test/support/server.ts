@@ -2,6 +2,7 @@ import { ACCESS_TOKEN_LIFE_MS } from '@sklyanka/core'
 import { randomUUID } from 'node:crypto'
 import { writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
+import { SCRATCH_DATA_DIR } from '../../dev/postgres'
 import { openSession } from '../../server/src/accounts/sessions'
 import { runCommandLine } from '../../server/src/cli/command-line'
 import { allJobs } from '../../server/src/domains'
@@ -44,6 +45,7 @@ export async function runCli(args: string[], environment: Environment, signal = 
 export async function startServerOn(environment: Environment) {
   const settings = readSettings({
     PORT: '0',
+    DATA_DIR: SCRATCH_DATA_DIR,
     RATE_LIMIT_PER_MINUTE: '1000000',
     DATABASE_TIMEOUT_SECONDS: '120',
     ...environment,

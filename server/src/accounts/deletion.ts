@@ -57,7 +57,7 @@ export async function keepDeletions(context: Context, deleteAccount: DeleteAccou
     const returned = await inTransaction(db, findReturned, { long: true })
     for (const { id } of returned) await deleteAccount(context, id)
     await db.execute(sql`insert into ${deletedAccounts} ${hashes} on conflict do nothing`)
-    log.warn({ accounts: returned.length }, 'deleted again after a restore')
+    if (returned.length > 0) log.warn({ accounts: returned.length }, 'deleted again after a restore')
   }
   await addToDeletionList(settings, difference(stored, listed))
   lastComparedOf(context).fingerprint = fingerprint
