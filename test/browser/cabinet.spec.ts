@@ -136,7 +136,7 @@ test('deleting a medicine asks about its schedules', async ({ phone, page }) => 
   const { button, text } = screenOf(page)
   await phone.call('saveRecord', 'schedules', scheduleFor(await putInCabinet(phone, approved), 1))
   await phone.go('Cabinet')
-  await button(/Велоран.*Runs out/).click()
+  await button(/Велоран.*20\stablets · 22 days/).click()
   await button('Delete medicine').click()
   await page
     .getByRole('alertdialog')

@@ -146,6 +146,7 @@ test('a guest picks between two medicines, signs in and adds that same pack', as
 
   await choice(/Флоксарен/).click()
   await button('Add to cabinet').click()
+  await button('Sign in').click()
   await field('E-mail address').fill(TEST_LOGIN)
   await button('Get a code').click()
   await field('Code').waitFor()

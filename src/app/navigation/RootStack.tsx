@@ -29,7 +29,7 @@ export function RootStack() {
           key={name}
           name={name}
           component={component}
-          layout={needsAccount ? behindSignIn : undefined}
+          layout={needsAccount && behindSignIn(needsAccount)}
           options={{ title: t(title), ...options }}
         />
       ))}

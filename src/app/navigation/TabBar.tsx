@@ -1,4 +1,10 @@
-import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import {
+  BottomTabBar,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { behindSignIn } from '@/features/sign-in'
 import { CabinetScreen } from '@/screens/Cabinet'
@@ -9,9 +15,11 @@ import { t as translate, useT } from '@/shared/i18n'
 import type { TabRoutes } from '@/shared/navigation'
 import { useTheme } from '@/shared/theme'
 import { Icon, type IconName, Logo, Row, Text } from '@/shared/ui'
+import { CreateButton } from './CreateButton'
 
 const Tab = createBottomTabNavigator<TabRoutes>()
 const BAR_HEIGHT = 58
+const ROOM_BESIDE_CENTRE = 30
 
 const iconPair =
   (chosen: IconName, idle: IconName): BottomTabNavigationOptions['tabBarIcon'] =>
@@ -19,7 +27,7 @@ const iconPair =
 
 const homeIcon = iconPair('home-variant', 'home-variant-outline')
 const todayIcon = iconPair('calendar-check', 'calendar-check-outline')
-const cabinetIcon = iconPair('medical-bag', 'first-aid-kit')
+const cabinetIcon = iconPair('briefcase-plus', 'first-aid-kit')
 const moreIcon = iconPair('dots-horizontal-circle', 'dots-horizontal-circle-outline')
 
 const brand = () => (
@@ -31,12 +39,26 @@ const brand = () => (
   </Row>
 )
 
+/** The create button sits between the tabs, where it can cover no text. */
+function barWithCreateButton(props: BottomTabBarProps) {
+  const params: TabRoutes['Cabinet'] = props.state.routes[props.state.index]?.params
+  return (
+    <View>
+      <BottomTabBar {...props} />
+      <View style={styles.centre}>
+        <CreateButton placeId={params?.placeId} />
+      </View>
+    </View>
+  )
+}
+
 export function TabBar() {
   const t = useT()
   const { colors, typography } = useTheme()
   const { bottom } = useSafeAreaInsets()
   return (
     <Tab.Navigator
+      tabBar={barWithCreateButton}
       screenOptions={{
         headerTitleStyle: typography.heading,
         headerTitleAllowFontScaling: false,
@@ -55,15 +77,26 @@ export function TabBar() {
       <Tab.Screen
         name='Today'
         component={TodayScreen}
-        options={{ title: t('home.tabs.today'), tabBarIcon: todayIcon }}
+        layout={behindSignIn('doses')}
+        options={{
+          title: t('home.tabs.today'),
+          tabBarIcon: todayIcon,
+          tabBarItemStyle: { marginRight: ROOM_BESIDE_CENTRE },
+        }}
       />
       <Tab.Screen
         name='Cabinet'
         component={CabinetScreen}
-        layout={behindSignIn}
-        options={{ title: t('cabinet.title'), tabBarIcon: cabinetIcon }}
+        layout={behindSignIn('cabinet')}
+        options={{
+          title: t('cabinet.title'),
+          tabBarIcon: cabinetIcon,
+          tabBarItemStyle: { marginLeft: ROOM_BESIDE_CENTRE },
+        }}
       />
       <Tab.Screen name='More' component={MoreScreen} options={{ title: t('home.tabs.more'), tabBarIcon: moreIcon }} />
     </Tab.Navigator>
   )
 }
+
+const styles = StyleSheet.create({ centre: { position: 'absolute', top: 5, alignSelf: 'center', zIndex: 1 } })

@@ -1,6 +1,7 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
 import { type ComponentType, createElement } from 'react'
 import { CartButton } from '@/entities/cart'
+import type { LockedArea } from '@/features/sign-in'
 import { AsNeededScreen } from '@/screens/AsNeeded'
 import { CartScreen } from '@/screens/Cart'
 import { CheckResultScreen } from '@/screens/CheckResult'
@@ -36,8 +37,8 @@ import type { RouteName, ScreenProps } from '@/shared/navigation'
 export interface ScreenEntry<Name extends RouteName> {
   component: ComponentType<ScreenProps<Name>>
   title: TextKey
-  /** A guest signs in first, and then gets this screen with its params. */
-  needsAccount?: boolean
+  /** A guest sees what this area gives, signs in, and then gets this screen with its params. */
+  needsAccount?: LockedArea
   options?: NativeStackNavigationOptions
 }
 
@@ -52,27 +53,31 @@ export const stackScreens: { [Name in Exclude<RouteName, 'Tabs'>]: ScreenEntry<N
   RecentChecks: { component: RecentChecksScreen, title: 'scan.recent.title' },
 
   // The cabinet
-  ItemEdit: { component: ItemEditScreen, title: 'cabinet.item.title', needsAccount: true },
-  Places: { component: PlacesScreen, title: 'cabinet.places.title', needsAccount: true },
+  ItemEdit: { component: ItemEditScreen, title: 'cabinet.item.title', needsAccount: 'cabinet' },
+  Places: { component: PlacesScreen, title: 'cabinet.places.title', needsAccount: 'cabinet' },
 
   // Schedules and reminders
-  Schedules: { component: SchedulesScreen, title: 'schedule.title', needsAccount: true },
-  ScheduleEditor: { component: ScheduleEditorScreen, title: 'schedule.editorTitle', needsAccount: true },
-  AsNeeded: { component: AsNeededScreen, title: 'today.asNeeded.title', needsAccount: true },
+  Schedules: { component: SchedulesScreen, title: 'schedule.title', needsAccount: 'doses' },
+  ScheduleEditor: { component: ScheduleEditorScreen, title: 'schedule.editorTitle', needsAccount: 'doses' },
+  AsNeeded: { component: AsNeededScreen, title: 'today.asNeeded.title', needsAccount: 'doses' },
   ReminderSettings: { component: ReminderSettingsScreen, title: 'reminders.screen.title' },
 
   // History and reports
-  History: { component: HistoryScreen, title: 'history.title', needsAccount: true },
-  DoctorReport: { component: DoctorReportScreen, title: 'history.report.title', needsAccount: true },
+  History: { component: HistoryScreen, title: 'history.title', needsAccount: 'history' },
+  DoctorReport: { component: DoctorReportScreen, title: 'history.report.title', needsAccount: 'history' },
 
   // People
-  People: { component: PeopleScreen, title: 'people.title', needsAccount: true },
-  PersonEdit: { component: PersonEditScreen, title: 'people.editTitle', needsAccount: true },
+  People: { component: PeopleScreen, title: 'people.title', needsAccount: 'people' },
+  PersonEdit: { component: PersonEditScreen, title: 'people.editTitle', needsAccount: 'people' },
 
   // Prescriptions
-  Prescriptions: { component: PrescriptionsScreen, title: 'prescriptions.title', needsAccount: true },
-  Prescription: { component: PrescriptionScreen, title: 'prescriptions.single', needsAccount: true },
-  PrescriptionEdit: { component: PrescriptionEditScreen, title: 'prescriptions.newTitle', needsAccount: true },
+  Prescriptions: { component: PrescriptionsScreen, title: 'prescriptions.title', needsAccount: 'prescriptions' },
+  Prescription: { component: PrescriptionScreen, title: 'prescriptions.single', needsAccount: 'prescriptions' },
+  PrescriptionEdit: {
+    component: PrescriptionEditScreen,
+    title: 'prescriptions.newTitle',
+    needsAccount: 'prescriptions',
+  },
   PhotoViewer: {
     component: PhotoViewerScreen,
     title: 'photos.title',
@@ -87,13 +92,13 @@ export const stackScreens: { [Name in Exclude<RouteName, 'Tabs'>]: ScreenEntry<N
   // Buying
   Pharmacies: { component: PharmaciesScreen, title: 'pharmacy.title', options: withCart },
   PharmacySearch: { component: PharmacySearchScreen, title: 'pharmacy.searchTitle', options: withCart },
-  Purchases: { component: PurchasesScreen, title: 'shopping.title', needsAccount: true },
-  Cart: { component: CartScreen, title: 'orders.cart.title', needsAccount: true },
-  Orders: { component: OrdersScreen, title: 'orders.title', needsAccount: true },
+  Purchases: { component: PurchasesScreen, title: 'shopping.title', needsAccount: 'purchases' },
+  Cart: { component: CartScreen, title: 'orders.cart.title', needsAccount: 'orders' },
+  Orders: { component: OrdersScreen, title: 'orders.title', needsAccount: 'orders' },
 
   // The account
   SignIn: { component: SignInScreen, title: 'account.title' },
   Settings: { component: SettingsScreen, title: 'settings.title' },
-  SyncStatus: { component: SyncStatusScreen, title: 'sync.title', needsAccount: true },
-  Transfer: { component: TransferScreen, title: 'more.Transfer.title', needsAccount: true },
+  SyncStatus: { component: SyncStatusScreen, title: 'sync.title', needsAccount: 'data' },
+  Transfer: { component: TransferScreen, title: 'more.Transfer.title', needsAccount: 'data' },
 }

@@ -1,2 +1,3 @@
-export { AccountGate, behindSignIn } from './ui/AccountGate'
+export { behindSignIn } from './ui/AccountGate'
+export type { LockedArea } from './ui/GuestPreview'
 export { SignInForm } from './ui/SignInForm'

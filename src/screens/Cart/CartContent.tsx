@@ -46,7 +46,7 @@ export function CartContent() {
           <LoadingState />
         ) : (
           <EmptyState
-            icon='cart-outline'
+            picture='bag'
             title={t('orders.cart.empty')}
             hint={t('orders.cart.emptyHint')}
             action={action}

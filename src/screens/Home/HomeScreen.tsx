@@ -6,8 +6,7 @@ import { ReadyOrderAlerts } from '@/features/track-orders'
 import { RecallAlerts } from '@/features/watch-recalls'
 import { RunningOutAlerts } from '@/features/watch-supply'
 import { useT } from '@/shared/i18n'
-import { FloatingButton, Screen, SearchField, useSheet } from '@/shared/ui'
-import { CreateSheet } from './CreateSheet'
+import { Screen, SearchField } from '@/shared/ui'
 import { DisclaimerBanner } from './DisclaimerBanner'
 import { HomeTiles } from './HomeTiles'
 import { NothingExpiring } from './NothingExpiring'
@@ -16,31 +15,27 @@ import { SearchResults } from './SearchResults'
 
 export function HomeScreen() {
   const t = useT()
-  const createSheet = useSheet()
   const [typed, setTyped] = useState('')
   const query = typed.trim()
   return (
-    <>
-      <Screen floating={!query && <FloatingButton label={t('home.create.title')} onPress={createSheet.open} />}>
-        <SearchField label={t('home.search.label')} value={typed} onChangeText={setTyped} />
-        {query ? (
-          <SearchResults query={query} />
-        ) : (
-          <>
-            <RecallAlerts />
-            <SyncNotice />
-            <ScanTile />
-            <DisclaimerBanner />
-            <HomeTiles />
-            <ReadyOrderAlerts />
-            <CabinetAlerts />
-            <NothingExpiring />
-            <RunningOutAlerts />
-            <PlaceCards />
-          </>
-        )}
-      </Screen>
-      <CreateSheet {...createSheet.props} />
-    </>
+    <Screen>
+      <SearchField label={t('home.search.label')} value={typed} onChangeText={setTyped} />
+      {query ? (
+        <SearchResults query={query} />
+      ) : (
+        <>
+          <RecallAlerts />
+          <SyncNotice />
+          <ScanTile />
+          <DisclaimerBanner />
+          <HomeTiles />
+          <ReadyOrderAlerts />
+          <CabinetAlerts />
+          <NothingExpiring />
+          <RunningOutAlerts />
+          <PlaceCards />
+        </>
+      )}
+    </Screen>
   )
 }

@@ -44,7 +44,7 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
   )
   const noOrders = (
     <EmptyState
-      icon='package-variant-closed'
+      picture='bag'
       title={t('orders.empty.title')}
       hint={t('orders.empty.hint')}
       action={{

@@ -3,7 +3,7 @@ import { usePeople } from '@/entities/person'
 import { PersonCard } from '@/features/manage-person'
 import { useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
-import { EmptyState, FloatingButton, ListScreen } from '@/shared/ui'
+import { Button, EmptyState, ListScreen } from '@/shared/ui'
 
 export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
   const t = useT()
@@ -27,7 +27,7 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
           />
         </WhenLoaded>
       }
-      floating={isHousehold && <FloatingButton {...add} />}
+      footer={isHousehold && <Button icon='plus' {...add} />}
     />
   )
 }

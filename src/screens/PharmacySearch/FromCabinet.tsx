@@ -17,9 +17,7 @@ export function FromCabinet({ onPick }: FromCabinetProps) {
     ({ item }) => (item.productId ? { item, productId: item.productId } : []),
   )
   if (known.length === 0)
-    return (
-      <EmptyState icon='store-search-outline' title={t('pharmacy.search.title')} hint={t('pharmacy.search.hint')} />
-    )
+    return <EmptyState picture='pharmacy' title={t('pharmacy.search.title')} hint={t('pharmacy.search.hint')} />
   return (
     <Stack gap='none'>
       <SectionTitle title={t('pharmacy.search.fromCabinet')} />

@@ -9,7 +9,7 @@ import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
 import { useRecords } from '@/shared/records'
-import { ActionSheet, FloatingButton, ListScreen, Row, SearchField, Stack, useSheet } from '@/shared/ui'
+import { ActionSheet, Button, ListScreen, Row, SearchField, Stack, useSheet } from '@/shared/ui'
 import { NoPrescriptions } from './NoPrescriptions'
 
 const GAP = 12
@@ -72,7 +72,7 @@ export function PrescriptionsScreen({ navigation }: ScreenProps<'Prescriptions'>
         gap={GAP}
         header={header}
         empty={<NoPrescriptions sources={sources} onShowAll={all.length > 0 ? handleShowAll : undefined} />}
-        floating={all.length > 0 && <FloatingButton label={t('prescriptions.add')} onPress={addSheet.open} />}
+        footer={all.length > 0 && <Button icon='plus' label={t('prescriptions.add')} onPress={addSheet.open} />}
       />
       <ActionSheet title={t('prescriptions.add')} actions={sources} {...addSheet.props} />
     </>

@@ -32,7 +32,7 @@ export function RecentChecksScreen({ navigation }: ScreenProps<'RecentChecks'>) 
       ListFooterComponent={checks.length ? ending : null}
       empty={
         <EmptyState
-          icon='history'
+          picture='scan'
           title={t('scan.recent.empty')}
           hint={t('scan.recent.emptyHint')}
           action={{

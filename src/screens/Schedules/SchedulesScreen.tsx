@@ -3,7 +3,7 @@ import { isForPerson, PersonFilter, usePersonChoice } from '@/entities/person'
 import { SparePackOffers } from '@/features/manage-schedule'
 import { useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
-import { Disclaimer, FloatingButton, ListScreen } from '@/shared/ui'
+import { Button, Disclaimer, ListScreen } from '@/shared/ui'
 
 export function SchedulesScreen({ navigation }: ScreenProps<'Schedules'>) {
   const t = useT()
@@ -23,9 +23,9 @@ export function SchedulesScreen({ navigation }: ScreenProps<'Schedules'>) {
       }
       ListFooterComponent={standings.length > 0 ? <Disclaimer /> : null}
       empty={<NoSchedules />}
-      floating={
+      footer={
         standings.length > 0 && (
-          <FloatingButton label={t('schedule.create')} onPress={() => navigation.navigate('ScheduleEditor')} />
+          <Button icon='plus' label={t('schedule.create')} onPress={() => navigation.navigate('ScheduleEditor')} />
         )
       }
     />

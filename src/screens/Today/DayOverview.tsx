@@ -3,6 +3,7 @@ import { upperFirst } from 'es-toolkit'
 import { summariseDay } from '@/entities/dose'
 import { useFormat, useT } from '@/shared/i18n'
 import { StatTiles, Text } from '@/shared/ui'
+import { AllTaken } from './AllTaken'
 
 interface DayOverviewProps {
   day: Day
@@ -19,7 +20,8 @@ export function DayOverview({ day, entries }: DayOverviewProps) {
       <Text role='heading' variant='title'>
         {upperFirst(format.day(day, 'EEEE, d\u00a0MMMM'))}
       </Text>
-      {total > 0 && (
+      {total > 0 && taken === total && <AllTaken />}
+      {taken < total && (
         <StatTiles
           tiles={[
             { label: t('today.tiles.taken'), value: taken, tone: 'green' },

@@ -4,7 +4,6 @@ import { navigate } from '@/shared/navigation'
 import { spacing } from '@/shared/theme'
 import { ActionSheet, IconButton, Row, useSheet } from '@/shared/ui'
 
-/** These are in the header, since a floating button would lie over the ticks at the cards' right edge. */
 export function HeaderLinks() {
   const t = useT()
   const sheet = useSheet()

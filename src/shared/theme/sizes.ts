@@ -1,2 +1,2 @@
 /** Heights are minimums: every control grows with its text. */
-export const sizes = { target: 44, field: 50, largeButton: 56, floatingButton: 56, floatingInset: 20 } as const
+export const sizes = { target: 44, field: 50, largeButton: 56 } as const

@@ -9,6 +9,7 @@ const cart = {
 }
 
 export const buyingScenes: Scenes = {
+  'orders-guest': { chapter: 'guest', screen: 'Orders' },
   'city-question': { chapter: 'guest', ...offers, refused: true },
   'pharmacies-refused': { chapter: 'guest', screen: 'Pharmacies', refused: true, steps: ['pharmacy.views.list'] },
   'pharmacies-offline': { chapter: 'guest', screen: 'Pharmacies', network: 'offline', refused: true },

@@ -24,6 +24,7 @@ export const cabinetScenes: Scenes = {
   'check-offline': { screen: 'CheckResult', check: SAMPLE_PACKS.combination, network: 'offline' },
   checks: { screen: 'RecentChecks' },
 
+  'cabinet-guest': { chapter: 'guest', screen: 'Cabinet' },
   'cabinet-empty': { chapter: 'newcomer', screen: 'Cabinet' },
   cabinet: { screen: 'Cabinet' },
   'cabinet-none-expired': { screen: 'Cabinet', params: { filter: 'expired' } },

@@ -5,6 +5,8 @@ import { format } from '@/shared/i18n'
 /** Catalogues join a combination's parts with a bare plus, where no line can break. */
 export const spaceOutParts = (combination = '') => combination.replace(/ ?\+ ?/g, ' + ')
 
+export const describeStrength = ({ strength }: Pick<MedicineFacts, 'strength'>) => spaceOutParts(strength)
+
 /** "200 mg · Tablets". */
 export const describeMedicine = ({ strength, form, formName }: Pick<MedicineFacts, 'strength' | 'form' | 'formName'>) =>
   upperFirst(

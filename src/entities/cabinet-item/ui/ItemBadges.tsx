@@ -13,10 +13,12 @@ import type { Standing } from '../model/useStandings'
 
 interface ItemBadgesProps {
   standing: Standing
+  /** For a row of a list: slim, and with no icons. */
+  brief?: boolean
 }
 
 /** What needs the person's attention, most urgent first, and the cabinet unless it is the main one. */
-export function ItemBadges({ standing: { item, known, expiry, lastDay, supply } }: ItemBadgesProps) {
+export function ItemBadges({ standing: { item, known, expiry, lastDay, supply }, brief }: ItemBadgesProps) {
   const t = useT()
   const today = useToday()
   const { tints } = useTheme()
@@ -48,12 +50,12 @@ export function ItemBadges({ standing: { item, known, expiry, lastDay, supply } 
   if (!badges.length) return null
 
   return (
-    <Row wrap gap='xs' style={styles.badges}>
+    <Row wrap gap='xs' style={brief ? styles.inRow : styles.badges}>
       {badges.map(badge => (
-        <Badge key={badge.label} {...badge} />
+        <Badge key={badge.label} {...badge} slim={brief} icon={brief ? undefined : badge.icon} />
       ))}
     </Row>
   )
 }
 
-const styles = StyleSheet.create({ badges: { marginTop: 6 } })
+const styles = StyleSheet.create({ badges: { marginTop: 6 }, inRow: { maxWidth: '100%' } })

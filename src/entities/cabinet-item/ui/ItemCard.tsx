@@ -1,51 +1,69 @@
-import { type CabinetItem, photosOf, withdrawalOf } from '@sklyanka/core'
-import { verdictLooks } from '@/entities/verdict'
+import { type CabinetItem, type Day, daysBetween, itemName, photosOf } from '@sklyanka/core'
+import { compact } from 'es-toolkit'
+import { StyleSheet, View } from 'react-native'
+import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
-import { Card, Text } from '@/shared/ui'
+import { CompactRow, ProgressBar, Row, Text } from '@/shared/ui'
+import { describeStrength } from '../model/describe'
 import { useStandingOf } from '../model/useStandings'
 import { ItemBadges } from './ItemBadges'
-import { MedicineLabel } from './MedicineLabel'
+import { MedicineImage } from './MedicineImage'
+
+const IMAGE_SIZE = 44
+const SUPPLY_TONES = { enough: 'green', low: 'amber', out: 'red' } as const
 
 interface ItemCardProps {
   item: CabinetItem
-  /** A line under the name, such as the day it runs out. */
-  remark?: string
+  /** The day of the first scheduled dose that it cannot cover. */
+  runsOutOn?: Day
   onPress: () => void
 }
 
-export function ItemCard({ item, remark, onPress }: ItemCardProps) {
+/** A ruled row: its list needs no gap. */
+export function ItemCard({ item, runsOutOn, onPress }: ItemCardProps) {
   const t = useT()
   const format = useFormat()
+  const today = useToday()
   const standing = useStandingOf()(item)
-  const withdrawal = withdrawalOf(standing.known)
-  const alarm = withdrawal && verdictLooks[withdrawal].tone
-
-  const footer = (
-    <>
-      <Text variant='strong'>{format.amount(standing.remaining, item.unit)}</Text>
-      <Text variant='small' tone={standing.expiry === 'expired' ? 'red' : 'secondary'}>
-        {standing.lastDay
-          ? t('cabinet.card.until', { day: format.day(standing.lastDay, 'dd.MM.yyyy') })
-          : t('cabinet.card.noExpiry')}
-      </Text>
-    </>
-  )
+  const { remaining, lastDay, expiry, supply } = standing
+  const daysCovered = daysBetween(today, runsOutOn ?? today)
+  const stock = [
+    format.amount(remaining, item.unit),
+    daysCovered > 0 && t('cabinet.card.lasts', { count: daysCovered }),
+  ]
 
   return (
-    <Card onPress={onPress} tone={alarm} footer={footer}>
-      <MedicineLabel
-        brief
-        medicine={item}
-        photo={photosOf('cabinet', item)[0]}
-        tone={alarm ?? (standing.expiry === 'expired' ? 'red' : 'green')}
-      >
-        {remark ? (
-          <Text variant='small' tone='secondary'>
-            {remark}
-          </Text>
-        ) : null}
-        <ItemBadges standing={standing} />
-      </MedicineLabel>
-    </Card>
+    <CompactRow
+      leading={<MedicineImage medicine={item} photo={photosOf('cabinet', item)[0]} size={IMAGE_SIZE} />}
+      title={itemName(item)}
+      suffix={describeStrength(item)}
+      badges={<ItemBadges brief standing={standing} />}
+      onPress={onPress}
+    >
+      <Row wrap gap='none' align='flex-start' justify='space-between' style={styles.facts}>
+        <View style={styles.stock}>
+          <Text variant='small'>{compact(stock).join(' · ')}</Text>
+          <View aria-hidden style={styles.bar}>
+            <ProgressBar
+              thin
+              label={t('cabinet.item.remaining')}
+              value={remaining / Math.max(item.packQty ?? 0, item.counted, 1)}
+              tone={SUPPLY_TONES[supply]}
+            />
+          </View>
+        </View>
+        <Text variant='small' tone={expiry === 'expired' ? 'red' : 'secondary'}>
+          {lastDay
+            ? t('cabinet.card.untilBrief', { day: format.day(lastDay, 'dd.MM.yyyy') })
+            : t('cabinet.card.noExpiry')}
+        </Text>
+      </Row>
+    </CompactRow>
   )
 }
+
+const styles = StyleSheet.create({
+  facts: { columnGap: 8 },
+  stock: { flexShrink: 1 },
+  bar: { width: 88, marginVertical: 3 },
+})

@@ -50,7 +50,7 @@ export function CityGate({ children }: CityGateProps) {
           action={{ label: t('pharmacy.city.change'), onPress: sheet.open }}
         />
       ) : (
-        <EmptyState icon='city-variant-outline' title={t('pharmacy.city.question')} hint={t('pharmacy.city.why')} />
+        <EmptyState picture='pharmacy' title={t('pharmacy.city.question')} hint={t('pharmacy.city.why')} />
       )}
       <CitySheet {...sheet.props} />
     </Screen>

@@ -38,11 +38,7 @@ export function ScheduleCard({ standing }: ScheduleCardProps) {
 
   return (
     <Card onPress={() => navigate('ScheduleEditor', { scheduleId: schedule.id })} footer={outlook}>
-      <MedicineLabel
-        brief
-        medicine={item ?? { customName: t('schedule.deletedItem') }}
-        tone={phase === 'running' ? 'green' : 'grey'}
-      >
+      <MedicineLabel brief medicine={item ?? { customName: t('schedule.deletedItem') }}>
         <Stack gap='none' style={styles.part}>
           <Text>{dosesInWords(schedule, item?.unit, today).join('\n')}</Text>
           <Text variant='small' tone='secondary' numberOfLines={4}>

@@ -9,10 +9,11 @@ import { type CabinetView, useCabinetSort } from '../model/useCabinetList'
 
 interface CabinetControlsProps {
   view: CabinetView
+  onType: (query: string) => void
   onChange: (change: Partial<CabinetView>) => void
 }
 
-export function CabinetControls({ view, onChange }: CabinetControlsProps) {
+export function CabinetControls({ view, onType, onChange }: CabinetControlsProps) {
   const t = useT()
   const { tints } = useTheme()
   const places = usePlaces()
@@ -27,7 +28,7 @@ export function CabinetControls({ view, onChange }: CabinetControlsProps) {
     <Stack gap='sm'>
       <Row>
         <Stack grow>
-          <SearchField label={t('cabinet.search')} value={view.query} onChangeText={query => onChange({ query })} />
+          <SearchField label={t('cabinet.search')} value={view.query} onChangeText={onType} />
         </Stack>
         <IconButton icon='sort' variant='tinted' size={50} label={t('cabinet.sort.title')} onPress={sortSheet.open} />
       </Row>

@@ -74,7 +74,7 @@ export function VerdictCard({ check, isUnanswered, onCorrectBatch }: VerdictCard
   return (
     <HeroCard banner={banners}>
       <ProductChoice check={check} />
-      {product && answer?.products.length === 1 && <MedicineLabel medicine={medicineOfProduct(product)} tone='grey' />}
+      {product && answer?.products.length === 1 && <MedicineLabel medicine={medicineOfProduct(product)} />}
       {answer?.products.length === 0 && <Text variant='heading'>{t('scan.entry.unknown')}</Text>}
       <KeyValueRow
         label={t('scan.result.manufacturer')}

@@ -38,7 +38,7 @@ export function RestockSuggestions({ suggestions }: RestockSuggestionsProps) {
         <Card key={suggestion.item.id}>
           <Row>
             <Stack grow>
-              <MedicineLabel brief medicine={suggestion.item} tone='amber'>
+              <MedicineLabel brief medicine={suggestion.item}>
                 <Text variant='label' tone='amber'>
                   {joinFacts(
                     reasonOf(suggestion),

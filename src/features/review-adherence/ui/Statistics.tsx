@@ -59,13 +59,7 @@ const Panels = memo(function PlainPanels({ household, person, period }: PanelsPr
   const tagOf = (personId: string | undefined) => person === EVERYONE && <PersonTag personId={personId} />
 
   if (total.settled + total.asNeeded === 0)
-    return (
-      <EmptyState
-        icon='chart-box-outline'
-        title={t('history.stats.empty.title')}
-        hint={t('history.stats.empty.hint')}
-      />
-    )
+    return <EmptyState picture='calendar' title={t('history.stats.empty.title')} hint={t('history.stats.empty.hint')} />
   return (
     <>
       {total.settled > 0 && (

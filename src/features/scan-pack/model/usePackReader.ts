@@ -2,6 +2,7 @@ import { type PackCode, type PackCodeError, readPackCode } from '@sklyanka/core'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import type { SeenCode } from '@/shared/camera'
 import { useToday } from '@/shared/clock'
+import { playHaptic } from '@/shared/haptics'
 
 /** A box has both codes, and the square one may hold the batch, so the striped one waits this long for it. */
 const STRIPED_CODE_HOLD_MS = 700
@@ -25,6 +26,7 @@ export function usePackReader(isInFront: boolean, onPack: (pack: PackCode) => vo
 
   const give = useEffectEvent((reading: Reading) => {
     lastGiven.current = reading
+    playHaptic('scanned')
     onPack(reading.pack)
   })
 

@@ -27,7 +27,7 @@ export function BarcodeFacts({ lookup, hasFailed }: BarcodeFactsProps) {
     <Card tone={warning ? tone : undefined}>
       {!items && <ActivityIndicator aria-label={t('common.loading')} color={colors.brand} style={styles.waiting} />}
       {items?.map(product => (
-        <MedicineLabel key={product.id} brief medicine={medicineOfProduct(product)} tone='grey'>
+        <MedicineLabel key={product.id} brief medicine={medicineOfProduct(product)}>
           <Text variant='small' tone='secondary' numberOfLines={1}>
             {product.manufacturer}
           </Text>

@@ -6,7 +6,7 @@ import { PersonTag } from '@/entities/person'
 import { useFormat, useT } from '@/shared/i18n'
 import { useHousehold, useRecord } from '@/shared/records'
 import { makeStyles } from '@/shared/theme'
-import { Button, Card, Icon, IconButton, Row, Stack, Text, Touchable, trySaving, useLargeText } from '@/shared/ui'
+import { Button, Card, Icon, Row, Stack, Text, TickRing, Touchable, trySaving, useLargeText } from '@/shared/ui'
 import { skipDoses, takeDoses, undoDoses } from '../model/answers'
 import { CloseDoseWarning } from './CloseDoseWarning'
 import { PackWarnings } from './PackWarnings'
@@ -75,15 +75,13 @@ function PlainDoseCard({ entry, today, isDue, canChange, remaining, onOpen }: Do
           </Stack>
         </Touchable>
         {canChange && isOpen && (
-          <IconButton
-            variant={state === 'due' ? 'tinted' : 'plain'}
-            tone={state === 'due' ? 'green' : 'grey'}
-            size={48}
-            icon='check'
-            label={labelOf(t('today.take'))}
-            onPress={() => trySaving(() => takeDoses(household, [dose.id]))}
-            style={[styles.unticked, state === 'due' && styles.due, isStacked && styles.cornered]}
-          />
+          <Stack style={isStacked && styles.cornered}>
+            <TickRing
+              state={state}
+              label={labelOf(t('today.take'))}
+              onPress={() => trySaving(() => takeDoses(household, [dose.id]))}
+            />
+          </Stack>
         )}
       </Row>
       {item && isOpen && <PackWarnings item={item} day={day} />}
@@ -116,7 +114,7 @@ function PlainDoseCard({ entry, today, isDue, canChange, remaining, onOpen }: Do
 /** The timeline is computed afresh at every change, so a card is compared by value. */
 export const DoseCard = memo(PlainDoseCard, isEqual)
 
-const useStyles = makeStyles(({ colors, sizes, spacing, tones }) => ({
+const useStyles = makeStyles(({ sizes, spacing, tones }) => ({
   card: { padding: 12, paddingBottom: spacing.xs },
   opener: { flex: 1, gap: 12 },
   inRow: { flexDirection: 'row', alignItems: 'center' },
@@ -128,7 +126,4 @@ const useStyles = makeStyles(({ colors, sizes, spacing, tones }) => ({
   status: { flexShrink: 1, paddingVertical: spacing.xs },
   second: { marginLeft: 'auto' },
   done: { borderColor: tones.green.tint, backgroundColor: tones.green.tint },
-  // An empty ring, so that a dose still to be taken never looks ticked off.
-  unticked: { borderWidth: 1.5, borderColor: colors.fieldBorder },
-  due: { borderWidth: 2, borderColor: tones.green.text },
 }))

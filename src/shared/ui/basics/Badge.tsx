@@ -11,14 +11,16 @@ interface BadgeProps {
   variant?: 'solid' | 'tinted'
   /** Keeps a name that someone typed to one line. */
   brief?: boolean
+  /** No taller than a line of text. */
+  slim?: boolean
 }
 
-export function Badge({ label, tone = 'green', swatch, icon, variant = 'solid', brief }: BadgeProps) {
+export function Badge({ label, tone = 'green', swatch, icon, variant = 'solid', brief, slim }: BadgeProps) {
   const { colors, tones } = useTheme()
   const { text, fill, tint } = swatch ?? tones[tone]
   const [color, backgroundColor] = variant === 'solid' ? [colors.onFill, fill] : [text, tint]
   return (
-    <View style={[styles.badge, { backgroundColor }]}>
+    <View style={[styles.badge, slim && styles.slim, { backgroundColor }]}>
       {icon && <Icon name={icon} size={14} color={color} />}
       <Text variant='caption' numberOfLines={brief ? 1 : undefined} style={[styles.label, { color }]}>
         {label}
@@ -38,5 +40,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.card,
   },
+  slim: { paddingVertical: 2 },
   label: { fontWeight: '500' },
 })

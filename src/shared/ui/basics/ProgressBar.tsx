@@ -7,9 +7,10 @@ interface ProgressBarProps {
   /** From 0 to 1. */
   value: number
   tone?: Tone
+  thin?: boolean
 }
 
-export function ProgressBar({ label, value, tone = 'green' }: ProgressBarProps) {
+export function ProgressBar({ label, value, tone = 'green', thin }: ProgressBarProps) {
   const styles = useStyles()
   const { tones } = useTheme()
   const percent = Math.round(clamp(value, 0, 1) * 100)
@@ -21,13 +22,14 @@ export function ProgressBar({ label, value, tone = 'green' }: ProgressBarProps) 
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}
+      style={[styles.track, thin && styles.thin]}
     >
-      <View style={[styles.track, { width: `${percent}%`, backgroundColor: tones[tone].text }]} />
+      <View style={[styles.track, thin && styles.thin, { width: `${percent}%`, backgroundColor: tones[tone].text }]} />
     </View>
   )
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
   track: { height: 6, borderRadius: radius.round, backgroundColor: colors.border },
+  thin: { height: 3 },
 }))

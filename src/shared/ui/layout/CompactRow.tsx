@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react'
 import { View, type ViewProps } from 'react-native'
+import { shorten } from '@/shared/i18n'
 import { makeStyles } from '@/shared/theme'
 import { Text } from '../basics/Text'
 import { Touchable } from '../basics/Touchable'
 import { useLargeText } from '../basics/useLargeText'
+
+const LONGEST_SUFFIX = 48
 
 interface CompactRowProps extends ViewProps {
   /** A `FaceTile`. Under large text it goes above the words. */
@@ -11,6 +14,8 @@ interface CompactRowProps extends ViewProps {
   title: string
   /** Follows the title in a quieter colour: a strength. */
   suffix?: string
+  /** Beside the title, or under it where they do not fit. */
+  badges?: ReactNode
   /** A control of its own, such as a `TickRing`. */
   trailing?: ReactNode
   /** At full width under the row: a warning, a button. */
@@ -23,6 +28,7 @@ export function CompactRow({
   leading,
   title,
   suffix,
+  badges,
   trailing,
   footer,
   onPress,
@@ -38,10 +44,13 @@ export function CompactRow({
         <Touchable onPress={() => onPress()} style={[styles.opener, !isStacked && styles.line]}>
           {leading}
           <View style={!isStacked && styles.words}>
-            <Text variant='strong' numberOfLines={3}>
-              {title}
-              {suffix ? <Text tone='secondary'>{` ${suffix}`}</Text> : null}
-            </Text>
+            <View style={styles.heading}>
+              <Text variant='strong' numberOfLines={3}>
+                {title}
+                {suffix ? <Text tone='secondary'>{` ${shorten(suffix, LONGEST_SUFFIX)}`}</Text> : null}
+              </Text>
+              {badges}
+            </View>
             {children}
           </View>
         </Touchable>
@@ -55,8 +64,15 @@ export function CompactRow({
 const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
   ruled: { borderBottomWidth: 1, borderColor: colors.border },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: 12 },
-  opener: { flex: 1, rowGap: spacing.xs, minHeight: sizes.largeButton, paddingVertical: 10 },
+  opener: { flex: 1, rowGap: spacing.xs, minHeight: sizes.largeButton, paddingVertical: spacing.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   words: { flex: 1 },
-  cornered: { position: 'absolute', top: 10, right: 0 },
+  cornered: { position: 'absolute', top: spacing.sm, right: 0 },
   footer: { gap: spacing.sm, paddingBottom: 10 },
 }))

@@ -16,7 +16,6 @@ interface ListScreenProps<Item>
 export function ListScreen<Item>({
   top,
   footer,
-  floating,
   headerless,
   padded,
   header,
@@ -25,7 +24,7 @@ export function ListScreen<Item>({
   contentContainerStyle,
   ...list
 }: ListScreenProps<Item>) {
-  const frame = { top, footer, floating, headerless, padded }
+  const frame = { top, footer, headerless, padded }
   const contentStyle = useContentStyle(frame)
   return (
     <ScreenFrame {...frame}>

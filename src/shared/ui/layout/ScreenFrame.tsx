@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View, type ViewStyle } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { makeStyles, sizes, spacing } from '@/shared/theme'
+import { makeStyles, spacing } from '@/shared/theme'
 import { Footer } from './Footer'
 import { useBottomInset } from './useBottomInset'
 
@@ -10,39 +10,31 @@ export interface FrameProps {
   top?: ReactNode
   /** Pinned below it: the main button, the disclaimer. */
   footer?: ReactNode
-  /** A `FloatingButton`. The content leaves room for it. */
-  floating?: ReactNode
   /** For a route with no navigation header, which must clear the status bar itself. */
   headerless?: boolean
   /** False lets rows run from edge to edge. */
   padded?: boolean
 }
 
-export function useContentStyle({ footer, floating, padded = true }: FrameProps): ViewStyle {
+export function useContentStyle({ footer, padded = true }: FrameProps): ViewStyle {
   const inset = useBottomInset()
   const edge = padded ? spacing.gutter : 0
-  const floatingRoom = floating ? sizes.floatingButton + sizes.floatingInset : 0
   return {
     flexGrow: 1,
     gap: edge,
     paddingTop: edge,
     paddingHorizontal: edge,
-    paddingBottom: edge + floatingRoom + (footer ? 0 : inset),
+    paddingBottom: edge + (footer ? 0 : inset),
   }
 }
 
-export function ScreenFrame({ top, footer, floating, headerless, children }: FrameProps & { children: ReactNode }) {
+export function ScreenFrame({ top, footer, headerless, children }: FrameProps & { children: ReactNode }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const bottomInset = useBottomInset()
-  const floatingBottom = sizes.floatingInset + (footer ? 0 : bottomInset)
   return (
     <View style={[styles.screen, headerless && { paddingTop: insets.top }]}>
       {top ? <View style={styles.top}>{top}</View> : null}
-      <View style={styles.body}>
-        {children}
-        {floating ? <View style={[styles.floating, { bottom: floatingBottom }]}>{floating}</View> : null}
-      </View>
+      <View style={styles.body}>{children}</View>
       {footer ? <Footer>{footer}</Footer> : null}
     </View>
   )
@@ -52,5 +44,4 @@ const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   top: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   body: { flex: 1 },
-  floating: { position: 'absolute', right: sizes.floatingInset },
 }))

@@ -12,7 +12,7 @@ import { hideToast, useToastStore, type Toast } from './toast'
 
 const READING_MS = 4000
 const ACTING_MS = 10_000
-/** Clears a pinned footer, or a tab bar with the floating button: Undo must never land under a finger meant for them. */
+/** Clears a pinned footer and the tab bar: Undo must never land under a finger meant for them. */
 const LIFT = 144
 
 const kindIcons = { success: 'check-circle', error: 'alert-circle', info: 'information' } as const

@@ -35,6 +35,9 @@ export const cabinet = {
     expiresIn_other: 'Expires in {{count}} days',
     opened: 'Opened',
     until: 'Use by {{day}}',
+    untilBrief: 'Use by {{day}}',
+    lasts_one: '{{count}} day',
+    lasts_other: '{{count}} days',
     noExpiry: 'No expiry date',
   },
   alerts: {

@@ -1,10 +1,6 @@
 export const today = {
   days: 'Days',
-  guest: {
-    title: 'Never lose track of a dose',
-    hint: 'Sign in to set up schedules and get reminders, even offline.',
-    signIn: 'Sign in',
-  },
+  allTaken: 'Everything is taken for today',
   noDoses: 'No doses on this day',
   nextDose: 'Next dose: {{when}}',
   dueNow: 'Time to take: {{doses}}',

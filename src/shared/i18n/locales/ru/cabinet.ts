@@ -37,6 +37,11 @@ export const cabinet = {
     expiresIn_other: 'Годен ещё {{count}} дня',
     opened: 'Вскрыто',
     until: 'Годен до {{day}}',
+    untilBrief: 'до {{day}}',
+    lasts_one: 'на {{count}} день',
+    lasts_few: 'на {{count}} дня',
+    lasts_many: 'на {{count}} дней',
+    lasts_other: 'на {{count}} дня',
     noExpiry: 'Срок не указан',
   },
   alerts: {

@@ -3,7 +3,7 @@ export const more = {
   whySignIn: 'Чтобы вести аптечку, расписания, рецепты и заказы',
   sections: { treatment: 'Лечение', medicines: 'Лекарства', buying: 'Покупки', app: 'Приложение' },
   Schedules: { title: 'Расписания', hint: 'Что и когда принимать' },
-  History: { title: 'История и статистика', hint: 'Календарь приёмов и отчёт для врача' },
+  History: { title: 'История и статистика', hint: 'Календарь и отчёт для врача' },
   Prescriptions: { title: 'Рецепты', hint: 'Фото и заметки' },
   People: { title: 'Семья', hint: 'Кто что принимает' },
   Reference: { title: 'Справочник', hint: 'Инструкции, состав, дозировки' },

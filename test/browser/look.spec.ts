@@ -1,0 +1,88 @@
+import { range } from 'es-toolkit'
+import { SAMPLE_PACKS, sampleDay } from '../../dev/sample-data/packs'
+import { sampleSchedule } from '../support/schedule-samples'
+import { putInCabinet, screenOf } from './support/packs'
+import { TEST_LOGIN } from './support/phone'
+import { expect, test } from './support/test'
+
+const { approved, bottle, expired, expiring } = SAMPLE_PACKS
+// The preview draws neither the status bar nor the home bar of a 390 by 844 phone.
+const SYSTEM_BARS = 47 + 34
+
+test.describe('in Russian, on a usual phone,', () => {
+  test.use({ locale: 'ru-RU', viewport: { width: 390, height: 844 - SYSTEM_BARS } })
+
+  test('the cabinet shows seven packs, and the create button covers none', async ({ phone, page }) => {
+    const { button } = screenOf(page)
+    await phone.signIn()
+    await phone.call('saveRecord', 'places', { id: 'car', name: 'Машина', kind: 'car', tint: 'blue' })
+    for (const index of range(2))
+      for (const pack of [approved, bottle, expired, expiring])
+        await putInCabinet(phone, pack, { id: `${pack.product.id}-${index}` })
+    await phone.go('Cabinet')
+
+    const seventh = button(/до\s\d\d\./).nth(6)
+    await expect(seventh).toBeInViewport({ ratio: 1 })
+    const [create, tabs] = [await button('Добавить').boundingBox(), await page.getByRole('tablist').boundingBox()]
+    expect(create!.y).toBeGreaterThanOrEqual(tabs!.y)
+  })
+})
+
+test('a guest sees what each locked screen gives, and gets the screen after signing in', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const { button, field, text } = screenOf(page)
+  await phone.open()
+  for (const [screen, gain] of Object.entries({
+    Today: 'Reminders come even offline',
+    History: 'A PDF report for the doctor',
+    People: 'See whose dose is due',
+    Prescriptions: 'Their photos, with your note',
+    Purchases: 'See what is running low',
+    Orders: 'Pay at the pharmacy',
+    Transfer: 'Export them to one file',
+    Cabinet: 'Hear if a batch is recalled',
+  })) {
+    await phone.go(screen)
+    await expect(text(gain)).toBeVisible()
+  }
+
+  await button('Sign in').click()
+  await field('E-mail address').fill(TEST_LOGIN)
+  await button('Get a code').click()
+  await field('Code').waitFor()
+  await field('Code').fill(backend.inbox.codeFor(TEST_LOGIN))
+  await expect(text('Your cabinet is empty')).toBeVisible()
+})
+
+test('the last tick of the day is felt and praised', async ({ phone, page }) => {
+  const { button, text } = screenOf(page)
+  await phone.setTime(`${sampleDay(0)}T08:50:00+03:00`)
+  await phone.signIn()
+  const itemId = await putInCabinet(phone, approved)
+  await phone.call('saveRecord', 'schedules', sampleSchedule({ itemId, times: ['09:00'], startDate: sampleDay(0) }))
+  await phone.go('Today')
+  await expect(button(/^Taken/)).toBeVisible()
+  await expect(text('Everything is taken')).toBeHidden()
+  await button(/^Taken/).click()
+  await expect(text('Everything is taken')).toBeVisible()
+  expect(await page.evaluate('previewHaptics')).toEqual(['impactMedium'])
+})
+
+for (const [reducedMotion, fades] of [
+  ['no-preference', true],
+  ['reduce', false],
+] as const)
+  test(`a picture ${fades ? 'fades in' : 'is shown at once under reduced motion'}`, async ({ phone, page }) => {
+    await page.emulateMedia({ reducedMotion })
+    await page.clock.install()
+    await phone.open()
+    await page.clock.pauseAt(Date.now() + 600_000)
+    await phone.go('Orders')
+    const picture = page.locator('div:has(> svg[viewBox="0 0 240 160"])')
+    const opacity = () => picture.evaluate(box => Number(globalThis.getComputedStyle(box).opacity))
+    await expect.poll(() => page.clock.runFor(16).then(opacity)).toBeGreaterThan(0)
+    expect((await opacity()) < 1).toBe(fades)
+  })
