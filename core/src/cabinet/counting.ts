@@ -4,7 +4,7 @@ import type { CabinetItem } from '../records'
 
 // The pharmacopoeia's standard dropper gives this for water. Real bottles differ, so the person confirms the figure.
 const DROPS_IN_ML = 20
-const unitsInMl = /^([\d\s.,]+?)\s?(?:ме|ед|iu|u)\.?\s?\/\s?(?:мл|ml)$/i
+const unitsInMl = /^([\d\s.,]+?)\s?(?:ме|ед|iu|u)\.?\s?\/\s?(?:мл|ml)(?:$|, \D)/i
 
 /** What one pack holds in another unit, where that can be estimated: 10 ml is about 200 drops. */
 export function estimatePackQty(

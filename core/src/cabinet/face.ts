@@ -41,6 +41,7 @@ export interface FacedMedicine extends Partial<Record<'productName' | 'customNam
   form?: DosageForm
   formName?: string
   strength?: string
+  container?: string
   unit?: string
   face?: Face
 }
@@ -74,8 +75,8 @@ const SHAPES_BY_WORDING: [RegExp, FaceShape][] = [
  */
 export function faceOf(medicine: FacedMedicine): Face {
   if (medicine.face) return medicine.face
-  const { form = '', formName = '', unit = '', strength = '' } = medicine
-  const wording = `${form} ${formName} ${unitCodeOf(unit) ?? ''} ${strength} `.toLowerCase()
+  const { form = '', formName = '', unit = '', strength = '', container = '' } = medicine
+  const wording = `${form} ${formName} ${unitCodeOf(unit) ?? ''} ${strength} ${container} `.toLowerCase()
   const name = medicine.productName || medicine.tradeName || medicine.customName || medicine.name || ''
   const hash = [...name.toLowerCase()].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 65_521, 0)
   return {

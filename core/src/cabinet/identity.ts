@@ -1,4 +1,5 @@
-import type { Product } from '../products'
+import { unitCodeOf } from '../amounts'
+import { fullStrengthOf, type Product, readableForm, readableName } from '../products'
 import { type CabinetItem, MAX_INGREDIENTS_LENGTH, MAX_NAME_LENGTH } from '../records'
 
 /** What tells one medicine from another. Every cabinet item is one; `medicineOfProduct` makes one from a product. */
@@ -8,7 +9,7 @@ export type MedicineFacts = Pick<
 >
 
 export const itemName = (item: Pick<CabinetItem, 'customName' | 'productName'>): string =>
-  item.customName || item.productName || ''
+  item.customName || readableName(item.productName ?? '')
 
 const fitted = (text: string | undefined, maxLength = MAX_NAME_LENGTH) => text?.slice(0, maxLength) || undefined
 
@@ -17,7 +18,7 @@ export const medicineOfProduct = (product: Product): MedicineFacts => ({
   gtin: product.gtin || undefined,
   productName: fitted(product.tradeName),
   inn: fitted(product.inn, MAX_INGREDIENTS_LENGTH),
-  strength: fitted(product.strength),
+  strength: fitted(fullStrengthOf(product)),
   manufacturer: fitted(product.manufacturer),
   form: product.form,
   formName: fitted(product.formName),
@@ -26,11 +27,20 @@ export const medicineOfProduct = (product: Product): MedicineFacts => ({
 export const plainWording = (text = ''): string =>
   text.toLowerCase().replace(/ё/g, 'е').replace(/[®™]/g, '').replace(/,/g, '.')
 
-const isSameWording = (one?: string, other?: string) =>
-  plainWording(one).replace(/\s/g, '') === plainWording(other).replace(/\s/g, '')
+const spellingOf = (text = '') => plainWording(readableForm(text)).replace(/\s/g, '')
+const isSameWording = (one?: string, other?: string) => spellingOf(one) === spellingOf(other)
+
+type CountedMedicine = MedicineFacts & { unit?: string }
+
+/** An ampoule of "50 мг/мл" may hold 2 ml or 5 ml, so its dose is unknown. */
+function hidesItsVolume({ strength = '', form, unit = '' }: CountedMedicine) {
+  const code = unitCodeOf(unit)
+  const isUsedWhole = code === 'ampoule' || code === 'sachet' || (code === 'piece' && form === 'injection')
+  return isUsedWhole && /(%|\/ ?(мл|ml|г))$/.test(strength)
+}
 
 /** The same product, or the same name in the same strength and form, whatever the pack's size. */
-export function isSameMedicine(one: MedicineFacts, other: MedicineFacts): boolean {
+export function isSameMedicine(one: CountedMedicine, other: CountedMedicine): boolean {
   if (one.productId && one.productId === other.productId) return true
   const name = one.productName || one.customName
   // The broad form "drops" covers both eye and nasal ones.
@@ -40,6 +50,8 @@ export function isSameMedicine(one: MedicineFacts, other: MedicineFacts): boolea
     !!name &&
     formsAgree &&
     isSameWording(name, other.productName || other.customName) &&
-    isSameWording(one.strength, other.strength)
+    isSameWording(one.strength, other.strength) &&
+    !hidesItsVolume(one) &&
+    !hidesItsVolume(other)
   )
 }

@@ -32,6 +32,11 @@ function plainlyDifferInStrength(one: ProductListing, other: ProductListing): bo
   return a !== undefined && b !== undefined && a.unit === b.unit && a.amount !== b.amount
 }
 
+function differInVolume(one: ProductListing, other: ProductListing): boolean {
+  const [a, b] = [one, other].map(({ container }) => container?.replace(/^\D+/, ''))
+  return !!a && !!b && a !== b
+}
+
 const shareName = (one: ProductListing, other: ProductListing) =>
   one.aliases.tradeNames.some(name => other.aliases.tradeNames.some(it => tradeNameKey(it) === tradeNameKey(name)))
 
@@ -45,7 +50,8 @@ const areOneMedicine = (one: ProductListing, other: ProductListing) =>
   (shareName(one, other) ||
     (areSimilarStems(nameStemsOf(one.tradeName), nameStemsOf(other.tradeName)) && mayShareIngredient(one, other))) &&
   !arePlainlyDifferentForms(formWordingOf(one), formWordingOf(other)) &&
-  !plainlyDifferInStrength(one, other)
+  !plainlyDifferInStrength(one, other) &&
+  !differInVolume(one, other)
 
 /** `main` with its blanks filled from `other`, and the aliases of both. */
 const completed = (main: ProductListing, other: ProductListing): ProductListing => ({
@@ -53,6 +59,8 @@ const completed = (main: ProductListing, other: ProductListing): ProductListing 
   inn: main.inn || other.inn,
   strength: main.strength || other.strength,
   formName: main.formName ?? (main.form === other.form ? other.formName : undefined),
+  container:
+    main.container ?? (main.unit === other.unit && main.packQty === other.packQty ? other.container : undefined),
   manufacturer: main.manufacturer || other.manufacturer,
   country: main.country || other.country,
   regNumber: main.regNumber ?? other.regNumber,
@@ -73,8 +81,9 @@ function distinctMedicines(listings: ProductListing[]): ProductListing[] {
       continue
     }
     // A hospital's crate often carries the barcode of the single pack, which is what a household has.
-    const { packQty, unit } = known.unit === listing.unit && listing.packQty < known.packQty ? listing : known
-    medicines[medicines.indexOf(known)] = { ...completed(known, listing), packQty, unit }
+    const { packQty, unit, container } =
+      known.unit === listing.unit && listing.packQty < known.packQty ? listing : known
+    medicines[medicines.indexOf(known)] = completed({ ...known, packQty, unit, container }, listing)
   }
   return medicines
 }

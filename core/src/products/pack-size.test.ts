@@ -26,3 +26,16 @@ it.each([
   const { packQty, unit } = readPackSize(wording, packaging, count)
   expect(`${readDosageForm(wording)} ${packQty} ${unit}`).toBe(expected)
 })
+
+it.each([
+  ['раствор для инъекций', '0.2 мл, шприц (2)', 'шприц 0,2 мл'],
+  ['РАСТВОР ДЛЯ ИНЪЕКЦИЙ', '10 x АМПУЛЫ по 2.000 мл', 'ампула 2 мл'],
+  ['ПОРОШОК ДЛЯ ПРИЕМА ВНУТРЬ', '10 x ПАКЕТИК по 1500.000 миллиграмм', 'пакетик 1500 мг'],
+  ['РАСТВОР ДЛЯ ИНЪЕКЦИЙ', 'ШПРИЦЫ по 750.000 ЕД', 'шприц 750 ЕД'],
+  ['раствор для подкожного введения', '3 мл, картридж в шприц-ручке (5)', 'шприц-ручка 3 мл'],
+  ['РАСТВОР ДЛЯ ИНФУЗИЙ', '20 x ФЛАКОН по 200.000 мл', 'флакон 200 мл'],
+  ['сироп', '100 мл, флакон', undefined],
+  ['лиофилизат для инъекций', 'ампула 5 мл (5)', undefined],
+])('the container of %s in %s', (wording, packaging, container) =>
+  expect(readPackSize(wording, packaging).container).toBe(container),
+)

@@ -16,6 +16,8 @@ export const productSchema = z.object({
   /** How much a pack holds, in `unit`: 100 for a 100 ml bottle. */
   packQty: z.number(),
   unit: z.string(),
+  /** "шприц 0,2 мл": what one syringe, ampoule or sachet holds, or one of several bottles. */
+  container: z.string().optional(),
   manufacturer: z.string(),
   country: z.string(),
   regNumber: z.string().optional(),

@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit'
-import { DOSAGE_FORMS, type Product } from '../products'
+import { DOSAGE_FORMS, fullStrengthOf, type Product } from '../products'
 import { byText, isNumber, searchWordsOf } from './words'
 
 const SCALES = new Map([
@@ -39,21 +39,21 @@ const formKeyOf = memoize((formName: string = '') =>
     .join(' '),
 )
 
-/** Equal for products of one strength and form, however a publisher words them. */
-export const presentationKeyOf = ({
-  form,
-  formName,
-  strength,
-}: Pick<Product, 'strength' | 'form' | 'formName'>): string =>
-  `${form}|${formKeyOf(formName)}|${strengthKeyOf(strength)}`
+const fullStrengthKeyOf = (product: Pick<Product, 'strength' | 'container'>) => strengthKeyOf(fullStrengthOf(product))
 
-const weightOf = ({ strength }: Product) => parseFloat(strengthKeyOf(strength)) || 0
+/** Equal for products of one strength, container and form, however a publisher words them. */
+export const presentationKeyOf = (product: Pick<Product, 'strength' | 'container' | 'form' | 'formName'>): string =>
+  `${product.form}|${formKeyOf(product.formName)}|${fullStrengthKeyOf(product)}`
+
+const weightOf = (product: Product) => parseFloat(fullStrengthKeyOf(product)) || 0
+const volumeOf = ({ container = '' }: Product) => parseFloat(strengthKeyOf(container).replace(/^\D+/, '')) || 0
 
 const byPresentation = (one: Product, other: Product) =>
   DOSAGE_FORMS.indexOf(one.form) - DOSAGE_FORMS.indexOf(other.form) ||
   byText(formKeyOf(one.formName), formKeyOf(other.formName)) ||
   weightOf(one) - weightOf(other) ||
-  byText(strengthKeyOf(one.strength), strengthKeyOf(other.strength))
+  volumeOf(one) - volumeOf(other) ||
+  byText(fullStrengthKeyOf(one), fullStrengthKeyOf(other))
 
 /** A list for each strength and form: by form, then the weakest first; within it, the smallest pack first. */
 export function groupByPresentation(packs: readonly Product[]): [Product, ...Product[]][] {

@@ -1,4 +1,11 @@
-import { OPEN_ORDER_STATES, orderStateAt, orderTotal, type Order, type PartnerOrder } from '@sklyanka/core'
+import {
+  fullStrengthOf,
+  OPEN_ORDER_STATES,
+  type Order,
+  orderStateAt,
+  orderTotal,
+  type PartnerOrder,
+} from '@sklyanka/core'
 import { eq, inArray, sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 import { users } from '../accounts/tables'
@@ -80,6 +87,6 @@ export const toPartnerOrder = ({ order, pharmacy }: FoundOrder, now: Date): Part
   lines: order.lines.map(({ product, ...line }) => ({
     ...line,
     gtin: product.gtin,
-    name: [product.tradeName, product.strength, product.formName].filter(Boolean).join(', '),
+    name: [product.tradeName, fullStrengthOf(product), product.formName].filter(Boolean).join(', '),
   })),
 })

@@ -1,4 +1,11 @@
-import { baseGtin, type DosageForm, type ListedProduct, type Product, type ProductAliases } from '@sklyanka/core'
+import {
+  baseGtin,
+  type DosageForm,
+  type ListedProduct,
+  type Product,
+  type ProductAliases,
+  readableTextsOf,
+} from '@sklyanka/core'
 import { gt, inArray } from 'drizzle-orm'
 import { mapValues, memoize } from 'es-toolkit'
 import { sortedIndex } from 'es-toolkit/compat'
@@ -46,15 +53,12 @@ function createProductReader() {
   return (row: ProductRow): ListedProduct => ({
     id: row.id,
     gtin: row.gtin,
-    tradeName: pooled(row.tradeName),
-    inn: pooled(row.inn),
+    // Release 1.0 stored the texts as their publishers wrote them.
+    ...readableTextsOf({ ...row, formName: row.formName || undefined }),
     form: pooled(row.form) as DosageForm,
-    formName: row.formName ? pooled(row.formName) : undefined,
-    strength: pooled(row.strength),
     packQty: row.packQty,
     unit: pooled(row.unit),
-    manufacturer: pooled(row.manufacturer),
-    country: pooled(row.country),
+    container: row.container ? pooled(row.container) : undefined,
     regNumber: row.regNumber ? pooled(row.regNumber) : undefined,
     isRegistered: row.isRegistered ?? undefined,
     aliases: aliasesOf(row.aliases),

@@ -4,6 +4,8 @@ import {
   MAX_QUANTITY,
   namesNoMaker,
   type ProductListing,
+  readableStrength,
+  readableTextsOf,
   readAmount,
   readDosageForm,
   readPackSize,
@@ -15,15 +17,13 @@ import { rejoinDescription } from './split-description'
 const MAX_INGREDIENTS_LENGTH = 2000
 
 type Facts = Record<'gtin' | 'tradeName' | 'inn' | 'form' | 'strength' | 'regNumber', string> &
-  Pick<ProductListing, 'packQty' | 'unit'> & { country?: string; regStatus?: string; makers: string[] }
+  Pick<ProductListing, 'packQty' | 'unit' | 'container'> & { country?: string; regStatus?: string; makers: string[] }
 
 /** A cabinet item copies these texts, and cannot hold longer ones. */
 function shown(cell: string, maxLength = MAX_NAME_LENGTH) {
   const text = textCell(cell)
   return text.length > maxLength ? `${text.slice(0, maxLength - 1)}…` : text
 }
-
-const isUpperCase = (text: string) => text === text.toUpperCase()
 
 function isRegisteredCell(cell = ''): boolean | undefined {
   if (/^не ?действ|отмен|исключ|аннулир|ист[её]к/i.test(cell)) return false
@@ -45,20 +45,22 @@ export function productLayouts(report: ImportReport) {
     const tradeName = shown(requiredCell(facts.tradeName, 'trade name'))
     const wording = shown(facts.form)
     const form = readDosageForm(wording)
-    const formName = isUpperCase(wording) ? wording.toLowerCase() : wording
     const makers = uniq(facts.makers.map(textCell).filter(maker => !namesNoMaker(maker)))
     const regNumber = shown(facts.regNumber) || undefined
     const listing = {
       gtin,
-      tradeName,
-      inn: shown(facts.inn, MAX_INGREDIENTS_LENGTH),
+      ...readableTextsOf({
+        tradeName,
+        inn: shown(facts.inn, MAX_INGREDIENTS_LENGTH),
+        formName: wording && wording.toLowerCase() !== form ? wording : undefined,
+        strength: shown(facts.strength),
+        manufacturer: shown(makers[0] ?? ''),
+        country: shown(facts.country ?? ''),
+      }),
       form,
-      formName: formName && formName.toLowerCase() !== form ? formName : undefined,
-      strength: shown(facts.strength),
       packQty: Math.min(facts.packQty, MAX_QUANTITY),
       unit: facts.unit,
-      manufacturer: shown(makers[0] ?? ''),
-      country: shown(facts.country ?? ''),
+      container: readableStrength(shown(facts.container ?? '', 50)) || undefined,
       regNumber,
       isRegistered: isRegisteredCell(facts.regStatus),
       aliases: { tradeNames: [tradeName], makers, regNumbers: regNumber ? [regNumber] : [] },
@@ -78,8 +80,9 @@ export function productLayouts(report: ImportReport) {
       manufacturer: ['manufacturer', 'производитель'],
       country: ['country', 'страна'],
       regNumber: ['regNumber', 'регистрационный номер', 'номер РУ'],
+      container: ['container'],
     },
-    optional: ['regNumber'],
+    optional: ['regNumber', 'container'],
     read(cells, line) {
       const unit = shown(cells.unit, 50) || countedUnitOf(cells.form)
       return listingOf({ ...cells, packQty: packQtyCell(cells.packQty), unit, makers: [cells.manufacturer] }, line)

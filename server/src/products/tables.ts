@@ -20,6 +20,7 @@ export const products = pgTable(
     regNumber: text(),
     aliases: json().$type<ProductAliases>().notNull(),
     isRegistered: boolean(),
+    container: text(),
   },
   table => [index('products_gtin').on(table.gtin)],
 )

@@ -12,9 +12,10 @@ import { Button, Disclaimer, EmptyState, ListScreen, Segments, Text, useSheet } 
 
 interface OfferListProps {
   product: Product
+  twinIds?: string[]
 }
 
-export function OfferList({ product }: OfferListProps) {
+export function OfferList({ product, twinIds }: OfferListProps) {
   const t = useT()
   const format = useFormat()
   const navigation = useAppNavigation()
@@ -25,7 +26,7 @@ export function OfferList({ product }: OfferListProps) {
   const [only24h, setOnly24h] = useState(false)
   const [openedId, setOpenedId] = useState<string>()
   const { sellers, query: pharmacies } = useSellers(only24h)
-  const offers = useQuery(offersQuery(product.id))
+  const offers = useQuery(offersQuery(product.id, twinIds))
 
   const sort = origin ? wantedSort : 'price'
   const rows = useMemo(
@@ -33,7 +34,8 @@ export function OfferList({ product }: OfferListProps) {
     [isOnline, offers.data, sellers, sort],
   )
   const stocked = rows?.filter(row => row.offer.inStock > 0) ?? []
-  const lowest = minBy(stocked, row => row.offer.price)?.offer.price
+  const cheapest = minBy(stocked, row => row.offer.price)
+  const lowest = cheapest?.offer.price
   const opened = rows?.find(row => row.pharmacy.id === openedId)
 
   function handleSort(next: OfferSort) {
@@ -43,7 +45,8 @@ export function OfferList({ product }: OfferListProps) {
 
   function handleAdd(pharmacyId?: string) {
     setOpenedId(undefined)
-    navigation.navigate('Cart', { add: [{ productId: product.id, packs: 1, pharmacyId }] }, { pop: true })
+    const productId = (pharmacyId ? opened : cheapest)?.offer.productId ?? product.id
+    navigation.navigate('Cart', { add: [{ productId, packs: 1, pharmacyId }] }, { pop: true })
   }
 
   const header = (

@@ -1,3 +1,4 @@
+import type { PackWithTwins } from '@sklyanka/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { CityGate } from '@/entities/city'
@@ -9,10 +10,14 @@ import { FromCabinet } from './FromCabinet'
 import { OfferList } from './OfferList'
 
 export function PharmacySearchScreen({ route }: ScreenProps<'PharmacySearch'>) {
-  const { productId, query = '' } = route.params ?? {}
+  const { productId, twinIds, query = '' } = route.params ?? {}
   return (
     <CityGate>
-      {productId ? <ProductOffers key={productId} productId={productId} /> : <Search key={query} firstQuery={query} />}
+      {productId ? (
+        <ProductOffers key={productId} productId={productId} twinIds={twinIds} />
+      ) : (
+        <Search key={query} firstQuery={query} />
+      )}
     </CityGate>
   )
 }
@@ -20,21 +25,22 @@ export function PharmacySearchScreen({ route }: ScreenProps<'PharmacySearch'>) {
 function Search({ firstQuery }: { firstQuery: string }) {
   const navigation = useAppNavigation()
   const [query, setQuery] = useState(firstQuery)
-  const handlePick = (productId: string) => navigation.push('PharmacySearch', { productId })
+  const handlePick = (productId: string, twinIds?: string[]) =>
+    navigation.push('PharmacySearch', { productId, twinIds })
   return (
     <MedicineSearch
       autoFocus={!firstQuery}
       query={query}
       onQueryChange={setQuery}
-      onPick={product => handlePick(product.id)}
+      onPick={({ id, twinIds }: PackWithTwins) => handlePick(id, twinIds)}
       idle={<FromCabinet onPick={handlePick} />}
     />
   )
 }
 
-function ProductOffers({ productId }: { productId: string }) {
+function ProductOffers({ productId, twinIds }: { productId: string; twinIds?: string[] }) {
   const product = useQuery(productQuery(productId))
-  if (product.data) return <OfferList product={product.data} />
+  if (product.data) return <OfferList product={product.data} twinIds={twinIds} />
   return (
     <Screen>
       <LoadState queries={[product]} />

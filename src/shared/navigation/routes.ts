@@ -55,7 +55,8 @@ export type Routes = {
 
   // Buying
   Pharmacies: undefined
-  PharmacySearch: { productId?: string; query?: string } | undefined
+  /** The offers of `twinIds`, the same pack under other barcodes, are listed with the product's. */
+  PharmacySearch: { productId?: string; twinIds?: string[]; query?: string } | undefined
   Purchases: undefined
   /** Makes sure that the cart holds these packs. `pharmacyId` says where to take them from. */
   Cart: { add?: { productId: string; packs: number; pharmacyId?: string }[] } | undefined

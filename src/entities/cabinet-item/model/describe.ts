@@ -1,18 +1,21 @@
-import { type MedicineFacts, printedGtin, type Product } from '@sklyanka/core'
+import { fullStrengthOf, type MedicineFacts, printedGtin, type Product, readableForm } from '@sklyanka/core'
 import { compact, upperFirst } from 'es-toolkit'
 import { format } from '@/shared/i18n'
 
 /** Catalogues join a combination's parts with a bare plus, where no line can break. */
 export const spaceOutParts = (combination = '') => combination.replace(/ ?\+ ?/g, ' + ')
 
-export const describeStrength = ({ strength }: Pick<MedicineFacts, 'strength'>) => spaceOutParts(strength)
+type Described = Pick<MedicineFacts, 'strength' | 'form' | 'formName'> & Pick<Product, 'container'>
+
+export const describeStrength = (medicine: Described) => spaceOutParts(fullStrengthOf(medicine))
 
 /** "200 mg · Tablets". */
-export const describeMedicine = ({ strength, form, formName }: Pick<MedicineFacts, 'strength' | 'form' | 'formName'>) =>
+export const describeMedicine = ({ form, formName = '', ...rest }: Described) =>
   upperFirst(
-    compact([spaceOutParts(strength), formName || (form && form !== 'other' && format.form(form).toLowerCase())]).join(
-      ' · ',
-    ),
+    compact([
+      describeStrength(rest),
+      readableForm(formName) || (form && form !== 'other' && format.form(form).toLowerCase()),
+    ]).join(' · '),
   )
 
 /** "Tablets · 20 tablets" would say it twice. */

@@ -4,6 +4,7 @@ import { useMemo } from 'react'
 import { useFormat, useT } from '@/shared/i18n'
 import { useRecords } from '@/shared/records'
 import { SelectField, type SelectFieldProps } from '@/shared/ui'
+import { describeStrength } from '../model/describe'
 import { useStandings } from '../model/useStandings'
 import { formIcons } from './FormIcon'
 
@@ -27,7 +28,7 @@ export function ItemField(props: Omit<SelectFieldProps<string>, 'options'>) {
         ]
         return {
           value: item.id,
-          label: compact([itemName(item), item.strength]).join(' '),
+          label: compact([itemName(item), describeStrength(item)]).join(' '),
           hint: compact(facts).join(' · '),
           icon: formIcons[item.form ?? 'other'],
         }

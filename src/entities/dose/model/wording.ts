@@ -5,6 +5,7 @@ import {
   dayAt,
   daysBetween,
   type Dose,
+  fullStrengthOf,
   itemName,
   type MedicineFacts,
 } from '@sklyanka/core'
@@ -32,7 +33,7 @@ export function wallClockOf(instant: string | number): { day: Day; time: ClockTi
 }
 
 export const doseTitle = ({ name, strength }: Pick<Dose, 'name' | 'strength'>): string =>
-  [name || t('schedule.deletedItem'), strength].filter(Boolean).join(' ')
+  [name || t('schedule.deletedItem'), fullStrengthOf({ strength })].filter(Boolean).join(' ')
 
 /** For the middle of a sentence, where a long name would bury the message. */
 export const briefName = (medicine: MedicineFacts) => shorten(itemName(medicine), BRIEF_NAME_LENGTH)

@@ -1,9 +1,9 @@
-import type { Order, OrderState, Product } from '@sklyanka/core'
+import { fullStrengthOf, type Order, type OrderState, type Product, readableName } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
 import { format, t } from '@/shared/i18n'
 
-export const productTitle = ({ tradeName, strength, packQty, unit }: Product) =>
-  `${compact([tradeName, strength]).join(' ')}, ${format.amount(packQty, unit)}`
+export const productTitle = ({ tradeName, packQty, unit, ...product }: Product) =>
+  `${compact([readableName(tradeName), fullStrengthOf(product)]).join(' ')}, ${format.amount(packQty, unit)}`
 
 /** What a state means for the person, and what to do about it. */
 export function explainOrder(order: Order, state: OrderState = order.state): string {

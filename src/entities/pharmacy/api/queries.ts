@@ -10,6 +10,7 @@ import {
   productSchema,
 } from '@sklyanka/core'
 import { queryOptions } from '@tanstack/react-query'
+import { sortBy, uniqBy } from 'es-toolkit'
 import type { z } from 'zod'
 import { api } from '@/shared/api'
 
@@ -29,10 +30,19 @@ export const districtsQuery = queryOptions({
   staleTime: DAY_MS,
 })
 
-export const offersQuery = (productId: string) =>
+const fetchLowestPrices = async (productIds: string[]) =>
+  lowestPriceSchema.array().parse((await api.post('/offers/lowest', { productIds })).data.items)
+
+/** An offer for each pharmacy: its best, where it has the pack under several barcodes. */
+export const offersQuery = (productId: string, twinIds: string[] = []) =>
   queryOptions({
-    queryKey: ['offers', productId],
-    queryFn: () => fetchList('/offers', offerSchema, { productId }),
+    queryKey: ['offers', productId, ...twinIds],
+    async queryFn() {
+      const stocked = twinIds.length > 0 ? await fetchLowestPrices(twinIds.slice(0, MAX_PRICED_PRODUCTS)) : []
+      const ids = [productId, ...stocked.map(twin => twin.productId)]
+      const lists = await Promise.all(ids.map(id => fetchList('/offers', offerSchema, { productId: id })))
+      return uniqBy(sortBy(lists.flat(), [offer => Number(offer.inStock === 0), 'price']), offer => offer.pharmacyId)
+    },
     staleTime: MINUTE_MS,
   })
 
@@ -41,7 +51,7 @@ export const lowestPricesQuery = (products: readonly Product[]) => {
   const productIds = products.slice(0, MAX_PRICED_PRODUCTS).map(product => product.id)
   return queryOptions({
     queryKey: ['lowest-prices', productIds],
-    queryFn: async () => lowestPriceSchema.array().parse((await api.post('/offers/lowest', { productIds })).data.items),
+    queryFn: () => fetchLowestPrices(productIds),
     select: prices =>
       prices.flatMap(({ productId, price }) => {
         const product = products.find(({ id }) => id === productId)

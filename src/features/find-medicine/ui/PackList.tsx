@@ -1,7 +1,6 @@
-import type { Product } from '@sklyanka/core'
+import { mergeTwins, type PackWithTwins, type Product } from '@sklyanka/core'
 import { compact, uniq } from 'es-toolkit'
 import { useState } from 'react'
-import { printedBarcode } from '@/entities/cabinet-item'
 import { useT } from '@/shared/i18n'
 import { Button, Chip, MenuRow, Row, Stack } from '@/shared/ui'
 import { sizeOf } from '../model/describe-range'
@@ -12,7 +11,7 @@ const PACKS_AT_A_TIME = 40
 interface PackListProps {
   /** Of one strength and form. */
   packs: Product[]
-  onPick: (product: Product) => void
+  onPick: (product: PackWithTwins) => void
 }
 
 /** A generic can have a hundred makers, and is then listed one size at a time. */
@@ -21,17 +20,13 @@ export function PackList({ packs, onPick }: PackListProps) {
   const sizes = packs.length > MOST_UNFILTERED ? uniq(packs.map(sizeOf)) : []
   const [size, setSize] = useState(sizes[0])
   const [limit, setLimit] = useState(PACKS_AT_A_TIME)
-  const listed = size ? packs.filter(pack => sizeOf(pack) === size) : packs
+  const listed = mergeTwins(size ? packs.filter(pack => sizeOf(pack) === size) : packs)
 
   function renderPack(pack: Product) {
-    const hasTwin = listed.some(
-      other => other !== pack && other.packQty === pack.packQty && other.manufacturer === pack.manufacturer,
-    )
     const [title = '', ...facts] = compact([
       !(size && pack.manufacturer) && sizeOf(pack),
       pack.manufacturer,
       pack.country,
-      hasTwin && `${t('reference.entry.barcode')} ${printedBarcode(pack)}`,
     ])
     return <MenuRow key={pack.id} title={title} hint={facts.join(' · ')} onPress={() => onPick(pack)} />
   }
