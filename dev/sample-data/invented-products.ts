@@ -22,8 +22,8 @@ const MAKER_STYLES = [
   { name: (word: string) => `${word}л Лабораториз Лтд`, country: 'Индия' },
 ]
 
-const milligrams = ['2.5 мг', '5 мг', '10 мг', '20 мг', '50 мг', '100 мг', '250 мг', '500 мг']
-const percentages = ['0.05%', '0.1%', '0.5%', '1%', '5%']
+const milligrams = ['2,5 мг', '5 мг', '10 мг', '20 мг', '50 мг', '100 мг', '250 мг', '500 мг']
+const percentages = ['0,05%', '0,1%', '0,5%', '1%', '5%']
 const plainTablets = { formName: 'таблетки', unit: 'tablet', strengths: milligrams, sizes: [10, 20, 30, 50, 60] }
 const coatedTablets = {
   ...plainTablets,

@@ -88,7 +88,7 @@ export const SAMPLE_PACKS = {
   expired: pack(
     5,
     'An approved batch past its expiry',
-    { tradeName: 'Ринолея', inn: 'Фелазолин', strength: '0.1%', ...bottle('капли назальные', 10), ...ladoga },
+    { tradeName: 'Ринолея', inn: 'Фелазолин', strength: '0,1%', ...bottle('капли назальные', 10), ...ladoga },
     { expiry: sampleDay(-40), statusDate: sampleDay(-760) },
   ),
   expiring: pack(

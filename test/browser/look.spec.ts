@@ -1,7 +1,11 @@
 import { range } from 'es-toolkit'
-import { SAMPLE_PACKS, sampleDay } from '../../dev/sample-data/packs'
+import { INVENTED_PHARMACIES } from '../../dev/partner-simulator'
+import { csvText, PRODUCT_HEADER, productRow } from '../../dev/sample-data/import-files'
+import { SAMPLE_PACKS, sampleDay, sampleProduct } from '../../dev/sample-data/packs'
+import { addPartner } from '../support/pharmacies'
 import { sampleSchedule } from '../support/schedule-samples'
 import { putInCabinet, screenOf } from './support/packs'
+import { signInFromMoscow } from './support/pharmacies'
 import { TEST_LOGIN } from './support/phone'
 import { expect, test } from './support/test'
 
@@ -86,3 +90,32 @@ for (const [reducedMotion, fades] of [
     await expect.poll(() => page.clock.runFor(16).then(opacity)).toBeGreaterThan(0)
     expect((await opacity()) < 1).toBe(fades)
   })
+
+test('syringes are told apart by volume, and a pack with two barcodes is one row with the offers of both', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const { button, text } = screenOf(page)
+  const syringes = { ...approved.product, tradeName: 'ТРОМБОВЕЛЬ', strength: '12.50 мг/мл', packQty: 2, unit: 'piece' }
+  const products = [900, 901, 902].map(number => sampleProduct(number, syringes))
+  const rows = products.map((product, index) => [...productRow(product), index < 2 ? 'шприц 0.2 мл' : 'шприц 0.6 мл'])
+  await backend.cli(
+    'import',
+    'products',
+    await backend.writeFile('packs.csv', csvText([[...PRODUCT_HEADER, 'container'], ...rows])),
+  )
+  const partner = await addPartner(backend)
+  const { items } = await partner.sendPharmacies(INVENTED_PHARMACIES.slice(0, 1))
+  await partner.sendOffers(items[0]!.id, [{ gtin: products[1]!.gtin, price: 777, inStock: 3 }])
+
+  await signInFromMoscow(phone)
+  await phone.go('PharmacySearch', { query: 'тромбовель' })
+  await button(/^Тромбовель/).click()
+  await expect(button(/12,5 мг\/мл, шприц 0,6 мл/)).toBeVisible()
+  await button(/шприц 0,2 мл/).click()
+  await page.getByRole('dialog').getByRole('button', { name: /^2\s/ }).click()
+  await button('Add to cart').click()
+  await expect(button(/Confirm reservation · 777/)).toBeVisible()
+  await expect(text(/шприц 0,2 мл/).first()).toBeVisible()
+})

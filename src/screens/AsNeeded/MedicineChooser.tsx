@@ -39,6 +39,7 @@ export function MedicineChooser({ onChoose }: MedicineChooserProps) {
       }
       data={items.filter(item => matchesCabinetSearch(item, query))}
       keyExtractor={({ id }) => id}
+      gap={0}
       renderItem={({ item }) => <ItemCard item={item} onPress={() => onChoose(item.id)} />}
       ListFooterComponent={items.length > 0 ? <Disclaimer /> : null}
       empty={

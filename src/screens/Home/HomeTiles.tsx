@@ -27,6 +27,7 @@ export function HomeTiles() {
         tint='blue'
         title={t('home.tiles.today')}
         status={total ? t('home.tiles.taken', { taken, total }) : noDoses}
+        progress={total ? taken / total : undefined}
         onPress={() => navigate('Today')}
       />
       <Tile

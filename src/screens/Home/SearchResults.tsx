@@ -39,9 +39,12 @@ export function SearchResults({ query }: SearchResultsProps) {
         <SectionTitle title={t('home.search.atHome')} action={items.length > MOST_SHOWN ? showAll : undefined} />
       )}
       {!isCabinetEmpty && items.length === 0 && <Text tone='secondary'>{noMatch}</Text>}
-      {items.slice(0, MOST_SHOWN).map(item => (
-        <ItemCard key={item.id} item={item} onPress={() => navigate('ItemEdit', { itemId: item.id })} />
-      ))}
+      <Stack gap='none'>
+        {' '}
+        {items.slice(0, MOST_SHOWN).map(item => (
+          <ItemCard key={item.id} item={item} onPress={() => navigate('ItemEdit', { itemId: item.id })} />
+        ))}
+      </Stack>
       {items.length > 0 && <Disclaimer />}
     </>
   )

@@ -1,22 +1,32 @@
 import type { Tint } from '@sklyanka/core'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useTheme } from '@/shared/theme'
-import { Card, IconCircle, type IconName, Stack, Text, useLargeText } from '@/shared/ui'
+import { Card, Icon, IconCircle, type IconName, ProgressRing, Stack, Text, useLargeText } from '@/shared/ui'
 
 interface TileProps {
   icon: IconName
   tint: Tint
   title: string
   status: string
+  /** From 0 to 1. It is drawn as a ring round the icon. */
+  progress?: number
   onPress: () => void
 }
 
-export function Tile({ icon, tint, title, status, onPress }: TileProps) {
+export function Tile({ icon, tint, title, status, progress, onPress }: TileProps) {
   const { tints } = useTheme()
   const isLargeText = useLargeText()
+  const sign =
+    progress === undefined ? (
+      <IconCircle icon={icon} swatch={tints[tint]} />
+    ) : (
+      <ProgressRing label={status} value={progress} size={40}>
+        <Icon name={icon} size={21} color={tints[tint].text} />
+      </ProgressRing>
+    )
   return (
     <Card onPress={onPress} style={isLargeText ? styles.whole : styles.half}>
-      {!isLargeText && <IconCircle icon={icon} swatch={tints[tint]} />}
+      {!isLargeText && <View aria-hidden>{sign}</View>}
       <Stack gap='none'>
         <Text variant='strong'>{title}</Text>
         <Text variant='small' tone='secondary'>

@@ -20,7 +20,7 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
       empty={
         <WhenLoaded>
           <EmptyState
-            icon='account-multiple-outline'
+            picture='family'
             title={t('people.empty.title')}
             hint={t('people.empty.hint')}
             action={{ ...add, icon: 'plus' }}

@@ -22,7 +22,7 @@ export function NoPrescriptions({ sources: [camera, gallery], onShowAll }: NoPre
   return (
     <WhenLoaded>
       <EmptyState
-        icon='file-document-outline'
+        picture='prescription'
         title={t('prescriptions.empty.title')}
         hint={t('prescriptions.empty.hint')}
         action={camera}

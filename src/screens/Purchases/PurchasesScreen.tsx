@@ -85,7 +85,7 @@ export function PurchasesScreen() {
         empty={
           isTyping ? null : (
             <WhenLoaded>
-              <EmptyState icon='format-list-checks' title={t('shopping.empty.title')} hint={t('shopping.empty.hint')} />
+              <EmptyState picture='list' title={t('shopping.empty.title')} hint={t('shopping.empty.hint')} />
             </WhenLoaded>
           )
         }

@@ -27,7 +27,7 @@ export function FreeDay({ day, person }: FreeDayProps) {
   return (
     <WhenLoaded>
       <EmptyState
-        icon='calendar-blank-outline'
+        picture='calendar'
         title={t('today.noDoses')}
         hint={next && t('today.nextDose', { when: whenInWords(next, today) })}
         secondaryAction={{ label: t('today.allSchedules'), onPress: () => navigate('Schedules') }}

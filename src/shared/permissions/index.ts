@@ -1,6 +1,6 @@
 export {
   checkPermission,
-  openAppSettings,
+  showSystemSettings,
   type PermissionKind,
   type PermissionState,
   requestPermission,

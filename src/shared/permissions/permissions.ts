@@ -30,4 +30,4 @@ export const checkPermission = async (kind: PermissionKind) => bestOf(await chec
 /** Shows the system's question only while the permission is undecided. */
 export const requestPermission = async (kind: PermissionKind) => bestOf(await requestMultiple(permissionsFor[kind]))
 
-export const openAppSettings = () => openSettings('application')
+export const showSystemSettings = () => openSettings('application')

@@ -3,7 +3,7 @@ import { onForeground } from '../clock'
 import { logFailure } from '../events'
 import {
   checkPermission,
-  openAppSettings,
+  showSystemSettings,
   type PermissionKind,
   type PermissionState,
   requestPermission,
@@ -22,5 +22,5 @@ export function usePermission(kind: PermissionKind) {
     return onForeground(() => checkPermission(kind).then(now => now === 'granted' && setState(now), logFailure))
   }, [ask, kind])
 
-  return { state, askAgain: () => (state === 'blocked' ? openAppSettings().catch(logFailure) : ask()) }
+  return { state, askAgain: () => (state === 'blocked' ? showSystemSettings().catch(logFailure) : ask()) }
 }

@@ -7,7 +7,7 @@ import { onForeground } from '@/shared/clock'
 import { logFailure } from '@/shared/events'
 import { t } from '@/shared/i18n'
 import { readPosition } from '@/shared/location'
-import { checkPermission, openAppSettings, requestPermission } from '@/shared/permissions'
+import { checkPermission, showSystemSettings, requestPermission } from '@/shared/permissions'
 import { type Account, type AccountService, useAccount } from '@/shared/session'
 import { createPersistedStore } from '@/shared/storage'
 import { showToast } from '@/shared/ui'
@@ -73,7 +73,7 @@ export async function locateOnRequest(account: Account, options: { replacesChose
   if (await locate(account, { ...options, mayAsk: true })) return true
   if (usePosition.getState().status === 'failed') showToast(t('pharmacy.location.failed'), { kind: 'error' })
   else {
-    const action = { label: t('common.openSettings'), onPress: () => void openAppSettings().catch(logFailure) }
+    const action = { label: t('common.openSettings'), onPress: () => void showSystemSettings().catch(logFailure) }
     showToast(t('pharmacy.location.off'), { kind: 'info', action })
   }
   return false

@@ -13,7 +13,7 @@ export function NoSchedules() {
     return (
       <WhenLoaded>
         <EmptyState
-          icon='calendar-clock-outline'
+          picture='reminder'
           title={t('schedule.empty.title')}
           hint={t('schedule.empty.hint')}
           action={{ label: t('schedule.create'), icon: 'plus', onPress: () => navigate('ScheduleEditor') }}
@@ -23,7 +23,7 @@ export function NoSchedules() {
   return (
     <WhenLoaded>
       <EmptyState
-        icon='first-aid-kit'
+        picture='cabinet'
         title={t('schedule.emptyCabinet.title')}
         hint={t('schedule.emptyCabinet.hint')}
         action={{

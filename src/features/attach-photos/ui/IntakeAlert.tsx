@@ -1,6 +1,6 @@
 import { logFailure } from '@/shared/events'
 import { useT } from '@/shared/i18n'
-import { openAppSettings } from '@/shared/permissions'
+import { showSystemSettings } from '@/shared/permissions'
 import { type Action, AlertCard } from '@/shared/ui'
 import { usePhotoSources } from '../model/sources'
 import type { IntakeProblem, PhotoIntake } from '../model/usePhotoIntake'
@@ -10,7 +10,7 @@ export function IntakeAlert({ problem, limit, open, dismissProblem }: PhotoIntak
   const [camera, gallery] = usePhotoSources(open)
   if (!problem) return null
 
-  const settings = { label: t('common.openSettings'), onPress: () => openAppSettings().catch(logFailure) }
+  const settings = { label: t('common.openSettings'), onPress: () => showSystemSettings().catch(logFailure) }
   const waysOut: Partial<Record<IntakeProblem, Action[]>> = {
     cameraRefused: [settings, gallery],
     cameraFailed: [gallery],

@@ -13,7 +13,7 @@ interface NoItemsProps {
 export function NoItems({ view: { filter, query, placeId }, isCabinetEmpty, onShowAll }: NoItemsProps) {
   const t = useT()
   const [action, secondaryAction] = useAddActions(placeId).map(add => omit(add, ['hint']))
-  const adding = { icon: 'first-aid-kit', action, secondaryAction } as const
+  const adding = { picture: 'cabinet', action, secondaryAction } as const
   const showAll = { label: t('cabinet.empty.showAll'), onPress: onShowAll }
 
   if (isCabinetEmpty) return <EmptyState {...adding} title={t('cabinet.empty.title')} hint={t('cabinet.empty.hint')} />
