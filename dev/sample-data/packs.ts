@@ -9,7 +9,7 @@ import {
   withCheckDigit,
 } from '@sklyanka/core'
 
-export type SampleProduct = Required<Omit<Product, 'isRegistered'>>
+export type SampleProduct = Required<Omit<Product, 'isRegistered' | 'container'>>
 export type ProductFacts = Omit<SampleProduct, 'id' | 'gtin' | 'form' | 'regNumber'>
 
 export interface SamplePack {

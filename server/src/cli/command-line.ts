@@ -4,7 +4,7 @@ import { CommanderError } from 'commander'
 import { CommandError } from '../command-error'
 import { allRoutes } from '../domains'
 import { describeApi } from '../http/openapi'
-import { restoreBackup } from '../installation/backup'
+import { loadBackupFile } from '../installation/backup'
 import { bufferedStandardOutput, createLog } from '../log'
 import { FOLDER_RETRY_MS, openContextIfFree } from '../open-context'
 import { startServer } from '../server'
@@ -66,7 +66,7 @@ export function runCommandLine(args: string[], environment: Environment, termina
   program
     .command('restore <file>')
     .description('replace the embedded database with a backup, while the server is stopped')
-    .action((file: string) => restoreBackup(resolve(terminal.cwd, file), settings(), terminal))
+    .action((file: string) => loadBackupFile(resolve(terminal.cwd, file), settings(), terminal))
   program
     .command('openapi')
     .description('print the OpenAPI document')

@@ -177,7 +177,7 @@ it("reads the barcode registry and the regulator's open data", async () => {
   expect(await operator.check({ gtin: barcode, batch: '030120' })).toMatchObject({
     verdict: 'recalled',
     statusDate: '2020-03-05',
-    products: [{ inn: 'ТУМАНОЛОЛ', form: 'tablet', packQty: 20, unit: 'tablet' }],
+    products: [{ inn: 'Туманолол', form: 'tablet', packQty: 20, unit: 'tablet' }],
   })
   expect((await operator.check({ gtin: barcode, batch: '040120' })).cautions).toMatchObject([{ kind: 'informational' }])
 })

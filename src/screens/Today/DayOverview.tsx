@@ -1,6 +1,7 @@
 import type { Day, TimelineEntry } from '@sklyanka/core'
 import { upperFirst } from 'es-toolkit'
 import { summariseDay } from '@/entities/dose'
+import { useIsLoaded } from '@/entities/household'
 import { useFormat, useT } from '@/shared/i18n'
 import { StatTiles, Text } from '@/shared/ui'
 import { AllTaken } from './AllTaken'
@@ -15,13 +16,14 @@ export function DayOverview({ day, entries }: DayOverviewProps) {
   const t = useT()
   const format = useFormat()
   const { taken, pending, missed, total } = summariseDay(entries)
+  const isAllTaken = useIsLoaded() && total > 0 && taken === total
   return (
     <>
       <Text role='heading' variant='title'>
         {upperFirst(format.day(day, 'EEEE, d\u00a0MMMM'))}
       </Text>
-      {total > 0 && taken === total && <AllTaken />}
-      {taken < total && (
+      {isAllTaken && <AllTaken />}
+      {total > 0 && !isAllTaken && (
         <StatTiles
           tiles={[
             { label: t('today.tiles.taken'), value: taken, tone: 'green' },

@@ -24,7 +24,7 @@ export class ImageError extends Error {
 }
 
 /** Empty if the person backed out. Older Android pickers ignore the limit. */
-export async function pickFromGallery(selectionLimit: number): Promise<SourceImage[]> {
+export async function chooseStoredPhotos(selectionLimit: number): Promise<SourceImage[]> {
   const { assets = [], errorCode } = await launchImageLibrary({
     mediaType: 'photo',
     selectionLimit,

@@ -28,7 +28,7 @@ const gallery = linkNativeModule('ImagePicker', {})
 const resizer = linkNativeModule('ImageResizer', {})
 
 const files = require('@/shared/files')
-const { pickFromGallery, shrinkImage } = require('@/shared/images')
+const { chooseStoredPhotos, shrinkImage } = require('@/shared/images')
 const { pickDocument, saveScratchFile, shareFile } = require('@/shared/sharing')
 
 const BYTES = Uint8Array.of(0, 255, 208, 128, 10)
@@ -81,7 +81,7 @@ describe.each(PLATFORMS)('on %s', os => {
       answer({ assets: [{ uri, width: 12240, height: 16320, fileSize: 30e6 }] })
     }
     resizer.createResizedImage = jest.fn(async () => ({ path: '/cache/small.JPEG' }))
-    const [photo] = await pickFromGallery(1)
+    const [photo] = await chooseStoredPhotos(1)
     expect(await shrinkImage(photo, 1600)).toBe('/cache/small.JPEG')
 
     const [uri, width, height, format, , mode, onlyScaleDown, rotation, , keepMeta] =
@@ -99,6 +99,6 @@ describe.each(PLATFORMS)('on %s', os => {
 
   it('backing out of the gallery gives no photo', async () => {
     gallery.launchImageLibrary = (_, answer) => answer({ didCancel: true })
-    expect(await pickFromGallery(5)).toEqual([])
+    expect(await chooseStoredPhotos(5)).toEqual([])
   })
 })

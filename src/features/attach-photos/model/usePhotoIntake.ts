@@ -3,7 +3,7 @@ import { useEffect, useLayoutEffect, useRef, useState } from 'react'
 import { holdPhotos, keepPhotoFile } from '@/entities/photo'
 import { logFailure } from '@/shared/events'
 import { DiskFullError, pathOfUri, removePath } from '@/shared/files'
-import { ImageError, type PhotoSource, pickFromGallery, shrinkImage, type SourceImage } from '@/shared/images'
+import { ImageError, type PhotoSource, chooseStoredPhotos, shrinkImage, type SourceImage } from '@/shared/images'
 import { requestPermission } from '@/shared/permissions'
 import { newId, useHousehold } from '@/shared/records'
 
@@ -64,7 +64,7 @@ export function usePhotoIntake(
 
   async function open(source: PhotoSource) {
     setProblem(undefined)
-    if (source === 'gallery') return takeFrom(() => pickFromGallery(room()))
+    if (source === 'gallery') return takeFrom(() => chooseStoredPhotos(room()))
     const permission = await requestPermission('camera').catch(() => 'unavailable')
     if (permission === 'granted') setIsCameraOpen(true)
     else fail(permission === 'unavailable' ? 'cameraFailed' : 'cameraRefused')

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native'
 import { logFailure } from '@/shared/events'
 import { useT } from '@/shared/i18n'
 import type { PhoneMaker } from '@/shared/notifications'
-import { openAppSettings } from '@/shared/permissions'
+import { showSystemSettings } from '@/shared/permissions'
 import { Button, Card, Row, Text } from '@/shared/ui'
 
 const STEPS = ['first', 'second'] as const
@@ -28,7 +28,7 @@ export function AutostartGuide({ maker }: { maker: PhoneMaker }) {
         variant='tinted'
         icon='cog-outline'
         label={t('common.openSettings')}
-        onPress={() => openAppSettings().catch(logFailure)}
+        onPress={() => showSystemSettings().catch(logFailure)}
       />
     </Card>
   )
