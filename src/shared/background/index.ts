@@ -24,7 +24,7 @@ export const afterBackgroundTurn = (work: () => unknown) => ending.listen(contai
 export const onSystemChange = systemChanged.listen
 
 /** Started by SystemChangeReceiver.kt. */
-const followSystemChange = ({ action }: { action: string }) =>
+const systemChangeTask = ({ action }: { action: string }) =>
   systemChanged.emit({ isRestart: action === 'android.intent.action.BOOT_COMPLETED' }).catch(logFailure)
 
 const finish = (taskId: string) => BackgroundFetch.finish(taskId)
@@ -48,7 +48,7 @@ export function startBackgroundTurns(prepare: () => Promise<unknown>) {
   })
   if (Platform.OS !== 'android') return configure()
 
-  AppRegistry.registerHeadlessTask('SystemChange', () => followSystemChange)
+  AppRegistry.registerHeadlessTask('SystemChange', () => systemChangeTask)
   // On Android, configuring ends the job that is running, and that job may be what has started the app.
   if (AppState.currentState === 'active') configure()
   else onForeground(configure)

@@ -87,7 +87,6 @@ export const notifier: Notifier = {
     })),
 
   async permission() {
-    await declareChannels()
     const [settings, doses, notices, optimised, { manufacturer }] = await Promise.all([
       notifee.getNotificationSettings(),
       notifee.getChannel('doses'),
@@ -101,7 +100,7 @@ export const notifier: Notifier = {
       doseChannel: !doses?.blocked,
       noticeChannel: !notices?.blocked,
       sound: !silenced && settings.ios.sound !== IOSNotificationSetting.DISABLED,
-      doNotDisturb: !doses || Boolean(doses.bypassDnd),
+      doNotDisturb: Platform.OS === 'ios' || Boolean(doses?.bypassDnd),
       exactAlarms: settings.android.alarm !== AndroidNotificationSetting.DISABLED,
       battery: !optimised,
       maker: Platform.OS === 'ios' ? undefined : makerWithAutostartList(manufacturer),

@@ -19,13 +19,13 @@ export function ReminderSetup() {
 
   const close = () => (step === 'names' ? setPutOff(true) : void setPhoneGuideSeen(true).catch(logFailure))
   return (
-    <Sheet visible title={t(`reminders.setup.${step}`)} onClose={close}>
+    <Sheet key={step} visible title={t(`reminders.setup.${step}`)} onClose={close}>
       {step === 'names' ? (
         <NamesQuestion reminder={nextReminder} />
       ) : (
         <>
-          {permission.maker && <AutostartGuide maker={permission.maker} />}
           <PhoneSettingRows permission={permission} onlyOff />
+          {permission.maker && <AutostartGuide maker={permission.maker} />}
           <Button size='large' label={t('common.done')} onPress={close} />
         </>
       )}
