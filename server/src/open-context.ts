@@ -6,6 +6,7 @@ import { openEmbedded } from './database/embedded'
 import { FolderInUseError, lockFolder } from './database/folder-lock'
 import { openPostgres } from './database/postgres'
 import { loadSecret } from './installation/queries'
+import { upgradeStoredRecords } from './records'
 
 export const FOLDER_RETRY_MS = 200
 
@@ -24,6 +25,7 @@ async function openContext(surroundings: Surroundings) {
       )
     : await openEmbedded(settings.DATA_DIR)
   try {
+    await upgradeStoredRecords(database.db)
     const context: Context = { ...surroundings, ...database, secret: await loadSecret(database.db) }
     return { context, close }
   } catch (error) {

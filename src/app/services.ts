@@ -13,7 +13,7 @@ import { startBackgroundTurns } from '@/shared/background'
 import { logFailure } from '@/shared/events'
 import { clearScratch } from '@/shared/files'
 import { startNotifications } from '@/shared/notifications'
-import { type AccountService, autoSync, currentAccount, profileSync, startSession } from '@/shared/session'
+import { type AccountService, autoSync, currentAccount, startSession } from '@/shared/session'
 import { closeOverlays } from '@/shared/ui'
 
 const scratchFiles: AccountService = { leave: () => clearScratch() }
@@ -25,7 +25,6 @@ export function startServices() {
   const reminders = startReminders()
   startSession({
     account: [
-      profileSync,
       reminders.account,
       pendingChecks,
       savedMonographs,

@@ -36,7 +36,7 @@ async function launch({ isStorageLocked = false, isKeychainLocked = false } = {}
     ...['shared/api', 'shared/session', 'entities/verdict/model/known-verdicts'].map(path => require(`@/${path}`)),
   )
   routeThroughFake(app.api, server)
-  app.startSession({ account: [app.profileSync] })
+  app.startSession({ account: [{ start: () => void app.api.get('/me').catch(() => {}) }] })
   await new Promise(setImmediate)
   return { phone, app }
 }

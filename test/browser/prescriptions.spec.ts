@@ -53,7 +53,7 @@ test('a saved prescription shows both photos and the note after reopening the ap
   expect(await filesOn(phone)).toHaveLength(2)
 })
 
-test('one saved offline reaches a second phone, works offline there, and goes from all sides when deleted', async ({
+test('one saved offline reaches a second phone, works offline there, and goes from all sides when deleted for good', async ({
   phone,
   secondPhone,
   backend,
@@ -75,10 +75,19 @@ test('one saved offline reaches a second phone, works offline there, and goes fr
   await button(secondPhone.page, 'Delete').click()
   await expect(secondPhone.page.getByText('No prescriptions yet')).toBeVisible()
   await secondPhone.goOnline()
-  await expect.poll(() => photosOnServer(backend)).toHaveLength(0)
+  await expect.poll(() => secondPhone.call('syncNow')).toBe(true)
+  const [{ id }] = await phone.call('readAllRecords').then(records => records.prescriptions)
   await phone.call('syncNow')
   await expect(phone.page.getByText('This prescription was deleted')).toBeVisible()
-  for (const each of [phone, secondPhone]) await expect.poll(() => filesOn(each)).toEqual([])
+  expect(await photosOnServer(backend)).toHaveLength(2)
+
+  const owner = await backend.signIn(TEST_LOGIN)
+  await owner.put('/prescriptions', { items: [{ id, deletedAt: backend.clock.now() }] })
+  for (const each of [phone, secondPhone]) {
+    await each.call('syncNow')
+    await expect.poll(() => filesOn(each)).toEqual([])
+  }
+  expect(await photosOnServer(backend)).toHaveLength(0)
 })
 
 test('the camera takes page after page, and the grid marks the prescription once it has expired', async ({ phone }) => {
@@ -194,7 +203,7 @@ test('an edit is kept, photos and all, even if the prescription is deleted under
     await backend.signIn(TEST_LOGIN)
   ).put('/prescriptions', { items: [{ id, deletedAt: new Date().toISOString() }] })
   await phone.call('syncNow')
-  await expect(page.getByText('deleted on another phone')).toBeVisible()
+  await expect(page.getByText('This record has been deleted')).toBeVisible()
   await button(page, 'Save').click()
   await expect(button(page, /For a cough/)).toBeVisible()
   await expectBothPhotosAndNote(phone)

@@ -75,11 +75,17 @@ test('export, delete the account, sign up and import gives the same cabinet, sto
   }
 })
 
-test('a damaged file changes nothing, and a whole one says what stays deleted', async ({ phone }) => {
+test('a damaged file changes nothing, and a whole one offers back by name what was deleted', async ({
+  phone,
+  backend,
+}) => {
   const { page } = phone
   await fillAccount(phone)
   const file = await exportFile(phone, 'Share')
-  await phone.call('deleteRecord', 'purchases', SAMPLE_RECORDS.purchases.id)
+  await phone.call('deleteRecord', 'cabinet', 'pack')
+  const owner = await backend.signIn(TEST_LOGIN)
+  const [{ id }] = await phone.call('getRecords', 'prescriptions')
+  await owner.put('/prescriptions', { items: [{ id, deletedAt: backend.clock.now() }] })
   const before = await recordsOn(phone)
 
   await pickFiles(button(page, 'Choose a file'), [file.subarray(0, -100)])
@@ -88,6 +94,15 @@ test('a damaged file changes nothing, and a whole one says what stays deleted', 
   await expect(page.getByText('This is not a Sklyanka export')).toBeVisible()
 
   await importFile(phone, file)
-  await expect(page.getByText('1 record was deleted in this account, and stays deleted.')).toBeVisible()
+  await expect(page.getByText('The file holds deleted records')).toBeVisible()
   expect(await recordsOn(phone)).toEqual(before)
+
+  await button(page, 'Restore Testolin (medicine)').click()
+  await button(page, 'Restore For a cough (prescription)').click()
+  await expect(page.getByText('The file holds deleted records')).toBeHidden()
+  await phone.go('Cabinet')
+  await expect(button(page, /Testolin.*16.tablets/)).toBeVisible()
+  await phone.go('Prescriptions')
+  await button(page, /For a cough/).click()
+  await expectColour(button(page, 'Photo 2 of 2'), 'blue')
 })

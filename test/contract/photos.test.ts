@@ -68,6 +68,14 @@ describeContract('photos', backend => {
       expect([await owner.held(), outcomeOf(await owner.get('a'))]).toEqual([[], '404 not_found'])
     })
 
+    it('come back when a later edit lists them again', async () => {
+      await owner.list(['a'])
+      await owner.upload('a')
+      await owner.list(['b'], 1)
+      await owner.list(['a'], 2)
+      expect([await owner.held(), isStoredPhoto(await bytesOf('a'))]).toEqual([['a'], true])
+    })
+
     it('go with their record, for good', async () => {
       await owner.list(['a'])
       await owner.upload('a')

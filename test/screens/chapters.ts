@@ -8,7 +8,7 @@ import type { Backend } from '../browser/support/backend'
 import { putInCabinet } from '../browser/support/packs'
 import { type Phone, TEST_LOGIN } from '../browser/support/phone'
 import { addPartner, importSampleProducts } from '../support/pharmacies'
-import { sampleSchedule } from '../support/schedule-samples'
+import { sampleItem, sampleSchedule } from '../support/schedule-samples'
 import type { Look } from './looks'
 import type { Chapter } from './scene'
 import { takeStep } from './steps'
@@ -83,6 +83,17 @@ export const openings = (phone: Phone, backend: Backend, look: Look): Record<Cha
       const plan = sampleSchedule({ id, itemId: id, times: ['10:00'], startDate: sampleDay(0) })
       await phone.call('saveRecord', 'schedules', plan)
     }
+    // The sample export holds this item and its schedule too.
+    const deleted = await phone.call('saveRecord', 'cabinet', sampleItem({ customName: 'Сироп от кашля' }))
+    await phone.call('commitChanges', [
+      { kind: 'schedules', save: sampleSchedule({ state: 'ended' }) },
+      { kind: 'places', save: { id: 'office', name: 'На работе', kind: 'work', tint: 'slate' } },
+      ...Object.entries({ cabinet: 'pack', schedules: 'plan', places: 'office' }).map(([kind, id]) => ({
+        kind,
+        delete: id,
+      })),
+      { kind: 'cabinet', edit: deleted, set: { note: 'Встряхнуть' } },
+    ])
   },
 
   async longNames() {

@@ -1,60 +1,101 @@
 import assert from 'node:assert/strict'
 import { setImmediate as settle } from 'node:timers/promises'
-import { DAY_MS, HOUR_MS, isTombstone, mapRecordKinds, MINUTE_MS, RECORD_KINDS } from '@sklyanka/core'
+import {
+  DAY_MS,
+  HOUR_MS,
+  isListed,
+  isTombstone,
+  mapRecordKinds,
+  MINUTE_MS,
+  RECORD_KINDS,
+  type RemovableKind,
+  type SyncReplyBody,
+} from '@sklyanka/core'
 import { omit, sortBy } from 'es-toolkit'
 import { seededRandom } from '../../dev/sample-data/random'
+import { restoreRecord } from '../../src/shared/records'
 import { DeletedRecordError, LinkError, type RecordSet } from '../../src/shared/records/engine'
-import { createHousehold, liveOf } from './household'
+import { type Action, FORMS, type Scene } from './forms'
 import { createNetwork, type SimulatedServer } from './network'
-import { checkStock, createOracle } from './oracle'
+import { checkStock, checkValidity, createOracle } from './oracle'
 import { createSimulatedPhone, InjectedFault, type Mishap, type SimulatedPhone } from './phone'
+import { listedOf, withContent } from './subjects'
+import { acknowledge, answerDose, deleteOrRestore, deletionsBetween, pauseOrResume, takeAsNeeded } from './taps'
+import { createTypist } from './typing'
 
-const STEPS = 120
-const SKEWS = [0, 0, 40_000, -5 * MINUTE_MS, 3 * HOUR_MS, -DAY_MS, 30 * DAY_MS, -400 * DAY_MS, 400 * DAY_MS]
+const STEPS = 130
+const SKEWS = [0, 0, 0, 40_000, -5 * MINUTE_MS, 3 * HOUR_MS, -DAY_MS, -20 * DAY_MS, 20 * DAY_MS]
+const PAUSES = [MINUTE_MS, MINUTE_MS, MINUTE_MS, MINUTE_MS, HOUR_MS, HOUR_MS, 7 * HOUR_MS, 5 * DAY_MS]
 const MISHAPS: Mishap[] = ['killed before writing', 'killed after writing', 'disk full']
+const TAPS = [
+  answerDose,
+  answerDose,
+  answerDose,
+  answerDose,
+  takeAsNeeded,
+  pauseOrResume,
+  deleteOrRestore,
+  deleteOrRestore,
+]
+const FORM_KINDS = [...Object.keys(FORMS), 'cabinet', 'cabinet', 'schedules', 'schedules', 'prescriptions']
 
-export type StartServer = (trueTime: () => number) => Promise<SimulatedServer>
-/** How often each kind of event happened, which shows that a run exercised what it claims to. */
+export type StartServer = (serverTime: () => number) => Promise<SimulatedServer>
+/** How often each kind of event happened and each field was set, which shows that a run exercised what it claims to. */
 export type Tally = Record<string, number>
 
 function expectedFailure(error: unknown) {
   if (![InjectedFault, LinkError, DeletedRecordError].some(kind => error instanceof kind)) throw error
 }
 
-const byId = (records: RecordSet) => mapRecordKinds(kind => sortBy<{ id: string }>(records[kind], ['id']))
+const comparable = (records: RecordSet) =>
+  JSON.parse(JSON.stringify(mapRecordKinds(kind => sortBy<{ id: string }>(records[kind], ['id']))))
 
 async function readServer(server: SimulatedServer) {
-  const records = {} as RecordSet
+  const found = mapRecordKinds(() => new Map())
   const stock = new Map<string, number>()
-  for (const kind of RECORD_KINDS) {
-    const { body } = await server.handle({ method: 'GET', url: `/${kind}?since=0` })
-    const { items } = body as { items: { id: string; remaining?: number }[] }
-    for (const { id, remaining } of items) if (remaining !== undefined) stock.set(id, remaining)
-    Object.assign(records, { [kind]: items.map(item => omit(item, ['remaining'])) })
+  let reply: SyncReplyBody | undefined
+  while (!reply || reply.more || reply.position.history !== undefined) {
+    const request = { method: 'POST', url: '/sync', body: { position: reply?.position } } as const
+    reply = (await server.handle(request)).body as SyncReplyBody
+    for (const kind of RECORD_KINDS)
+      for (const record of reply.news?.[kind] ?? []) found[kind].set(record.id, omit(record, ['remaining']))
+    for (const { id, remaining } of reply.news?.cabinet ?? []) stock.set(id, remaining as number)
   }
-  return { records, stock }
+  return { records: mapRecordKinds(kind => [...found[kind].values()]) as RecordSet, stock }
 }
 
-/** Three phones of one account live through a seeded run of faults, and must then agree with what people did. */
+/**
+ * Three phones of one account live through a seeded run of faults, and must then agree with what people did. With an
+ * odd seed their clocks change, and with every fourth the server's clock does, in place of being restored.
+ */
 export async function runHistory(seed: number, startServer: StartServer, tally: Tally = {}) {
   const random = seededRandom(seed)
   const note = (event: string) => void (tally[event] = (tally[event] ?? 0) + 1)
   let time = Date.UTC(2027, 0, 7) + random.between(0, DAY_MS)
-  const trueTime = () => time
-  const server = await startServer(trueTime)
-  const network = createNetwork(server, random, note)
-  const steadyClocks = seed % 2 === 0
+  let serverSkew = 0
+  const serverTime = () => time + serverSkew
+  const server = await startServer(serverTime)
+  const network = createNetwork(server, serverTime, random, note)
+  const [steadyClocks, steadyServer] = [seed % 2 === 0, seed % 4 !== 3]
   const oracle = createOracle(steadyClocks)
-  const nextChanges = createHousehold(random, trueTime)
+  const typist = createTypist(random)
   const unexpected: unknown[] = []
-  let restore: (() => unknown) | undefined
+  let restore: Awaited<ReturnType<SimulatedServer['backUp']>> | undefined
 
   // A phone's first sync follows its sign-in, when it is online. With unsteady clocks even that one may fail.
   let signingIn = true
   const phones = [1, 2, 3].map(() =>
-    createSimulatedPhone(trueTime, async request => (signingIn ? server.handle : network.transport)(request), note),
+    createSimulatedPhone(
+      () => time,
+      async request => (signingIn ? server.handle : network.transport)(request),
+      note,
+    ),
   )
-  const seenDeleted = new Map(phones.map(phone => [phone, new Set<string>()]))
+  const seenErased = new Map(phones.map(phone => [phone, new Set<string>()]))
+  const openForms = new Map<
+    SimulatedPhone,
+    { kind: RemovableKind; id?: string; fillIn(scene: Scene): Action | undefined }
+  >()
   for (const phone of phones) {
     phone.clock.skew = random.pick(SKEWS)
     if (steadyClocks) await phone.app().sync()
@@ -62,13 +103,54 @@ export async function runHistory(seed: number, startServer: StartServer, tally: 
   signingIn = false
 
   async function look(phone: SimulatedPhone) {
-    const { store } = phone.app()
-    const records = await store.readAll()
+    const { household } = phone.app()
+    const records = await household.readAllRecords()
     const tombstones = new Set(Object.values(records).flatMap(list => list.filter(isTombstone).map(({ id }) => id)))
-    for (const id of seenDeleted.get(phone) ?? []) assert(tombstones.has(id), `The deleted ${id} came back`)
-    seenDeleted.set(phone, tombstones)
-    checkStock(store.view.stock, liveOf(records))
+    for (const id of seenErased.get(phone) ?? []) assert(tombstones.has(id), `The deleted ${id} came back`)
+    seenErased.set(phone, tombstones)
+    checkValidity({ ...records, doses: [] })
+    if (!household.view.getState().lacksHistory) checkStock(household.getStock(), listedOf(records))
     return records
+  }
+
+  async function perform(phone: SimulatedPhone, choose: (scene: Scene, held: Scene['records']) => Action | undefined) {
+    const all = await look(phone)
+    const action = choose(
+      { household: phone.app().household, records: listedOf(all), random, typist },
+      withContent(all),
+    )
+    if (!action) return
+    await action.save().catch(error => {
+      if (error.message !== 'killed after writing') throw error
+    })
+    const saved = withContent(await phone.app().household.readAllRecords())
+    for (const entry of action.entries(saved)) {
+      oracle.accept(entry, withContent(all), phone, time)
+      note(entry.kind)
+    }
+  }
+
+  function openForm(phone: SimulatedPhone, scene: Scene) {
+    const kind = (scene.records.cabinet.length > 0 ? random.pick(FORM_KINDS) : 'cabinet') as RemovableKind
+    // Most edits go to the first record, so that phones often meet on one.
+    const [first, ...others] = sortBy<{ id: string }>(scene.records[kind], ['id'])
+    const shown = random.chance(0.75) ? first : typist.someOf([undefined, ...others])
+    openForms.set(phone, { kind, id: shown?.id, fillIn: FORMS[kind](scene, shown) })
+  }
+
+  async function fillInForm(phone: SimulatedPhone) {
+    if (!openForms.has(phone)) {
+      await perform(phone, scene => void openForm(phone, scene))
+      if (random.chance(0.25)) return note('form left open')
+    }
+    const { kind, id = '', fillIn } = openForms.get(phone)!
+    openForms.delete(phone)
+    // Saving would do this too, in a write of its own.
+    await perform(phone, ({ household }, held) => ({
+      save: () => restoreRecord(household, kind, id),
+      entries: saved => deletionsBetween(held, saved),
+    }))
+    await perform(phone, fillIn)
   }
 
   const startSync = (phone: SimulatedPhone) =>
@@ -79,16 +161,20 @@ export async function runHistory(seed: number, startServer: StartServer, tally: 
       .catch(error => unexpected.push(error))
 
   async function act(phone: SimulatedPhone) {
-    const shown = liveOf(await look(phone))
-    const changes = nextChanges(shown, phone.now())
-    const { writes } = phone.disk.traffic
-    const saved = await phone.app().store.commit(changes).catch(expectedFailure)
-    if (!saved && phone.disk.traffic.writes === writes) return
-    for (const change of changes) {
-      oracle.accept(change, shown, time)
-      note('delete' in change ? 'deletion' : change.kind)
-    }
+    if (random.chance(0.62)) await fillInForm(phone)
+    else await perform(phone, random.chance(0.03) ? acknowledge : random.pick(TAPS))
     if (random.chance(0.5)) startSync(phone)
+  }
+
+  /** As the server does after thirty days, and another client at any time. */
+  async function deleteForGood(phone: SimulatedPhone) {
+    const kind = random.pick(FORM_KINDS) as RemovableKind
+    const record = typist.someOf<{ id: string }>(withContent(await look(phone))[kind])
+    if (!record) return
+    oracle.allowErasing(kind, record.id)
+    const items = [{ id: record.id, deletedAt: new Date(serverTime()).toISOString() }]
+    await server.handle({ method: 'PUT', url: `/${kind}`, body: { items } })
+    note('deletion for good')
   }
 
   async function carryTraffic(steps: number) {
@@ -99,23 +185,30 @@ export async function runHistory(seed: number, startServer: StartServer, tally: 
     }
   }
 
-  async function backUpOrRestore() {
+  async function upsetServer() {
+    if (!steadyServer) {
+      serverSkew += random.pick([HOUR_MS, -HOUR_MS])
+      network.noteClockStep()
+      return note('server clock step')
+    }
     if (!restore) return void (restore = await server.backUp())
-    await restore()
+    const renewsEpoch = random.chance(0.3)
+    await restore({ renewsEpoch })
     network.forgetWrites()
-    note('server restore')
+    note(renewsEpoch ? 'server restore' : 'unannounced restore')
   }
 
   for (let step = 0; step < STEPS; step++) {
-    time += random.chance(0.85) ? random.between(1, 2000) : random.pick([MINUTE_MS, MINUTE_MS, HOUR_MS, 9 * DAY_MS])
+    time += random.chance(0.85) ? random.between(20, 2000) : random.pick(PAUSES)
     const phone = random.pick(phones)
     const roll = random.fraction()
-    if (roll < 0.45) await act(phone).catch(expectedFailure)
-    else if (roll < 0.75) await carryTraffic(random.pick([1, 3, 10, 40]))
-    else if (roll < 0.87) startSync(phone)
+    if (roll < 0.55) await act(phone).catch(expectedFailure)
+    else if (roll < 0.76) await carryTraffic(random.pick([1, 3, 10, 40]))
+    else if (roll < 0.875) startSync(phone)
+    else if (roll < 0.88) await deleteForGood(phone).catch(expectedFailure)
     else if (roll < 0.93) phone.plan(random.pick(MISHAPS), random.between(0, 6))
-    else if (roll < 0.95) phone.kill()
-    else if (roll < 0.967) await backUpOrRestore()
+    else if (roll < 0.945) phone.kill()
+    else if (roll < 0.967) await upsetServer()
     else if (!steadyClocks) {
       phone.clock.skew = random.pick(SKEWS)
       note('clock change')
@@ -126,7 +219,8 @@ export async function runHistory(seed: number, startServer: StartServer, tally: 
   for (const phone of phones) phone.plan(undefined)
   network.calmDown()
   await carryTraffic(Infinity)
-  for (const phone of [...phones, ...phones]) {
+  // The first phone may learn of a restore only through the last.
+  for (const phone of [...phones, ...phones, ...phones]) {
     time += 1000
     await phone.app().sync()
   }
@@ -134,12 +228,17 @@ export async function runHistory(seed: number, startServer: StartServer, tally: 
 
   const { records, stock } = await readServer(server)
   oracle.checkOutcome(records)
-  checkStock(stock, liveOf(records))
+  checkStock(stock, listedOf(records))
+  for (const kind of RECORD_KINDS)
+    for (const field of new Set(records[kind].flatMap(Object.keys))) note(`${kind}.${field}`)
   for (const phone of phones) {
     if (random.chance(0.5)) phone.kill()
-    assert.deepEqual(byId(await look(phone)), byId(records), 'A phone differs from the server')
-    const { unsent, refused } = phone.app().store.view
-    assert.deepEqual({ unsent, refused }, { unsent: [], refused: [] })
+    assert.deepEqual(comparable(await look(phone)), comparable(records))
+    const { unsent, refused } = phone.app().household.syncStatus
+    assert.deepEqual(
+      [unsent, refused.filter(({ reason, record }) => reason !== 'deleted' || !isListed(record))],
+      [[], []],
+    )
   }
 }
 

@@ -1,11 +1,12 @@
-import { createSync, RecordStore, type Transport } from '../../src/shared/records/engine'
+import { Household } from '../../src/shared/records'
+import { createSync, type Transport } from '../../src/shared/records/engine'
 import { createMemoryStorage } from '../fakes/memory-storage'
 
 export type Mishap = 'killed before writing' | 'killed after writing' | 'disk full'
 
 export class InjectedFault extends Error {}
 
-/** The real store and queue on a disk that outlives them. A killed process reaches neither disk nor network again. */
+/** The real household on a disk that outlives it. A killed process reaches neither disk nor network again. */
 export function createSimulatedPhone(trueTime: () => number, transport: Transport, onMishap: (what: Mishap) => void) {
   const disk = createMemoryStorage()
   const clock = { skew: 0 }
@@ -23,9 +24,10 @@ export function createSimulatedPhone(trueTime: () => number, transport: Transpor
       life.ended = mishap !== 'disk full'
       throw new InjectedFault(mishap)
     }
-    const store = new RecordStore({ storage: { ...disk, setMany }, now })
+    const household = new Household({ id: 'home', storage: { ...disk, setMany }, now, zone: () => 'Europe/Moscow' })
     const send: Transport = request => (life.ended ? Promise.reject(new InjectedFault('killed')) : transport(request))
-    return { life, store, sync: createSync(store, send, now) }
+    // The household's own sync would swallow a failure that nobody expects.
+    return { life, household, sync: createSync(household.store, send, now) }
   }
   let running = launch()
 

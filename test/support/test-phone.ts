@@ -1,4 +1,4 @@
-import { DAY_MS, type Dose, doseIdOf, toInstant } from '@sklyanka/core'
+import { type CabinetItem, DAY_MS, type Dose, doseIdOf, toInstant } from '@sklyanka/core'
 import {
   createSync,
   type RecordChange,
@@ -22,9 +22,9 @@ export function doseOnDay(day: number, fields: Partial<Dose> = {}): RecordDraft<
 
 /** One account on the fake server, with a clock that moves a little at each reading, and any number of its phones. */
 export function createTestAccount() {
-  const clock = { time: START }
+  const clock = { time: START, serverSkew: 0 }
   const trueTime = () => (clock.time += 5)
-  const server = createFakeServer(trueTime)
+  const server = createFakeServer(() => trueTime() + clock.serverSkew)
   const direct: Transport = async request =>
     server.handle({ ...request, token: server.accounts.signIn('family@example.com').accessToken })
 
@@ -47,6 +47,7 @@ export function createTestAccount() {
           { kind: 'schedules', save: sampleSchedule() },
         ),
       saveItem: (save: RecordDraft<'cabinet'>) => commit({ kind: 'cabinet', save }),
+      editItem: (set: Partial<CabinetItem>, edit = phone.item()) => commit({ kind: 'cabinet', edit, set }),
       mark: (day: number, fields?: Partial<Dose>) => commit({ kind: 'doses', save: doseOnDay(day, fields) }),
     }
     return phone

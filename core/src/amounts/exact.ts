@@ -6,10 +6,19 @@ export const fromThousandths = (thousandths: number): number => thousandths / 10
 export const toKopecks = (roubles: number): number => Math.round(roubles * 100)
 export const fromKopecks = (kopecks: number): number => kopecks / 100
 
+// Doses and stock are added up in parts. A thousandth and a third are both whole numbers of them.
+const PARTS_IN_ONE = 3000
+export const toParts = (amount: number): number => Math.round(amount * PARTS_IN_ONE)
+export const fromParts = (parts: number): number => parts / PARTS_IN_ONE
+
 export const MAX_DOSE = 100
 export const MAX_QUANTITY = 1_000_000
 
-const rounded = (amount: number) => fromThousandths(toThousandths(amount))
+/** To thousandths, unless the amount is made of thirds. */
+function rounded(amount: number) {
+  const exact = fromParts(toParts(amount))
+  return Math.abs(exact - amount) < 1e-6 ? exact : fromThousandths(toThousandths(amount))
+}
 
 export const quantitySchema = z.number().min(0).max(MAX_QUANTITY).overwrite(rounded)
 export const doseAmountSchema = z.number().min(0.001).max(MAX_DOSE).overwrite(rounded)

@@ -22,5 +22,7 @@ export function unitCodeOf(unit: string): UnitCode | undefined {
   return UNIT_CODES.find(code => spellings[code].test(spelling))
 }
 
-export const isSameUnit = (one: string, other: string): boolean =>
-  (unitCodeOf(one) ?? one) === (unitCodeOf(other) ?? other)
+/** The same for every spelling of a unit. */
+export const unitKeyOf = (unit: string): string => unitCodeOf(unit) ?? unit
+
+export const isSameUnit = (one: string, other: string): boolean => one === other || unitKeyOf(one) === unitKeyOf(other)

@@ -1,5 +1,5 @@
 import { groupBy, sortBy, sumBy } from 'es-toolkit'
-import { fromThousandths, toThousandths, unitCodeOf } from '../amounts'
+import { fromParts, toParts, unitCodeOf } from '../amounts'
 import { isSameMedicine, itemName, type MedicineFacts, medicineOfProduct } from '../cabinet'
 import type { Product } from '../products'
 import type { CabinetItem } from '../records'
@@ -32,7 +32,7 @@ export function homeSupplyOf(product: Product, shelf: Shelf): HomeSupply {
     ({ item, isSame }) => [isSame || `${itemName(item)} ${item.strength}`, unitCodeOf(item.unit) ?? item.unit].join(),
   )
   const usable = Object.values(byMedicine).flatMap(packs => {
-    const amount = fromThousandths(sumBy(packs, ({ item }) => toThousandths(shelf.stock.get(item.id) ?? 0)))
+    const amount = fromParts(sumBy(packs, ({ item }) => toParts(shelf.stock.get(item.id) ?? 0)))
     return packs.slice(0, 1).map(({ item, isSame }) => ({ item, amount, isSame }))
   })
   return {

@@ -1,13 +1,14 @@
 import fc from 'fast-check'
+import { sampleItem } from '../../../test/support/schedule-samples'
 import { toThousandths } from '../amounts'
+import { scheduledAmountsOf } from '../records'
 import {
+  itemEditsFromForm,
   itemFormSchema,
   type ItemFormValues,
   itemFormValuesOf,
-  itemsFromForm,
   readTypedExpiry,
   restatedAmountsOf,
-  scheduledAmountsOf,
 } from '.'
 
 const stored = {
@@ -22,14 +23,17 @@ const stored = {
   placeId: 'car',
 } as const
 const before = itemFormValuesOf(stored, 8, [0.5])
-const saved = (change: Partial<ItemFormValues>) => itemsFromForm(before, { ...before, ...change })
+function saved(change: Partial<ItemFormValues>) {
+  const edits = itemEditsFromForm(sampleItem({ ...stored, counted: 8 }), before, { ...before, ...change })
+  return { item: edits[0].set, sealed: edits[1]?.set }
+}
 const faultsOf = (change: Partial<ItemFormValues>) =>
   itemFormSchema(fault => fault, 'ml')
     .safeParse({ ...before, ...change })
     .error?.issues.map(issue => issue.message)
 
-it('saves an untouched form as the same item, without counting it again', () => {
-  expect(saved({})).toEqual({ item: stored })
+it('changes nothing for an untouched form, and does not count the item again', () => {
+  expect(saved({})).toEqual({ item: {} })
   expect(saved({ remaining: '8,0', note: 'In the door' }).item).not.toHaveProperty('counted')
 })
 
@@ -76,7 +80,7 @@ it('restates every amount of a schedule, or none', () => {
     doseByTime: { '20:00': 20 },
     steps: [{ from: '2027-02-01', dose: 10 }],
   })
-  expect(() => restatedAmountsOf(schedule, { was500: '10' })).toThrow()
+  expect(restatedAmountsOf(schedule, { was500: '10' })).toBeUndefined()
 })
 
 it('opens at most one pack and loses nothing', () => {

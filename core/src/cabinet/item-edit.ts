@@ -1,20 +1,24 @@
-import { mapValues, uniq } from 'es-toolkit'
-import { fromThousandths, isSameUnit, readAmount, toThousandths } from '../amounts'
+import { mapValues } from 'es-toolkit'
+import { fromParts, isSameUnit, readAmount, toParts } from '../amounts'
 import { readGtin } from '../products'
-import type { CabinetItem, Schedule } from '../records'
-import { doseFieldOf, type ItemFormValues, readTypedExpiry } from './item-form'
+import { type CabinetItem, type ScheduleAmounts, scheduledAmountsOf } from '../records'
+import { digestOf } from '../schedules/digest'
+import { changedFields, NOT_REMOVED, type RecordEdit, stampOfGroup } from '../sync'
+import { doseFieldOf, type ItemFormValues, itemFormValuesOf, readTypedExpiry } from './item-form'
 import { MAIN_PLACE_ID } from './listing'
 import { defaultLowStockAt } from './supply'
 
-/** Without `counted`, the item keeps its count. */
-export type TypedItem = Omit<CabinetItem, 'id' | 'updatedAt' | 'source' | 'counted' | 'countedAt'> & {
-  counted?: number
-}
+export type TypedItem = Omit<CabinetItem, 'id' | 'updatedAt' | 'source' | 'countedAt'>
+
+/** Sealed packs keep their printed expiry, so they become an item of their own. Schedules draw on the opened one. */
+const SEALED = { openedOn: undefined, photoId: undefined, extraPhotos: undefined }
 
 const given = (text: string) => text.trim() || undefined
 
 function factsOf(values: ItemFormValues): TypedItem {
   const packQty = readAmount(values.packQty) || undefined
+  const counted = readAmount(values.remaining) ?? 0
+  const [photoId, ...extraPhotos] = values.photoIds
   return {
     customName: given(values.name) === given(values.productName) ? undefined : given(values.name),
     productId: given(values.productId),
@@ -26,7 +30,8 @@ function factsOf(values: ItemFormValues): TypedItem {
     form: values.form,
     unit: values.unit,
     packQty,
-    lowStockAt: readAmount(values.lowStockAt) ?? defaultLowStockAt(packQty ?? readAmount(values.remaining) ?? 0),
+    counted,
+    lowStockAt: readAmount(values.lowStockAt) ?? defaultLowStockAt(packQty ?? counted),
     gtin: readGtin(values.gtin),
     batch: given(values.batch),
     expiry: readTypedExpiry(values.expiry),
@@ -34,7 +39,8 @@ function factsOf(values: ItemFormValues): TypedItem {
     openedOn: given(values.openedOn),
     daysAfterOpening: readAmount(values.daysAfterOpening),
     note: given(values.note),
-    photoId: given(values.photoId),
+    photoId,
+    extraPhotos: extraPhotos.length > 0 ? extraPhotos : undefined,
   }
 }
 
@@ -43,48 +49,57 @@ export function splitOnOpening(
   before: ItemFormValues,
   after: ItemFormValues,
 ): { opened: number; sealed: number } | undefined {
-  const [all = 0, pack = 0] = [after.remaining, after.packQty].map(typed => toThousandths(readAmount(typed) ?? 0))
+  const [all = 0, pack = 0] = [after.remaining, after.packQty].map(typed => toParts(readAmount(typed) ?? 0))
   if (before.openedOn || !after.openedOn || !pack || all <= pack) return undefined
   const opened = all % pack || pack
-  return { opened: fromThousandths(opened), sealed: fromThousandths(all - opened) }
+  return { opened: fromParts(opened), sealed: fromParts(all - opened) }
 }
 
-/**
- * What a valid form saves. Sealed packs keep their printed expiry, so they become an item of their own; the opened one
- * stays `item`, which its schedules draw on.
- */
-export function itemsFromForm(before: ItemFormValues, after: ItemFormValues): { item: TypedItem; sealed?: TypedItem } {
-  const facts = factsOf(after)
-  const split = splitOnOpening(before, after)
-  if (split)
-    return {
-      item: { ...facts, counted: split.opened },
-      sealed: { ...facts, counted: split.sealed, openedOn: undefined, photoId: undefined },
-    }
-  // A new count sets aside every earlier dose, those not yet synced too, so only a changed quantity makes one.
-  const counted = readAmount(after.remaining)
-  const isRecounted = counted !== readAmount(before.remaining) || !isSameUnit(before.unit, after.unit)
-  return { item: isRecounted ? { ...facts, counted } : facts }
+/** What a valid form adds to the cabinet. */
+export function itemsFromForm(values: ItemFormValues): { item: TypedItem; sealed?: TypedItem } {
+  const facts = factsOf(values)
+  const split = splitOnOpening(itemFormValuesOf({}), values)
+  if (!split) return { item: facts }
+  return { item: { ...facts, counted: split.opened }, sealed: { ...facts, ...SEALED, counted: split.sealed } }
 }
 
-type Amounts = Pick<Schedule, 'dose' | 'doseByTime' | 'steps'>
+/** Two phones that open the same item make the same id, so its sealed packs are set aside once. */
+const sealedIdOf = (item: CabinetItem) =>
+  `sealed-${digestOf(item.id)}-${stampOfGroup('cabinet', item, 'openedOn').toString(36)}`
 
-export const scheduledAmountsOf = (schedules: readonly Amounts[]): number[] =>
-  uniq(
-    schedules.flatMap(({ dose, doseByTime = {}, steps = [] }) => [
-      dose,
-      ...Object.values(doseByTime),
-      ...steps.map(step => step.dose),
-    ]),
-  )
-
-/** A schedule's amounts as the person has restated them in the item's new unit. */
-export function restatedAmountsOf({ dose, doseByTime, steps }: Amounts, doses: ItemFormValues['doses']): Amounts {
-  function restate(amount: number) {
-    const restated = readAmount(doses[doseFieldOf(amount)] ?? '')
-    if (!restated) throw new Error(`The dose of ${amount} has not been given in the new unit`)
-    return restated
+/** What a valid form changes in the item that it showed as `before`. */
+export function itemEditsFromForm(
+  item: CabinetItem,
+  before: ItemFormValues,
+  after: ItemFormValues,
+): RecordEdit<'cabinet'>[] {
+  const typed = factsOf(after)
+  const { unit, packQty, lowStockAt, counted } = typed
+  // A new count sets aside every earlier dose, those not yet synced too, so only a new quantity or unit makes one.
+  const set: Partial<CabinetItem> = {
+    ...changedFields({ ...factsOf(before), unit }, typed),
+    ...(!isSameUnit(before.unit, unit) && { unit, packQty, lowStockAt, counted }),
   }
+  const split = splitOnOpening(before, after)
+  if (!split) return [{ edit: item, set }]
+
+  const keptCount = set.counted === undefined && { countedAt: item.countedAt }
+  const inOpened = keptCount ? fromParts(toParts(item.counted) - toParts(split.sealed)) : split.opened
+  const sealed = { ...set, ...keptCount, ...SEALED, ...NOT_REMOVED, counted: split.sealed }
+  return [
+    { edit: item, set: { ...set, ...keptCount, counted: inOpened } },
+    { edit: { ...item, id: sealedIdOf(item) }, set: sealed },
+  ]
+}
+
+/** A schedule's amounts as the person has restated them in the item's new unit. Undefined unless they gave them all. */
+export function restatedAmountsOf(
+  amounts: ScheduleAmounts,
+  doses: ItemFormValues['doses'],
+): ScheduleAmounts | undefined {
+  const restate = (amount: number) => readAmount(doses[doseFieldOf(amount)] ?? '') ?? 0
+  if (!scheduledAmountsOf([amounts]).every(restate)) return undefined
+  const { dose, doseByTime, steps } = amounts
   return {
     dose: restate(dose),
     doseByTime: doseByTime && mapValues(doseByTime, restate),

@@ -1,8 +1,8 @@
 import { z } from 'zod'
-import { doseAmountSchema, isSameUnit, MAX_QUANTITY, readAmount, toThousandths } from '../amounts'
+import { doseAmountSchema, fromThousandths, isSameUnit, MAX_QUANTITY, readAmount, toThousandths } from '../amounts'
 import { printedGtin } from '../pack-code'
 import { dosageFormSchema, readGtin } from '../products'
-import { type CabinetItem, cabinetItemSchema, noteSchema } from '../records'
+import { type CabinetItem, cabinetItemSchema, itemPhotoIds, noteSchema } from '../records'
 import { type Day, readExpiry } from '../time'
 import { itemName } from './identity'
 import { MAIN_PLACE_ID } from './listing'
@@ -50,7 +50,7 @@ export function itemFormSchema(wordFault: (fault: ItemFormFault) => string, form
       openedOn: z.string(),
       daysAfterOpening: blankOr(isShelfLife, 'days'),
       note: text,
-      photoId: z.string(),
+      photoIds: z.array(z.string()),
     })
     .superRefine(({ unit, doses }, context) => {
       if (!formerUnit || isSameUnit(unit, formerUnit)) return
@@ -76,7 +76,7 @@ export const itemFormValuesOf = (
   form: item.form ?? (item.unit ? 'other' : 'tablet'),
   unit: item.unit ?? 'tablet',
   packQty: String(item.packQty ?? ''),
-  remaining: String(remaining ?? ''),
+  remaining: remaining === undefined ? '' : String(fromThousandths(toThousandths(remaining))),
   lowStockAt: String(item.lowStockAt ?? ''),
   doses: Object.fromEntries(scheduledAmounts.map(amount => [doseFieldOf(amount), ''])),
   gtin: printedGtin(item.gtin ?? ''),
@@ -86,5 +86,5 @@ export const itemFormValuesOf = (
   openedOn: item.openedOn ?? '',
   daysAfterOpening: String(item.daysAfterOpening ?? ''),
   note: item.note ?? '',
-  photoId: item.photoId ?? '',
+  photoIds: itemPhotoIds(item),
 })

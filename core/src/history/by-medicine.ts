@@ -1,5 +1,5 @@
 import { groupBy, memoize, sortBy, sum, sumBy } from 'es-toolkit'
-import { fromThousandths, toThousandths, unitCodeOf } from '../amounts'
+import { fromParts, toParts, unitCodeOf } from '../amounts'
 import { plainWording } from '../cabinet'
 import type { Dose } from '../records'
 import type { TimelineEntry } from '../schedules'
@@ -25,9 +25,9 @@ export interface MedicineHistory extends Pick<Dose, 'personId' | 'name' | 'stren
 function totalsOf(entries: TimelineEntry[]): IntakeTotals {
   const taken = entries.filter(({ dose }) => dose.status === 'taken')
   const daily = Object.values(groupBy(taken, ({ day }) => day)).map(ofDay =>
-    sumBy(ofDay, ({ dose }) => toThousandths(dose.amount)),
+    sumBy(ofDay, ({ dose }) => toParts(dose.amount)),
   )
-  return { amount: fromThousandths(sum(daily)), days: daily.length, mostInADay: fromThousandths(Math.max(0, ...daily)) }
+  return { amount: fromParts(sum(daily)), days: daily.length, mostInADay: fromParts(Math.max(0, ...daily)) }
 }
 
 /**

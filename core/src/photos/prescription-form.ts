@@ -1,5 +1,6 @@
 import { z } from 'zod'
-import { noteSchema, type Prescription } from '../records'
+import { noteSchema, type Prescription, prescriptionPhotoIds } from '../records'
+import { changedFields } from '../sync'
 import type { Day } from '../time'
 
 export type PrescriptionFormFault = 'photos' | 'title' | 'text' | 'validUntil'
@@ -28,7 +29,7 @@ export function prescriptionFormSchema(wordFault: (fault: PrescriptionFormFault)
 export type PrescriptionFormValues = z.infer<ReturnType<typeof prescriptionFormSchema>>
 
 export const prescriptionFormValuesOf = (saved: Partial<Prescription>, today: Day): PrescriptionFormValues => ({
-  photoPaths: saved.photoPaths ?? [],
+  photoPaths: prescriptionPhotoIds(saved),
   title: saved.title ?? '',
   personId: saved.personId ?? '',
   doctorSpecialty: saved.doctorSpecialty ?? '',
@@ -45,3 +46,9 @@ export const prescriptionFromForm = (values: PrescriptionFormValues): Omit<Presc
   validUntil: values.validUntil || undefined,
   note: values.note.trim() || undefined,
 })
+
+/** The fields that a valid form changes. Its one list of photos stands for the extra ones too. */
+export function prescriptionEditFromForm(before: PrescriptionFormValues, after: PrescriptionFormValues) {
+  const set = changedFields(prescriptionFromForm(before), prescriptionFromForm(after))
+  return set.photoPaths ? { ...set, extraPhotos: undefined } : set
+}

@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import { recordIdSchema } from '../records'
+import { itemPhotoIds, prescriptionPhotoIds, recordIdSchema } from '../records'
 import { digestOf } from '../schedules/digest'
-import { asLive, type RecordKind, stampAfter, type StoredRecord } from '../sync'
+import { asLive, type RecordKind, type RecordOf, stampAfter, type StoredRecord, withEdit } from '../sync'
 
 export const PHOTO_KINDS = ['prescriptions', 'cabinet'] as const satisfies RecordKind[]
 export type PhotoKind = (typeof PHOTO_KINDS)[number]
@@ -14,19 +14,22 @@ export type PhotoOwner = Omit<PhotoRef, 'id'>
 /** The reply to `GET /photos`. */
 export const photoListSchema = z.object({ items: z.array(photoRefSchema) })
 
+export const isPhotoKind = (kind: RecordKind): kind is PhotoKind => PHOTO_KINDS.some(withPhotos => withPhotos === kind)
+
 export function photosOf(kind: RecordKind, record: StoredRecord): PhotoRef[] {
-  const recordId = record.id
-  const photoId = asLive('cabinet', kind, record)?.photoId
-  if (photoId) return [{ kind: 'cabinet', recordId, id: photoId }]
-  return asLive('prescriptions', kind, record)?.photoPaths.map(id => ({ kind: 'prescriptions', recordId, id })) ?? []
+  if (!isPhotoKind(kind)) return []
+  const ids = kind === 'cabinet' ? itemPhotoIds(record) : prescriptionPhotoIds(record)
+  return ids.map(id => ({ kind, recordId: record.id, id }))
 }
 
 /** A prescription cannot lose its last id. The stamp moves by the least step, so a person's later edit still wins. */
 export function withoutPhoto(kind: PhotoKind, record: StoredRecord, id: string): StoredRecord {
-  const ids = photosOf(kind, record).map(photo => photo.id)
-  if (!ids.includes(id) || (kind === 'prescriptions' && ids.length === 1)) return record
-  const change = kind === 'cabinet' ? { photoId: undefined } : { photoPaths: ids.filter(other => other !== id) }
-  return { ...record, ...change, updatedAt: stampAfter(record.updatedAt) }
+  const edit = asLive(kind, kind, record)
+  const [first, ...extraPhotos] = photosOf(kind, record).flatMap(photo => (photo.id === id ? [] : photo.id))
+  const listing = kind === 'cabinet' ? { photoId: first } : first && { photoPaths: [first] }
+  if (!edit || !listing) return record
+  const set: Partial<RecordOf<PhotoKind>> = { ...listing, extraPhotos }
+  return withEdit(kind, edit, { edit, set }, stampAfter(record.updatedAt))
 }
 
 // The app's own ids pass as they are. Another client's may hold anything, `../` included.

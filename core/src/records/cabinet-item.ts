@@ -1,13 +1,18 @@
 import { z } from 'zod'
-import { quantitySchema } from '../amounts'
+import { MAX_QUANTITY, quantitySchema, toParts } from '../amounts'
 import { dosageFormSchema } from '../products/schema'
 import { daySchema, instantSchema } from '../time'
-import { nameSchema, noteSchema, recordFields, recordIdSchema, textSchema } from './fields'
+import { nameSchema, noteSchema, recordIdSchema, removableFields, removalGroup, textSchema } from './fields'
+import { isUnitFigure, MAX_OTHER_UNITS, unitValues, withUnitFields } from './item-units'
+import { extraPhotosSchema, photoValues, takePhotos } from './photo-list'
+import type { KindRules } from './rules'
 
 export const MAX_INGREDIENTS_LENGTH = 2000
 
+const unitSchema = textSchema(50).min(1)
+
 export const cabinetItemSchema = z.object({
-  ...recordFields,
+  ...removableFields,
   productId: recordIdSchema.optional(),
   gtin: textSchema(14).optional(),
   /** What the person typed; it is shown in place of `productName`. */
@@ -21,17 +26,54 @@ export const cabinetItemSchema = z.object({
   formName: nameSchema.optional(),
   batch: textSchema(100).optional(),
   expiry: daySchema.optional(),
-  unit: textSchema(50).min(1),
+  unit: unitSchema,
   packQty: quantitySchema.optional(),
   /** What the person last counted, and when. What remains is derived from this and the doses taken since. */
   counted: quantitySchema,
   countedAt: instantSchema,
   lowStockAt: quantitySchema,
+  /** The figures that the person gave while the item was counted in other units. A dose in one converts by its `packQty`. */
+  otherUnits: z
+    .array(z.object({ unit: unitSchema, packQty: quantitySchema.optional(), lowStockAt: quantitySchema.optional() }))
+    .max(MAX_OTHER_UNITS)
+    .optional(),
   source: z.enum(['scan', 'manual', 'order']),
   note: noteSchema.optional(),
   placeId: recordIdSchema.optional(),
   photoId: recordIdSchema.optional(),
+  extraPhotos: extraPhotosSchema,
   openedOn: daySchema.optional(),
   daysAfterOpening: z.int().min(1).max(3650).optional(),
 })
 export type CabinetItem = z.infer<typeof cabinetItemSchema>
+
+export const itemPhotoIds = ({ photoId, extraPhotos = [] }: Partial<CabinetItem>): string[] => [
+  ...new Set(photoId ? [photoId, ...extraPhotos] : extraPhotos),
+]
+
+export const cabinetItemRules: KindRules<CabinetItem> = {
+  groups: {
+    count: {
+      fields: ['unit', 'counted', 'countedAt'],
+      // Of two counts made at one instant, the lower is the safer to believe.
+      rank: ({ counted, countedAt }) => countedAt + String(toParts(2 * MAX_QUANTITY - counted)),
+    },
+    product: {
+      fields: ['productId', 'productName', 'manufacturer', 'formName'],
+      // Or one product could end up with the strength of another that a second phone chose.
+      confirms: ['inn', 'strength', 'form', 'gtin'],
+    },
+    removal: removalGroup,
+  },
+  reshaping: {
+    toValues(item) {
+      const { packQty, lowStockAt, otherUnits, photoId, extraPhotos, ...fields } = item
+      return { ...fields, ...unitValues(item), ...photoValues(itemPhotoIds(item)) }
+    },
+    toFields(values, stamps) {
+      const { within, others } = takePhotos(values, stamps, 1)
+      return { ...withUnitFields(others), photoId: within[0] }
+    },
+    isKept: isUnitFigure,
+  },
+}

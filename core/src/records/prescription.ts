@@ -1,11 +1,13 @@
 import { z } from 'zod'
 import { daySchema } from '../time'
-import { nameSchema, noteSchema, recordFields, recordIdSchema } from './fields'
+import { nameSchema, noteSchema, recordIdSchema, removableFields, removalGroup } from './fields'
+import { extraPhotosSchema, photoValues, takePhotos } from './photo-list'
+import type { KindRules } from './rules'
 
 export const MAX_PRESCRIPTION_PHOTOS = 5
 
 export const prescriptionSchema = z.object({
-  ...recordFields,
+  ...removableFields,
   personId: recordIdSchema.optional(),
   title: nameSchema.min(1),
   doctorSpecialty: nameSchema.optional(),
@@ -14,5 +16,32 @@ export const prescriptionSchema = z.object({
   note: noteSchema.optional(),
   /** Photo ids, uploaded yet or not. */
   photoPaths: z.array(recordIdSchema).min(1).max(MAX_PRESCRIPTION_PHOTOS),
+  extraPhotos: extraPhotosSchema,
+  /** Phones have between them removed every photo. This one went last, and stays listed until there is another. */
+  keptPhoto: recordIdSchema.optional(),
 })
 export type Prescription = z.infer<typeof prescriptionSchema>
+
+export const prescriptionPhotoIds = ({ photoPaths = [], extraPhotos = [] }: Partial<Prescription>): string[] => [
+  ...new Set([...photoPaths, ...extraPhotos]),
+]
+
+export const prescriptionRules: KindRules<Prescription> = {
+  groups: { validity: { fields: ['issuedOn', 'validUntil'] }, removal: removalGroup },
+  reshaping: {
+    toValues({ photoPaths, extraPhotos, keptPhoto, ...fields }) {
+      const ids = prescriptionPhotoIds({ photoPaths, extraPhotos })
+      return { ...fields, ...photoValues(ids.length === 1 && ids[0] === keptPhoto ? [] : ids) }
+    },
+    toFields(values, stamps) {
+      const { within, lastChanged, others } = takePhotos(values, stamps, MAX_PRESCRIPTION_PHOTOS)
+      const keptPhoto = within.length === 0 ? lastChanged : undefined
+      return { ...others, photoPaths: keptPhoto ? [keptPhoto] : within, keptPhoto }
+    },
+  },
+  findFault({ issuedOn, validUntil, photoPaths }) {
+    if (validUntil && validUntil < issuedOn) return 'validUntil: Must not be before issuedOn'
+    if (new Set(photoPaths).size < photoPaths.length) return 'photoPaths: A photo is listed twice'
+    return undefined
+  },
+}

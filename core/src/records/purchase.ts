@@ -1,11 +1,12 @@
 import { z } from 'zod'
-import { nameSchema, recordFields, recordIdSchema } from './fields'
+import { nameSchema, recordIdSchema, removableFields, removalGroup } from './fields'
+import type { KindRules } from './rules'
 
 export const MAX_PURCHASE_PACKS = 99
 
 /** A line of the shopping list. */
 export const purchaseSchema = z.object({
-  ...recordFields,
+  ...removableFields,
   name: nameSchema.min(1),
   /** Strength, form, pack and maker in words, so that the list reads the same offline. */
   details: nameSchema.optional(),
@@ -16,3 +17,7 @@ export const purchaseSchema = z.object({
   bought: z.boolean(),
 })
 export type Purchase = z.infer<typeof purchaseSchema>
+
+export const purchaseRules: KindRules<Purchase> = {
+  groups: { product: { fields: ['name', 'details', 'productId', 'itemId'] }, removal: removalGroup },
+}

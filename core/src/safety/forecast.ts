@@ -1,4 +1,4 @@
-import { toThousandths } from '../amounts'
+import { toParts } from '../amounts'
 import { effectiveExpiry } from '../cabinet'
 import type { CabinetItem } from '../records'
 import {
@@ -9,6 +9,7 @@ import {
   schedulePhaseOn,
   timelineBetween,
 } from '../schedules'
+import { inUnitOf } from '../stock'
 import { addDays, type Day, dayAt, laterDay, type Moment } from '../time'
 
 export const FORECAST_DAYS = 730
@@ -17,20 +18,25 @@ const RESTOCK_DAYS = 30
 const LONGEST_COURSE_BOUGHT_WHOLE_DAYS = 90
 const MOST_PACKS = 99
 
-/** Takes what is drawn from an item, in thousandths, and answers whether to go on with that item. */
-type DrawListener = (itemId: string, day: Day, thousandths: number) => boolean
+/** Takes what is drawn from an item, in parts, and answers whether to go on with that item. */
+type DrawListener = (itemId: string, day: Day, parts: number) => boolean
 
 /** Plays every dose still to come, up to `lastDay`. Only the nearest days can have answers, or need a zone. */
 function playDoses(sources: DoseSources, moment: Moment, lastDay: Day, draw: DrawListener) {
   const today = dayAt(moment.now, moment.zone)
   const tomorrow = addDays(today, 1)
+  const items = new Map(sources.items.map(item => [item.id, item]))
+  function drawAmount(itemId: string, day: Day, amount: number, unit: string | undefined) {
+    const item = items.get(itemId)
+    return draw(itemId, day, toParts(item ? (inUnitOf(item, amount, unit) ?? 0) : amount))
+  }
   for (const { day, dose } of timelineBetween(sources, addDays(today, -1), tomorrow, moment)) {
-    if (dose.status === 'pending' && dose.itemId) draw(dose.itemId, laterDay(day, today), toThousandths(dose.amount))
+    if (dose.status === 'pending' && dose.itemId) drawAmount(dose.itemId, laterDay(day, today), dose.amount, dose.unit)
   }
   const goesOn = (day: Day) => (schedule: ScheduleDraft) =>
     schedulePhaseOn(schedule, day) === 'running' &&
     doseTimesOn(schedule, day).every(time =>
-      draw(schedule.itemId, day, toThousandths(doseAmountOn(schedule, day, time))),
+      drawAmount(schedule.itemId, day, doseAmountOn(schedule, day, time), schedule.unit),
     )
   let running = sources.schedules
   for (let day = addDays(tomorrow, 1); day <= lastDay && running.length > 0; day = addDays(day, 1)) {
@@ -47,10 +53,10 @@ export function forecastRunOutDays(
 ): Map<string, Day> {
   const left = new Map<string, number>()
   const runOutDays = new Map<string, Day>()
-  playDoses(sources, moment, addDays(dayAt(moment.now, moment.zone), days), (itemId, day, thousandths) => {
+  playDoses(sources, moment, addDays(dayAt(moment.now, moment.zone), days), (itemId, day, parts) => {
     const inStock = stock.get(itemId)
     if (inStock === undefined || runOutDays.has(itemId)) return false
-    const rest = (left.get(itemId) ?? toThousandths(inStock)) - thousandths
+    const rest = (left.get(itemId) ?? toParts(inStock)) - parts
     left.set(itemId, rest)
     if (rest < 0) runOutDays.set(itemId, day)
     return rest >= 0
@@ -73,13 +79,13 @@ export function restockFor(item: CabinetItem, sources: DoseSources, available: n
       endDate && endDate <= addDays(today, LONGEST_COURSE_BOUGHT_WHOLE_DAYS) ? endDate : addDays(today, RESTOCK_DAYS),
     )
     .reduce(laterDay, today)
-  let lacking = -toThousandths(available)
-  playDoses({ schedules, items: [item], doses: sources.doses }, moment, through, (itemId, _day, thousandths) => {
-    if (itemId === item.id) lacking += thousandths
+  let lacking = -toParts(available)
+  playDoses({ schedules, items: [item], doses: sources.doses }, moment, through, (itemId, _day, parts) => {
+    if (itemId === item.id) lacking += parts
     return true
   })
   if (lacking <= 0) return { packs: 0, through }
-  return { packs: item.packQty ? Math.min(MOST_PACKS, Math.ceil(lacking / toThousandths(item.packQty))) : 1, through }
+  return { packs: item.packQty ? Math.min(MOST_PACKS, Math.ceil(lacking / toParts(item.packQty))) : 1, through }
 }
 
 /** The pack's last good day, if it comes before the course ends or, with no end, before the pack is used up. */

@@ -46,6 +46,7 @@ export function doseOfSlot(
     status: doseStatusAt({ status: 'pending', dueAt }, now),
     amount: slot.amount,
     ...medicineFacts(item),
+    unit: schedule.unit ?? item?.unit,
   }
 }
 

@@ -1,5 +1,6 @@
-import { fromThousandths, toThousandths } from '../amounts'
+import { fromParts, toParts } from '../amounts'
 import { addDays, type Day, type Moment } from '../time'
+import { stoppedAtOf } from './breaks'
 import type { ScheduleDraft } from './pattern'
 import { type DoseIndex, type DoseSlot, effectiveFromIn, openSlotsFrom } from './slots'
 
@@ -9,11 +10,13 @@ export const MAX_COURSE_DOSES = 6000
 export type CourseLength =
   { kind: 'ongoing' } | { kind: 'until'; endDate: Day } | { kind: 'days' | 'doses'; count: number }
 
-/** A paused schedule keeps the doses that it had left when it was paused. */
-function slotsLeft(schedule: ScheduleDraft, index: DoseIndex, { now, zone }: Moment) {
+/** A paused course that is counted in days or doses keeps those that it had left when it was paused. */
+function slotsLeft(schedule: ScheduleDraft, index: DoseIndex, { now, zone }: Moment, isCounted = !!schedule.endTime) {
   if (schedule.state !== 'paused') return openSlotsFrom(schedule, index, now, zone)
-  const pausedAt = schedule.effectiveFrom && schedule.endTime ? effectiveFromIn(schedule, zone) : now
-  return openSlotsFrom({ ...schedule, state: 'active' }, index, pausedAt, zone)
+  // An edit on a phone that had not heard of the pause moves `effectiveFrom` past it.
+  const effectiveFrom = stoppedAtOf(schedule) ?? schedule.effectiveFrom
+  const unpaused: ScheduleDraft = { ...schedule, state: 'active', effectiveFrom }
+  return openSlotsFrom(unpaused, index, effectiveFrom && isCounted ? effectiveFromIn(unpaused, zone) : now, zone)
 }
 
 /**
@@ -33,7 +36,7 @@ export function withCourseLength(
   let last: DoseSlot | undefined
   let limit: string | undefined
   let count = 0
-  for (const slot of slotsLeft(endless, index, moment)) {
+  for (const slot of slotsLeft(endless, index, moment, true)) {
     limit ??= addDays(slot.day, length.count) + slot.time
     if (length.kind === 'days' ? slot.day + slot.time >= limit : count === length.count) break
     last = slot
@@ -55,13 +58,13 @@ export const nextSlotOf = (schedule: ScheduleDraft, index: DoseIndex, moment: Mo
 export function summariseCourse(schedule: ScheduleDraft, index: DoseIndex, moment: Moment): CourseSummary {
   const next = nextSlotOf(schedule, index, moment)
   if (!next || !schedule.endDate) return { next }
-  let [last, doses, thousandths] = [next, 0, 0]
+  let [last, doses, parts] = [next, 0, 0]
   for (last of slotsLeft(schedule, index, moment)) {
     doses += 1
-    thousandths += toThousandths(last.amount)
+    parts += toParts(last.amount)
     if (doses > MAX_COURSE_DOSES) return { next }
   }
-  return { next, rest: { last, doses, amount: fromThousandths(thousandths) } }
+  return { next, rest: { last, doses, amount: fromParts(parts) } }
 }
 
 /** The length that leaves the course as it is: a counted one keeps its number of doses, a dated one its date. */

@@ -1,34 +1,57 @@
-import { fromThousandths, toThousandths } from '../amounts'
-import type { CabinetItem, Dose } from '../records'
+import { sumBy } from 'es-toolkit'
+import { fromParts, isSameUnit, toParts, unitKeyOf } from '../amounts'
+import { type CabinetItem, type Dose, packQtyIn, stockTimeOf } from '../records'
 
-type CountedItem = Pick<CabinetItem, 'id' | 'counted' | 'countedAt'>
+type CountedItem = Pick<CabinetItem, 'id' | 'countedAt'>
+type Counting = Pick<CabinetItem, 'unit' | 'packQty' | 'otherUnits'>
 
-/** What a dose took out of the cabinet, and when. */
-export interface StockUse {
-  itemId: string
-  at: string
-  thousandths: number
+/** What was taken from an item, in each unit that doses were recorded in. It is converted once, so rounding never adds up. */
+export type Used = readonly { unit: string; parts: number }[]
+
+export function addUsed(used: Used, more: Used, sign: 1 | -1 = 1): Used {
+  const sums = new Map(used.map(({ unit, parts }) => [unit, parts]))
+  for (const { unit, parts } of more) sums.set(unit, (sums.get(unit) ?? 0) + sign * parts)
+  return Array.from(sums, ([unit, parts]) => ({ unit, parts })).filter(({ parts }) => parts !== 0)
 }
 
-export function stockUseOf(dose: Dose): StockUse | undefined {
-  if (dose.status !== 'taken' || dose.itemId === undefined) return undefined
-  const at = dose.takenAt ?? dose.actedAt ?? dose.updatedAt
-  return { itemId: dose.itemId, at, thousandths: toThousandths(dose.amount) }
+/** The items that a dose draws on once it is taken. */
+export const packsOf = ({ itemId, secondItemId }: Dose): string[] =>
+  [itemId, secondItemId].filter(id => id !== undefined)
+
+function partsFrom(itemId: string, dose: Dose) {
+  const fromSecond = toParts(dose.secondAmount ?? 0)
+  if (itemId === dose.secondItemId) return fromSecond
+  return itemId === dose.itemId ? toParts(dose.amount) - fromSecond : 0
 }
 
 /**
- * Thousandths taken from an item since it was counted. The sum over a history is the sum over its parts, so phone and
+ * What was taken from an item since it was counted. The sum over a history is the sum over its parts, so phone and
  * server each keep a running total and neither reads years of doses to show a cabinet.
  */
-export function usedSinceCount(item: CountedItem, doses: Iterable<Dose>): number {
-  let used = 0
-  for (const dose of doses) {
-    const use = stockUseOf(dose)
-    if (use?.itemId === item.id && use.at > item.countedAt) used += use.thousandths
-  }
-  return used
+export function usedSinceCount(item: CountedItem, doses: Iterable<Dose>): Used {
+  const counting = [...doses].filter(dose => (stockTimeOf(dose) ?? '') > item.countedAt)
+  return addUsed(
+    [],
+    counting.map(dose => ({ unit: unitKeyOf(dose.unit ?? ''), parts: partsFrom(item.id, dose) })),
+  )
 }
 
-/** `used` is the total of `usedSinceCount`. */
-export const remainingStock = (item: Pick<CabinetItem, 'counted'>, used: number): number =>
-  fromThousandths(Math.max(0, toThousandths(item.counted) - used))
+/**
+ * An amount in the item's unit, by what the person said that one pack holds in each. Undefined where they never said.
+ * An amount with no unit is in the item's.
+ */
+export function inUnitOf(item: Counting, amount: number, unit: string | undefined): number | undefined {
+  if (!unit || isSameUnit(unit, item.unit)) return amount
+  const [from, to] = [packQtyIn(item, unit), packQtyIn(item, item.unit)]
+  return from && to ? (amount * to) / from : undefined
+}
+
+/** `used` is the total of `usedSinceCount`. What cannot be converted is not subtracted. */
+export function remainingStock(item: Counting & Pick<CabinetItem, 'counted'>, used: Used): number {
+  const taken = Math.round(sumBy(used, ({ unit, parts }) => inUnitOf(item, parts, unit) ?? 0))
+  return fromParts(Math.max(0, toParts(item.counted) - taken))
+}
+
+/** The API serves an item with its `remaining`, which is derived and so no part of the record. */
+export const withoutRemaining = <Served extends object>({ remaining, ...record }: Served & { remaining?: unknown }) =>
+  record as Served

@@ -1,85 +1,122 @@
-import { type RecordKind, recordLimitOf, type StoredRecord } from './kinds'
+import { toInstant } from '../time'
+import { isTombstone, type RecordKind, recordLimitOf, RECORD_KINDS, type StoredRecord } from './kinds'
 import { isSameRecord, mergeVersions, stampAfter } from './merge'
-import { type FindRecord, followParents, parentsOf } from './parents'
+import { type FindRecord, followParents, parentsOf, recordKey } from './parents'
 import { readRecord } from './read-record'
+import { clampStamps, CLOCK_TOLERANCE_MS, latestTimeOf } from './times'
+import { upgradeRecord } from './upgrade'
 import type { RefusedRecord } from './wire'
 
 // What a server decides about a write, apart from where it keeps the records.
 
-export const STAMP_FIELDS = ['updatedAt', 'countedAt', 'deletedAt'] as const
-export type RecordStamps = Partial<Record<(typeof STAMP_FIELDS)[number], string>>
-
-/** Honest clocks differ by this much. Clamping within it could put a count before a dose that it followed. */
-const CLOCK_TOLERANCE_MS = 2000
+export interface KindedRecord {
+  kind: RecordKind
+  record: StoredRecord
+}
 
 export interface CheckedWrite {
-  records: StoredRecord[]
-  refused: RefusedRecord[]
+  /** Parents first. `isEcho` marks a tombstone that the server itself gave out for a removed record. */
+  records: (KindedRecord & { isEcho?: boolean })[]
+  refused: (RefusedRecord & { kind: RecordKind })[]
+  /** From a client that may know only the spec's fields. */
+  needsUpgrade?: boolean
 }
 
-export function readWrite(kind: RecordKind, items: readonly { id: string }[], now: string): CheckedWrite {
-  const records: StoredRecord[] = []
-  const refused: RefusedRecord[] = []
-  for (const item of items) {
-    const reading = readRecord(kind, item, now)
-    if ('record' in reading) records.push(reading.record)
-    else refused.push({ id: item.id, message: reading.fault, reason: 'invalid' })
+export type SentRecords = { [Kind in RecordKind]?: readonly { id: string }[] }
+
+/** Stands for a stamp that the client left out. Like any future one, it becomes the present when the write is settled. */
+const UNSTAMPED = '2199-12-31T00:00:00.000Z'
+
+export function readWrite(sent: SentRecords): CheckedWrite {
+  const write: CheckedWrite = { records: [], refused: [] }
+  for (const kind of RECORD_KINDS) {
+    for (const item of sent[kind] ?? []) {
+      const reading = readRecord(kind, item, UNSTAMPED)
+      if ('fault' in reading) write.refused.push({ kind, id: item.id, message: reading.fault, reason: 'invalid' })
+      else write.records.push({ kind, ...reading, isEcho: 'restorable' in item && isTombstone(reading.record) })
+    }
   }
-  return { records, refused }
+  return write
 }
 
-/** A future stamp would block every honest edit, so it becomes the present. It still beats what it would have beaten. */
-export function clampStamps<Stamped extends RecordStamps>(record: Stamped, now: string, held?: RecordStamps): Stamped {
-  let clamped = record
-  for (const field of STAMP_FIELDS) {
-    const [stamp, heldStamp] = [record[field], held?.[field]]
-    const limit = heldStamp && heldStamp >= now ? stampAfter(heldStamp) : now
-    const lead = stamp && stamp > limit ? Date.parse(stamp) - Date.parse(now) : 0
-    if (lead > CLOCK_TOLERANCE_MS) clamped = { ...clamped, [field]: limit }
-  }
-  return clamped
+/** `latestStamp` is the latest time in the household's records. It is ahead of `now` after the server's clock steps back. */
+export interface HouseholdClock {
+  now: number
+  latestStamp: number
 }
+
+const presentOf = ({ now, latestStamp }: HouseholdClock) => Math.max(now, latestStamp + 1)
+
+export const isAheadOfClock = ({ records }: CheckedWrite, clock: HouseholdClock): boolean =>
+  latestTimeOf(records.map(({ record }) => record)) > presentOf(clock) + CLOCK_TOLERANCE_MS
+
+export const deletesAnItem = ({ records }: CheckedWrite): boolean =>
+  records.some(({ kind, record }) => kind === 'cabinet' && isTombstone(record))
 
 export interface SettledWrite {
-  /** Unless this is empty, nothing may be stored. */
-  refused: RefusedRecord[]
-  /** The winner for each record sent, in order. */
-  answers: StoredRecord[]
-  changed: StoredRecord[]
+  refused: CheckedWrite['refused']
+  /** What is now stored, for each record that was not refused. */
+  answers: KindedRecord[]
+  changes: (KindedRecord & { before: StoredRecord | undefined })[]
+  latestStamp: number
 }
 
 interface HeldRecords {
   find: FindRecord
-  /** How many more of the kind the account can take. */
-  room: number
+  /** How many more of the kind the household can take. */
+  roomFor(kind: RecordKind): number
+  /** Needed only if the write `deletesAnItem`. */
+  schedules: readonly StoredRecord[]
 }
 
-export function settleWrite(
-  kind: RecordKind,
-  write: CheckedWrite,
-  { find, room }: HeldRecords,
-  now: string,
-): SettledWrite {
-  const { records } = write
-  let added = 0
+function faultOf(kind: RecordKind, merged: StoredRecord, isMix: boolean, find: FindRecord) {
+  const missing = parentsOf(kind, merged).find(parent => !find(parent.kind, parent.id))
+  if (missing) return { message: `${missing.field}: Names no record in /${missing.kind}`, reason: 'missing_parent' }
+  // Two valid versions can together pass a limit of size.
+  const reading = isMix ? readRecord(kind, merged, merged.updatedAt) : {}
+  return 'fault' in reading ? { message: String(reading.fault), reason: 'invalid' } : undefined
+}
+
+const noRoomFor = (kind: RecordKind) => ({
+  message: `An account holds at most ${recordLimitOf(kind)} records in /${kind}, deleted ones included`,
+  reason: 'account_full',
+})
+
+export function settleWrite(write: CheckedWrite, held: HeldRecords, clock: HouseholdClock): SettledWrite {
+  const present = toInstant(presentOf(clock))
   const refused = [...write.refused]
-  const winners = new Map<string, StoredRecord>()
-  for (const record of records) {
-    const held = winners.get(record.id) ?? find(kind, record.id)
-    const winner = mergeVersions(kind, held, followParents(kind, clampStamps(record, now, held), find))
-    winners.set(record.id, winner)
-    const missing = parentsOf(kind, record).find(parent => !find(parent.kind, parent.id))
-    if (missing && !('deletedAt' in winner)) {
-      const message = `${missing.field}: Names no record in /${missing.kind}`
-      refused.push({ id: record.id, message, reason: 'missing_parent' })
-    } else if (!held && ++added > room) {
-      const message = `An account holds at most ${recordLimitOf(kind)} records in /${kind}, deleted ones included`
-      refused.push({ id: record.id, message, reason: 'account_full' })
+  const answered: string[] = []
+  const added = new Map<RecordKind, number>()
+  const winners = new Map<string, KindedRecord>()
+  const find: FindRecord = (kind, id) => winners.get(recordKey(kind, id))?.record ?? held.find(kind, id)
+
+  for (const { kind, record, isEcho } of write.records) {
+    const before = find(kind, record.id)
+    const clamped = clampStamps(record, before && before.updatedAt >= present ? stampAfter(before.updatedAt) : present)
+    const version = followParents(kind, write.needsUpgrade ? upgradeRecord(kind, clamped, find) : clamped, find)
+    const merged = isEcho && before ? before : mergeVersions(kind, before, version)
+    const count = (added.get(kind) ?? 0) + Number(!before)
+    const fault =
+      faultOf(kind, merged, merged !== before && merged !== version, find) ??
+      (!before && count > held.roomFor(kind) ? noRoomFor(kind) : undefined)
+    if (fault) {
+      refused.push({ kind, id: record.id, ...fault })
+    } else {
+      added.set(kind, count)
+      answered.push(recordKey(kind, record.id))
+      winners.set(recordKey(kind, record.id), { kind, record: merged })
     }
   }
-  const changed = [...winners.values()].filter(winner => {
-    const held = find(kind, winner.id)
-    return !held || !isSameRecord(held, winner)
-  })
-  return { refused, changed, answers: records.map(record => winners.get(record.id) ?? record) }
+
+  for (const stored of held.schedules) {
+    const record = followParents('schedules', find('schedules', stored.id) ?? stored, find)
+    winners.set(recordKey('schedules', stored.id), { kind: 'schedules', record })
+  }
+
+  const changes = Array.from(winners.values(), winner => ({
+    ...winner,
+    before: held.find(winner.kind, winner.record.id),
+  })).filter(({ before, record }) => !before || !isSameRecord(before, record))
+  const latestStamp = Math.max(clock.latestStamp, latestTimeOf(changes.map(({ record }) => record)))
+  return { refused, changes, latestStamp, answers: answered.flatMap(key => winners.get(key) ?? []) }
 }

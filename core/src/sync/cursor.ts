@@ -1,6 +1,6 @@
-/** A place in one user's changes. The epoch changes when the server is restored from a backup. */
-export interface SyncPosition {
-  epoch: string
+/** A place in one household's changes of one kind. The epoch changes when the server is restored from a backup. */
+export interface Cursor {
+  epoch?: string
   revision: number
 }
 
@@ -8,11 +8,10 @@ export interface SyncPosition {
 export const FIRST_CURSOR = '0'
 export const CURSOR_PATTERN = /^(\d{1,15})(?:\.([\w-]{1,64}))?$/
 
-export const toCursor = ({ epoch, revision }: SyncPosition): string =>
+export const toCursor = ({ epoch, revision }: Required<Cursor>): string =>
   revision === 0 ? FIRST_CURSOR : `${revision}.${epoch}`
 
-/** A cursor from before a restore says nothing about the revisions of `currentEpoch`, so there it is the beginning. */
-export function revisionAtCursor(cursor: string, currentEpoch?: string): number {
+export function readCursor(cursor: string): Cursor {
   const [, revision = 0, epoch] = CURSOR_PATTERN.exec(cursor) ?? []
-  return epoch && currentEpoch && epoch !== currentEpoch ? 0 : Number(revision)
+  return { epoch, revision: Number(revision) }
 }

@@ -1,15 +1,22 @@
 import type { z } from 'zod'
 import {
   acknowledgementSchema,
+  cabinetItemRules,
   cabinetItemSchema,
+  doseRules,
   doseSchema,
+  type KindRules,
+  personRules,
   personSchema,
+  placeRules,
   placeSchema,
+  prescriptionRules,
   prescriptionSchema,
+  purchaseRules,
   purchaseSchema,
+  scheduleRules,
   scheduleSchema,
 } from '../records'
-import { doseFault, prescriptionFault, scheduleFault } from './cross-checks'
 
 /** Parents come before their children: kinds are sent and fetched in this order. */
 export const RECORD_SCHEMAS = {
@@ -40,17 +47,18 @@ export interface Tombstone {
 }
 export type StoredRecord<Kind extends RecordKind = RecordKind> = RecordOf<Kind> | Tombstone
 
-interface KindRules<Kind extends RecordKind> {
-  /** References that must name a record which the user has stored. Any other reference may dangle. */
-  parents?: { [Field in keyof RecordOf<Kind>]?: RecordKind }
-  findFault?(record: RecordOf<Kind>): string | undefined
+const RECORD_RULES: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = {
+  people: personRules,
+  places: placeRules,
+  cabinet: cabinetItemRules,
+  schedules: scheduleRules,
+  doses: doseRules,
+  prescriptions: prescriptionRules,
+  purchases: purchaseRules,
+  acknowledgements: {},
 }
 
-export const RECORD_RULES: { [Kind in RecordKind]?: KindRules<Kind> } = {
-  schedules: { parents: { itemId: 'cabinet' }, findFault: scheduleFault },
-  doses: { parents: { scheduleId: 'schedules', itemId: 'cabinet' }, findFault: doseFault },
-  prescriptions: { findFault: prescriptionFault },
-}
+export const rulesOf = (kind: RecordKind) => RECORD_RULES[kind] as KindRules<RecordOf>
 
 export const isTombstone = (record: StoredRecord): record is Tombstone => 'deletedAt' in record
 

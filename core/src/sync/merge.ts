@@ -1,38 +1,29 @@
-import { isPlainObject } from 'es-toolkit'
-import type { CabinetItem, Dose } from '../records'
 import { toInstant } from '../time'
-import { asLive, isTombstone, type RecordKind, type StoredRecord } from './kinds'
-
-const sortKeys = (_key: string, value: unknown) =>
-  isPlainObject(value) ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1))) : value
-const canonicalText = (record: object) => JSON.stringify(record, sortKeys)
+import { beats, canonicalText, fromGroups, type Group, type GroupedRecord, groupIn, toGroups } from './groups'
+import { isTombstone, type RecordKind, type RecordOf, rulesOf, type StoredRecord } from './kinds'
 
 export const isSameRecord = (one: StoredRecord, other: StoredRecord): boolean =>
   one === other || (one.updatedAt === other.updatedAt && canonicalText(one) === canonicalText(other))
 
 export const stampAfter = (stamp: string): string => toInstant(Date.parse(stamp) + 1)
 
-/** Taken, skipped or undone. Pending and missed otherwise follow from the clock. */
-const isPersonsAnswer = ({ status, actedAt }: Dose) => (status === 'pending' ? !!actedAt : status !== 'missed')
-
-/** Of two versions, the one whose precedence sorts later wins. It is text so that a database can compare it too. */
-export function precedenceOf(kind: RecordKind, record: StoredRecord): string {
-  if (isTombstone(record)) return '2'
-  const dose = asLive('doses', kind, record)
-  return (dose && !isPersonsAnswer(dose) ? '0' : '1') + record.updatedAt
-}
-
-// The count merges on its own, so it must not sway which version gives the other fields.
-const textBesideCount = (record: StoredRecord) => canonicalText({ ...record, counted: undefined, countedAt: undefined })
+const precedenceOf = (kind: RecordKind, record: StoredRecord) =>
+  isTombstone(record) ? '1' : `0${rulesOf(kind).rankOfWhole?.(record) ?? ''}${record.updatedAt}`
 
 function prevails(kind: RecordKind, one: StoredRecord, other: StoredRecord) {
   const [first, second] = [precedenceOf(kind, one), precedenceOf(kind, other)]
-  return first === second ? textBesideCount(one) <= textBesideCount(other) : first > second
+  return first === second ? canonicalText(one) <= canonicalText(other) : first > second
 }
 
-// Of two counts made at one instant, the lower is the safer to believe.
-const isLaterCount = (one: CabinetItem, other: CabinetItem) =>
-  one.countedAt === other.countedAt ? one.counted < other.counted : one.countedAt > other.countedAt
+/** Groups keep the order that they have in the version that gives them, which is the order of its photos. */
+function mergeGroups(first: GroupedRecord, second: GroupedRecord): GroupedRecord {
+  const groups = new Map<string, Group>()
+  const winnerOf = (name: string) => (beats(groupIn(second, name), groupIn(first, name)) ? second : first)
+  for (const name of first.groups.keys()) if (winnerOf(name) === first) groups.set(name, groupIn(first, name))
+  for (const name of [...second.groups.keys(), ...first.groups.keys()])
+    if (!groups.has(name)) groups.set(name, groupIn(winnerOf(name), name))
+  return { id: first.id, otherStamp: Math.max(first.otherStamp, second.otherStamp), groups }
+}
 
 /** Commutative, associative and idempotent: any order of arrival, with any repeats, ends in the same record. */
 export function mergeVersions<Kind extends RecordKind>(
@@ -41,9 +32,8 @@ export function mergeVersions<Kind extends RecordKind>(
   arrived: StoredRecord<Kind>,
 ): StoredRecord<Kind> {
   if (!held) return arrived
-  const winner: StoredRecord<Kind> = prevails(kind, held, arrived) ? held : arrived
-  const loser = winner === held ? arrived : held
-  const [item, otherItem] = [asLive('cabinet', kind, winner), asLive('cabinet', kind, loser)]
-  if (!item || !otherItem || !isLaterCount(otherItem, item)) return winner
-  return { ...item, counted: otherItem.counted, countedAt: otherItem.countedAt } as StoredRecord<Kind>
+  if (isSameRecord(held, arrived)) return held
+  const [first, second] = prevails(kind, held, arrived) ? [held, arrived] : [arrived, held]
+  if (isTombstone(first) || rulesOf(kind).rankOfWhole) return first as StoredRecord<Kind>
+  return fromGroups(kind, mergeGroups(toGroups(kind, first), toGroups(kind, second))) as RecordOf<Kind>
 }

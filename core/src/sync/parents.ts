@@ -1,6 +1,8 @@
 import type { Schedule } from '../records'
-import { asLive, isTombstone, RECORD_RULES, type RecordKind, type StoredRecord } from './kinds'
-import { stampAfter } from './merge'
+import { toInstant } from '../time'
+import { withEdit } from './edit'
+import { stampOfGroup } from './groups'
+import { asLive, isTombstone, type RecordKind, rulesOf, type StoredRecord } from './kinds'
 
 export interface RecordRef {
   kind: RecordKind
@@ -8,18 +10,22 @@ export interface RecordRef {
 }
 export type FindRecord = (kind: RecordKind, id: string) => StoredRecord | undefined
 
+export const recordKey = (kind: RecordKind, id: string): string => `${kind}/${id}`
+
 export function parentsOf(kind: RecordKind, record: StoredRecord): (RecordRef & { field: string })[] {
-  return Object.entries(RECORD_RULES[kind]?.parents ?? {}).flatMap(([field, parentKind]) => {
+  return Object.entries(rulesOf(kind).parents ?? {}).flatMap(([field, parentKind]) => {
     const id: unknown = Reflect.get(record, field)
-    return typeof id === 'string' ? [{ kind: parentKind, id, field }] : []
+    return typeof id === 'string' ? [{ kind: parentKind as RecordKind, id, field }] : []
   })
 }
 
 /** The stamp moves by the least step: every side makes the same record, and a person's later edit still wins. */
-export const endOrphanedSchedule = (schedule: Schedule): Schedule =>
-  schedule.state === 'ended' ? schedule : { ...schedule, state: 'ended', updatedAt: stampAfter(schedule.updatedAt) }
+function endOrphanedSchedule(schedule: Schedule): Schedule {
+  const stamp = toInstant(stampOfGroup('schedules', schedule, 'state') + 1)
+  return withEdit('schedules', schedule, { edit: schedule, set: { state: 'ended' } }, stamp)
+}
 
-/** A schedule ends with its item, and a dose that names only its schedule draws on that schedule's item. */
+/** A schedule ends with its item's tombstone, and a dose that names only its schedule draws on that schedule's item. */
 export function followParents(kind: RecordKind, record: StoredRecord, find: FindRecord): StoredRecord {
   const schedule = asLive('schedules', kind, record)
   const item = schedule && find('cabinet', schedule.itemId)

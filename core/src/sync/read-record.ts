@@ -1,6 +1,7 @@
 import { isNil, omitBy } from 'es-toolkit'
 import type { z } from 'zod'
-import { RECORD_RULES, RECORD_SCHEMAS, type RecordKind, type RecordOf, type StoredRecord } from './kinds'
+import { OTHER_GROUPS } from './groups'
+import { RECORD_SCHEMAS, type RecordKind, type RecordOf, rulesOf, type StoredRecord } from './kinds'
 import { tombstoneSchema } from './wire'
 
 export type RecordReading<Kind extends RecordKind> = { record: StoredRecord<Kind> } | { fault: string }
@@ -27,12 +28,18 @@ const describeIssues = ({ issues }: z.ZodError, sent: object) =>
     .map(({ path, message }) => `${nameAsSent(path.join('.'), sent)}: ${message}`)
     .join('; ')
 
+/** A client that sets `updatedAt` and echoes the stamps that it was given has changed every group. */
+const describesVersion = (stamps: Record<string, number>, updatedAt: string) =>
+  OTHER_GROUPS in stamps && Math.max(...Object.values(stamps)) === Date.parse(updatedAt)
+
 /** The one check of a record: the phone runs it before saving, and the server before storing. */
 export function readRecord<Kind extends RecordKind>(kind: Kind, sent: object, now: string): RecordReading<Kind> {
   const fields = fillIn(kind, sent, now)
   const deleted = 'deletedAt' in fields
   const parsed = (deleted ? tombstoneSchema : RECORD_SCHEMAS[kind]).safeParse(fields)
   if (!parsed.success) return { fault: describeIssues(parsed.error, sent) }
-  const fault = deleted ? undefined : RECORD_RULES[kind]?.findFault?.(parsed.data as RecordOf<Kind>)
-  return fault ? { fault } : { record: parsed.data as StoredRecord<Kind> }
+  const record = parsed.data as RecordOf<Kind>
+  const fault = deleted ? undefined : rulesOf(kind).findFault?.(record)
+  if (record.stamps && !describesVersion(record.stamps, record.updatedAt)) delete record.stamps
+  return fault ? { fault } : { record }
 }

@@ -17,12 +17,13 @@ export const recordWriteSchema = z.object({
   items: z.array(z.looseObject({ id: z.string() })).max(MAX_RECORDS_PER_REQUEST),
 })
 
-// Loose, so that a phone keeps the fields that a newer release added. `remaining` it derives for itself.
-const servedRecordSchema = z
-  .looseObject({ id: z.string(), updatedAt: z.string() })
-  .transform(({ remaining, ...record }) => record)
-export const recordListSchema = z.object({ items: z.array(servedRecordSchema) })
-export const recordPageSchema = recordListSchema.extend({ cursor: cursorSchema, more: z.boolean() })
+/** Loose, so that a phone keeps the fields that a newer release added. */
+export const servedRecordSchema = z.looseObject({ id: z.string(), updatedAt: z.string() })
+export const recordPageSchema = z.object({
+  items: z.array(servedRecordSchema),
+  cursor: cursorSchema,
+  more: z.boolean(),
+})
 
 export const refusedRecordSchema = z.object({
   id: z.string(),

@@ -1,2 +1,3 @@
 export * from './manifest'
 export * from './plan-import'
+export * from './restore'

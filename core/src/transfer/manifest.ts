@@ -1,10 +1,10 @@
 import { z } from 'zod'
 import { profileChangeSchema } from '../accounts/schema'
 import { MAX_PHOTOS_PER_ACCOUNT, photoRefSchema } from '../photos'
-import { RECORD_KINDS } from '../sync'
+import { RECORD_FORMAT, RECORD_KINDS } from '../sync'
 import { instantSchema } from '../time'
 
-export const EXPORT_FORMAT = { format: 'sklyanka-export', version: 1 } as const
+export const EXPORT_FORMAT = { format: 'sklyanka-export', version: RECORD_FORMAT } as const
 export const EXPORT_MANIFEST_FILE = 'manifest.json'
 
 /** An export keeps to these too, so that every file we make can be read back. */

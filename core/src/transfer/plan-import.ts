@@ -3,14 +3,15 @@ import {
   clampStamps,
   type FindRecord,
   followParents,
+  isListed,
   isSameRecord,
-  isTombstone,
   mapRecordKinds,
   mergeVersions,
   parentsOf,
   RECORD_KINDS,
   type RecordKind,
   type StoredRecord,
+  upgradeRecord,
 } from '../sync'
 
 export type RecordLists = { [Kind in RecordKind]: StoredRecord<Kind>[] }
@@ -26,13 +27,23 @@ export interface ImportPlan {
   photos: PhotoRef[]
 }
 
+const byId = (lists: RecordLists) =>
+  mapRecordKinds(kind => new Map<string, StoredRecord>(lists[kind].map(record => [record.id, record])))
+
+/** For a file of format 1. Its amounts are in the units of its own items, whatever the account's are by now. */
+export function upgradeFile(file: RecordLists): RecordLists {
+  const held = byId(file)
+  const find: FindRecord = (kind, id) => held[kind].get(id)
+  return mapRecordKinds(kind => file[kind].map(record => upgradeRecord(kind, record, find))) as RecordLists
+}
+
 function outcomeOf(
   kind: RecordKind,
   held: StoredRecord | undefined,
   merged: StoredRecord,
   find: FindRecord,
 ): ImportOutcome {
-  if (held && isTombstone(held)) return 'staysDeleted'
+  if (held && !isListed(held)) return 'staysDeleted'
   if (held && isSameRecord(held, merged)) return 'unchanged'
   if (parentsOf(kind, merged).some(parent => !find(parent.kind, parent.id))) return 'lacksParent'
   return held ? 'updated' : 'added'
@@ -40,30 +51,28 @@ function outcomeOf(
 
 /**
  * A file's records merge as another phone's would, by id and stamp, so a repeat changes nothing. Unlike a phone, a file
- * deletes nothing: its tombstones are taken only for ids that the account has never held.
+ * deletes nothing: its deletions are taken only for ids that the account has never held.
  */
 export function planImport(account: RecordLists, file: RecordLists, now: string): ImportPlan {
-  const standing = mapRecordKinds(
-    kind => new Map<string, StoredRecord>(account[kind].map(record => [record.id, record])),
-  )
-  const find: FindRecord = (kind, id) => standing[kind].get(id)
+  const current = byId(account)
+  const find: FindRecord = (kind, id) => current[kind].get(id)
   const records = mapRecordKinds((): StoredRecord[] => [])
   const tally = mapRecordKinds(() => ({ added: 0, updated: 0, unchanged: 0, staysDeleted: 0, lacksParent: 0 }))
 
   for (const kind of RECORD_KINDS) {
     for (const given of file[kind]) {
       const held = find(kind, given.id)
-      if (held && isTombstone(given)) continue
+      if (held && !isListed(given)) continue
       const version = followParents(kind, clampStamps(given, now), find)
       const merged = mergeVersions(kind, held, version)
       const outcome = outcomeOf(kind, held, merged, find)
-      if (!isTombstone(given)) tally[kind][outcome]++
+      if (isListed(given)) tally[kind][outcome]++
       if (outcome !== 'added' && outcome !== 'updated') continue
-      standing[kind].set(given.id, merged)
+      current[kind].set(given.id, merged)
       records[kind].push(version)
     }
   }
 
-  const photos = RECORD_KINDS.flatMap(kind => [...standing[kind].values()].flatMap(record => photosOf(kind, record)))
+  const photos = RECORD_KINDS.flatMap(kind => [...current[kind].values()].flatMap(record => photosOf(kind, record)))
   return { records: records as RecordLists, tally, photos }
 }

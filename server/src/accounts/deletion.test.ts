@@ -71,7 +71,7 @@ describe('deleting an account', () => {
     const [leaving, staying] = [await signInWithData(), await signInWithData()]
     const tablesInUse = await tablesMentioning(leaving)
     expect(tablesInUse).toEqual(
-      expect.arrayContaining(['users', 'sessions', 'sign_in_codes', 'checks', 'doses', 'photos']),
+      expect.arrayContaining(['users', 'sessions', 'sign_in_codes', 'checks', 'records', 'photos']),
     )
 
     // This check is still in the write buffer when the account goes.

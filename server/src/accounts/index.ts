@@ -10,7 +10,7 @@ import { signInRoutes } from './sign-in-routes'
 export { optionalUser, signedIn, signedInByToken } from './access'
 export { accountDeleted, requireLiveSession, sessionIsLive } from './sessions'
 export type { Login } from './tokens'
-export { findUser } from './users'
+export { changeProfile, findUser } from './users'
 
 /** `domains` are those that hear of an account's deletion. */
 export function createAccountsDomain(domains: Domain[]): Domain {

@@ -9,8 +9,6 @@ export const users = pgTable('users', {
   displayName: text(),
   city: text(),
   expiryWarnDays: smallint().$type<User['expiryWarnDays']>().notNull().default(30),
-  /** Raised inside every transaction that writes this user's records. */
-  revision: bigint({ mode: 'number' }).notNull().default(0),
   createdAt: instant().defaultNow(),
   /** The version of the text by which the user agreed to the processing of their health data. */
   consentVersion: smallint(),

@@ -1,10 +1,7 @@
 import { HOUR_MS } from '@sklyanka/core'
 import type { Domain } from '../domain'
-import { onRecordsWritten } from '../records'
-import { followRecords, removeUnclaimedPhotos } from './queries'
+import { removeUnclaimedPhotos } from './queries'
 import { photoRoutes } from './routes'
-
-onRecordsWritten(followRecords)
 
 export const photosDomain: Domain = {
   routes: photoRoutes,

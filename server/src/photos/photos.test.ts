@@ -156,7 +156,7 @@ describe('an upload is refused', () => {
   })
 
   it('in a full account', async () => {
-    const row = { userId: phone.user.id, kind: 'cabinet', id: 'photo', jpeg: Buffer.of(0) } as const
+    const row = { householdId: phone.user.id, kind: 'cabinet', id: 'photo', jpeg: Buffer.of(0) } as const
     await server.db.insert(photos).values(range(MAX_PHOTOS_PER_ACCOUNT).map(n => ({ ...row, recordId: `${n}` })))
     expect(await upload(await smallJpeg())).toBe('409 account_full')
   })

@@ -1,6 +1,7 @@
 import { PHOTO_KINDS, type PhotoKind, photoListSchema, photoRefSchema, recordIdSchema } from '@sklyanka/core'
 import { z } from 'zod'
-import { signedIn } from '../accounts'
+import { signedInByToken } from '../accounts'
+import { accessOf, householdQuerySchema } from '../households'
 import { defineRoute } from '../http'
 import { deletePhoto, listPhotos, readPhoto, requireRecord, storePhoto } from './queries'
 import { receivePhoto } from './receive'
@@ -8,17 +9,18 @@ import { redrawPhoto } from './redraw'
 
 const recordParams = z.object({ id: recordIdSchema })
 const photoParams = recordParams.extend({ photoId: recordIdSchema })
+const inHousehold = { access: signedInByToken, query: householdQuerySchema }
 const noRecord = 'The record is not stored yet, or was deleted'
 
 function routesOf(kind: PhotoKind) {
   const photoAt = ({ id, photoId }: z.infer<typeof photoParams>) => ({ kind, recordId: id, id: photoId })
-  const onePhoto = { path: `/${kind}/:id/photos/:photoId`, access: signedIn, params: photoParams }
+  const onePhoto = { path: `/${kind}/:id/photos/:photoId`, ...inHousehold, params: photoParams }
   return [
     defineRoute({
       method: 'post',
       path: `/${kind}/:id/photos`,
       summary: 'Store a JPEG or PNG as a JPEG of at most 1600 px with no metadata. A repeated id changes nothing',
-      access: signedIn,
+      ...inHousehold,
       params: recordParams,
       uploads: { 'multipart/form-data': z.object({ id: recordIdSchema, photo: z.file() }) },
       reply: photoRefSchema,
@@ -30,11 +32,11 @@ function routesOf(kind: PhotoKind) {
         503: '`unavailable` while too many photos are arriving',
       },
       async handle(call) {
-        const { context, caller, params } = call
+        const { context, caller, query, params } = call
         const owner = { kind, recordId: params.id }
-        await requireRecord(context.db, caller.userId, owner)
+        await requireRecord(context.db, accessOf(caller, query), owner)
         return receivePhoto(call, async (id, bytes) => {
-          await storePhoto(context, caller.userId, { ...owner, id }, await redrawPhoto(bytes))
+          await storePhoto(context, accessOf(caller, query), { ...owner, id }, await redrawPhoto(bytes))
           return { ...owner, id }
         })
       },
@@ -42,11 +44,11 @@ function routesOf(kind: PhotoKind) {
     defineRoute({
       ...onePhoto,
       method: 'get',
-      summary: 'A photo, for its owner alone',
+      summary: 'A photo, for its household alone',
       downloads: ['image/jpeg'],
       refusals: { 404: 'The photo is not uploaded yet, or was removed' },
-      async handle({ context, caller, params, response }) {
-        const jpeg = await readPhoto(context.db, caller.userId, photoAt(params))
+      async handle({ context, caller, query, params, response }) {
+        const jpeg = await readPhoto(context.db, accessOf(caller, query), photoAt(params))
         // A copy in the phone's HTTP cache would outlive signing out.
         response.type('jpeg').set('Cache-Control', 'no-store').end(jpeg)
       },
@@ -56,7 +58,7 @@ function routesOf(kind: PhotoKind) {
       method: 'delete',
       summary: "Remove a photo, and its id from the record unless it is a prescription's last",
       refusals: { 404: noRecord },
-      handle: ({ context, caller, params }) => deletePhoto(context, caller.userId, photoAt(params)),
+      handle: ({ context, caller, query, params }) => deletePhoto(context, accessOf(caller, query), photoAt(params)),
     }),
   ]
 }
@@ -65,10 +67,10 @@ export const photoRoutes = [
   defineRoute({
     method: 'get',
     path: '/photos',
-    summary: 'Which photos the server holds for this account',
-    access: signedIn,
+    summary: 'Which photos the server holds for this household',
+    ...inHousehold,
     reply: photoListSchema,
-    handle: async ({ context, caller }) => ({ items: await listPhotos(context.db, caller.userId) }),
+    handle: async ({ context, caller, query }) => ({ items: await listPhotos(context.db, accessOf(caller, query)) }),
   }),
   ...PHOTO_KINDS.flatMap(routesOf),
 ]

@@ -1,131 +1,113 @@
 import {
+  asTombstoneIfRemoved,
   FIRST_CURSOR,
-  type FindRecord,
-  isTombstone,
-  mapRecordKinds,
+  isListed,
   MAX_RECORDS_PER_REQUEST,
-  RECORD_KINDS,
+  readCursor,
+  recordKey,
   type RecordKind,
   type RecordOf,
   type RecordRef,
-  revisionAtCursor,
   type StoredRecord,
   toCursor,
+  withoutRemaining,
 } from '@sklyanka/core'
-import { and, eq, not, sql, type SQL } from 'drizzle-orm'
-import { groupBy, uniq } from 'es-toolkit'
-import { type Login, requireLiveSession, sessionIsLive } from '../accounts'
-import { type Database, preparedSql } from '../database'
-import { unauthorized } from '../http'
-import { installation } from '../installation/tables'
-import { toReply } from './rows'
-import { tableOf } from './tables'
+import { and, eq, sql } from 'drizzle-orm'
+import { uniqBy } from 'es-toolkit'
+import type { Database } from '../database'
+import { type HouseholdAccess, selectInHousehold } from '../households'
+import { RawJson } from '../http'
+import { type CursorCheck, cursorCheck, noticeRestore } from './revisions'
+import type { RecordRow } from './rows'
+import { records } from './tables'
 
 const { placeholder } = sql
-const ownRows = (kind: RecordKind) => sql`${tableOf(kind)} where user_id = ${placeholder('userId')}`
-const lastRevisionOf = (kind: RecordKind) => sql`(select revision from ${ownRows(kind)} order by revision desc limit 1)`
-const usedColumnOf = (kind: RecordKind) => sql.raw(kind === 'cabinet' ? 'used' : '0 as used')
 
-/** One statement checks the login, reads the epoch and answers the question. */
-function selectForLogin<Row>(name: string, columns: SQL) {
-  const select = preparedSql<Row & { epoch: string }>(
-    name,
-    sql`select (select epoch from ${installation}), ${columns} where ${sessionIsLive}`,
+/** Hidden from the planner, which expects an average household's few rows and would sort a long history for every page. */
+export const pageAndOneMore = sql`limit (select ${sql.raw(String(MAX_RECORDS_PER_REQUEST + 1))})`
+
+const ofKind = sql`${records} where household_id = households.id and kind = ${placeholder('kind')}`
+
+// A listing of live records still reads the kind's last row, so that its cursor is the latest.
+const selectPage = selectInHousehold<CursorCheck & { revision: number | null; listed: boolean; text: string }>(
+  'page_of_records',
+  {
+    columns: sql`${cursorCheck}, found.*`,
+    found: sql`select revision, listed, record::text as text from ${ofKind} and revision > ${placeholder('after')}
+      and (listed or ${placeholder('withDeleted')} or revision = (select max(revision) from ${ofKind}))
+      order by revision ${pageAndOneMore}`,
+    tail: sql`order by found.revision`,
+  },
+)
+
+/** Without `since`, the live records. With it, whatever changed after that cursor. They go out as they are stored. */
+export async function readPage(
+  db: Database,
+  access: HouseholdAccess,
+  kind: RecordKind,
+  since?: string,
+): Promise<RawJson> {
+  const withDeleted = since !== undefined
+  const from = readCursor(since ?? FIRST_CURSOR)
+  const rows = await selectPage(db, access, { kind, withDeleted, after: from.revision, seen: from.revision })
+  if (await noticeRestore(db, access.householdId, from, rows[0])) return readPage(db, access, kind, FIRST_CURSOR)
+
+  const page = rows[0].revision === null ? [] : rows.slice(0, MAX_RECORDS_PER_REQUEST)
+  const items = page
+    .filter(({ listed }) => listed || withDeleted)
+    .map(({ listed, text }) => (listed ? text : JSON.stringify(asTombstoneIfRemoved(JSON.parse(text)))))
+  const cursor = toCursor({ epoch: rows[0].epoch, revision: page.at(-1)?.revision ?? from.revision })
+  return new RawJson(`{"items":[${items.join()}],"cursor":"${cursor}","more":${rows.length > MAX_RECORDS_PER_REQUEST}}`)
+}
+
+export interface HouseholdHead {
+  head: number
+  latestStamp: number
+  recordCount: number
+}
+
+// One lookup for each, by the primary key. Given `id = any(…)` or a bare `kind`, the planner may read a whole history.
+const selectByRefs = selectInHousehold<HouseholdHead & (RecordRow | { record: null })>('records_by_ref', {
+  columns: sql`households.revision as head, latest_stamp as "latestStamp", record_count as "recordCount", found.*`,
+  found: sql`select one.* from json_to_recordset(${placeholder('refs')}::text::json) as wanted (kind text, id text),
+    lateral (select kind, revision, used, record from ${records}
+      where household_id = households.id and id = wanted.id and kind || '' = wanted.kind limit 1) one`,
+})
+
+/** These records, deleted ones included, and their household as it stood at the same moment. */
+export async function readRows(db: Database, access: HouseholdAccess, refs: readonly RecordRef[]) {
+  const distinct = uniqBy(refs, ({ kind, id }) => recordKey(kind, id))
+  const found = await selectByRefs(db, access, { refs: JSON.stringify(distinct, ['kind', 'id']) })
+  const rows = found.flatMap((row): RecordRow[] =>
+    row.record
+      ? [{ kind: row.kind, revision: row.revision, used: row.used, record: withoutRemaining(row.record) }]
+      : [],
   )
-  return async (db: Database, login: Login, values?: object) => {
-    const [row] = await select(db, { userId: login.userId, sessionId: login.sessionId, ...values })
-    if (row) return row
-    await requireLiveSession(db, login)
-    throw unauthorized()
-  }
+  return { household: found[0] as HouseholdHead, rows }
 }
 
-const selectLastRevisions = selectForLogin<Record<RecordKind, number | null>>(
-  'last_revisions',
-  sql.join(
-    RECORD_KINDS.map(kind => sql`${lastRevisionOf(kind)} as ${sql.identifier(kind)}`),
-    sql`, `,
-  ),
-)
-
-export async function readLatestCursors(db: Database, login: Login) {
-  const { epoch, ...revisions } = await selectLastRevisions(db, login)
-  return { epoch, cursors: mapRecordKinds(kind => toCursor({ epoch, revision: revisions[kind] ?? 0 })) }
+/** A record, removed or not, or its tombstone. */
+export async function findRecord<Kind extends RecordKind>(
+  db: Database,
+  access: HouseholdAccess,
+  kind: Kind,
+  id: string,
+) {
+  const { rows } = await readRows(db, access, [{ kind, id }])
+  return rows[0]?.record as StoredRecord<Kind> | undefined
 }
 
-type PageRow = [revision: number, record: StoredRecord, used: number]
-
-// A listing without tombstones still reads a last one, so that its cursor is the latest. The limit is hidden from the
-// planner, which expects an average user's few rows and would sort a long history for every page.
-const selectPage = mapRecordKinds(kind =>
-  selectForLogin<{ rows: PageRow[] | null }>(
-    `page_of_${kind}`,
-    sql`(select json_agg(json_build_array(revision, record, used) order by revision) from (
-      select revision, record, ${usedColumnOf(kind)} from ${ownRows(kind)} and revision > ${placeholder('after')}
-        and (not deleted or ${placeholder('withTombstones')} or revision = ${lastRevisionOf(kind)})
-      order by revision limit (select ${sql.raw(String(MAX_RECORDS_PER_REQUEST + 1))})
-    ) page) as rows`,
-  ),
-)
-
-interface Page {
-  items: ReturnType<typeof toReply>[]
-  cursor: string
-  more: boolean
-}
-
-/** Without `since`, the live records. With it, whatever changed after that cursor. */
-export async function readPage(db: Database, login: Login, kind: RecordKind, since?: string): Promise<Page> {
-  const withTombstones = since !== undefined
-  const after = revisionAtCursor(since ?? FIRST_CURSOR)
-  const { epoch, rows } = await selectPage[kind](db, login, { after, withTombstones })
-  if (since && revisionAtCursor(since, epoch) !== after) return readPage(db, login, kind, FIRST_CURSOR)
-
-  const page = rows?.slice(0, MAX_RECORDS_PER_REQUEST) ?? []
-  return {
-    items: page
-      .filter(([, record]) => withTombstones || !isTombstone(record))
-      .map(([, record, used]) => toReply(kind, record, used)),
-    cursor: toCursor({ epoch, revision: page.at(-1)?.[0] ?? after }),
-    more: page.length < (rows?.length ?? 0),
-  }
-}
-
-// One lookup for each id. Given `id = any(…)`, the planner would rather read all of the user's rows.
-const selectByIds = mapRecordKinds(kind =>
-  preparedSql<{ record: StoredRecord; used: number }>(
-    `${kind}_by_id`,
-    sql`select found.* from unnest(${placeholder('ids')}::text[]) wanted,
-      lateral (select record, ${usedColumnOf(kind)} from ${ownRows(kind)} and id = wanted limit 1) found`,
-  ),
-)
-
-export async function readRows(db: Database, userId: string, kind: RecordKind, ids: readonly string[]) {
-  const rows = await selectByIds[kind](db, { userId, ids: uniq(ids) })
-  return new Map(rows.map(row => [row.record.id, row]))
-}
-
-/** Reads these records, tombstones included, and gives the function that finds one among them. */
-export async function loadRecords(db: Database, userId: string, refs: readonly RecordRef[]): Promise<FindRecord> {
-  const found = new Map<string, Awaited<ReturnType<typeof readRows>>>()
-  for (const [kind, ofKind] of Object.entries(groupBy(refs, ref => ref.kind))) {
-    const ids = ofKind.map(ref => ref.id)
-    found.set(kind, await readRows(db, userId, kind as RecordKind, ids))
-  }
-  return (kind, id) => found.get(kind)?.get(id)?.record
-}
-
-/** A record of this user, or its tombstone. */
-export async function findRecord<Kind extends RecordKind>(db: Database, userId: string, kind: Kind, id: string) {
-  return (await readRows(db, userId, kind, [id])).get(id)?.record as StoredRecord<Kind> | undefined
-}
-
-/** All of this user's live records of a kind. */
-export async function listRecords<Kind extends RecordKind>(db: Database, userId: string, kind: Kind) {
-  const table = tableOf(kind)
+/** Every row of the household, or of one kind in it. The caller has checked who is asking. */
+export async function listRows(db: Database, householdId: string, kind?: RecordKind): Promise<RecordRow[]> {
   const rows = await db
-    .select({ record: table.record })
-    .from(table)
-    .where(and(eq(table.userId, userId), not(table.deleted)))
-  return rows.map(({ record }) => record as RecordOf<Kind>)
+    .select({ kind: records.kind, revision: records.revision, used: records.used, record: records.record })
+    .from(records)
+    .where(and(eq(records.householdId, householdId), kind && eq(records.kind, kind)))
+  return rows.map(row => ({ ...row, record: withoutRemaining(row.record) }))
+}
+
+/** The household's live records of a kind. The caller has checked who is asking. */
+export async function listRecords<Kind extends RecordKind>(db: Database, householdId: string, kind: Kind) {
+  const rows = await listRows(db, householdId, kind)
+  return rows.map(({ record }) => record).filter(isListed) as RecordOf<Kind>[]
 }

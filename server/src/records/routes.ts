@@ -1,44 +1,26 @@
 import {
-  asLive,
+  asTombstoneIfRemoved,
   readWrite,
   RECORD_KINDS,
   type RecordKind,
   recordQuerySchema,
   recordWriteSchema,
   syncHeadSchema,
+  syncReplySchema,
+  syncRequestSchema,
+  toCursor,
 } from '@sklyanka/core'
-import { type Login, requireLiveSession, signedInByToken } from '../accounts'
-import type { Context } from '../context'
-import { inTransaction } from '../database'
+import { accountDeleted, changeProfile, signedInByToken } from '../accounts'
+import { verdictsVersion } from '../checks'
+import { accessOf, householdQuerySchema } from '../households'
 import { defineRoute } from '../http'
 import { documentedSchemasOf } from './documented'
-import { storeLoneDose } from './lone-dose'
-import { readLatestCursors, readPage, readRows } from './queries'
-import { toReply } from './rows'
+import { selectLastRevisions } from './news'
+import { readPage } from './queries'
+import { syncRecords } from './sync'
 import { writeRecords } from './write'
 
 const MAX_WRITE_BYTES = 4 * 1024 * 1024
-
-async function putRecords({ db, now }: Context, login: Login, kind: RecordKind, items: { id: string }[]) {
-  const arrivedAt = now()
-  const { records, refused } = readWrite(kind, items, arrivedAt.toISOString())
-  const loneDose = items.length === 1 && asLive('doses', kind, records[0])
-  const storedDose = loneDose && (await storeLoneDose(db, login, loneDose, arrivedAt))
-  if (storedDose) return [storedDose]
-
-  await requireLiveSession(db, login)
-  return inTransaction(db, async tx => {
-    const answers = await writeRecords(tx, login.userId, kind, { records, refused }, arrivedAt)
-    if (kind !== 'cabinet') return answers
-    const rows = await readRows(
-      tx,
-      login.userId,
-      kind,
-      answers.map(({ id }) => id),
-    )
-    return answers.map(record => toReply(kind, record, rows.get(record.id)?.used ?? 0))
-  })
-}
 
 function routesOf(kind: RecordKind) {
   const documented = documentedSchemasOf(kind)
@@ -48,15 +30,16 @@ function routesOf(kind: RecordKind) {
       path: `/${kind}`,
       summary: 'A page of live records or, with `since`, of what changed, tombstones included',
       access: signedInByToken,
-      query: recordQuerySchema,
+      query: recordQuerySchema.extend(householdQuerySchema.shape),
       reply: documented.page,
-      handle: ({ context, caller, query }) => readPage(context.db, caller, kind, query.since),
+      handle: ({ context, caller, query }) => readPage(context.db, accessOf(caller, query), kind, query.since),
     }),
     defineRoute({
       method: 'put',
       path: `/${kind}`,
       summary: 'Merge records in, and get each back as it is now stored',
       access: signedInByToken,
+      query: householdQuerySchema,
       body: recordWriteSchema,
       documentedBody: documented.write,
       bodyLimit: MAX_WRITE_BYTES,
@@ -64,22 +47,45 @@ function routesOf(kind: RecordKind) {
       refusals: {
         422: '`error.refused` names each record that is invalid, lacks its parent or finds the account full. Nothing was stored.',
       },
-      handle: async ({ context, caller, body }) => ({ items: await putRecords(context, caller, kind, body.items) }),
+      async handle({ context, caller, query, body }) {
+        const write = { ...readWrite({ [kind]: body.items }), needsUpgrade: true }
+        const { answers } = await writeRecords(context.db, accessOf(caller, query), write, { now: context.now() })
+        return { items: answers.map(({ record }) => asTombstoneIfRemoved(record)) }
+      },
     }),
   ]
 }
 
 export const recordRoutes = [
   defineRoute({
+    method: 'post',
+    path: '/sync',
+    summary: 'Send and fetch records of every kind, and the settings. Records that are not refused are stored',
+    access: signedInByToken,
+    query: householdQuerySchema,
+    body: syncRequestSchema,
+    bodyLimit: MAX_WRITE_BYTES,
+    reply: syncReplySchema,
+    async handle({ context, caller, query, body }) {
+      const reply = await syncRecords(context, accessOf(caller, query), body)
+      const user = await changeProfile(context.db, caller.userId, body.settings ?? {})
+      if (!user) throw accountDeleted()
+      return { ...reply, user, verdictsVersion: await verdictsVersion(context) }
+    },
+  }),
+  defineRoute({
     method: 'get',
     path: '/sync',
     summary: "The server's time and epoch, and the latest cursor of each kind of record",
     access: signedInByToken,
+    query: householdQuerySchema,
     reply: syncHeadSchema,
-    handle: async ({ context, caller }) => ({
-      ...(await readLatestCursors(context.db, caller)),
-      serverTime: context.now().toISOString(),
-    }),
+    async handle({ context, caller, query }) {
+      const rows = await selectLastRevisions(context.db, accessOf(caller, query), { seen: 0 })
+      const { epoch } = rows[0]
+      const cursors = rows.map(({ kind, revision }) => [kind, toCursor({ epoch, revision: revision ?? 0 })])
+      return { serverTime: context.now().toISOString(), epoch, cursors: Object.fromEntries(cursors) }
+    },
   }),
   ...RECORD_KINDS.flatMap(routesOf),
 ]

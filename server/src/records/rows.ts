@@ -1,32 +1,46 @@
 import {
   asLive,
-  isTombstone,
-  precedenceOf,
+  isListed,
+  type KindedRecord,
+  RECORD_KINDS,
   type RecordKind,
   remainingStock,
-  type StoredRecord,
-  stockUseOf,
+  removedAtOf,
+  rulesOf,
+  type Used,
 } from '@sklyanka/core'
+import { sql } from 'drizzle-orm'
+import { records } from './tables'
 
-/** The columns that follow from a record. */
-export function columnsOf(kind: RecordKind, record: StoredRecord) {
-  const common = { id: record.id, deleted: isTombstone(record), record }
-  if (kind === 'cabinet') return { ...common, countedAt: asLive(kind, kind, record)?.countedAt ?? null }
-  if (kind !== 'doses') return common
-
-  const dose = asLive(kind, kind, record)
-  const use = dose && stockUseOf(dose)
-  return {
-    ...common,
-    precedence: precedenceOf(kind, record),
-    usedItemId: use?.itemId ?? null,
-    usedAt: use?.at ?? null,
-    used: use?.thousandths ?? null,
-  }
+export interface RecordRow extends KindedRecord {
+  revision: number
+  used: Used | null
 }
 
-/** A cabinet item goes out with what remains of it. */
-export function toReply(kind: RecordKind, record: StoredRecord, used: number) {
+/** A cabinet item is stored and served with what remains of it. */
+export function toServed({ kind, record, used }: Omit<RecordRow, 'revision'>) {
   const item = asLive('cabinet', kind, record)
-  return item ? { ...item, remaining: remainingStock(item, used) } : { ...record }
+  return item ? { ...item, remaining: remainingStock(item, used ?? []) } : record
 }
+
+export const kindList = (kinds: readonly RecordKind[] = RECORD_KINDS) => sql.raw(`'{${kinds.join()}}'::text[]`)
+
+/** Stores the placeholder `rows`, from `rowsAsJson`, in each household that the table `target` lists by `id`. */
+export const upsertRows = sql`
+  insert into ${records} (household_id, kind, id, revision, listed, removed_at, dated_at, used, record)
+  select target.id, sent.* from target, json_to_recordset(${sql.placeholder('rows')}::text::json) as sent (
+    kind text, id text, revision bigint, listed boolean, removed_at timestamptz, dated_at timestamptz, used json, record json)
+  on conflict (household_id, id, kind) do update set revision = excluded.revision, listed = excluded.listed,
+    removed_at = excluded.removed_at, dated_at = excluded.dated_at, used = excluded.used, record = excluded.record`
+
+export const rowsAsJson = (rows: readonly RecordRow[]) =>
+  JSON.stringify(
+    rows.map(row => ({
+      ...row,
+      id: row.record.id,
+      listed: isListed(row.record),
+      removed_at: removedAtOf(row.record),
+      dated_at: isListed(row.record) ? rulesOf(row.kind).datedAt?.(row.record) : undefined,
+      record: toServed(row),
+    })),
+  )

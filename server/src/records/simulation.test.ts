@@ -1,11 +1,7 @@
-import { RECORD_KINDS } from '@sklyanka/core'
-import { eq } from 'drizzle-orm'
 import { range } from 'es-toolkit'
 import { runHistories, type StartServer } from '../../../test/simulation/history'
+import { backUpHousehold } from '../../../test/support/household-backup'
 import { startTestServer, type TestServer } from '../../../test/support/server'
-import { users } from '../accounts/tables'
-import { renewEpoch } from '../installation'
-import { tableOf } from './tables'
 
 let server: TestServer
 beforeAll(async () => {
@@ -13,28 +9,8 @@ beforeAll(async () => {
 })
 afterAll(() => server.stop())
 
-/** What `backup` and `restore` do, for one user's rows and with the server running. */
-async function backUp(userId: string) {
-  const { db } = server
-  const [user] = await db.select().from(users).where(eq(users.id, userId))
-  const tables = await Promise.all(
-    RECORD_KINDS.map(tableOf).map(async table => ({
-      table,
-      rows: await db.select().from(table).where(eq(table.userId, userId)),
-    })),
-  )
-  return async () => {
-    for (const { table, rows } of tables) {
-      await db.delete(table).where(eq(table.userId, userId))
-      if (rows.length > 0) await db.insert(table).values(rows)
-    }
-    await db.update(users).set({ revision: user?.revision }).where(eq(users.id, userId))
-    await renewEpoch(db)
-  }
-}
-
-const startOnRealServer: StartServer = async trueTime => {
-  const keepTime = () => server.clock.set(new Date(trueTime()))
+const startOnRealServer: StartServer = async serverTime => {
+  const keepTime = () => server.clock.set(new Date(serverTime()))
   keepTime()
   const client = await server.signIn()
   return {
@@ -42,10 +18,10 @@ const startOnRealServer: StartServer = async trueTime => {
       keepTime()
       return client.request(method, url, body)
     },
-    backUp: () => backUp(client.user.id),
+    backUp: () => backUpHousehold(server.db, client.user.id),
   }
 }
 
 it('passes simulated histories on the real server too', async () => {
-  expect(await runHistories(range(1000, 1006), startOnRealServer)).toHaveProperty('server restore')
+  expect(await runHistories(range(1000, 1006), startOnRealServer)).toHaveProperty('unannounced restore')
 })

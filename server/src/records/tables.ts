@@ -1,73 +1,49 @@
-import type { RecordKind, StoredRecord } from '@sklyanka/core'
+import type { RecordKind, StoredRecord, Used } from '@sklyanka/core'
 import { sql } from 'drizzle-orm'
-import { bigint, boolean, index, integer, json, pgTable, primaryKey, text, timestamp } from 'drizzle-orm/pg-core'
-import type { ExtraConfigColumn } from 'drizzle-orm/pg-core'
-import { ownerColumn } from '../accounts/tables'
+import { bigint, boolean, index, json, pgTable, primaryKey, text, timestamp } from 'drizzle-orm/pg-core'
+import { householdColumn } from '../households/tables'
 
-/** The record is kept whole, as it goes on the wire. Any other column is derived from it, for queries. */
-const recordColumns = () => ({
-  userId: ownerColumn().notNull(),
-  id: text().notNull(),
-  /** The user's counter at this record's last change. No two of their records share one. */
-  revision: bigint({ mode: 'number' }).notNull(),
-  deleted: boolean().notNull(),
-  record: json().$type<StoredRecord>().notNull(),
-})
+const instant = () => timestamp({ withTimezone: true, mode: 'string' })
 
-const recordKeys = (
-  name: string,
-  { userId, id, revision }: Record<'userId' | 'id' | 'revision', ExtraConfigColumn>,
-) => [primaryKey({ name: `${name}_pkey`, columns: [userId, id] }), index(`${name}_revision`).on(userId, revision)]
-
-const recordTable = (name: string) => pgTable(name, recordColumns(), table => recordKeys(name, table))
-
-export const people = recordTable('people')
-export const places = recordTable('places')
-export const schedules = recordTable('schedules')
-export const prescriptions = recordTable('prescriptions')
-export const purchases = recordTable('purchases')
-export const acknowledgements = recordTable('acknowledgements')
-
-export const cabinetItems = pgTable(
-  'cabinet_items',
+/** Records of every kind. Each is kept whole, as it goes on the wire, and the other columns follow from it. */
+export const records = pgTable(
+  'records',
   {
-    ...recordColumns(),
-    countedAt: timestamp('counted_at', { withTimezone: true, mode: 'string' }),
-    /** Thousandths taken since the count, kept up by every write of an item or a dose. */
-    used: bigint({ mode: 'number' }).notNull().default(0),
-  },
-  table => recordKeys('cabinet_items', table),
-)
-
-export const doses = pgTable(
-  'doses',
-  {
-    ...recordColumns(),
-    precedence: text().notNull(),
-    // Set while the dose draws on stock.
-    usedItemId: text('used_item_id'),
-    usedAt: timestamp('used_at', { withTimezone: true, mode: 'string' }),
-    used: integer(),
+    householdId: householdColumn(),
+    kind: text().$type<RecordKind>().notNull(),
+    id: text().notNull(),
+    /** The household's revision at this record's last change. No two of its records share one. */
+    revision: bigint({ mode: 'number' }).notNull(),
+    /** Neither removed nor a tombstone. */
+    listed: boolean().notNull(),
+    removedAt: instant(),
+    datedAt: instant(),
+    /** For a cabinet item, what was taken since its count. */
+    used: json().$type<Used>(),
+    record: json().$type<StoredRecord>().notNull(),
   },
   table => [
-    ...recordKeys('doses', table),
-    index('doses_use')
-      .on(table.userId, table.usedItemId, table.usedAt)
-      .where(sql`${table.usedItemId} is not null`),
+    primaryKey({ name: 'records_pkey', columns: [table.householdId, table.id, table.kind] }),
+    index('records_revision').on(table.householdId, table.kind, table.revision),
+    index('records_dated')
+      .on(table.householdId, table.datedAt)
+      .where(sql`${table.datedAt} is not null`),
+    index('records_removed')
+      .on(table.removedAt)
+      .where(sql`${table.removedAt} is not null`),
   ],
 )
 
-export type RecordTable = ReturnType<typeof recordTable>
-
-const tablesByKind = {
-  people,
-  places,
-  cabinet: cabinetItems,
-  schedules,
-  doses,
-  prescriptions,
-  purchases,
-  acknowledgements,
-} satisfies Record<RecordKind, unknown>
-
-export const tableOf = (kind: RecordKind) => tablesByKind[kind] as RecordTable
+/** Revisions whose records have changed again since. A client's cursor may still name one. */
+export const replacedRevisions = pgTable(
+  'replaced_revisions',
+  {
+    householdId: householdColumn(),
+    revision: bigint({ mode: 'number' }).notNull(),
+    replacedAt: instant().notNull(),
+  },
+  table => [
+    primaryKey({ name: 'replaced_revisions_pkey', columns: [table.householdId, table.revision] }),
+    index('replaced_revisions_age').on(table.replacedAt),
+  ],
+)

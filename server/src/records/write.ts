@@ -1,158 +1,175 @@
 import {
-  asLive,
   type CabinetItem,
   type CheckedWrite,
-  endOrphanedSchedule,
-  isTombstone,
+  deletesAnItem,
+  isPhotoKind,
+  type KindedRecord,
   parentsOf,
   readWrite,
+  recordKey,
   type RecordKind,
   recordLimitOf,
-  type Schedule,
   settleWrite,
-  type StoredRecord,
-  stockUseOf,
 } from '@sklyanka/core'
-import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm'
-import { compact, mapValues, omit } from 'es-toolkit'
-import { accountDeleted } from '../accounts'
-import { users } from '../accounts/tables'
-import { preparedSql, type Transaction } from '../database'
+import { and, eq, sql } from 'drizzle-orm'
+import { invariant, uniq } from 'es-toolkit'
+import { type Database, type DatabasePool, inTransaction, preparedSql, type Transaction } from '../database'
+import { type HouseholdAccess, lockHousehold, serverAccessTo } from '../households'
+import { households } from '../households/tables'
 import { ApiError } from '../http'
-import { loadRecords } from './queries'
-import { columnsOf } from './rows'
-import { cabinetItems, doses, schedules, tableOf } from './tables'
+import { followRecords } from '../photos/follow-records'
+import { listRows, readRows } from './queries'
+import { revisionAfter } from './revisions'
+import { type RecordRow, rowsAsJson, toServed, upsertRows } from './rows'
+import { records, replacedRevisions } from './tables'
+import { totalsAfter } from './totals'
 
-export interface WrittenRecords {
-  userId: string
-  kind: RecordKind
-  changes: { before?: StoredRecord; after: StoredRecord }[]
-}
-type WriteListener = (tx: Transaction, written: WrittenRecords) => Promise<void>
-
-const listeners: WriteListener[] = []
-
-/** Lets another domain follow changes inside their transaction, such as to remove photos. A lone dose is not reported. */
-export function onRecordsWritten(listener: WriteListener) {
-  listeners.push(listener)
+interface WriteOptions {
+  now: Date
+  /** Stores the records that are not refused. Otherwise one refusal throws, and nothing is stored. */
+  isPartial?: boolean
+  isUnlimited?: boolean
 }
 
-const selectLockedUser = preparedSql<{ revision: number }>(
-  'lock_records',
-  sql`select revision from ${users} where id = ${sql.placeholder('userId')} for no key update`,
+export interface WriteOutcome extends Pick<CheckedWrite, 'refused'> {
+  /** Each record as it is now served. */
+  answers: KindedRecord[]
+  changes: KindedRecord[]
+  /** The write took the revisions after `from`, up to and including `to`. */
+  revisions: { from: number; to: number }
+}
+
+const { placeholder } = sql
+const keyOf = ({ kind, record }: KindedRecord) => recordKey(kind, record.id)
+
+const storeUnlessOvertaken = preparedSql(
+  'store_records',
+  sql`with target as (
+      update ${households} set revision = ${placeholder('to')}, latest_stamp = ${placeholder('latestStamp')},
+        record_count = record_count + ${placeholder('added')}
+      where id = ${placeholder('householdId')} and revision = ${placeholder('from')} returning id
+    ), stored as (${upsertRows}), replaced as (
+      insert into ${replacedRevisions} (household_id, revision, replaced_at)
+      select id, unnest(${placeholder('replaced')}::text::bigint[]), ${placeholder('now')}::timestamptz from target
+    ) select 1 from target`,
 )
 
-/** One user's writes take turns, so that their revisions commit in order. */
-export async function lockRecords(tx: Transaction, userId: string) {
-  const [user] = await selectLockedUser(tx, { userId })
-  if (!user) throw accountDeleted()
-  return user
+/** Every stored row that settling the write can depend on or change. */
+async function readHeld(db: Database, access: HouseholdAccess, write: CheckedWrite) {
+  const refs = write.records.flatMap(({ kind, record }) => [{ kind, id: record.id }, ...parentsOf(kind, record)])
+  const { household, rows } = await readRows(db, access, refs)
+  const held = new Map(rows.map(row => [keyOf(row), row]))
+  const hold = (more: RecordRow[]) => more.forEach(row => held.set(keyOf(row), row))
+
+  // A dose may name only its schedule, or have drawn on another item before.
+  const further = rows
+    .flatMap(row => parentsOf(row.kind, row.record))
+    .filter(ref => !held.has(recordKey(ref.kind, ref.id)))
+  if (further.length > 0) hold((await readRows(db, access, further)).rows)
+  const schedules = deletesAnItem(write) ? await listRows(db, access.householdId, 'schedules') : []
+  hold(schedules)
+  return { household, held, schedules: schedules.map(({ record }) => record) }
 }
 
-export const refsOf = (kind: RecordKind, record: StoredRecord) => [{ kind, id: record.id }, ...parentsOf(kind, record)]
-
-async function storeRows(tx: Transaction, userId: string, kind: RecordKind, records: StoredRecord[]) {
-  const [user] = await tx
-    .update(users)
-    .set({ revision: sql`${users.revision} + ${records.length}` })
-    .where(eq(users.id, userId))
-    .returning({ revision: users.revision })
-  if (!user) throw accountDeleted()
-
-  const table = tableOf(kind)
-  const first = user.revision - records.length + 1
-  const replaced = omit(getTableColumns(table), ['userId', 'id'])
-  await tx
-    .insert(table)
-    .values(records.map((record, index) => ({ ...columnsOf(kind, record), userId, revision: first + index })))
-    .onConflictDoUpdate({
-      target: [table.userId, table.id],
-      set: mapValues(replaced, column => sql`excluded.${sql.identifier(column.name)}`),
-    })
+/** Only a household that may be near a limit is counted. */
+async function readRoom(db: Database, householdId: string, write: CheckedWrite, recordCount: number) {
+  const room = new Map<RecordKind, number>()
+  for (const kind of uniq(write.records.map(sent => sent.kind))) {
+    if (recordCount + write.records.length <= recordLimitOf(kind)) continue
+    const taken = await db.$count(records, and(eq(records.householdId, householdId), eq(records.kind, kind)))
+    room.set(kind, recordLimitOf(kind) - taken)
+  }
+  return room
 }
 
-const addUpDoses = preparedSql(
-  'add_up_doses',
-  sql`update ${cabinetItems} item set used = (
-      select coalesce(sum(used), 0) from ${doses}
-      where user_id = item.user_id and used_item_id = item.id and used_at > item.counted_at
-    ) where user_id = ${sql.placeholder('userId')} and id = any(${sql.placeholder('itemIds')}::text[])`,
-)
-
-const addUses = preparedSql(
-  'add_uses',
-  sql`with uses as (
-      select * from json_to_recordset(${sql.placeholder('uses')}::text::json)
-        as use ("itemId" text, at timestamptz, thousandths integer)
-    )
-    update ${cabinetItems} item set used = used + (
-      select coalesce(sum(thousandths), 0) from uses where "itemId" = item.id and at > item.counted_at
-    ) where user_id = ${sql.placeholder('userId')} and id in (select "itemId" from uses)`,
-)
-
-function signedUseOf(record: StoredRecord | undefined, sign: 1 | -1) {
-  const dose = asLive('doses', 'doses', record)
-  const use = dose && stockUseOf(dose)
-  return use && { ...use, thousandths: sign * use.thousandths }
-}
-
-/** A written item is added up afresh. A dose moves its item's total by its own share, however long the history. */
-async function keepTotals(tx: Transaction, { userId, kind, changes }: WrittenRecords) {
-  if (kind === 'cabinet') await addUpDoses(tx, { userId, itemIds: changes.map(({ after }) => after.id) })
-  if (kind !== 'doses') return
-  const uses = compact(changes.flatMap(({ before, after }) => [signedUseOf(before, -1), signedUseOf(after, 1)]))
-  await addUses(tx, { userId, uses: JSON.stringify(uses) })
-}
-
-async function endSchedulesOf(tx: Transaction, userId: string, itemIds: string[]) {
-  const rows = await tx
-    .select({ record: schedules.record })
-    .from(schedules)
-    .where(and(eq(schedules.userId, userId), inArray(sql`${schedules.record}->>'itemId'`, itemIds)))
-  const changes = rows
-    .map(({ record }) => ({ before: record, after: endOrphanedSchedule(record as Schedule) }))
-    .filter(({ before, after }) => before !== after)
-  await applyChanges(tx, { userId, kind: 'schedules', changes })
-}
-
-async function applyChanges(tx: Transaction, written: WrittenRecords) {
-  const { userId, kind } = written
-  const records = written.changes.map(({ after }) => after)
-  if (records.length === 0) return
-  await storeRows(tx, userId, kind, records)
-
-  await keepTotals(tx, written)
-  const deletedIds = records.filter(isTombstone).map(({ id }) => id)
-  if (kind === 'cabinet' && deletedIds.length > 0) await endSchedulesOf(tx, userId, deletedIds)
-  for (const listener of listeners) await listener(tx, written)
-}
-
-/** Merges checked records into what is stored, and gives the winner for each. Throws a refusal before storing any. */
-export async function writeRecords(
-  tx: Transaction,
-  userId: string,
-  kind: RecordKind,
+/** Reads, merges, and stores in one statement. Undefined, with nothing stored, if another write came in between. */
+async function tryWrite(
+  db: Database,
+  access: HouseholdAccess,
   write: CheckedWrite,
-  now: Date,
-  limit = recordLimitOf(kind),
+  { now, isPartial, isUnlimited }: WriteOptions,
+): Promise<WriteOutcome | undefined> {
+  const { householdId } = access
+  const { household, held, schedules } = await readHeld(db, access, write)
+  const room = isUnlimited ? undefined : await readRoom(db, householdId, write, household.recordCount)
+  const { refused, answers, changes, latestStamp } = settleWrite(
+    write,
+    {
+      find: (kind, id) => held.get(recordKey(kind, id))?.record,
+      roomFor: kind => room?.get(kind) ?? Infinity,
+      schedules,
+    },
+    { now: now.getTime(), latestStamp: household.latestStamp },
+  )
+  if (refused.length > 0 && !isPartial)
+    throw new ApiError(422, 'records_refused', 'Some records were refused, so none was stored.', {
+      refused: refused.map(({ kind, ...refusal }) => refusal),
+    })
+
+  const revisions = { from: household.head, to: household.head }
+  const rows = new Map<string, RecordRow>()
+  for (const { kind, record } of changes) {
+    revisions.to = revisionAfter(revisions.to)
+    rows.set(keyOf({ kind, record }), { kind, record, revision: revisions.to, used: null })
+  }
+  const replaced = [...rows.keys()].flatMap(key => held.get(key)?.revision ?? [])
+  for (const [id, used] of await totalsAfter(db, householdId, changes, held)) {
+    const row = rows.get(recordKey('cabinet', id)) ?? held.get(recordKey('cabinet', id))
+    if (row) rows.set(keyOf(row), { ...row, used })
+  }
+
+  if (changes.length > 0) {
+    const stored = await storeUnlessOvertaken(db, {
+      ...revisions,
+      householdId,
+      latestStamp,
+      added: changes.length - replaced.length,
+      rows: rowsAsJson([...rows.values()]),
+      replaced: `{${replaced.join()}}`,
+      now: now.toISOString(),
+    })
+    if (stored.length === 0) return undefined
+  }
+  const serve = (answer: KindedRecord) =>
+    toServed({ ...answer, used: (rows.get(keyOf(answer)) ?? held.get(keyOf(answer)))?.used ?? null })
+  return { refused, changes, revisions, answers: answers.map(answer => ({ ...answer, record: serve(answer) })) }
+}
+
+/** Merges checked records into what is stored, inside the caller's transaction. */
+export async function writeLocked(
+  tx: Transaction,
+  access: HouseholdAccess,
+  write: CheckedWrite,
+  options: WriteOptions,
 ) {
-  const { revision } = await lockRecords(tx, userId)
-  // Every record has raised the revision, so only an account that may be near its limit is counted.
-  const table = tableOf(kind)
-  const taken = revision + write.records.length > limit ? await tx.$count(table, eq(table.userId, userId)) : revision
-  const refs = write.records.flatMap(record => refsOf(kind, record))
-  const find = await loadRecords(tx, userId, refs)
-  const { refused, changed, answers } = settleWrite(kind, write, { find, room: limit - taken }, now.toISOString())
-  if (refused.length > 0)
-    throw new ApiError(422, 'records_refused', 'Some records were refused, so none was stored.', { refused })
-  await applyChanges(tx, { userId, kind, changes: changed.map(after => ({ before: find(kind, after.id), after })) })
-  return answers
+  await lockHousehold(tx, access)
+  const outcome = await tryWrite(tx, access, write, options)
+  invariant(outcome, 'No write overtakes one that holds the lock')
+  await followRecords(tx, access.householdId, outcome.changes, options.now)
+  return outcome
+}
+
+/** Merges checked records into what is stored. It locks only when photos have to follow, or after losing a race. */
+export async function writeRecords(
+  db: DatabasePool,
+  access: HouseholdAccess,
+  write: CheckedWrite,
+  options: WriteOptions,
+) {
+  const mayHavePhotos = write.records.some(({ kind }) => isPhotoKind(kind))
+  const outcome = mayHavePhotos ? undefined : await tryWrite(db, access, write, options)
+  return outcome ?? inTransaction(db, tx => writeLocked(tx, access, write, options))
 }
 
 export type NewCabinetItem = Omit<CabinetItem, 'updatedAt' | 'countedAt'>
 
-/** Adds items, counted now, inside the caller's transaction. The user's phones get them at their next sync. */
-export async function addCabinetItems(tx: Transaction, userId: string, items: readonly NewCabinetItem[], now: Date) {
+/** Adds items, counted now, inside the caller's transaction. The household's phones get them at their next sync. */
+export async function addCabinetItems(
+  tx: Transaction,
+  householdId: string,
+  items: readonly NewCabinetItem[],
+  now: Date,
+) {
   // A full account must not keep a pharmacy from handing over an order.
-  await writeRecords(tx, userId, 'cabinet', readWrite('cabinet', items, now.toISOString()), now, Infinity)
+  await writeLocked(tx, serverAccessTo(householdId), readWrite({ cabinet: items }), { now, isUnlimited: true })
 }

@@ -22,6 +22,7 @@ import { PrescriptionEditScreen } from '@/screens/PrescriptionEdit'
 import { PrescriptionsScreen } from '@/screens/Prescriptions'
 import { PurchasesScreen } from '@/screens/Purchases'
 import { RecentChecksScreen } from '@/screens/RecentChecks'
+import { RecentlyDeletedScreen } from '@/screens/RecentlyDeleted'
 import { ReferenceScreen } from '@/screens/Reference'
 import { ReminderSettingsScreen } from '@/screens/ReminderSettings'
 import { ScannerScreen } from '@/screens/Scanner'
@@ -100,5 +101,6 @@ export const stackScreens: { [Name in Exclude<RouteName, 'Tabs'>]: ScreenEntry<N
   SignIn: { component: SignInScreen, title: 'account.title' },
   Settings: { component: SettingsScreen, title: 'settings.title' },
   SyncStatus: { component: SyncStatusScreen, title: 'sync.title', needsAccount: 'data' },
+  RecentlyDeleted: { component: RecentlyDeletedScreen, title: 'deleted.title', needsAccount: 'data' },
   Transfer: { component: TransferScreen, title: 'more.Transfer.title', needsAccount: 'data' },
 }

@@ -1,4 +1,3 @@
-export { endOrDeleteSchedulesOf } from './model/changes'
 export * from './ui/ItemSchedules'
 export { SparePackOffers } from './ui/SparePackOffer'
 export * from './ui/ScheduleForm'

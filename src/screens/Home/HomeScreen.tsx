@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { CabinetAlerts } from '@/features/browse-cabinet'
 import { PlaceCards } from '@/features/manage-places'
+import { KeptEditAlerts } from '@/features/restore-deleted'
 import { SyncNotice } from '@/features/sync-status'
 import { ReadyOrderAlerts } from '@/features/track-orders'
 import { RecallAlerts } from '@/features/watch-recalls'
@@ -26,6 +27,7 @@ export function HomeScreen() {
         <>
           <RecallAlerts />
           <SyncNotice />
+          <KeptEditAlerts />
           <ScanTile />
           <DisclaimerBanner />
           <HomeTiles />

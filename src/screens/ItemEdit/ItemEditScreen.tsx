@@ -1,14 +1,14 @@
 import { useLayoutEffect } from 'react'
 import { useT } from '@/shared/i18n'
 import { navigate, type ScreenProps } from '@/shared/navigation'
-import { useRecord } from '@/shared/records'
+import { useEditedRecord } from '@/shared/records'
 import { EmptyState, Screen } from '@/shared/ui'
 import { ItemForm } from './ItemForm'
 
 export function ItemEditScreen({ navigation, route }: ScreenProps<'ItemEdit'>) {
   const t = useT()
   const itemId = route.params?.itemId
-  const item = useRecord('cabinet', itemId)
+  const { record: item, isDeleted } = useEditedRecord('cabinet', itemId)
 
   useLayoutEffect(
     () => navigation.setOptions({ title: t(itemId ? 'cabinet.item.title' : 'cabinet.item.newTitle') }),
@@ -23,5 +23,5 @@ export function ItemEditScreen({ navigation, route }: ScreenProps<'ItemEdit'>) {
       </Screen>
     )
   }
-  return <ItemForm key={itemId} item={item} navigation={navigation} route={route} />
+  return <ItemForm key={itemId} item={item} isDeleted={isDeleted} navigation={navigation} route={route} />
 }

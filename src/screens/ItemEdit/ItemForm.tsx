@@ -14,15 +14,26 @@ import { WatchStatus } from '@/features/watch-recalls'
 import { useT } from '@/shared/i18n'
 import { navigate, type ScreenProps } from '@/shared/navigation'
 import { useHousehold } from '@/shared/records'
-import { Button, Disclaimer, FormScreen, MenuRow, showToast, Stack, useDiscardGuard, useLargeText } from '@/shared/ui'
+import {
+  AlertCard,
+  Button,
+  Disclaimer,
+  FormScreen,
+  MenuRow,
+  showToast,
+  Stack,
+  useDiscardGuard,
+  useLargeText,
+} from '@/shared/ui'
 
 const SCANNING_ROUTES = ['Scanner', 'PackEntry', 'RecentChecks', 'CheckResult']
 
 interface ItemFormProps extends ScreenProps<'ItemEdit'> {
   item: CabinetItem | undefined
+  isDeleted: boolean
 }
 
-export function ItemForm({ item, navigation, route }: ItemFormProps) {
+export function ItemForm({ item, isDeleted, navigation, route }: ItemFormProps) {
   const t = useT()
   const household = useHousehold()
   const editor = useItemForm(item, route.params)
@@ -71,7 +82,8 @@ export function ItemForm({ item, navigation, route }: ItemFormProps) {
   const productId = item?.productId
   return (
     <FormScreen footer={footer}>
-      {item && (
+      {isDeleted && <AlertCard announce tone='amber' message={t('deleted.meanwhile')} />}
+      {item && !isDeleted && (
         <Stack gap='none'>
           <WatchStatus item={item} onAdd={editor.form.setFocus} />
           <ItemBadges standing={{ ...standingOf(item), known: undefined }} />
@@ -81,7 +93,7 @@ export function ItemForm({ item, navigation, route }: ItemFormProps) {
       <StockFields {...editor} />
       <PackFields {...editor} />
       <PackPhotoField {...editor} onBusyChange={setIsAddingPhoto} />
-      {item && <ItemSchedules itemId={item.id} />}
+      {item && !isDeleted && <ItemSchedules itemId={item.id} />}
       <Stack gap='none'>
         <MenuRow
           icon='calendar-plus'
@@ -96,7 +108,7 @@ export function ItemForm({ item, navigation, route }: ItemFormProps) {
             onPress={() => navigation.navigate('Monograph', { productId })}
           />
         )}
-        {item && (
+        {item && !isDeleted && (
           <MenuRow
             icon='trash-can-outline'
             tone='red'

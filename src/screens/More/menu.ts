@@ -38,6 +38,7 @@ export const MENU = [
     entries: [
       entry('Settings', 'cog-outline'),
       entry('SyncStatus', 'cloud-sync-outline'),
+      entry('RecentlyDeleted', 'delete-restore'),
       entry('Transfer', 'swap-vertical'),
     ],
   },

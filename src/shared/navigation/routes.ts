@@ -66,6 +66,7 @@ export type Routes = {
   SignIn: undefined
   Settings: undefined
   SyncStatus: undefined
+  RecentlyDeleted: undefined
   Transfer: undefined
 }
 

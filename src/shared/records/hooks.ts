@@ -1,5 +1,5 @@
 import type { RecordKind, RecordOf } from '@sklyanka/core'
-import { createContext, useContext } from 'react'
+import { createContext, useContext, useState } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 import { findRecord, type Household, type HouseholdView, type ListedKind } from './household'
@@ -23,5 +23,15 @@ export const useRecords = <Kind extends ListedKind>(kind: Kind): readonly Record
 export const useRecord = <Kind extends RecordKind>(kind: Kind, id: string | undefined) =>
   useView(view => findRecord(view, kind, id))
 export const useRecentDoses = () => useView(view => view.records.doses)
+export const useRemovedRecords = () => useView(view => view.removed)
 export const useStock = () => useView(view => view.stock)
 export const useSyncStatus = (): SyncStatus => useView(useShallow(syncStatusOf))
+
+/** For a form, which stays open with what was typed if its record is deleted meanwhile. */
+export function useEditedRecord<Kind extends RecordKind>(kind: Kind, id: string | undefined) {
+  const stored = useRecord(kind, id)
+  const [last, setLast] = useState(stored)
+  if (stored && stored !== last) setLast(stored)
+  const record = stored ?? (last?.id === id ? last : undefined)
+  return { record, isDeleted: !!record && !stored }
+}

@@ -13,6 +13,7 @@ import {
   type RecordStorage,
   RecordStore,
   type RecordsView,
+  type SettingsExchange,
   type Transport,
 } from './engine'
 import { createSyncRunner, type SyncEnding, type SyncProgress, syncStatusOf } from './syncing'
@@ -30,6 +31,7 @@ interface HouseholdOptions {
   storage: RecordStorage & { clear(): Promise<void> }
   state: StateFolder
   transport: Transport
+  settings?: SettingsExchange
   isSignedOut: () => boolean
   now: () => number
   zone: () => string
@@ -67,7 +69,7 @@ export class Household {
     this.state = options.state
     this.store = new RecordStore({ storage, now, onView: this.view.setState })
     this.syncRunner = createSyncRunner({
-      sync: createSync(this.store, transport, now),
+      sync: createSync(this.store, transport, now, options.settings),
       isOpen: () => this.isOpen,
       isSignedOut,
       onProgress: this.view.setState,
@@ -164,12 +166,13 @@ export class Household {
     await this.announce(this.store.commit(changes))
   }
 
+  /** For a new record, or a dose. Any other is changed by an edit. */
   async saveRecord<Kind extends RecordKind>(kind: Kind, draft: RecordDraft<Kind>) {
     const [record] = await this.announce(this.store.commit([{ kind, save: draft } as RecordChange]))
     return record as RecordOf<Kind>
   }
 
-  /** Final: the id can never be saved again. Deleting an item ends its schedules. */
+  /** This record alone. `removeRecord` also sees to its schedules. */
   deleteRecord(kind: RecordKind, id: string) {
     return this.commitChanges([{ kind, delete: id }])
   }

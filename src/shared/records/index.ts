@@ -5,5 +5,7 @@ export type { RecordChange, RecordDraft, RecordSet, RefusedChange, Transport, Un
 export * from './hooks'
 export { Household, type HouseholdService, householdState, type ListedKind, perHousehold } from './household'
 export { newId } from './new-id'
-export * from './schedule-changes'
+export { removeRecord, restoreRecord, saveEdit, wasRemovedWith } from './removal'
+export { changesBy, changesForEach, type ScheduleRule } from './schedule-changes'
+export { orIfDeleted, saveFields } from './simple-forms'
 export type { SyncEnding, SyncProblem, SyncStatus } from './syncing'

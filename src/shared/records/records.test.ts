@@ -48,7 +48,7 @@ it("keeps a user's queue while another is signed in, and never shows or sends it
   await signIn()
   requests.mockClear()
   expect([await household.syncNow(), household.getRecords('cabinet')]).toEqual([true, []])
-  expect(requests.mock.calls.filter(([{ method }]) => method === 'put')).toEqual([])
+  expect(requests.mock.calls.filter(([{ data }]) => String(data).includes('"changes"'))).toEqual([])
 
   await signIn(first.authId)
   expect([household.getRecord('cabinet', 'pack')?.counted, household.syncStatus.unsentCount]).toEqual([20, 1])

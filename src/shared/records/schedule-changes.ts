@@ -1,12 +1,12 @@
 import {
+  changedFields,
   computedSince,
   DAY_MS,
-  editSchedule,
-  endSchedule,
   type Moment,
   type Schedule,
   type ScheduleChange,
   type ScheduleContext,
+  type ScheduleDraft,
 } from '@sklyanka/core'
 import type { RecordChange } from './engine'
 import type { Household } from './household'
@@ -23,8 +23,9 @@ export async function changesBy(household: Household, rule: ScheduleRule, schedu
   const current = household.getRecord('schedules', schedule.id) ?? schedule
   const item = household.getRecord('cabinet', current.itemId)
   const change = rule({ schedule: current, item, doses }, household.moment())
+  const set = changedFields<ScheduleDraft>(current, change.schedule)
   // Years of doses take several writes, so the schedule goes last.
-  return [...change.doses.map(save => ({ kind: 'doses' as const, save })), { kind: 'schedules', save: change.schedule }]
+  return [...change.doses.map(save => ({ kind: 'doses' as const, save })), { kind: 'schedules', edit: current, set }]
 }
 
 export async function changesForEach(
@@ -32,21 +33,4 @@ export async function changesForEach(
   changesOf: (schedule: Schedule) => Promise<RecordChange[]>,
 ) {
   return (await Promise.all(schedules.map(changesOf))).flat()
-}
-
-/** What to commit for a schedule that was changed outside the editor. Its past and its length stay as they are. */
-export function scheduleEditChanges(household: Household, edited: Schedule) {
-  const rule: ScheduleRule = (context, moment) =>
-    context.schedule.state === 'ended'
-      ? { schedule: edited, doses: [] }
-      : editSchedule(context, edited, undefined, moment)
-  return changesBy(household, rule, edited)
-}
-
-export const scheduleEndChanges = (household: Household, schedule: Schedule) =>
-  changesBy(household, endSchedule, schedule)
-
-export async function scheduleDeleteChanges(household: Household, schedule: Schedule): Promise<RecordChange[]> {
-  const pastDoses = (await scheduleEndChanges(household, schedule)).filter(change => change.kind === 'doses')
-  return [...pastDoses, { kind: 'schedules', delete: schedule.id }]
 }

@@ -1,3 +1,4 @@
+import type { SyncReplyBody } from '@sklyanka/core'
 import { createSignal, logFailure } from '../events'
 import { LinkError, type RecordsView } from './engine'
 
@@ -13,6 +14,8 @@ export interface SyncEnding {
   finished: boolean
   /** Only the timer asked for this sync. */
   isRoutine: boolean
+  /** The server's last reply, if the sync finished. */
+  reply?: SyncReplyBody
 }
 
 export const syncStatusOf = (view: RecordsView & SyncProgress) => ({
@@ -22,6 +25,8 @@ export const syncStatusOf = (view: RecordsView & SyncProgress) => ({
   refused: view.refused,
   /** Undefined until this phone has fetched the household's records for the first time. */
   lastSyncedAt: view.lastSyncedAt,
+  /** The same, but undefined too while older doses are still on their way. */
+  historySyncedAt: view.lacksHistory ? undefined : view.lastSyncedAt,
   repairedAt: view.repairedAt,
   syncing: view.syncing,
   problem: view.problem,
@@ -29,7 +34,7 @@ export const syncStatusOf = (view: RecordsView & SyncProgress) => ({
 export type SyncStatus = ReturnType<typeof syncStatusOf>
 
 interface SyncRunnerOptions {
-  sync: () => Promise<void>
+  sync: () => Promise<SyncReplyBody>
   isOpen: () => boolean
   isSignedOut: () => boolean
   onProgress: (progress: Partial<SyncProgress>) => void
@@ -38,7 +43,7 @@ interface SyncRunnerOptions {
 /** Runs the engine's sync and tells how it went. Callers who share one sync share its outcome. */
 export function createSyncRunner({ sync, isOpen, isSignedOut, onProgress }: SyncRunnerOptions) {
   const ended = createSignal<SyncEnding>()
-  let latest: { work: Promise<void>; outcome: Promise<boolean>; cause: { isRoutine: boolean } } | undefined
+  let latest: { work: Promise<unknown>; outcome: Promise<boolean>; cause: { isRoutine: boolean } } | undefined
 
   function problemFrom(error: unknown): SyncProblem {
     if (error instanceof LinkError) return error.problem
@@ -58,12 +63,15 @@ export function createSyncRunner({ sync, isOpen, isSignedOut, onProgress }: Sync
       latest.cause.isRoutine &&= cause.isRoutine
       return latest.outcome
     }
-    const report = (problem?: SyncProblem) => {
+    const report = (problem?: SyncProblem, reply?: SyncReplyBody) => {
       onProgress({ problem, syncing: latest?.work !== work })
-      ended.emit({ ...cause, finished: !problem }).catch(logFailure)
+      ended.emit({ ...cause, finished: !problem, reply }).catch(logFailure)
       return !problem
     }
-    const outcome = work.then(() => undefined, problemFrom).then(report)
+    const outcome = work.then(
+      reply => report(undefined, reply),
+      (error: unknown) => report(problemFrom(error)),
+    )
     latest = { work, outcome, cause }
     onProgress({ syncing: true })
     return outcome

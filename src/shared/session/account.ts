@@ -7,6 +7,7 @@ import { perOwner, type Service, type Stop } from '../lifetime'
 import { phoneTimeZone } from '../locale'
 import { Household, type HouseholdService, type Transport } from '../records'
 import { openStorage, type StateFolder, type StateStore } from '../storage'
+import { exchangeSettings } from './profile'
 import { isLoginLapsed } from './state'
 
 export interface AccountService extends Service<Account> {
@@ -201,6 +202,7 @@ export class Account {
       storage: openStorage(`records-${storageId}`),
       state: this.state.folder(`households/${id}`),
       transport: transportWith(requestOptions(this.id, id)),
+      settings: exchangeSettings,
       isSignedOut: isLoginLapsed,
       now: () => Date.now(),
       zone: phoneTimeZone,

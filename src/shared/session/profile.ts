@@ -1,31 +1,35 @@
-import { type ProfileChange, userSchema } from '@sklyanka/core'
+import { type ProfileChange, type User, userSchema } from '@sklyanka/core'
 import { isEqual, Mutex } from 'es-toolkit'
-import { api, onReconnect } from '../api'
-import { onForeground } from '../clock'
-import type { AccountService } from './account'
-import { loginRenewed, useSession } from './state'
+import { api } from '../api'
+import { isLoginLapsed, useSession } from './state'
 
 const oneAtATime = new Mutex()
 
-async function exchangeProfile() {
-  const { user, lapsed, unsentProfile: sent } = useSession.getState()
-  if (!user || lapsed) return
-  const stored = userSchema.parse((await (sent ? api.put('/me', sent) : api.get('/me'))).data)
-
-  const current = useSession.getState()
-  if (current.user?.id !== stored.id) return
-  const unsentProfile = current.unsentProfile === sent ? undefined : current.unsentProfile
-  const merged = { ...stored, ...unsentProfile }
-  await useSession.save({ user: isEqual(merged, current.user) ? current.user : merged, unsentProfile })
+/** Every sync carries the settings both ways. */
+export function exchangeSettings() {
+  const { user, unsentProfile } = useSession.getState()
+  async function take(stored: User) {
+    const current = useSession.getState()
+    // After a change here, or another request's reply, this one may be out of date.
+    if (current.user !== user || current.unsentProfile !== unsentProfile || user?.id !== stored.id) return
+    if (unsentProfile || !isEqual(stored, user))
+      await useSession.save({ user: isEqual(stored, user) ? user : stored, unsentProfile: undefined })
+  }
+  return { unsent: unsentProfile, take }
 }
 
-/** Sends what was changed here and takes what was changed elsewhere. */
+async function exchangeProfile() {
+  const { unsent, take } = exchangeSettings()
+  if (unsent && !isLoginLapsed()) await take(userSchema.parse((await api.put('/me', unsent)).data))
+}
+
+/** Sends what was changed here without waiting for a sync. */
 export async function syncProfile() {
   await oneAtATime.acquire()
   try {
     await exchangeProfile()
   } catch {
-    // An unsent change stays marked, and goes with the next connection.
+    // An unsent change stays marked, and goes with the next sync.
   } finally {
     oneAtATime.release()
   }
@@ -37,11 +41,4 @@ export async function updateProfile(change: ProfileChange) {
     user ? { user: { ...user, ...change }, unsentProfile: { ...unsentProfile, ...change } } : {},
   )
   void syncProfile()
-}
-
-export const profileSync: AccountService = {
-  start() {
-    void syncProfile()
-    return [loginRenewed.listen, onForeground, onReconnect].map(on => on(syncProfile))
-  },
 }

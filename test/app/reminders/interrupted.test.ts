@@ -57,7 +57,7 @@ describe.each(PHONES)('on %s', (_, Model) => {
     const theirs = editSchedule({ schedule, doses: [] }, { ...schedule, times: ['09:00'] }, undefined, moment)
     await owner.waitsUntil('08:00')
     const { event } = owner.phone.press(owner.phone.onShow[0]!.id, 'Taken')
-    await owner.does(app => app.household.saveRecord('schedules', theirs.schedule))
+    await owner.does(app => app.household.commitChanges([{ kind: 'schedules', edit: schedule, set: theirs.schedule }]))
     owner.phone.events.push(event!)
     await owner.waitsUntil('12:00')
     expect(owner.app.household.getStock().get('pack')).toBe(19)

@@ -26,7 +26,11 @@ describe.each(PHONES)('on %s', (_, Model) => {
       await owner.does(app => app.household.saveRecord('people', { id: 'child', name: 'Child', tint: 'blue' }))
       await owner.schedules({ personId: 'child', note: 'after food' }, { strength: '200 mg' })
       await owner.schedules({ id: 'mine', times: ['09:00'] }, { id: 'other', customName: 'Zetalin' })
-      await owner.does(app => app.household.saveRecord('people', { id: 'child', name: 'Daughter', tint: 'blue' }))
+      await owner.does(app =>
+        app.household.commitChanges([
+          { kind: 'people', edit: app.household.getRecord('people', 'child'), set: { name: 'Daughter' } },
+        ]),
+      )
       await owner.waitsUntil('09:00')
       expect(firstLines()).toEqual(['Daughter: Testolin 200 mg — 1 tablet, after food', 'Me: Zetalin — 1 tablet'])
     })
@@ -74,11 +78,9 @@ describe.each(PHONES)('on %s', (_, Model) => {
     }
     for (const day of [10, 11, 12]) await takesOn(day)
     await owner.does(app =>
-      app.household.saveRecord('cabinet', {
-        ...app.household.getRecord('cabinet', 'pack')!,
-        counted: 4,
-        countedAt: undefined,
-      }),
+      app.household.commitChanges([
+        { kind: 'cabinet', edit: app.household.getRecord('cabinet', 'pack'), set: { counted: 4 } },
+      ]),
     )
     expect(owner.phone.onShow).toEqual([])
     await takesOn(13)

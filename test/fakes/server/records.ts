@@ -1,129 +1,155 @@
 import {
   asLive,
-  type FindRecord,
+  asTombstoneIfRemoved,
+  type CheckedWrite,
+  type Cursor,
   FIRST_CURSOR,
-  followParents,
-  isTombstone,
+  historyEndAt,
+  isAheadOfClock,
+  isCaughtUp,
+  isListed,
+  listsByKind,
   mapRecordKinds,
   MAX_RECORDS_PER_REQUEST,
-  type PhotoRef,
-  photosOf,
+  readCursor,
   readWrite,
   RECORD_KINDS,
+  recordKey,
   type RecordKind,
-  recordLimitOf,
   recordQuerySchema,
   recordWriteSchema,
-  remainingStock,
-  revisionAtCursor,
-  settleWrite,
-  type StoredRecord,
+  rulesOf,
+  type SyncPosition,
+  syncRequestSchema,
   toCursor,
   toInstant,
-  usedSinceCount,
 } from '@sklyanka/core'
 import { cloneDeep } from 'es-toolkit'
 import type { FakeAccounts } from './accounts'
 import { type FakeCall, FakeRefusal, type FakeRoutes, parsed } from './frame'
+import { emptyHoldings, headOf, type Holdings, type Row, rowsOf, serve, settle, storeRow, usedOf } from './holdings'
 
-/** Each table is in order of revision. */
-interface Holdings {
-  revision: number
-  tables: Record<RecordKind, Map<string, { revision: number; record: StoredRecord }>>
-  photos: Map<string, { photo: PhotoRef; bytes: Uint8Array }>
+function pageOf(found: Row[]) {
+  const rows = found.slice(0, MAX_RECORDS_PER_REQUEST)
+  return { rows, last: rows[rows.length - 1]?.revision, more: rows.length < found.length }
 }
 
-const rowsOf = ({ tables }: Holdings, kind: RecordKind) => [...tables[kind].values()]
-
-function dropPhotos({ tables, photos }: Holdings, kind: RecordKind, record: StoredRecord) {
-  const before = tables[kind].get(record.id)?.record ?? record
-  for (const [name, { photo }] of photos) {
-    if (photo.kind !== kind || photo.recordId !== record.id) continue
-    const isListedIn = (version: StoredRecord) => photosOf(kind, version).some(({ id }) => id === photo.id)
-    if (isTombstone(record) || (isListedIn(before) && !isListedIn(record))) photos.delete(name)
-  }
-}
-
-function store(holdings: Holdings, kind: RecordKind, record: StoredRecord) {
-  dropPhotos(holdings, kind, record)
-  holdings.tables[kind].delete(record.id)
-  holdings.tables[kind].set(record.id, { revision: ++holdings.revision, record })
-}
-
-function toReply(holdings: Holdings, kind: RecordKind, record: StoredRecord) {
-  const item = asLive('cabinet', kind, record)
-  if (!item) return record
-  const doses = rowsOf(holdings, 'doses').flatMap(row => asLive('doses', 'doses', row.record) ?? [])
-  return { ...item, remaining: remainingStock(item, usedSinceCount(item, doses)) }
-}
+const datedAtOf = ({ kind, record }: Row) => (isListed(record) ? rulesOf(kind).datedAt?.(record) : undefined)
 
 export function fakeRecords(accounts: FakeAccounts, now: () => number) {
-  let byUser = new Map<string, Holdings>()
-  let restores = 0
-  const epoch = () => `epoch${restores}`
+  let byHousehold = new Map<string, Holdings>()
+  let renewals = 0
+  // No restore takes it back, which stands for the real server's random steps.
+  let serial = 0
+  const epochOf = (holdings: Holdings) => `epoch${renewals}${holdings.epoch}`
+  const cursorAt = (holdings: Holdings, revision = 0) => toCursor({ epoch: epochOf(holdings), revision })
 
-  function holdingsOf(userId: string) {
-    const holdings = byUser.get(userId) ?? { revision: 0, tables: mapRecordKinds(() => new Map()), photos: new Map() }
-    byUser.set(userId, holdings)
-    return holdings
+  function holdingsOf(householdId: string) {
+    if (!byHousehold.has(householdId)) byHousehold.set(householdId, emptyHoldings())
+    return byHousehold.get(householdId)!
   }
 
-  const cursorAt = (revision = 0) => toCursor({ epoch: epoch(), revision })
+  /** The id of the household that a request is for. */
+  const householdOf = (call: FakeCall) => accounts.userOf(call).id
+
+  function noticeRestore(holdings: Holdings, { epoch, revision }: Cursor) {
+    if (epoch === epochOf(holdings) && !holdings.revisions.includes(revision)) holdings.epoch = `-${++serial}`
+    return epoch !== undefined && epoch !== epochOf(holdings)
+  }
 
   function list(kind: RecordKind, call: FakeCall) {
-    const holdings = holdingsOf(accounts.userOf(call).id)
+    const holdings = holdingsOf(householdOf(call))
     const { since } = parsed(recordQuerySchema, call.query)
-    const after = revisionAtCursor(since ?? FIRST_CURSOR, epoch())
+    const from = readCursor(since ?? FIRST_CURSOR)
+    const after = noticeRestore(holdings, from) ? 0 : from.revision
     const changed = rowsOf(holdings, kind).filter(row => row.revision > after)
-    const shown = changed.filter(row => since !== undefined || !isTombstone(row.record))
-    const page = shown.slice(0, MAX_RECORDS_PER_REQUEST)
-    const more = page.length < shown.length
-    const cursor = cursorAt((more ? page : changed).at(-1)?.revision ?? after)
-    return { items: page.map(row => toReply(holdings, kind, row.record)), cursor, more }
+    const { rows, last, more } = pageOf(changed.filter(row => since !== undefined || isListed(row.record)))
+    const cursor = cursorAt(holdings, (more ? last : changed[changed.length - 1]?.revision) ?? after)
+    return { items: rows.map(row => asTombstoneIfRemoved(serve(holdings, row).record)), cursor, more }
   }
 
-  function write(userId: string, kind: RecordKind, items: readonly { id: string }[]) {
-    const holdings = holdingsOf(userId)
-    const find: FindRecord = (wanted, id) => holdings.tables[wanted].get(id)?.record
-    const instant = toInstant(now())
-    const room = recordLimitOf(kind) - holdings.tables[kind].size
-    const { refused, changed, answers } = settleWrite(kind, readWrite(kind, items, instant), { find, room }, instant)
-    if (refused.length > 0) throw new FakeRefusal(422, 'records_refused', { refused })
+  function store(holdings: Holdings, checked: CheckedWrite, isPartial = false) {
+    const { refused, changes, answers, latestStamp } = settle(holdings, checked, now())
+    if (refused.length > 0 && !isPartial)
+      throw new FakeRefusal(422, 'records_refused', { refused: refused.map(({ kind, ...refusal }) => refusal) })
+    for (const change of changes) storeRow(holdings, change, ++serial)
+    holdings.latestStamp = latestStamp
+    return { refused, answers: answers.map(answer => serve(holdings, answer)) }
+  }
 
-    for (const record of changed) store(holdings, kind, record)
-    for (const { record } of rowsOf(holdings, 'schedules')) {
-      const followed = followParents('schedules', record, find)
-      if (followed !== record) store(holdings, 'schedules', followed)
+  function write(householdId: string, kind: RecordKind, items: readonly { id: string }[]) {
+    const { answers } = store(holdingsOf(householdId), { ...readWrite({ [kind]: items }), needsUpgrade: true })
+    return answers.map(({ record }) => asTombstoneIfRemoved(record))
+  }
+
+  function newsFor(holdings: Holdings, asked: SyncPosition, ownAfter: number) {
+    const isHistory = (row: Row) => (datedAtOf(row) ?? '9999') < historyEnd
+    const historyEnd = historyEndAt(now())
+    const changed = rowsOf(holdings).filter(({ revision }) => revision > asked.fetched && revision <= ownAfter)
+    const { rows, last, more } = pageOf(changed.filter(row => !isHistory(row)))
+    const position = { ...asked, seen: headOf(holdings), fetched: more ? last! : headOf(holdings) }
+    if (changed.some(isHistory)) position.history ??= asked.fetched
+    if (position.history !== undefined && isCaughtUp(asked) && !more) {
+      const history = pageOf(rowsOf(holdings).filter(row => row.revision > position.history! && datedAtOf(row)))
+      rows.push(...history.rows)
+      position.history = history.more ? history.last : undefined
     }
-    return answers.map(record => toReply(holdings, kind, record))
+    const items = rowsOf(holdings, 'cabinet').flatMap(({ record }) => asLive('cabinet', 'cabinet', record) ?? [])
+    const totalOf = ({ id, countedAt }: (typeof items)[number]) => ({
+      id,
+      countedAt,
+      used: usedOf(holdings, { id, countedAt }),
+    })
+    const totals =
+      position.history === undefined || more ? undefined : items.map(totalOf).filter(({ used }) => used.length)
+    return { position, news: listsByKind(rows.map(row => serve(holdings, row))), more: more || undefined, totals }
+  }
+
+  function sync(call: FakeCall) {
+    const holdings = holdingsOf(householdOf(call))
+    const { position, changes = {}, settings } = parsed(syncRequestSchema, call.body)
+    const user = Object.assign(accounts.userOf(call), settings)
+    const isRestored = position && noticeRestore(holdings, { ...position, revision: position.seen })
+    const start = { epoch: epochOf(holdings), seen: 0, fetched: 0 }
+    const reply = (body: object) => ({ ...body, serverTime: toInstant(now()), latestStamp: holdings.latestStamp, user })
+    if (isRestored) return reply({ position: start, postponed: 'restored' })
+
+    const [checked, head] = [readWrite(changes), headOf(holdings)]
+    if (isAheadOfClock(checked, { now: now(), latestStamp: holdings.latestStamp }))
+      return reply({ ...newsFor(holdings, position ?? start, head), postponed: 'clock_ahead' })
+    const { answers, refused } = store(holdings, checked, true)
+    const outcome = { answers: listsByKind(answers), refused: refused.length > 0 ? refused : undefined }
+    return reply({ ...newsFor(holdings, position ?? start, head), ...outcome })
   }
 
   const routes: FakeRoutes = {
+    'POST /sync': sync,
     'GET /sync': call => {
-      const holdings = holdingsOf(accounts.userOf(call).id)
-      const cursors = mapRecordKinds(kind => cursorAt(rowsOf(holdings, kind).at(-1)?.revision))
-      return { serverTime: toInstant(now()), epoch: epoch(), cursors }
+      const holdings = holdingsOf(householdOf(call))
+      const cursors = mapRecordKinds(kind => cursorAt(holdings, rowsOf(holdings, kind).pop()?.revision))
+      return { serverTime: toInstant(now()), epoch: epochOf(holdings), cursors }
     },
   }
   for (const kind of RECORD_KINDS) {
     routes[`GET /${kind}`] = call => list(kind, call)
     routes[`PUT /${kind}`] = call => ({
-      items: write(accounts.userOf(call).id, kind, parsed(recordWriteSchema, call.body).items),
+      items: write(householdOf(call), kind, parsed(recordWriteSchema, call.body).items),
     })
   }
 
   return {
     routes,
     write,
-    find: (userId: string, kind: RecordKind, id: string) => holdingsOf(userId).tables[kind].get(id)?.record,
+    find: (householdId: string, kind: RecordKind, id: string) =>
+      holdingsOf(householdId).rows.get(recordKey(kind, id))?.record,
     /** Kept beside the records, so that a backup takes both. */
-    photosOf: (userId: string) => holdingsOf(userId).photos,
-    /** Gives the function that restores this moment's records under a new epoch. */
+    photosOf: (householdId: string) => holdingsOf(householdId).photos,
+    /** Gives the function that restores this moment's records, under a new epoch unless it is told otherwise. */
     backUp() {
-      const backup = cloneDeep(byUser)
-      return () => {
-        byUser = cloneDeep(backup)
-        restores++
+      const backup = cloneDeep(byHousehold)
+      return ({ renewsEpoch = true } = {}) => {
+        byHousehold = cloneDeep(backup)
+        if (renewsEpoch) renewals++
       }
     },
   }

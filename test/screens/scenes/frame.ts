@@ -41,6 +41,8 @@ export const frameScenes: Scenes = {
   'sync-not-loaded': { chapter: 'notLoaded', screen: 'SyncStatus' },
   sync: { screen: 'SyncStatus' },
   'sync-offline': { screen: 'SyncStatus', network: 'offline', steps: ['sync.syncNow'] },
+  'deleted-empty': { chapter: 'newcomer', screen: 'RecentlyDeleted' },
+  deleted: { chapter: 'troubles', screen: 'RecentlyDeleted' },
   transfer: { screen: 'Transfer' },
   'import-checked': { screen: 'Transfer', steps: [picking(AN_EXPORT)] },
   'import-refused': { screen: 'Transfer', steps: [picking('app.json')] },

@@ -4,6 +4,6 @@ import { AlertCard } from '@/shared/ui'
 import { syncCaveat } from '../model/wording'
 
 export function UnsyncedWarning() {
-  const message = syncCaveat(useSyncStatus().lastSyncedAt, useMoment().now)
+  const message = syncCaveat(useSyncStatus().historySyncedAt, useMoment().now)
   return message ? <AlertCard tone='amber' icon='sync' message={message} /> : null
 }

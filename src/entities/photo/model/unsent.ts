@@ -1,8 +1,15 @@
-import { type CabinetItem, photoFileName, type PhotoRef, photosOf, type Prescription } from '@sklyanka/core'
+import {
+  type CabinetItem,
+  photoFileName,
+  type PhotoRef,
+  photosOf,
+  type Prescription,
+  type RemovedRecord,
+} from '@sklyanka/core'
 import { isEqual } from 'es-toolkit'
 import { useMemo } from 'react'
 import { useStore } from 'zustand'
-import { type Household, householdState, useHousehold, useRecords } from '@/shared/records'
+import { type Household, householdState, useHousehold, useRecords, useRemovedRecords } from '@/shared/records'
 import { listingOf } from './folder'
 
 // There is no queue to fall out of step: a photo is unsent while a record lists it, the phone has it and the server does not.
@@ -27,13 +34,19 @@ export const serverPhotosOf = householdState<ServerPhotos>('photos', {
 
 export type UnsentPhoto = PhotoRef & { refusal?: string; since?: number }
 
-const photosIn = (prescriptions: readonly Prescription[], items: readonly CabinetItem[]) => [
+const photosIn = (
+  prescriptions: readonly Prescription[],
+  items: readonly CabinetItem[],
+  removed: readonly RemovedRecord[],
+) => [
   ...prescriptions.flatMap(record => photosOf('prescriptions', record)),
   ...items.flatMap(item => photosOf('cabinet', item)),
+  ...removed.flatMap(({ kind, record }) => photosOf(kind, record)),
 ]
 
+/** Those of deleted records too, while they can be restored. */
 export const listedPhotos = (household: Household) =>
-  photosIn(household.getRecords('prescriptions'), household.getRecords('cabinet'))
+  photosIn(household.getRecords('prescriptions'), household.getRecords('cabinet'), household.view.getState().removed)
 
 function unsentAmong(listed: PhotoRef[], onPhone: ReadonlySet<string>, { held, refusals, waitingSince }: ServerPhotos) {
   const onServer = new Set(held)
@@ -52,11 +65,12 @@ export function useUnsentPhotos() {
   const household = useHousehold()
   const prescriptions = useRecords('prescriptions')
   const items = useRecords('cabinet')
+  const removed = useRemovedRecords()
   const onPhone = useStore(listingOf(household), listing => listing.names)
   const server = useStore(serverPhotosOf(household))
   return useMemo(
-    () => unsentAmong(photosIn(prescriptions, items), onPhone, server),
-    [items, onPhone, prescriptions, server],
+    () => unsentAmong(photosIn(prescriptions, items, removed), onPhone, server),
+    [items, onPhone, prescriptions, removed, server],
   )
 }
 

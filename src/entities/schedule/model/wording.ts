@@ -21,7 +21,8 @@ export function patternInWords({ pattern, everyN = 1, weekdays = [], cycle }: Pa
 }
 
 /** The amounts in force now, such as "1 tablet at 08:00, 14:00", then a line for each change to come. */
-export function dosesInWords(schedule: ScheduleDraft, unit: string | undefined, today: Day): string[] {
+export function dosesInWords(schedule: ScheduleDraft, itemUnit: string | undefined, today: Day): string[] {
+  const unit = schedule.unit ?? itemUnit
   const amountOf = (dose: number) => format.amount(dose, unit)
   const day = laterDay(today, schedule.startDate)
   const timesByAmount = groupBy(sortedTimes(schedule.times), time => amountOf(doseAmountOn(schedule, day, time)))

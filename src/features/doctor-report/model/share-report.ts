@@ -27,7 +27,7 @@ export async function shareReport(
 
   const bytes =
     fileFormat === 'pdf'
-      ? await makePdf(reportDocument(report, request, household.syncStatus.lastSyncedAt))
+      ? await makePdf(reportDocument(report, request, household.syncStatus.historySyncedAt))
       : strToU8(reportCsv(report, patient))
   const stem = `${t('history.report.fileName')} ${period.last} ${patient}`.trim()
   const isShared = await shareFile({ name: `${stem}.${fileFormat}`, type: MEDIA_TYPES[fileFormat], bytes })

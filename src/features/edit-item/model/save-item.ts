@@ -1,46 +1,44 @@
 import {
   type CabinetItem,
   isSameUnit,
+  itemEditsFromForm,
   type ItemFormValues,
-  itemFormValuesOf,
   itemsFromForm,
   restatedAmountsOf,
+  rewordSchedule,
+  type Schedule,
 } from '@sklyanka/core'
-import { type Household, newId, type RecordChange, scheduleEditChanges } from '@/shared/records'
-
-function changesOf(
-  { id, source }: Pick<CabinetItem, 'id' | 'source'>,
-  { item, sealed }: ReturnType<typeof itemsFromForm>,
-): RecordChange[] {
-  const drafts = sealed
-    ? [
-        { ...item, id },
-        { ...sealed, id: newId() },
-      ]
-    : [{ ...item, id }]
-  return drafts.map(draft => ({ kind: 'cabinet', save: { ...draft, source } }))
-}
+import { changesBy, changesForEach, type Household, newId, restoreRecord } from '@/shared/records'
 
 export async function addItem(household: Household, id: string, source: CabinetItem['source'], values: ItemFormValues) {
-  await household.commitChanges(changesOf({ id, source }, itemsFromForm(itemFormValuesOf({}), values)))
+  const { item, sealed } = itemsFromForm(values)
+  const drafts = [{ ...item, id }, ...(sealed ? [{ ...sealed, id: newId() }] : [])]
+  await household.commitChanges(drafts.map(draft => ({ kind: 'cabinet', save: { ...draft, source } })))
 }
 
+/** A change of the item's unit asks for these schedules' amounts. Any other keeps the unit that it has. */
+export const isInUnit = (schedule: Schedule, unit: string) => isSameUnit(schedule.unit ?? unit, unit)
+
+/** `shown` is the item as the form showed it, in the values `before`. */
 export async function changeItem(
   household: Household,
-  item: CabinetItem,
+  shown: CabinetItem,
   before: ItemFormValues,
   after: ItemFormValues,
 ) {
+  await restoreRecord(household, 'cabinet', shown.id)
   const hasNewUnit = !isSameUnit(before.unit, after.unit)
-  // Editing a schedule stores its unanswered past doses, which thereby keep the name and unit they had.
+  function amountsOf(schedule: Schedule) {
+    const restated = hasNewUnit && isInUnit(schedule, before.unit) && restatedAmountsOf(schedule, after.doses)
+    return restated ? { ...restated, unit: after.unit } : {}
+  }
+
   const rewordsDoses = hasNewUnit || before.name !== after.name || before.strength !== after.strength
-  const scheduleChanges = await Promise.all(
-    household
-      .getRecords('schedules')
-      .filter(({ itemId }) => rewordsDoses && itemId === item.id)
-      .map(schedule =>
-        scheduleEditChanges(household, { ...schedule, ...(hasNewUnit && restatedAmountsOf(schedule, after.doses)) }),
-      ),
-  )
-  await household.commitChanges([...scheduleChanges.flat(), ...changesOf(item, itemsFromForm(before, after))])
+  const schedules = household.getRecords('schedules').filter(({ itemId }) => rewordsDoses && itemId === shown.id)
+  await household.commitChanges([
+    ...(await changesForEach(schedules, schedule =>
+      changesBy(household, (context, moment) => rewordSchedule(context, amountsOf(context.schedule), moment), schedule),
+    )),
+    ...itemEditsFromForm(shown, before, after).map(edit => ({ kind: 'cabinet' as const, ...edit })),
+  ])
 }

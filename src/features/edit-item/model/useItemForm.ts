@@ -10,16 +10,16 @@ import {
   type Product,
   scheduledAmountsOf,
 } from '@sklyanka/core'
-import { useMemo, useState } from 'react'
-import { useForm } from 'react-hook-form'
+import { useState } from 'react'
+import { saveWithPhotosOf } from '@/entities/photo'
 import { logFailure } from '@/shared/events'
 import { useT } from '@/shared/i18n'
 import type { Routes } from '@/shared/navigation'
 import { askNotificationPermission } from '@/shared/notifications'
-import { type Household, newId, useHousehold, useRecords, useStock } from '@/shared/records'
-import { trySaving } from '@/shared/ui'
+import { type Household, newId, orIfDeleted, useHousehold, useRecords, useStock } from '@/shared/records'
+import { trySaving, useEditForm } from '@/shared/ui'
 import { getFormerPacks } from './former-packs'
-import { addItem, changeItem } from './save-item'
+import { addItem, changeItem, isInUnit } from './save-item'
 
 export function formValuesOfProduct(household: Household, product: Product, rest: Partial<CabinetItem> = {}) {
   const counting = countingOfProduct(product, [...household.getRecords('cabinet'), ...getFormerPacks(household)])
@@ -34,10 +34,6 @@ export function useItemForm(item: CabinetItem | undefined, { pack, placeId }: Ro
   const schedules = useRecords('schedules')
   const [id] = useState(() => item?.id ?? newId())
   const source = item?.source ?? (pack ? 'scan' : 'manual')
-  const scheduledAmounts = useMemo(
-    () => scheduledAmountsOf(schedules.filter(({ itemId }) => itemId === id)),
-    [id, schedules],
-  )
 
   const [prefilled] = useState(() => {
     const { product, ...code } = pack ?? {}
@@ -45,16 +41,23 @@ export function useItemForm(item: CabinetItem | undefined, { pack, placeId }: Ro
       ? formValuesOfProduct(household, product, { ...code, placeId })
       : itemFormValuesOf({ ...code, placeId })
   })
-  const before = item
-    ? itemFormValuesOf({ ...item, placeId: placeIdOf(item, places) }, stock.get(id), scheduledAmounts)
-    : prefilled
-
-  // A dose or another phone may change the item while its form is open: untouched fields follow.
-  const form = useForm<ItemFormValues>({
-    defaultValues: before,
-    values: before,
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
-    resolver: zodResolver(itemFormSchema(fault => t(`cabinet.item.faults.${fault}`), item?.unit)),
+  const stored = item &&
+    stock.has(id) && {
+      item,
+      placeId: placeIdOf(item, places),
+      remaining: stock.get(id),
+      amounts: scheduledAmountsOf(schedules.filter(one => one.itemId === id && isInUnit(one, item.unit))),
+    }
+  const { form, shown, before, hasChanges } = useEditForm({
+    stored: stored || undefined,
+    valuesOf: state =>
+      state ? itemFormValuesOf({ ...state.item, placeId: state.placeId }, state.remaining, state.amounts) : prefilled,
+    resolverOf: state => zodResolver(itemFormSchema(fault => t(`cabinet.item.faults.${fault}`), state?.item.unit)),
+    // A dose taken meanwhile lowers the quantity, unless the person is changing that.
+    follow: (state, now, changed) =>
+      now.item.updatedAt !== state.item.updatedAt || 'remaining' in changed || 'unit' in changed
+        ? state
+        : { ...state, remaining: now.remaining },
   })
 
   function fill(values: Partial<ItemFormValues>) {
@@ -65,19 +68,26 @@ export function useItemForm(item: CabinetItem | undefined, { pack, placeId }: Ro
       })
   }
 
+  /** Gives the id that it is saved under. */
+  function write(after: ItemFormValues) {
+    const add = (itemId: string) => addItem(household, itemId, source, after)
+    const saving = shown ? changeItem(household, shown.item, before, after) : add(id)
+    const addAnew = () => saveWithPhotosOf(household, { kind: 'cabinet', recordId: id }, after.photoIds, add)
+    return orIfDeleted(
+      saving.then(() => id),
+      addAnew,
+    )
+  }
+
   const saveThen = (onSaved: (id: string, values: ItemFormValues) => void) =>
     form.handleSubmit(async after => {
-      const write = () => (item ? changeItem(household, item, before, after) : addItem(household, id, source, after))
-      if (!(await trySaving(write))) return
+      let savedId = id
+      if (!(await trySaving(async () => (savedId = await write(after))))) return
       if (!item) askNotificationPermission().catch(logFailure)
-      onSaved(id, after)
+      onSaved(savedId, after)
     })
 
-  // `keepDirtyValues` works only in a form that reads `dirtyFields`.
-  const { isDirty, dirtyFields } = form.formState
-  const hasChanges = isDirty && Object.keys(dirtyFields).length > 0
-
-  return { id, form, before, source, hasChanges, isNew: !item, scheduledAmounts, fill, saveThen }
+  return { id, form, before, source, hasChanges, isNew: !item, scheduledAmounts: shown?.amounts ?? [], fill, saveThen }
 }
 
 export type ItemEditor = ReturnType<typeof useItemForm>

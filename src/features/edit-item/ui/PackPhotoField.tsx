@@ -7,13 +7,13 @@ interface PackPhotoFieldProps extends ItemEditor {
 }
 
 export function PackPhotoField({ id, form, onBusyChange }: PackPhotoFieldProps) {
-  const { field } = useController({ control: form.control, name: 'photoId' })
+  const { field } = useController({ control: form.control, name: 'photoIds' })
   return (
     <PhotoField
       kind='cabinet'
       recordId={id}
-      value={field.value ? [field.value] : []}
-      onChange={([photoId = '']) => field.onChange(photoId)}
+      value={field.value}
+      onChange={field.onChange}
       onBusyChange={onBusyChange}
     />
   )

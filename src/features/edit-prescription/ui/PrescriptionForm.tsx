@@ -7,15 +7,25 @@ import {
   prescriptionFormValuesOf,
 } from '@sklyanka/core'
 import { useState } from 'react'
-import { useController, useForm } from 'react-hook-form'
+import { useController } from 'react-hook-form'
 import { PersonField } from '@/entities/person'
+import { saveWithPhotosOf } from '@/entities/photo'
 import { PhotoField } from '@/features/attach-photos'
 import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import { type Routes, useAppNavigation } from '@/shared/navigation'
-import { newId, useHousehold, useRecord } from '@/shared/records'
-import { AlertCard, Button, FormScreen, FormTextField, showToast, trySaving, useDiscardGuard } from '@/shared/ui'
-import { saveOrCopyPrescription } from '../model/changes'
+import { newId, orIfDeleted, useHousehold, useRecord } from '@/shared/records'
+import {
+  AlertCard,
+  Button,
+  FormScreen,
+  FormTextField,
+  showToast,
+  trySaving,
+  useDiscardGuard,
+  useEditForm,
+} from '@/shared/ui'
+import { addPrescription, changePrescription } from '../model/save-prescription'
 import { ValidityFields } from './ValidityFields'
 
 export function PrescriptionForm({ prescriptionId, personId, source }: NonNullable<Routes['PrescriptionEdit']>) {
@@ -25,24 +35,27 @@ export function PrescriptionForm({ prescriptionId, personId, source }: NonNullab
   const [id] = useState(() => prescriptionId ?? newId())
   const [openedOn] = useState(useToday())
   const saved = useRecord('prescriptions', prescriptionId)
-  const [lastSaved, setLastSaved] = useState(saved)
-  if (saved && saved !== lastSaved) setLastSaved(saved)
   const [isAddingPhoto, setIsAddingPhoto] = useState(false)
 
-  // Another phone may change the prescription while its form is open: untouched fields follow.
-  const form = useForm<PrescriptionFormValues>({
-    values: prescriptionFormValuesOf(lastSaved ?? { personId }, openedOn),
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
-    resolver: zodResolver(prescriptionFormSchema(fault => t(`prescriptions.faults.${fault}`))),
+  const { form, shown, before, hasChanges } = useEditForm({
+    stored: saved,
+    valuesOf: prescription => prescriptionFormValuesOf(prescription ?? { personId }, openedOn),
+    resolverOf: () => zodResolver(prescriptionFormSchema(fault => t(`prescriptions.faults.${fault}`))),
   })
   const { control, formState } = form
   const photos = useController({ control, name: 'photoPaths' })
   const { field: person } = useController({ control, name: 'personId' })
-  const leave = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0)
+  const leave = useDiscardGuard(hasChanges)
+
+  function write(values: PrescriptionFormValues) {
+    const add = (recordId: string) => addPrescription(household, recordId, values)
+    const addAnew = () => saveWithPhotosOf(household, { kind: 'prescriptions', recordId: id }, values.photoPaths, add)
+    return shown ? orIfDeleted<unknown>(changePrescription(household, shown, before, values), addAnew) : add(id)
+  }
 
   const handleSave = form.handleSubmit(
     async values => {
-      if (!(await trySaving(() => saveOrCopyPrescription(household, id, values)))) return
+      if (!(await trySaving(() => write(values)))) return
       showToast(t('prescriptions.saved'))
       leave(saved ? undefined : () => navigation.popTo('Prescriptions'))
     },
@@ -62,7 +75,7 @@ export function PrescriptionForm({ prescriptionId, personId, source }: NonNullab
 
   return (
     <FormScreen footer={<Button size='large' label={t('common.save')} loading={isWaiting} onPress={handleSave} />}>
-      {lastSaved && !saved && <AlertCard announce tone='amber' message={t('prescriptions.deletedMeanwhile')} />}
+      {shown && !saved && <AlertCard announce tone='amber' message={t('deleted.meanwhile')} />}
       <PhotoField
         kind='prescriptions'
         recordId={id}

@@ -3,7 +3,11 @@ import { compact } from 'es-toolkit'
 import { t } from '@/shared/i18n'
 import { type Household, useHousehold, useRecords } from '@/shared/records'
 import { choose, confirm } from '@/shared/ui'
-import { recordsOf, type Removal } from './remove-person'
+
+type Removal = 'keep' | 'withAll'
+
+const recordsOf = (household: Household, kind: 'schedules' | 'prescriptions', personId: string | undefined) =>
+  household.getRecords(kind).filter(record => record.personId === personId)
 
 /** Such as "2 schedules, 1 prescription". Empty for a person who has neither. */
 const wordBelongings = (household: Household, personId: string | undefined) =>

@@ -3,20 +3,21 @@ import { useState } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { personLabel, usePeople } from '@/entities/person'
 import { useT } from '@/shared/i18n'
-import { newId, useHousehold } from '@/shared/records'
+import { newId, removeRecord, restoreRecord, saveFields, useEditedRecord, useHousehold } from '@/shared/records'
 import { useTheme } from '@/shared/theme'
 import {
+  AlertCard,
   Button,
   FormScreen,
   FormTextField,
   IconCircle,
+  showToast,
   Stack,
   TintPicker,
   trySaving,
   useDiscardGuard,
 } from '@/shared/ui'
 import { askAboutRemoval } from '../model/belongings'
-import { removePerson } from '../model/remove-person'
 
 const MAX_PERSON_NAME_LENGTH = 60
 
@@ -34,6 +35,7 @@ export function PersonForm({ person }: PersonFormProps) {
   const household = useHousehold()
   const { tints } = useTheme()
   const [id] = useState(() => person?.id ?? newId())
+  const { isDeleted } = useEditedRecord('people', person?.id)
   const others = usePeople().filter(other => other.id !== id)
   const { control, formState, handleSubmit } = useForm<Pick<Person, 'name' | 'tint'>>({
     defaultValues: { name: person?.name ?? '', tint: person?.tint ?? unusedTint(others) },
@@ -50,19 +52,26 @@ export function PersonForm({ person }: PersonFormProps) {
   }
 
   const handleSave = handleSubmit(async values => {
-    if (await trySaving(() => household.saveRecord('people', { id, tint: values.tint, name: values.name.trim() })))
+    if (
+      await trySaving(() =>
+        saveFields(household, 'people', person, { id, tint: values.tint, name: values.name.trim() }),
+      )
+    )
       leave()
   })
 
   async function handleDelete() {
     const removal = person && (await askAboutRemoval(household, person))
-    if (removal && (await trySaving(() => removePerson(household, id, removal)))) leave()
+    if (!removal || !(await trySaving(() => removeRecord(household, 'people', id, removal === 'withAll')))) return
+    showToast(t('common.deleted'), { onUndo: () => restoreRecord(household, 'people', id) })
+    leave()
   }
 
   return (
     <FormScreen
       footer={<Button size='large' label={t('common.save')} loading={formState.isSubmitting} onPress={handleSave} />}
     >
+      {isDeleted && <AlertCard announce tone='amber' message={t('deleted.meanwhile')} />}
       <Stack align='center'>
         <IconCircle solid icon='account' size={88} swatch={tints[tint.value]} />
       </Stack>

@@ -1,9 +1,9 @@
-import { PLACE_KINDS, TINTS } from '@sklyanka/core'
+import { type Place, PLACE_KINDS, TINTS } from '@sklyanka/core'
 import { useState } from 'react'
 import { type PlaceFacts, placeIcons } from '@/entities/place'
 import { t as translate, useT } from '@/shared/i18n'
-import { newId, useHousehold } from '@/shared/records'
-import { Button, Chip, confirm, Row, Sheet, TextField, TintPicker, trySaving } from '@/shared/ui'
+import { newId, removeRecord, restoreRecord, saveFields, useEditedRecord, useHousehold } from '@/shared/records'
+import { AlertCard, Button, Chip, confirm, Row, Sheet, showToast, TextField, TintPicker, trySaving } from '@/shared/ui'
 
 const MAX_PLACE_NAME_LENGTH = 40
 
@@ -19,16 +19,17 @@ interface PlaceSheetProps {
   onClose: () => void
 }
 
-function PlaceForm({ place, isNew, onClose }: PlaceSheetProps & { isNew: boolean }) {
+function PlaceForm({ place, shown, onClose }: PlaceSheetProps & { shown: Place | undefined }) {
   const t = useT()
   const household = useHousehold()
-  const [draft, setDraft] = useState(place)
+  const { isDeleted } = useEditedRecord('places', shown?.id)
+  const [draft, setDraft] = useState<PlaceFacts>(shown ?? place)
   const name = draft.name.trim()
   const wordKind = (kind: PlaceFacts['kind']) => t(`cabinet.places.kinds.${kind}`)
   const hasOwnName = name && name !== wordKind(draft.kind)
 
   async function handleSave() {
-    if (name && (await trySaving(() => household.saveRecord('places', { ...draft, name })))) onClose()
+    if (name && (await trySaving(() => saveFields(household, 'places', shown, { ...draft, name })))) onClose()
   }
 
   async function handleDelete() {
@@ -36,15 +37,15 @@ function PlaceForm({ place, isNew, onClose }: PlaceSheetProps & { isNew: boolean
       title: t('cabinet.places.deleteQuestion', { name: place.name }),
       message: t('cabinet.places.deleteText'),
     }
-    if (
-      (await confirm({ ...question, destructive: true })) &&
-      (await trySaving(() => household.deleteRecord('places', place.id)))
-    )
-      onClose()
+    if (!(await confirm({ ...question, destructive: true }))) return
+    if (!(await trySaving(() => removeRecord(household, 'places', place.id)))) return
+    showToast(t('common.deleted'), { onUndo: () => restoreRecord(household, 'places', place.id) })
+    onClose()
   }
 
   return (
     <>
+      {isDeleted && <AlertCard announce tone='amber' message={t('deleted.meanwhile')} />}
       <Row wrap role='radiogroup' aria-label={t('cabinet.item.place')}>
         {PLACE_KINDS.map(kind => (
           <Chip
@@ -67,7 +68,9 @@ function PlaceForm({ place, isNew, onClose }: PlaceSheetProps & { isNew: boolean
       />
       <TintPicker value={draft.tint} onChange={tint => setDraft({ ...draft, tint })} />
       <Button size='large' label={t('common.save')} onPress={handleSave} />
-      {!isNew && <Button variant='text' tone='red' label={t('cabinet.places.delete')} onPress={handleDelete} />}
+      {shown && !isDeleted && (
+        <Button variant='text' tone='red' label={t('cabinet.places.delete')} onPress={handleDelete} />
+      )}
     </>
   )
 }
@@ -75,10 +78,10 @@ function PlaceForm({ place, isNew, onClose }: PlaceSheetProps & { isNew: boolean
 export function PlaceSheet({ place, onClose }: PlaceSheetProps) {
   const t = useT()
   const household = useHousehold()
-  const [isNew] = useState(() => !household.getRecord('places', place.id))
+  const [shown] = useState(() => household.getRecord('places', place.id))
   return (
-    <Sheet visible title={t(isNew ? 'cabinet.places.add' : 'cabinet.places.edit')} onClose={onClose}>
-      <PlaceForm place={place} isNew={isNew} onClose={onClose} />
+    <Sheet visible title={t(shown ? 'cabinet.places.edit' : 'cabinet.places.add')} onClose={onClose}>
+      <PlaceForm place={place} shown={shown} onClose={onClose} />
     </Sheet>
   )
 }

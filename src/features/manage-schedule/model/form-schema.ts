@@ -45,7 +45,7 @@ type Readers = ReturnType<typeof fieldReaders>
 function readDoses({ times, variesByTime, dose }: ScheduleFormValues, read: Readers) {
   const distinct = sortedTimes(times.map(({ time }) => time))
   if (distinct.length < times.length) return read.refuse('times', t('schedule.errors.sameTime'))
-  if (!variesByTime) return { times: distinct, dose: read.dose('dose', dose) }
+  if (!variesByTime) return { times: distinct, dose: read.dose('dose', dose), doseByTime: undefined }
   const amounts = times.map((one, index) => [one.time, read.dose(`times.${index}.dose`, one.dose)] as const)
   const first = amounts[0]?.[1] ?? z.NEVER
   const others = amounts.filter(([, amount]) => amount !== first)
@@ -88,6 +88,7 @@ export const scheduleFormSchema = z.custom<ScheduleFormValues>().transform((valu
     plan: {
       itemId: itemId || read.refuse('itemId', t('schedule.errors.item')),
       personId: personId || undefined,
+      unit: values.unit || undefined,
       ...readDoses(values, read),
       ...readPattern(values, read),
       steps: readSteps(values, read),

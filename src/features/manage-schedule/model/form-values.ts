@@ -6,6 +6,8 @@ export interface ScheduleFormValues {
   itemId: string
   personId: string
   dose: string
+  /** Of every amount in the form. */
+  unit: string
   variesByTime: boolean
   times: { time: string; dose: string }[]
   pattern: Schedule['pattern']
@@ -28,6 +30,7 @@ export function formValuesOf(schedule: Partial<Schedule>, length: CourseLength, 
     itemId: schedule.itemId ?? '',
     personId: schedule.personId ?? '',
     dose: format.number(dose),
+    unit: schedule.unit ?? '',
     variesByTime: Object.keys(doseByTime).length > 0,
     times: sortedTimes(schedule.times ?? timesForCount([], 1)).map(time => ({
       time,

@@ -1,8 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import {
+  type CabinetItem,
   type CourseLength,
-  editedSchedule,
-  editSchedule,
   expiryStateOf,
   indexDoses,
   lengthLeftOf,
@@ -18,16 +17,25 @@ import { useForm, useWatch } from 'react-hook-form'
 import { askAboutOverlaps } from '@/features/warn-overlap'
 import { currentMoment, useToday } from '@/shared/clock'
 import { t } from '@/shared/i18n'
-import { changesBy, type Household, newId, type RecordChange, useHousehold, useRecord } from '@/shared/records'
+import {
+  changesBy,
+  type Household,
+  newId,
+  type RecordChange,
+  restoreRecord,
+  useHousehold,
+  useRecord,
+} from '@/shared/records'
 import { showToast, trySaving, useDiscardGuard } from '@/shared/ui'
 import { commitSchedule } from './changes'
 import { type ScheduleEntry, scheduleFormSchema } from './form-schema'
 import { formValuesOf } from './form-values'
+import { ruleOfEdit } from './save-schedule'
 import { askAboutTiming } from './timing'
 
 const recentDoseIndex = (household: Household) => indexDoses(household.getRecentDoses(), currentMoment().zone)
 
-/** `stored` is absent for a new schedule, and for one that another phone deletes meanwhile, which is saved as new. */
+/** `stored` is absent for a new schedule, and for one that another phone deletes meanwhile. */
 export function useScheduleEditor(stored: Schedule | undefined, firstItemId: string | undefined) {
   const household = useHousehold()
   const today = useToday()
@@ -35,46 +43,54 @@ export function useScheduleEditor(stored: Schedule | undefined, firstItemId: str
     const length: CourseLength = stored
       ? lengthLeftOf(stored, recentDoseIndex(household), currentMoment())
       : { kind: 'ongoing' }
-    const itemId = household.getRecord('cabinet', stored?.itemId ?? firstItemId)?.id
-    return { newId: newId(), length, values: formValuesOf({ ...stored, itemId }, length, today) }
+    const item = household.getRecord('cabinet', stored?.itemId ?? firstItemId)
+    const values = formValuesOf({ ...stored, itemId: item?.id, unit: stored?.unit ?? item?.unit }, length, today)
+    return { newId: newId(), shown: stored, plan: scheduleFormSchema.safeParse(values).data?.plan, length, values }
   })
   const form = useForm({ defaultValues: opened.values, resolver: zodResolver(scheduleFormSchema) })
   const leave = useDiscardGuard(form.formState.isDirty)
 
-  const item = useRecord('cabinet', useWatch({ control: form.control, name: 'itemId' }))
-  const carriesOn = stored && stored.itemId === item?.id && schedulePhaseOn(stored, today) !== 'finished'
-  const isItemBlocked = Boolean(item && !carriesOn && expiryStateOf(item, today) === 'expired')
+  const [itemId, unit] = useWatch({ control: form.control, name: ['itemId', 'unit'] })
+  const item = useRecord('cabinet', itemId)
+  const current = () => household.getRecord('schedules', opened.shown?.id)
 
-  // A dose may fall due while the editor is open, so a count that nobody touched is worked out again.
-  const changedLength = (length: CourseLength) => (isEqual(length, opened.length) ? undefined : length)
+  function isBlocked(pack: CabinetItem | undefined) {
+    const schedule = current()
+    const carriesOn = schedule && schedule.itemId === pack?.id && schedulePhaseOn(schedule, today) !== 'finished'
+    return Boolean(pack && !carriesOn && expiryStateOf(pack, today) === 'expired')
+  }
 
-  const draftOf = ({ plan, length }: ScheduleEntry): ScheduleDraft =>
-    stored
-      ? editedSchedule(
-          { schedule: stored, doses: household.getRecentDoses() },
-          plan,
-          changedLength(length),
-          currentMoment(),
-        )
-      : startSchedule(opened.newId, plan, length, currentMoment())
+  /** Undefined where the entry makes a new schedule. */
+  function editOf({ plan, length }: ScheduleEntry) {
+    const [schedule, shown] = [current(), opened.shown]
+    if (!schedule || !shown) return undefined
+    // A dose may fall due while the editor is open, so a count that nobody touched is worked out again.
+    const changedLength = isEqual(length, opened.length) ? undefined : length
+    return { schedule, rule: ruleOfEdit(household, { shown, before: opened.plan, after: plan, length: changedLength }) }
+  }
 
-  const changesOf = async (entry: ScheduleEntry): Promise<RecordChange[]> =>
-    stored
-      ? changesBy(
-          household,
-          (context, moment) => editSchedule(context, entry.plan, changedLength(entry.length), moment),
-          stored,
-        )
-      : [{ kind: 'schedules', save: draftOf(entry) }]
+  function draftOf(entry: ScheduleEntry): ScheduleDraft {
+    const edit = editOf(entry)
+    if (!edit) return startSchedule(opened.newId, entry.plan, entry.length, currentMoment())
+    return edit.rule.preview({ schedule: edit.schedule, doses: household.getRecentDoses() }, currentMoment())
+  }
+
+  async function changesOf(entry: ScheduleEntry): Promise<RecordChange[]> {
+    const edit = editOf(entry)
+    return edit ? changesBy(household, edit.rule.apply, edit.schedule) : [{ kind: 'schedules', save: draftOf(entry) }]
+  }
 
   const refuse = (message: string) => showToast(message, { kind: 'error' })
 
   async function saveEntry(entry: ScheduleEntry) {
-    if (!item) return refuse(t('schedule.errors.item'))
-    if (isItemBlocked) return refuse(t('schedule.errors.expired'))
+    const { shown } = opened
+    if (shown && !(await trySaving(() => restoreRecord(household, 'schedules', shown.id)))) return
+    const pack = household.getRecord('cabinet', entry.plan.itemId)
+    if (!pack) return refuse(t('schedule.errors.item'))
+    if (isBlocked(pack)) return refuse(t('schedule.errors.expired'))
     const draft = draftOf(entry)
     if (!nextSlotOf(draft, recentDoseIndex(household), startOf(draft))) return refuse(t('schedule.errors.noDoses'))
-    if (!(await askAboutTiming(household, stored, draft, today))) return
+    if (!(await askAboutTiming(household, current(), draft, today))) return
     const acknowledgements = await askAboutOverlaps(household, draft, today)
     if (!acknowledgements) return
     if (!(await trySaving(async () => commitSchedule(household, [...(await changesOf(entry)), ...acknowledgements]))))
@@ -84,7 +100,8 @@ export function useScheduleEditor(stored: Schedule | undefined, firstItemId: str
   }
 
   const save = form.handleSubmit(saveEntry, () => refuse(t('schedule.errors.fields')))
-  return { form, item, isItemBlocked, draftOf, save, leave }
+  const isDeleted = Boolean(opened.shown && !stored)
+  return { form, item, unit: unit || undefined, isDeleted, isItemBlocked: isBlocked(item), draftOf, save, leave }
 }
 
 /** The moment from which a draft asks for doses. */

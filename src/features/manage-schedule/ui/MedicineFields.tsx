@@ -26,7 +26,10 @@ export function MedicineFields({ item, isBlocked }: MedicineFieldsProps) {
   const handleItemChange = (itemId: string) => {
     const next = household.getRecord('cabinet', itemId)
     field.onChange(itemId)
-    if (!item || !next || isSameUnit(item.unit, next.unit)) return
+    const unit = getValues('unit')
+    if (!next || isSameUnit(unit, next.unit)) return
+    setValue('unit', next.unit, { shouldDirty: true })
+    if (!unit) return
     // 20 drops must not turn into 20 tablets.
     setValue('dose', '')
     getValues('times').forEach((_, index) => setValue(`times.${index}.dose`, ''))

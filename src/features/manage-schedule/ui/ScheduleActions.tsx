@@ -1,9 +1,9 @@
 import { type Schedule, schedulePhaseOn } from '@sklyanka/core'
 import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
-import { scheduleDeleteChanges, useHousehold } from '@/shared/records'
+import { restoreRecord, useHousehold } from '@/shared/records'
 import { Button, confirm, showToast, Stack, trySaving } from '@/shared/ui'
-import { commitSchedule, setPaused } from '../model/changes'
+import { deleteSchedule, setPaused } from '../model/changes'
 
 interface ScheduleActionsProps {
   schedule: Schedule
@@ -24,9 +24,8 @@ export function ScheduleActions({ schedule, onDeleted }: ScheduleActionsProps) {
   const handleDelete = async () => {
     const question = { title: t('schedule.confirmDelete.title'), message: t('schedule.confirmDelete.message') }
     if (!(await confirm({ ...question, destructive: true }))) return
-    if (!(await trySaving(async () => commitSchedule(household, await scheduleDeleteChanges(household, schedule)))))
-      return
-    showToast(t('schedule.deleted'))
+    if (!(await trySaving(() => deleteSchedule(household, schedule)))) return
+    showToast(t('schedule.deleted'), { onUndo: () => restoreRecord(household, 'schedules', schedule.id) })
     onDeleted()
   }
 

@@ -19,7 +19,7 @@ interface ScheduleFormProps {
 
 export function ScheduleForm({ schedule, itemId }: ScheduleFormProps) {
   const t = useT()
-  const { form, item, isItemBlocked, draftOf, save, leave } = useScheduleEditor(schedule, itemId)
+  const { form, item, unit, isDeleted, isItemBlocked, draftOf, save, leave } = useScheduleEditor(schedule, itemId)
   const isUnderWay = Boolean(schedule)
 
   return (
@@ -27,6 +27,7 @@ export function ScheduleForm({ schedule, itemId }: ScheduleFormProps) {
       <FormScreen
         footer={<Button size='large' label={t('common.save')} loading={form.formState.isSubmitting} onPress={save} />}
       >
+        {isDeleted && <AlertCard announce tone='amber' message={t('deleted.meanwhile')} />}
         {schedule?.state === 'paused' && (
           <AlertCard
             tone='amber'
@@ -36,13 +37,13 @@ export function ScheduleForm({ schedule, itemId }: ScheduleFormProps) {
           />
         )}
         <MedicineFields item={item} isBlocked={isItemBlocked} />
-        <TimesFields unit={item?.unit} />
+        <TimesFields unit={unit} />
         <Stack gap='sm'>
           <FormSwitchRow control={form.control} name='remind' icon='bell-outline' label={t('schedule.form.remind')} />
           <Stack gap='none'>
             <DaysFold />
             <DurationFold isUnderWay={isUnderWay} />
-            <MoreFold unit={item?.unit} />
+            <MoreFold unit={unit} />
           </Stack>
           {item && !isItemBlocked && <PlanSummary item={item} isUnderWay={isUnderWay} draftOf={draftOf} />}
         </Stack>

@@ -10,9 +10,9 @@ import { describeMedicine, describeProduct } from '@/entities/cabinet-item'
 import { joinFacts } from '@/entities/dose'
 import { logFailure } from '@/shared/events'
 import { format, t } from '@/shared/i18n'
-import { type Household, type HouseholdService, newId } from '@/shared/records'
+import type { Household, HouseholdService } from '@/shared/records'
 import { showToast, trySaving } from '@/shared/ui'
-import { addLines, type Line, saveLineChange, saveLines, type Wanted } from './save-lines'
+import { addLines, changeLines, type Wanted } from './save-lines'
 
 const fitted = (details: string) => details.slice(0, MAX_NAME_LENGTH) || undefined
 
@@ -34,29 +34,19 @@ export const wantedRestock = ({ item, packs }: PurchaseSuggestion): Wanted => ({
 
 export const addToList = (household: Household, ...wanted: Wanted[]) => trySaving(() => addLines(household, wanted))
 
-export const changeLine = (household: Household, line: Purchase, change: Partial<Line>) =>
-  trySaving(() => saveLineChange(household, line, change))
+export const changeLine = (household: Household, line: Purchase, change: Partial<Purchase>) =>
+  trySaving(() => changeLines(household, [line], change))
 
 export async function removeLines(household: Household, lines: readonly Purchase[]) {
   if (!(await trySaving(() => household.commitChanges(lines.map(({ id }) => ({ kind: 'purchases', delete: id }))))))
     return
-  // A deleted id is never used again.
-  showToast(t('shopping.removed'), {
-    onUndo: () =>
-      saveLines(
-        household,
-        lines.map(line => ({ ...line, id: newId() })),
-      ),
-  })
+  const restore = () => household.commitChanges(lines.map(({ id }) => ({ kind: 'purchases', restore: id })))
+  showToast(t('shopping.removed'), { onUndo: restore })
 }
 
 async function tickCollected(household: Household) {
   const collected = purchasesCollected(household.getRecords('purchases'), household.getRecords('cabinet'))
-  if (collected.length > 0)
-    await saveLines(
-      household,
-      collected.map(line => ({ ...line, bought: true })),
-    )
+  if (collected.length > 0) await changeLines(household, collected, { bought: true })
 }
 
 export const collectedPurchases: HouseholdService = {

@@ -1,24 +1,18 @@
 import { isSamePurchase, MAX_PURCHASE_PACKS, type Purchase } from '@sklyanka/core'
-import { type Household, newId, type RecordDraft } from '@/shared/records'
+import { type Household, newId, type RecordChange } from '@/shared/records'
 
-export type Line = RecordDraft<'purchases'>
 export type Wanted = Pick<Purchase, 'name' | 'details' | 'productId' | 'itemId'> & { packs?: number }
 
-export const saveLines = (household: Household, lines: Line[]) =>
-  household.commitChanges(lines.map(line => ({ kind: 'purchases', save: line })))
-
 /** What is on the list already gets more packs, or is unticked, rather than a twin. */
-function lineFor(household: Household, { packs = 1, ...wanted }: Wanted): Line {
+function changeFor(household: Household, { packs = 1, ...wanted }: Wanted): RecordChange {
   const twin = household.getRecords('purchases').find(line => isSamePurchase(line, wanted))
   const packsBefore = twin && !twin.bought ? twin.packs : 0
-  return { id: newId(), ...wanted, ...twin, packs: Math.min(MAX_PURCHASE_PACKS, packsBefore + packs), bought: false }
+  const set = { packs: Math.min(MAX_PURCHASE_PACKS, packsBefore + packs), bought: false }
+  return twin ? { kind: 'purchases', edit: twin, set } : { kind: 'purchases', save: { id: newId(), ...wanted, ...set } }
 }
 
 export const addLines = (household: Household, wanted: readonly Wanted[]) =>
-  saveLines(
-    household,
-    wanted.map(each => lineFor(household, each)),
-  )
+  household.commitChanges(wanted.map(each => changeFor(household, each)))
 
-export const saveLineChange = (household: Household, line: Purchase, change: Partial<Line>) =>
-  saveLines(household, [{ ...line, ...change }])
+export const changeLines = (household: Household, lines: readonly Purchase[], set: Partial<Purchase>) =>
+  household.commitChanges(lines.map(line => ({ kind: 'purchases', edit: line, set })))

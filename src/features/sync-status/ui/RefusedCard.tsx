@@ -1,9 +1,11 @@
 import { StyleSheet } from 'react-native'
+import { describeChange } from '@/entities/record'
 import { useT } from '@/shared/i18n'
 import { type RefusedChange, useHousehold } from '@/shared/records'
 import { spacing } from '@/shared/theme'
 import { Button, Card, Divider, KeyValueRow, RowLabel, Stack, Text, trySaving } from '@/shared/ui'
-import { describeChange } from '../model/describe-change'
+
+const WORDED_REASONS = ['invalid', 'missing_parent', 'deleted'] as const
 
 interface RefusedCardProps {
   change: RefusedChange
@@ -13,7 +15,7 @@ export function RefusedCard({ change }: RefusedCardProps) {
   const t = useT()
   const household = useHousehold()
   const { title, hint, fields } = describeChange(household, change, change.refusedAt)
-  const reason = change.reason === 'invalid' || change.reason === 'missing_parent' ? change.reason : 'other'
+  const reason = WORDED_REASONS.find(worded => worded === change.reason) ?? 'other'
   const handleDismiss = () => trySaving(() => household.dismissRefusals([change.key]))
 
   return (
@@ -26,7 +28,7 @@ export function RefusedCard({ change }: RefusedCardProps) {
       </Stack>
       <Divider />
       <Text tone='red'>{t(`sync.refused.${reason}`)}</Text>
-      {reason !== 'missing_parent' && (
+      {(reason === 'invalid' || reason === 'other') && (
         <Text variant='small' tone='secondary'>
           {t('sync.refused.serverSaid', { message: change.message })}
         </Text>

@@ -1,6 +1,6 @@
+import { describeChange } from '@/entities/record'
 import { type UnsentChange, useHousehold } from '@/shared/records'
 import { MenuRow } from '@/shared/ui'
-import { describeChange } from '../model/describe-change'
 
 interface UnsentRowProps {
   change: UnsentChange

@@ -70,7 +70,7 @@ function PlainDoseCard({ entry, today, isDue, canChange, remaining, onOpen }: Do
             </Text>
             <Row wrap style={styles.facts}>
               <PersonTag personId={dose.personId} />
-              {item && remaining !== undefined && <StockLine item={item} remaining={remaining} />}
+              {item && remaining !== undefined && <StockLine item={item} remaining={remaining} doseUnit={dose.unit} />}
             </Row>
           </Stack>
         </Touchable>

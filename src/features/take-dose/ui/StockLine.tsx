@@ -1,4 +1,4 @@
-import { type CabinetItem, supplyStateOf } from '@sklyanka/core'
+import { type CabinetItem, inUnitOf, isSameUnit, supplyStateOf } from '@sklyanka/core'
 import { upperFirst } from 'es-toolkit'
 import { joinFacts } from '@/entities/dose'
 import { useFormat, useT } from '@/shared/i18n'
@@ -9,17 +9,21 @@ const TONES = { enough: 'secondary', low: 'amber', out: 'red' } as const
 interface StockLineProps {
   item: CabinetItem
   remaining: number
+  /** The dose's unit, which after an edit on another phone may not be the item's. */
+  doseUnit?: string
 }
 
-export function StockLine({ item, remaining }: StockLineProps) {
+export function StockLine({ item, remaining, doseUnit = item.unit }: StockLineProps) {
   const t = useT()
   const format = useFormat()
   const supply = supplyStateOf(item, remaining)
   // With no unit, what is left cannot be mistaken for the dose above it.
-  const left = supply !== 'out' && t('today.left', { amount: format.number(remaining) })
+  const amount = format.amount(remaining, isSameUnit(doseUnit, item.unit) ? undefined : item.unit)
+  const left = supply !== 'out' && t('today.left', { amount })
+  const notCounted = inUnitOf(item, 1, doseUnit) === undefined && t('today.otherUnit')
   return (
     <Text variant={supply === 'enough' ? 'small' : 'label'} tone={TONES[supply]}>
-      {upperFirst(joinFacts(supply !== 'enough' && t(`today.supply.${supply}`), left))}
+      {upperFirst(joinFacts(supply !== 'enough' && t(`today.supply.${supply}`), left, notCounted))}
     </Text>
   )
 }

@@ -1,4 +1,4 @@
-import { dayAt, isTombstone, mapRecordKinds, photoFileName, type PhotoRef, type RecordLists } from '@sklyanka/core'
+import { dayAt, isListed, mapRecordKinds, photoFileName, type PhotoRef, type RecordLists } from '@sklyanka/core'
 import { photosOnPhone, readPhotoBytes, syncPhotos } from '@/entities/photo'
 import { isOnline } from '@/shared/api'
 import { currentMoment } from '@/shared/clock'
@@ -10,13 +10,12 @@ import { type OnProgress, writeArchive } from './write-archive'
 
 export const EXPORT_TYPE = 'application/zip'
 
-export const countLive = (records: RecordLists) =>
-  mapRecordKinds(kind => records[kind].filter(record => !isTombstone(record)).length)
+export const countLive = (records: RecordLists) => mapRecordKinds(kind => records[kind].filter(isListed).length)
 
 /** Either way it works offline, but not before this phone has once learnt what the account holds. */
 export async function catchUp(household: Household) {
   const isFresh = isOnline() && (await household.syncNow())
-  if (!household.syncStatus.lastSyncedAt) refuse('notSynced')
+  if (!household.syncStatus.historySyncedAt) refuse('notSynced')
   return { isFresh }
 }
 

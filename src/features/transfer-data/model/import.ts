@@ -1,8 +1,16 @@
-import { EXPORT_LIMITS, photoFileName, planImport } from '@sklyanka/core'
+import {
+  asLive,
+  copiesOf,
+  type DeletedSince,
+  EXPORT_LIMITS,
+  findDeletedSince,
+  photoFileName,
+  planImport,
+} from '@sklyanka/core'
 import { sumBy } from 'es-toolkit'
 import { holdPhotos, keepPhotoBytes, photosOnPhone } from '@/entities/photo'
 import { removePath, requireFreeSpace } from '@/shared/files'
-import type { Household } from '@/shared/records'
+import { type Household, type RecordChange, restoreRecord } from '@/shared/records'
 import { pickDocument } from '@/shared/sharing'
 import { catchUp } from './export'
 import { type Archive, readArchive } from './read-archive'
@@ -24,23 +32,18 @@ export async function chooseArchive(onProgress: OnProgress): Promise<ChosenArchi
   }
 }
 
+type ArchivedPhoto = Archive['photos'][number]
+
 /** Photos go first: if one cannot be written no record has changed, and those already written are cleared as orphans. */
-export async function importArchive(
+async function withPhotos<Result>(
   household: Household,
-  archive: ChosenArchive,
-  withSettings: boolean,
+  photos: readonly ArchivedPhoto[],
   onProgress: OnProgress,
+  saveRecords: (photoCount: number) => Promise<Result>,
 ) {
-  await catchUp(household)
-  const makePlan = async () => planImport(await household.readAllRecords(), archive.records, household.stampNow())
-
-  const listed = new Set((await makePlan()).photos.map(photoFileName))
   const onPhone = await photosOnPhone(household)
-  const wanted = archive.photos.filter(
-    ({ photo }) => listed.has(photoFileName(photo)) && !onPhone.has(photoFileName(photo)),
-  )
+  const wanted = photos.filter(({ photo }) => !onPhone.has(photoFileName(photo)))
   await requireFreeSpace(sumBy(wanted, ({ entry }) => entry.size))
-
   const release = holdPhotos(
     household,
     wanted.map(({ photo }) => photo),
@@ -50,14 +53,59 @@ export async function importArchive(
       onProgress(index / wanted.length)
       await keepPhotoBytes(household, photo, await entry.read())
     }
-    // Planned again, since a sync may have brought news while the photos were written.
-    const { records, tally } = await makePlan()
-    await household.mergeRecords(records)
-    if (withSettings) await applySettings(archive.settings)
-    await archive.discard()
-    return { tally, photoCount: wanted.length, withSettings }
+    return await saveRecords(wanted.length)
   } finally {
     release()
   }
 }
+
+/** What the file could bring back. The file is kept for as long as there is any. */
+async function offersFrom(household: Household, archive: ChosenArchive) {
+  const deleted = findDeletedSince(await household.readAllRecords(), archive.records)
+  const offers = deleted.filter(({ kind }) => kind !== 'purchases')
+  if (offers.length === 0) await archive.discard()
+  return offers
+}
+
+export async function importArchive(
+  household: Household,
+  archive: ChosenArchive,
+  withSettings: boolean,
+  onProgress: OnProgress,
+) {
+  await catchUp(household)
+  const makePlan = async () => planImport(await household.readAllRecords(), archive.records, household.stampNow())
+  const listed = new Set((await makePlan()).photos.map(photoFileName))
+  const photos = archive.photos.filter(({ photo }) => listed.has(photoFileName(photo)))
+
+  return withPhotos(household, photos, onProgress, async photoCount => {
+    // Planned again, since a sync may have brought news while the photos were written.
+    const { records, tally } = await makePlan()
+    await household.mergeRecords(records)
+    if (withSettings) await applySettings(archive.settings)
+    return { tally, photoCount, withSettings, archive, offers: await offersFrom(household, archive) }
+  })
+}
 export type ImportResult = Awaited<ReturnType<typeof importArchive>>
+
+/** Brings back one deleted record, a schedule with its item and person. Gives the offers that are left. */
+export async function restoreOffer(
+  household: Household,
+  { archive, offers }: ImportResult,
+  offer: DeletedSince,
+  onProgress: OnProgress,
+) {
+  const { itemId, personId } = asLive('schedules', offer.kind, offer.record) ?? {}
+  const chosen = offers.filter(other => other === offer || [itemId, personId].includes(other.record.id))
+  const photos = chosen.flatMap(({ kind, record, id }) =>
+    archive.photos
+      .filter(({ photo }) => photo.kind === kind && photo.recordId === record.id)
+      .map(({ photo, entry }) => ({ photo: { ...photo, recordId: id }, entry })),
+  )
+  await withPhotos(household, photos, onProgress, async () => {
+    for (const { kind, id } of chosen) await restoreRecord(household, kind, id)
+    const copies = copiesOf(chosen, await household.readAllRecords())
+    await household.commitChanges(copies.map(({ kind, fields }) => ({ kind, save: fields }) as RecordChange))
+  })
+  return offersFrom(household, archive)
+}

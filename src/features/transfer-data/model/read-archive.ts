@@ -11,6 +11,7 @@ import {
   readRecord,
   type RecordLists,
   type StoredRecord,
+  upgradeFile,
 } from '@sklyanka/core'
 import { attempt, isPlainObject, sumBy } from 'es-toolkit'
 import { strFromU8 } from 'fflate'
@@ -34,7 +35,7 @@ async function readManifest(entry: ZipEntry) {
   return exportManifestSchema.safeParse(json).data ?? refuse('damaged')
 }
 
-async function readRecords({ records: parts, exportedAt }: ExportManifest, findEntry: FindEntry) {
+async function readRecords({ records: parts, exportedAt, version }: ExportManifest, findEntry: FindEntry) {
   const records = mapRecordKinds((): StoredRecord[] => [])
   let count = 0
   for (const { kind, file } of parts) {
@@ -47,7 +48,7 @@ async function readRecords({ records: parts, exportedAt }: ExportManifest, findE
       records[kind].push('record' in reading ? reading.record : refuse('damaged'))
     }
   }
-  return records as RecordLists
+  return version < EXPORT_FORMAT.version ? upgradeFile(records as RecordLists) : (records as RecordLists)
 }
 
 /** Checks every record and photo, and changes nothing. Photos stay in the file, to be read again one at a time. */

@@ -1,13 +1,15 @@
+import type { DeletedSince } from '@sklyanka/core'
 import { useState } from 'react'
 import { useFormat, useT } from '@/shared/i18n'
 import { useHousehold } from '@/shared/records'
-import { AlertCard, Button, Checkbox } from '@/shared/ui'
+import { AlertCard, Button, Checkbox, showToast } from '@/shared/ui'
 import { countLive } from '../model/export'
-import { chooseArchive, type ChosenArchive, importArchive, type ImportResult } from '../model/import'
+import { chooseArchive, type ChosenArchive, importArchive, type ImportResult, restoreOffer } from '../model/import'
 import { differFromCurrent } from '../model/settings'
 import { useTask } from '../model/useTask'
 import { Contents } from './Contents'
 import { ImportReport } from './ImportReport'
+import { RestoreOffers } from './RestoreOffers'
 import { TaskCard } from './TaskCard'
 
 export function ImportCard() {
@@ -22,11 +24,25 @@ export function ImportCard() {
   if (!archive) {
     const handleChoose = () =>
       task.run(async onProgress => {
+        await result?.archive.discard()
         setResult(undefined)
         setArchive(await chooseArchive(onProgress))
       })
+    const handleRestore = (offer: DeletedSince) =>
+      task.run(async onProgress => {
+        if (!result) return
+        const offers = await restoreOffer(household, result, offer, onProgress)
+        setResult(offers.length > 0 ? { ...result, offers } : undefined)
+        showToast(t('deleted.restored'))
+      })
+    const report = result && (
+      <>
+        <ImportReport {...result} />
+        <RestoreOffers offers={result.offers} disabled={task.isRunning} onRestore={handleRestore} />
+      </>
+    )
     return (
-      <TaskCard direction='import' task={task} content={result && <ImportReport {...result} />}>
+      <TaskCard direction='import' task={task} content={report}>
         <Button
           variant='outlined'
           label={t('transfer.import.choose')}

@@ -5,32 +5,34 @@ import { AlertCard } from '@/shared/ui'
 import type { ImportResult } from '../model/import'
 import { Contents, SHOWN_KINDS } from './Contents'
 
-export function ImportReport({ tally, photoCount, withSettings }: ImportResult) {
+export function ImportReport({ tally, photoCount, withSettings, offers }: ImportResult) {
   const t = useT()
   const totalOf = (outcome: ImportOutcome) => sumBy(SHOWN_KINDS, kind => tally[kind][outcome])
   const hasChanged = withSettings || totalOf('added') + totalOf('updated') + photoCount > 0
-  const sentenceOn = (outcome: Exclude<ImportOutcome, 'added'>) =>
+  const sentenceOn = (outcome: Exclude<ImportOutcome, 'added' | 'staysDeleted'>) =>
     totalOf(outcome) > 0 ? t(`transfer.result.${outcome}`, { count: totalOf(outcome) }) : ''
 
   return (
     <>
-      <AlertCard
-        announce
-        tone='green'
-        title={t(hasChanged ? 'transfer.result.done' : 'transfer.result.nothingNew')}
-        message={compact([
-          sentenceOn('updated'),
-          sentenceOn('unchanged'),
-          withSettings && t('transfer.result.settings'),
-        ]).join(' ')}
-      >
-        <Contents counts={mapRecordKinds(kind => tally[kind].added + tally[kind].updated)} photoCount={photoCount} />
-      </AlertCard>
-      {(['staysDeleted', 'lacksParent'] as const).filter(totalOf).map(outcome => (
-        <AlertCard key={outcome} tone='amber' message={sentenceOn(outcome)}>
-          <Contents counts={mapRecordKinds(kind => tally[kind][outcome])} photoCount={0} />
+      {(hasChanged || offers.length === 0) && (
+        <AlertCard
+          announce
+          tone='green'
+          title={t(hasChanged ? 'transfer.result.done' : 'transfer.result.nothingNew')}
+          message={compact([
+            sentenceOn('updated'),
+            sentenceOn('unchanged'),
+            withSettings && t('transfer.result.settings'),
+          ]).join(' ')}
+        >
+          <Contents counts={mapRecordKinds(kind => tally[kind].added + tally[kind].updated)} photoCount={photoCount} />
         </AlertCard>
-      ))}
+      )}
+      {totalOf('lacksParent') > 0 && (
+        <AlertCard tone='amber' message={sentenceOn('lacksParent')}>
+          <Contents counts={mapRecordKinds(kind => tally[kind].lacksParent)} photoCount={0} />
+        </AlertCard>
+      )}
     </>
   )
 }

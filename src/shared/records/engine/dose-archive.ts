@@ -1,4 +1,14 @@
-import { addDays, asLive, type Day, type Dose, isTombstone, stockUseOf, toInstant } from '@sklyanka/core'
+import {
+  addDays,
+  asLive,
+  type Day,
+  type Dose,
+  isTombstone,
+  RECENT_DAYS,
+  recordKey,
+  stockTimeOf,
+  toInstant,
+} from '@sklyanka/core'
 import {
   dayInId,
   dayOfPage,
@@ -9,15 +19,12 @@ import {
   isDosePage,
   monthOf,
   MONTHS_PAGE,
-  rowName,
   utcDayOf,
   WAITING_PAGE,
 } from './layout'
 import type { Pages } from './pages'
 import type { Entry } from './types'
 
-/** Fifteen whole days in any time zone, and a day more because a page's day is only near the due time. */
-const RECENT_DAYS = 17
 const LAST_DAY = '9999-12-31'
 
 export const liveDoses = (entries: readonly Entry[]): Dose[] =>
@@ -69,24 +76,24 @@ export class DoseArchive {
 
   async get(id: string): Promise<Entry | undefined> {
     const day = await this.openDayOf(id)
-    return day ? this.pages.read(dosePage(day)).get(rowName('doses', id)) : undefined
+    return day ? this.pages.read(dosePage(day)).get(recordKey('doses', id)) : undefined
   }
 
   async set(id: string, entry: Entry | undefined) {
     const before = await this.openDayOf(id)
     const record = entry?.record
     const day = record && (isTombstone(record) ? (before ?? utcDayOf(record.deletedAt)) : this.dayFor(record as Dose))
-    if (before && before !== day) this.pages.set(dosePage(before), rowName('doses', id), undefined)
+    if (before && before !== day) this.pages.set(dosePage(before), recordKey('doses', id), undefined)
     if (!entry || !day) return
     await this.pages.load([dosePage(day)])
-    this.pages.set(dosePage(day), rowName('doses', id), entry)
+    this.pages.set(dosePage(day), recordKey('doses', id), entry)
     this.index(day, entry)
   }
 
   index(day: Day, { kind, record }: Entry) {
     this.pages.set(doseDayPages.holding(record.id), record.id, day === dayInId(record.id) ? undefined : day)
     const dose = asLive('doses', kind, record)
-    const usedOn = utcDayOf((dose && stockUseOf(dose)?.at) ?? '')
+    const usedOn = utcDayOf((dose && stockTimeOf(dose)) ?? '')
     const lastUse = this.pages.read(MONTHS_PAGE).get(monthOf(day))
     if (lastUse === undefined || usedOn > lastUse) this.pages.set(MONTHS_PAGE, monthOf(day), usedOn)
   }
@@ -112,6 +119,7 @@ export class DoseArchive {
   private pagesBetween(from: Day, to: Day) {
     return [...this.pages.read(MONTHS_PAGE).keys()]
       .filter(month => month >= monthOf(from) && month <= monthOf(to))
+      .sort()
       .flatMap(dosePagesOfMonth)
       .filter(key => dayOfPage(key) >= from && dayOfPage(key) <= to)
   }

@@ -1,21 +1,40 @@
-import type { RecordStorage } from './types'
-
-/** Rewrites one format as the next. A kill can interrupt it, so it must be safe to run again. */
-export type FormatUpgrade = (storage: RecordStorage) => Promise<void>
+import { type FindRecord, FIRST_CURSOR, readCursor, RECORD_FORMAT, upgradeRecord } from '@sklyanka/core'
+import type { Ledger } from './ledger'
+import type { Entry, RecordStorage } from './types'
 
 const FORMAT_KEY = 'format'
-/** The first turns format 1 into format 2, and so on. An added optional field needs none. */
-const UPGRADES: FormatUpgrade[] = []
 
-export async function upgradeFormat(storage: RecordStorage, upgrades = UPGRADES) {
-  const current = upgrades.length + 1
-  const text = (await storage.getMany([FORMAT_KEY]))[FORMAT_KEY]
-  if (!text) return storage.setMany({ [FORMAT_KEY]: String(current) })
-
-  let format = Number(text) || 1
-  if (format > current) throw new Error(`The records are in format ${format}, which needs a newer release of the app`)
-  for (const upgrade of upgrades.slice(format - 1)) {
-    await upgrade(storage)
-    await storage.setMany({ [FORMAT_KEY]: String(++format) })
+/** A kill can interrupt it, so it is safe to run again. */
+async function upgradeFromFormatOne(ledger: Ledger) {
+  const findAccepted: FindRecord = (kind, id) => {
+    const entry = ledger.entryInMemory(kind, id)
+    return entry?.unsent?.accepted ?? entry?.record
   }
+  await ledger.writeEach(await ledger.everything(), async ({ kind, record, unsent }) => {
+    const upgraded = upgradeRecord(kind, record, ledger.findParent)
+    const accepted = unsent?.accepted && upgradeRecord(kind, unsent.accepted, findAccepted)
+    const entry: Entry = { kind, record: upgraded, unsent: unsent && { ...unsent, accepted } }
+    if (kind !== 'doses' || upgraded !== record) await ledger.put(entry)
+  })
+
+  const { epoch, cursors } = ledger.state
+  if (!epoch || !cursors) return
+  const revisionAt = (cursor = FIRST_CURSOR) => readCursor(cursor).revision
+  const seen = Math.max(0, ...Object.values(cursors).map(revisionAt))
+  const position = { epoch, seen, fetched: 0, history: revisionAt(cursors.doses) }
+  ledger.updateState({ position, epoch: undefined, cursors: undefined })
+}
+
+export async function upgradeFormat(ledger: Ledger, storage: RecordStorage) {
+  const text = (await storage.getMany([FORMAT_KEY]))[FORMAT_KEY] ?? undefined
+  const format = text === undefined ? undefined : Number(text) || 1
+  if (format === RECORD_FORMAT) return
+  if (format && format > RECORD_FORMAT)
+    throw new Error(`The records are in format ${format}, which needs a newer release of the app`)
+  if (format) {
+    await ledger.open()
+    await upgradeFromFormatOne(ledger)
+    await ledger.commit()
+  }
+  await storage.setMany({ [FORMAT_KEY]: String(RECORD_FORMAT) })
 }

@@ -1,6 +1,6 @@
 export { DeletedRecordError, InvalidRecordError } from './local-changes'
 export { LinkError, type SyncReply, type SyncRequest, type Transport } from './server-link'
 export { RecordStore } from './store'
-export { createSync } from './sync'
-export type { RecordChange, RecordDraft, RecordSet, RecordStorage, RefusedChange, UnsentChange } from './types'
+export { createSync, type SettingsExchange } from './sync'
+export type { Edit, RecordChange, RecordDraft, RecordSet, RecordStorage, RefusedChange, UnsentChange } from './types'
 export { EMPTY_VIEW, type RecordsView } from './view'

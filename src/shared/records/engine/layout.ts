@@ -1,4 +1,4 @@
-import { type Day, dayFromParts, daysBetween, type RecordKind } from '@sklyanka/core'
+import { type Day, dayFromParts, daysBetween } from '@sklyanka/core'
 import { isPlainObject, range } from 'es-toolkit'
 import type { Entry, RefusedChange, SyncState } from './types'
 
@@ -36,7 +36,6 @@ export const dayOfPage = (key: string): Day => key.slice(DOSE_PAGE_PREFIX.length
 export const dosePagesOfMonth = (month: string) =>
   range(1, 32).map(day => dosePage(`${month}-${String(day).padStart(2, '0')}`))
 
-export const rowName = (kind: RecordKind, id: string) => `${kind}/${id}`
 export const utcDayOf = (instant: string): Day => instant.slice(0, 10)
 export const monthOf = (day: Day) => day.slice(0, 7)
 
@@ -58,9 +57,7 @@ const holdsRecord = (row: unknown) =>
   typeof row.record.updatedAt === 'string'
 
 const isSyncState = (row: unknown) =>
-  isPlainObject(row) &&
-  isPlainObject(row.cursors) &&
-  [row.clockOffset, row.lastStamp, row.confirmedTime].every(Number.isFinite)
+  isPlainObject(row) && [row.clockOffset, row.lastStamp, row.confirmedTime].every(Number.isFinite)
 
 export function isWellFormedRow(key: string, row: unknown) {
   if (key === STATE_PAGE) return isSyncState(row)

@@ -1,18 +1,23 @@
 import {
+  addUsed,
   asLive,
   type CabinetItem,
+  type Dose,
   type FindRecord,
+  packsOf,
   RECORD_KINDS,
+  recordKey,
   type RecordKind,
+  type Used,
   usedSinceCount,
 } from '@sklyanka/core'
 import { DoseArchive } from './dose-archive'
-import { MONTHS_PAGE, recordPages, refusalPages, rowName, STATE_PAGE, WAITING_PAGE } from './layout'
+import { MONTHS_PAGE, recordPages, refusalPages, STATE_PAGE, WAITING_PAGE } from './layout'
 import { MAX_KEYS_PER_CALL, Pages } from './pages'
 import type { Entry, RecordStorage, SyncState } from './types'
 
 const STATE_ROW = 'sync'
-const FIRST_STATE: SyncState = { clockOffset: 0, lastStamp: 0, confirmedTime: 0, cursors: {} }
+const FIRST_STATE: SyncState = { clockOffset: 0, lastStamp: 0, confirmedTime: 0 }
 
 export const STARTUP_PAGES = [STATE_PAGE, MONTHS_PAGE, WAITING_PAGE, ...recordPages.all, ...refusalPages.all]
 
@@ -94,28 +99,31 @@ export class Ledger {
   }
 
   async commit() {
-    if (this.stale.has('cabinet')) await this.total(this.entriesOf('cabinet').filter(({ used }) => used === undefined))
+    await this.totalRecounted()
     this.doses.noteWaiting(this.pages.editedKeys())
     await this.pages.commit()
   }
 
-  /** Adds up these items' doses afresh, reading only as far back as the oldest of their counts. */
-  async total(entries: readonly Entry[]) {
-    const totals = new Map<string, { entry: Entry; item: CabinetItem; used: number }>()
-    for (const entry of entries) {
-      const item = asLive('cabinet', entry.kind, entry.record)
-      if (item) totals.set(item.id, { entry, item, used: 0 })
-    }
-    const [oldestCount] = Array.from(totals.values(), ({ item }) => item.countedAt).sort()
-    for (const dose of oldestCount ? await this.doses.usedAfter(oldestCount) : []) {
-      const total = totals.get(dose.itemId ?? '')
-      if (total) total.used += usedSinceCount(total.item, [dose])
-    }
-    totals.forEach(({ entry, used }) => this.setUsed(entry, used))
+  async totalRecounted() {
+    if (this.stale.has('cabinet')) await this.total(this.entriesOf('cabinet').filter(({ taken }) => !taken))
   }
 
-  private entryInMemory(kind: RecordKind, id: string) {
-    return this.pages.read(recordPages.holding(id)).get(rowName(kind, id))
+  /** Adds up these items' doses afresh, reading only as far back as the oldest of their counts. */
+  async total(entries: readonly Entry[]) {
+    const totals = new Map<string, { entry: Entry; item: CabinetItem; doses: Dose[] }>()
+    for (const entry of entries) {
+      const item = asLive('cabinet', entry.kind, entry.record)
+      if (item) totals.set(item.id, { entry, item, doses: [] })
+    }
+    const [oldestCount] = Array.from(totals.values(), ({ item }) => item.countedAt).sort()
+    for (const dose of oldestCount ? await this.doses.usedAfter(oldestCount) : [])
+      for (const id of packsOf(dose)) totals.get(id)?.doses.push(dose)
+    totals.forEach(({ entry, item, doses }) => this.setTaken(entry, usedSinceCount(item, doses)))
+  }
+
+  /** For any kind but doses. */
+  entryInMemory(kind: RecordKind, id: string) {
+    return this.pages.read(recordPages.holding(id)).get(recordKey(kind, id))
   }
 
   private async replace(kind: RecordKind, id: string, entry: Entry | undefined) {
@@ -130,23 +138,25 @@ export class Ledger {
     } else {
       const [oldItem, item] = [asLive('cabinet', kind, before?.record), asLive('cabinet', kind, entry?.record)]
       // A new count leaves the total unset, and `commit` adds it up.
-      const used = item && oldItem?.countedAt === item.countedAt ? before?.used : undefined
-      this.pages.set(recordPages.holding(id), rowName(kind, id), entry && { ...entry, used })
+      const taken = item && oldItem?.countedAt === item.countedAt ? before?.taken : undefined
+      this.pages.set(recordPages.holding(id), recordKey(kind, id), entry && { ...entry, taken })
     }
   }
 
   private countDose(entry: Entry | undefined, sign: 1 | -1) {
     const dose = asLive('doses', 'doses', entry?.record)
-    const itemEntry = dose?.itemId === undefined ? undefined : this.entryInMemory('cabinet', dose.itemId)
-    const item = asLive('cabinet', 'cabinet', itemEntry?.record)
-    if (!dose || !item || itemEntry?.used === undefined) return
-    const used = usedSinceCount(item, [dose])
-    if (used) this.setUsed(itemEntry, itemEntry.used + sign * used)
+    if (!dose) return
+    for (const id of packsOf(dose)) {
+      const itemEntry = this.entryInMemory('cabinet', id)
+      const item = asLive('cabinet', 'cabinet', itemEntry?.record)
+      const used = item ? usedSinceCount(item, [dose]) : []
+      if (itemEntry?.taken && used.length > 0) this.setTaken(itemEntry, addUsed(itemEntry.taken, used, sign))
+    }
   }
 
-  private setUsed(entry: Entry, used: number) {
+  private setTaken(entry: Entry, taken: Used) {
     const { id } = entry.record
-    this.pages.set(recordPages.holding(id), rowName('cabinet', id), { ...entry, used })
+    this.pages.set(recordPages.holding(id), recordKey('cabinet', id), { ...entry, taken })
     this.stale.add('stock')
   }
 }

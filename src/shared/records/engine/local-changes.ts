@@ -1,26 +1,33 @@
 import {
   asLive,
-  type CabinetItem,
+  changedFields,
   type Dose,
   followParents,
+  isRemovableKind,
   isSameRecord,
   isTombstone,
   mergeVersions,
+  NOT_REMOVED,
   readRecord,
   RECORD_SCHEMAS,
+  type RecordEdit,
   type RecordKind,
-  type StoredRecord,
+  type RecordOf,
+  removalOf,
+  type RemovableKind,
+  removedAtOf,
   stampAfter,
-  stockUseOf,
+  type StoredRecord,
   toInstant,
+  withEdit,
 } from '@sklyanka/core'
-import { omitBy } from 'es-toolkit'
+import { omit, omitBy } from 'es-toolkit'
 import type { Ledger } from './ledger'
-import { byServerClock, issueStamp } from './stamps'
+import { intakeTimesOf, issueStamp } from './stamps'
 import type { RecordChange, RecordDraft } from './types'
 
 export class InvalidRecordError extends Error {}
-/** The record was deleted, perhaps on another phone. What was entered can be saved only under a new id. */
+/** The record was deleted for good. What was entered can be saved only under a new id. */
 export class DeletedRecordError extends Error {}
 
 export function checkRecord(kind: RecordKind, fields: object, stamp: string): StoredRecord {
@@ -29,65 +36,84 @@ export function checkRecord(kind: RecordKind, fields: object, stamp: string): St
   return reading.record
 }
 
+/** The check drops the fields that a newer release added, and they are put back. */
+const checkKeepingNewerFields = (kind: RecordKind, fields: object, held: RecordOf | undefined, stamp: string) => ({
+  ...omitBy({ ...held }, (_, field) => field in RECORD_SCHEMAS[kind].shape),
+  ...checkRecord(kind, fields, stamp),
+})
+
 /** Merges a version made or imported on this phone, and marks the result unsent. False if it changed nothing. */
 export async function mergeOwnVersion(ledger: Ledger, kind: RecordKind, version: StoredRecord) {
   const held = await ledger.get(kind, version.id)
   const record = mergeVersions(kind, held?.record, followParents(kind, version, ledger.findParent))
   if (held && isSameRecord(held.record, record)) return false
   await ledger.put({ kind, record, unsent: held?.unsent ?? { since: toInstant(ledger.now()), accepted: held?.record } })
-
-  if (kind === 'cabinet' && isTombstone(record)) {
-    for (const { record: schedule } of ledger.entriesOf('schedules')) {
-      if ('itemId' in schedule && schedule.itemId === record.id) await mergeOwnVersion(ledger, 'schedules', schedule)
-    }
-  }
   return true
 }
 
-function countOf({ counted, countedAt }: RecordDraft<'cabinet'>, held: CabinetItem | undefined, stamp: string) {
-  if (counted === undefined) return { counted: held?.counted, countedAt: held?.countedAt }
-  const changedInPlace = countedAt === held?.countedAt && counted !== held?.counted
-  // A form opened before another phone's count arrived still carries the older one, which then loses the merge.
-  return { counted, countedAt: countedAt === undefined || changedInPlace ? stamp : countedAt }
+function savedDose(ledger: Ledger, draft: RecordDraft<'doses'>, held: Dose | undefined, commitStamp: string) {
+  // Years of missed doses in one commit would otherwise carry the stamps into the future.
+  const stamp = held || draft.actedAt || draft.status === 'taken' ? issueStamp(ledger, held) : commitStamp
+  const fields = { ...draft, ...intakeTimesOf(ledger, draft, held, stamp), updatedAt: stamp }
+  const dose = checkKeepingNewerFields('doses', fields, held, stamp)
+  if (!held) return dose
+
+  // Only what a person really changed may beat what another phone did in the meantime.
+  if (isSameRecord({ ...dose, updatedAt: held.updatedAt }, held)) return held
+  const isSameUndo = held.status === 'pending' && draft.status === 'pending' && held.actedAt === draft.actedAt
+  return isSameUndo ? { ...dose, updatedAt: stampAfter(held.updatedAt) } : dose
 }
 
-function takenAtOf({ status, takenAt }: RecordDraft<'doses'>, held: Dose | undefined, stamp: string, offset: number) {
-  if (status !== 'taken') return undefined
-  return takenAt ? byServerClock(takenAt, offset) : ((held && stockUseOf(held)?.at) ?? stamp)
-}
-
-/** Only what a person really changed may beat what another phone did in the meantime. */
-function stampOfEdit(kind: RecordKind, held: StoredRecord, version: StoredRecord) {
-  const { counted, countedAt } = asLive('cabinet', kind, held) ?? {}
-  if (isSameRecord({ ...version, ...{ counted, countedAt }, updatedAt: held.updatedAt }, held)) return held.updatedAt
-
-  const [undone, dose] = [asLive('doses', kind, held), asLive('doses', kind, version)]
-  const isSameUndo = undone?.status === 'pending' && dose?.status === 'pending' && undone.actedAt === dose.actedAt
-  return isSameUndo ? stampAfter(held.updatedAt) : version.updatedAt
-}
-
-function versionFrom(ledger: Ledger, change: RecordChange, held: StoredRecord | undefined): StoredRecord {
-  const { kind } = change
-  const [stamp, offset] = [issueStamp(ledger, held), ledger.state.clockOffset]
-  if ('delete' in change) return checkRecord(kind, { id: change.delete, deletedAt: stamp }, stamp)
-  if (held && isTombstone(held)) throw new DeletedRecordError(`This record of ${kind} was deleted`)
-
-  const fields = {
-    ...change.save,
-    ...(change.kind === 'cabinet' && countOf(change.save, asLive('cabinet', kind, held), stamp)),
-    ...(change.kind === 'doses' && { takenAt: takenAtOf(change.save, asLive('doses', kind, held), stamp, offset) }),
-    updatedAt: stamp,
+function newRecord(ledger: Ledger, kind: RecordKind, draft: Partial<RecordOf<'cabinet'>>, held: RecordOf | undefined) {
+  if (!held) {
+    const stamp = issueStamp(ledger)
+    return checkRecord(kind, { ...draft, updatedAt: stamp, stamps: undefined }, stamp)
   }
-  const fromNewerRelease = omitBy({ ...held }, (_, field) => field in RECORD_SCHEMAS[kind].shape)
-  const version = { ...fromNewerRelease, ...checkRecord(kind, fields, stamp) }
-  return held ? { ...version, updatedAt: stampOfEdit(kind, held, version) } : version
+  const repeated = { ...held, ...omit(draft, ['updatedAt', 'countedAt', 'stamps']) }
+  if (Object.keys(changedFields(held, repeated)).length === 0) return held
+  throw new InvalidRecordError(`This record of ${kind} exists, so only an edit can change it`)
 }
 
-/** Gives the record as it now stands. */
-export async function applyChange(ledger: Ledger, change: RecordChange): Promise<StoredRecord> {
-  const id = 'delete' in change ? change.delete : change.save.id
-  const held = (await ledger.get(change.kind, id))?.record
-  const version = versionFrom(ledger, change, held)
-  await mergeOwnVersion(ledger, change.kind, version)
-  return (await ledger.get(change.kind, id))?.record ?? version
+function editedRecord(ledger: Ledger, kind: RecordKind, { edit, set }: RecordEdit, held = edit) {
+  const stamp = issueStamp(ledger, held)
+  const isRecount = 'counted' in set && !set.countedAt
+  const version = withEdit(kind, held, { edit, set: isRecount ? { ...set, countedAt: stamp } : set }, stamp)
+  return checkKeepingNewerFields(kind, version, held, stamp)
+}
+
+function versionAfter(ledger: Ledger, change: RecordChange, held: StoredRecord | undefined, commitStamp: string) {
+  const { kind } = change
+  if ('delete' in change) {
+    if (held && isTombstone(held)) return held
+    if (!held || !isRemovableKind(kind))
+      return checkRecord(kind, { id: change.delete, deletedAt: commitStamp }, commitStamp)
+    const set = removalOf(held as RecordOf<RemovableKind>, removedAtOf(held) ?? commitStamp)
+    return editedRecord(ledger, kind, { edit: held, set })
+  }
+
+  if (held && isTombstone(held)) throw new DeletedRecordError(`This record of ${kind} was deleted for good`)
+  if ('restore' in change) return held && editedRecord(ledger, kind, { edit: held, set: NOT_REMOVED })
+  if ('edit' in change) return editedRecord(ledger, kind, change, held)
+  if (change.kind === 'doses') return savedDose(ledger, change.save, asLive('doses', kind, held), commitStamp)
+  return newRecord(ledger, kind, change.save, held)
+}
+
+function idOf(change: RecordChange) {
+  if ('delete' in change) return change.delete
+  if ('restore' in change) return change.restore
+  return 'edit' in change ? change.edit.id : change.save.id
+}
+
+/** Gives each record as it now stands. Those that one commit deletes share their `removedAt`, and come back together. */
+export async function applyChanges(ledger: Ledger, changes: readonly RecordChange[]): Promise<StoredRecord[]> {
+  const commitStamp = issueStamp(ledger)
+  const records: StoredRecord[] = []
+  await ledger.writeEach(changes, async change => {
+    const current = async () => (await ledger.get(change.kind, idOf(change)))?.record
+    const version = versionAfter(ledger, change, await current(), commitStamp)
+    if (!version) return
+    await mergeOwnVersion(ledger, change.kind, version)
+    records.push((await current()) ?? version)
+  })
+  return records
 }

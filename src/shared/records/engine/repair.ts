@@ -14,7 +14,9 @@ export async function repair(ledger: Ledger, storage: RecordStorage) {
   for (const key of dosePages) pages.read<Entry>(key).forEach(entry => doses.index(dayOfPage(key), entry))
   doses.noteWaiting(dosePages)
   await ledger.total(ledger.entriesOf('cabinet'))
-  ledger.updateState({ cursors: {}, repairedAt: toInstant(ledger.now()) })
+  const { position } = ledger.state
+  const fromStart = position && { epoch: position.epoch, seen: position.seen, fetched: 0 }
+  ledger.updateState({ position: fromStart, cursors: undefined, repairedAt: toInstant(ledger.now()) })
   ledger.markAllStale()
 
   // Damaged days go last, so that a kill part-way leaves one of them to start the repair again.

@@ -1,89 +1,71 @@
 import {
-  FIRST_CURSOR,
+  addUsed,
+  asLive,
+  isListed,
+  isRemovableKind,
   isSameRecord,
+  isTombstone,
+  type KindedRecord,
   mergeVersions,
   parentsOf,
   RECORD_KINDS,
+  recordKey,
   type RecordKind,
   type RefusedRecord,
-  revisionAtCursor,
+  type StockTotal,
   type StoredRecord,
-  type SyncHead,
+  type SyncPosition,
+  type SyncReplyBody,
   toInstant,
+  usedSinceCount,
+  withoutRemaining,
 } from '@sklyanka/core'
-import { refusalPages, rowName } from './layout'
+import { isEqual } from 'es-toolkit'
+import { refusalPages } from './layout'
 import type { Ledger } from './ledger'
-import {
-  type ClockReading,
-  latestStampOf,
-  noticeableOffset,
-  offsetFrom,
-  planCorrections,
-  withCorrections,
-} from './stamps'
+import type { RefusedChange } from './types'
 
-// What each of the server's replies does to the records on the phone.
-
-export async function alignClock(ledger: Ledger, reading: ClockReading) {
-  const { serverTime } = reading
-  const { clockOffset: believed, confirmedTime } = ledger.state
-  const clockOffset = offsetFrom(reading, believed)
-  const unsent = ledger.unsent()
-  const records = unsent.map(entry => entry.record)
-  const corrections = planCorrections(records, { serverTime, confirmedTime, shift: clockOffset - believed })
-  await ledger.writeEach(unsent, async entry => {
-    const record = withCorrections(entry.record, corrections, entry.unsent?.accepted)
-    if (record !== entry.record) await ledger.put({ ...entry, record })
-  })
-  const latest = Math.max(serverTime, latestStampOf(ledger.unsent().map(entry => entry.record)))
-  if (noticeableOffset(clockOffset) !== noticeableOffset(believed)) ledger.stale.add('doses')
-  ledger.updateState({ clockOffset, confirmedTime: latest, lastStamp: latest })
-}
+// What the server's replies do to the records on the phone.
 
 /** A restored server has forgotten writes that it once accepted, and only the phones still hold them. */
-async function startOver(ledger: Ledger) {
+export async function startOver(ledger: Ledger, position?: SyncPosition) {
   const since = toInstant(ledger.now())
   await ledger.writeEach(await ledger.everything(), entry =>
     ledger.put({ ...entry, unsent: { since: entry.unsent?.since ?? since } }),
   )
-  ledger.updateState({ cursors: {} })
+  ledger.updateState({ position })
 }
 
-export async function noticeRestore(ledger: Ledger, head: SyncHead) {
-  const { epoch = head.epoch, cursors } = ledger.state
-  const revisionAt = (cursor = FIRST_CURSOR) => revisionAtCursor(cursor, epoch)
-  // A database put back by other means keeps its epoch, but it is behind what this phone has seen.
-  const wentBack = RECORD_KINDS.some(kind => revisionAt(head.cursors[kind]) < revisionAt(cursors[kind]))
-  if (epoch !== head.epoch || wentBack) await startOver(ledger)
-  ledger.updateState({ epoch: head.epoch })
+function listAsRefused(ledger: Ledger, change: Omit<RefusedChange, 'key' | 'refusedAt'>) {
+  const refusedAt = toInstant(ledger.now())
+  const key = `${recordKey(change.kind, change.record.id)}/${refusedAt}`
+  ledger.pages.set(refusalPages.holding(key), key, { ...change, key, refusedAt })
+  ledger.stale.add('refused')
 }
 
-/** `sent` holds the versions that these records answer, when they come in reply to a write. */
-export async function takeServerVersions(
-  ledger: Ledger,
-  kind: RecordKind,
-  versions: readonly StoredRecord[],
-  sent?: ReadonlyMap<string, StoredRecord>,
-) {
-  await ledger.writeEach(versions, async accepted => {
-    const held = await ledger.get(kind, accepted.id)
-    const sentVersion = sent?.get(accepted.id)
-    const answered = held && sentVersion && isSameRecord(held.record, sentVersion)
-    const merged = answered ? accepted : mergeVersions(kind, held?.record, accepted)
-    const since = held?.unsent?.since ?? toInstant(ledger.now())
-    const unsent = isSameRecord(merged, accepted) ? undefined : { since, accepted }
-    const record = held && isSameRecord(held.record, merged) ? held.record : merged
-    if (record !== held?.record || unsent || held.unsent) await ledger.put({ kind, record, unsent })
-  })
-  const seen = latestStampOf(versions)
-  const { lastStamp, confirmedTime } = ledger.state
-  ledger.updateState({ lastStamp: Math.max(lastStamp, seen), confirmedTime: Math.max(confirmedTime, seen) })
+/** `sent` is the version that this one answers, when it comes in reply to a write. */
+async function takeVersion(ledger: Ledger, { kind, record: accepted }: KindedRecord, sent?: StoredRecord) {
+  const held = await ledger.get(kind, accepted.id)
+  if (!held) return ledger.put({ kind, record: accepted })
+
+  const previous = held.unsent?.accepted
+  if (previous && isTombstone(accepted) && isListed(held.record) && isRemovableKind(kind))
+    listAsRefused(ledger, { kind, record: held.record, previous, message: '', reason: 'deleted' })
+
+  const serverHasOurs = held.unsent
+    ? sent && isSameRecord(held.record, sent)
+    : accepted.updatedAt >= held.record.updatedAt
+  const merged = serverHasOurs ? accepted : mergeVersions(kind, held.record, accepted)
+  const since = held.unsent?.since ?? toInstant(ledger.now())
+  const unsent = isSameRecord(merged, accepted) ? undefined : { since, accepted }
+  const record = isSameRecord(held.record, merged) ? held.record : merged
+  if (record !== held.record || unsent || held.unsent) await ledger.put({ kind, record, unsent })
 }
 
 /** False if the write stays queued: nothing is wrong with a record that lacks only room, or parents that can be sent. */
-export async function takeRefusal(ledger: Ledger, kind: RecordKind, sent: StoredRecord, refusal: RefusedRecord) {
-  if (refusal.reason === 'account_full') return false
-  if (refusal.reason === 'missing_parent') {
+async function takeRefusal(ledger: Ledger, { kind, record: sent }: KindedRecord, { message, reason }: RefusedRecord) {
+  if (reason === 'account_full') return false
+  if (reason === 'missing_parent') {
     const parents = await Promise.all(parentsOf(kind, sent).map(parent => ledger.get(parent.kind, parent.id)))
     if (parents.length > 0 && parents.every(Boolean)) {
       if (!parents.some(parent => parent?.unsent)) await startOver(ledger)
@@ -92,15 +74,58 @@ export async function takeRefusal(ledger: Ledger, kind: RecordKind, sent: Stored
   }
 
   const held = await ledger.get(kind, sent.id)
-  // A version saved since then gets its own hearing.
+  // A version saved since then is still to be sent.
   if (!held?.unsent || !isSameRecord(held.record, sent)) return true
   const previous = held.unsent.accepted
   await (previous ? ledger.put({ kind, record: previous }) : ledger.remove(kind, sent.id))
-
-  const { message, reason } = refusal
-  const refusedAt = toInstant(ledger.now())
-  const key = `${rowName(kind, sent.id)}/${refusedAt}`
-  ledger.pages.set(refusalPages.holding(key), key, { key, kind, record: sent, previous, message, reason, refusedAt })
-  ledger.stale.add('refused')
+  listAsRefused(ledger, { kind, record: sent, previous, message, reason })
   return true
+}
+
+/** What the doses that this phone still lacks have taken: the server's totals, less the doses that both hold. */
+function usedByMissingDoses(ledger: Ledger, totals: readonly StockTotal[]): StockTotal[] {
+  const unsent = ledger.entriesOf('doses').filter(entry => entry.unsent)
+  const ours = unsent.flatMap(({ record }) => asLive('doses', 'doses', record) ?? [])
+  const theirs = unsent.flatMap(entry => asLive('doses', 'doses', entry.unsent?.accepted) ?? [])
+  return totals.flatMap(total => {
+    const entry = ledger.entryInMemory('cabinet', total.id)
+    if (asLive('cabinet', 'cabinet', entry?.record)?.countedAt !== total.countedAt) return []
+    const shared = addUsed(addUsed(entry?.taken ?? [], usedSinceCount(total, ours), -1), usedSinceCount(total, theirs))
+    const used = addUsed(total.used, shared, -1).filter(({ parts }) => parts > 0)
+    return used.length > 0 ? { ...total, used } : []
+  })
+}
+
+/** Parents first. A kind from a newer release is passed over. */
+const recordsIn = (lists: readonly SyncReplyBody['news'][]): KindedRecord[] =>
+  RECORD_KINDS.flatMap(kind =>
+    lists.flatMap(list => list?.[kind] ?? []).map(record => ({ kind, record: withoutRemaining(record) })),
+  )
+
+/** Takes the replies to one request made at `from`, and to those that fetched the rest of its news. */
+export async function takeReplies(
+  ledger: Ledger,
+  replies: readonly SyncReplyBody[],
+  batch: readonly KindedRecord[],
+  from: SyncPosition | undefined,
+) {
+  const sent = new Map(batch.map(change => [recordKey(change.kind, change.record.id), change]))
+  await ledger.writeEach(recordsIn(replies.map(({ answers }) => answers)), answer =>
+    takeVersion(ledger, answer, sent.get(recordKey(answer.kind, answer.record.id))?.record),
+  )
+  const heldBack: RefusedRecord[] = []
+  await ledger.writeEach(replies[0]?.refused ?? [], async refusal => {
+    const change = sent.get(recordKey(refusal.kind as RecordKind, refusal.id))
+    if (change && !(await takeRefusal(ledger, change, refusal))) heldBack.push(refusal)
+  })
+  await ledger.writeEach(recordsIn(replies.map(({ news }) => news)), version => takeVersion(ledger, version))
+
+  // A repair in the meantime has set the position back, so that everything is fetched again.
+  const last = replies[replies.length - 1]
+  if (!last || !isEqual(ledger.state.position, from)) return { heldBack, hasEverything: false }
+  await ledger.totalRecounted()
+  const missingUse = last.totals && usedByMissingDoses(ledger, last.totals)
+  if (missingUse || ledger.state.missingUse) ledger.stale.add('stock')
+  ledger.updateState({ position: last.position, missingUse, lastSyncedAt: toInstant(ledger.now()) })
+  return { heldBack, hasEverything: last.position.history === undefined }
 }

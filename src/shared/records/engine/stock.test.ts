@@ -47,7 +47,7 @@ describe('stock on the phone', () => {
 
   it('falls by a tablet, not by its strength', async () => {
     await phone.addPack(150)
-    await phone.saveItem({ ...phone.item(), strength: '150 mg' })
+    await phone.editItem({ strength: '150 mg' })
     await phone.mark(0, { amount: 1, strength: '150 mg' })
     expect(phone.stock()).toBe(149)
   })
@@ -71,23 +71,23 @@ describe('the count', () => {
   })
 
   it('stays when other fields are edited', async () => {
-    await phone.saveItem({ ...phone.item(), note: 'Top shelf' })
-    await phone.saveItem({ ...phone.item(), counted: undefined, countedAt: undefined, batch: 'A1' })
+    await phone.editItem({ note: 'Top shelf' })
+    await phone.editItem({ ...phone.item(), batch: 'A1' })
     expect(phone.stock()).toBe(18)
   })
 
   it('starts afresh when it is changed, even to the number that it had', async () => {
-    await phone.saveItem({ ...phone.item(), countedAt: undefined })
+    await phone.editItem({ counted: 20 })
     expect(phone.stock()).toBe(20)
     await phone.mark(1)
-    await phone.saveItem({ ...phone.item(), counted: 7 })
+    await phone.editItem({ counted: 7 })
     expect(phone.stock()).toBe(7)
   })
 
   it('is not put back by a form opened before it, nor lowered by a repeated Taken', async () => {
     const openedEarlier = phone.item()
-    await phone.saveItem({ ...openedEarlier, counted: 7 })
-    await phone.saveItem({ ...openedEarlier, note: 'Top shelf' })
+    await phone.editItem({ counted: 7 }, openedEarlier)
+    await phone.editItem({ ...openedEarlier, note: 'Top shelf' }, openedEarlier)
     await phone.mark(0, { actedAt: toInstant(account.clock.time) })
     expect([phone.stock(), phone.item().note]).toEqual([7, 'Top shelf'])
   })

@@ -1,34 +1,26 @@
-import {
-  type Dose,
-  isTombstone,
-  mapRecordKinds,
-  RECORD_KINDS,
-  type RecordKind,
-  type StoredRecord,
-  toInstant,
-} from '@sklyanka/core'
+import { type Dose, mapRecordKinds, RECORD_KINDS, type RecordKind, type StoredRecord, toInstant } from '@sklyanka/core'
 import { Mutex } from 'es-toolkit'
 import { upgradeFormat } from './format'
 import { refusalPages } from './layout'
 import { Ledger } from './ledger'
-import { applyChange, checkRecord, mergeOwnVersion } from './local-changes'
+import { applyChanges, checkRecord, mergeOwnVersion } from './local-changes'
 import { UnreadablePageError } from './pages'
 import { repair } from './repair'
 import type { RecordChange, RecordSet, RecordStorage } from './types'
 import { EMPTY_VIEW, listDoses, type RecordsView, refreshView } from './view'
 
 export interface StoreOptions {
-  /** This user's own storage. */
+  /** This household's own storage. */
   storage: RecordStorage
   now: () => number
   onView?: (view: RecordsView) => void
 }
 
-/** One user's records on this phone. Work runs one piece at a time, and the view shows only what has reached the disk. */
+/** One household's records on this phone. Work runs one piece at a time, and the view shows only what has reached the disk. */
 export class RecordStore {
   view = EMPTY_VIEW
   private readonly ledger: Ledger
-  private readonly turn = new Mutex()
+  private readonly lock = new Mutex()
   private phase: 'new' | 'open' | 'closed' = 'new'
   private clock = { clockOffset: 0, lastStamp: 0 }
 
@@ -43,9 +35,9 @@ export class RecordStore {
 
   /** Resolves once the last write has ended. Later work is rejected. */
   async close() {
-    await this.turn.acquire()
+    await this.lock.acquire()
     this.phase = 'closed'
-    this.turn.release()
+    this.lock.release()
   }
 
   stampNow(): string {
@@ -54,11 +46,7 @@ export class RecordStore {
   }
 
   commit(changes: readonly RecordChange[]): Promise<StoredRecord[]> {
-    return this.transact(async ledger => {
-      const records: StoredRecord[] = []
-      await ledger.writeEach(changes, async change => records.push(await applyChange(ledger, change)))
-      return records
-    })
+    return this.transact(ledger => applyChanges(ledger, changes))
   }
 
   /** Keeps the records' own stamps, so a repeat changes nothing. One invalid record rejects them all. */
@@ -92,14 +80,6 @@ export class RecordStore {
     })
   }
 
-  /** Undefined for an id that this phone does not hold. */
-  standingOf(kind: RecordKind, id: string) {
-    return this.transact(async ledger => {
-      const entry = await ledger.get(kind, id)
-      return entry && { deleted: isTombstone(entry.record), unsent: entry.unsent !== undefined }
-    })
-  }
-
   dismissRefusals(keys: readonly string[]) {
     return this.transact(({ pages, stale }) => {
       for (const key of keys) pages.set(refusalPages.holding(key), key, undefined)
@@ -113,11 +93,9 @@ export class RecordStore {
 
   /** `work` runs a second time if it meets an unreadable page, once that is repaired. */
   async transact<Result>(work: (ledger: Ledger) => Result | Promise<Result>): Promise<Result> {
-    await this.turn.acquire()
+    await this.lock.acquire()
     try {
       if (this.phase === 'closed') throw new Error('The records are closed')
-      if (this.phase === 'new') await upgradeFormat(this.options.storage)
-      this.phase = 'open'
       return await this.run(work).catch(async (error: unknown) => {
         if (!(error instanceof UnreadablePageError)) throw error
         this.ledger.pages.rollBack()
@@ -126,12 +104,14 @@ export class RecordStore {
       })
     } finally {
       this.ledger.pages.rollBack()
-      this.turn.release()
+      this.lock.release()
     }
   }
 
   private async run<Result>(work: (ledger: Ledger) => Result | Promise<Result>) {
     const { ledger } = this
+    if (this.phase === 'new') await upgradeFormat(ledger, this.options.storage)
+    this.phase = 'open'
     await ledger.open()
     const result = await work(ledger)
     await ledger.commit()

@@ -12,13 +12,21 @@ async function syncBoth() {
   for (const each of [phone, other, phone]) await each.sync()
 }
 
-/** Takes over the phone's next request of this method. */
-function intercept(method: string, handle: (request: SyncRequest) => Promise<SyncReply>) {
+/** Takes over the phone's next request. */
+function intercept(handle: (request: SyncRequest) => Promise<SyncReply>) {
   phone.transport = request => {
-    if (request.method !== method) return account.direct(request)
     phone.transport = account.direct
     return handle(request)
   }
+}
+
+/** Has the server refuse this item in the phone's next request. */
+function refuseItem(id: string, refusal: object) {
+  intercept(async request => {
+    request.body.changes.cabinet = request.body.changes.cabinet.filter(item => item.id !== id)
+    const { status, body } = await account.direct(request)
+    return { status, body: { ...body, refused: [{ kind: 'cabinet', id, ...refusal }, ...(body.refused ?? [])] } }
+  })
 }
 
 const refusalOf = (id: string) => ({ error: { code: 'no', message: 'No', refused: [{ id, message: 'Too long' }] } })
@@ -40,8 +48,8 @@ describe('two offline phones', () => {
   })
 
   it("keep one's note and the other's later count", async () => {
-    await phone.saveItem({ ...phone.item(), note: 'Top shelf' })
-    await other.saveItem({ ...other.item(), counted: 7 })
+    await phone.editItem({ note: 'Top shelf' })
+    await other.editItem({ counted: 7 })
     await syncBoth()
     expect([other.item().note, phone.stock()]).toEqual(['Top shelf', 7])
   })
@@ -59,7 +67,7 @@ describe('a wrong clock', () => {
   it('that jumped ahead offline has its count and doses put back at their true times', async () => {
     phone.skew = 365 * DAY_MS
     await phone.mark(0)
-    await phone.saveItem({ ...phone.item(), counted: 10 })
+    await phone.editItem({ counted: 10 })
     await phone.mark(1)
     const trulyTaken = account.clock.time
     account.clock.time += HOUR_MS
@@ -71,9 +79,9 @@ describe('a wrong clock', () => {
   it('that is slow does not lose a later edit', async () => {
     phone.skew = -HOUR_MS
     await phone.sync()
-    await other.saveItem({ ...other.item(), note: 'Earlier' })
+    await other.editItem({ note: 'Earlier' })
     account.clock.time += MINUTE_MS
-    await phone.saveItem({ ...phone.item(), note: 'Later' })
+    await phone.editItem({ note: 'Later' })
     await syncBoth()
     expect(other.item().note).toBe('Later')
   })
@@ -98,7 +106,7 @@ describe('a wrong clock', () => {
   })
 
   it('is not inferred from a reply that waited while the app was suspended', async () => {
-    intercept('GET', async request => {
+    intercept(async request => {
       const reply = await account.direct(request)
       account.clock.time += 3 * HOUR_MS
       await phone.mark(0)
@@ -109,29 +117,56 @@ describe('a wrong clock', () => {
   })
 })
 
+describe.each([HOUR_MS, -HOUR_MS])("the server's clock stepping by %d ms", step => {
+  it.each([true, false])('lets a dose lower the count before it, if the phone has noticed: %s', async hasNoticed => {
+    await phone.editItem({ counted: 10 })
+    await phone.sync()
+    account.clock.time += MINUTE_MS
+    account.clock.serverSkew = step
+    if (hasNoticed) await other.sync()
+    await other.mark(0)
+    await syncBoth()
+    expect([phone.stock(), other.stock()]).toEqual([8, 8])
+    if (hasNoticed || step < 0)
+      expect(Math.abs(Date.parse(other.store.view.records.doses[0]!.takenAt!) - account.clock.time)).toBeLessThan(
+        MINUTE_MS,
+      )
+  })
+
+  it.each([true, false])('keeps a dose out of the count after it, if the phone has noticed: %s', async hasNoticed => {
+    await phone.mark(0)
+    await phone.sync()
+    account.clock.time += MINUTE_MS
+    account.clock.serverSkew = step
+    if (hasNoticed) await other.sync()
+    await other.editItem({ counted: 10 })
+    await syncBoth()
+    expect([phone.stock(), other.stock()]).toEqual([10, 10])
+  })
+})
+
 describe('the queue', () => {
   it('gives 13 items and no twins when their first sync breaks off and is retried', async () => {
     for (const id of range(12)) await phone.saveItem(sampleItem({ id: String(id) }))
-    intercept('PUT', request => account.direct(request).then(() => Promise.reject(new Error('Timed out'))))
+    intercept(request => account.direct(request).then(() => Promise.reject(new Error('Timed out'))))
     await expect(phone.sync()).rejects.toThrow('unreachable')
     phone = await account.restart(phone)
     await syncBoth()
     expect([other.store.view.records.cabinet.length, phone.store.view.unsent]).toEqual([13, []])
   })
 
-  it('keeps the mark of an edit made while the earlier version was on its way', async () => {
+  it('also sends an edit made while the earlier version was on its way', async () => {
     await phone.mark(0)
-    intercept('PUT', request => phone.mark(0, { amount: 5 }).then(() => account.direct(request)))
+    intercept(request => phone.mark(0, { amount: 5 }).then(() => account.direct(request)))
     await phone.sync()
-    expect(phone.store.view.unsent).toMatchObject([{ record: { amount: 5 } }])
-    await syncBoth()
+    await other.sync()
     expect(other.stock()).toBe(15)
   })
 
   it('drops only the refused record, puts back its accepted version and keeps what was entered', async () => {
-    await phone.saveItem({ ...phone.item(), note: 'Entered' })
+    await phone.editItem({ note: 'Entered' })
     await phone.saveItem(sampleItem({ id: 'innocent' }))
-    intercept('PUT', async () => ({ status: 422, body: refusalOf('pack') }))
+    refuseItem('pack', { message: 'Too long' })
     await syncBoth()
     phone = await account.restart(phone)
     const { refused, unsent } = phone.store.view
@@ -146,8 +181,7 @@ describe('the queue', () => {
     await phone.saveItem(sampleItem({ id: 'extra' }))
     await phone.mark(0, { itemId: 'extra' })
     await phone.mark(1)
-    const refused = [{ id: 'extra', message: 'Full', reason: 'account_full' }]
-    intercept('PUT', async () => ({ status: 422, body: { error: { code: 'records_refused', refused } } }))
+    refuseItem('extra', { message: 'Full', reason: 'account_full' })
     await expect(phone.sync()).rejects.toMatchObject({ problem: 'full' })
     await other.sync()
     const { unsent, stock } = phone.store.view
@@ -163,8 +197,8 @@ describe('the queue', () => {
   ] as const)("keeps a write answered %d %j, and still fetches the other phone's dose", async (status, body) => {
     await other.mark(0)
     await other.sync()
-    await phone.saveItem({ ...phone.item(), note: 'Entered' })
-    intercept('PUT', async () => ({ status, body }))
+    await phone.editItem({ note: 'Entered' })
+    intercept(async () => ({ status, body }))
     await expect(phone.sync()).rejects.toThrow('Sync failed')
     expect(phone.store.view).toMatchObject({ refused: [], unsent: [{ record: { note: 'Entered' } }] })
     expect(phone.stock()).toBe(18)
@@ -172,7 +206,7 @@ describe('the queue', () => {
 
   it('never takes a dose without the item that was added elsewhere during the sync', async () => {
     await phone.mark(0)
-    intercept('PUT', async request => {
+    intercept(async request => {
       await other.saveItem(sampleItem({ id: 'newer' }))
       await other.mark(1, { itemId: 'newer' })
       await other.sync()
@@ -185,7 +219,30 @@ describe('the queue', () => {
   it('asks once when nothing is new, however many callers wait', async () => {
     const transport = (phone.transport = jest.fn(account.direct))
     await Promise.all([phone.sync(), phone.sync(), phone.sync()])
-    expect(transport.mock.calls).toEqual([[{ method: 'GET', url: '/sync' }]])
+    expect(transport).toHaveBeenCalledTimes(1)
+  })
+
+  it('sends and fetches several kinds in one request', async () => {
+    await other.editItem({ note: 'Theirs' })
+    await other.mark(0)
+    await other.sync()
+    await phone.editItem({ batch: 'Ours' })
+    await phone.mark(1)
+    const transport = (phone.transport = jest.fn(account.direct))
+    await phone.sync()
+    expect([transport.mock.calls.length, phone.stock(), phone.store.view.unsent]).toEqual([1, 16, []])
+    expect(phone.item()).toMatchObject({ note: 'Theirs', batch: 'Ours' })
+  })
+
+  it('shows what was entered in a record that had been deleted for good', async () => {
+    await phone.editItem({ note: 'Entered' })
+    const items = [{ id: 'pack', deletedAt: toInstant(account.clock.time) }]
+    await account.direct({ method: 'PUT', url: '/cabinet', body: { items } })
+    await phone.sync()
+    expect(phone.store.view).toMatchObject({
+      unsent: [],
+      refused: [{ reason: 'deleted', record: { note: 'Entered' } }],
+    })
   })
 
   it('sends long notes in bodies that pass a limit of 1 MB', async () => {
@@ -218,8 +275,16 @@ describe('a restored server', () => {
     await expectNothingLost()
   })
 
+  it('is noticed unannounced, even when another phone has since written more than was lost', async () => {
+    restore({ renewsEpoch: false })
+    for (const id of range(9)) await other.commit({ kind: 'acknowledgements', save: { id: String(id) } })
+    await other.sync()
+    await expectNothingLost()
+    expect(phone.store.view.records.acknowledgements).toHaveLength(9)
+  })
+
   it('does not cost a dose that it refuses in the middle of a sync', async () => {
-    intercept('PUT', request => {
+    intercept(request => {
       restore()
       return account.direct(request)
     })

@@ -1,4 +1,14 @@
-import type { RecordKind, RecordOf, RefusedRecord, StoredRecord } from '@sklyanka/core'
+import type {
+  RecordEdit,
+  RecordKind,
+  RecordOf,
+  RefusedRecord,
+  RemovableKind,
+  StockTotal,
+  StoredRecord,
+  SyncPosition,
+  Used,
+} from '@sklyanka/core'
 
 /** The part of async-storage that the engine uses. `setMany` must be one transaction. */
 export interface RecordStorage {
@@ -16,8 +26,8 @@ export interface Entry {
     /** The server's last known version, which comes back if this one is refused. */
     accepted?: StoredRecord
   }
-  /** For a cabinet item, the thousandths taken since its count. */
-  used?: number
+  /** For a cabinet item, what the doses on this phone have taken since its count. */
+  taken?: Used
 }
 
 export interface UnsentChange {
@@ -39,8 +49,15 @@ export interface SyncState {
   /** The latest stamp issued or seen, and the latest time that the server has vouched for. */
   lastStamp: number
   confirmedTime: number
+  /** The server's clock has stepped back, and has not yet caught up with the stamps in its records. */
+  isServerBehind?: boolean
+  position?: SyncPosition
+  /** While history is on its way, what the doses in it have taken. */
+  missingUse?: StockTotal[]
+  /** What format 1 had in place of `position`. */
   epoch?: string
-  cursors: { [Kind in RecordKind]?: string }
+  cursors?: { [Kind in RecordKind]?: string }
+  /** When the phone last had all that the server held, history apart. */
   lastSyncedAt?: string
   /** When an unreadable value was last set aside. */
   repairedAt?: string
@@ -50,17 +67,25 @@ type Unstamped<Fields, Stamped extends keyof Fields> = Omit<Fields, Stamped> & P
 
 type Drafts = {
   [Kind in RecordKind]: Kind extends 'cabinet'
-    ? Unstamped<RecordOf<'cabinet'>, 'updatedAt' | 'counted' | 'countedAt'>
+    ? Unstamped<RecordOf<'cabinet'>, 'updatedAt' | 'countedAt'>
     : Unstamped<RecordOf<Kind>, 'updatedAt'>
 }
 
-/**
- * A record before the store stamps it. An item with `counted` and no `countedAt` was counted just now; one without
- * `counted` keeps its count. A taken dose without `takenAt` was taken just now.
- */
+/** A record before the store stamps it. Without `countedAt` or `takenAt`, it was counted or taken just now. */
 export type RecordDraft<Kind extends RecordKind> = Drafts[Kind]
 
-export type RecordChange =
-  { [Kind in RecordKind]: { kind: Kind; save: RecordDraft<Kind> } }[RecordKind] | { kind: RecordKind; delete: string }
+/** A whole record: a new one, or a dose. It is rejected if it would change any other that exists. */
+type Save = { [Kind in RecordKind]: { kind: Kind; save: RecordDraft<Kind> } }[RecordKind]
+
+/**
+ * Changes only the fields of `set` that differ from `edit`. Setting `counted` alone counts the item now. With an id that
+ * the phone does not hold, `edit` is stored too, which makes a copy.
+ */
+export type Edit<Kinds extends RemovableKind = RemovableKind> = {
+  [Kind in Kinds]: { kind: Kind } & RecordEdit<Kind>
+}[Kinds]
+
+/** A deletion can be restored unless it is of a dose or an acknowledgement. */
+export type RecordChange = Save | Edit | { kind: RecordKind; delete: string } | { kind: RemovableKind; restore: string }
 
 export type RecordSet = { [Kind in RecordKind]: StoredRecord<Kind>[] }

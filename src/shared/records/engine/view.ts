@@ -1,15 +1,19 @@
 import {
+  addUsed,
   asLive,
   type Dose,
-  isTombstone,
+  isListed,
   mapRecordKinds,
   RECORD_KINDS,
   type RecordKind,
   type RecordOf,
   remainingStock,
+  REMOVABLE_KINDS,
+  removedAtOf,
+  type RemovedRecord,
 } from '@sklyanka/core'
 import { liveDoses } from './dose-archive'
-import { refusalPages } from './layout'
+import { recordPages, refusalPages } from './layout'
 import type { Ledger } from './ledger'
 import { byPhoneClock } from './stamps'
 import type { RefusedChange, UnsentChange } from './types'
@@ -18,19 +22,25 @@ import type { RefusedChange, UnsentChange } from './types'
 export interface RecordsView {
   /** Live records: doses, only the recent ones, by due time, and the other kinds by id. */
   records: { [Kind in RecordKind]: readonly RecordOf<Kind>[] }
+  /** Deleted records that can be restored, the latest first. */
+  removed: readonly RemovedRecord[]
   stock: ReadonlyMap<string, number>
   unsent: readonly UnsentChange[]
   refused: readonly RefusedChange[]
   lastSyncedAt: string | undefined
+  /** Older doses are still to come from the server. Stock and the recent days are right without them. */
+  lacksHistory: boolean
   repairedAt: string | undefined
 }
 
 export const EMPTY_VIEW: RecordsView = {
   records: mapRecordKinds(() => []),
+  removed: [],
   stock: new Map(),
   unsent: [],
   refused: [],
   lastSyncedAt: undefined,
+  lacksHistory: false,
   repairedAt: undefined,
 }
 
@@ -44,15 +54,27 @@ export const listDoses = ({ state }: Ledger, doses: readonly Dose[]) =>
 function listRecords(ledger: Ledger, kind: RecordKind) {
   const entries = ledger.entriesOf(kind)
   if (kind === 'doses') return listDoses(ledger, liveDoses(entries))
-  const records = entries.map(entry => entry.record).filter(record => !isTombstone(record))
+  const records = entries.map(entry => entry.record).filter(isListed)
   return records.sort((one, other) => compareText(one.id, other.id))
+}
+
+function listRemoved(ledger: Ledger) {
+  const entries = ledger.pages.rowsOf(recordPages.all).filter(({ record }) => removedAtOf(record))
+  const removed = entries.map(({ kind, record }) => ({ kind, record }) as RemovedRecord)
+  return removed.sort((one, other) => compareText(other.record.removedAt, one.record.removedAt))
 }
 
 function listStock(ledger: Ledger) {
   const stock = new Map<string, number>()
-  for (const { kind, record, used = 0 } of ledger.entriesOf('cabinet')) {
+  const missingUse = new Map(ledger.state.missingUse?.map(total => [total.id, total]))
+  for (const { kind, record, taken = [] } of ledger.entriesOf('cabinet')) {
     const item = asLive('cabinet', kind, record)
-    if (item) stock.set(item.id, remainingStock(item, used))
+    if (!item || !isListed(item)) continue
+    const missing = missingUse.get(item.id)
+    stock.set(
+      item.id,
+      remainingStock(item, missing?.countedAt === item.countedAt ? addUsed(taken, missing.used) : taken),
+    )
   }
   return stock
 }
@@ -68,18 +90,20 @@ const listRefused = (ledger: Ledger) =>
 
 export function refreshView(view: RecordsView, ledger: Ledger): RecordsView {
   const { stale } = ledger
-  const { lastSyncedAt, repairedAt } = ledger.state
-  if (stale.size === 0 && lastSyncedAt === view.lastSyncedAt && repairedAt === view.repairedAt) return view
+  const { lastSyncedAt, repairedAt, position } = ledger.state
+  const progress = { lastSyncedAt, repairedAt, lacksHistory: position?.history !== undefined }
+  if (stale.size === 0 && Object.entries(progress).every(([part, value]) => Reflect.get(view, part) === value))
+    return view
 
   const listOf = (kind: RecordKind) => (stale.has(kind) ? listRecords(ledger, kind) : view.records[kind])
   const records = RECORD_KINDS.some(kind => stale.has(kind)) ? mapRecordKinds(listOf) : view.records
   const fresh = {
     records: records as RecordsView['records'],
+    removed: REMOVABLE_KINDS.some(kind => stale.has(kind)) ? listRemoved(ledger) : view.removed,
     stock: stale.has('stock') || stale.has('cabinet') ? listStock(ledger) : view.stock,
     unsent: stale.has('unsent') ? listUnsent(ledger) : view.unsent,
     refused: stale.has('refused') ? listRefused(ledger) : view.refused,
-    lastSyncedAt,
-    repairedAt,
+    ...progress,
   }
   stale.clear()
   return fresh

@@ -1,4 +1,4 @@
-import { fromThousandths, toThousandths } from '@sklyanka/core'
+import { fromParts, toParts } from '@sklyanka/core'
 import { clamp } from 'es-toolkit'
 import { StyleSheet } from 'react-native'
 import { useFormat, useT } from '@/shared/i18n'
@@ -30,7 +30,7 @@ export function Stepper({
 }: StepperProps) {
   const t = useT()
   const format = useFormat()
-  const moveBy = (change: number) => onChange(clamp(fromThousandths(toThousandths(value + change)), min, max))
+  const moveBy = (change: number) => onChange(clamp(fromParts(toParts(value + change)), min, max))
   const control = (
     <Row role='group' aria-label={label} gap='xs' style={styles.control}>
       <IconButton

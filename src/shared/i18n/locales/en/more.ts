@@ -15,5 +15,6 @@ export const more = {
   Orders: { title: 'Orders', hint: 'Reservations and pickup codes' },
   Settings: { title: 'Settings', hint: 'Notifications, city, language, theme' },
   SyncStatus: { title: 'Sync', hint: 'What has reached your account' },
+  RecentlyDeleted: { title: 'Recently deleted', hint: 'Bring back what was deleted by mistake' },
   Transfer: { title: 'Export and import', hint: 'All your data in one file' },
 }

@@ -7,7 +7,6 @@ export const prescriptions = {
   search: 'Title, doctor or note',
   saved: 'Prescription saved',
   gone: 'This prescription was deleted',
-  deletedMeanwhile: 'This prescription was deleted on another phone. Saving keeps it as a new one.',
   expired: 'Expired',
   lastDay: 'Last day',
   daysLeft_one: '{{count}} day left',
@@ -37,7 +36,8 @@ export const prescriptions = {
   delete: {
     action: 'Delete prescription',
     question: 'Delete this prescription?',
-    consequence: '“{{title}}” and its photos will be deleted from all your phones. This cannot be undone.',
+    consequence:
+      '“{{title}}” and its photos will be deleted from all your phones. You can restore them for {{days}} days.',
     done: 'Prescription deleted',
   },
 }

@@ -36,6 +36,7 @@ export const sync = {
     dismissAllMessage: 'What had been entered will no longer be shown.',
     invalid: 'The server did not accept one of the values. Check them and enter the record again.',
     missing_parent: 'The medicine or schedule that this belongs to is not in your account.',
+    deleted: 'This record was deleted for good. If you need it, add it again.',
     other: 'The server did not accept this change.',
     serverSaid: 'The server said: {{message}}',
   },

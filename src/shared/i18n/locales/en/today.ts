@@ -21,6 +21,7 @@ export const today = {
   editSchedule: 'Edit schedule',
   openItem: 'Open in the cabinet',
   left: '{{amount}} left',
+  otherUnit: 'the dose is in another unit and is not subtracted',
   supply: { low: 'Low stock', out: 'Out of stock' },
   intake: {
     amount: 'Amount taken',

@@ -40,8 +40,6 @@ export const transfer = {
     updated_other: '{{count}} records were newer in the file and are updated.',
     unchanged_one: '{{count}} record was already here.',
     unchanged_other: '{{count}} records were already here.',
-    staysDeleted_one: '{{count}} record was deleted in this account, and stays deleted.',
-    staysDeleted_other: '{{count}} records were deleted in this account, and stay deleted.',
     lacksParent_one: '{{count}} record was left out: its medicine or schedule is not in the file.',
     lacksParent_other: '{{count}} records were left out: their medicine or schedule is not in the file.',
   },

@@ -29,6 +29,7 @@ export const today = {
   editSchedule: 'Изменить расписание',
   openItem: 'Открыть в аптечке',
   left: 'остаток {{amount}}',
+  otherUnit: 'доза в других единицах и не вычитается',
   supply: { low: 'Заканчивается', out: 'Закончилось' },
   intake: {
     amount: 'Сколько принято',

@@ -1,4 +1,13 @@
-import { type Day, isTombstone, itemName, type RecordKind, type RecordOf, type StoredRecord } from '@sklyanka/core'
+import {
+  asLive,
+  type Day,
+  isListed,
+  isTombstone,
+  itemName,
+  type RecordKind,
+  type RecordOf,
+  type StoredRecord,
+} from '@sklyanka/core'
 import { format, t } from '@/shared/i18n'
 import type { Household } from '@/shared/records'
 import type { IconName } from '@/shared/ui'
@@ -23,7 +32,10 @@ const icons: Record<RecordKind, IconName> = {
 const day = (value: Day | undefined) => value && format.day(value)
 
 function medicineOf(household: Household, itemId: string | undefined) {
-  const item = household.getRecord('cabinet', itemId)
+  const removed = household.view
+    .getState()
+    .removed.find(({ kind, record }) => kind === 'cabinet' && record.id === itemId)
+  const item = household.getRecord('cabinet', itemId) ?? asLive('cabinet', 'cabinet', removed?.record)
   return { name: item && itemName(item), unit: item?.unit }
 }
 
@@ -42,7 +54,10 @@ const describers: { [Kind in RecordKind]: (record: RecordOf<Kind>, household: Ho
   schedules: (schedule, household) => ({
     name: medicineOf(household, schedule.itemId).name,
     fields: [
-      [t('sync.fields.dose'), format.amount(schedule.dose, medicineOf(household, schedule.itemId).unit)],
+      [
+        t('sync.fields.dose'),
+        format.amount(schedule.dose, schedule.unit ?? medicineOf(household, schedule.itemId).unit),
+      ],
       [t('sync.fields.times'), schedule.times.join(', ')],
       [t('sync.fields.start'), day(schedule.startDate)],
       [t('sync.fields.end'), day(schedule.endDate)],
@@ -87,7 +102,8 @@ export function describeChange<Kind extends RecordKind>(
   const shown = deleted ? previous : record
   const { name, fields = [] } = shown && !isTombstone(shown) ? describers[kind](shown, household) : {}
   const kindName = t(`sync.kinds.${kind as RecordKind}`)
-  const what = deleted ? t('sync.deletion', { kind: kindName }) : kindName
+  const what =
+    deleted || (previous && isListed(previous) && !isListed(record)) ? t('sync.deletion', { kind: kindName }) : kindName
   return {
     icon: icons[kind],
     title: name || what,

@@ -1,0 +1,1 @@
+export { describeChange } from './model/describe-change'

@@ -1,0 +1,3 @@
+export { type Deletion, useDeletions } from './model/useDeletions'
+export { DeletionCard } from './ui/DeletionCard'
+export { KeptEditAlerts } from './ui/KeptEditAlerts'

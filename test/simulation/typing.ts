@@ -1,0 +1,110 @@
+import { addDays, type Day, PLACE_KINDS, TINTS } from '@sklyanka/core'
+import type { Random } from '../../dev/sample-data/random'
+import { type Fields, photoIdsOf, type Records } from './subjects'
+
+const UNITS = ['ml', 'drop', 'dose']
+
+/** Makes up what people type. Each function changes one thing in a form, to a value that is new where it can be. */
+export function createTypist(random: Random) {
+  let serial = 0
+  const next = () => ++serial
+  const text = () => `text ${next()}`
+  const orNone = <Value>(value: Value) => (random.chance(0.15) ? undefined : value)
+  const someOf = <Item>(items: readonly Item[]) => (items.length > 0 ? random.pick([...items]) : undefined)
+  const day = (from: Day) => addDays(from, next())
+  const amount = () => (1000 + next()) / 1000
+  let counts = 0
+  const count = () => (random.between(3, 9) * 100_000 + ++counts) / 1000
+  const clock = (hour: number) => `${hour + random.between(0, 3)}:${random.pick(['00', '30'])}`.padStart(5, '0')
+  const counting = (unit: string) => ({ unit, counted: count(), packQty: random.between(10, 250), lowStockAt: next() })
+
+  function photos(shown: Fields, most: number, least: number) {
+    const ids = photoIdsOf(shown)
+    const going = ids.length > least && (ids.length >= most || random.chance(0.7)) ? random.pick(ids) : undefined
+    const left = ids.filter(id => id !== going)
+    return left.length < most && (!going || random.chance(0.2)) ? [...left, `photo-${next()}`] : left
+  }
+
+  const changesBy = (records: Records, today: Day): Record<string, ((shown: Fields) => Fields)[]> => ({
+    people: [() => ({ name: text() }), () => ({ tint: someOf(TINTS) })],
+    places: [() => ({ name: text() }), () => ({ kind: someOf(PLACE_KINDS) }), () => ({ tint: someOf(TINTS) })],
+    cabinet: [
+      ...['customName', 'strength', 'batch'].map(field => () => ({ [field]: text() })),
+      () => ({ note: orNone(text()) }),
+      () => ({ form: random.pick(['liquid', 'drops', 'spray']) }),
+      () => ({ gtin: String(4_600_000_000_000 + next()).padStart(14, '0') }),
+      () => ({ productId: text(), productName: text(), manufacturer: text(), formName: text(), inn: text() }),
+      () => ({ expiry: orNone(day('2028-01-01')) }),
+      () => ({ placeId: orNone(someOf(records.places)?.id) }),
+      () => ({ daysAfterOpening: orNone(next()) }),
+      () => ({ openedOn: undefined }),
+      () => ({ counted: count() }),
+      () => ({ counted: count() }),
+      () => ({ packQty: random.between(10, 250) }),
+      () => ({ lowStockAt: next() }),
+      shown => counting(random.pick(UNITS.filter(unit => unit !== shown.unit))),
+      shown => {
+        const [photoId, ...extraPhotos] = photos(shown, 1, 0)
+        return { photoId, extraPhotos }
+      },
+    ],
+    schedules: [
+      () => ({ times: [clock(6), clock(19)] }),
+      () => ({ dose: amount() }),
+      () => ({ evening: orNone(amount()) }),
+      () => ({ steps: orNone([{ from: day(today), dose: amount() }]) }),
+      () => ({
+        ...{ everyN: undefined, weekdays: undefined, cycle: undefined },
+        ...random.pick<Fields>([
+          { pattern: 'daily' },
+          { pattern: 'daily' },
+          { pattern: 'every_n', everyN: random.between(1, 3) },
+          { pattern: 'weekdays', weekdays: [1, 2, 3, 4, random.between(5, 7)] },
+          { pattern: 'cycle', cycle: { daysOn: random.between(5, 21), daysOff: 2 } },
+        ]),
+      }),
+      () => ({ startDate: addDays('2026-12-01', -next()) }),
+      () => random.pick<Fields>([{ endDate: orNone(day('2027-09-01')), endTime: undefined }, { endTime: 'counted' }]),
+      () => ({ personId: orNone(someOf(records.people)?.id) }),
+      () => ({ note: orNone(text()) }),
+      shown => ({ remind: !shown.remind }),
+      () => ({ followUpMinutes: orNone(random.between(5, 110)) }),
+    ],
+    prescriptions: [
+      () => ({ title: text() }),
+      () => ({ doctorSpecialty: orNone(text()) }),
+      () => ({ note: orNone(text()) }),
+      () => ({ personId: orNone(someOf(records.people)?.id) }),
+      // Each is valid beside the date that its form shows, and may not be beside another phone's.
+      shown => ({ issuedOn: addDays(shown.validUntil ?? '2027-06-01', -random.between(0, 300)) }),
+      shown => ({ validUntil: orNone(addDays(shown.issuedOn, random.between(0, 300))) }),
+      ...[1, 2].map(() => (shown: Fields) => ({ photoPaths: photos(shown, 5, 1), extraPhotos: undefined })),
+    ],
+    purchases: [
+      () => ({ name: text(), details: text(), productId: orNone(text()), itemId: someOf(records.cabinet)?.id }),
+      () => ({ packs: random.between(1, 99) }),
+      shown => ({ bought: shown.bought === false }),
+    ],
+  })
+
+  const apply = (shown: Fields, changes: ((shown: Fields) => Fields)[]) =>
+    changes.reduce((fields, change) => ({ ...fields, ...change(fields) }), shown)
+
+  return {
+    someOf,
+    amount,
+    newId: (kind: string) => `${kind}-${next()}`,
+    /** A new record, with every field filled in. */
+    fillIn: (kind: string, records: Records, today: Day) =>
+      apply({ id: `${kind}-${next()}` }, changesBy(records, today)[kind]!),
+    /** The record with a few things changed, or with none. */
+    change(kind: string, shown: Fields, records: Records, today: Day) {
+      const changes = changesBy(records, today)[kind]!
+      return apply(
+        shown,
+        changes.filter(() => random.chance(Math.min(0.5, 2.5 / changes.length))),
+      )
+    },
+  }
+}
+export type Typist = ReturnType<typeof createTypist>
