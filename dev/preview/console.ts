@@ -1,3 +1,4 @@
+import { getWarningList } from '@/entities/verdict'
 import { askForCheck } from '@/features/check-pack'
 import { finishFirstRun } from '@/features/first-run'
 import { setPhoneGuideSeen } from '@/features/reminders'
@@ -24,6 +25,7 @@ Object.assign(globalThis, {
     ...session,
     ...Object.fromEntries(ofShownHousehold),
     askForCheck: async (pack: Parameters<typeof askForCheck>[1]) => askForCheck(await session.currentAccount(), pack),
+    hasWarningList: async () => !!(await getWarningList()),
     forgetReplies: async () => (await session.currentAccount()).queryClient.clear(),
     finishFirstRun,
     setRemindersSetUp: (isDone: boolean) =>

@@ -13,7 +13,14 @@ import {
   writeCsv,
 } from './import-files'
 import { inventProducts } from './invented-products'
-import { SAMPLE_PACKS, sampleDay, type SampleProduct, SECOND_UNDER_BARCODE, SPARE_BATCH } from './packs'
+import {
+  SAMPLE_PACKS,
+  sampleDay,
+  type SampleProduct,
+  SECOND_UNDER_BARCODE,
+  SPARE_BATCH,
+  UNLISTED_PRODUCT,
+} from './packs'
 import { type Random, seededRandom } from './random'
 
 export interface CatalogueSizes {
@@ -48,13 +55,24 @@ const packRows = packs.flatMap(({ gtin, batch, verdict, statusDate, reason, expi
   ...(verdict === 'not_found' ? [] : [[gtin, batch, verdict, statusDate, reason, expiry]]),
 ])
 
-const packLetter: SampleLetter = {
-  ...SAMPLE_PACKS.caution,
-  type: 'Информационное',
-  status: 'оригинальное ЛС',
-  reason: 'Упаковка',
-  date: sampleDay(-2),
-}
+const packLetters: SampleLetter[] = [
+  {
+    ...SAMPLE_PACKS.caution,
+    type: 'Информационное',
+    status: 'оригинальное ЛС',
+    reason: 'Упаковка',
+    date: sampleDay(-2),
+  },
+  {
+    ...SAMPLE_PACKS.approved,
+    batch: 'F5150',
+    type: 'Информационное',
+    status: 'фальсифицированное ЛС',
+    reason: '',
+    date: sampleDay(-9),
+  },
+  { ...SAMPLE_PACKS.approved, batch: 'L7070', date: sampleDay(-20) },
+]
 
 /** Numbered as Russian makers do: a counter, then the month and year. They come in no order, like a real export. */
 function* inventBatches(products: SampleProduct[], count: number, { pick }: Random) {
@@ -76,7 +94,7 @@ export async function writeSampleCatalogue(folder: string, sizes: CatalogueSizes
   const { products: productCount = 5000, batches = 350_000, letters = Math.ceil(batches / 500), seed = 1 } = sizes
   const random = seededRandom(seed)
   const invented = inventProducts(productCount, random)
-  const products = [...packs.map(pack => pack.product), SECOND_UNDER_BARCODE, ...invented]
+  const products = [...packs.map(pack => pack.product), SECOND_UNDER_BARCODE, UNLISTED_PRODUCT, ...invented]
   const firstBatches = (count: number) => inventBatches(invented, count, seededRandom(seed + 1))
 
   function* registryRows() {
@@ -101,6 +119,6 @@ export async function writeSampleCatalogue(folder: string, sizes: CatalogueSizes
   await mkdir(folder, { recursive: true })
   await writeCsv(files.products, [...PRODUCT_HEADER], products.map(productRow))
   await writeCsv(files.registry, REGISTRY_HEADER, packRows, registryRows())
-  await writeCsv(files.letters, LETTER_HEADER, [packLetter, ...inventedLetters].map(letterRow))
+  await writeCsv(files.letters, LETTER_HEADER, [...packLetters, ...inventedLetters].map(letterRow))
   return { files, products }
 }

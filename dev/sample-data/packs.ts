@@ -149,6 +149,15 @@ export const SECOND_UNDER_BARCODE = sampleProduct(
   2,
 )
 
+/** The registry has no batch of it, as with every real medicine until an operator has a file of approvals. */
+export const UNLISTED_PRODUCT = sampleProduct(12, {
+  tradeName: 'Сомнарель',
+  inn: 'Тильзопам',
+  strength: '15 мг',
+  ...tablets(30),
+  ...nordwald,
+})
+
 /** An approved batch of every sample pack's medicine, for a replacement. */
 export const SPARE_BATCH = 'R5500'
 

@@ -7,7 +7,7 @@ import { pendingChecks } from '@/features/check-pack'
 import { collectedPurchases } from '@/features/plan-purchases'
 import { startReminders } from '@/features/reminders'
 import { orderWatch } from '@/features/track-orders'
-import { recallWatch } from '@/features/watch-recalls'
+import { recallWatch, verdictWatch } from '@/features/watch-recalls'
 import { watchNetwork } from '@/shared/api'
 import { startBackgroundTurns } from '@/shared/background'
 import { logFailure } from '@/shared/events'
@@ -27,6 +27,7 @@ export function startServices() {
     account: [
       reminders.account,
       pendingChecks,
+      verdictWatch,
       savedMonographs,
       cityKeeping,
       landmarkKeeping,

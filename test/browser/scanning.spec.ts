@@ -181,16 +181,19 @@ test('a check made offline survives a restart, resolves by itself and reaches th
   phone,
   page,
   camera,
+  backend,
 }) => {
   const { banner, button } = screenOf(page)
+  const newlyRecalled = { ...recalled, batch: 'N777' }
   await phone.goOffline()
-  await camera.show(batchCodeOf(recalled))
+  await importLetter(backend, newlyRecalled)
+  await camera.show(batchCodeOf(newlyRecalled))
   await phone.go('Scanner')
   await expect(banner('Pending')).toBeVisible()
 
   await phone.restart()
   await phone.go('RecentChecks')
-  await expect(button(/Pending/)).toContainText(recalled.batch)
+  await expect(button(/Pending/)).toContainText(newlyRecalled.batch)
   await phone.goOnline()
   await expect(button(/Кардовель.*Recalled/)).toBeVisible()
   await expect(notificationsOn(page)).toHaveText([/Batch recalled.*Кардовель/])
@@ -225,6 +228,6 @@ test('a recent check shows a recall that was imported since', async ({ phone, pa
   await importLetter(backend, approved)
   await button('Scan another pack').click()
   await button('Recent checks').click()
-  await button(/Велоран/).click()
+  await button(/Велоран.*Recalled/).click()
   await expect(banner('Recalled')).toBeVisible()
 })

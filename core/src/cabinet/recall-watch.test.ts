@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { type CheckResult, type Verdict, verdictSchema, withdrawalOf } from '../verdicts'
-import { hasStaleSources, type KnownVerdict, learnVerdict, packKey, verdictNews, withNewsTold } from '.'
+import { hasStaleSources, headlineOf, type KnownVerdict, learnVerdict, packKey, verdictNews, withNewsTold } from '.'
 
 const answerOf = (verdict: Verdict): CheckResult => ({ gtin: '', batch: '', verdict, products: [], cautions: [] })
 
@@ -49,6 +49,24 @@ it('has exactly one piece of news for each change of withdrawal', () => {
 
 it('takes two spellings of a pack for one', () => {
   expect(packKey({ gtin: '4600000000015', batch: 'ав 12' })).toBe(packKey({ gtin: '04600000000015', batch: 'AB12' }))
+})
+
+it('says that no recall was found only of a known medicine whose letters were searched', () => {
+  const clear = { ...answerOf('not_found'), gtin: '1', products: [{}], lettersAsOf: '2027-01-01' }
+  const changes = [
+    {},
+    { lettersAsOf: undefined },
+    { listsOtherBatches: true },
+    { products: [] },
+    { verdict: 'approved', cautions: [{ kind: 'counterfeit' }] },
+  ]
+  expect(changes.map(change => headlineOf({ ...clear, ...change }))).toEqual([
+    'no_recall',
+    'not_found',
+    'not_found',
+    'not_found',
+    'counterfeit',
+  ])
 })
 
 it('warns of old or absent data, unless the batch is known to be withdrawn', () => {

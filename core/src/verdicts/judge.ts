@@ -105,7 +105,7 @@ export function weighFindings(registered: Ruling | undefined, findings: Findings
   }
 }
 
-export type BatchJudgement = Judgement & Pick<CheckResult, 'byProduct' | 'expiry'>
+export type BatchJudgement = Judgement & Pick<CheckResult, 'byProduct' | 'registryStatus' | 'expiry'>
 
 /** The verdict on the batch whose `batchKey` is `key`. */
 export function judgeBatch(key: string, { medicines, rows }: BarcodeEvidence): BatchJudgement {
@@ -122,6 +122,7 @@ export function judgeBatch(key: string, { medicines, rows }: BarcodeEvidence): B
     ...weighFindings(registered, each.length > 0 ? each : [findingsFor([])]),
     byProduct:
       each.length > 1 ? Object.fromEntries(each.map(it => [it.id, weighFindings(registered, [it])])) : undefined,
+    registryStatus: each.some(it => it.withdrawals.length > 0) ? registered?.status : undefined,
     expiry: registryExpiryOf(ownRows),
   }
 }

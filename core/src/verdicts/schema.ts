@@ -98,6 +98,8 @@ export const checkResultSchema = z.object({
   products: z.array(productSchema),
   /** By product id, where the barcode names several medicines. The verdict above is then the most severe of these. */
   byProduct: z.record(z.string(), judgementSchema).optional(),
+  /** What the registry alone says, where `letters` may have overruled it. */
+  registryStatus: verdictSchema.optional(),
   expiry: daySchema.optional(),
   /** The registry has no row for this batch, but has rows for others under the barcode. */
   listsOtherBatches: z.boolean().optional(),

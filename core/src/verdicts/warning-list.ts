@@ -1,4 +1,4 @@
-import { groupBy, mapValues, uniq } from 'es-toolkit'
+import { groupBy, mapValues, pick, uniq } from 'es-toolkit'
 import { baseGtin, readGtin } from '../products'
 import { batchKey } from './batch'
 import { type BarcodeEvidence, judgeBatch } from './judge'
@@ -12,6 +12,7 @@ import type { BarcodeLookup, CheckResult, PackQuery, WarningList } from './schem
 import { warningOf } from './warnings'
 
 const LISTED_BEARINGS = ['applies', 'other_strength', 'similar_name'] as const
+const ROW_FIELDS = ['gtin', 'batch', 'status', 'statusDate', 'reason', 'expiry'] as const
 
 /** Permissions are listed too, since they lift suspensions. */
 const isListed = ({ letter, bearing }: LetterMatch) =>
@@ -36,7 +37,7 @@ export class WarningListBuilder {
           group => uniq(group.map(({ letter }) => this.placeOf(letter))),
         ),
       })),
-      rows: rows.length > 0 ? rows : undefined,
+      rows: rows.length > 0 ? rows.map(row => pick(row, ROW_FIELDS)) : undefined,
     }
   }
 

@@ -45,6 +45,7 @@ export async function checkPacks(context: Context, packs: ListedPack[]): Promise
         medicines.length > 0 ? judged.cautions : judged.cautions.concat(cautionsForUnknownPack(matcher.letters, pack)),
       products: medicines.map(({ product }) => product),
       byProduct: judged.byProduct,
+      registryStatus: judged.registryStatus,
       expiry: judged.expiry,
       listsOtherBatches: (ownRows.length === 0 && lookups.some(lookup => rowsOf.has(lookup))) || undefined,
       registryAsOf,

@@ -1,2 +1,3 @@
 export * from './model/checks'
+export * from './model/on-screen'
 export * from './ui/CheckCard'

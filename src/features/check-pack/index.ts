@@ -1,5 +1,4 @@
 export { pendingChecks } from './model/answer'
 export * from './model/ask'
 export * from './model/useLiveCheck'
-export * from './ui/CheckSources'
 export * from './ui/VerdictCard'

@@ -1,19 +1,31 @@
-import { packKey } from '@sklyanka/core'
+import { hasStaleSources, headlineOf, packKey, warningOf } from '@sklyanka/core'
 import { expiryOfCheck, isPackExpired, productOfCheck } from '@/entities/pack-check'
-import { Cautions, RecallWarning } from '@/entities/verdict'
-import { CheckSources, correctBatchOf, useLiveCheck, VerdictCard } from '@/features/check-pack'
+import { LetterCards, VerdictEvidence } from '@/entities/verdict'
+import { correctBatchOf, useLiveCheck, VerdictCard } from '@/features/check-pack'
 import { useToday } from '@/shared/clock'
-import { useT } from '@/shared/i18n'
+import { useFormat, useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
 import { useRecords } from '@/shared/records'
 import { useAccount } from '@/shared/session'
-import { AlertCard, Button, Disclaimer, EmptyState, IconButton, Row, Screen, showToast, Stack } from '@/shared/ui'
+import {
+  AlertCard,
+  Button,
+  Disclaimer,
+  EmptyState,
+  FactLine,
+  IconButton,
+  Row,
+  Screen,
+  showToast,
+  Stack,
+} from '@/shared/ui'
 
 export function CheckResultScreen({ navigation, route }: ScreenProps<'CheckResult'>) {
   const t = useT()
   const account = useAccount()
+  const format = useFormat()
   const { checkId, placeId } = route.params
-  const { check, isUnanswered, isAsking, askAgain } = useLiveCheck(checkId)
+  const { check, isUnanswered, isAsking, isRetrying, askAgain } = useLiveCheck(checkId)
   const today = useToday()
   const items = useRecords('cabinet')
   const scanNext = {
@@ -28,45 +40,74 @@ export function CheckResultScreen({ navigation, route }: ScreenProps<'CheckResul
       </Screen>
     )
 
-  const { answer, gtin, batch } = check
+  const { answer, answeredAt, gtin, batch, customName } = check
   const product = productOfCheck(check)
+  const expiry = expiryOfCheck(check)
+  const isWorrying = !!warningOf(answer) || isPackExpired(check, today)
+  const isSound = !isWorrying && !isUnanswered && !!answer && headlineOf(answer) !== 'not_found'
+  // Beside a warning nothing is green, not even a button.
+  const tone = isWorrying ? 'grey' : 'green'
   const sameAtHome = items.find(item => packKey(item) === packKey(check))
   const handleCorrectBatch = async (corrected: string) =>
     navigation.setParams({ checkId: await correctBatchOf(account, check, corrected) })
   const handleAdd = () =>
     answer?.products.length && !product
       ? showToast(t('scan.result.pickFirst'), { kind: 'info' })
-      : navigation.navigate('ItemEdit', { pack: { gtin, batch, expiry: expiryOfCheck(check), product }, placeId })
+      : navigation.navigate('ItemEdit', {
+          pack: { gtin, batch, expiry, product, ...(!product && { customName }) },
+          placeId,
+        })
 
   const footer = (
     <Row>
       <Stack grow>
         <Button
           size='large'
-          variant={answer?.verdict === 'approved' && !isPackExpired(check, today) ? 'filled' : 'outlined'}
+          variant={isSound ? 'filled' : 'outlined'}
+          tone={tone}
           label={t('scan.result.add')}
           disabled={!answer && !isUnanswered}
           onPress={handleAdd}
         />
       </Stack>
-      <IconButton size={56} variant='tinted' icon='barcode-scan' {...scanNext} />
+      <IconButton size={56} variant='tinted' tone={tone} icon='barcode-scan' {...scanNext} />
     </Row>
   )
 
   return (
     <Screen footer={footer}>
-      {answer && isUnanswered && (
-        <AlertCard tone='blue' icon='cloud-off-outline' message={t('scan.result.notRefreshed')} />
+      <VerdictCard check={check} isUnanswered={isUnanswered} isAsking={isAsking} onCorrectBatch={handleCorrectBatch} />
+      {isUnanswered && answeredAt && warningOf(answer) && (
+        <AlertCard
+          tone='blue'
+          icon='cloud-off-outline'
+          message={t('scan.result.fromPhone', { when: format.dateTime(answeredAt) })}
+        />
       )}
-      {!answer && isUnanswered && <RecallWarning standalone item={sameAtHome} />}
-      <VerdictCard check={check} isUnanswered={isUnanswered} onCorrectBatch={handleCorrectBatch} />
-      {!answer && isUnanswered && (
-        <Button variant='outlined' icon='refresh' label={t('common.retry')} loading={isAsking} onPress={askAgain} />
+      {isUnanswered && (
+        <Button
+          variant='outlined'
+          tone={tone}
+          icon='refresh'
+          label={t('common.retry')}
+          loading={isRetrying}
+          onPress={askAgain}
+        />
       )}
-      {answer && <Cautions cautions={answer.cautions} />}
+      {answer && hasStaleSources(answer, today) && (
+        <AlertCard
+          tone='amber'
+          icon='database-clock-outline'
+          title={t('scan.result.stale')}
+          message={t('scan.result.staleText')}
+        />
+      )}
+      {answer && <LetterCards pack={check} known={answer} />}
+      {answer && <VerdictEvidence answer={answer} product={product} expiry={expiry} />}
       {product && (
         <Button
           variant='outlined'
+          tone={tone}
           icon='book-open-page-variant-outline'
           label={t('scan.result.reference')}
           onPress={() => navigation.navigate('Monograph', { productId: product.id })}
@@ -80,7 +121,9 @@ export function CheckResultScreen({ navigation, route }: ScreenProps<'CheckResul
           onPress={() => navigation.navigate('ItemEdit', { itemId: sameAtHome.id })}
         />
       )}
-      {answer && <CheckSources answer={answer} answeredAt={check.answeredAt} />}
+      {answeredAt && !answer?.isFromList && (
+        <FactLine icon='clock-outline' text={t('recall.watch.checked', { when: format.dateTime(answeredAt) })} />
+      )}
       <Disclaimer />
     </Screen>
   )

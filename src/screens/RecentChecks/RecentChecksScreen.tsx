@@ -1,4 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback } from 'react'
 import { awaitsAttention, CheckCard, forgetChecks, useChecks } from '@/entities/pack-check'
+import { refreshVerdicts } from '@/features/watch-recalls'
 import { useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
 import { useAccount } from '@/shared/session'
@@ -8,6 +11,7 @@ export function RecentChecksScreen({ navigation }: ScreenProps<'RecentChecks'>) 
   const t = useT()
   const account = useAccount()
   const checks = useChecks()
+  useFocusEffect(useCallback(() => void refreshVerdicts(account), [account]))
 
   async function handleClear() {
     const question = { title: t('scan.recent.clearQuestion'), message: t('scan.recent.clearText') }

@@ -13,6 +13,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
   const { intent = 'check', placeId } = route.params ?? {}
   const permission = usePermission('camera')
   const [hasFailed, setHasFailed] = useState(false)
+  const [packsChecked, setPacksChecked] = useState(0)
   const state = hasFailed ? 'unavailable' : permission.state
   const trouble = state === 'granted' ? undefined : state
 
@@ -21,11 +22,19 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
   async function handlePack({ batch, ...code }: PackCode) {
     if (!batch) return navigation.navigate('PackEntry', { code, placeId })
     navigation.navigate('CheckResult', { checkId: await askForCheck(account, { ...code, batch }), placeId })
+    setPacksChecked(count => count + 1)
   }
 
   if (trouble) {
     const handleRetry = hasFailed ? () => setHasFailed(false) : permission.askAgain
-    return <PackEntryForm notice={<CameraTrouble state={trouble} onRetry={handleRetry} />} onCheck={handlePack} />
+    // The key empties the form for the next pack.
+    return (
+      <PackEntryForm
+        key={packsChecked}
+        notice={<CameraTrouble state={trouble} onRetry={handleRetry} />}
+        onCheck={handlePack}
+      />
+    )
   }
 
   return (

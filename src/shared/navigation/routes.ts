@@ -25,7 +25,7 @@ export type Routes = {
 
   // The cabinet
   /** `pack` prefills a new item. */
-  ItemEdit: ({ itemId?: string; pack?: PackCode & { product?: Product } } & ForPlace) | undefined
+  ItemEdit: ({ itemId?: string; pack?: PackCode & { product?: Product; customName?: string } } & ForPlace) | undefined
   Places: undefined
 
   // Schedules and reminders

@@ -1,4 +1,4 @@
-import { SAMPLE_PACKS } from '../../../dev/sample-data/packs'
+import { SAMPLE_PACKS, UNKNOWN_BARCODE, UNLISTED_PRODUCT } from '../../../dev/sample-data/packs'
 import type { Scenes } from '../scene'
 
 const { approved, bottle, caution, expired, recalled, suspended, twoProducts, unknownBatch } = SAMPLE_PACKS
@@ -10,6 +10,7 @@ export const cabinetScenes: Scenes = {
   'scanner-refused': { screen: 'Scanner', refused: true },
   'pack-batch': { screen: 'PackEntry', params: { code: { gtin: recalled.product.gtin } } },
   'pack-errors': { screen: 'PackEntry', params: {}, steps: ['scan.entry.check'] },
+  'pack-by-name': { screen: 'PackEntry', params: {}, steps: ['scan.entry.ways.name', 'scan.entry.check'] },
 
   'checks-empty': { chapter: 'guest', screen: 'RecentChecks' },
   'check-approved': { chapter: 'guest', screen: 'CheckResult', check: approved },
@@ -19,6 +20,11 @@ export const cabinetScenes: Scenes = {
   'check-correction': { screen: 'CheckResult', check: unknownBatch, steps: ['scan.result.correctBatch'] },
   'check-expired': { screen: 'CheckResult', check: expired },
   'check-letter': { screen: 'CheckResult', check: caution },
+  'check-fakes': { screen: 'CheckResult', check: { ...approved, batch: 'F5150' } },
+  'check-letter-recall': { screen: 'CheckResult', check: { ...approved, batch: 'L7070' } },
+  'check-similar-batch': { screen: 'CheckResult', check: { ...recalled, batch: 'AI234' } },
+  'check-unknown-barcode': { screen: 'CheckResult', check: { gtin: UNKNOWN_BARCODE, batch: 'L7070' } },
+  'check-no-recall': { screen: 'CheckResult', check: { gtin: UNLISTED_PRODUCT.gtin, batch: '010126' } },
   'check-two-medicines': { screen: 'CheckResult', check: twoProducts },
   'check-loading': { screen: 'CheckResult', check: bottle, network: 'silent' },
   'check-offline': { screen: 'CheckResult', check: SAMPLE_PACKS.combination, network: 'offline' },

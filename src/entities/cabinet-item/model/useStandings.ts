@@ -1,6 +1,6 @@
-import { type CabinetItem, type ItemStanding, type KnownVerdict, packKey, placeIdOf, standingOf } from '@sklyanka/core'
+import { type CabinetItem, type ItemStanding, type KnownVerdict, placeIdOf, standingOf } from '@sklyanka/core'
 import { useCallback, useDeferredValue, useMemo } from 'react'
-import { useKnownVerdicts } from '@/entities/verdict'
+import { useVerdictOf } from '@/entities/verdict'
 import { useToday } from '@/shared/clock'
 import { useRecords, useStock } from '@/shared/records'
 import { useUser } from '@/shared/session'
@@ -14,15 +14,15 @@ export function useStandingOf() {
   const stock = useStock()
   const today = useToday()
   const places = useRecords('places')
-  const verdicts = useKnownVerdicts()
+  const verdictOf = useVerdictOf()
   const warnDays = useUser()?.expiryWarnDays
   return useCallback(
     (item: CabinetItem): Standing => ({
       ...standingOf(item, stock.get(item.id) ?? item.counted, today, warnDays),
       placeId: placeIdOf(item, places),
-      known: verdicts[packKey(item)],
+      known: verdictOf(item),
     }),
-    [places, stock, today, verdicts, warnDays],
+    [places, stock, today, verdictOf, warnDays],
   )
 }
 

@@ -1,4 +1,4 @@
-import { daysBetween, withdrawalOf } from '@sklyanka/core'
+import { daysBetween, warningOf } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
 import type { ComponentProps } from 'react'
 import { StyleSheet } from 'react-native'
@@ -23,15 +23,21 @@ export function ItemBadges({ standing: { item, known, expiry, lastDay, supply },
   const today = useToday()
   const { tints } = useTheme()
   const place = useRecord('places', item.placeId)
-  const withdrawal = withdrawalOf(known)
+  const warning = warningOf(known)
   const count = daysBetween(today, lastDay ?? today)
   const daysLeft = count ? t('cabinet.card.expiresIn', { count }) : t('cabinet.card.expiresToday')
 
   const badges = compact<ComponentProps<typeof Badge> | false>([
-    !!withdrawal && { label: t(`recall.verdicts.${withdrawal}`), ...verdictLooks[withdrawal] },
+    !!warning && { label: t(`recall.verdicts.${warning}`), ...verdictLooks[warning] },
     expiry === 'expired' && { label: t('cabinet.card.expired'), tone: 'red', icon: 'calendar-remove' },
     expiry === 'expiring' && { label: daysLeft, tone: 'amber', icon: 'calendar-clock', variant: 'tinted' },
-    !!known?.cautions.length && { label: t('recall.cautionBadge'), tone: 'amber', icon: 'email-alert-outline' },
+    !warning &&
+      !!known?.cautions.length && {
+        label: t('recall.cautionBadge'),
+        tone: 'blue',
+        icon: 'email-outline',
+        variant: 'tinted',
+      },
     supply !== 'enough' && {
       label: t(`cabinet.card.${supply}`),
       tone: supply === 'out' ? 'red' : 'amber',

@@ -5,73 +5,81 @@ import {
   type PackCode,
   packKey,
   type Product,
-  withdrawalOf,
+  warningOf,
+  type WatchedPack,
 } from '@sklyanka/core'
 import { uniq, uniqBy } from 'es-toolkit'
 import { useMemo } from 'react'
 import { useStore } from 'zustand'
 import {
   changeKnownVerdicts,
+  getItemVerdict,
   getKnownVerdicts,
   isWholeAnswer,
-  type KnownVerdicts,
-  rememberVerdicts,
-  useKnownVerdicts,
+  staysWhole,
+  type StoredVerdict,
+  useVerdictOf,
 } from '@/entities/verdict'
 import { type Account, accountState, useAccount } from '@/shared/session'
 
 const RECENT_CHECKS_KEPT = 50
 
+/** A check by name has an empty `gtin`. */
 interface StoredCheck extends PackCode {
   id: string
   batch: string
+  /** The name that the person typed. */
+  customName?: string
   askedAt: string
   /** True until the server has answered since `askedAt`. */
   pending: boolean
   /** The person's choice, where the barcode names several medicines. */
   productId?: string
-  /** The answer is a withdrawal that came while the person was elsewhere. */
+  /** The answer is a warning that came while the person was elsewhere. */
   unread?: boolean
 }
 
 /** A check with the verdict store's latest answer about its pack. */
 export interface PackCheck extends StoredCheck {
-  answer?: CheckResult
+  answer?: StoredVerdict & CheckResult
   answeredAt?: string
 }
 
 const checksOf = accountState<{ checks: StoredCheck[] }>('checks', { checks: [] })
 
-const withAnswers = (checks: readonly StoredCheck[], verdicts: KnownVerdicts) =>
+const withAnswers = (checks: readonly StoredCheck[], verdictOf: (pack: WatchedPack) => StoredVerdict | undefined) =>
   checks.map((check): PackCheck => {
-    const known = verdicts[packKey(check)]
-    // A known withdrawal stays on show while the check is pending. An old approval must not.
-    if (!isWholeAnswer(known) || (check.pending && !withdrawalOf(known))) return check
+    const known = verdictOf(check)
+    // A known warning stays on show while the check is pending. An old approval must not.
+    if (!isWholeAnswer(known) || (check.pending && !warningOf(known))) return check
     return { ...check, answer: known, answeredAt: known.checkedAt }
   })
 
 /** Newest first. */
 export function useChecks() {
   const { checks } = useStore(checksOf(useAccount()))
-  const verdicts = useKnownVerdicts()
-  return useMemo(() => withAnswers(checks, verdicts), [checks, verdicts])
+  const verdictOf = useVerdictOf()
+  return useMemo(() => withAnswers(checks, verdictOf), [checks, verdictOf])
 }
 export const getChecks = (account: Account) =>
-  withAnswers(checksOf(account).getState().checks, getKnownVerdicts(account))
+  withAnswers(checksOf(account).getState().checks, pack => getItemVerdict(account, pack))
 export const useCheck = (id: string) => useChecks().find(check => check.id === id)
 export const getCheck = (account: Account, id: string) => getChecks(account).find(check => check.id === id)
 
 /** The `packKey` of every pack in any of the account's households. */
-export const packKeysAtHome = ({ households }: Account) =>
+const packKeysAtHome = ({ households }: Account) =>
   new Set(households.flatMap(household => household.getRecords('cabinet').map(packKey)))
 
-/** A withdrawal that was told stays, so that a pack which comes back has its warning at once. */
+/** A warning that was told stays, so that a pack which comes back has its warning at once. */
 export function forgetUnusedVerdicts(account: Account) {
   const [checked, atHome] = [new Set(getChecks(account).map(packKey)), packKeysAtHome(account)]
   return changeKnownVerdicts(account, known => {
     const used = Object.entries(known).filter(([key, { told }]) => told || checked.has(key) || atHome.has(key))
     return Object.fromEntries(
-      used.map(([key, verdict]) => [key, checked.has(key) ? verdict : { ...verdict, products: undefined }]),
+      used.map(([key, verdict]) => [
+        key,
+        checked.has(key) || staysWhole(verdict) ? verdict : { ...verdict, products: undefined },
+      ]),
     )
   })
 }
@@ -97,11 +105,8 @@ export const forgetChecks = (account: Account, matches: (check: StoredCheck) => 
 
 export const handOverChecks = (former: Account, next: Account) =>
   Promise.all([
+    changeKnownVerdicts(next, known => ({ ...getKnownVerdicts(former), ...known })),
     changeList(next, checks => [...checksOf(former).getState().checks, ...checks]),
-    ...getChecks(former).map(
-      ({ answer, answeredAt }) =>
-        answer && answeredAt && rememberVerdicts(next, [answer], answeredAt, { asked: true, seen: true }),
-    ),
   ])
 
 export const awaitsAttention = (check: PackCheck) => check.pending || check.unread === true
@@ -110,11 +115,10 @@ export function productOfCheck({ answer, productId }: PackCheck): Product | unde
   return answer?.products.find(product => answer.products.length === 1 || product.id === productId)
 }
 
-/** Empty for a barcode that names no medicine, or until the server answers. */
+/** Empty where neither the catalogue nor the person has named the medicine. */
 export function nameOfCheck(check: PackCheck): string {
-  return (
-    productOfCheck(check)?.tradeName ?? uniq(check.answer?.products.map(({ tradeName }) => tradeName) ?? []).join(' / ')
-  )
+  const names = uniq(check.answer?.products.map(({ tradeName }) => tradeName) ?? [])
+  return productOfCheck(check)?.tradeName ?? (names.join(' / ') || check.customName) ?? ''
 }
 
 /** The pack's own date, if its code has one, or else the registry's for the batch. */

@@ -1,5 +1,5 @@
-import { printedGtin } from '@sklyanka/core'
-import { VerdictBadge } from '@/entities/verdict'
+import { headlineOf, printedGtin, warningOf } from '@sklyanka/core'
+import { VerdictBadge, verdictLooks } from '@/entities/verdict'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { Badge, Card, Icon, Row, RowLabel } from '@/shared/ui'
@@ -14,9 +14,10 @@ export function CheckCard({ check, onPress }: CheckCardProps) {
   const t = useT()
   const format = useFormat()
   const isExpired = isPackExpired(check, useToday())
-  const verdict = check.answer?.verdict ?? 'pending'
+  const verdict = check.answer ? headlineOf(check.answer) : 'pending'
+  const warning = warningOf(check.answer)
   return (
-    <Card onPress={onPress}>
+    <Card tone={warning && verdictLooks[warning].tone} onPress={onPress}>
       <Row>
         <RowLabel
           title={nameOfCheck(check) || printedGtin(check.gtin)}
@@ -27,6 +28,9 @@ export function CheckCard({ check, onPress }: CheckCardProps) {
       <Row wrap gap='xs'>
         {isExpired && <Badge tone='red' icon='calendar-remove' label={t('cabinet.card.expired')} />}
         <VerdictBadge verdict={verdict} />
+        {!warning && !!check.answer?.cautions.length && (
+          <Badge tone='blue' variant='tinted' icon='email-outline' label={t('recall.cautionBadge')} />
+        )}
       </Row>
     </Card>
   )

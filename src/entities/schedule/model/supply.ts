@@ -1,7 +1,7 @@
-import { type Day, forecastRunOutDays, packKey, type Shelf, withdrawalOf } from '@sklyanka/core'
+import { type Day, forecastRunOutDays, type Shelf, withdrawalOf } from '@sklyanka/core'
 import { useMemo } from 'react'
 import { useDoseSources } from '@/entities/dose'
-import { useKnownVerdicts } from '@/entities/verdict'
+import { useVerdictOf } from '@/entities/verdict'
 import { useMoment, useToday } from '@/shared/clock'
 import { useRecords, useStock } from '@/shared/records'
 
@@ -17,9 +17,9 @@ export function useShelf(): Shelf {
   const items = useRecords('cabinet')
   const stock = useStock()
   const today = useToday()
-  const verdicts = useKnownVerdicts()
+  const verdictOf = useVerdictOf()
   return useMemo(
-    () => ({ items, stock, today, isWithdrawn: item => Boolean(withdrawalOf(verdicts[packKey(item)])) }),
-    [items, stock, today, verdicts],
+    () => ({ items, stock, today, isWithdrawn: item => Boolean(withdrawalOf(verdictOf(item))) }),
+    [items, stock, today, verdictOf],
   )
 }

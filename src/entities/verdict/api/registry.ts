@@ -1,37 +1,37 @@
-import { barcodeLookupSchema, type CheckResult, checkResultSchema, MAX_PACKS_PER_CHECK } from '@sklyanka/core'
-import { useQuery } from '@tanstack/react-query'
+import {
+  barcodeLookupSchema,
+  type CheckResult,
+  checkResultSchema,
+  checkResultsSchema,
+  listedPackOf,
+  MAX_PACKS_PER_CHECK,
+  MINUTE_MS,
+  warningListSchema,
+  type WatchedPack,
+} from '@sklyanka/core'
 import { chunk } from 'es-toolkit'
-import { z } from 'zod'
 import { api } from '@/shared/api'
-
-const answersSchema = z.object({ items: z.array(checkResultSchema) })
-
-interface Pack {
-  gtin: string
-  batch?: string
-}
 
 // Every reply is parsed, since a captive portal answers 200 too.
 
-/** A check that the person asked for. The server records these. */
-export async function fetchVerdict({ gtin, batch }: Pack): Promise<CheckResult> {
-  const { data } = await api.get<unknown>('/checks', { params: { gtin, batch } })
-  return checkResultSchema.parse(data)
-}
-
-export async function fetchVerdicts(packs: readonly Pack[]): Promise<CheckResult[]> {
+/** With no packs, it only asks for the version of the server's data. */
+export async function fetchVerdicts(packs: readonly WatchedPack[]) {
+  const requests = packs.length > 0 ? chunk(packs.map(listedPackOf), MAX_PACKS_PER_CHECK) : [[]]
   const replies = await Promise.all(
-    chunk(packs, MAX_PACKS_PER_CHECK).map(some =>
-      api.post<unknown>('/checks', { items: some.map(({ gtin, batch = '' }) => ({ gtin, batch })) }),
-    ),
+    requests.map(async items => checkResultsSchema.parse((await api.post<unknown>('/checks', { items })).data)),
   )
-  return replies.flatMap(({ data }) => answersSchema.parse(data).items)
+  return { answers: replies.flatMap(({ items }) => items), version: replies[0]?.version }
 }
 
-export const useBarcodeLookup = (gtin: string | undefined) =>
-  useQuery({
-    queryKey: ['barcode', gtin],
-    queryFn: async ({ signal }) =>
-      barcodeLookupSchema.parse((await api.get<unknown>('/products', { params: { gtin }, signal })).data),
-    enabled: !!gtin,
-  })
+/** A check by barcode that the person asked for. The server records these. */
+export async function fetchVerdict({ gtin, batch }: WatchedPack): Promise<CheckResult> {
+  return checkResultSchema.parse((await api.get<unknown>('/checks', { params: { gtin, batch } })).data)
+}
+
+export async function fetchBarcodeLookup(gtin: string, signal: AbortSignal) {
+  return barcodeLookupSchema.parse((await api.get<unknown>('/products', { params: { gtin }, signal })).data)
+}
+
+export async function fetchWarningList() {
+  return warningListSchema.parse((await api.get<unknown>('/warnings', { timeout: 2 * MINUTE_MS })).data)
+}

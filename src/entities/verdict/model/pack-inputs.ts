@@ -1,6 +1,7 @@
 import { hasValidCheckDigit, MAX_BATCH_LENGTH, readGtin } from '@sklyanka/core'
 
-export const barcodeInput = { inputMode: 'numeric', maxLength: 24 } as const
+// With room for a space after each digit.
+export const barcodeInput = { inputMode: 'numeric', maxLength: 40 } as const
 
 export const batchInput = {
   autoCapitalize: 'characters',

@@ -1,4 +1,4 @@
-import type { Withdrawal } from '@sklyanka/core'
+import type { PackWarning } from '@sklyanka/core'
 import { t } from '@/shared/i18n'
 
 export const namePack = (name: string, batch?: string) => {
@@ -6,9 +6,13 @@ export const namePack = (name: string, batch?: string) => {
   return batch ? t('recall.pack', { name: medicine, batch }) : medicine
 }
 
-export function wordNews(news: Withdrawal | 'lifted', name: string, batch?: string) {
-  const title = t(`recall.${news}.title`)
-  const advice = t(news === 'lifted' ? 'recall.lifted.text' : 'recall.advice')
+function adviceOn(news: PackWarning | 'lifted') {
+  if (news === 'lifted') return t('recall.lifted')
+  return t(news === 'recalled' || news === 'suspended' ? 'recall.advice' : 'recall.compare')
+}
+
+export function wordNews(news: PackWarning | 'lifted', name: string, batch?: string) {
+  const title = t(`recall.titles.${news}`)
   const withoutNames = { title, body: t('reminders.withoutNames.medicines') }
-  return { title, body: `${namePack(name, batch)}. ${advice}`, withoutNames }
+  return { title, body: `${namePack(name, batch)}. ${adviceOn(news)}`, withoutNames }
 }

@@ -1,4 +1,4 @@
-import { type CabinetItem, canReserveIn, itemName, withdrawalOf } from '@sklyanka/core'
+import { type CabinetItem, canReserveIn, itemName, warningOf, withdrawalOf } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
 import { useFormat, useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
@@ -6,22 +6,26 @@ import { useUser } from '@/shared/session'
 import { AlertCard, Text } from '@/shared/ui'
 import { useItemVerdict } from '../model/known-verdicts'
 import { namePack } from '../model/word-news'
+import { wordReason } from '../model/word-reason'
 import { verdictLooks } from './VerdictBadge'
 
 interface RecallWarningProps {
   item: CabinetItem | undefined
   /** Away from the item's own card or screen: names the pack and links to it. */
   standalone?: boolean
+  /** The cabinets that hold this batch. */
+  places?: string[]
 }
 
-/** Draws nothing unless the item's batch is recalled or suspended. */
-export function RecallWarning({ item, standalone }: RecallWarningProps) {
+/** Draws nothing unless the item's batch is withdrawn, or has a serious caution. */
+export function RecallWarning({ item, standalone, places }: RecallWarningProps) {
   const t = useT()
   const format = useFormat()
   const city = useUser()?.city
   const known = useItemVerdict(item)
   const withdrawal = withdrawalOf(known)
-  if (!item || !known || !withdrawal) return null
+  const warning = warningOf(known)
+  if (!item || !known || !warning) return null
 
   const handleReplace = () =>
     item.productId
@@ -30,18 +34,19 @@ export function RecallWarning({ item, standalone }: RecallWarningProps) {
   // With no city yet, the cart asks for it.
   const mayReserve = !city || canReserveIn(city)
   const actions = compact([
-    mayReserve && { label: t('recall.replace'), onPress: handleReplace },
+    !!withdrawal && mayReserve && { label: t('recall.replace'), onPress: handleReplace },
     standalone && { label: t('recall.details'), onPress: () => navigate('ItemEdit', { itemId: item.id }) },
   ])
   const facts = compact([
-    known.statusDate && t(`recall.${withdrawal}.since`, { day: format.day(known.statusDate) }),
-    known.reason && t('recall.reason', { reason: known.reason.replace(/\.$/, '') }),
-    t('recall.advice'),
+    withdrawal && known.statusDate && t(`recall.since.${withdrawal}`, { day: format.day(known.statusDate) }),
+    withdrawal && wordReason(known),
+    t(withdrawal ? 'recall.advice' : `recall.nextStep.${warning}`),
   ])
 
   return (
-    <AlertCard {...verdictLooks[withdrawal]} title={t(`recall.${withdrawal}.title`)} actions={actions}>
+    <AlertCard {...verdictLooks[warning]} title={t(`recall.titles.${warning}`)} actions={actions}>
       {standalone && <Text variant='label'>{namePack(itemName(item), item.batch)}</Text>}
+      {!!places?.length && <Text variant='label'>{t('recall.keptIn', { places: places.join(', ') })}</Text>}
       <Text variant='small'>{facts.join('. ')}</Text>
     </AlertCard>
   )

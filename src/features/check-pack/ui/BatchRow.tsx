@@ -49,7 +49,7 @@ export function BatchRow({ batch, onCorrect }: BatchRowProps) {
       </Stack>
       <IconButton
         icon='pencil-outline'
-        tone='green'
+        tone='grey'
         label={t('scan.result.correctBatch')}
         onPress={sheet.open}
         style={styles.edit}

@@ -1,3 +1,4 @@
+import { warningOf } from '@sklyanka/core'
 import { describeProduct } from '@/entities/cabinet-item'
 import { changeCheck, type PackCheck } from '@/entities/pack-check'
 import { useT } from '@/shared/i18n'
@@ -14,9 +15,11 @@ export function ProductChoice({ check }: ProductChoiceProps) {
   const account = useAccount()
   const products = check.answer?.products ?? []
   if (products.length < 2) return null
+  const dependsOnPick = new Set(Object.values(check.answer?.byProduct ?? {}).map(warningOf)).size > 1
   return (
     <Stack gap='sm'>
       <Text variant='strong'>{t('scan.result.pick')}</Text>
+      {dependsOnPick && !check.productId && <Text variant='small'>{t('scan.result.dependsOnPick')}</Text>}
       <ChoiceCards
         label={t('scan.result.pick')}
         options={products.map(product => ({

@@ -1,63 +1,31 @@
-import { type CheckResult, medicineOfProduct, printedGtin } from '@sklyanka/core'
+import { headlineOf, medicineOfProduct, printedGtin, warningOf } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
 import { MedicineLabel } from '@/entities/cabinet-item'
 import { expiryOfCheck, isPackExpired, type PackCheck, productOfCheck } from '@/entities/pack-check'
-import { looksMistyped, verdictLooks } from '@/entities/verdict'
+import { AnswerBanner, looksMistyped, VerdictBanner, verdictLooks } from '@/entities/verdict'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { Divider, HeroCard, KeyValueRow, Text } from '@/shared/ui'
 import { BatchRow } from './BatchRow'
 import { ProductChoice } from './ProductChoice'
-import { VerdictBanner } from './VerdictBanner'
 
-function AnswerBanner({ verdict, statusDate, reason, cautions, isExpired }: CheckResult & { isExpired: boolean }) {
-  const t = useT()
-  const format = useFormat()
-  const look = { ...verdictLooks[verdict], title: t(`recall.verdicts.${verdict}`) }
-  // A caution may be this very pack's recall, and lies below the fold.
-  if (verdict === 'approved' || verdict === 'not_found')
-    return (
-      <VerdictBanner
-        {...look}
-        minor={isExpired}
-        text={t(`scan.result.summary.${cautions.length ? 'cautioned' : verdict}`)}
-      />
-    )
-  return (
-    <VerdictBanner
-      {...look}
-      text={statusDate && t(`recall.${verdict}.since`, { day: format.day(statusDate) })}
-      reason={reason && t('recall.reason', { reason })}
-    />
-  )
-}
-
-interface VerdictCardProps {
+interface CheckBannersProps {
   check: PackCheck
-  /** The server was asked and gave no answer. */
+  /** The server was asked and has given no answer in good time. */
   isUnanswered: boolean
-  onCorrectBatch: (batch: string) => void
+  isAsking: boolean
 }
 
-export function VerdictCard({ check, isUnanswered, onCorrectBatch }: VerdictCardProps) {
+function CheckBanners({ check, isUnanswered, isAsking }: CheckBannersProps) {
   const t = useT()
   const format = useFormat()
-  const today = useToday()
   const { answer } = check
-  const product = productOfCheck(check)
   const expiry = expiryOfCheck(check)
-  const isExpired = isPackExpired(check, today)
+  const isExpired = isPackExpired(check, useToday())
+  // An old all-clear must not lead the screen while a recall may be on its way.
+  const isUnconfirmed = isUnanswered && !warningOf(answer)
 
-  const waitingBanner = isUnanswered ? (
-    <VerdictBanner
-      {...verdictLooks.pending}
-      title={t('recall.verdicts.pending')}
-      text={t('scan.result.summary.pending')}
-    />
-  ) : (
-    <VerdictBanner tone='blue' title={t('scan.result.checking')} text={t('scan.result.checkingText')} />
-  )
-  const banners = (
+  return (
     <>
       {expiry && isExpired && (
         <VerdictBanner
@@ -67,15 +35,45 @@ export function VerdictCard({ check, isUnanswered, onCorrectBatch }: VerdictCard
           text={t('scan.result.expiredOn', { day: format.day(expiry) })}
         />
       )}
-      {answer ? <AnswerBanner {...answer} isExpired={isExpired} /> : waitingBanner}
+      {isUnconfirmed && (
+        <VerdictBanner
+          {...verdictLooks.pending}
+          minor={isExpired}
+          title={
+            answer
+              ? t(isAsking ? 'scan.result.checkingAgain' : 'scan.result.notRefreshed')
+              : t('recall.verdicts.pending')
+          }
+          text={answer ? t('scan.result.lastAnswer') : t('recall.summary.pending')}
+        />
+      )}
+      {answer && <AnswerBanner answer={answer} minor={isExpired || isUnconfirmed} />}
+      {!answer && !isUnanswered && (
+        <VerdictBanner tone='blue' title={t('scan.result.checking')} text={t('scan.result.checkingText')} />
+      )}
     </>
   )
+}
+
+interface VerdictCardProps extends CheckBannersProps {
+  onCorrectBatch: (batch: string) => void
+}
+
+export function VerdictCard({ onCorrectBatch, ...state }: VerdictCardProps) {
+  const t = useT()
+  const { check, isUnanswered } = state
+  const { answer } = check
+  const product = productOfCheck(check)
+  const isExpired = isPackExpired(check, useToday())
+  const headline = answer ? headlineOf(answer) : 'pending'
 
   return (
-    <HeroCard banner={banners}>
+    <HeroCard banner={<CheckBanners {...state} />}>
       <ProductChoice check={check} />
       {product && answer?.products.length === 1 && <MedicineLabel medicine={medicineOfProduct(product)} />}
-      {answer?.products.length === 0 && <Text variant='heading'>{t('scan.entry.unknown')}</Text>}
+      {!answer?.products.length && (check.customName || answer) ? (
+        <Text variant='heading'>{check.customName ?? t('scan.result.unknown')}</Text>
+      ) : null}
       <KeyValueRow
         label={t('scan.result.manufacturer')}
         value={compact([product?.manufacturer, product?.country]).join(', ')}
@@ -87,11 +85,10 @@ export function VerdictCard({ check, isUnanswered, onCorrectBatch }: VerdictCard
         </Text>
       )}
       <BatchRow batch={check.batch} onCorrect={onCorrectBatch} />
-      {!isExpired && <KeyValueRow label={t('scan.result.expiry')} value={expiry && format.day(expiry)} />}
       {(answer || isUnanswered) && (
         <>
           <Divider />
-          <Text>{t(`scan.result.advice.${answer?.verdict ?? 'pending'}`)}</Text>
+          <Text>{t(`recall.nextStep.${isExpired && !warningOf(answer) ? 'expired' : headline}`)}</Text>
         </>
       )}
     </HeroCard>

@@ -33,7 +33,7 @@ export function useItemForm(item: CabinetItem | undefined, { pack, placeId }: Ro
   const places = useRecords('places')
   const schedules = useRecords('schedules')
   const [id] = useState(() => item?.id ?? newId())
-  const source = item?.source ?? (pack ? 'scan' : 'manual')
+  const source = item?.source ?? (pack?.gtin ? 'scan' : 'manual')
 
   const [prefilled] = useState(() => {
     const { product, ...code } = pack ?? {}

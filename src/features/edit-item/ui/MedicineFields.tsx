@@ -15,12 +15,13 @@ const UNLINKED = { productId: '', productName: '', inn: '', manufacturer: '', fo
 const PRODUCT_FIELDS = Object.keys(UNLINKED) as (keyof typeof UNLINKED)[]
 const COUNTING_FIELDS = ['unit', 'packQty', 'remaining', 'lowStockAt', 'daysAfterOpening'] as const
 
-export function MedicineFields({ form: { control, getValues }, before, source, isNew, fill }: ItemEditor) {
+export function MedicineFields({ form: { control, getValues }, before, isNew, fill }: ItemEditor) {
   const t = useT()
   const format = useFormat()
   const household = useHousehold()
   const values = useWatch({ control })
   const [typedName, setTypedName] = useState('')
+  const [borrowedGtin, setBorrowedGtin] = useState<string>()
   // A pack that was added offline has a barcode and no product yet.
   const byBarcode =
     useBarcodeLookup(values.productId || !values.gtin ? undefined : readGtin(before.gtin)).data?.items ?? []
@@ -28,6 +29,7 @@ export function MedicineFields({ form: { control, getValues }, before, source, i
 
   function handlePick(product: Product) {
     const picked = formValuesOfProduct(household, product)
+    if (!getValues('gtin')) setBorrowedGtin(picked.gtin)
     fill({ ...pick(picked, ['name', 'form', ...PRODUCT_FIELDS]), gtin: getValues('gtin') || picked.gtin })
     if (isUncounted) fill(pick(picked, COUNTING_FIELDS))
     Keyboard.dismiss()
@@ -35,8 +37,9 @@ export function MedicineFields({ form: { control, getValues }, before, source, i
 
   function handleUnlink() {
     fill({ ...UNLINKED, ...(isNew && { packQty: '', remaining: '', lowStockAt: '', daysAfterOpening: '' }) })
-    // A scanned barcode is the pack's own, whatever the catalogue calls it.
-    if (source === 'manual') fill({ gtin: '' })
+    // A scanned or typed barcode is the pack's own, whatever the catalogue calls it.
+    if (getValues('gtin') === borrowedGtin) fill({ gtin: '' })
+    setBorrowedGtin(undefined)
     setTypedName(getValues('name'))
   }
 

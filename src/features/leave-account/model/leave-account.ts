@@ -1,5 +1,8 @@
+import { printedGtin } from '@sklyanka/core'
 import { delay, sumBy } from 'es-toolkit'
+import { getChecks, nameOfCheck } from '@/entities/pack-check'
 import { getUnsentPhotos, sendPhotosNow } from '@/entities/photo'
+import { namePack } from '@/entities/verdict'
 import { isOnline } from '@/shared/api'
 import { t } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
@@ -9,18 +12,29 @@ import { choose, confirm, showToast, trySaving } from '@/shared/ui'
 
 /** On a slow connection the person is asked, rather than kept waiting for every photo. */
 const PHOTO_PATIENCE_MS = 30_000
+const CHECKS_NAMED = 3
 
 async function sendWhatIsLeft(household: Household) {
   if (await household.syncNow()) await Promise.race([sendPhotosNow(household), delay(PHOTO_PATIENCE_MS)])
 }
 
+function describePendingChecks(account: Account) {
+  const packs = getChecks(account)
+    .filter(check => check.pending)
+    .map(check => namePack(nameOfCheck(check) || printedGtin(check.gtin), check.batch))
+  const named = packs.length > CHECKS_NAMED ? [...packs.slice(0, CHECKS_NAMED), '…'] : packs
+  return packs.length > 0 ? [t('scan.recent.lostOnSignOut', { count: packs.length, packs: named.join('; ') })] : []
+}
+
 /** A sentence for each kind of thing that would be lost. */
-function describeLosses({ households }: Account) {
+function describeLosses(account: Account) {
+  const { households } = account
   const left = [
     ['unsentPhotos', households.flatMap(getUnsentPhotos).length],
     ['unsent', sumBy(households, ({ syncStatus }) => syncStatus.unsentCount + syncStatus.refused.length)],
   ] as const
-  return left.filter(([, count]) => count > 0).map(([what, count]) => t(`settings.signOut.${what}`, { count }))
+  const unsent = left.filter(([, count]) => count > 0).map(([what, count]) => t(`settings.signOut.${what}`, { count }))
+  return [...unsent, ...describePendingChecks(account)]
 }
 
 export async function signOut(account: Account): Promise<void> {

@@ -81,7 +81,7 @@ function recallLine(household: Household, dose: RemindedDose) {
   const item = itemOf(household, dose)
   const withdrawal = withdrawalOf(getItemVerdict(household.account, item))
   if (!withdrawal) return undefined
-  const [news, advice] = [t(`recall.${withdrawal}.title`), t('recall.advice')]
+  const [news, advice] = [t(`recall.titles.${withdrawal}`), t('recall.advice')]
   return { line: `${news}: ${medicineName(item)}. ${advice}`, warnings: [`${news}. ${advice}`] }
 }
 

@@ -1,69 +1,105 @@
-import { type CabinetItem, itemName, MINUTE_MS, packKey, toInstant, verdictNews, withdrawalOf } from '@sklyanka/core'
-import { uniqBy } from 'es-toolkit'
+import { MINUTE_MS, packKey, toInstant } from '@sklyanka/core'
 import { forgetUnusedVerdicts } from '@/entities/pack-check'
 import {
-  changeItemVerdict,
   fetchVerdicts,
-  getItemVerdict,
+  getKnownVerdicts,
+  getServerAskedAt,
+  getServerVersion,
+  hearServerVersion,
+  markServerAsked,
   onVerdictsChange,
+  refreshWarningList,
   rememberVerdicts,
-  wordNews,
+  warnFromList,
 } from '@/entities/verdict'
 import { onReconnect } from '@/shared/api'
-import { onBackgroundTurn } from '@/shared/background'
+import { afterBackgroundTurn, onBackgroundTurn } from '@/shared/background'
 import { onForeground } from '@/shared/clock'
-import { oneAtATime } from '@/shared/events'
-import { showNotice } from '@/shared/notifications'
-import type { Household, HouseholdService } from '@/shared/records'
+import { logFailure, oneAtATime } from '@/shared/events'
+import type { HouseholdService } from '@/shared/records'
+import { type Account, type AccountService, perAccount } from '@/shared/session'
+import { tellNews } from './tell-news'
+import { watchedPacksOf } from './watched-packs'
 
-const ROUTINE_INTERVAL_MS = 10 * MINUTE_MS
+/** How often a phone that hears of no version through sync, such as a guest's, asks for it. */
+const ASKING_INTERVAL_MS = 60 * MINUTE_MS
 
-const hasBarcode = (item: CabinetItem): item is CabinetItem & { gtin: string } => !!item.gtin
-
-// A pack with no batch is asked about too: a letter can withdraw every batch of a medicine.
-const packsAtHome = (household: Household) => uniqBy(household.getRecords('cabinet').filter(hasBarcode), packKey)
-
-async function tellNews(household: Household) {
-  const { account } = household
-  for (const item of packsAtHome(household)) {
-    const verdict = getItemVerdict(account, item)
-    const news = verdict && verdictNews(verdict)
-    if (!news || !household.isOpen) continue
-    // Shown before it is marked as told: if the app dies in between, the same id replaces it rather than adds to it.
-    const notice = { id: `recall/${packKey(item)}`, ...wordNews(news, itemName(item), item.batch) }
-    await showNotice({ ...notice, screen: 'ItemEdit', params: { itemId: item.id } })
-    await changeItemVerdict(account, item, latest => ({ ...latest, told: withdrawalOf(verdict) }))
-  }
+/** Those with no answer under the server's present data. A pending check asks for its own. */
+function outdatedPacksOf(account: Account) {
+  const verdicts = getKnownVerdicts(account)
+  return watchedPacksOf(account).filter(pack => {
+    const known = verdicts[packKey(pack)]
+    return !('askedAt' in pack && pack.pending) && (!known || known.version !== getServerVersion())
+  })
 }
 
+const watchOf = perAccount(account => {
+  const tell = oneAtATime(() => tellNews(account))
+  let wantsVersion = false
+
+  async function checkOutdatedPacks() {
+    const [packs, askedAt] = [outdatedPacksOf(account), toInstant(Date.now())]
+    if (!account.isOpen || (packs.length === 0 && !wantsVersion)) return
+    wantsVersion = false
+    const reply = await fetchVerdicts(packs).catch(() => undefined)
+    if (!reply) return warnFromList(account, packs)
+    const { answers, version } = reply
+    hearServerVersion(version)
+    markServerAsked()
+    if (answers.length > 0)
+      await Promise.all([rememberVerdicts(account, answers, askedAt, { version }), forgetUnusedVerdicts(account)])
+  }
+
+  const check = oneAtATime(async () => {
+    const versionBefore = getServerVersion()
+    await checkOutdatedPacks().catch(logFailure)
+    // The reply may have brought a new version, which outdates all the other packs.
+    if (getServerVersion() !== versionBefore) await checkOutdatedPacks().catch(logFailure)
+    await tell()
+  })
+
+  /** Makes no request unless a pack or the server's data has changed. */
+  async function refresh() {
+    await check()
+    if (account.isOpen) await refreshWarningList()
+  }
+
+  function askServer() {
+    wantsVersion = true
+    return refresh()
+  }
+
+  const askIfDue = () => (Math.abs(Date.now() - getServerAskedAt()) >= ASKING_INTERVAL_MS ? askServer() : refresh())
+  return { tell, refresh, askServer, askIfDue }
+})
+
+/** Asks now whether the server's data has changed, and checks every pack again if it has. */
+export const refreshVerdicts = (account: Account) => watchOf(account).askServer()
+
+/** Tells of new warnings, and keeps a guest's checks and list up to date. */
+export const verdictWatch: AccountService = {
+  start(account) {
+    const { tell, askIfDue } = watchOf(account)
+    void (account.isGuest ? askIfDue() : tell())
+    const occasions = account.isGuest ? [onForeground, onReconnect, onBackgroundTurn] : []
+    return [onVerdictsChange(account, tell), ...occasions.map(on => on(askIfDue))]
+  },
+}
+
+/** Follows a household's cabinet, and the version that each of its syncs brings. */
 export const recallWatch: HouseholdService = {
   start(household) {
-    const { account } = household
-    const tell = oneAtATime(() => tellNews(household))
-    let askedAbout = new Set<string>()
-    /** Zero after a failure, so that the next sync of any kind asks again. */
-    let answeredAt = 0
-
-    const check = oneAtATime(async () => {
-      if (!household.isOpen) return
-      const [packs, askedAt] = [packsAtHome(household), toInstant(Date.now())]
-      askedAbout = new Set(packs.map(packKey))
-      const answers = await fetchVerdicts(packs).catch(() => [])
-      answeredAt = answers.length ? Date.now() : 0
-      if (answers.length)
-        await Promise.all([rememberVerdicts(account, answers, askedAt), forgetUnusedVerdicts(account)])
-      await tell()
-    })
-    const hasNewPack = () => packsAtHome(household).some(item => !askedAbout.has(packKey(item)))
-
-    void check()
+    const { refresh, askIfDue } = watchOf(household.account)
+    let afterSync: Promise<void> | undefined
     return [
-      ...[onForeground, onReconnect, onBackgroundTurn].map(on => on(check)),
-      household.onSynced(({ isRoutine }) => {
-        if (!isRoutine || Math.abs(Date.now() - answeredAt) >= ROUTINE_INTERVAL_MS) void check()
+      household.onSyncEnded(({ reply }) => {
+        hearServerVersion(reply?.verdictsVersion)
+        afterSync = reply?.verdictsVersion ? refresh() : askIfDue()
       }),
-      household.onRecordsChange(kinds => void (kinds.includes('cabinet') && hasNewPack() && check())),
-      onVerdictsChange(account, tell),
+      household.onRecordsChange(
+        kinds => void (kinds.some(kind => kind === 'cabinet' || kind === 'acknowledgements') && refresh()),
+      ),
+      afterBackgroundTurn(() => afterSync),
     ]
   },
   erase: ({ account }) => forgetUnusedVerdicts(account),

@@ -1,37 +1,48 @@
-import { packKey, withdrawalOf } from '@sklyanka/core'
-import { uniqBy } from 'es-toolkit'
+import { type CabinetItem, packKey, placeIdOf, warningOf, withdrawalOf } from '@sklyanka/core'
+import { sortBy, uniqBy } from 'es-toolkit'
 import { nameOfCheck, useChecks } from '@/entities/pack-check'
-import { namePack, RecallWarning, useKnownVerdicts, verdictLooks } from '@/entities/verdict'
+import { usePlaces } from '@/entities/place'
+import { namePack, RecallWarning, useVerdictOf, verdictLooks } from '@/entities/verdict'
 import { useT } from '@/shared/i18n'
 import { useAppNavigation } from '@/shared/navigation'
 import { useRecords } from '@/shared/records'
 import { AlertCard, Stack } from '@/shared/ui'
 import { LiftedWarning } from './LiftedWarning'
 
-/** A card for each withdrawn batch at home, each lifted warning, and each pending check that came back withdrawn. */
+/** A card for each batch at home with a warning, each lifted warning, and each check whose warning is unread. */
 export function RecallAlerts() {
   const t = useT()
   const navigation = useAppNavigation()
-  const verdicts = useKnownVerdicts()
-  const packs = uniqBy(useRecords('cabinet'), packKey)
-  const withdrawn = packs.filter(item => withdrawalOf(verdicts[packKey(item)]))
-  const lifted = packs.filter(item => verdicts[packKey(item)]?.lifted)
+  const verdictOf = useVerdictOf()
+  const places = usePlaces()
+  const items = useRecords('cabinet')
+  const inCabinets = items.filter(item => warningOf(verdictOf(item)))
+  const warned = uniqBy(sortBy(inCabinets, [item => !withdrawalOf(verdictOf(item))]), packKey)
+  const lifted = uniqBy(
+    items.filter(item => verdictOf(item)?.lifted),
+    packKey,
+  )
   const unread = useChecks().flatMap(check => {
-    const withdrawal = check.unread && withdrawalOf(check.answer)
-    return withdrawal ? { check, withdrawal } : []
+    const warning = check.unread && !warned.some(item => packKey(item) === packKey(check)) && warningOf(check.answer)
+    return warning ? { check, warning } : []
   })
-  if (!withdrawn.length && !lifted.length && !unread.length) return null
+  if (!warned.length && !lifted.length && !unread.length) return null
+
+  function placesOf(pack: CabinetItem) {
+    const ids = inCabinets.filter(item => packKey(item) === packKey(pack)).map(item => placeIdOf(item, places))
+    return places.length > 1 ? places.filter(({ id }) => ids.includes(id)).map(({ name }) => name) : []
+  }
 
   return (
     <Stack gap='sm'>
-      {withdrawn.map(item => (
-        <RecallWarning key={item.id} standalone item={item} />
+      {warned.map(item => (
+        <RecallWarning key={item.id} standalone item={item} places={placesOf(item)} />
       ))}
-      {unread.map(({ check, withdrawal }) => (
+      {unread.map(({ check, warning }) => (
         <AlertCard
           key={check.id}
-          {...verdictLooks[withdrawal]}
-          title={t(`recall.${withdrawal}.title`)}
+          {...verdictLooks[warning]}
+          title={t(`recall.titles.${warning}`)}
           message={namePack(nameOfCheck(check), check.batch)}
           onPress={() => navigation.navigate('CheckResult', { checkId: check.id })}
         />
