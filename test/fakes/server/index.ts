@@ -11,8 +11,8 @@ export { routeThroughFake } from './axios-adapter'
 /** The API in memory. Each area has a file with its routes, and `test/contract` holds them to the real server's. */
 export function createFakeServer(now: () => number = () => Date.now()) {
   const accounts = fakeAccounts(now)
-  const records = fakeRecords(accounts, now)
   const checks = fakeChecks()
+  const records = fakeRecords(accounts, now, checks.version)
   const areas = {
     accounts,
     records,

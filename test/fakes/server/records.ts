@@ -36,7 +36,7 @@ function pageOf(found: Row[]) {
 
 const datedAtOf = ({ kind, record }: Row) => (isListed(record) ? rulesOf(kind).datedAt?.(record) : undefined)
 
-export function fakeRecords(accounts: FakeAccounts, now: () => number) {
+export function fakeRecords(accounts: FakeAccounts, now: () => number, verdictsVersion: () => string) {
   let byHousehold = new Map<string, Holdings>()
   let renewals = 0
   // No restore takes it back, which stands for the real server's random steps.
@@ -123,7 +123,7 @@ export function fakeRecords(accounts: FakeAccounts, now: () => number) {
   }
 
   const routes: FakeRoutes = {
-    'POST /sync': sync,
+    'POST /sync': call => ({ ...sync(call), verdictsVersion: verdictsVersion() }),
     'GET /sync': call => {
       const holdings = holdingsOf(householdOf(call))
       const cursors = mapRecordKinds(kind => cursorAt(holdings, rowsOf(holdings, kind).pop()?.revision))
