@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { copyWithoutPhones } from '../partner-simulator'
 import { writeSampleCatalogue } from '../sample-data/catalogue'
+import { writeSampleGroups } from '../sample-data/groups'
 import { writeSampleMonographs } from '../sample-data/monographs'
 import { sampleDay } from '../sample-data/packs'
 
@@ -19,6 +20,7 @@ export async function loadSampleData(command: Command, folder: string) {
   const { files, products } = await writeSampleCatalogue(folder, existsSync(loadedMark) ? { batches: 0 } : {})
   for (const [kind, file] of Object.entries(files)) await importFile(command, kind, file)
   if (!existsSync(loadedMark)) await importFile(command, 'monographs', await writeSampleMonographs(folder, products))
+  await importFile(command, 'groups', await writeSampleGroups(folder, products))
   await writeFile(loadedMark, sampleDay(0))
   return products
 }
@@ -28,6 +30,8 @@ export async function loadRealData(command: Command, dataFolder: string, scratch
   const sources = [
     ['products', 'medicines/barcode-registry-2026.csv'],
     ['letters', 'medicines/regulator-letters-2020-2026.csv'],
+    ['monographs', 'medicines/summaries.zip'],
+    ['groups', 'medicines/eaeu-register.csv'],
     ['districts', 'moscow/districts.geojson'],
     ['pharmacies', 'moscow/pharmacies-2013.csv'],
   ] as const

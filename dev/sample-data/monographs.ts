@@ -1,5 +1,5 @@
 import { join } from 'node:path'
-import { type MonographSection, SECTION_KINDS, type SectionKind } from '@sklyanka/core'
+import { type MonographSection, SECTION_KINDS, type SectionKind, TABLE_NOTICE } from '@sklyanka/core'
 import { type CsvRow, writeCsv } from './import-files'
 import { SAMPLE_PACKS, type SampleProduct } from './packs'
 
@@ -17,6 +17,10 @@ function textsOf({ tradeName, inn, strength, formName }: SampleProduct): Record<
       `${tradeName} показан взрослым при вымышленном недомогании лёгкой и средней тяжести.`,
       '4.4. Особые указания и меры предосторожности при применении',
       'Если через три дня не стало лучше, прекратите применение и обратитесь к врачу.',
+      '4.5. Взаимодействие с другими лекарственными препаратами и другие виды взаимодействия',
+      inn === SAMPLE_PACKS.bottle.product.inn
+        ? 'При одновременном применении с велопрофеном вымышленное действие препарата усиливается.'
+        : 'Исследования не проводились.',
       '6.4. Особые меры предосторожности при хранении',
       'Хранить при температуре не выше 25 °C, в недоступном для детей месте.',
     ],
@@ -31,6 +35,7 @@ function textsOf({ tradeName, inn, strength, formName }: SampleProduct): Record<
     dosage: [
       NOTICE,
       'Взрослым: по одной дозе 1–2 раза в сутки. Без совета врача курс не должен быть дольше пяти дней.',
+      ...(inn === SAMPLE_PACKS.bottle.product.inn ? ['Детям дозу подбирают по возрасту.', TABLE_NOTICE] : []),
     ],
     contraindications: [
       `Повышенная чувствительность к компонентам препарата (${substances}).`,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import { batchCodeOf } from '../../dev/barcodes'
 import { SAMPLE_PACKS } from '../../dev/sample-data/packs'
-import { loadReference, VELORAN } from '../support/reference-samples'
+import { FLATTENED_DOSAGE, loadReference, summaryText, VELORAN } from '../support/reference-samples'
 import { importSamplePacks, putInCabinet, screenOf } from './support/packs'
 import { expect, test } from './support/test'
 
@@ -74,6 +74,11 @@ test('a missing section says so, and another strength borrows no text', async ({
   await phone.go('Monograph', { productId: VELORAN.stronger.id })
   await expect(text('400 мг · таблетки')).toBeVisible()
   await expect(panel).toContainText('This section is not in the reference')
+  await referenceOf(page)
+    .group('Another medicine has instructions')
+    .getByRole('button', { name: /200\sмг/ })
+    .click()
+  await expect(panel).toContainText('Велоран показан')
 
   await phone.go('Monograph', { productId: 'none' })
   await expect(text('This medicine is not in the reference')).toBeVisible()
@@ -129,4 +134,73 @@ test("a cabinet's medicine opens offline though never viewed, and is forgotten o
   await phone.signIn()
   await phone.go('Monograph', { productId: bottle.product.id })
   await expect(text('Needs internet connection')).toBeVisible()
+})
+
+test('a summary has contents and a search, and shows no cell of a flattened table', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const { button, text, panel, group } = referenceOf(page)
+  const properties = `${'Вымышленное свойство.\n'.repeat(150)}Выводится почками.\n${'Иное свойство.\n'.repeat(150)}`
+  const summary = summaryText({ dosage: FLATTENED_DOSAGE, properties, day: '2025-10-01' })
+  await backend.cli(
+    'import',
+    'monographs',
+    await backend.writeFile('summary.md', summary),
+    '--gtin',
+    approved.product.gtin,
+  )
+  await backend.cli(
+    'import',
+    'groups',
+    await backend.writeFile('groups.csv', 'tradeName,inn,form,atc,dispensing\nВелоран,,таблетки,M01,по рецепту'),
+  )
+  await phone.go('Monograph', { productId: approved.product.id })
+  await expect(text('Prescription only')).toBeVisible()
+
+  await button('Contents and search').click()
+  await group('Contents').getByRole('button', { name: '4.2. Dosage' }).click()
+  await expect(panel.getByRole('heading', { name: 'Дети' })).toBeVisible()
+  await expect(panel).toContainText(/This table is in the leaflet.*Не давать более 2 доз/)
+  await expect(panel).not.toContainText('6 мл')
+
+  await button('Contents and search').click()
+  await page.getByRole('searchbox', { name: 'Find in this entry' }).fill('почки')
+  await button(/5\.1\..*Выводится почками/).click()
+  await expect(panel.getByText('Выводится почками')).toBeInViewport()
+
+  await phone.signIn()
+  await phone.call('updateProfile', { city: 'moscow' })
+  await phone.go('PharmacySearch', { productId: approved.product.id })
+  await expect(text('Prescription only')).toBeVisible()
+})
+
+test("a guest's entry survives signing in, and opens while the connection hangs or is lost", async ({
+  phone,
+  page,
+}) => {
+  const { search, button, panel, group } = referenceOf(page)
+  await phone.go('Monograph', { productId: approved.product.id })
+  await expect(panel).toContainText('Велоран показан')
+  await phone.signIn()
+  await phone.go('Reference')
+  await search('долнефен')
+  await expect(button(/Долнефен/)).toBeVisible()
+
+  await page.route('**/products?q=*', () => undefined)
+  await search('велора')
+  await expect(group('Saved on this phone')).toContainText('Велоран')
+  await expect(button(/Долнефен/)).toBeHidden()
+
+  await page.unroute('**/products?q=*')
+  await search('велоран')
+  await expect(button(/Велоран.*options/)).toBeVisible()
+  await phone.goOffline()
+  await button(/Велоран.*options/).click()
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Велоран/ })
+    .click()
+  await expect(panel).toContainText('Велоран показан')
 })

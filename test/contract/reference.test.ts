@@ -45,7 +45,24 @@ describeContract('the reference', backend => {
     for (const product of [tablets, largePack])
       expect(await monographOf(product)).toEqual({ product, sections: sampleSectionsOf(tablets) })
     for (const product of [stronger, syrup, secondBrand])
-      expect(await monographOf(product)).toEqual({ product, sections: [] })
+      expect(await monographOf(product)).toEqual({ product, sections: [], alternative: tablets })
+  })
+
+  it('gives the sections to quote, and the ingredients of a name typed by hand', async () => {
+    const items = [{ productId: largePack.id }, { name: 'долнефен 400' }, { name: 'От давления' }]
+    expect((await backend.guest.post('/interaction-texts', { items })).body.items).toMatchObject([
+      { isComplete: true, items: [{ name: 'Велоран', isOwn: true, sections: [{ number: '4.3' }, { number: '4.5' }] }] },
+      { isComplete: false, items: [], inn: tablets.inn },
+      { isComplete: false, items: [], inn: '' },
+    ])
+    expect((await backend.guest.post('/interaction-texts', { items: Array(21).fill({}) })).status).toBe(400)
+  })
+
+  it('claims no group or status without the register', async () => {
+    expect((await get('/groups', { productIds: `none,${syrup.id}` })).body).toEqual({
+      items: [{ productId: syrup.id }],
+    })
+    expect((await get('/groups', { productIds: 'a,'.repeat(100) })).status).toBe(400)
   })
 
   it.each(['packs', 'analogues', 'monograph'])('answers 404 for the %s of an unknown product', async relation => {

@@ -70,3 +70,52 @@ export async function loadReference(
     if (exitCode !== 0) throw new Error(stderr)
   }
 }
+
+interface SummaryParts {
+  subjects: string
+  ingredients: string
+  dosage: string
+  interactions: string
+  properties: string
+  holder: string
+  number: string
+  day: string
+}
+
+/** An invented product summary with these parts. */
+export const summaryText = ({
+  subjects = 'Велоран, 200 мг, таблетки.',
+  ingredients = 'велопрофен',
+  dosage = 'По одной таблетке.',
+  interactions = 'Не изучалось.',
+  properties = 'Вымышленные.',
+  holder = 'АО «Ясеньфарм»',
+  number = '',
+  day = '2025-03-24',
+}: Partial<SummaryParts> = {}) => `Документ от ${day}
+1. НАИМЕНОВАНИЕ ЛЕКАРСТВЕННОГО ПРЕПАРАТА
+${subjects}
+2. КАЧЕСТВЕННЫЙ И КОЛИЧЕСТВЕННЫЙ СОСТАВ
+Действующее вещество: ${ingredients}.
+4.1. Показания к применению
+Вымышленное недомогание.
+4.2. Режим дозирования и способ применения
+${dosage}
+4.3. Противопоказания
+• возраст до 2 лет.
+4.5. Взаимодействие с другими лекарственными препаратами и другие виды взаимодействия
+${interactions}
+5.1. Фармакодинамические свойства
+${properties}
+7. ДЕРЖАТЕЛЬ РЕГИСТРАЦИОННОГО УДОСТОВЕРЕНИЯ
+Российская Федерация ${holder} 101000, г. Образцов
+8. НОМЕР РЕГИСТРАЦИОННОГО УДОСТОВЕРЕНИЯ
+${number}
+`
+
+/** An invented dosing table, as a PDF's text gives it. */
+export const FLATTENED_DOSAGE = `Режим дозирования Дети Дозу отмеряют ложкой.
+Возраст ребенка Разовая доза, мл Частота приема (в сутки)
+2-5 лет 3 мл 2 раза 5-9 лет 6 мл 2 раза 9-12 лет 9 мл 2 раза
+Не давать более 2 доз в сутки.
+Способ применения Внутрь.`

@@ -1,29 +1,18 @@
-import { intersection } from 'es-toolkit'
-import {
-  arePlainlyDifferentForms,
-  formWordingOf,
-  type Product,
-  splitTradeName,
-  tradeNameKey,
-  wordingKey,
-} from '../products'
+import { intersection, orderBy } from 'es-toolkit'
+import { arePlainlyDifferentForms, formWordingOf, type Product, tradeNameKey, wordingKey } from '../products'
 import { splitIngredients } from '../safety'
-import { compositionKeyOf, isSlowRelease, dosingRoutesOf, strengthKeyOf } from '../search'
+import { compositionKeyOf, dosingRoutesOf, isSlowRelease, likelyRoutesOf } from '../search'
+import { amountsKeyOf, haveOneForm } from './presentations'
 import type { ProductSummary } from './read-summary'
+import type { Subject } from './subjects'
 
-const STRENGTHS = /\d[\d.,]*\s?[^\s,\d]*(\s?[+/]?\s?\d[\d.,]*\s?[^\s,\d]*)*/g
 const INGREDIENT_STEM_LENGTH = 6
-
-function readSubject(subject: string) {
-  const { name, description } = splitTradeName(subject.replace(/[®™]/g, ''))
-  const form = description.replace(STRENGTHS, '').replace(/^[\s,]+/, '')
-  return { name, form, strengths: description.match(STRENGTHS) ?? [] }
-}
 
 /** 0,05% against 0,1%. "2%" against "20 мг/мл" is only another spelling. */
 function areOtherFigures(one: string, other: string) {
-  const unitsOf = (strength: string) => strengthKeyOf(strength).replace(/[\d.]+/g, '#')
-  return unitsOf(one) === unitsOf(other) && strengthKeyOf(one) !== strengthKeyOf(other)
+  const [ours, theirs] = [amountsKeyOf(one), amountsKeyOf(other)]
+  const unitsOf = (key: string) => key.replace(/\d[\d.e+]*/g, '#')
+  return unitsOf(ours) === unitsOf(theirs) && ours !== theirs
 }
 
 function areOtherRoutes(one: string, other: string) {
@@ -31,35 +20,54 @@ function areOtherRoutes(one: string, other: string) {
   return ours.length > 0 && theirs.length > 0 && intersection(ours, theirs).length === 0
 }
 
-function mayDescribe({ name, form, strengths }: ReturnType<typeof readSubject>, product: Product) {
+/** False only where the strength, release, route or form plainly differs. */
+export function mayDescribe({ name, form, strength }: Subject, product: Product): boolean {
   const { tradeName, formName = '' } = product
   return !(
-    (strengths.length > 0 && strengths.every(strength => areOtherFigures(strength, product.strength))) ||
+    areOtherFigures(strength, product.strength) ||
     (form && formName && isSlowRelease(`${name} ${form}`) !== isSlowRelease(`${tradeName} ${formName}`)) ||
     areOtherRoutes(form, formName) ||
     arePlainlyDifferentForms(form, formWordingOf(product))
   )
 }
 
+export function namesIngredientsOf({ parts }: ProductSummary, { inn }: Product): boolean {
+  const paragraphs = ['2', '2.1', '2.2'].flatMap(number => parts.get(number) ?? [])
+  const composition = wordingKey(paragraphs.map(({ text }) => text).join(' '))
+  return splitIngredients(inn).every(({ name }) =>
+    composition.includes(wordingKey(name).slice(0, INGREDIENT_STEM_LENGTH)),
+  )
+}
+
 /** How a summary plainly differs from the product that it is given for. Brands are renamed, so `name` may be harmless. */
 export function summaryMismatchOf(
-  { subjects, sections }: ProductSummary,
+  summary: ProductSummary,
   product: Product,
 ): 'medicine' | 'presentation' | 'name' | undefined {
+  const { subjects } = summary
   if (subjects.length === 0) return 'name'
-  const described = subjects.map(readSubject)
-  const isMentioned = wordingKey(subjects.join(' ')).includes(tradeNameKey(product.tradeName))
-  const ingredients = splitIngredients(product.inn)
-  const composition = wordingKey(sections.find(({ kind }) => kind === 'composition')?.text ?? '')
-  const lacksIngredient = ingredients.some(
-    ({ name }) => !composition.includes(wordingKey(name).slice(0, INGREDIENT_STEM_LENGTH)),
-  )
+  const nameKey = tradeNameKey(product.tradeName)
+  const isMentioned = subjects.some(({ name }) => wordingKey(name).includes(nameKey))
   const hasMoreIngredients =
     compositionKeyOf(product.inn) &&
-    described.some(({ strengths }) => strengths.some(strength => strength.split('+').length > ingredients.length))
-  if (hasMoreIngredients || (!isMentioned && lacksIngredient)) return 'medicine'
-  if (!described.some(subject => mayDescribe(subject, product))) return 'presentation'
-  return described.some(({ name }) => wordingKey(name) === tradeNameKey(product.tradeName)) ? undefined : 'name'
+    subjects.some(({ strength }) => strength.split('+').length > splitIngredients(product.inn).length)
+  if (hasMoreIngredients || (!isMentioned && !namesIngredientsOf(summary, product))) return 'medicine'
+  if (!subjects.some(subject => mayDescribe(subject, product))) return 'presentation'
+  return subjects.some(({ name }) => tradeNameKey(name) === nameKey) ? undefined : 'name'
+}
+
+/** Of other products with the same ingredients, the one most like this: by route first, then form, strength and name. */
+export function nearestAlternative(product: Product, others: readonly Product[]): Product | undefined {
+  const routesOf = ({ formName, form }: Product) => likelyRoutesOf(formName, form)
+  const likenesses = [
+    (other: Product) => intersection(routesOf(product), routesOf(other)).length > 0,
+    (other: Product) => haveOneForm(formWordingOf(product), formWordingOf(other)),
+    (other: Product) => other.form === product.form,
+    (other: Product) => amountsKeyOf(other.strength) === amountsKeyOf(product.strength),
+    (other: Product) => other.tradeName === product.tradeName,
+  ]
+  const ranked = others.map(other => ({ other, likeness: likenesses.map(isAlike => Number(isAlike(other))).join('') }))
+  return orderBy(ranked, ['likeness'], ['desc']).find(({ other }) => other.id !== product.id)?.other
 }
 
 /** Two sizes of one registered product, which have one leaflet. Every fact must be known and the same. */

@@ -1,25 +1,57 @@
 import { sumBy } from 'es-toolkit'
 import fc from 'fast-check'
-import { VELORAN, VELORAN_SUMMARY } from '../../../test/support/reference-samples'
+import { summaryText, VELORAN, VELORAN_SUMMARY } from '../../../test/support/reference-samples'
 import { monographsToKeep } from './keeping'
 import { summaryMismatchOf } from './matching'
-import { type ProductSummary, readProductSummary } from './read-summary'
-import { paragraphsOf, SUMMARY_OUTLINE } from './summary-outline'
+import { paragraphsOf } from './paragraphs'
+import { type ProductSummary, readProductSummary, sectionsOfSummary } from './read-summary'
+import { readSubjects } from './subjects'
+import { SUMMARY_OUTLINE } from './summary-outline'
 
 const read = (text: string) => readProductSummary(text) as ProductSummary
-const textsOf = (text: string) => Object.fromEntries(read(text).sections.map(section => [section.kind, section.text]))
+const textsOf = (text: string) =>
+  Object.fromEntries(sectionsOfSummary(read(text)).map(section => [section.kind, section.text]))
 
 describe('a product summary', () => {
   it('is split at its headings, and not at numbered steps or cross-references', () => {
     const { composition = '', dosage, contraindications, instructions } = textsOf(VELORAN_SUMMARY)
-    expect(dosage).toBe('Способ применения:\n1. Достаньте таблетку.\n2. Запейте водой.')
-    expect(contraindications).toMatch(/^Возраст до 12 лет.*применении\)\.\nБеременность\.$/s)
+    expect(dosage).toBe('Способ применения:\n\n1. Достаньте таблетку.\n\n2. Запейте водой.')
+    expect(contraindications).toMatch(/^Возраст до 12 лет.*применении\)\.\n\nБеременность\.$/s)
     expect(instructions).toMatch(/^4\.1\. Показания к применению\n\nВымышленное.*Не дольше пяти дней\.$/s)
-    expect(paragraphsOf(composition)).toEqual([
-      { text: expect.stringMatching(/в разделе\n6\.1\.$/), isSubheading: false },
-      { text: '6.1. Перечень вспомогательных веществ', isSubheading: true },
-      { text: 'Образцоза.', isSubheading: false },
+    expect(paragraphsOf({ text: composition })).toEqual([
+      { text: expect.stringMatching(/в разделе 6\.1\.$/), kind: 'text' },
+      { text: '6.1. Перечень вспомогательных веществ', kind: 'heading' },
+      { text: 'Образцоза.', kind: 'text' },
     ])
+  })
+
+  it.each([
+    ['a wrapped reference', 'Разводят водой, см. раздел\n6.6.\nОсобые группы пациентов\nНет.'],
+    ['a wrapped list of references', 'Осторожно (см. разделы 4.3 и\n4.4. Особые указания).'],
+    ['a reference to an earlier section', 'Как сказано в\n4.1. Показания к применению\nНет.'],
+    ['a dose that looks like a number', 'Доза в мг:\n5.2 Взрослым в сутки.'],
+  ])('takes no heading from %s', (_, dosage) => {
+    expect(textsOf(summaryText({ dosage })).dosage?.split(/\s+/)).toEqual(dosage.split(/\s+/))
+  })
+
+  it('goes by the title where the number is misprinted, and by the number where a converter changed the title', () => {
+    const { parts } = read(
+      '4.5. Фертильность, беременность и лактация\nОдно.\n6.4. Особые меры предосторожности при хранении Другое.\n6.6.\n\n' +
+        '## 6.4. Особые меры предосторожности при хранении\nлекарственного препарата или отходов Третье.\n## 4.7. Влияние на способность\nЕще.',
+    )
+    expect([...parts].map(([number, paragraphs]) => [number, ...paragraphs.map(({ text }) => text)])).toEqual([
+      ['4.6', 'Одно.'],
+      ['6.4', 'Другое.'],
+      ['6.6', 'Третье.', '[…]', 'Еще.'],
+    ])
+  })
+
+  it('passes over a contents page', () => {
+    const contents = summaryText()
+      .split('\n')
+      .filter(line => /^\d/.test(line))
+      .join('\n')
+    expect(textsOf(`${contents}\n${summaryText()}`)).toEqual(textsOf(summaryText()))
   })
 
   it('gives its date, and the sections on safety that it lacks', () => {
@@ -67,7 +99,10 @@ describe('a product summary', () => {
   ])('is compared with the product that it is given for (%#)', (change, mismatch) => {
     for (const subject of ['Велоран, 200 мг, таблетки.', 'Велоран® 200 мг таблетки', 'Велоран, таблетки, 200 мг'])
       expect(
-        summaryMismatchOf({ ...read(VELORAN_SUMMARY), subjects: [subject] }, { ...VELORAN.tablets, ...change }),
+        summaryMismatchOf(
+          { ...read(VELORAN_SUMMARY), subjects: readSubjects(subject) },
+          { ...VELORAN.tablets, ...change },
+        ),
       ).toBe(mismatch)
   })
 

@@ -1,11 +1,12 @@
 import { memoize, sumBy, zip } from 'es-toolkit'
 import type { Product } from '../products'
+import { describerOf, isFiller, isUnit } from './describers'
 import { inCommonUnits } from './presentation'
 import { isNumber, searchWordsOf } from './words'
 
 const MOST_DETAILS = 8
-/** A word as short as "мг" or "шт" says too little to count against a pack. */
-const LONGEST_UNIT = 3
+/** Letters such as the Н of Энап Н make another medicine, so they must not be taken for the beginning of a maker's name. */
+const LONGEST_SUFFIX = 3
 
 /** How well a pack answers what was typed after the name. */
 export interface DetailFit {
@@ -25,10 +26,27 @@ const numbersIn = (words: readonly string[]) => ({
 const wordsOfFact = memoize(searchWordsOf)
 const numbersOfStrength = memoize((strength: string) => numbersIn(wordsOfFact(strength)))
 
-const mentions = ({ strength, formName = '', tradeName, inn, manufacturer }: Product, word: string) =>
-  [strength, formName, tradeName, inn, manufacturer].some(fact =>
-    wordsOfFact(fact).some(known => known.startsWith(word)),
-  )
+function mentions({ strength, formName = '', tradeName, inn, manufacturer }: Product, word: string) {
+  if (word.length > LONGEST_SUFFIX)
+    return [strength, formName, tradeName, inn, manufacturer].some(fact =>
+      wordsOfFact(fact).some(known => known.startsWith(word)),
+    )
+  if (wordsOfFact(tradeName).includes(word)) return true
+  if (word.length === LONGEST_SUFFIX && wordsOfFact(manufacturer).includes(word)) return true
+  return word.length > 1 && formName.startsWith(word)
+}
+
+/** Leaves out the units after a figure, as in "5 мг/мл", the N before one, and linking words. */
+function tellingWordsOf(details: readonly string[]) {
+  const firstFigure = details.findIndex(word => isNumber(word))
+  return details.filter((word, place) => {
+    const next = details[place + 1]
+    const goesWithFigure = firstFigure >= 0 && (place > firstFigure ? isUnit(word) : word === 'n')
+    // The "с" of "таблетки с пролонгированным высвобождением".
+    const isPreposition = place > 0 && word.length === 1 && (next?.length ?? 0) > LONGEST_SUFFIX
+    return !isNumber(word) && !goesWithFigure && !isPreposition && !isFiller(word, next)
+  })
+}
 
 function missOf(pack: Product, figure: string, amount: string) {
   const { figures, amounts } = numbersOfStrength(pack.strength)
@@ -42,9 +60,9 @@ export function fitterOf(typed: readonly string[]): FitOf | undefined {
   const details = typed.slice(0, MOST_DETAILS)
   const { figures, amounts } = numbersIn(details)
   const numbers = zip(figures, amounts)
-  const words = details.filter(word => !isNumber(word) && (numbers.length === 0 || word.length > LONGEST_UNIT))
+  const tests = tellingWordsOf(details).map(word => describerOf(word) ?? ((pack: Product) => mentions(pack, word)))
   return pack => ({
-    strayWords: sumBy(words, word => Number(!mentions(pack, word))),
+    strayWords: sumBy(tests, fits => Number(!fits(pack))),
     figureMisses: sumBy(numbers, ([figure, amount]) => missOf(pack, figure, amount)),
   })
 }

@@ -1,3 +1,5 @@
+import { type DosageForm, readDosageForm } from '../products'
+
 const ROUTES = Object.entries({
   swallowed: /внутрь|перорал/i,
   eye: /глазн/i,
@@ -16,6 +18,21 @@ const SLOW_RELEASE =
 export function dosingRoutesOf(formName: string): string[] {
   const stated = ROUTES.flatMap(([route, wording]) => (wording.test(formName) ? route : []))
   return stated.length === 0 && SWALLOWED_FORM.test(formName) ? ['swallowed'] : stated
+}
+
+const USUAL_ROUTES: Partial<Record<DosageForm, string>> = {
+  tablet: 'swallowed',
+  capsule: 'swallowed',
+  ointment: 'surface',
+}
+const USUALLY_SWALLOWED = /^(гранулы|настойка|эликсир|сбор|трава|листья|цветки|плоды|кор[на])/i
+
+/** The routes that the wording states, or else the usual one for the form. Too loose for offering one pack in place of another. */
+export function likelyRoutesOf(formName = '', form = readDosageForm(formName)): string[] {
+  if (form === 'injection') return ['injected']
+  const stated = dosingRoutesOf(formName)
+  const usual = USUALLY_SWALLOWED.test(formName) ? 'swallowed' : USUAL_ROUTES[form]
+  return stated.length === 0 && usual ? [usual] : stated
 }
 
 /** Give the name with the form: some catalogues say "ретард" in the name alone. */

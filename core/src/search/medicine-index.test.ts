@@ -71,6 +71,46 @@ describe('search', () => {
   })
 })
 
+describe('a name with a further word', () => {
+  const index = indexOf(
+    { ...product('Энап', 'Эналаприл'), manufacturer: 'Ново место' },
+    product('Омез ДСР', 'Домперидон+Омепразол'),
+    product('Витамин Д3', 'Колекальциферол', '500 МЕ', 'сироп'),
+    product('Витамин В12'),
+    product('Магневист', 'Гадопентетовая кислота', '6 мг'),
+    product('Магнелис B6'),
+    product('Нурофен', 'Ибупрофен'),
+    product('Нурофен форте', 'Ибупрофен', '400 мг'),
+    product('Нурофен для детей', 'Ибупрофен', '20 мг/мл', 'суспензия для приема внутрь'),
+    product('Нурофен для детей', 'Ибупрофен', '60 мг', 'суппозитории ректальные'),
+  )
+
+  it.each([
+    'энап н',
+    'энап нл 200',
+    'омез д',
+    'омез дс',
+    'витамин с',
+    'витамин в1',
+    'магне в6',
+    'магне в',
+    'нурофен 750',
+  ])('is never passed off as another: %s', query => expect(index.search(query).isApproximate).toBe(true))
+
+  it.each([
+    ['магнелис в6', 'Магнелис B6', 'таблетки'],
+    ['нурофен фо', 'Нурофен форте', 'таблетки'],
+    ['200 мг нурофен', 'Нурофен', 'таблетки'],
+    ['нурофен в таблетках 200 м', 'Нурофен', 'таблетки'],
+    ['детский нурофен', 'Нурофен для детей', 'суспензия для приема внутрь'],
+    ['детские свечи нурофен', 'Нурофен для детей', 'суппозитории ректальные'],
+    ['свечи ибупрофен', 'Нурофен для детей', 'суппозитории ректальные'],
+  ])('is read in "%s"', (query, tradeName, formName) => {
+    const { items, isApproximate } = index.search(query)
+    expect([items[0], isApproximate]).toMatchObject([{ tradeName, formName }, false])
+  })
+})
+
 describe('search in an invented catalogue', () => {
   const products = inventProducts(2000, seededRandom(5))
   const index = indexOf(...products)

@@ -1,5 +1,5 @@
-import { groupBy, union } from 'es-toolkit'
-import type { Product } from '../products'
+import { groupBy, union, uniq, uniqBy } from 'es-toolkit'
+import type { DosageForm, Product } from '../products'
 import { Brand, byRenown } from './brand'
 import { fitterOf } from './details'
 import { NameRanking } from './ranking'
@@ -19,25 +19,18 @@ const brandsOf = (products: Product[]) =>
     .map(([key, packs]) => new Brand(key, packs))
     .sort(byRenown)
 
-/** Only a few packs of each medicine are listed, so that none crowds out the next. */
-function listOf(found: { brand: Brand; packs: Product[] }[]): MedicineList {
-  return {
-    items: found.flatMap(({ packs }, place) =>
-      packs.slice(0, place ? PACKS_OF_OTHER_MEDICINES : PACKS_OF_BEST_MEDICINE),
-    ),
-    medicines: found.map(({ brand, packs }) => ({ product: packs[0] as Product, ...brand.overview.range })),
-  }
-}
-
 /** Finds products by name or ingredient, and relates them to each other. */
-export class MedicineIndex {
+export class MedicineIndex<Item extends Product = Product> {
   private readonly names = new NameRanking()
   private readonly brands = new Map<string, Brand>()
-  private readonly byIngredientWording = new Map<string, { brands: Set<Brand>; alike: Product[] }>()
+  private readonly byIngredientWording = new Map<string, { brands: Brand[]; alike: Product[] }>()
   private readonly byComposition = new Map<string, Product[]>()
 
+  /** It keeps the items that it is given, with no copy of its own. `shown` makes of one what a reply gives. */
+  constructor(private readonly shown: (item: Item) => Product = item => item) {}
+
   /** A large catalogue can be added in parts, with other work done between them. */
-  add(products: readonly Product[]): this {
+  add(products: readonly Item[]): this {
     const names: Parameters<NameRanking['add']>[0] = []
     for (const product of products) {
       const words = searchWordsOf(product.tradeName)
@@ -50,13 +43,13 @@ export class MedicineIndex {
       let ingredient = this.byIngredientWording.get(product.inn)
       if (!ingredient) {
         const composition = compositionKeyOf(product.inn)
-        ingredient = { brands: new Set(), alike: this.byComposition.get(composition) ?? [] }
+        ingredient = { brands: [], alike: this.byComposition.get(composition) ?? [] }
         this.byIngredientWording.set(product.inn, ingredient)
         if (composition) this.byComposition.set(composition, ingredient.alike)
         names.push({ words: searchWordsOf(product.inn), brands: ingredient.brands, isIngredient: true })
       }
       brand.add(product)
-      ingredient.brands.add(brand)
+      if (product.inn && !ingredient.brands.includes(brand)) ingredient.brands.push(brand)
       ingredient.alike.push(product)
     }
     this.names.add(names)
@@ -66,12 +59,26 @@ export class MedicineIndex {
   search(query: string): SearchReply {
     const matches = this.names.match(query).slice(0, MEDICINES_FOUND)
     const found = matches.map(({ brand, fitOf }) => ({ brand, packs: brand.packsFor(fitOf, query.trim()) }))
-    return { ...listOf(found), isApproximate: matches[0]?.isApproximate ?? false }
+    return { ...this.listOf(found), isApproximate: matches[0]?.isApproximate ?? false }
   }
 
   /** Every strength, form, pack and maker under this product's trade name. */
   packsOf(product: Product): Product[] {
-    return this.brands.get(nameKeyOf(product.tradeName))?.packsFor().slice(0, MOST_PACKS) ?? []
+    return this.show(this.namesakesOf(product).slice(0, MOST_PACKS))
+  }
+
+  /** The ingredients of a medicine typed by hand, if the name is exact and all its packs in that form agree on them. */
+  ingredientsOf(typedName: string, form?: DosageForm): string | undefined {
+    // A strength that the catalogue lacks does not change the ingredients.
+    const match = [typedName, typedName.replace(/\s\d.*/, '')]
+      .flatMap(query => this.names.match(query).slice(0, 1))
+      .find(({ isWhole, isApproximate }) => isWhole && !isApproximate)
+    if (!match) return undefined
+    const { packs } = match.brand
+    const inForm = packs.filter(pack => pack.form === form)
+    const wordings = uniq((inForm.length > 0 ? inForm : packs).map(({ inn }) => inn))
+    const isNamed = nameKeyOf(typedName).includes(match.brand.key)
+    return isNamed && uniqBy(wordings, compositionKeyOf).length === 1 ? wordings[0] : undefined
   }
 
   /** Other trade names with the same ingredients and no others. */
@@ -80,19 +87,42 @@ export class MedicineIndex {
     const others = this.sharingComposition(product).filter(other => !namesakes.has(other))
     const fitOf = fitterOf(searchWordsOf(`${product.strength} ${product.formName ?? ''}`))
     const brands = brandsOf(others).slice(0, MOST_ANALOGUES)
-    return listOf(brands.map(brand => ({ brand, packs: brand.packsFor(fitOf) })))
+    return this.listOf(brands.map(brand => ({ brand, packs: brand.packsFor(fitOf) })))
   }
 
   /** Other packs with the same ingredients, strength and form. */
   substitutesOf(product: Product): MedicineList {
     const key = substituteKeyOf(product)
-    const items = (key ? union(this.sharingComposition(product), this.packsOf(product)) : [])
+    const items = (key ? union(this.sharingComposition(product), this.namesakesOf(product)) : [])
       .filter(other => other.id !== product.id && other.form === product.form && substituteKeyOf(other) === key)
       .slice(0, MOST_SUBSTITUTES)
-    return { ...listOf(brandsOf(items).map(brand => ({ brand, packs: brand.packsFor() }))), items }
+    return {
+      ...this.listOf(brandsOf(items).map(brand => ({ brand, packs: brand.packsFor() }))),
+      items: this.show(items),
+    }
   }
 
-  private sharingComposition({ inn }: Product) {
+  /** Every pack with the same ingredients and no others. These are the index's own items. */
+  sharingComposition({ inn }: Product): readonly Product[] {
     return this.byComposition.get(compositionKeyOf(inn)) ?? []
+  }
+
+  private namesakesOf({ tradeName }: Product) {
+    return this.brands.get(nameKeyOf(tradeName))?.overview.packs ?? []
+  }
+
+  private show(packs: Product[]) {
+    return packs.map(pack => this.shown(pack as Item))
+  }
+
+  /** Only a few packs of each medicine are listed, so that none crowds out the next. */
+  private listOf(found: { brand: Brand; packs: Product[] }[]): MedicineList {
+    const listed = found.map(({ packs }, place) =>
+      this.show(packs.slice(0, place ? PACKS_OF_OTHER_MEDICINES : PACKS_OF_BEST_MEDICINE)),
+    )
+    return {
+      items: listed.flat(),
+      medicines: found.map(({ brand }, place) => ({ product: listed[place]?.[0] as Product, ...brand.overview.range })),
+    }
   }
 }

@@ -3,6 +3,7 @@ import type { FitOf } from './details'
 import { Dictionary } from './dictionary'
 import { type Reading, readingsOf } from './readings'
 import { soundKeyOf } from './scripts'
+import { wordEndsOf } from './word-ends'
 import { isNumber, spellingKeyOf } from './words'
 
 /** What each departure from an exact trade name costs. The cheapest match comes first. */
@@ -13,6 +14,7 @@ const COST = {
   unfinished: 3,
   laterWord: 3,
   details: 4,
+  otherName: 4,
   sound: 9,
   edit: 10,
   strayWord: 17,
@@ -43,6 +45,7 @@ const costOfTry = ({ by, edits }: Try) => edits * COST.edit + (by === 'sound' ? 
 interface Term {
   brands: Iterable<Brand>
   cost: number
+  wordEnds: number
 }
 
 export interface Match {
@@ -78,7 +81,7 @@ function withDetails(match: Match): Match {
   if (!match.fitOf) return match
   const { strayWords, figureMisses } = match.brand.bestFit(match.fitOf)
   const cost = match.cost + COST.details + Math.min(1, figureMisses) * COST.otherStrength + strayWords * COST.strayWord
-  return { ...match, cost, isApproximate: match.isApproximate || strayWords > 0 }
+  return { ...match, cost, isApproximate: match.isApproximate || strayWords > 0 || figureMisses >= 1 }
 }
 
 /** The trade names and ingredients by which brands are found. */
@@ -91,7 +94,8 @@ export class NameRanking {
       words.slice(0, MOST_LATER_WORDS + 1).flatMap((word, start) => {
         if (start > 0 && (isNumber(word) || word.length < 3)) return []
         const cost = (isIngredient ? COST.ingredient : 0) + (start > 0 ? COST.laterWord : 0)
-        return { key: spellingKeyOf(words.slice(start)), value: { brands, cost } }
+        const rest = words.slice(start)
+        return { key: spellingKeyOf(rest), value: { brands, cost, wordEnds: wordEndsOf(rest) } }
       }),
     )
     this.dictionaries.spelling.add(entries)
@@ -111,18 +115,22 @@ export class NameRanking {
           if (costOfTry(attempt) < worthShowing())
             for (const match of this.candidates(reading, attempt)) shortlist.offer(withDetails(match))
     }
-    return shortlist.matches.filter(({ cost }) => cost < worthShowing())
+    // Under an exact match, a guess would pass for one too.
+    const mayGuess = shortlist.matches[0]?.isApproximate
+    return shortlist.matches.filter(({ cost, isApproximate }) => cost < worthShowing() && (mayGuess || !isApproximate))
   }
 
-  private candidates({ nameKey, fitOf, isAsTyped }: Reading, attempt: Try): Match[] {
+  private candidates({ nameKey, beginsName, fitOf, isAsTyped }: Reading, attempt: Try): Match[] {
     const key = attempt.by === 'sound' ? soundKeyOf(nameKey) : nameKey
     // The costly tries are spent on the Cyrillic readings, which reach Latin names too by their sound.
     if (key.length < attempt.letters || (costOfTry(attempt) > COST.edit && !/[а-я]/.test(nameKey))) return []
     const shortlist = new Shortlist()
-    const isApproximate = costOfTry(attempt) > 0
+    const isCorrected = costOfTry(attempt) > 0
     const baseCost = costOfTry(attempt) + (isAsTyped ? 0 : COST.otherScript)
     this.dictionaries[attempt.by].lookUp(key, attempt.edits, (term, isWhole) => {
-      const cost = baseCost + term.cost + (isWhole ? 0 : COST.unfinished)
+      const isOtherName = !isWhole && !isCorrected && !beginsName(term.wordEnds)
+      const isApproximate = isCorrected || isOtherName
+      const cost = baseCost + term.cost + (isWhole ? 0 : COST.unfinished) + (isOtherName ? COST.otherName : 0)
       for (const brand of term.brands) shortlist.offer({ brand, cost, fitOf, isWhole, isApproximate })
     })
     return shortlist.matches

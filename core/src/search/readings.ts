@@ -1,6 +1,8 @@
 import { range, uniq, uniqBy } from 'es-toolkit'
+import { describerOf, isFiller, isUnit } from './describers'
 import { type FitOf, fitterOf } from './details'
 import { inCyrillic, inOtherLayout } from './scripts'
+import { beginningTestOf } from './word-ends'
 import { isNumber, searchWordsOf, spellingKeyOf } from './words'
 
 const CUTS_OF_A_KIND = 3
@@ -8,6 +10,7 @@ const CUTS_OF_A_KIND = 3
 /** One way to understand a query: a name, then details such as a strength, a form or a maker. */
 export interface Reading {
   nameKey: string
+  beginsName: (wordEnds: number) => boolean
   fitOf?: FitOf
   /** False where the alphabet or the keyboard layout was changed. */
   isAsTyped: boolean
@@ -20,16 +23,34 @@ function nameLengthsOf(words: string[]) {
   return uniq([words.length, ...cuts.slice(0, CUTS_OF_A_KIND), ...beforeNumbers.slice(0, CUTS_OF_A_KIND)])
 }
 
+/** How many words stand before the name in "свечи парацетамол" or "500 мг парацетамол". */
+const leadOf = (words: string[]) =>
+  words.findIndex(
+    (word, place) =>
+      !describerOf(word) &&
+      !isFiller(word, words[place + 1]) &&
+      !isNumber(word) &&
+      !(isUnit(word) && isNumber(words[place - 1])),
+  )
+
+function readingOf(name: string[], details: string[], isAsTyped: boolean): Reading {
+  const beginsName = beginningTestOf(name, details.length > 0)
+  return { nameKey: spellingKeyOf(name), beginsName, fitOf: fitterOf(details), isAsTyped }
+}
+
 export function readingsOf(query: string): Reading[] {
   const typed = searchWordsOf(query)
   const wordings = uniqBy([typed, typed.map(inCyrillic), searchWordsOf(inOtherLayout(query))], words => words.join(' '))
-  return wordings
-    .filter(words => words.length > 0)
-    .flatMap(words =>
-      nameLengthsOf(words).map(length => ({
-        nameKey: spellingKeyOf(words.slice(0, length)),
-        fitOf: fitterOf(words.slice(length)),
-        isAsTyped: words === typed,
-      })),
+  return wordings.flatMap(words => {
+    const lead = Math.max(0, leadOf(words))
+    // A name may itself begin with such a word, as Детский Панадол does, but is never that word alone.
+    return uniq([0, lead]).flatMap(start =>
+      nameLengthsOf(words.slice(start))
+        .map(length => start + length)
+        .filter(end => end > lead)
+        .map(end =>
+          readingOf(words.slice(start, end), [...words.slice(end), ...words.slice(0, start)], words === typed),
+        ),
     )
+  })
 }

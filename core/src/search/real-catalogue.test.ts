@@ -53,7 +53,28 @@ describe.skipIf(lacksSharedFile(CATALOGUE))("search in the regulator's catalogue
     expect(missed.slice(NAMES_TRIED / 20)).toEqual([])
   })
 
+  it.each(['омез д', 'витамин с', 'магне в6'])('has no exact match for "%s"', query => {
+    expect(load().index.search(query).isApproximate).toBe(true)
+  })
+
+  it('finds Но-шпа alone for "но-шпа 40"', () => expect(namesFound('но-шпа 40')).toEqual([wordingKey('Но-шпа')]))
+
   it.each([
+    ['таблетки парацетамол', /^Парацетамол$/i, /^таблетк/],
+    ['свечи парацетамол', /^Парацетамол$/i, /^суппозитори/],
+    ['капли диклофенак', /^Диклофенак$/i, /^капли/],
+    ['гель диклофенак', /^Диклофенак$/i, /./],
+    ['детский нурофен', /^Нурофен.* для детей$/i, /./],
+  ])('puts first what "%s" names', (query, name, form) => {
+    expect(load().index.search(query).items[0]).toMatchObject({
+      tradeName: expect.stringMatching(name),
+      formName: expect.stringMatching(form),
+    })
+  })
+
+  it.each([
+    ['энап н', 'Энап-Н'],
+    ['л тироксин', 'L-Тироксин'],
     ['ибу', 'Ибупрофен'],
     ['ношпа', 'Но-шпа'],
     ['no-spa', 'Но-шпа'],

@@ -22,7 +22,14 @@ export function searchWordsOf(text: string): string[] {
 
 export const nameKeyOf = (text: string) => searchWordsOf(text).join('')
 
-/** Spaces and hyphens are where people differ most: "Но-шпа", "но шпа", "ношпа". */
-export const spellingKeyOf = (words: readonly string[]) => words.join('').replace(/\./g, '')
+// prettier-ignore
+const LONE_LETTERS: Record<string, string> = { a: 'а', b: 'в', c: 'с', d: 'д', e: 'е', h: 'н', k: 'к', l: 'л', m: 'м' }
+
+/** Spaces and hyphens are where people differ most: "Но-шпа", "но шпа", "ношпа". So is the alphabet of the B in "Магне B6". */
+export const spellingKeyOf = (words: readonly string[]) =>
+  words
+    .map(word => (words.length > 1 && word.length === 1 && LONE_LETTERS[word]) || word)
+    .join('')
+    .replace(/\./g, '')
 
 export const byText = (one: string, other: string) => (one < other ? -1 : Number(one !== other))

@@ -1,4 +1,4 @@
-import { memoize, uniq, uniqBy } from 'es-toolkit'
+import { memoize } from 'es-toolkit'
 import {
   arePlainlyDifferentForms,
   formWordingOf,
@@ -8,6 +8,7 @@ import {
   type ProductListing,
   regNumberKeys,
 } from '../products'
+import { ownershipOfName } from './brands'
 import { descriptionOf, type LetterIndex, type LetterMedicine, type ReadLetter } from './letters'
 import { areOneName, isIngredientName, mayShareIngredient, type MedicineName, readMedicineName } from './medicine-names'
 import type { Namesakes } from './namesakes'
@@ -21,15 +22,9 @@ export interface LetterMatch {
   bearing: LetterBearing
 }
 
-type Products = readonly ProductListing[]
-
 const IN_NO_LETTER: Record<'same' | 'alike', MedicineName[]> = { same: [], alike: [] }
 
 const regNumbersOf = ({ aliases }: ProductListing) => regNumberKeys(aliases.regNumbers.join(';'))
-
-/** One product for each set of makers and registrations: the rest are other pack sizes. */
-const distinctSources = (products: Products) =>
-  uniqBy(products, ({ aliases }) => [...aliases.makers, ...aliases.regNumbers].join())
 
 /** Says which letters are about which products, for one catalogue and one set of letters. */
 export class LetterMatcher {
@@ -43,25 +38,9 @@ export class LetterMatcher {
     return alike.length > 0 ? { same: alike.filter(other => areOneName(name, other)), alike } : IN_NO_LETTER
   })
 
-  private readonly ownershipOf = memoize((tradeName: string) => {
-    const sources = distinctSources(this.namesakes.of(tradeName)).map(product => ({
-      product,
-      numbers: regNumbersOf(product).filter(number => !isSharedRegNumber(number)),
-    }))
-    const isCoined = !sources.some(({ product }) => isIngredientName(product.tradeName, product.inn))
-    const makers = isCoined ? uniq(sources.flatMap(({ product }) => product.aliases.makers)) : []
-    // Plants that share a registration work for one holder. The set grows while it is walked.
-    const ofOneHolder = new Set(isCoined ? sources.slice(0, 1) : [])
-    for (const { product, numbers } of ofOneHolder)
-      for (const other of sources)
-        if (other.numbers.some(it => numbers.includes(it)) || this.shareMaker(product, other.product))
-          ofOneHolder.add(other)
-    return {
-      sources,
-      isBrand: makers.some(maker => sources.every(({ product }) => this.mayBeMadeBy(product, maker))),
-      hasOneHolder: isCoined && ofOneHolder.size === sources.length,
-    }
-  })
+  private readonly ownershipOf = memoize((tradeName: string) =>
+    ownershipOfName(this.namesakes.of(tradeName), (product, maker) => this.mayBeMadeBy(product, maker)),
+  )
 
   constructor(
     readonly letters: LetterIndex,

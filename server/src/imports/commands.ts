@@ -4,6 +4,7 @@ import { type Command, CommanderError, InvalidArgumentError } from 'commander'
 import { CommandError, type RunTask, type Terminal } from '../cli'
 import type { Context } from '../context'
 import { CHUNK_LENGTH } from '../database'
+import { filesIn, holdsFiles } from './files'
 import { printImports, printUndo } from './history'
 import type { Importer } from './importer'
 import { ImportReport, UnreadableFile } from './report'
@@ -33,7 +34,8 @@ function printReport(terminal: Terminal, report: ImportReport, id: number | unde
 
 async function importFile(context: Context, terminal: Terminal, importer: Importer, path: string, flags: Flags) {
   const { encoding, dryRun: isDryRun = false, json, ...options } = flags
-  const file = await open(resolve(terminal.cwd, path)).catch((error: NodeJS.ErrnoException) => {
+  const fullPath = resolve(terminal.cwd, path)
+  const file = await open(fullPath).catch((error: NodeJS.ErrnoException) => {
     throw new CommandError(`Cannot open ${path}: ${error.code === 'ENOENT' ? 'there is no such file' : error.message}.`)
   })
   const report = new ImportReport()
@@ -50,8 +52,17 @@ async function importFile(context: Context, terminal: Terminal, importer: Import
     }
   }
 
+  async function* files() {
+    for await (const inner of filesIn(fullPath)) {
+      terminal.signal.throwIfAborted()
+      terminal.progress(`Importing ${importer.kind}: ${report.read} files`)
+      yield inner
+    }
+  }
+
   try {
-    const request = { source: { bytes: bytes(), encoding }, fileName: basename(path), options, report, isDryRun }
+    const source = { bytes: bytes(), encoding, files: (await holdsFiles(fullPath)) ? files() : undefined }
+    const request = { source, fileName: basename(path), options, report, isDryRun }
     const id = await runImport(context, importer, request, terminal.signal)
     if (json) terminal.print(JSON.stringify({ ...report.toJSON(), id }))
     else printReport(terminal, report, id)

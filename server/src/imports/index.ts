@@ -9,7 +9,7 @@ export { appendToLedger, type Ledger } from './ledger'
 export { createTextPool, forEachRow, inSlices } from './loading'
 export { BadRow, ImportReport, UnreadableFile } from './report'
 export { runImport } from './run-import'
-export { MEBIBYTE, readWholeFile, readWholeText, type Source } from './source'
+export { MEBIBYTE, type NamedFile, readWholeFile, readWholeText, type Source } from './source'
 export {
   createDateCells,
   gtinCell,

@@ -7,6 +7,15 @@ export interface Source {
   encoding?: string
   /** Tells the sender how to name another encoding. */
   encodingHint?: string
+  /** Set for a folder or a ZIP archive. */
+  files?: AsyncIterable<NamedFile>
+}
+
+export interface NamedFile {
+  /** Its path within the folder or archive. */
+  name: string
+  /** Opened only when read. Throws `UnreadableFile` if it cannot be. */
+  bytes: Source['bytes']
 }
 
 const OPTION_HINT = 'Name its encoding with --encoding, such as --encoding windows-1251.'

@@ -6,7 +6,7 @@ import { loadReference, VELORAN, VELORAN_SUMMARY } from '../../../test/support/r
 import { operatorOf } from '../../../test/support/registry-operator'
 import { startTestServer, type TestServer } from '../../../test/support/server'
 import { lacksSharedFile, sharedFile } from '../../../test/support/shared-files'
-import { monographSections } from './tables'
+import { monographSections, productSummaries, summaries } from './tables'
 
 const EXCERPT = 'data/medicines/summary-excerpt.md'
 const { tablets, largePack, stronger, syrup } = VELORAN
@@ -17,7 +17,9 @@ beforeAll(async () => {
   server = await startTestServer()
   await loadReference(server, [...Object.values(VELORAN), twoProducts.product, SECOND_UNDER_BARCODE, recalled.product])
 })
-beforeEach(async () => void (await server.db.delete(monographSections)))
+beforeEach(async () => {
+  for (const table of [monographSections, productSummaries, summaries]) await server.db.delete(table)
+})
 afterAll(() => server.stop())
 
 const importText = (text: string, ...flags: string[]) => operatorOf(server).importText('monographs', text, ...flags)
@@ -100,10 +102,10 @@ describe('a product summary', () => {
     expect(await sectionsOf(tablets)).toEqual([])
   })
 
-  it('asks for the barcode and the date where it has none', async () => {
+  it('asks for the date where it has none', async () => {
     const file = await server.writeFile('summary.md', VELORAN_SUMMARY.replace(/документ от.*/, ''))
     const importWith = (...flags: string[]) => operatorOf(server).importFile('monographs', file, ...flags)
-    await expect(importWith()).rejects.toThrow('--gtin')
+    await expect(importWith()).rejects.toThrow('--date')
     await expect(importWith('--gtin', tablets.gtin)).rejects.toThrow('--date')
     await importWith('--gtin', tablets.gtin, '--date', '01.02.2025')
     expect((await sectionsOf(tablets))[0]?.sourceUpdatedAt).toBe('2025-02-01')

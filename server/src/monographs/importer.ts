@@ -1,20 +1,24 @@
 import { type Importer, UnreadableFile } from '../imports'
 import { currentCatalogue } from '../products'
+import { importSummaries } from './import-summaries'
 import { importSummary } from './import-summary'
 import { importSectionTable } from './import-table'
 
 export const monographsImporter: Importer = {
   kind: 'monographs',
-  summary: "add or update medicines' texts, from a table or from an EAEU product summary",
+  summary: "add or update medicines' texts, from a table or from EAEU product summaries: one, a folder or a ZIP",
   options: {
     '--gtin <barcodes>': 'read the file as a product summary for these barcodes, separated by commas',
     '--date <day>': 'when the summary was revised, if it does not say',
+    '--include-scans': 'also take summaries that were recognised from scans',
   },
   async run(job) {
     const catalogue = await currentCatalogue(job.context, job.tx)
+    const isMany = job.source.files !== undefined
+    if (isMany && job.options.gtin !== undefined)
+      throw new UnreadableFile('--gtin is for one summary, not for a folder or a ZIP.')
     if (job.options.gtin !== undefined) return importSummary(job, catalogue)
-    if (job.options.date || /\.md$/i.test(job.fileName))
-      throw new UnreadableFile("A product summary needs its medicine's barcode. Give it with --gtin.")
+    if (isMany || job.options.date || /\.md$/i.test(job.fileName)) return importSummaries(job, catalogue)
     return importSectionTable(job, catalogue)
   },
 }

@@ -1,8 +1,8 @@
-import { haveOneLeaflet, monographSchema } from '@sklyanka/core'
-import { defineRoute } from '../http'
+import { monographSchema, quotableListSchema, quotableRequestSchema, type QuotableTexts } from '@sklyanka/core'
+import { defineRoute, guest } from '../http'
 import { aboutProduct, requireProduct } from '../products'
-import { currentIndex } from '../search'
-import { findSections } from './queries'
+import { findQuotableTexts } from './find-quotable'
+import { findAlternative, findMonographSections } from './find-texts'
 
 export const monographRoutes = [
   defineRoute({
@@ -12,13 +12,27 @@ export const monographRoutes = [
     reply: monographSchema,
     async handle({ context, params }) {
       const product = await requireProduct(context, params.id)
-      const sizes = (await currentIndex(context)).packsOf(product).filter(pack => haveOneLeaflet(product, pack))
-      const sections = await findSections(
-        context.db,
-        product.id,
-        sizes.map(({ id }) => id),
-      )
-      return { product, sections }
+      const sections = await findMonographSections(context, product)
+      return {
+        product,
+        sections,
+        alternative: sections.length > 0 ? undefined : await findAlternative(context, product),
+      }
+    },
+  }),
+
+  defineRoute({
+    method: 'post',
+    path: '/interaction-texts',
+    summary:
+      "Sections 4.3 and 4.5 of each medicine's instruction, or of one with the same ingredient and route, in order",
+    access: guest,
+    body: quotableRequestSchema,
+    reply: quotableListSchema,
+    async handle({ context, body }) {
+      const items: QuotableTexts[] = []
+      for (const medicine of body.items) items.push(await findQuotableTexts(context, medicine))
+      return { items }
     },
   }),
 ]

@@ -1,40 +1,29 @@
-import { setImmediate as afterPendingRequests } from 'node:timers/promises'
 import { MedicineIndex } from '@sklyanka/core'
 import { chunk } from 'es-toolkit'
 import { LRUCache } from 'lru-cache'
 import type { Context } from '../context'
 import { RawJson } from '../http'
-import { MEBIBYTE } from '../imports'
-import { type Catalogue, currentCatalogue, publicProduct } from '../products'
+import { cachedUntilImport, inSlices, MEBIBYTE } from '../imports'
+import { currentCatalogue, publicProduct } from '../products'
 
-const MOST_PARTS = 100
+// Adding a part copies the sorted names, so many small parts would take long, and one large part would hold requests up.
+const MOST_PARTS = 300
 const SMALLEST_PART = 500
 
-async function buildSearch({ all }: Catalogue) {
-  const index = new MedicineIndex()
-  for (const part of chunk(all, Math.max(SMALLEST_PART, Math.ceil(all.length / MOST_PARTS)))) {
-    await afterPendingRequests()
-    index.add(part.map(publicProduct))
-  }
+/** Follows the latest import, whichever process made it. The old index serves until the new one is built. */
+const currentSearch = cachedUntilImport('products', async (_, { context }) => {
+  const { all } = await currentCatalogue.newest(context)
+  const index = new MedicineIndex(publicProduct)
+  await inSlices(chunk(all, Math.max(SMALLEST_PART, Math.ceil(all.length / MOST_PARTS))), part => index.add(part))
   // Everyone types the same first letters, and those match the most names.
   const replies = new LRUCache<string, Buffer>({
-    max: 5000,
-    maxSize: 32 * MEBIBYTE,
+    max: 1000,
+    maxSize: 4 * MEBIBYTE,
     sizeCalculation: reply => reply.length,
     memoMethod: query => Buffer.from(JSON.stringify(index.search(query))),
   })
   return { index, replies }
-}
-
-const searches = new WeakMap<Catalogue, ReturnType<typeof buildSearch>>()
-
-/** Follows the latest import, whichever process made it. Other requests are served while it is built. */
-async function currentSearch(context: Context) {
-  const catalogue = await currentCatalogue(context)
-  let search = searches.get(catalogue)
-  if (!search) searches.set(catalogue, (search = buildSearch(catalogue)))
-  return search
-}
+})
 
 export const currentIndex = async (context: Context) => (await currentSearch(context)).index
 

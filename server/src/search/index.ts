@@ -1,6 +1,7 @@
 import type { Domain } from '../domain'
+import { currentIndex } from './current-index'
 import { searchRoutes } from './routes'
 
-export { currentIndex } from './current-index'
+export { currentIndex }
 
-export const searchDomain: Domain = { routes: searchRoutes }
+export const searchDomain: Domain = { routes: searchRoutes, beforeServing: currentIndex }

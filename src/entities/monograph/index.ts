@@ -1,3 +1,5 @@
 export { cabinetMonographs } from './model/save-for-cabinet'
 export { savedMonographs, setViewedAt, useSavedMonographs } from './model/saved'
 export { useMonograph } from './model/useMonograph'
+export * from './ui/MarkedText'
+export * from './ui/ParagraphText'

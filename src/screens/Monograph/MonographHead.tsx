@@ -1,6 +1,7 @@
 import { medicineOfProduct, type Product } from '@sklyanka/core'
 import { MedicineLabel, spaceOutParts } from '@/entities/cabinet-item'
 import { joinFacts } from '@/entities/dose'
+import { DispensingBadge, useProductGroup } from '@/entities/product-group'
 import { AddToListChip, useMayReserve } from '@/features/plan-purchases'
 import { useFormat, useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
@@ -16,12 +17,19 @@ export function MonographHead({ product, savedAt }: MonographHeadProps) {
   const t = useT()
   const format = useFormat()
   const mayReserve = useMayReserve()
+  const { atc, group } = useProductGroup(product.id) ?? {}
   return (
     <>
       <MedicineLabel medicine={medicineOfProduct(product)}>
         <Text variant='small' tone='secondary'>
           {joinFacts(spaceOutParts(product.inn), format.amount(product.packQty, product.unit))}
         </Text>
+        {group && (
+          <Text variant='small' tone='secondary'>
+            {joinFacts(t(`reference.groups.${group}`), t('reference.atc', { atc }))}
+          </Text>
+        )}
+        <DispensingBadge always productId={product.id} />
       </MedicineLabel>
       <Row wrap>
         {mayReserve && (

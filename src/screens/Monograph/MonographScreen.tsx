@@ -1,6 +1,7 @@
+import type { Product } from '@sklyanka/core'
 import { useMonograph } from '@/entities/monograph'
-import { LoadFailure } from '@/features/find-medicine'
-import { Analogues, MonographPages } from '@/features/read-monograph'
+import { Alternative, Analogues, LoadFailure } from '@/features/find-medicine'
+import { MonographPages } from '@/features/read-monograph'
 import { apiErrorOf } from '@/shared/api'
 import { useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
@@ -27,7 +28,8 @@ export function MonographScreen({ navigation, route: { params } }: ScreenProps<'
   }
 
   if (!monograph) return <Screen footer={<Disclaimer />}>{renderAbsence()}</Screen>
-  const { product } = monograph
+  const { product, alternative } = monograph
+  const handleOpen = ({ id }: Product) => navigation.push('Monograph', { productId: id })
   return (
     <Screen scroll={false} padded={false} footer={<Disclaimer />}>
       <MonographPages
@@ -35,7 +37,8 @@ export function MonographScreen({ navigation, route: { params } }: ScreenProps<'
         monograph={monograph}
         head={<MonographHead product={product} savedAt={savedAt} />}
       >
-        <Analogues product={product} onOpen={({ id }) => navigation.push('Monograph', { productId: id })} />
+        {alternative && <Alternative product={alternative} onOpen={handleOpen} />}
+        <Analogues product={product} onOpen={handleOpen} />
       </MonographPages>
     </Screen>
   )

@@ -1,7 +1,6 @@
 import type { Product } from '@sklyanka/core'
 import { useState } from 'react'
-import { MedicineSearch } from '@/features/find-medicine'
-import { ReferenceStart, SavedMatches } from '@/features/read-monograph'
+import { MedicineSearch, ReferenceStart, SavedMatches } from '@/features/find-medicine'
 import type { ScreenProps } from '@/shared/navigation'
 
 export function ReferenceScreen({ navigation, route: { params } }: ScreenProps<'Reference'>) {

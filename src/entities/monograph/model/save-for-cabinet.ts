@@ -1,5 +1,6 @@
 import { DAY_MS, MONOGRAPH_LIMITS } from '@sklyanka/core'
-import { pick } from 'es-toolkit'
+import { once, pick } from 'es-toolkit'
+import { loadProductGroups } from '@/entities/product-group'
 import { apiErrorOf, isOnline, onReconnect } from '@/shared/api'
 import { onForeground } from '@/shared/clock'
 import { oneAtATime } from '@/shared/events'
@@ -17,12 +18,14 @@ async function saveMissing(account: Account) {
   const unsaved = unsavedOf(account)
   const savedAtOf = (id: string) => getSavedMonographs(account).find(entry => entry.product.id === id)?.savedAt ?? 0
   const ids = [...productIdsAtHome(account)].slice(0, MONOGRAPH_LIMITS.atHome)
+  const loadGroups = once(() => loadProductGroups(account, ids))
   for (const id of ids) {
     if (!isOnline() || !account.isOpen) return
     const savedAt = savedAtOf(id)
     if (Date.now() - Math.max(savedAt, unsaved.getState().answeredAt[id] ?? 0) < REFRESH_AFTER_MS) continue
     try {
       await saveMonograph(account, await fetchMonograph(id))
+      await loadGroups()
     } catch (error) {
       if (apiErrorOf(error)?.status !== 404) return
     }

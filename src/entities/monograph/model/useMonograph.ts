@@ -18,8 +18,8 @@ export function useMonograph(productId: string) {
     queryKey: ['monograph', account.id, productId],
     async queryFn() {
       const monograph = await fetchMonograph(productId)
-      // A full disk must not keep the text from being read now.
-      await saveMonograph(account, monograph, Date.now()).catch(logFailure)
+      // A slow or full disk must not keep the text from being read now.
+      saveMonograph(account, monograph, Date.now()).catch(logFailure)
       return monograph
     },
     gcTime: 0,

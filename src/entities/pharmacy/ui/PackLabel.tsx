@@ -1,6 +1,7 @@
 import { medicineOfProduct, type Product } from '@sklyanka/core'
 import { MedicineLabel } from '@/entities/cabinet-item'
 import { joinFacts } from '@/entities/dose'
+import { DispensingBadge } from '@/entities/product-group'
 import { useFormat } from '@/shared/i18n'
 import { Text } from '@/shared/ui'
 
@@ -9,7 +10,7 @@ interface PackLabelProps {
   brief?: boolean
 }
 
-/** A medicine with what its price depends on: the pack's size and its maker. */
+/** A medicine with what its price depends on: the pack's size and its maker. It says if a prescription is needed. */
 export function PackLabel({ product, brief }: PackLabelProps) {
   const format = useFormat()
   return (
@@ -17,6 +18,7 @@ export function PackLabel({ product, brief }: PackLabelProps) {
       <Text variant='small' tone='secondary' numberOfLines={2}>
         {joinFacts(format.amount(product.packQty, product.unit), product.manufacturer)}
       </Text>
+      <DispensingBadge productId={product.id} />
     </MedicineLabel>
   )
 }

@@ -1,5 +1,5 @@
-import { type MedicineSummary, type Product, wordingKey } from '@sklyanka/core'
-import { compact, uniq, upperFirst } from 'es-toolkit'
+import { type MedicineSummary, type Product, strengthKeyOf, wordingKey } from '@sklyanka/core'
+import { compact, uniq, uniqBy, upperFirst } from 'es-toolkit'
 import { describeMedicine, describeProduct, spaceOutParts } from '@/entities/cabinet-item'
 import { format } from '@/shared/i18n'
 
@@ -16,13 +16,18 @@ export const describePacks = (packs: [Product, ...Product[]]) =>
     ? compact([sizeOf(packs[0]), packs[0].manufacturer]).join(' · ')
     : firstFew(uniq(packs.map(sizeOf)))
 
-/** "200 mg, 400 mg · tablets, capsules", or the whole description of a medicine's only pack. */
+/** "200 mg, 400 mg · tablets, capsules" with what was asked for first, or the whole description of a medicine's only pack. */
 export function describeRange({ product, packCount, strengths, forms }: MedicineSummary) {
   if (packCount === 1) return describeProduct(product, '\n')
-  const formNames = forms.map(
+  const formNames = uniq([product.form, ...forms]).map(
     form => (form === 'other' && form === product.form && product.formName) || format.form(form).toLowerCase(),
   )
-  return upperFirst(compact([firstFew(strengths), formNames.join(', ')]).join(' · '))
+  return upperFirst(
+    compact([
+      firstFew(uniqBy(compact([product.strength, ...strengths]), it => strengthKeyOf(it))),
+      formNames.join(', '),
+    ]).join(' · '),
+  )
 }
 
 /** Nothing where the trade name is the ingredient's own. */

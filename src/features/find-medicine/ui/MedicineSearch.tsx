@@ -14,7 +14,7 @@ interface MedicineSearchProps {
   onPick: (product: Product) => void
   /** Fills the screen until something is typed. */
   idle: ReactElement
-  /** Shown above the message when the search fails, such as what is saved on the phone. */
+  /** Shown for as long as the server has not answered, such as what is saved on the phone. */
   fallback?: ReactNode
   autoFocus?: boolean
 }
@@ -57,7 +57,7 @@ export function MedicineSearch({ query, onQueryChange, onPick, idle, fallback, a
         header={
           data
             ? data.isApproximate && <AlertCard tone='grey' message={t('reference.search.approximate')} />
-            : error && fallback
+            : isSearchable(query) && fallback
         }
         data={data?.medicines}
         keyExtractor={({ product }) => product.id}

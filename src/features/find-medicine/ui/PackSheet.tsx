@@ -1,16 +1,18 @@
-import { compositionKeyOf, groupByPresentation, type Product } from '@sklyanka/core'
-import { compact, uniqBy } from 'es-toolkit'
+import { compositionKeyOf, groupByPresentation, type Product, wordingKey } from '@sklyanka/core'
+import { compact, sortBy, uniqBy } from 'es-toolkit'
 import { useMemo, useState } from 'react'
 import { formIcons } from '@/entities/cabinet-item'
+import { useSavedMonographs } from '@/entities/monograph'
 import { useT } from '@/shared/i18n'
 import { IconButton, LoadingState, MenuRow, Row, RowLabel, Sheet, Stack, Text } from '@/shared/ui'
 import { usePacksOf } from '../api/catalogue'
 import { describePacks, describePresentation } from '../model/describe-range'
 import { LoadFailure } from './LoadFailure'
 import { PackList } from './PackList'
+import { SavedEntries } from './SavedEntries'
 
 interface PackSheetProps {
-  /** Any pack of the medicine. */
+  /** The pack that best fits what was typed. Its strength and form come first. */
   product: Product
   onPick: (product: Product) => void
   onClose: () => void
@@ -20,14 +22,30 @@ interface PackSheetProps {
 export function PackSheet({ product, onPick, onClose }: PackSheetProps) {
   const t = useT()
   const { data, error, refetch } = usePacksOf(product.id)
-  const presentations = useMemo(() => groupByPresentation(data ?? []), [data])
+  const presentations = useMemo(
+    () =>
+      sortBy(groupByPresentation(data ?? []), [
+        group => Number(!group.some(({ id }) => id === product.id)),
+        ([pack]) => Number(pack.formName !== product.formName),
+      ]),
+    [data, product],
+  )
+  const saved = useSavedMonographs()
+    .map(entry => entry.product)
+    .filter(({ tradeName }) => wordingKey(tradeName) === wordingKey(product.tradeName))
   const [chosen, setChosen] = useState<(typeof presentations)[number]>()
   const packs = presentations.length === 1 ? presentations[0] : chosen
   // One name's spray and lozenges can hold different substances.
   const ingredientsVary = uniqBy(presentations, ([pack]) => compositionKeyOf(pack.inn)).length > 1
 
   function renderStep() {
-    if (!data) return error ? <LoadFailure error={error} onRetry={refetch} /> : <LoadingState />
+    if (!data)
+      return (
+        <>
+          <SavedEntries title={t('reference.start.saved')} products={saved} onOpen={onPick} />
+          {error ? <LoadFailure error={error} onRetry={refetch} /> : <LoadingState />}
+        </>
+      )
     if (packs)
       return (
         <>

@@ -1,20 +1,25 @@
-import { type MonographSection, paragraphsOf, type SectionKind } from '@sklyanka/core'
-import { StyleSheet } from 'react-native'
+import { chaptersOf, type MonographSection, type SectionKind } from '@sklyanka/core'
+import { useMemo } from 'react'
+import { View } from 'react-native'
 import { useFormat, useT } from '@/shared/i18n'
-import { spacing } from '@/shared/theme'
 import { AlertCard, Stack, Text } from '@/shared/ui'
+import { ChapterText, type Destination } from './ChapterText'
+
+const LONGEST_UNFOLDED = 3000
 
 interface SectionTextProps {
   kind: SectionKind
   sections: MonographSection[]
   /** For a tab that holds two sections. */
   titled?: boolean
+  destination?: Destination
 }
 
-export function SectionText({ kind, sections, titled }: SectionTextProps) {
+export function SectionText({ kind, sections, titled, destination }: SectionTextProps) {
   const t = useT()
   const format = useFormat()
   const section = sections.find(one => one.kind === kind)
+  const chapters = useMemo(() => (section ? chaptersOf(section) : []), [section])
   const isAboutSafety = kind === 'contraindications'
   return (
     <Stack gap='sm'>
@@ -25,17 +30,16 @@ export function SectionText({ kind, sections, titled }: SectionTextProps) {
       )}
       {section ? (
         <>
-          {paragraphsOf(section.text).map(({ text, isSubheading }, place) => (
-            <Text
-              key={place}
-              selectable
-              role={isSubheading ? 'heading' : undefined}
-              variant={isSubheading ? 'strong' : 'body'}
-              style={isSubheading && place > 0 && styles.subheading}
-            >
-              {text}
-            </Text>
-          ))}
+          <View>
+            {chapters.map((chapter, place) => (
+              <ChapterText
+                key={`${kind} ${place}`}
+                chapter={chapter}
+                opensUnfolded={place === 0 || kind !== 'instructions' || section.text.length <= LONGEST_UNFOLDED}
+                destination={destination?.kind === kind && destination.chapter === place ? destination : undefined}
+              />
+            ))}
+          </View>
           <Text variant='small' tone='secondary'>
             {t('reference.entry.source', { day: format.day(section.sourceUpdatedAt) })}
           </Text>
@@ -50,5 +54,3 @@ export function SectionText({ kind, sections, titled }: SectionTextProps) {
     </Stack>
   )
 }
-
-const styles = StyleSheet.create({ subheading: { marginTop: spacing.sm } })

@@ -2,6 +2,7 @@ import { dosageCoversUsage, type Monograph } from '@sklyanka/core'
 import { printedBarcode } from '@/entities/cabinet-item'
 import { useFormat, useT } from '@/shared/i18n'
 import { Card, KeyValueRow, Stack } from '@/shared/ui'
+import type { Destination } from './ChapterText'
 import { SectionText } from './SectionText'
 
 export const MONOGRAPH_TABS = ['instructions', 'composition', 'dosage', 'contraindications', 'maker'] as const
@@ -10,9 +11,10 @@ export type MonographTab = (typeof MONOGRAPH_TABS)[number]
 interface TabContentProps {
   tab: MonographTab
   monograph: Monograph
+  destination?: Destination
 }
 
-export function TabContent({ tab, monograph: { product, sections } }: TabContentProps) {
+export function TabContent({ tab, monograph: { product, sections }, destination }: TabContentProps) {
   const t = useT()
   const format = useFormat()
   const notStated = t('reference.entry.notStated')
@@ -27,11 +29,12 @@ export function TabContent({ tab, monograph: { product, sections } }: TabContent
         <KeyValueRow label={t('reference.entry.barcode')} value={printedBarcode(product)} />
       </Card>
     )
-  if (tab !== 'dosage' || dosageCoversUsage(sections)) return <SectionText kind={tab} sections={sections} />
+  if (tab !== 'dosage' || dosageCoversUsage(sections))
+    return <SectionText kind={tab} sections={sections} destination={destination} />
   return (
     <Stack gap='lg'>
-      <SectionText titled kind='dosage' sections={sections} />
-      <SectionText titled kind='usage' sections={sections} />
+      <SectionText titled kind='dosage' sections={sections} destination={destination} />
+      <SectionText titled kind='usage' sections={sections} destination={destination} />
     </Stack>
   )
 }

@@ -2,6 +2,7 @@ import type { CabinetItem } from '@sklyanka/core'
 import { useState } from 'react'
 import { MedicineLabel } from '@/entities/cabinet-item'
 import { briefName } from '@/entities/dose'
+import { InstructionPassages } from '@/entities/passage'
 import { PersonField } from '@/entities/person'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
@@ -58,6 +59,7 @@ export function AsNeededForm({ item, onRecorded }: AsNeededFormProps) {
       <PackWarnings item={item} day={today} />
       <PersonField value={personId} onChange={setPersonId} />
       <RecentIntake item={item} personId={personId} />
+      <InstructionPassages medicine={item} personId={personId} />
       <IntakeFields control={control} unit={item.unit} />
       <Disclaimer />
     </FormScreen>

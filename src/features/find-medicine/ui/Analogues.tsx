@@ -1,9 +1,11 @@
 import type { Product } from '@sklyanka/core'
 import { useState } from 'react'
-import { MedicineRow, useAnalogues, usePackPicker } from '@/features/find-medicine'
 import { apiErrorOf } from '@/shared/api'
 import { useT } from '@/shared/i18n'
 import { Button, SectionTitle, Stack, Text } from '@/shared/ui'
+import { useAnalogues } from '../api/catalogue'
+import { MedicineRow } from './MedicineRow'
+import { usePackPicker } from './usePackPicker'
 
 const SHOWN_AT_FIRST = 5
 

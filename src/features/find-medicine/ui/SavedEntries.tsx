@@ -1,8 +1,9 @@
 import type { Product } from '@sklyanka/core'
 import { useState } from 'react'
-import { MedicineRow, summaryOfPack } from '@/features/find-medicine'
 import { useT } from '@/shared/i18n'
 import { type Action, Button, SectionTitle, Stack } from '@/shared/ui'
+import { summaryOfPack } from '../model/describe-range'
+import { MedicineRow } from './MedicineRow'
 
 const SHOWN_AT_FIRST = 5
 const SHOWN_NEXT = 25

@@ -1,0 +1,3 @@
+export * from './classify'
+export * from './dispensing'
+export * from './schema'

@@ -1,0 +1,5 @@
+export * from './compare'
+export * from './medicines'
+export { mentionsOf } from './mentions'
+export * from './quotable'
+export * from './schema'

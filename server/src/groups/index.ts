@@ -1,0 +1,2 @@
+export { groupsImporter } from './importer'
+export { groupRoutes } from './routes'

@@ -1,0 +1,5 @@
+export { loadComparison } from './model/comparison'
+export { passagesTable } from './model/report-table'
+export { cabinetQuotableTexts, savedQuotableTexts } from './model/saved-texts'
+export * from './ui/InstructionPassages'
+export * from './ui/usePassagesQuestion'

@@ -1,0 +1,2 @@
+export * from './model/known-groups'
+export * from './ui/DispensingBadge'
