@@ -9,7 +9,7 @@ rmSync('dist', { recursive: true, force: true })
 
 // Core is not published, so it goes into the bundle together with the libraries that only it uses.
 buildSync({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/print/reader-process.ts'],
   outdir: 'dist',
   bundle: true,
   splitting: true,

@@ -12,6 +12,7 @@ import { ordersDomain } from './orders'
 import { partnersDomain } from './partners'
 import { pharmaciesDomain } from './pharmacies'
 import { photosDomain } from './photos'
+import { printDomain } from './print'
 import { productsDomain } from './products'
 import { quotasDomain } from './quotas'
 import { recordsDomain } from './records'
@@ -27,6 +28,7 @@ const dataDomains = [
   pharmaciesDomain,
   ordersDomain,
   photosDomain,
+  printDomain,
   importsDomain,
   partnersDomain,
 ]

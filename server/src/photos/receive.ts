@@ -6,13 +6,10 @@ import { type Context, perContext } from '../context'
 import { ApiError, invalidRequest, tooLarge, tooManyRequests } from '../http'
 
 const MAX_BODY_BYTES = MAX_PHOTO_BYTES + 16 * 1024
-const MAX_BYTES_HELD_PER_USER = 3 * MAX_BODY_BYTES
+const MAX_BYTES_HELD_PER_SENDER = 3 * MAX_BODY_BYTES
 const MAX_BYTES_HELD = 8 * MAX_BODY_BYTES
 
-/** Bytes of uploads in memory, by user. What has arrived counts, so a stalled upload takes up no room. */
-const bytesHeldOf = perContext(() => new Map<string, number>())
-
-const malformed = () => invalidRequest('Send a multipart form with the field "id" and one file, "photo".')
+const malformed = () => invalidRequest('Send a multipart form with one file, "photo".')
 
 const collectInto = (chunks: Buffer[]): StorageEngine => ({
   _handleFile: (_request, { stream }, done) => stream.on('data', chunk => chunks.push(chunk)).on('end', () => done()),
@@ -41,42 +38,58 @@ function readForm(request: Request, response: Response, countBytes: (bytes: numb
   })
 }
 
-/** The upload counts against the memory limits until `keep` has finished with it. */
-export async function receivePhoto<Result>(
-  {
-    context,
-    caller,
-    request,
-    response,
-  }: { context: Context; caller: { userId: string }; request: Request; response: Response },
-  keep: (id: string, bytes: Buffer) => Promise<Result>,
-) {
-  if (Number(request.headers['content-length']) > MAX_BODY_BYTES) throw tooLarge(MAX_PHOTO_BYTES)
-  const held = bytesHeldOf(context)
-  let received = 0
+interface Upload {
+  context: Context
+  request: Request
+  response: Response
+}
 
-  function hold(bytes: number) {
-    const ofUser = (held.get(caller.userId) ?? 0) + bytes
-    if (ofUser > 0) held.set(caller.userId, ofUser)
-    else held.delete(caller.userId)
-    received += bytes
-    return ofUser
-  }
+/** Each receiver has memory limits of its own. An upload counts against them until `keep` has finished with it. */
+export function createPhotoReceiver() {
+  /** Bytes in memory, by sender. What has arrived counts, so a stalled upload takes up no room. */
+  const bytesHeldOf = perContext(() => new Map<string, number>())
 
-  function countBytes(bytes: number) {
-    const ofUser = hold(bytes)
-    if (received > MAX_BODY_BYTES) return tooLarge(MAX_PHOTO_BYTES)
-    if (ofUser > MAX_BYTES_HELD_PER_USER) return tooManyRequests(0)
-    if (sum([...held.values()]) <= MAX_BYTES_HELD) return undefined
-    return new ApiError(503, 'unavailable', 'Too many photos are arriving. Try again shortly.', { retryAfter: 5 })
-  }
+  return async <Result>(
+    { context, request, response }: Upload,
+    sender: string,
+    keep: (bytes: Buffer) => Promise<Result>,
+  ) => {
+    if (Number(request.headers['content-length']) > MAX_BODY_BYTES) throw tooLarge(MAX_PHOTO_BYTES)
+    const held = bytesHeldOf(context)
+    let received = 0
 
-  try {
-    const bytes = await readForm(request, response, countBytes)
-    const id = recordIdSchema.safeParse(request.body.id).data
-    if (!id) throw malformed()
-    return await keep(id, bytes)
-  } finally {
-    hold(-received)
+    function hold(bytes: number) {
+      const ofSender = (held.get(sender) ?? 0) + bytes
+      if (ofSender > 0) held.set(sender, ofSender)
+      else held.delete(sender)
+      received += bytes
+      return ofSender
+    }
+
+    function countBytes(bytes: number) {
+      const ofSender = hold(bytes)
+      if (received > MAX_BODY_BYTES) return tooLarge(MAX_PHOTO_BYTES)
+      if (ofSender > MAX_BYTES_HELD_PER_SENDER) return tooManyRequests(0)
+      if (sum([...held.values()]) <= MAX_BYTES_HELD) return undefined
+      return new ApiError(503, 'unavailable', 'Too many photos are arriving. Try again shortly.', { retryAfter: 5 })
+    }
+
+    try {
+      return await keep(await readForm(request, response, countBytes))
+    } finally {
+      hold(-received)
+    }
   }
 }
+
+const receiveFromUser = createPhotoReceiver()
+
+export const receivePhoto = <Result>(
+  upload: Upload & { caller: { userId: string } },
+  keep: (id: string, bytes: Buffer) => Promise<Result>,
+) =>
+  receiveFromUser(upload, upload.caller.userId, bytes => {
+    const id = recordIdSchema.safeParse(upload.request.body.id).data
+    if (!id) throw invalidRequest('The form needs the field "id" beside its photo.')
+    return keep(id, bytes)
+  })

@@ -21,12 +21,12 @@ function maxMegapixelsFor({ depth, isProgressive, hasAlpha }: Metadata) {
   return isProgressive || hasAlpha ? 13 : 52
 }
 
-function refuseAsNoImage(): never {
+export function refuseAsNoImage(): never {
   throw new ApiError(415, 'not_an_image', 'The file is not a whole JPEG or PNG image.')
 }
 
-/** Only the pixels are carried over, upright, so metadata and anything else hidden in the file stay behind. */
-export async function redrawPhoto(bytes: Buffer) {
+/** Refuses by its header an upload that is no image or too large, and gives the rest upright but not yet decoded. */
+export async function openPhoto(bytes: Buffer) {
   // Checked here so that none of sharp's other decoders sees an upload.
   if (!isJpegOrPng(bytes)) refuseAsNoImage()
   // Some phones' cameras write JPEGs that draw well with warnings. The pixels are limited below, with a clearer refusal.
@@ -38,11 +38,18 @@ export async function redrawPhoto(bytes: Buffer) {
   if (width * height > megapixels * 1e6 || Math.max(width, height) > MAX_SIDE)
     throw new ApiError(413, 'too_large', `The image has over ${megapixels} megapixels or a side over ${MAX_SIDE}.`)
 
-  await decoders.acquire()
-  return image
+  const shrunk = image
     .autoOrient()
     .resize(MAX_PHOTO_SIDE, MAX_PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
+  return { shrunk, fullSize: header.autoOrient }
+}
+
+/** Only the pixels are carried over, so metadata and anything else hidden in the file stay behind. */
+export async function redrawPhoto(bytes: Buffer) {
+  const { shrunk } = await openPhoto(bytes)
+  await decoders.acquire()
+  return shrunk
     .jpeg({ quality: JPEG_QUALITY })
     .toBuffer()
     .catch(refuseAsNoImage)

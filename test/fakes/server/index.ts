@@ -3,6 +3,7 @@ import { fakeChecks } from './checks'
 import { answer, type FakeRequest, type FakeRoutes } from './frame'
 import { fakePharmacies } from './pharmacies'
 import { fakePhotos } from './photos'
+import { fakePrint } from './print'
 import { fakeRecords } from './records'
 import { fakeReference } from './reference'
 
@@ -17,6 +18,7 @@ export function createFakeServer(now: () => number = () => Date.now()) {
     accounts,
     records,
     checks,
+    print: fakePrint(),
     photos: fakePhotos(accounts, records),
     reference: fakeReference(checks),
     pharmacies: fakePharmacies(accounts, records, now),

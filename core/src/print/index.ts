@@ -1,0 +1,3 @@
+export type { Glyph, PrintedLine } from './lines'
+export * from './read-print'
+export * from './schema'
