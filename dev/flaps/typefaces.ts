@@ -16,9 +16,11 @@ export const solid =
     const font = openFont(file)
     const scale = 1 / font.glyphForCodePoint(72).bbox.maxY
     let x = 0
-    const paths = font.glyphsForString(text).map(({ path, advanceWidth }) => {
+    const paths = [...text].map(letter => {
+      // fontkit cannot measure the space of every font, so it is given the width of a full stop.
+      const { path, advanceWidth } = font.glyphForCodePoint(letter.replace(' ', '.').charCodeAt(0))
       x += advanceWidth
-      return `<path transform="translate(${x - advanceWidth})" d="${path.toSVG()}"/>`
+      return letter === ' ' ? '' : `<path transform="translate(${x - advanceWidth})" d="${path.toSVG()}"/>`
     })
     return { svg: `<g transform="translate(0 1) scale(${scale} ${-scale})">${paths.join('')}</g>`, width: x * scale }
   }
