@@ -1,5 +1,5 @@
 import type { PrintArea } from '@sklyanka/core'
-import { clamp, maxBy, mean, range, sumBy } from 'es-toolkit'
+import { clamp, maxBy, range, sumBy } from 'es-toolkit'
 
 /** Grey pixels from 0 to 255, row by row. */
 export interface Picture {
@@ -43,14 +43,18 @@ export function cutOut(picture: Picture, area: PrintArea, width: number, height:
   const { x: cos, y: sin } = pointIn({ x: 0, y: 0, angle: area.angle }, 1, 0)
   const steps = Math.ceil(Math.max(area.width / width, area.height / height))
   const pixels = new Float32Array(width * height)
+  const [stepAlong, stepDown] = [area.width / (width * steps), area.height / (height * steps)]
   for (let row = 0; row < height * steps; row++) {
-    const down = ((row + 0.5) / (height * steps) - 0.5) * area.height
+    let { x, y } = pointIn(area, (stepAlong - area.width) / 2, (row + 0.5) * stepDown - area.height / 2)
     const rowStart = Math.floor(row / steps) * width
-    for (let column = 0; column < width * steps; column++) {
-      const along = ((column + 0.5) / (width * steps) - 0.5) * area.width
-      const grey = sample(picture, area.x + along * cos - down * sin, area.y + along * sin + down * cos)
-      const at = rowStart + Math.floor(column / steps)
-      pixels[at] = (pixels[at] ?? 0) + grey / (steps * steps)
+    for (let at = rowStart; at < rowStart + width; at++) {
+      let total = 0
+      for (let step = 0; step < steps; step++) {
+        total += sample(picture, x, y)
+        x += stepAlong * cos
+        y += stepAlong * sin
+      }
+      pixels[at] = (pixels[at] ?? 0) + total / (steps * steps)
     }
   }
   return { pixels, width, height }
@@ -89,7 +93,8 @@ function filtered(line: Picture, passes: number, join: (before: number, grey: nu
   return { ...line, pixels }
 }
 
-const inkShareOf = ({ pixels }: Picture) => 1 - mean([...pixels]) / 255
+const inkShareOf = ({ pixels }: Picture) =>
+  1 - new Float32Array(pixels).reduce((total, grey) => total + grey, 0) / (255 * pixels.length)
 
 /** Lets black ink run, by up to two pixels, until it covers a share of the line. That joins dots into strokes. */
 export function thicken(line: Picture, inkShare: number): Picture {
