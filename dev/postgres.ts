@@ -19,7 +19,9 @@ export function findPostgresBinaries() {
   const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : []
   const newestFirst = versions.sort((a, b) => Number(b) - Number(a)).map(name => join(DEBIAN_VERSIONS, name, 'bin'))
   const folders = [...(process.env.PATH ?? '').split(delimiter), ...newestFirst]
-  return folders.find(folder => ['initdb', 'pg_ctl', 'postgres'].every(name => existsSync(join(folder, name))))
+  return folders.find(folder =>
+    ['initdb', 'pg_ctl', 'postgres', 'pg_basebackup'].every(name => existsSync(join(folder, name))),
+  )
 }
 
 export async function freePort() {
@@ -38,7 +40,10 @@ function unprivilegedOwner() {
 }
 
 /** Starts a throw-away cluster on loopback. `configuration` adds to postgresql.conf. */
-export async function startPostgres(configuration: Record<string, string | number> = {}) {
+export async function startPostgres(
+  configuration: Record<string, string | number> = {},
+  { standbyOf }: { standbyOf?: string } = {},
+) {
   const binaries = findPostgresBinaries()
   if (!binaries) throw new Error(`PostgreSQL's initdb is neither on PATH nor under ${DEBIAN_VERSIONS}`)
   const folder = await mkdtemp(join(tmpdir(), 'sklyanka-postgres-'))
@@ -49,7 +54,9 @@ export async function startPostgres(configuration: Record<string, string | numbe
     promisify(execFile)(join(binaries, program), ['-D', folder, ...args], { ...owner, cwd: folder })
   const port = await freePort()
   const lines = Object.entries({ port, listen_addresses: '127.0.0.1', unix_socket_directories: '', ...configuration })
-  await run('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--locale=C', '--no-sync')
+  if (standbyOf)
+    await run('pg_basebackup', '--dbname', standbyOf, '--write-recovery-conf', '--checkpoint=fast', '--no-sync')
+  else await run('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--locale=C', '--no-sync')
   await appendFile(join(folder, 'postgresql.conf'), lines.map(([name, value]) => `${name} = '${value}'\n`).join(''))
 
   /** `immediate` is a crash: the next start recovers from the write-ahead log. */
@@ -66,6 +73,7 @@ export async function startPostgres(configuration: Record<string, string | numbe
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     start,
     stop,
+    promote: () => run('pg_ctl', 'promote'),
     restart: (mode?: 'fast' | 'immediate') => stop(mode).then(start),
     remove: () => stop('immediate').then(() => rm(folder, { recursive: true })),
   }

@@ -108,7 +108,8 @@ export async function runHistory(seed: number, startServer: StartServer, tally: 
     const tombstones = new Set(Object.values(records).flatMap(list => list.filter(isTombstone).map(({ id }) => id)))
     for (const id of seenErased.get(phone) ?? []) assert(tombstones.has(id), `The deleted ${id} came back`)
     seenErased.set(phone, tombstones)
-    checkValidity({ ...records, doses: [] })
+    for (const { kind, record } of checkValidity(records))
+      for (const [field, value] of Object.entries(record)) if (value !== undefined) note(`${kind}.${field}`)
     if (!household.view.getState().lacksHistory) checkStock(household.getStock(), listedOf(records))
     return records
   }
@@ -229,8 +230,6 @@ export async function runHistory(seed: number, startServer: StartServer, tally: 
   const { records, stock } = await readServer(server)
   oracle.checkOutcome(records)
   checkStock(stock, listedOf(records))
-  for (const kind of RECORD_KINDS)
-    for (const field of new Set(records[kind].flatMap(Object.keys))) note(`${kind}.${field}`)
   for (const phone of phones) {
     if (random.chance(0.5)) phone.kill()
     assert.deepEqual(comparable(await look(phone)), comparable(records))

@@ -62,15 +62,19 @@ export function checkStock(stock: ReadonlyMap<string, number>, { cabinet, doses 
 
 const valid = new WeakSet<object>()
 
+/** Gives the versions that it had not checked before. */
 export function checkValidity(records: RecordSet) {
+  const checked = []
   for (const kind of RECORD_KINDS) {
     for (const record of records[kind]) {
       if (valid.has(record)) continue
       const reading = readRecord(kind, record, record.updatedAt)
       assert('record' in reading, `${record.id} is invalid: ${JSON.stringify(reading)}`)
       valid.add(record)
+      checked.push({ kind, record })
     }
   }
+  return checked
 }
 
 /** With `steadyClocks`, each wrong by a constant, the truly later deed must win. Otherwise only one made in knowledge. */

@@ -3,9 +3,11 @@ import {
   type CabinetItem,
   type Dose,
   type DoseDraft,
+  editSchedule,
   instantOf,
   type Moment,
   type Schedule,
+  type ScheduleContext,
   toInstant,
 } from '@sklyanka/core'
 import fc from 'fast-check'
@@ -85,3 +87,7 @@ export const anySchedule: fc.Arbitrary<Schedule> = fc
       doseByTime: Object.fromEntries(fields.times.slice(0, 1).map(time => [time, firstAmount])),
     }),
   )
+
+/** The rule for an edit of these fields that leaves the course's length alone. */
+export const editing = (change: Partial<Schedule>) => (context: ScheduleContext, moment: Moment) =>
+  editSchedule(context, { ...context.schedule, ...change }, undefined, moment)

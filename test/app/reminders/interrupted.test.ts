@@ -1,6 +1,6 @@
 import { editSchedule, type Schedule } from '@sklyanka/core'
 import { FakeAndroid, FakeIphone, type FakePhone } from '../../fakes/notifee'
-import { sampleItem, sampleSchedule } from '../../support/schedule-samples'
+import { editing, sampleItem, sampleSchedule } from '../../support/schedule-samples'
 import type { AppProcess } from './app-process'
 import { Owner, PHONES } from './owner'
 
@@ -9,7 +9,7 @@ const TODAYS_DOSE = 'plan_2027-01-07T08:00'
 const savesInEditor = async (app: AppProcess, change: Partial<Schedule>) =>
   app.commitSchedule(
     app.household,
-    await app.scheduleEditChanges(app.household, { ...app.household.getRecord('schedules', 'plan')!, ...change }),
+    await app.changesBy(app.household, editing(change), app.household.getRecord('schedules', 'plan')!),
   )
 
 describe.each(PHONES)('on %s', (_, Model) => {

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises'
 import { type CabinetItem, dayAt, type Schedule, toInstant } from '@sklyanka/core'
 import { FakeAndroid, FakeIphone, type FakePhone, type Ring } from '../../fakes/notifee'
-import { momentAt, MOSCOW, sampleItem, sampleSchedule } from '../../support/schedule-samples'
+import { editing, momentAt, MOSCOW, sampleItem, sampleSchedule } from '../../support/schedule-samples'
 import { type AppProcess, type Screens, startAppProcess } from './app-process'
 
 const { clearAllMockStorages } = require('@react-native-async-storage/async-storage')
@@ -97,7 +97,7 @@ export class Owner<Phone extends FakePhone> implements Screens {
   edits = (change: Partial<Schedule>, id = 'plan') =>
     this.does(async app =>
       app.household.commitChanges(
-        await app.scheduleEditChanges(app.household, { ...app.household.getRecord('schedules', id)!, ...change }),
+        await app.changesBy(app.household, editing(change), app.household.getRecord('schedules', id)!),
       ),
     )
 

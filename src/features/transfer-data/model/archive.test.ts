@@ -120,7 +120,7 @@ describe('a file is refused', () => {
     ['a document', 'notOurs', () => strToU8('%PDF-1.7')],
     ['another archive', 'notOurs', () => zipSync({ 'a.txt': new Uint8Array(1) })],
     ["another program's manifest", 'notOurs', () => withFile('manifest.json', '{"name": "plugin"}')],
-    ['a later format', 'newer', () => withManifest({ version: 2, records: 'elsewhere' })],
+    ['a later format', 'newer', () => withManifest({ version: 3, records: 'elsewhere' })],
     ['a missing photo', 'damaged', () => repacked(files => omit(files, [PHOTO_FILE]))],
     ['a page in place of a photo', 'damaged', () => withFile(PHOTO_FILE, '<html>')],
     ['a huge photo', 'damaged', async () => withFile(PHOTO_FILE, await jpegClaiming(60_000, 60_000))],
