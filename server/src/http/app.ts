@@ -6,7 +6,7 @@ import type { Context } from '../context'
 import { metricsOf } from '../metrics/metrics'
 import { createAdmission, type Admission } from './admission'
 import { ApiError, invalidRequest, notFound } from './api-error'
-import { createCallerQueues, type CallerQueues } from './caller-queues'
+import { isUsersWrite, limitLargeBodies, limitWrites, mayBeLarge } from './caller-queues'
 import { toApiError } from './failures'
 import { bodyReaderOf, checked } from './read-request'
 import { RawJson, type Route } from './route'
@@ -43,7 +43,7 @@ function sendFailure(response: Response, error: unknown, route: string, { log }:
   sendJson(response, failure.status, failure)
 }
 
-function handlerOf(route: Route, admit: Admission, queues: CallerQueues, context: Context): RequestHandler {
+function handlerOf(route: Route, admit: Admission, context: Context): RequestHandler {
   const pattern = `${route.method.toUpperCase()} ${route.path}`
   const readBody = bodyReaderOf(route)
   const log = context.log.child({ route: pattern })
@@ -56,11 +56,14 @@ function handlerOf(route: Route, admit: Admission, queues: CallerQueues, context
       if (request.url.includes('%00')) throw invalidRequest('The address holds a NUL byte.')
       const params = route.params && checked(route.params, request.params)
       const query = route.query && checked(route.query, request.query)
-      const reply = await queues.limitBodies(route, request, callerKey, async () => {
+      const readAndHandle = async () => {
         const body = readBody && (await readBody(request, response))
         const handle = () => route.handle({ context, caller, params, query, body, request, response })
-        return queues.limitWrites(route, callerKey, handle)
-      })
+        return isUsersWrite(route) ? limitWrites(context, callerKey, handle) : handle()
+      }
+      const reply = await (mayBeLarge(route, request)
+        ? limitLargeBodies(context, callerKey, readAndHandle)
+        : readAndHandle())
       if (route.cacheable) response.set('Cache-Control', 'no-cache').type('json').send(jsonOf(reply))
       else if (route.reply) sendJson(response, route.status ?? response.statusCode, reply)
       else if (!response.headersSent) response.status(204).end()
@@ -80,8 +83,7 @@ export function createApp(routes: Route[], context: Context) {
   app.use(securityHeaders, compression({ threshold: '4kb', level: constants.Z_BEST_SPEED }))
 
   const admit = createAdmission(context)
-  const queues = createCallerQueues(context.settings)
-  for (const route of routes) app[route.method](route.path, handlerOf(route, admit, queues, context))
+  for (const route of routes) app[route.method](route.path, handlerOf(route, admit, context))
 
   const answerUnrouted: ErrorRequestHandler = (error, _request, response, _next) => {
     sendFailure(response, error, 'unknown', context)

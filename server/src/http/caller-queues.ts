@@ -1,18 +1,18 @@
 import { Semaphore } from 'es-toolkit'
 import type { Request } from 'express'
-import type { Settings } from '../settings'
+import { perContext, type Context } from '../context'
 import { unavailable } from './api-error'
 import { DEFAULT_BODY_LIMIT } from './read-request'
 import type { Route } from './route'
 
 export const LARGE_BODIES_PER_CALLER = 4
 
-type Work = () => unknown
+type Work<Result> = () => Result | Promise<Result>
 
 /** Runs only so much work at once for one key. The rest waits in order. */
 function createQueues(atOnce: number) {
   const queues = new Map<string, { places: Semaphore; length: number }>()
-  return async (key: string, work: Work) => {
+  return async <Result>(key: string, work: Work<Result>) => {
     const queue = queues.get(key) ?? { places: new Semaphore(atOnce), length: 0 }
     queues.set(key, queue)
     queue.length++
@@ -26,34 +26,28 @@ function createQueues(atOnce: number) {
   }
 }
 
-function mayBeLarge({ bodyLimit = 0 }: Route, { headers }: Request) {
+export function mayBeLarge({ bodyLimit = 0 }: Route, { headers }: Request) {
   if (bodyLimit <= DEFAULT_BODY_LIMIT) return false
   return 'content-encoding' in headers || Number(headers['content-length'] ?? Infinity) > DEFAULT_BODY_LIMIT
 }
 
-const isUsersWrite = ({ method, access }: Route) =>
-  method !== 'get' && access.scheme === 'accessToken' && !access.optional
+const largeBodiesOf = perContext(() => createQueues(LARGE_BODIES_PER_CALLER))
 
-/** Keeps one caller from using up what all of them share. */
-export function createCallerQueues({ DATABASE_POOL_SIZE, DATABASE_TIMEOUT_SECONDS }: Settings) {
-  const largeBodies = createQueues(LARGE_BODIES_PER_CALLER)
-  const writes = createQueues(Math.ceil(DATABASE_POOL_SIZE / 5))
+/** A waiting body is not read yet, so a chain that sends hundreds of feeds at once fills no memory. */
+export const limitLargeBodies = <Result>(context: Context, callerKey: string, work: Work<Result>) =>
+  largeBodiesOf(context)(callerKey, work)
 
-  return {
-    /** A waiting body is not read yet, so a chain that sends hundreds of feeds at once fills no memory. */
-    limitBodies: (route: Route, request: Request, callerKey: string, work: Work) =>
-      mayBeLarge(route, request) ? largeBodies(callerKey, work) : work(),
+/** An upload arrives as slowly as the phone sends it, so its handler calls `limitWrites` once it has it. */
+export const isUsersWrite = ({ method, access, uploads }: Route) =>
+  method !== 'get' && access.scheme === 'accessToken' && !access.optional && !uploads
 
-    /** A write that waits for a lock holds a connection, so one user's retries could take them all. */
-    limitWrites(route: Route, callerKey: string, work: Work) {
-      if (!isUsersWrite(route)) return work()
-      const deadline = performance.now() + DATABASE_TIMEOUT_SECONDS * 1000
-      // An upload is read by its handler, as slowly as the phone sends it, and must not hold up a dose.
-      return writes(route.uploads ? `${callerKey} uploads` : callerKey, () => {
-        if (performance.now() > deadline && !route.uploads) throw unavailable()
-        return work()
-      })
-    },
-  }
+const writesOf = perContext(({ settings }) => createQueues(Math.ceil(settings.DATABASE_POOL_SIZE / 5)))
+
+/** A write that waits for a lock holds a connection, so one user's retries could take them all. */
+export function limitWrites<Result>(context: Context, userId: string, work: Work<Result>) {
+  const deadline = performance.now() + context.settings.DATABASE_TIMEOUT_SECONDS * 1000
+  return writesOf(context)(userId, () => {
+    if (performance.now() > deadline) throw unavailable()
+    return work()
+  })
 }
-export type CallerQueues = ReturnType<typeof createCallerQueues>

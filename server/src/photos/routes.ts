@@ -2,7 +2,7 @@ import { PHOTO_KINDS, type PhotoKind, photoListSchema, photoRefSchema, recordIdS
 import { z } from 'zod'
 import { signedInByToken } from '../accounts'
 import { accessOf, householdQuerySchema } from '../households'
-import { defineRoute } from '../http'
+import { defineRoute, limitWrites } from '../http'
 import { deletePhoto, listPhotos, readPhoto, requireRecord, storePhoto } from './queries'
 import { receivePhoto } from './receive'
 import { redrawPhoto } from './redraw'
@@ -36,7 +36,10 @@ function routesOf(kind: PhotoKind) {
         const owner = { kind, recordId: params.id }
         await requireRecord(context.db, accessOf(caller, query), owner)
         return receivePhoto(call, async (id, bytes) => {
-          await storePhoto(context, accessOf(caller, query), { ...owner, id }, await redrawPhoto(bytes))
+          const jpeg = await redrawPhoto(bytes)
+          await limitWrites(context, caller.userId, () =>
+            storePhoto(context, accessOf(caller, query), { ...owner, id }, jpeg),
+          )
           return { ...owner, id }
         })
       },
