@@ -9,7 +9,7 @@ function inCyrillic(word: string): string {
 }
 
 /** Foreign names are spelled by ear: Вэллком and Веллком, Хамельн and Хамелн. The lists below are in this spelling. */
-const byEar = (word: string) =>
+export const byEar = (word: string) =>
   inCyrillic(word)
     .replace(/[ёэ]/g, 'е')
     .replace(/[йы]/g, 'и')

@@ -7,8 +7,8 @@ export interface Strength {
 
 const NUMBER = String.raw`\d{1,9}(?: 000)*(?:[.,]\d+)?`
 const UNIT = String.raw`(?:(тыс|млн)\.? ?)?(?:анти-[хx][аa] )?(мкг|мг|г|mcg|mg|g|ме|ед|iu|атре|кие|ле|пе|кое|ммоль|%)(?![а-яa-z])(?: йода)?`
-const PER = String.raw` ?[/|] ?(${NUMBER})? ?(мл|ml|мг|г|л|доз[аеуы]?|час[а]?|ч|сут)(?![а-я])`
-const TERM = new RegExp(String.raw`(${NUMBER}) ?(?:${UNIT})?\)?(?:${PER})?`)
+const PER = String.raw` ?[/|] ?(?:(${NUMBER}) ?)?(мл|ml|мг|г|л|доз[аеуы]?|час[а]?|ч|сут)(?![а-я])`
+const TERM = new RegExp(String.raw`(${NUMBER})(?: ?${UNIT})?\)?(?:${PER})?`)
 const STRENGTH = new RegExp(String.raw`(?:${TERM.source} ?\+ ?){0,20}${NUMBER} ?\)? ?${UNIT}\)?(?:${PER})?`, 'g')
 const PACKAGING = /\d ?шт|№|в комплекте/
 const LONGEST_WORDING = 300

@@ -1,4 +1,5 @@
-import { partition, sortBy } from 'es-toolkit'
+import { partition, sortBy, uniq } from 'es-toolkit'
+import { byEar } from '../products/maker-words'
 import { batchKey } from './batch'
 import { findingsOf, weighFindings } from './judge'
 import { batchesResembling, coversBatch } from './letter-batches'
@@ -18,8 +19,9 @@ function quotesAmong(letters: FiledLetter[], key: string): LetterQuote[] {
 }
 
 function namedLike(name: string, letters: FiledLetter[]) {
-  const typed = readMedicineName(name)
-  return letters.filter(letter => mayMeanName(typed, letter.medicine.name))
+  // Smuggled packs have no Russian on them, while the letters about them do.
+  const spellings = uniq([name, name.toLowerCase().replace(/[a-z]{4,}/g, byEar)]).map(readMedicineName)
+  return letters.filter(letter => spellings.some(typed => mayMeanName(typed, letter.medicine.name)))
 }
 
 /** The letters that cover a batch of a medicine so named, newest first. */

@@ -44,7 +44,8 @@ export function CheckResultScreen({ navigation, route }: ScreenProps<'CheckResul
   const product = productOfCheck(check)
   const expiry = expiryOfCheck(check)
   const isWorrying = !!warningOf(answer) || isPackExpired(check, today)
-  const isSound = !isWorrying && !isUnanswered && !!answer && headlineOf(answer) !== 'not_found'
+  const isSound =
+    !isWorrying && !isUnanswered && !!answer && answer.cautions.length === 0 && headlineOf(answer) !== 'not_found'
   // Beside a warning nothing is green, not even a button.
   const tone = isWorrying ? 'grey' : 'green'
   const sameAtHome = items.find(item => packKey(item) === packKey(check))

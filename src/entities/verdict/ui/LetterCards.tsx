@@ -19,6 +19,7 @@ import { LetterCard } from './LetterCard'
 const SHOWN_AT_FIRST = 3
 
 const isQuestion = (caution: Caution) => caution.kind === 'unknown_product' && isSerious(caution)
+const isAboutAnother = ({ kind }: Caution) => kind === 'other_maker' || kind === 'other_form'
 
 interface LetterCardsProps {
   pack: WatchedPack
@@ -37,8 +38,10 @@ export function LetterCards({ pack, known }: LetterCardsProps) {
   const answered = difference(questionsIn(getKnownVerdicts(household.account)[packKey(pack)]?.cautions), open)
   const reply = (ids: string[], isTheirs?: boolean) => trySaving(() => replyToLetters(household, pack, ids, isTheirs))
 
-  // One letter is enough to ask about a medicine, and no question may hide behind "show more".
-  const cautions = uniqBy(known.cautions, caution => (isQuestion(caution) ? idOf(caution) : caution))
+  // One letter is enough to ask about a medicine or to tell it from this one, and no question may hide behind "show more".
+  const cautions = uniqBy(known.cautions, caution =>
+    isQuestion(caution) || isAboutAnother(caution) ? idOf(caution) : caution,
+  )
   const shown = cautions.filter((caution, place) => showsAll || place < SHOWN_AT_FIRST || isQuestion(caution))
 
   return (

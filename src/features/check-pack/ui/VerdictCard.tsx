@@ -66,6 +66,7 @@ export function VerdictCard({ onCorrectBatch, ...state }: VerdictCardProps) {
   const product = productOfCheck(check)
   const isExpired = isPackExpired(check, useToday())
   const headline = answer ? headlineOf(answer) : 'pending'
+  const situation = headline === 'no_recall' && !check.gtin ? 'byName' : headline
 
   return (
     <HeroCard banner={<CheckBanners {...state} />}>
@@ -88,7 +89,7 @@ export function VerdictCard({ onCorrectBatch, ...state }: VerdictCardProps) {
       {(answer || isUnanswered) && (
         <>
           <Divider />
-          <Text>{t(`recall.nextStep.${isExpired && !warningOf(answer) ? 'expired' : headline}`)}</Text>
+          <Text>{t(`recall.nextStep.${isExpired && !warningOf(answer) ? 'expired' : situation}`)}</Text>
         </>
       )}
     </HeroCard>

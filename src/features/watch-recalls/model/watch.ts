@@ -91,6 +91,9 @@ export const recallWatch: HouseholdService = {
   start(household) {
     const { refresh, askIfDue } = watchOf(household.account)
     let afterSync: Promise<void> | undefined
+    // Recalls need no login, so they are still asked for while a lapsed one keeps the household from syncing.
+    const askIfCutOff = () => household.syncStatus.problem && askIfDue()
+    void askIfCutOff()
     return [
       household.onSyncEnded(({ reply }) => {
         hearServerVersion(reply?.verdictsVersion)
@@ -99,7 +102,8 @@ export const recallWatch: HouseholdService = {
       household.onRecordsChange(
         kinds => void (kinds.some(kind => kind === 'cabinet' || kind === 'acknowledgements') && refresh()),
       ),
-      afterBackgroundTurn(() => afterSync),
+      onForeground(askIfCutOff),
+      afterBackgroundTurn(() => askIfCutOff() ?? afterSync),
     ]
   },
   erase: ({ account }) => forgetUnusedVerdicts(account),

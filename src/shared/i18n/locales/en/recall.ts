@@ -52,6 +52,7 @@ export const recall = {
     unknown_product:
       'Different medicines share batch numbers. Compare the name, strength and maker with the letter, and say whether it is yours.',
     no_recall: 'This speaks of the batch, not of a single box. If in doubt, ask your pharmacist.',
+    byName: 'The search went by name and batch, so compare both with the pack. If in doubt, ask your pharmacist.',
     not_found: 'Compare the batch number with the pack, then ask your pharmacist.',
     expired: 'Do not take an expired medicine. Ask your doctor or pharmacist about a replacement.',
     pending:
@@ -131,7 +132,7 @@ export const recall = {
       approved: 'The registry approves the batch',
       recalled: 'The registry withdraws the batch',
       suspended: 'The registry suspends the batch',
-      not_found: 'Not found in the registry of approved batches',
+      not_found: 'The registry has no entry for the batch',
     },
     listsOthers: 'It does list other batches of this medicine. Ask your pharmacist.',
     listsNone: 'We have no list of this medicine’s batches. Your pharmacist can show you its papers.',
