@@ -1,7 +1,9 @@
 import { DAY_MS } from '@sklyanka/core'
 import { cityKeeping, landmarkKeeping } from '@/entities/city'
 import { cabinetMonographs, savedMonographs } from '@/entities/monograph'
+import { cabinetQuotableTexts, savedQuotableTexts } from '@/entities/passage'
 import { photoSync } from '@/entities/photo'
+import { productGroups } from '@/entities/product-group'
 import { cartSettling } from '@/features/assemble-basket'
 import { pendingChecks } from '@/features/check-pack'
 import { collectedPurchases } from '@/features/plan-purchases'
@@ -29,6 +31,8 @@ export function startServices() {
       pendingChecks,
       verdictWatch,
       savedMonographs,
+      savedQuotableTexts,
+      productGroups,
       cityKeeping,
       landmarkKeeping,
       orderWatch,
@@ -36,7 +40,15 @@ export function startServices() {
       scratchFiles,
       overlays,
     ],
-    household: [autoSync, reminders.household, recallWatch, photoSync, cabinetMonographs, collectedPurchases],
+    household: [
+      autoSync,
+      reminders.household,
+      recallWatch,
+      photoSync,
+      cabinetMonographs,
+      cabinetQuotableTexts,
+      collectedPurchases,
+    ],
   })
   startNotifications()
   startBackgroundTurns(currentAccount)

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs'
+import { extractText } from 'unpdf'
 import { SAMPLE_PACKS } from '../../dev/sample-data/packs'
 import { loadReference, summaryText } from '../support/reference-samples'
 import { sampleItem, sampleSchedule } from '../support/schedule-samples'
@@ -43,4 +45,13 @@ test('a schedule is saved only once the passage has been shown', async ({ phone,
   await expect(page.getByRole('dialog')).toContainText(PASSAGE)
   await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click()
   await expect(page.getByText('Schedule saved')).toBeVisible()
+})
+
+test("the doctor's report quotes the passage, and says what was not covered", async ({ phone, page }) => {
+  await phone.call('saveRecord', 'schedules', sampleSchedule({ id: 'second', itemId, startDate: '2020-01-01' }))
+  await phone.go('DoctorReport')
+  const [download] = await Promise.all([page.waitForEvent('download'), screenOf(page).button('Share').click()])
+  const { text } = await extractText(new Uint8Array(readFileSync(await download.path())), { mergePages: true })
+  for (const words of [PASSAGE, 'dated 24.03.2025', 'no text for: Дорвеприл', 'not for drug classes'])
+    expect(text.replace(/\s+/g, ' ')).toContain(words)
 })

@@ -1,5 +1,6 @@
 import { dirname } from 'node:path'
 import { seedPharmacies } from '../../dev/partner-simulator'
+import { writeSampleGroups } from '../../dev/sample-data/groups'
 import { settleHousehold } from '../../dev/sample-data/household'
 import { csvText, PRODUCT_HEADER, productRow } from '../../dev/sample-data/import-files'
 import { writeSampleMonographs } from '../../dev/sample-data/monographs'
@@ -38,6 +39,7 @@ export const openings = (phone: Phone, backend: Backend, look: Look): Record<Cha
     const products = await importSampleProducts(backend)
     const folder = dirname(await backend.writeFile('monographs.csv', ''))
     await backend.cli('import', 'monographs', await writeSampleMonographs(folder, products))
+    await backend.cli('import', 'groups', await writeSampleGroups(folder, products))
     const partner = await addPartner(backend)
     await seedPharmacies(partner, undefined, PHARMACIES)
     const { accessToken } = await backend.signIn(TEST_LOGIN)

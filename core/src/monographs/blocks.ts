@@ -24,6 +24,7 @@ const ABBREVIATION_END = /(^|[ (])(см|т\. ?[екчн]|напр|др|рис|т
 const LINKING_WORD =
   /(,|[ (](в|во|на|с|со|к|по|у|о|об|от|до|из|за|для|при|без|и|или|либо|а|но|не|как|чем|что|между|после|[-–+=]))$/i
 const BEFORE_A_NAME = /(^| )(синдром|болезн|шкал|формул|классификаци|раздел|подраздел|таблиц|рисун|отек|вирус)\p{L}*$/iu
+const DRUG_CLASS = /[иы]е (препараты|средства)$/
 const COMMON_ENDING = /(ся|ть|ние|ния|ции|ция|ый|ий|ая|ое|ые|ие|ую|ых|ым|ам|ет|ют|ит|ьно|чно|мо|жно)$/
 
 const USUAL_SUBHEADING = new RegExp(
@@ -72,7 +73,7 @@ function splitRunIns(line: string, isCommon: IsCommonWord): string[] {
   for (const { index } of line.slice(0, LONGEST_RUN_IN + 2).matchAll(/ (?=[\p{Lu}•])/gu)) {
     const [before, rest] = [line.slice(start, index), line.slice(index + 1)]
     if (!/\p{L}|\d\S*\d/u.test(before) || endsSentence(before) || isInBrackets(before) || awaitsMore(before)) continue
-    const isAfterSubheading = isUsualSubheading(before) && /^\p{Lu}/u.test(before)
+    const isAfterSubheading = (isUsualSubheading(before) || DRUG_CLASS.test(before)) && /^\p{Lu}/u.test(before)
     if (!isAfterSubheading && !rest.startsWith(BULLET) && !beginsSentence(before, rest, isCommon)) continue
     parts.push(before)
     start = index + 1

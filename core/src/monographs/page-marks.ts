@@ -32,7 +32,7 @@ const STAMP = new RegExp(
   ].join('|'),
   'g',
 )
-const PAGE_COUNT = /^(\d+) из (\d+)(?= |$)| (\d+) из (\d+)$|^(\d+) ?\/ ?(\d+)(?=$| [А-Я])/
+const PAGE_COUNT = /^(\d+) из (\d+)(?= |$)| (\d+) из (\d+)$|^(\d+) ?\/ ?(\d+)(?= |$)/
 const FEWEST_PAGES = 5
 
 function pageCountIn(line: string) {
@@ -46,9 +46,13 @@ function withoutPageCounts(lines: string[]) {
   const total = series.find(
     counts => uniqBy(counts, ({ page }) => page).length >= Math.max(FEWEST_PAGES, (counts[0]?.pages ?? 0) / 2),
   )?.[0]?.pages
-  return total
-    ? lines.map(line => (pageCountIn(line)[0]?.pages === total ? line.replace(PAGE_COUNT, '') : line))
-    : lines
+  const seen = new Set<number>()
+  return lines.map(line => {
+    const [count] = pageCountIn(line)
+    if (!count || count.pages !== total || seen.has(count.page)) return line
+    seen.add(count.page)
+    return line.replace(PAGE_COUNT, '')
+  })
 }
 
 /** A document's code or its owner's name, printed on every page. */

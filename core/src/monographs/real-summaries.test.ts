@@ -9,7 +9,7 @@ const NEXT_SECTION = { '4.2': '4.3', '4.3': '4.4', '4.4': '4.5', '4.5': '4.6' }
 /** The stamps that these files have, listed apart from the reader's own rules. */
 const STAMPS = new RegExp(
   [
-    String.raw`\d{6} от [\d.]{10} № \d+ \d{4}|(Страница|[СC]\.|[Сс]тр\.) \d+ из \d+|^[СC]\. \d+|^\d+ ?/ ?\d\d(?=$| [А-Я])`,
+    String.raw`\d{6} от [\d.]{10} № \d+ \d{4}|(Страница|[СC]\.|[Сс]тр\.) \d+ из \d+|^[СC]\. \d+|^\d+ ?/ ?\d\d(?=$| )`,
     String.raw`ОБЩАЯ ХАРАКТЕРИСТИКА ЛЕКАРСТВЕННОГО ПРЕПАРАТА|SPC\.\S+|^\S+, ОХЛП ЕАЭС, версия \S+ от \S+|КМФК.{20,40}УТВЕРЖДЕНО \S+|(Global Version|CDOTB)[^а-яА-Я\n]*`,
     String.raw`^(.*(\(ОХЛП\)|Swiss SmPC)|BY|РУП \S+|ЛИОФИЛИЗАТ ДЛЯ[^а-я\n]*|[^а-я\n]*МОДУЛЬ[^а-я\n]*)$`,
   ].join('|'),

@@ -75,7 +75,9 @@ export function readHolder(section: string): string {
 /** What section 2 calls the active substances, joined as a catalogue joins them. */
 export function readIngredients(section: string, [subject]: Subject[]): string {
   const [whole = '', listed = ''] =
-    /(?:действующ|активн)\S+ (?:веществ|компонент)\S*?(?::| [-–—]| явля\S+)\s*([^.:\n]{3,300})/i.exec(section) ?? []
+    /(?:действующ|активн)\S+ (?:веществ|компонент)\S*?(?::| [-–—]| явля\S+)\s*([^.:\n]{3,300})/i.exec(
+      section.slice(0, LONGEST_SECTION),
+    ) ?? []
   // The next line, which begins with the medicine's name, may have run into this one.
   const nameStart = subject ? listed.indexOf(` ${subject.name},`) : -1
   const names = listed

@@ -6,7 +6,10 @@ import { DAY_MS, dayAt, type Moment } from '../time'
 import { LONGEST_QUERIED_FACT, type QuotableQuery } from './schema'
 
 /** A dose outlives its pack, and then has only its own name and ingredient. */
-export const medicinesOfDoses = (doses: readonly Dose[], items: readonly CabinetItem[]): MedicineFacts[] =>
+export const medicinesOfDoses = (
+  doses: readonly Omit<Dose, 'updatedAt'>[],
+  items: readonly CabinetItem[],
+): MedicineFacts[] =>
   uniqBy(
     doses.filter(({ status }) => status === 'taken'),
     ({ itemId, name }) => itemId ?? name,

@@ -16,7 +16,10 @@ export const passagesTable = (comparison: InstructionComparison): PdfTable => ({
   rows: [
     ...comparison.passages.flatMap(passage => {
       const pair: PdfCell = [{ text: pairOf(passage), bold: true }]
-      const lines = compact([...passage.paragraphs.map(({ text }) => text), tableNoteOf(passage)])
+      const lines = compact([
+        ...passage.paragraphs.map(({ kind, text }) => ({ text, bold: kind === 'subheading' })),
+        tableNoteOf(passage),
+      ])
       return [...lines.map(line => [pair, [line]]), [pair, [{ text: sourceOf(passage), ink: 'grey' as const }]]]
     }),
     [[t('reference.passages.limits')], limitsOf(comparison)],

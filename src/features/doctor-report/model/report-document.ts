@@ -1,7 +1,8 @@
-import type { DoctorReport } from '@sklyanka/core'
+import type { DoctorReport, InstructionComparison } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
 import { joinFacts } from '@/entities/dose'
 import { percentInWords, periodInWords, SETTLED_STATUSES, syncCaveat, wordTrend } from '@/entities/history'
+import { passagesTable } from '@/entities/passage'
 import { currentLanguage, format, t } from '@/shared/i18n'
 import type { PdfBlock, PdfContent } from '@/shared/pdf'
 import { adherenceTable, asNeededTable, logTable, schedulesTable } from './report-tables'
@@ -37,6 +38,7 @@ export function reportDocument(
   report: DoctorReport,
   { patient, withLog }: ReportWording,
   lastSyncedAt: string | undefined,
+  comparison?: InstructionComparison | null,
 ): PdfContent {
   const { madeAt, log, schedules, tally } = report
   const period = periodInWords(report.period)
@@ -65,6 +67,7 @@ export function reportDocument(
       adherenceTable(report),
       tally.settled > 0 && chart(report),
       asNeededTable(report),
+      !!comparison && passagesTable(comparison),
       withLog && logTable(report),
     ]),
   }

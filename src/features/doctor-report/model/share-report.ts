@@ -1,6 +1,8 @@
-import { doctorReportOf, type ReportScope } from '@sklyanka/core'
+import { type DoctorReport, doctorReportOf, medicinesOfDoses, type ReportScope } from '@sklyanka/core'
+import { compact } from 'es-toolkit'
 import { strToU8 } from 'fflate'
 import { loadHistorySources } from '@/entities/history'
+import { loadComparison } from '@/entities/passage'
 import { currentMoment } from '@/shared/clock'
 import { t } from '@/shared/i18n'
 import { makePdf } from '@/shared/pdf'
@@ -16,6 +18,14 @@ export interface ReportRequest extends ReportScope, ReportWording {
   fileFormat: ReportFormat
 }
 
+function comparisonFor(household: Household, { schedules, log }: DoctorReport) {
+  const taken = medicinesOfDoses(
+    log.map(({ dose }) => dose),
+    household.getRecords('cabinet'),
+  )
+  return loadComparison(household.account, [...compact(schedules.map(({ item }) => item)), ...taken])
+}
+
 export async function shareReport(
   household: Household,
   request: ReportRequest,
@@ -27,7 +37,9 @@ export async function shareReport(
 
   const bytes =
     fileFormat === 'pdf'
-      ? await makePdf(reportDocument(report, request, household.syncStatus.historySyncedAt))
+      ? await makePdf(
+          reportDocument(report, request, household.syncStatus.historySyncedAt, await comparisonFor(household, report)),
+        )
       : strToU8(reportCsv(report, patient))
   const stem = `${t('history.report.fileName')} ${period.last} ${patient}`.trim()
   const isShared = await shareFile({ name: `${stem}.${fileFormat}`, type: MEDIA_TYPES[fileFormat], bytes })

@@ -14,6 +14,7 @@ import {
 import { isEqual } from 'es-toolkit'
 import { useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
+import { usePassagesQuestion } from '@/entities/passage'
 import { askAboutOverlaps } from '@/features/warn-overlap'
 import { currentMoment, useToday } from '@/shared/clock'
 import { t } from '@/shared/i18n'
@@ -49,8 +50,9 @@ export function useScheduleEditor(stored: Schedule | undefined, firstItemId: str
   })
   const form = useForm({ defaultValues: opened.values, resolver: zodResolver(scheduleFormSchema) })
   const leave = useDiscardGuard(form.formState.isDirty)
+  const passages = usePassagesQuestion()
 
-  const [itemId, unit] = useWatch({ control: form.control, name: ['itemId', 'unit'] })
+  const [itemId, unit, personId] = useWatch({ control: form.control, name: ['itemId', 'unit', 'personId'] })
   const item = useRecord('cabinet', itemId)
   const current = () => household.getRecord('schedules', opened.shown?.id)
 
@@ -92,7 +94,7 @@ export function useScheduleEditor(stored: Schedule | undefined, firstItemId: str
     if (!nextSlotOf(draft, recentDoseIndex(household), startOf(draft))) return refuse(t('schedule.errors.noDoses'))
     if (!(await askAboutTiming(household, current(), draft, today))) return
     const acknowledgements = await askAboutOverlaps(household, draft, today)
-    if (!acknowledgements) return
+    if (!acknowledgements || !(await passages.ask(pack, draft.personId))) return
     if (!(await trySaving(async () => commitSchedule(household, [...(await changesOf(entry)), ...acknowledgements]))))
       return
     showToast(t('schedule.saved'))
@@ -101,7 +103,18 @@ export function useScheduleEditor(stored: Schedule | undefined, firstItemId: str
 
   const save = form.handleSubmit(saveEntry, () => refuse(t('schedule.errors.fields')))
   const isDeleted = Boolean(opened.shown && !stored)
-  return { form, item, unit: unit || undefined, isDeleted, isItemBlocked: isBlocked(item), draftOf, save, leave }
+  return {
+    form,
+    item,
+    unit: unit || undefined,
+    isDeleted,
+    isItemBlocked: isBlocked(item),
+    personId,
+    draftOf,
+    save,
+    leave,
+    sheet: passages.sheet,
+  }
 }
 
 /** The moment from which a draft asks for doses. */

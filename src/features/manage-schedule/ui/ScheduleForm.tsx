@@ -1,5 +1,6 @@
 import type { Schedule } from '@sklyanka/core'
 import { FormProvider } from 'react-hook-form'
+import { InstructionPassages } from '@/entities/passage'
 import { useT } from '@/shared/i18n'
 import { AlertCard, Button, Disclaimer, FormScreen, FormSwitchRow, Stack } from '@/shared/ui'
 import { useScheduleEditor } from '../model/useScheduleEditor'
@@ -19,7 +20,10 @@ interface ScheduleFormProps {
 
 export function ScheduleForm({ schedule, itemId }: ScheduleFormProps) {
   const t = useT()
-  const { form, item, unit, isDeleted, isItemBlocked, draftOf, save, leave } = useScheduleEditor(schedule, itemId)
+  const { form, item, unit, isDeleted, isItemBlocked, personId, draftOf, save, leave, sheet } = useScheduleEditor(
+    schedule,
+    itemId,
+  )
   const isUnderWay = Boolean(schedule)
 
   return (
@@ -47,9 +51,11 @@ export function ScheduleForm({ schedule, itemId }: ScheduleFormProps) {
           </Stack>
           {item && !isItemBlocked && <PlanSummary item={item} isUnderWay={isUnderWay} draftOf={draftOf} />}
         </Stack>
+        {item && <InstructionPassages medicine={item} personId={personId || undefined} />}
         {schedule && <ScheduleActions schedule={schedule} onDeleted={leave} />}
         <Disclaimer />
       </FormScreen>
+      {sheet}
     </FormProvider>
   )
 }
