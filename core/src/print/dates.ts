@@ -23,7 +23,8 @@ const SPELLINGS = [
   `(?:${MONTH}|${ROMAN})${BREAK}${YEAR}`,
   `${ROMAN}${FULL_YEAR}`,
 ]
-const STARTS = '(?<![\\p{L}\\d?]|[\\d?][.,/-]|\\b\\d\\d ?[.,] ?)'
+// After a slash or dash, a date starts only as in A1234/03.2028.
+const STARTS = '(?<![\\p{L}\\d?]|[\\d?][.,]|(?<!\\w{3})[\\d?][/-]|\\w[/-](?!\\d\\d[. ]20)|\\b\\d\\d ?[.,] ?)'
 // The r is «г.», for the year.
 const ENDS = '(?=[rг]?(?![\\p{L}\\d?]|[.,/-] ?\\d| \\d\\b))'
 // A pictogram is read as a character, which cannot be mistaken for a part of a whole ISO date.

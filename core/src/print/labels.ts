@@ -51,7 +51,7 @@ const MARKED_FIELDS: Record<string, Field | undefined> = {
   E: 'expiry',
 }
 // GS1's identifiers, and initials. Small brackets are easily lost, so at the start of a line one of the two is enough.
-const MARK = /\( ?(\d ?\d{1,3}|[BLE]) ?\)|^\D{0,2}\d{2,3}\)|^\D?\((01|21|10|11|17)|^[BCLE] ?[.:]/g
+const MARK = /\( ?(\d ?\d{1,3}|[BLE]) ?\)|^\D{0,2}\d{2,3}\)|^\D?\((01|21|10|11|17)|^[BCLE] ?[.:]|^C(?= \d)/g
 // «№» comes out as N, No, Ne or H. Before a capital, or with no break before a digit, an N may be the batch's own.
 const TAIL = /^#?[\s.,:;]*(?:(?:№|# |N[a-z°]|N[O\d?]?(?=[\s.,:;]|$)|\w(?=:))[\s.,:;]*)?/
 

@@ -81,6 +81,11 @@ it.each(['NV0119IP371', 'PPC0003', 'A0576A', 'CHG-007/18', 'B02/21/110', '100824
   batch => expect(read(`Серия ${batch}`, 'Годен до 03.2028')).toEqual([batch, '2028-03-31']),
 )
 
+it.each([['010325 0328'], ['C 010325', 'A~O 03 28'], ['LOT/EXP: 010325/03.2028'], ['LOT 010325 10:30', 'EXP 03.28']])(
+  'reads the terse %s',
+  (...rows) => expect(read(...rows)).toEqual(BOTH),
+)
+
 it('takes no doubtful 10 for «до»', () => {
   expect(read('Серия 010325', '1~0.03.2028')).toEqual(['010325', undefined])
 })
@@ -106,6 +111,9 @@ it.each([
   ['a serial that holds the likeness of a label', ['LOT    6XL7HCH4MCTTP']],
   ['a GTIN that lost its start', ['Серия', '28513229639']],
   ['a serial under a word like «Серия»', ['Сери: 01234567890']],
+  ['a time of day', ['11:29']],
+  ['a misread date', ['Серия', '05.2827']],
+  ['a batch that begins like a label', ['Серия EAN123']],
   ['a short serial', ['Серия', 'Серийный номер 12345678']],
   ['a doubtful character', ['Серия 010~325', 'Годен до 03.2028~']],
   ['a letter that the recogniser lacks', ['Серия 340920n1000']],

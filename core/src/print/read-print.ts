@@ -1,9 +1,9 @@
 import { maxBy } from 'es-toolkit'
-import { addDays, type Day, daysBetween } from '../time'
+import { addDays, type Day, daysBetween, readExpiry } from '../time'
 import { type Field, findLabels, type Label } from './labels'
 import { edgesOf, type PrintedLine, type Span, textOf, wayBetween } from './lines'
 import { pairUp } from './pairing'
-import { findValues, isCountedBatch, isSerialOrGtin, type Value } from './values'
+import { findValues, isCountedBatch, isSerialOrGtin, isShapedAsDate, type Value } from './values'
 
 /** A stretch of the line with this index. */
 export interface PrintPlace {
@@ -48,10 +48,21 @@ function isMadeDateOf(expiry: Value, made: Value) {
   return areAlike && life >= SHORTEST_LIFE_DAYS && life <= LONGEST_LIFE_DAYS
 }
 
+/** An embossed "010325 0328" has no label, but the batch ends in a month that is whole years before the expiry. */
+function isBatchOf(expiry: Value, batch: Value) {
+  const { code = '' } = batch
+  const month = isCountedBatch(code) && readExpiry(`${code.slice(-4, -2)}.${code.slice(-2)}`)
+  const life = month && expiry.day ? daysBetween(month, expiry.day) : 0
+  return (
+    life >= SHORTEST_LIFE_DAYS && life <= LONGEST_LIFE_DAYS && (life + 32) % 365 <= 66 && areNeighbours(batch, expiry)
+  )
+}
+
 /** The expiry is the latest date, and needs a sign that it is not the date of manufacture. */
 function chooseExpiry(print: Print, today: Day): Choice {
   const [pair, made] = [pairOf(print, 'expiry'), pairOf(print, 'made')]
-  const hasMadeDate = (value: Value) => print.values.some(other => isMadeDateOf(value, other))
+  const hasMadeDate = (value: Value) =>
+    print.values.some(other => isMadeDateOf(value, other) || (!hasLabel(print, 'made') && isBatchOf(value, other)))
   // A pack made this month reads as made on the month's last day.
   const speaksForItself = (value: Value, day: Day) =>
     hasMadeDate(value) || (isSurelyDate(value) && day > addDays(today, 31))
@@ -79,6 +90,7 @@ function chooseBareBatch(print: Print, expiry?: Value): Choice {
   const [value, rival] = unpaired(print).filter(
     one =>
       /^(?=(.*\d){2}).{4,11}$/.test(one.code ?? '') &&
+      !isShapedAsDate(one.code ?? '') &&
       !one.isInProse &&
       !dates.includes(one) &&
       block.some(span => areNeighbours(span, one)),
@@ -93,7 +105,10 @@ function chooseBatch(print: Print, expiry?: Value): Choice {
   if (!pair) return chooseBareBatch(print, expiry)
   const { value, text, label, isClear } = pair
   const lacks = (field: Field) => hasLabel(print, field) && !pairOf(print, field)
-  const mayBeDate = value === expiry || (value.day && (lacks('made') || lacks('expiry')))
+  const mayBeDate =
+    value === expiry ||
+    (isShapedAsDate(text) && value.label !== label) ||
+    (value.day && (lacks('made') || lacks('expiry')))
   const isPlainlyLabelled =
     label.fields.length === 1 &&
     (value.label === label ||
@@ -102,7 +117,10 @@ function chooseBatch(print: Print, expiry?: Value): Choice {
     next =>
       next.line === value.line && next.start === value.end + 1 && !next.day && /^[\dA-Z]{4,12}$/.test(textOf(next)),
   )
-  if (!isClear || mayBeDate || mayGoOn || (!isPlainlyLabelled && mayBeSerial(print, text))) return undefined
+  // As in "LOT EAN123".
+  const mayStartSooner = label.line === value.line && /^(gtin|serial)$/.test(String(value.label?.fields))
+  if (!isClear || mayStartSooner || mayBeDate || mayGoOn || (!isPlainlyLabelled && mayBeSerial(print, text)))
+    return undefined
   // «№» may be read as a letter that batches begin with too.
   if (value.label && /^[HM] \d/.test(textOf(value))) return undefined
   if (value.label && /^N\d+$/.test(text))

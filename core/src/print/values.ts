@@ -22,8 +22,12 @@ export const isSerialOrGtin = (code: string) => code.split(/[./-]/).some(part =>
 /** Most Russian batches are a counter, and then the month and year. */
 export const isCountedBatch = (code: string) => /^\d{1,5}(0[1-9]|1[0-2])[1-3]\d$/.test(code)
 
+/** Such as 05.2827, where a 0 was misread. */
+export const isShapedAsDate = (code: string) => /^(\d\d?|\d{4})([./-]\d\d?)?[./-]\d{1,4}$/.test(code)
+
 export const isWord = (span: Span) => /[a-z].*[a-z]|^\D{2,}$/.test(textOf(span)) && !isSerialOrGtin(textOf(span))
 
+const TIME_OF_DAY = /\b[0-2]?\d:[0-5]\d(:[0-5]\d)?(?![\d./-])/g
 const WORD = /[\p{L}\d?](?:(?:[^\s:;]| ?[/-] ?)*[\p{L}\d?])?/gu
 // These small letters differ from their capitals in size alone.
 const CODE_LETTERS = /^[\dA-ZПcikmopsuvwxyz ./-]+$/
@@ -58,7 +62,8 @@ function joinPieces(words: Span[], today: Day): Span[] {
 }
 
 export function findValues(line: PrintedLine, labels: Label[], today: Day): Value[] {
-  const pieces = gapsIn(wholeOf(line), labels).flatMap(gap => {
+  const gaps = gapsIn(wholeOf(line), labels).flatMap(gap => gapsIn(gap, matchesIn(gap, TIME_OF_DAY)))
+  const pieces = gaps.flatMap(gap => {
     const dates = findSpelledDates(gap, today)
     const words = gapsIn(gap, dates).flatMap(rest => joinPieces(matchesIn(rest, WORD), today))
     return [
