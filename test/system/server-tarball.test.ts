@@ -44,6 +44,7 @@ it('installs from its tarball in an empty folder, then imports, serves and reads
     const print = { batch: '570825', expiry: '2028-08-31' }
     const flap = await drawFlap({ gtin: '4600000000015', ...print })
     expect((await client.post('/print-readings', printForm(flap))).body).toMatchObject(print)
+    if (process.platform === 'linux') expect(await readFile(`/proc/${server.pid}/maps`, 'utf8')).not.toContain('onnx')
   } finally {
     await server.stop()
   }

@@ -24,11 +24,11 @@ const SPELLINGS = [
   `${ROMAN}${FULL_YEAR}`,
 ]
 // After a slash or dash, a date starts only as in A1234/03.2028.
-const STARTS = '(?<![\\p{L}\\d?]|[\\d?][.,]|(?<!\\w{3})[\\d?][/-]|\\w[/-](?!\\d\\d[. ]20)|\\b\\d\\d ?[.,] ?)'
+const STARTS = '(?<![a-zа-я\\d?]|[\\d?][.,]|(?<!\\w{3})[\\d?][/-]|\\w[/-](?!\\d\\d[. ]20)|\\b\\d\\d ?[.,] ?)'
 // The r is «г.», for the year.
-const ENDS = '(?=[rг]?(?![\\p{L}\\d?]|[.,/-] ?\\d| \\d\\b))'
+const ENDS = '(?=[rг]?(?![a-zа-я\\d?]|[.,/-] ?\\d| \\d\\b))'
 // A pictogram is read as a character, which cannot be mistaken for a part of a whole ISO date.
-const SPELLED_DATE = new RegExp(`(?:${FULL_YEAR}-${MONTH}-${DAY}|${STARTS}(?:${SPELLINGS.join('|')}))${ENDS}`, 'giu')
+const SPELLED_DATE = new RegExp(`(?:${FULL_YEAR}-${MONTH}-${DAY}|${STARTS}(?:${SPELLINGS.join('|')}))${ENDS}`, 'gi')
 
 const withZeros = (text: string) => text.replace(/(?<![a-np-z])o(?![a-np-z])/gi, '0')
 

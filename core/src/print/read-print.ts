@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit'
 import { addDays, type Day, daysBetween, readExpiry } from '../time'
 import { type Field, findLabels, type Label } from './labels'
 import { edgesOf, type PrintedLine, type Span, textOf, wayBetween } from './lines'
-import { pairUp } from './pairing'
+import { type Pair, pairUp } from './pairing'
 import { findValues, isCountedBatch, isSerialOrGtin, isShapedAsDate, type Value } from './values'
 
 /** A stretch of the line with this index. */
@@ -41,21 +41,22 @@ function areNeighbours(one: Span, other: Span) {
   return Math.abs(down) < 0.6 ? Math.abs(across) < 5 : Math.abs(down) < 4 && Math.abs(across) < 2.5
 }
 
-/** Two dates side by side, spelled alike and a medicine's life apart, are those of manufacture and expiry. */
-function isMadeDateOf(expiry: Value, made: Value) {
-  const life = made.day && expiry.day ? daysBetween(made.day, expiry.day) : 0
-  const areAlike = digitsIn(made) === digitsIn(expiry) && areNeighbours(made, expiry)
-  return areAlike && life >= SHORTEST_LIFE_DAYS && life <= LONGEST_LIFE_DAYS
+/** The days from manufacture to expiry, if a medicine can last that long. */
+function lifeBetween(made?: Day, expiry?: Day) {
+  const days = made && expiry ? daysBetween(made, expiry) : 0
+  return days >= SHORTEST_LIFE_DAYS && days <= LONGEST_LIFE_DAYS ? days : undefined
 }
 
-/** An embossed "010325 0328" has no label, but the batch ends in a month that is whole years before the expiry. */
+/** Two dates side by side, spelled alike and a medicine's life apart, are those of manufacture and expiry. */
+const isMadeDateOf = (expiry: Value, made: Value) =>
+  lifeBetween(made.day, expiry.day) !== undefined && digitsIn(made) === digitsIn(expiry) && areNeighbours(made, expiry)
+
+/** An embossed "010325 0328" has no label, but its batch ends in a month that is about whole years before the expiry. */
 function isBatchOf(expiry: Value, batch: Value) {
   const { code = '' } = batch
-  const month = isCountedBatch(code) && readExpiry(`${code.slice(-4, -2)}.${code.slice(-2)}`)
-  const life = month && expiry.day ? daysBetween(month, expiry.day) : 0
-  return (
-    life >= SHORTEST_LIFE_DAYS && life <= LONGEST_LIFE_DAYS && (life + 32) % 365 <= 66 && areNeighbours(batch, expiry)
-  )
+  if (!isCountedBatch(code) || !areNeighbours(batch, expiry)) return false
+  const years = (lifeBetween(readExpiry(`${code.slice(-4, -2)}.${code.slice(-2)}`), expiry.day) ?? NaN) / 365
+  return Math.abs(years - Math.round(years)) < 0.1
 }
 
 /** The expiry is the latest date, and needs a sign that it is not the date of manufacture. */
@@ -100,32 +101,30 @@ function chooseBareBatch(print: Print, expiry?: Value): Choice {
     : undefined
 }
 
+/** Whether the code by the batch's label may be another field's value, or only a part of the batch. */
+function isDoubtfulBatch(print: Print, { value, text, label, cost }: Pair) {
+  const lacks = (...fields: Field[]) => fields.some(field => hasLabel(print, field) && !pairOf(print, field))
+  const followsLabel = value.label === label
+  const isLevelWithLabel = cost < CLOSE_PAIR && Math.abs(wayBetween(label, value).down) < 0.5
+  const isPlainlyLabelled =
+    label.fields.length === 1 && (followsLabel || (isLevelWithLabel && !lacks('serial', 'gtin')))
+  if (!isPlainlyLabelled && mayBeSerial(print, text)) return true
+  if ((isShapedAsDate(text) && !followsLabel) || (value.day && lacks('made', 'expiry'))) return true
+
+  // As in "LOT EAN123" and "LOT 2045 0056".
+  const mayStartSooner = label.line === value.line && /^(gtin|serial)$/.test(String(value.label?.fields))
+  const next = unpaired(print).find(other => other.line === value.line && other.start === value.end + 1)
+  return mayStartSooner || (next !== undefined && !next.day && /^[\dA-Z]{4,12}$/.test(textOf(next)))
+}
+
 function chooseBatch(print: Print, expiry?: Value): Choice {
   const pair = pairOf(print, 'batch')
   if (!pair) return chooseBareBatch(print, expiry)
-  const { value, text, label, isClear } = pair
-  const lacks = (field: Field) => hasLabel(print, field) && !pairOf(print, field)
-  const mayBeDate =
-    value === expiry ||
-    (isShapedAsDate(text) && value.label !== label) ||
-    (value.day && (lacks('made') || lacks('expiry')))
-  const isPlainlyLabelled =
-    label.fields.length === 1 &&
-    (value.label === label ||
-      (pair.cost < CLOSE_PAIR && Math.abs(wayBetween(label, value).down) < 0.5 && !lacks('serial') && !lacks('gtin')))
-  const mayGoOn = unpaired(print).some(
-    next =>
-      next.line === value.line && next.start === value.end + 1 && !next.day && /^[\dA-Z]{4,12}$/.test(textOf(next)),
-  )
-  // As in "LOT EAN123".
-  const mayStartSooner = label.line === value.line && /^(gtin|serial)$/.test(String(value.label?.fields))
-  if (!isClear || mayStartSooner || mayBeDate || mayGoOn || (!isPlainlyLabelled && mayBeSerial(print, text)))
-    return undefined
-  // «№» may be read as a letter that batches begin with too.
-  if (value.label && /^[HM] \d/.test(textOf(value))) return undefined
-  if (value.label && /^N\d+$/.test(text))
-    return isCountedBatch(text.slice(1)) ? { value, text: text.slice(1) } : undefined
-  return pair
+  const { value, text } = pair
+  if (!pair.isClear || value === expiry || isDoubtfulBatch(print, pair)) return undefined
+  // «№» is read as one of these letters, and some batches begin with them too.
+  if (!value.label || !/^(N[\d ]+$|[HM] \d)/.test(textOf(value))) return pair
+  return text.startsWith('N') && isCountedBatch(text.slice(1)) ? { value, text: text.slice(1) } : undefined
 }
 
 /**
