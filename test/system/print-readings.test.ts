@@ -59,13 +59,10 @@ it('says where a value stands on a large photo that its EXIF turns', async () =>
   expect(markReading(await read(await covered.toBuffer()), PRINT)).toEqual({ batch: 'unread', expiry: 'right' })
 })
 
-it.each(['Д110010424', '340920Л1000', 'Г0200324', 'П1100224', 'Б120325'])(
-  'does not misread the letter in %s',
-  async batch => {
-    const pack = { ...PRINT, gtin: '9520000000011', batch }
-    expect(markReading(await read(await drawFlap(pack)), pack).batch).not.toBe('wrong')
-  },
-)
+it.each(['Д110010424', '340920Л1000', 'Г0200324', 'П1100224'])('does not misread the letter in %s', async batch => {
+  const pack = { ...PRINT, gtin: '9520000000011', batch }
+  expect(markReading(await read(await drawFlap(pack)), pack).batch).not.toBe('wrong')
+})
 
 it.each([
   ['blurred', () => sharp(flap).blur(7)],

@@ -128,7 +128,7 @@ it.each([
 it('says where each value stands, legible or not', () => {
   expect(readPrint(linesOf(['EXP 03.2~8', 'LOT A123']), TODAY)).toEqual({
     batch: { text: 'A123', line: 1, left: 1.75, right: 3.75, confidence: 0.99 },
-    illegible: [{ line: 0, left: 1.75, right: 4.25 }],
+    illegible: { expiry: { line: 0, left: 1.75, right: 4.25 } },
   })
 })
 

@@ -129,7 +129,7 @@ function chooseBatch(print: Print, expiry?: Value): Choice {
 
 /**
  * The batch and expiry among the lines recognised on a pack. It gives nothing for one that it is unsure of, and
- * `illegible` lists the places of those that it found but could not make out.
+ * `illegible` has the place of one that it found but could not make out.
  */
 export function readPrint(lines: PrintedLine[], today: Day) {
   const found = lines.map(line => {
@@ -140,16 +140,16 @@ export function readPrint(lines: PrintedLine[], today: Day) {
   const print = { labels, values, pairs: pairUp(labels, values) }
   const expiry = chooseExpiry(print, today)
   const batch = chooseBatch(print, expiry?.value)
-  const illegible: PrintPlace[] = []
+  const illegible: { batch?: PrintPlace; expiry?: PrintPlace } = {}
 
-  function ifLegible(choice: Choice): PrintedValue | undefined {
+  function ifLegible(field: keyof typeof illegible, choice: Choice): PrintedValue | undefined {
     if (!choice) return undefined
     const { text, value } = choice
     const place = { line: lines.indexOf(value.line), ...edgesOf(value) }
     if (value.confidence >= LEAST_CONFIDENCE) return { ...place, text, confidence: value.confidence }
-    illegible.push(place)
+    illegible[field] = place
     return undefined
   }
 
-  return { batch: ifLegible(batch), expiry: ifLegible(expiry), illegible }
+  return { batch: ifLegible('batch', batch), expiry: ifLegible('expiry', expiry), illegible }
 }

@@ -1,5 +1,5 @@
 import type { Glyph, PrintArea } from '@sklyanka/core'
-import { clamp, dropRightWhile, dropWhile, median, range } from 'es-toolkit'
+import { clamp, dropRightWhile, dropWhile, median, range, sortBy } from 'es-toolkit'
 import type { Models } from './models'
 import { blackOnWhite, cutOut, type Picture, thicken, unslant } from './picture'
 
@@ -61,16 +61,35 @@ function decode(chances: Float32Array, alphabet: string[]): Glyph[] {
   return glyphs
 }
 
+const pitchOf = (glyphs: Glyph[]) => ((glyphs.at(-1)?.x ?? 0) - (glyphs[0]?.x ?? 0)) / (glyphs.length - 1)
+
+/** The darkest grey in each column, leaving out the rows that the lines above and below may reach. */
+const darkestOf = ({ pixels, width }: Picture) =>
+  range(width).map(x => Math.min(...range(8, HEIGHT - 8).map(y => pixels[y * width + x] ?? 255)))
+
+/** The recogniser may skip a Russian letter without a trace, so a letter's width of ink that it passed over gets a "?". */
+function withSkippedLetters(glyphs: Glyph[], darkest: number[]): Glyph[] {
+  const letters = glyphs.filter(glyph => glyph.text !== ' ')
+  const pitch = pitchOf(letters)
+  const columns = darkest.map(grey => (grey < 128 ? '#' : ' ')).join('')
+  const skipped = [...columns.matchAll(/#+/g)]
+    .map(({ 0: ink, index }) => ({ x: index + ink.length / 2, width: ink.length }))
+    .filter(({ x }) => letters.some(glyph => glyph.x < x) && letters.some(glyph => glyph.x > x))
+    .filter(
+      ({ x, width }) => width > pitch / 2 && letters.every(glyph => Math.abs(glyph.x - x) > width / 2 + pitch * 0.3),
+    )
+  return sortBy([...glyphs, ...skipped.map(({ x }) => ({ text: '?', x: Math.round(x), confidence: 0 }))], ['x'])
+}
+
 /** The recogniser leaves out most spaces, so they are put back where the paper between two characters is wide. */
-function withSpaces(glyphs: Glyph[], { pixels, width }: Picture): Glyph[] {
-  const darkest = range(width).map(x => Math.min(...range(8, HEIGHT - 8).map(y => pixels[y * width + x] ?? 255)))
+function withSpaces(glyphs: Glyph[], darkest: number[]): Glyph[] {
   const gaps = glyphs.map((glyph, index) => {
     const between = darkest.slice(glyphs[index - 1]?.x ?? glyph.x, glyph.x)
     const paper = (Math.min(...between) + 255) / 2
     let run = 0
     return Math.max(0, ...between.map(grey => (run = grey > paper ? run + 1 : 0)))
   })
-  const pitch = ((glyphs.at(-1)?.x ?? 0) - (glyphs[0]?.x ?? 0)) / (glyphs.length - 1)
+  const pitch = pitchOf(glyphs)
   const usual = median(gaps.slice(1))
   return glyphs.flatMap((glyph, index) => {
     const neighbours = `${glyphs[index - 1]?.text ?? ' '}${glyph.text}`
@@ -88,7 +107,8 @@ export async function readLine(photo: Picture, line: PrintArea, view: View, { re
   const picture = thicken(unslant(blackOnWhite(cutOut(photo, area, width, HEIGHT))), view.inkShare / (1 + 2 * across))
   const isSpace = (glyph: Glyph) => glyph.text === ' '
   const decoded = decode(await recognise(picture), alphabet)
-  const glyphs = withSpaces(dropRightWhile(dropWhile(decoded, isSpace), isSpace), picture)
+  const darkest = darkestOf(picture)
+  const glyphs = withSpaces(withSkippedLetters(dropRightWhile(dropWhile(decoded, isSpace), isSpace), darkest), darkest)
   return glyphs.map(glyph => ({ ...glyph, x: (glyph.x / width - 0.5) * area.width }))
 }
 

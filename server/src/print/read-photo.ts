@@ -5,7 +5,10 @@ import { areaOf, legibilityOf, type PageLine, pagesOn, readAgain } from './pages
 import type { Picture } from './picture'
 import type { View } from './read-line'
 
-const FIELDS = ['batch', 'expiry'] as const
+type Field = 'batch' | 'expiry'
+type Print = ReturnType<typeof readPrint>
+
+const FIELDS: Field[] = ['batch', 'expiry']
 // The recogniser's mistakes change with the view, and its right readings do not.
 const FURTHER_VIEWS: View[] = [
   { stretch: 1.3, margin: { along: 0.5, across: 0.18 }, inkShare: 0.2 },
@@ -17,16 +20,21 @@ const FURTHER_VIEWS: View[] = [
 const MAX_PAGES = 3
 const MAX_SUSPECT_LINES = 3
 const ENOUGH_EVIDENCE = 2
+const DISSENT = 0.5
+
+const placeOf = (print: Print, field: Field) => print[field] ?? print.illegible[field]
+const placesIn = (print: Print, fields = FIELDS) => compact(fields.map(field => placeOf(print, field)))
 
 /** The logarithm of a reading's odds, capped so that none is enough alone. */
 const evidenceOf = ({ confidence }: PrintedValue) => Math.log10(confidence / Math.max(1 - confidence, 0.02))
 
-function agreedValue(readings: PrintedValue[]) {
+/** A view in which the value was illegible is `undefined`, and counts against every text. */
+function agreedValue(readings: (PrintedValue | undefined)[]) {
   function leadOf({ text }: PrintedValue) {
-    const [alike, others] = partition(readings, reading => reading.text === text)
-    return sumBy(alike, evidenceOf) - 2 * sumBy(others, evidenceOf)
+    const [alike, others] = partition(compact(readings), reading => reading.text === text)
+    return sumBy(alike, evidenceOf) - 2 * sumBy(others, evidenceOf) - DISSENT * (readings.length - alike.length)
   }
-  const best = maxBy(readings, leadOf)
+  const best = maxBy(compact(readings), leadOf)
   return best && leadOf(best) >= ENOUGH_EVIDENCE ? best : undefined
 }
 
@@ -43,14 +51,14 @@ function suspectLinesOf(page: PageLine[]): PrintPlace[] {
 async function valuesOn(photo: Picture, firstReading: PageLine[], today: Day, models: Models) {
   let page = firstReading
   let print = readPrint(page, today)
-  const readings = { batch: compact([print.batch]), expiry: compact([print.expiry]) }
-  const placesIn = ({ batch, expiry, illegible }: typeof print) => compact([batch, expiry, ...illegible])
+  const firstOf = (field: Field) => (placeOf(print, field) ? [print[field]] : [])
+  const readings = { batch: firstOf('batch'), expiry: firstOf('expiry') }
 
   for (const view of FURTHER_VIEWS) {
     const open = FIELDS.filter(field => !agreedValue(readings[field]))
     if (open.length === 0) break
     const suspects = placesIn(print).length < FIELDS.length ? suspectLinesOf(page) : []
-    const found = compact([...open.map(field => print[field]), ...print.illegible])
+    const found = placesIn(print, open)
     const places = [...suspects, ...found.filter(({ line }) => !suspects.some(suspect => suspect.line === line))]
 
     const lines = [...page]
@@ -60,8 +68,9 @@ async function valuesOn(photo: Picture, firstReading: PageLine[], today: Day, mo
     }
     const again = readPrint(lines, today)
     for (const field of open) {
-      const value = again[field]
-      if (value && (lines[value.line] !== page[value.line] || readings[field].length === 0)) readings[field].push(value)
+      const place = placeOf(again, field)
+      const isNew = place && (lines[place.line] !== page[place.line] || readings[field].length === 0)
+      if (isNew) readings[field].push(again[field])
     }
     if (placesIn(again).length > placesIn(print).length) [page, print] = [lines, again]
   }
