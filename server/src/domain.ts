@@ -12,6 +12,8 @@ export interface Domain {
   pages?: Route[]
   /** Runs before the first request. A failure stops the start. */
   beforeServing?(context: Context): unknown
+  /** Runs before the server waits for the requests under way. */
+  beforeStopping?(context: Context): Promise<void>
   jobs?: Job[]
   /** An action does all of its work inside `run`, which may carry it out in the serving process. */
   commands?(program: Command, run: RunTask): void

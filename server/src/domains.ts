@@ -1,10 +1,14 @@
 import { createAccountsDomain } from './accounts'
+import { careAlertsDomain } from './care-alerts'
 import { checksDomain } from './checks'
 import type { Domain } from './domain'
+import { householdsDomain } from './households/domain'
 import type { Route } from './http'
 import { createOpenApiRoute } from './http/openapi'
 import { importsDomain } from './imports'
 import { installationDomain } from './installation'
+import { invitationsDomain } from './invitations'
+import { liveDomain } from './live'
 import { monographsDomain } from './monographs'
 import { offersDomain } from './offers'
 import { operatorDomain } from './operator'
@@ -27,6 +31,11 @@ const dataDomains = [
   offersDomain,
   pharmaciesDomain,
   ordersDomain,
+  // After the orders, which a pharmacy's hand-over also locks before a household.
+  householdsDomain,
+  invitationsDomain,
+  liveDomain,
+  careAlertsDomain,
   photosDomain,
   printDomain,
   importsDomain,

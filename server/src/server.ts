@@ -26,7 +26,7 @@ export async function startServer(surroundings: Surroundings) {
     const metrics = METRICS_PORT === undefined ? undefined : await serveMetrics(context, METRICS_PORT)
     if (metrics) stoppers.push(metrics.drain)
     const { url, drain } = await listen(createApp([...allRoutes, ...allPages], context), HOST, PORT)
-    stoppers.push(drain)
+    stoppers.push(drain, ...domains.map(domain => async () => domain.beforeStopping?.(context)))
     return { url, metricsUrl: metrics?.url, context, stop }
   } catch (error) {
     await stop()

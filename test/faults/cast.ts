@@ -5,6 +5,7 @@ import { SAMPLE_PACKS } from '../../dev/sample-data/packs'
 import { issueCode } from '../../server/src/accounts/codes'
 import type { Route } from '../../server/src/http'
 import type { Environment } from '../../server/src/settings'
+import { joinHousehold } from '../support/households'
 import { openPharmacy, placeOrder, signInBuyer } from '../support/pharmacies'
 import { photoForm, smallJpeg } from '../support/pictures'
 import { SAMPLE_RECORDS } from '../support/record-samples'
@@ -48,6 +49,11 @@ export async function gatherCast(server: Server) {
     return 'sent'
   })
 
+  const relative = await server.signIn()
+  await joinHousehold(buyer, buyer.user.id, relative)
+  const further = (await buyer.post('/households', {})).body
+  const invitation = (await relative.post(`/households/${relative.user.id}/invitations`, { role: 'editor' })).body
+
   const { gtin, batch, product } = SAMPLE_PACKS.approved
   const { lat, lon } = INVENTED_PHARMACIES[0]!
   const idsByCollection: KnownValues = {
@@ -55,11 +61,16 @@ export async function gatherCast(server: Server) {
     prescriptions: [prescriptions.id],
     cabinet: [cabinet.id],
     photos: ['photo'],
+    households: [buyer.user.id, further.id],
+    members: [relative.user.id],
     pharmacies: [pharmacy.id],
     orders: [pending.id, ready.id],
   }
   const fields: KnownValues = {
     ...newcomer,
+    code: [...newcomer.code, invitation.code],
+    household: [buyer.user.id],
+    personId: [SAMPLE_RECORDS.people.id],
     id: ['photo', 'second', 'third', 'fourth'],
     itemId: [cabinet.id],
     scheduleId: [schedules.id],

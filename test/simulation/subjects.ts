@@ -31,7 +31,7 @@ const JUDGED_APART = 'photoId photoPaths extraPhotos keptPhoto packQty lowStockA
 
 /** Nobody types these. Stock and validity judge them. */
 const WORKED_OUT = [
-  ...'id updatedAt stamps removedAs countedAt dueAt takenAt countsAt keptAsDue'.split(' '),
+  ...'id updatedAt stamps removedAs countedAt dueAt takenAt countsAt keptAsDue actedBy alsoTaken'.split(' '),
   ...'doseByTimeAsTyped formerTimes keptTimes effectiveFrom effectiveZone breaks stoppedWith'.split(' '),
 ]
 

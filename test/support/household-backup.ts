@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm'
 import type { Database } from '../../server/src/database'
-import { households } from '../../server/src/households/tables'
+import { households, members } from '../../server/src/households/tables'
 import { renewEpoch } from '../../server/src/installation'
 import { records, replacedRevisions } from '../../server/src/records/tables'
 
@@ -9,7 +9,7 @@ export async function backUpHousehold(db: Database, id: string) {
   const tables = [
     { table: households, rows: await db.select().from(households).where(eq(households.id, id)) },
     ...(await Promise.all(
-      [records, replacedRevisions].map(async table => ({
+      [members, records, replacedRevisions].map(async table => ({
         table,
         rows: await db.select().from(table).where(eq(table.householdId, id)),
       })),

@@ -78,6 +78,7 @@ export const orderSchema = z.object({
   ...orderFields,
   /** The `id` of the request that placed it, by which a phone that lost the reply learns that it went through. */
   requestId: z.string(),
+  householdId: z.string().optional().describe("Whose cabinet the packs go to, if not the buyer's own"),
   pickupCode: z.string(),
   pharmacy: pharmacySchema,
   lines: z.array(orderLineSchema),

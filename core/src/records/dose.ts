@@ -4,6 +4,8 @@ import { instantSchema } from '../time'
 import { nameSchema, recordFields, recordIdSchema, textSchema } from './fields'
 import type { KindRules } from './rules'
 
+export const MAX_OTHER_INTAKES = 20
+
 export const doseSchema = z.object({
   ...recordFields,
   /** Absent for a dose taken as needed. */
@@ -14,6 +16,12 @@ export const doseSchema = z.object({
   status: z.enum(['pending', 'taken', 'skipped', 'missed']),
   /** When a person last answered or undid it. */
   actedAt: instantSchema.optional(),
+  actedBy: recordIdSchema.optional().describe('The account that answered it, or that gave it. Set by the server'),
+  alsoTaken: z
+    .array(z.object({ by: recordIdSchema, at: instantSchema }))
+    .max(MAX_OTHER_INTAKES)
+    .optional()
+    .describe('Other members who marked it taken without knowing of that. Set by the server'),
   takenAt: instantSchema.optional(),
   /** Its place among the item's counts, where a wrong clock has made that differ from when it was taken. */
   countsAt: instantSchema.optional(),

@@ -6,7 +6,7 @@ import type { KindRules } from './rules'
 export const TINTS = ['green', 'blue', 'orange', 'purple', 'pink', 'teal', 'brown', 'slate'] as const
 export type Tint = (typeof TINTS)[number]
 
-/** Someone else in the household. The account's owner needs no record. */
+/** Someone in the household, with a login or without. Its founder needs no record. */
 export const personSchema = z.object({ ...removableFields, name: nameSchema.min(1), tint: z.enum(TINTS) })
 export type Person = z.infer<typeof personSchema>
 

@@ -1,5 +1,6 @@
 import { toInstant } from '../time'
-import { isTombstone, type RecordKind, recordLimitOf, RECORD_KINDS, type StoredRecord } from './kinds'
+import { attributeDose } from './attribution'
+import { asLive, isTombstone, type RecordKind, recordLimitOf, RECORD_KINDS, type StoredRecord } from './kinds'
 import { isSameRecord, mergeVersions, stampAfter } from './merge'
 import { type FindRecord, followParents, parentsOf, recordKey } from './parents'
 import { readRecord } from './read-record'
@@ -20,6 +21,8 @@ export interface CheckedWrite {
   refused: (RefusedRecord & { kind: RecordKind })[]
   /** From a client that may know only the spec's fields. */
   needsUpgrade?: boolean
+  /** The account that sent it. Absent from the server's own writes. */
+  senderId?: string
 }
 
 export type SentRecords = { [Kind in RecordKind]?: readonly { id: string }[] }
@@ -104,7 +107,9 @@ export function settleWrite(write: CheckedWrite, held: HeldRecords, clock: House
     } else {
       added.set(kind, count)
       answered.push(recordKey(kind, record.id))
-      winners.set(recordKey(kind, record.id), { kind, record: merged })
+      const [winner, stored, sent] = [merged, before, version].map(one => asLive('doses', kind, one))
+      const signed = write.senderId && winner && sent ? attributeDose(winner, stored, sent, write.senderId) : merged
+      winners.set(recordKey(kind, record.id), { kind, record: signed })
     }
   }
 

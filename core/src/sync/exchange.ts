@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { profileRequestSchema, userSchema } from '../accounts/schema'
+import { membershipSchema, phoneReportSchema } from '../households/schema'
 import { DAY_MS, instantSchema, toInstant } from '../time'
 import type { KindedRecord } from './accept'
 import { RECORD_KINDS, type StoredRecord } from './kinds'
@@ -36,6 +37,7 @@ export const syncRequestSchema = z.object({
     )
     .optional(),
   settings: profileRequestSchema.optional(),
+  phone: phoneReportSchema.optional(),
 })
 export type SyncRequestBody = z.infer<typeof syncRequestSchema>
 
@@ -62,6 +64,9 @@ export const syncReplySchema = z.object({
   more: z.boolean().optional().describe('The news goes on, and may name parents that come later'),
   totals: z.array(stockTotalSchema).optional().describe('What was taken from each item, while history is lacking'),
   user: userSchema,
+  membership: membershipSchema.optional().describe("Absent for the caller's own household until it is shared"),
+  joinedIds: z.array(z.string()).optional().describe("The caller's households besides their own"),
+  version: z.string().optional().describe('As in GET /changes. Given only where another phone or member may write'),
   verdictsVersion: z.string().optional().describe('Changes with the data that verdicts come from'),
 })
 export type SyncReplyBody = z.infer<typeof syncReplySchema>

@@ -1,4 +1,5 @@
 export * from './accept'
+export * from './attribution'
 export * from './cursor'
 export * from './edit'
 export * from './exchange'

@@ -28,7 +28,7 @@ export const recordPageSchema = z.object({
 export const refusedRecordSchema = z.object({
   id: z.string(),
   message: z.string(),
-  /** `invalid`, `missing_parent` or `account_full`. */
+  /** `invalid`, `missing_parent`, `account_full`, `read_only` or `is_member`. */
   reason: z.string().optional(),
 })
 export type RefusedRecord = z.infer<typeof refusedRecordSchema>

@@ -3,7 +3,7 @@ import { DEFAULT_EXPIRY_WARN_DAYS, type ProfileRequest, type User } from '@sklya
 import { and, eq, isNull, lt, or } from 'drizzle-orm'
 import { invariant } from 'es-toolkit'
 import type { Database, Transaction } from '../database'
-import { households } from '../households/tables'
+import { households, members } from '../households/tables'
 import { deletedAccounts, users } from './tables'
 
 const toUser = (row: typeof users.$inferSelect): User => ({
@@ -35,6 +35,7 @@ export async function findOrCreateUser(db: Database, authId: string, now: Date, 
     .returning()
   invariant(row, 'An upsert returns its row')
   await db.insert(households).values({ id: row.id, ownerId: row.id }).onConflictDoNothing()
+  await db.insert(members).values({ householdId: row.id, userId: row.id }).onConflictDoNothing()
   return toUser(row)
 }
 

@@ -8,6 +8,7 @@ import type { Logger } from 'pino'
 import { migrationsFolder } from '../package-files'
 import { casing } from './dialect'
 import { isConnectionLost } from './failures'
+import { keepListening } from './listen'
 import { openPool, type PoolOptions } from './pool'
 import { preparedSql } from './prepared'
 import type { DatabasePool, OpenDatabase, Transaction, Work } from './types'
@@ -64,7 +65,8 @@ async function migrateAndRelease(client: pg.PoolClient) {
 export async function openPostgres(options: PoolOptions, log: Logger): Promise<OpenDatabase> {
   const forRequests = openPool(options, log)
   const forLongWork = openPool({ ...options, deadlineMs: LONG_DEADLINE_MS }, log)
-  const close = async () => void (await Promise.all([forRequests.close(), forLongWork.close()]))
+  const forListening = openPool(options, log)
+  const close = async () => void (await Promise.all([forRequests, forLongWork, forListening].map(pool => pool.close())))
 
   try {
     await migrateAndRelease(await forLongWork.connect())
@@ -76,6 +78,7 @@ export async function openPostgres(options: PoolOptions, log: Logger): Promise<O
   const driver: DatabasePool['driver'] = {
     query: statement => forRequests.pool.query(statement),
     transact: async (work, { long }) => transactAndRelease(await (long ? forLongWork : forRequests).connect(), work),
+    listen: (channel, listener) => keepListening(forListening.connect, channel, listener, log),
   }
   return { db: Object.assign(drizzle({ client: forRequests.pool, casing }), { driver }), close }
 }

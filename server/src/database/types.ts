@@ -36,8 +36,18 @@ export type Transaction = QueryBuilder & {
   driver: Driver & { copy(target: string, chunks: Source<string>): Promise<number> }
 }
 
+export interface ChannelListener {
+  onMessage(payload: string): void
+  /** Called each time that listening begins. Whatever was sent before is lost. */
+  onStart(): void
+}
+
 export type DatabasePool = QueryBuilder & {
-  driver: Driver & { transact<Result>(work: Work<Result>, options: TransactionOptions): Promise<Result> }
+  driver: Driver & {
+    transact<Result>(work: Work<Result>, options: TransactionOptions): Promise<Result>
+    /** Hears what any process sends with NOTIFY. Gives the way to stop. */
+    listen(channel: string, listener: ChannelListener): () => Promise<void>
+  }
 }
 
 export interface EmbeddedTools {

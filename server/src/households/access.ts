@@ -1,9 +1,11 @@
-import { sql, type SQL } from 'drizzle-orm'
+import type { Role } from '@sklyanka/core'
+import { and, eq, sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 import { type Login, requireLiveSession, sessionIsLive } from '../accounts'
+import { idHashOf } from '../accounts/users'
 import { type Database, preparedSql } from '../database'
-import { notFound } from '../http'
-import { households } from './tables'
+import { ApiError } from '../http'
+import { departures, households, members } from './tables'
 
 // The one place where a login is bound to a household.
 
@@ -11,23 +13,56 @@ import { households } from './tables'
 export interface HouseholdAccess {
   householdId: string
   login: Login | 'server'
+  leastRole: Role
 }
 
 export const householdQuerySchema = z.object({
-  household: z.guid().optional().describe("The caller's own unless given"),
+  household: z.guid().toLowerCase().optional().describe("The caller's own unless given"),
 })
 
+export const householdParamsSchema = z.object({ id: z.guid().toLowerCase() })
+
 /** Nothing is checked until a query from `selectInHousehold` runs. */
-export const accessOf = (login: Login, query: z.infer<typeof householdQuerySchema> = {}): HouseholdAccess => ({
+export const accessOf = (login: Login, query: z.infer<typeof householdQuerySchema>, leastRole: Role) => ({
   householdId: query.household ?? login.userId,
   login,
+  leastRole,
 })
 
 /** For jobs, and for work that a partner's request causes. */
-export const serverAccessTo = (householdId: string): HouseholdAccess => ({ householdId, login: 'server' })
+export const serverAccessTo = (householdId: string): HouseholdAccess => ({
+  householdId,
+  login: 'server',
+  leastRole: 'owner',
+})
 
 const { placeholder } = sql
-const isAllowed = sql`(${placeholder('isServer')} or (households.owner_id = ${placeholder('userId')} and ${sessionIsLive}))`
+const hasRole = sql`(households.owner_id = ${placeholder('userId')} or exists (select from ${members}
+  where household_id = households.id and user_id = ${placeholder('userId')}
+    and case ${placeholder('leastRole')}::text when 'viewer' then true when 'editor' then can_edit else false end))`
+const isAllowed = sql`(${placeholder('isServer')} or (${hasRole} and ${sessionIsLive}))`
+
+export const isMember = (householdId: string, userId: string) =>
+  and(eq(members.householdId, householdId), eq(members.userId, userId))
+
+export const isDepartureOf = (householdId: string, userId: string) =>
+  and(eq(departures.userId, userId), eq(departures.householdHash, idHashOf(householdId)))
+
+export const canEditIn = async (db: Database, householdId: string, userId: string) =>
+  (await db.$count(members, and(isMember(householdId, userId), eq(members.canEdit, true)))) > 0
+
+/** A stranger is answered as if there were no such household. */
+async function refusalOf(db: Database, { householdId, login, leastRole }: HouseholdAccess) {
+  const notMember = (details = {}) => new ApiError(404, 'not_a_member', 'You are in no such household.', details)
+  if (login === 'server') return notMember()
+  await requireLiveSession(db, login)
+  if ((await db.$count(members, isMember(householdId, login.userId))) > 0)
+    return leastRole === 'owner'
+      ? new ApiError(403, 'owner_only', "Only the household's owner can do this.")
+      : new ApiError(403, 'read_only', 'A viewer cannot change anything in the household.')
+  const [departure] = await db.select().from(departures).where(isDepartureOf(householdId, login.userId))
+  return notMember({ departure: departure?.cause })
+}
 
 interface Selection {
   columns: SQL
@@ -36,7 +71,7 @@ interface Selection {
   tail?: SQL
 }
 
-/** One statement checks the login, reads the row of `households` and answers the question. It throws for a stranger. */
+/** One statement checks the login, reads the row of `households` and answers the question. It throws for a lesser role. */
 export function selectInHousehold<Row>(name: string, { columns, found, tail }: Selection) {
   const join = found && sql`left join lateral (${found}) found on true`
   const select = preparedSql<Row>(
@@ -44,13 +79,13 @@ export function selectInHousehold<Row>(name: string, { columns, found, tail }: S
     sql`select ${columns} from ${households} ${join}
       where households.id = ${placeholder('householdId')} and ${isAllowed} ${tail}`,
   )
-  return async (db: Database, { householdId, login }: HouseholdAccess, values?: object) => {
+  return async (db: Database, access: HouseholdAccess, values?: object) => {
+    const { householdId, login, leastRole } = access
     const isServer = login === 'server'
     const { userId = null, sessionId = null } = isServer ? {} : login
-    const rows = await select(db, { ...values, householdId, isServer, userId, sessionId })
+    const rows = await select(db, { ...values, householdId, isServer, userId, sessionId, leastRole })
     if (rows.length > 0) return rows as [Row, ...Row[]]
-    if (!isServer) await requireLiveSession(db, login)
-    throw notFound('There is no such household.')
+    throw await refusalOf(db, access)
   }
 }
 

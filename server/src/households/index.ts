@@ -1,1 +1,3 @@
 export * from './access'
+export * from './changes'
+export * from './roster'

@@ -1,6 +1,22 @@
-import { RECORD_FORMAT } from '@sklyanka/core'
-import { bigint, index, integer, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core'
-import { users } from '../accounts/tables'
+import { type Departure, FOUNDER, RECORD_FORMAT } from '@sklyanka/core'
+import { isNotNull } from 'drizzle-orm'
+import {
+  type AnyPgColumn,
+  bigint,
+  boolean,
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  timestamp,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core'
+import { ownerColumn, sessions, users } from '../accounts/tables'
 
 /** Whose records and photos they are. An account's own household has the account's id. */
 export const households = pgTable(
@@ -10,6 +26,13 @@ export const households = pgTable(
     ownerId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    name: text(),
+    /** Kept for a founder who has left. One who is a member goes by their display name. */
+    founderName: text(),
+    /** Rises with each change to the members, their phones, alerts and invitations. */
+    rosterRevision: integer().notNull().default(0),
+    /** When its carers' alerts are to be looked at next. Null while it has none. */
+    judgeAt: timestamp({ withTimezone: true }),
     /** The revision of the latest change. Every write raises it, so a household's writes commit in order. */
     revision: bigint({ mode: 'number' }).notNull().default(0),
     /** Follows the installation's epoch. It changes when a client shows that this household has lost writes. */
@@ -19,7 +42,10 @@ export const households = pgTable(
     recordCount: integer().notNull().default(0),
     format: smallint().notNull().default(RECORD_FORMAT),
   },
-  table => [index('households_owner').on(table.ownerId)],
+  table => [
+    index('households_owner').on(table.ownerId),
+    index('households_judge').on(table.judgeAt).where(isNotNull(table.judgeAt)),
+  ],
 )
 
 /** The `household_id` of any table whose rows go with the household. */
@@ -27,3 +53,62 @@ export const householdColumn = () =>
   uuid('household_id')
     .notNull()
     .references(() => households.id, { onDelete: 'cascade' })
+
+/** The owner is one of them. */
+export const members = pgTable(
+  'members',
+  {
+    householdId: householdColumn(),
+    userId: ownerColumn().notNull(),
+    personId: text().notNull().default(FOUNDER),
+    canEdit: boolean().notNull().default(true),
+    zone: text(),
+    /** In order of joining. */
+    position: bigint({ mode: 'number' }).notNull().generatedByDefaultAsIdentity(),
+  },
+  table => [
+    primaryKey({ name: 'members_pkey', columns: [table.householdId, table.userId] }),
+    unique('members_person').on(table.householdId, table.personId),
+    index('members_user').on(table.userId),
+  ],
+)
+
+/** With `memberKey`, for a table whose rows go with the membership. */
+export const memberColumns = () => ({ householdId: uuid().notNull(), userId: uuid().notNull() })
+
+export const memberKey = (name: string, table: Record<'householdId' | 'userId', AnyPgColumn>) =>
+  foreignKey({
+    name,
+    columns: [table.householdId, table.userId],
+    foreignColumns: [members.householdId, members.userId],
+  }).onDelete('cascade')
+
+/** What each signed-in phone last said of itself in a sync of the household. */
+export const phones = pgTable(
+  'phones',
+  {
+    ...memberColumns(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    zone: text().notNull(),
+    ringsFor: jsonb().$type<string[]>().notNull(),
+    seenAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  table => [
+    primaryKey({ name: 'phones_pkey', columns: [table.householdId, table.sessionId] }),
+    memberKey('phones_member', table),
+    index('phones_session').on(table.sessionId),
+  ],
+)
+
+/** All that tells a membership which has ended, and is wiped from phones, from one that a restore has lost. */
+export const departures = pgTable(
+  'departures',
+  {
+    userId: ownerColumn().notNull(),
+    householdHash: text().notNull(),
+    cause: text().$type<Departure>().notNull(),
+  },
+  table => [primaryKey({ name: 'departures_pkey', columns: [table.userId, table.householdHash] })],
+)

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { handedOverLines, itemDraftFromProduct, MINUTE_MS, type CollectedLine } from '@sklyanka/core'
 import { invariant } from 'es-toolkit'
 import type { Transaction } from '../database'
+import { canEditIn } from '../households'
 import { ApiError, invalidRequest, tooManyRequests } from '../http'
 import { takeFromShelf } from '../offers/stock'
 import { addCabinetItems, listRecords } from '../records'
@@ -20,7 +21,7 @@ export async function checkPickupCode(tx: Transaction, order: OrderRow, code: st
   return new ApiError(403, 'wrong_pickup_code', "This is not the order's pickup code. Ask the buyer to show it.")
 }
 
-/** Moves the packs from the pharmacy's shelf to the buyer's cabinet, and gives the order's lines as they were sold. */
+/** Moves the packs from the pharmacy's shelf to the household's cabinet, and gives the order's lines as they were sold. */
 export async function handOver(tx: Transaction, order: OrderRow, sold: CollectedLine[], now: Date) {
   const { lines, problem } = handedOverLines(order.lines, sold)
   if (!lines) throw invalidRequest(problem)
@@ -29,12 +30,14 @@ export async function handOver(tx: Transaction, order: OrderRow, sold: Collected
 
   for (const { productId, qty } of lines) await takeFromShelf(tx, { pharmacyId, productId }, qty)
 
-  const cabinet = await listRecords(tx, userId, 'cabinet')
+  // A buyer who can no longer write in the household gets the packs in their own.
+  const householdId = order.householdId && (await canEditIn(tx, order.householdId, userId)) ? order.householdId : userId
+  const cabinet = await listRecords(tx, householdId, 'cabinet')
   const countedAt = now.toISOString()
   const items = lines.map(({ product, qty, batch, expiry }) => ({
     ...itemDraftFromProduct(product, { source: 'order', countedAt, batch, expiry, packs: qty }, cabinet),
     id: randomUUID(),
   }))
-  await addCabinetItems(tx, userId, items, now)
+  await addCabinetItems(tx, householdId, items, now)
   return lines
 }

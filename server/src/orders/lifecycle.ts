@@ -67,5 +67,8 @@ export async function forgetBuyer(tx: Transaction, userId: string, context: Cont
     await saveOrder(tx, isOrderOpen(order.state) ? { ...order, state: 'cancelled', updatedAt } : order)
   }
   await tx.delete(orders).where(and(theirs, endedLongAgo(context.now())))
-  await tx.update(orders).set({ userId: null, requestId: null, pickupCode: '', reason: null }).where(theirs)
+  await tx
+    .update(orders)
+    .set({ userId: null, householdId: null, requestId: null, pickupCode: '', reason: null })
+    .where(theirs)
 }

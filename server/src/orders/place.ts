@@ -13,9 +13,10 @@ import {
 } from '@sklyanka/core'
 import { and, eq, inArray } from 'drizzle-orm'
 import { invariant, uniq } from 'es-toolkit'
-import { accountDeleted } from '../accounts'
+import { accountDeleted, type Login } from '../accounts'
 import type { Context } from '../context'
 import { inTransaction, type Transaction } from '../database'
+import { type HouseholdAccess, requireHousehold } from '../households'
 import { ApiError } from '../http'
 import { lockStock, offersOn } from '../offers/stock'
 import { reservations } from '../offers/tables'
@@ -43,6 +44,7 @@ async function requireSameQuote(tx: Transaction, lines: RequestedLine[], now: Da
 
 interface NewOrder {
   userId: string
+  householdId: string | null
   requestId: string
   lines: OrderLine[]
   createdAt: Date
@@ -71,14 +73,22 @@ async function reserve(tx: Transaction, pharmacy: FoundOrder['pharmacy'], facts:
 }
 
 /** Reserves the whole basket, an order for each pharmacy, or nothing. */
-export const placeOrders = (context: Context, userId: string, { id: requestId, lines }: OrderRequest) =>
+export const placeOrders = (
+  context: Context,
+  access: HouseholdAccess & { login: Login },
+  { id: requestId, lines }: OrderRequest,
+) =>
   inTransaction(context.db, async tx => {
+    const { userId } = access.login
     const buyer = await lockBuyer(tx, userId)
     if (!buyer) throw accountDeleted()
 
     const ofThisRequest = and(eq(orders.userId, userId), eq(orders.requestId, requestId))
     const placed = await selectOrders(tx, ofThisRequest).orderBy(orders.number)
     if (placed.length > 0) return placed
+
+    const householdId = access.householdId === userId ? null : access.householdId
+    if (householdId) await requireHousehold(tx, access)
 
     const pharmacyIds = uniq(lines.map(line => pharmacyKeyOf(line.pharmacyId)))
     const sellers = await tx.select().from(pharmacies).where(inArray(pharmacies.id, pharmacyIds))
@@ -99,7 +109,7 @@ export const placeOrders = (context: Context, userId: string, { id: requestId, l
 
     for (const pharmacy of sellers.sort((a, b) => pharmacyIds.indexOf(a.id) - pharmacyIds.indexOf(b.id))) {
       const ownLines = lines.filter(line => pharmacyKeyOf(line.pharmacyId) === pharmacy.id).map(toOrderLine)
-      placed.push(await reserve(tx, pharmacy, { userId, requestId, lines: ownLines, createdAt }))
+      placed.push(await reserve(tx, pharmacy, { userId, householdId, requestId, lines: ownLines, createdAt }))
     }
     return placed
   })

@@ -76,6 +76,7 @@ function sharedFacts(stored: OrderRow, now: Date) {
 export const toBuyerOrder = ({ order, pharmacy }: FoundOrder, now: Date): Order => ({
   ...sharedFacts(order, now),
   requestId: order.requestId ?? '',
+  householdId: order.householdId ?? undefined,
   pickupCode: order.pickupCode,
   pharmacy: toPharmacy(pharmacy),
   lines: order.lines,

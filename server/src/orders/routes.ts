@@ -2,6 +2,7 @@ import { MAX_OPEN_ORDERS, orderRequestSchema, orderSchema } from '@sklyanka/core
 import { desc, eq } from 'drizzle-orm'
 import { z } from 'zod'
 import { signedIn } from '../accounts'
+import { accessOf, householdQuerySchema } from '../households'
 import { defineRoute } from '../http'
 import { cancelOrder } from './lifecycle'
 import { placeOrders } from './place'
@@ -17,14 +18,15 @@ export const buyerRoutes = [
     path: '/orders',
     summary: 'Reserve a basket, as an order for each pharmacy. A repeated id gives the same orders',
     access: signedIn,
+    query: householdQuerySchema,
     body: orderRequestSchema,
     reply: orderList,
     refusals: {
       403: '`moscow_only` or `too_many_orders`',
       409: '`quote_changed`: `error.quote` has every line with its `price` and `inStock` as they are now',
     },
-    async handle({ context, caller, body }) {
-      const placed = await placeOrders(context, caller.userId, body)
+    async handle({ context, caller, query, body }) {
+      const placed = await placeOrders(context, accessOf(caller, query, 'editor'), body)
       return { items: placed.map(found => toBuyerOrder(found, context.now())) }
     },
   }),

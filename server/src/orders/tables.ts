@@ -2,6 +2,7 @@ import type { OrderLine, OrderState } from '@sklyanka/core'
 import { isNotNull } from 'drizzle-orm'
 import { boolean, index, integer, jsonb, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core'
 import { users } from '../accounts/tables'
+import { households } from '../households/tables'
 import { partners } from '../partners/tables'
 import { pharmacies } from '../pharmacies/tables'
 
@@ -15,6 +16,8 @@ export const orders = pgTable(
     /** Null once the account is deleted, as is the phone's `requestId`. The pharmacy sees its side for a week more. */
     userId: uuid().references(() => users.id),
     requestId: text(),
+    /** Where the packs go. Null for the buyer's own. */
+    householdId: uuid().references(() => households.id, { onDelete: 'set null' }),
     partnerId: integer()
       .notNull()
       .references(() => partners.id),
@@ -38,6 +41,7 @@ export const orders = pgTable(
   table => [
     unique('orders_request').on(table.userId, table.requestId, table.pharmacyId),
     index('orders_by_partner').on(table.partnerId, table.state, table.number),
+    index('orders_by_household').on(table.householdId).where(isNotNull(table.householdId)),
     index('orders_by_deadline').on(table.deadline).where(isNotNull(table.deadline)),
   ],
 )

@@ -34,12 +34,11 @@ function routesOf(kind: PhotoKind) {
       async handle(call) {
         const { context, caller, query, params } = call
         const owner = { kind, recordId: params.id }
-        await requireRecord(context.db, accessOf(caller, query), owner)
+        const access = accessOf(caller, query, 'editor')
+        await requireRecord(context.db, access, owner)
         return receivePhoto(call, async (id, bytes) => {
           const jpeg = await redrawPhoto(bytes)
-          await limitWrites(context, caller.userId, () =>
-            storePhoto(context, accessOf(caller, query), { ...owner, id }, jpeg),
-          )
+          await limitWrites(context, caller.userId, () => storePhoto(context, access, { ...owner, id }, jpeg))
           return { ...owner, id }
         })
       },
@@ -51,7 +50,7 @@ function routesOf(kind: PhotoKind) {
       downloads: ['image/jpeg'],
       refusals: { 404: 'The photo is not uploaded yet, or was removed' },
       async handle({ context, caller, query, params, response }) {
-        const jpeg = await readPhoto(context.db, accessOf(caller, query), photoAt(params))
+        const jpeg = await readPhoto(context.db, accessOf(caller, query, 'viewer'), photoAt(params))
         // A copy in the phone's HTTP cache would outlive signing out.
         response.type('jpeg').set('Cache-Control', 'no-store').end(jpeg)
       },
@@ -61,7 +60,8 @@ function routesOf(kind: PhotoKind) {
       method: 'delete',
       summary: "Remove a photo, and its id from the record unless it is a prescription's last",
       refusals: { 404: noRecord },
-      handle: ({ context, caller, query, params }) => deletePhoto(context, accessOf(caller, query), photoAt(params)),
+      handle: ({ context, caller, query, params }) =>
+        deletePhoto(context, accessOf(caller, query, 'editor'), photoAt(params)),
     }),
   ]
 }
@@ -73,7 +73,9 @@ export const photoRoutes = [
     summary: 'Which photos the server holds for this household',
     ...inHousehold,
     reply: photoListSchema,
-    handle: async ({ context, caller, query }) => ({ items: await listPhotos(context.db, accessOf(caller, query)) }),
+    handle: async ({ context, caller, query }) => ({
+      items: await listPhotos(context.db, accessOf(caller, query, 'viewer')),
+    }),
   }),
   ...PHOTO_KINDS.flatMap(routesOf),
 ]

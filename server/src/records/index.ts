@@ -4,7 +4,7 @@ import { forgetReplacedRevisions } from './revisions'
 import { recordRoutes } from './routes'
 import { finishDeletions } from './upkeep'
 
-export { findRecord, listRecords } from './queries'
+export { findRecord, listRecords, listRows } from './queries'
 export { upgradeStoredRecords } from './upkeep'
 export { addCabinetItems, type NewCabinetItem, writeLocked } from './write'
 

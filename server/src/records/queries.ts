@@ -62,13 +62,15 @@ export async function readPage(
 
 export interface HouseholdHead {
   head: number
+  rosterRevision: number
   latestStamp: number
   recordCount: number
 }
 
 // One lookup for each, by the primary key. Given `id = any(…)` or a bare `kind`, the planner may read a whole history.
 const selectByRefs = selectInHousehold<HouseholdHead & (RecordRow | { record: null })>('records_by_ref', {
-  columns: sql`households.revision as head, latest_stamp as "latestStamp", record_count as "recordCount", found.*`,
+  columns: sql`households.revision as head, roster_revision as "rosterRevision", latest_stamp as "latestStamp",
+    record_count as "recordCount", found.*`,
   found: sql`select one.* from json_to_recordset(${placeholder('refs')}::text::json) as wanted (kind text, id text),
     lateral (select kind, revision, used, record from ${records}
       where household_id = households.id and id = wanted.id and kind || '' = wanted.kind limit 1) one`,

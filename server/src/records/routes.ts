@@ -13,6 +13,7 @@ import {
 import { accountDeleted, changeProfile, signedInByToken } from '../accounts'
 import { verdictsVersion } from '../checks'
 import { accessOf, householdQuerySchema } from '../households'
+import { exchangeSharing } from '../households/phones'
 import { defineRoute } from '../http'
 import { documentedSchemasOf } from './documented'
 import { selectLastRevisions } from './news'
@@ -32,7 +33,8 @@ function routesOf(kind: RecordKind) {
       access: signedInByToken,
       query: recordQuerySchema.extend(householdQuerySchema.shape),
       reply: documented.page,
-      handle: ({ context, caller, query }) => readPage(context.db, accessOf(caller, query), kind, query.since),
+      handle: ({ context, caller, query }) =>
+        readPage(context.db, accessOf(caller, query, 'viewer'), kind, query.since),
     }),
     defineRoute({
       method: 'put',
@@ -49,7 +51,9 @@ function routesOf(kind: RecordKind) {
       },
       async handle({ context, caller, query, body }) {
         const write = { ...readWrite({ [kind]: body.items }), needsUpgrade: true }
-        const { answers } = await writeRecords(context.db, accessOf(caller, query), write, { now: context.now() })
+        const { answers } = await writeRecords(context.db, accessOf(caller, query, 'editor'), write, {
+          now: context.now(),
+        })
         return { items: answers.map(({ record }) => asTombstoneIfRemoved(record)) }
       },
     }),
@@ -67,10 +71,17 @@ export const recordRoutes = [
     bodyLimit: MAX_WRITE_BYTES,
     reply: syncReplySchema,
     async handle({ context, caller, query, body }) {
-      const reply = await syncRecords(context, accessOf(caller, query), body)
+      const access = accessOf(caller, query, 'viewer')
+      const sharing = await exchangeSharing(context, access, body.phone)
+      const reply = await syncRecords(context, access, body, sharing.canEdit)
       const user = await changeProfile(context.db, caller.userId, body.settings ?? {})
       if (!user) throw accountDeleted()
-      return { ...reply, user, verdictsVersion: await verdictsVersion(context) }
+      return {
+        ...reply,
+        ...sharing.replyAt(reply.position.seen),
+        user,
+        verdictsVersion: await verdictsVersion(context),
+      }
     },
   }),
   defineRoute({
@@ -81,7 +92,7 @@ export const recordRoutes = [
     query: householdQuerySchema,
     reply: syncHeadSchema,
     async handle({ context, caller, query }) {
-      const rows = await selectLastRevisions(context.db, accessOf(caller, query), { seen: 0 })
+      const rows = await selectLastRevisions(context.db, accessOf(caller, query, 'viewer'), { seen: 0 })
       const { epoch } = rows[0]
       const cursors = rows.map(({ kind, revision }) => [kind, toCursor({ epoch, revision: revision ?? 0 })])
       return { serverTime: context.now().toISOString(), epoch, cursors: Object.fromEntries(cursors) }

@@ -1,4 +1,5 @@
 import {
+  asViewersWrite,
   historyEndAt,
   isAheadOfClock,
   isCaughtUp,
@@ -50,6 +51,7 @@ export async function syncRecords(
   { db, now }: Context,
   access: HouseholdAccess,
   { position, changes = {} }: SyncRequestBody,
+  canEdit: boolean,
 ): Promise<Omit<SyncReplyBody, 'user'>> {
   const { householdId } = access
   const readHead = async (seen = 0) => (await selectHead(db, access, { seen }))[0]
@@ -65,13 +67,14 @@ export async function syncRecords(
   }
 
   const arrivedAt = now()
-  const write = readWrite(changes)
+  const write = canEdit ? readWrite(changes) : asViewersWrite(readWrite(changes))
   // The phone knows how wrong its clock was and in which order things happened, so it corrects its own stamps.
   const isAhead = isAheadOfClock(write, { now: arrivedAt.getTime(), latestStamp: household.latestStamp })
   const written =
-    isAhead || write.records.length + write.refused.length === 0
+    isAhead || write.records.length === 0
       ? undefined
-      : await writeRecords(db, access, write, { now: arrivedAt, isPartial: true })
+      : await writeRecords(db, { ...access, leastRole: 'editor' }, write, { now: arrivedAt, isPartial: true })
+  const refused = isAhead ? [] : (written ?? write).refused
 
   const asked = position ?? { epoch: household.epoch, seen: 0, fetched: 0 }
   const own = written?.revisions ?? { from: household.head, to: household.head }
@@ -83,6 +86,6 @@ export async function syncRecords(
     latestStamp,
     postponed: isAhead ? 'clock_ahead' : undefined,
     answers: listsByKind(written?.answers ?? []),
-    refused: written?.refused.length ? written.refused : undefined,
+    refused: refused.length > 0 ? refused : undefined,
   }
 }

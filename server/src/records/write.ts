@@ -14,13 +14,14 @@ import {
 import { and, eq, sql } from 'drizzle-orm'
 import { invariant, uniq } from 'es-toolkit'
 import { type Database, type DatabasePool, inTransaction, preparedSql, type Transaction } from '../database'
-import { type HouseholdAccess, lockHousehold, serverAccessTo } from '../households'
+import { announceChange, type HouseholdAccess, judgeAgain, lockHousehold, serverAccessTo } from '../households'
 import { households } from '../households/tables'
 import { ApiError } from '../http'
 import { followRecords } from '../photos/follow-records'
 import { listRows, readRows } from './queries'
 import { revisionAfter } from './revisions'
 import { type RecordRow, rowsAsJson, toServed, upsertRows } from './rows'
+import { signWrite } from './sign-write'
 import { records, replacedRevisions } from './tables'
 import { totalsAfter } from './totals'
 
@@ -46,8 +47,9 @@ const storeUnlessOvertaken = preparedSql(
   'store_records',
   sql`with target as (
       update ${households} set revision = ${placeholder('to')}, latest_stamp = ${placeholder('latestStamp')},
-        record_count = record_count + ${placeholder('added')}
-      where id = ${placeholder('householdId')} and revision = ${placeholder('from')} returning id
+        record_count = record_count + ${placeholder('added')}, ${judgeAgain}
+      where id = ${placeholder('householdId')} and revision = ${placeholder('from')}
+        and roster_revision = ${placeholder('rosterRevision')} returning id, ${announceChange}
     ), stored as (${upsertRows}), replaced as (
       insert into ${replacedRevisions} (household_id, revision, replaced_at)
       select id, unnest(${placeholder('replaced')}::text::bigint[]), ${placeholder('now')}::timestamptz from target
@@ -82,15 +84,16 @@ async function readRoom(db: Database, householdId: string, write: CheckedWrite, 
   return room
 }
 
-/** Reads, merges, and stores in one statement. Undefined, with nothing stored, if another write came in between. */
+/** Reads, merges, and stores in one statement. Undefined, with nothing stored, if the household changed in between. */
 async function tryWrite(
   db: Database,
   access: HouseholdAccess,
-  write: CheckedWrite,
+  sent: CheckedWrite,
   { now, isPartial, isUnlimited }: WriteOptions,
 ): Promise<WriteOutcome | undefined> {
   const { householdId } = access
-  const { household, held, schedules } = await readHeld(db, access, write)
+  const { household, held, schedules } = await readHeld(db, access, sent)
+  const write = await signWrite(db, access, sent)
   const room = isUnlimited ? undefined : await readRoom(db, householdId, write, household.recordCount)
   const { refused, answers, changes, latestStamp } = settleWrite(
     write,
@@ -122,6 +125,7 @@ async function tryWrite(
     const stored = await storeUnlessOvertaken(db, {
       ...revisions,
       householdId,
+      rosterRevision: household.rosterRevision,
       latestStamp,
       added: changes.length - replaced.length,
       rows: rowsAsJson([...rows.values()]),

@@ -27,6 +27,7 @@ export function fakeAccounts(now: () => number) {
   const codes = new Map<string, { code: string; expiresAt: number; redeemedBy?: string }>()
   const accessTokens = new Map<string | undefined, { session: Session; expiresAt: number }>()
   const refreshTokens = new Map<string, { session: Session; firstUse?: { at: number; requestId?: string } }>()
+  const deletionListeners: ((user: User) => void)[] = []
   let serial = 0
 
   function addressOf(typed: string) {
@@ -98,13 +99,17 @@ export function fakeAccounts(now: () => number) {
     },
     'GET /operator': (): Operator => ({}),
     'DELETE /me': call => {
-      users.delete(sessionOf(call).user.authId)
+      const { user } = sessionOf(call)
+      for (const listener of deletionListeners) listener(user)
+      users.delete(user.authId)
     },
   }
 
   return {
     routes,
     signIn,
+    sessionOf,
+    onDeletion: (listener: (user: User) => void) => deletionListeners.push(listener),
     /** As a server does that is set up anew, with no backup. */
     forgetEveryone() {
       for (const known of [users, accessTokens, refreshTokens]) known.clear()

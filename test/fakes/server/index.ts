@@ -1,6 +1,8 @@
 import { fakeAccounts } from './accounts'
 import { fakeChecks } from './checks'
 import { answer, type FakeRequest, type FakeRoutes } from './frame'
+import { fakeHouseholds } from './households'
+import { fakeMemberships } from './memberships'
 import { fakePharmacies } from './pharmacies'
 import { fakePhotos } from './photos'
 import { fakePrint } from './print'
@@ -13,18 +15,20 @@ export { routeThroughFake } from './axios-adapter'
 export function createFakeServer(now: () => number = () => Date.now()) {
   const accounts = fakeAccounts(now)
   const checks = fakeChecks()
-  const records = fakeRecords(accounts, now, checks.version)
+  const memberships = fakeMemberships(accounts, now)
+  const records = fakeRecords(memberships, now, checks.version)
   const areas = {
     accounts,
     records,
     checks,
     print: fakePrint(),
-    photos: fakePhotos(accounts, records),
+    households: fakeHouseholds(accounts, memberships, records, now),
+    photos: fakePhotos(memberships, records),
     reference: fakeReference(checks),
-    pharmacies: fakePharmacies(accounts, records, now),
+    pharmacies: fakePharmacies(accounts, memberships, records, now),
   }
 
   const routes: FakeRoutes = Object.assign({}, ...Object.values(areas).map(area => area.routes))
-  return { ...areas, handle: (request: FakeRequest) => answer(routes, request) }
+  return { ...areas, memberships, handle: (request: FakeRequest) => answer(routes, request) }
 }
 export type FakeServer = ReturnType<typeof createFakeServer>

@@ -26,6 +26,7 @@ import {
 import { sumBy, uniq } from 'es-toolkit'
 import type { FakeAccounts } from './accounts'
 import { type FakeCall, FakeRefusal, type FakeRoutes, parsed } from './frame'
+import type { FakeMemberships } from './memberships'
 import type { FakeRecords } from './records'
 
 export interface Goods {
@@ -34,7 +35,12 @@ export interface Goods {
   inStock: number
 }
 
-export function fakePharmacies(accounts: FakeAccounts, records: FakeRecords, now: () => number) {
+export function fakePharmacies(
+  accounts: FakeAccounts,
+  memberships: FakeMemberships,
+  records: FakeRecords,
+  now: () => number,
+) {
   const shops = new Map<string, { pharmacy: Pharmacy; goods: Map<string, Goods>; fedAt: number }>()
   const placed: { userId: string; order: Order }[] = []
   const districts: District[] = []
@@ -78,6 +84,8 @@ export function fakePharmacies(accounts: FakeAccounts, records: FakeRecords, now
     const { id: requestId, lines } = parsed(orderRequestSchema, call.body)
     const ofRequest = () => placed.filter(entry => entry.userId === userId && entry.order.requestId === requestId)
     if (ofRequest().length === 0) {
+      const { household } = memberships.enter(call, 'editor')
+      const householdId = household.id === userId ? undefined : household.id
       if (!canReserveIn(city)) throw new FakeRefusal(403, 'moscow_only')
       const quote = changedQuote(
         lines,
@@ -85,7 +93,7 @@ export function fakePharmacies(accounts: FakeAccounts, records: FakeRecords, now
       )
       if (quote) throw new FakeRefusal(409, 'quote_changed', { quote })
       for (const id of uniq(lines.map(line => line.pharmacyId)))
-        placed.push({ userId, order: newOrder(requestId, id, lines) })
+        placed.push({ userId, order: { ...newOrder(requestId, id, lines), householdId } })
     }
     return { items: ofRequest().map(({ order }) => asOfNow(order)) }
   }
@@ -104,6 +112,10 @@ export function fakePharmacies(accounts: FakeAccounts, records: FakeRecords, now
       const { lines, problem } = handedOverLines(order.lines, step.lines)
       if (!lines) throw new Error(problem)
       Object.assign(order, { lines, total: orderTotal(lines) })
+      const household = [...memberships.all.values()].find(
+        ({ id, members }) =>
+          id === order.householdId && members.some(one => one.user.id === userId && one.role !== 'viewer'),
+      )
       for (const { product, qty, batch, expiry } of lines) {
         shops.get(order.pharmacyId)!.goods.get(product.id)!.inStock -= qty
         const draft = itemDraftFromProduct(product, {
@@ -114,7 +126,7 @@ export function fakePharmacies(accounts: FakeAccounts, records: FakeRecords, now
           packs: qty,
         })
         const item = { ...draft, id: `${order.id} ${product.id} ${batch}`, updatedAt }
-        records.write(userId, 'cabinet', [item])
+        records.write(household?.id ?? userId, 'cabinet', [item])
       }
     }
     return Object.assign(order, { state: step.state, updatedAt })

@@ -10,20 +10,21 @@ import {
   recordIdSchema,
   withoutPhoto,
 } from '@sklyanka/core'
-import type { FakeAccounts } from './accounts'
 import { type FakeCall, FakeRefusal, type FakeRoutes, parsed } from './frame'
+import type { FakeMemberships } from './memberships'
 import type { FakeRecords } from './records'
 
 /** Keeps an upload's bytes as they are, where the real server redraws them. */
-export function fakePhotos(accounts: FakeAccounts, records: FakeRecords) {
-  const heldFor = (call: FakeCall) => records.photosOf(accounts.userOf(call).id)
+export function fakePhotos(memberships: FakeMemberships, records: FakeRecords) {
+  const heldFor = (call: FakeCall) => records.photosOf(memberships.enter(call, 'viewer').household.id)
+  const editedBy = (call: FakeCall) => memberships.enter(call, 'editor').household.id
   const listFor = (call: FakeCall) => [...heldFor(call).values()].map(({ photo }) => photo)
 
   function routesOf(kind: PhotoKind): FakeRoutes {
     const photoAt = ({ params }: FakeCall, id = params.photoId!) => ({ kind, recordId: params.id!, id })
 
     function recordAt(call: FakeCall) {
-      const record = records.find(accounts.userOf(call).id, kind, call.params.id!)
+      const record = records.find(editedBy(call), kind, call.params.id!)
       if (!record || isTombstone(record)) throw new FakeRefusal(404, 'not_found')
       return record
     }
@@ -56,7 +57,7 @@ export function fakePhotos(accounts: FakeAccounts, records: FakeRecords) {
         return found.bytes
       },
       [`DELETE /${kind}/:id/photos/:photoId`]: call => {
-        records.write(accounts.userOf(call).id, kind, [withoutPhoto(kind, recordAt(call), call.params.photoId!)])
+        records.write(editedBy(call), kind, [withoutPhoto(kind, recordAt(call), call.params.photoId!)])
         heldFor(call).delete(photoFileName(photoAt(call)))
       },
     }

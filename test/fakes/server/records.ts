@@ -1,8 +1,11 @@
 import {
   asLive,
+  asMembersWrite,
   asTombstoneIfRemoved,
+  asViewersWrite,
   type CheckedWrite,
   type Cursor,
+  erasureOf,
   FIRST_CURSOR,
   historyEndAt,
   isAheadOfClock,
@@ -25,9 +28,9 @@ import {
   toInstant,
 } from '@sklyanka/core'
 import { cloneDeep } from 'es-toolkit'
-import type { FakeAccounts } from './accounts'
 import { type FakeCall, FakeRefusal, type FakeRoutes, parsed } from './frame'
 import { emptyHoldings, headOf, type Holdings, type Row, rowsOf, serve, settle, storeRow, usedOf } from './holdings'
+import type { FakeHousehold, FakeMemberships } from './memberships'
 
 function pageOf(found: Row[]) {
   const rows = found.slice(0, MAX_RECORDS_PER_REQUEST)
@@ -36,7 +39,7 @@ function pageOf(found: Row[]) {
 
 const datedAtOf = ({ kind, record }: Row) => (isListed(record) ? rulesOf(kind).datedAt?.(record) : undefined)
 
-export function fakeRecords(accounts: FakeAccounts, now: () => number, verdictsVersion: () => string) {
+export function fakeRecords(memberships: FakeMemberships, now: () => number, verdictsVersion: () => string) {
   let byHousehold = new Map<string, Holdings>()
   let renewals = 0
   // No restore takes it back, which stands for the real server's random steps.
@@ -50,7 +53,15 @@ export function fakeRecords(accounts: FakeAccounts, now: () => number, verdictsV
   }
 
   /** The id of the household that a request is for. */
-  const householdOf = (call: FakeCall) => accounts.userOf(call).id
+  const householdOf = (call: FakeCall) => memberships.enter(call, 'viewer').household.id
+  const versionOf = ({ id, rosterRevision }: FakeHousehold) => `${headOf(holdingsOf(id))}.${rosterRevision}`
+
+  function signWrite(call: FakeCall, checked: CheckedWrite) {
+    const { household, member } = memberships.enter(call, 'viewer')
+    return member.role === 'viewer'
+      ? asViewersWrite(checked)
+      : asMembersWrite(checked, member.user.id, household.members)
+  }
 
   function noticeRestore(holdings: Holdings, { epoch, revision }: Cursor) {
     if (epoch === epochOf(holdings) && !holdings.revisions.includes(revision)) holdings.epoch = `-${++serial}`
@@ -77,8 +88,9 @@ export function fakeRecords(accounts: FakeAccounts, now: () => number, verdictsV
     return { refused, answers: answers.map(answer => serve(holdings, answer)) }
   }
 
-  function write(householdId: string, kind: RecordKind, items: readonly { id: string }[]) {
-    const { answers } = store(holdingsOf(householdId), { ...readWrite({ [kind]: items }), needsUpgrade: true })
+  function write(householdId: string, kind: RecordKind, items: readonly { id: string }[], call?: FakeCall) {
+    const checked = { ...readWrite({ [kind]: items }), needsUpgrade: true }
+    const { answers } = store(holdingsOf(householdId), call ? signWrite(call, checked) : checked)
     return answers.map(({ record }) => asTombstoneIfRemoved(record))
   }
 
@@ -107,14 +119,23 @@ export function fakeRecords(accounts: FakeAccounts, now: () => number, verdictsV
 
   function sync(call: FakeCall) {
     const holdings = holdingsOf(householdOf(call))
-    const { position, changes = {}, settings } = parsed(syncRequestSchema, call.body)
-    const user = Object.assign(accounts.userOf(call), settings)
+    const { position, changes = {}, settings, phone } = parsed(syncRequestSchema, call.body)
+    const { household, member } = memberships.enter(call, 'viewer')
+    const { hasCompany, ...sharing } = memberships.exchangeSharing(call, phone)
+    const user = Object.assign(member.user, settings)
     const isRestored = position && noticeRestore(holdings, { ...position, revision: position.seen })
     const start = { epoch: epochOf(holdings), seen: 0, fetched: 0 }
-    const reply = (body: object) => ({ ...body, serverTime: toInstant(now()), latestStamp: holdings.latestStamp, user })
+    const reply = (body: object) => ({
+      ...body,
+      ...sharing,
+      version: hasCompany ? versionOf(household) : undefined,
+      serverTime: toInstant(now()),
+      latestStamp: holdings.latestStamp,
+      user,
+    })
     if (isRestored) return reply({ position: start, postponed: 'restored' })
 
-    const [checked, head] = [readWrite(changes), headOf(holdings)]
+    const [checked, head] = [signWrite(call, readWrite(changes)), headOf(holdings)]
     if (isAheadOfClock(checked, { now: now(), latestStamp: holdings.latestStamp }))
       return reply({ ...newsFor(holdings, position ?? start, head), postponed: 'clock_ahead' })
     const { answers, refused } = store(holdings, checked, true)
@@ -133,13 +154,23 @@ export function fakeRecords(accounts: FakeAccounts, now: () => number, verdictsV
   for (const kind of RECORD_KINDS) {
     routes[`GET /${kind}`] = call => list(kind, call)
     routes[`PUT /${kind}`] = call => ({
-      items: write(householdOf(call), kind, parsed(recordWriteSchema, call.body).items),
+      items: write(
+        memberships.enter(call, 'editor').household.id,
+        kind,
+        parsed(recordWriteSchema, call.body).items,
+        call,
+      ),
     })
   }
 
   return {
     routes,
     write,
+    versionOf,
+    erase(householdId: string, member: Parameters<typeof erasureOf>[0]) {
+      const holdings = holdingsOf(householdId)
+      store(holdings, { records: erasureOf(member, rowsOf(holdings), toInstant(now())), refused: [] })
+    },
     find: (householdId: string, kind: RecordKind, id: string) =>
       holdingsOf(householdId).rows.get(recordKey(kind, id))?.record,
     /** Kept beside the records, so that a backup takes both. */

@@ -1,0 +1,6 @@
+export * from './care-alerts'
+export * from './erase-person'
+export * from './invitation-code'
+export * from './members'
+export * from './schema'
+export * from './writes'

@@ -1,0 +1,8 @@
+import type { Domain } from '../domain'
+import { sendCareAlerts } from './judge'
+import { careAlertRoutes } from './routes'
+
+export const careAlertsDomain: Domain = {
+  routes: careAlertRoutes,
+  jobs: [{ name: "send carers' alerts", everyMs: 5000, run: sendCareAlerts }],
+}

@@ -1,0 +1,112 @@
+import { hash, randomUUID } from 'node:crypto'
+import {
+  type Departure,
+  findMember,
+  FOUNDER,
+  MAX_HOUSEHOLDS,
+  type NewHousehold,
+  type Role,
+  type Roster,
+} from '@sklyanka/core'
+import { eq } from 'drizzle-orm'
+import { accountDeleted, type Login } from '../accounts'
+import { users } from '../accounts/tables'
+import { idHashOf } from '../accounts/users'
+import type { Context } from '../context'
+import { inTransaction, type Transaction } from '../database'
+import { ApiError, notFound } from '../http'
+import { invitations } from '../invitations/tables'
+import { keyedHash } from '../keyed-hash'
+import { accessOf, isDepartureOf, isMember } from './access'
+import { announceMembership } from './changes'
+import { membershipIn, readRoster } from './roster'
+import { departures, households, members } from './tables'
+
+/** An account's row is always locked before any household's. */
+export async function lockAccount(tx: Transaction, userId: string) {
+  const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update')
+  if (!user) throw accountDeleted()
+  return user
+}
+
+/** The account must be locked. */
+export async function addMember(tx: Transaction, member: typeof members.$inferInsert) {
+  const { householdId, userId } = member
+  if ((await tx.$count(members, eq(members.userId, userId))) >= MAX_HOUSEHOLDS)
+    throw new ApiError(409, 'too_many_households', `An account can be in at most ${MAX_HOUSEHOLDS} households.`)
+  await tx.insert(members).values(member)
+  await tx.delete(departures).where(isDepartureOf(householdId, userId))
+  await announceMembership(tx, userId)
+}
+
+/** A repeated request comes to the same id, and no client can choose one. */
+const householdIdFor = ({ secret }: Context, userId: string, requestId: string) =>
+  hash('sha256', keyedHash(secret, 'household', userId, requestId)).replace(
+    /^(.{8})(.{4})(.{4})(.{4})(.{12}).*/,
+    '$1-$2-$3-$4-$5',
+  )
+
+export const makeHousehold = (context: Context, login: Login, { name, personId, requestId }: NewHousehold) =>
+  inTransaction(context.db, async tx => {
+    const { userId } = login
+    await lockAccount(tx, userId)
+    const id = requestId ? householdIdFor(context, userId, requestId) : randomUUID()
+    const made = await tx.insert(households).values({ id, name, ownerId: userId }).onConflictDoNothing().returning()
+    if (made.length > 0) await addMember(tx, { householdId: id, userId, personId })
+    return membershipIn(await readRoster(tx, accessOf(login, { household: id }, 'viewer'), context.now()), userId)
+  })
+
+function requireNotOwn({ id, members: all }: Roster) {
+  if (all.some(({ userId }) => userId === id))
+    throw new ApiError(409, 'own_household', "An account's own household stays with it until the account is deleted.")
+}
+
+function requireOtherThanOwner(roster: Roster, userId: string) {
+  const member = findMember(roster, userId)
+  if (!member) throw notFound('There is no such member.')
+  if (member.role !== 'owner') return member
+  requireNotOwn(roster)
+  throw new ApiError(409, 'owner_stays', 'The owner must first hand the household over, or delete it.')
+}
+
+/** The former owner knows the codes of the open invitations, so those end. */
+export async function handOver(tx: Transaction, householdId: string, ownerId: string) {
+  await tx.update(households).set({ ownerId }).where(eq(households.id, householdId))
+  await tx.delete(invitations).where(eq(invitations.householdId, householdId))
+}
+
+export async function changeRole(tx: Transaction, roster: Roster, userId: string, role: Role) {
+  if (findMember(roster, userId)?.role === role) return
+  requireOtherThanOwner(roster, userId)
+  await tx
+    .update(members)
+    .set({ canEdit: role !== 'viewer' })
+    .where(isMember(roster.id, userId))
+  if (role !== 'owner') return
+  requireNotOwn(roster)
+  await handOver(tx, roster.id, userId)
+}
+
+export async function noteDeparture(tx: Transaction, householdId: string, userId: string, cause: Departure) {
+  await tx
+    .insert(departures)
+    .values({ userId, householdHash: idHashOf(householdId), cause })
+    .onConflictDoNothing()
+}
+
+/** Their person and records stay, as those of someone with no login. */
+export async function removeMember(tx: Transaction, roster: Roster, userId: string, cause: Departure) {
+  const { personId } = requireOtherThanOwner(roster, userId)
+  const { id, founderName = null } = roster
+  if (personId === FOUNDER) await tx.update(households).set({ founderName }).where(eq(households.id, id))
+  await tx.delete(members).where(isMember(id, userId))
+  await noteDeparture(tx, id, userId, cause)
+}
+
+export async function eraseHousehold(tx: Transaction, roster: Roster, ownerId: string) {
+  requireNotOwn(roster)
+  if (roster.members.length > 1)
+    throw new ApiError(409, 'has_members', 'Remove the other members first, or hand the household over and leave.')
+  await tx.delete(households).where(eq(households.id, roster.id))
+  await noteDeparture(tx, roster.id, ownerId, 'left')
+}
