@@ -8,6 +8,7 @@ import { startInbox } from '../inbox'
 import { createPartnerClient, keyFromOutput, startSimulator } from '../partner-simulator'
 import { buildPreview } from '../preview/build'
 import { servePreview } from '../preview/serve'
+import { OPERATOR } from '../sample-data/operator'
 import { runServerCommand, startServerProcess } from '../server-process'
 import { loadRealData, loadSampleData } from './load-data'
 import { demoPages } from './pages'
@@ -41,6 +42,7 @@ async function start() {
     SMTP_URL: inbox.smtpUrl,
     MAIL_FROM: 'codes@sklyanka.example',
     SMS_GATEWAY_URL: inbox.smsGatewayUrl,
+    ...OPERATOR,
     RATE_LIMIT_PER_MINUTE: '100000',
   }
   const server = await startServerProcess(settings)

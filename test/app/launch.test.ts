@@ -1,4 +1,4 @@
-import { checkResultSchema, HOUR_MS, orderSchema } from '@sklyanka/core'
+import { checkResultSchema, CONSENT_VERSION, HOUR_MS, orderSchema } from '@sklyanka/core'
 import { createFakeServer, routeThroughFake } from '../fakes/server'
 import records from '../fixtures/records-format-1.json'
 import stored from '../fixtures/state-format-1.json'
@@ -46,10 +46,15 @@ const recalledPack = { gtin: '4600000000012', batch: 'a 123' }
 beforeAll(() => void jest.spyOn(console, 'warn').mockImplementation(() => {}))
 
 describe('what format 1 left on a phone', () => {
-  it('keeps the person signed in, and sends what was unsent', async () => {
+  it('keeps the person signed in, and sends what was unsent once they have given their consent', async () => {
     const { app } = await launch()
     const household = (await app.currentAccount()).ownHousehold
     expect([app.getUser().authId, household.syncStatus.unsentCount]).toEqual(['family@example.com', 2])
+    expect([await household.syncNow(), (await app.api.get('/me')).data.expiryWarnDays]).toEqual([false, 30])
+    await expect(app.api.put('/doses', { items: [] }, app.requestOptionsOf(household))).rejects.toThrow('consent')
+    expect((await app.api.get('/checks', { params: recalledPack })).config.headers.Authorization).toBeUndefined()
+
+    await app.giveConsent()
     await household.syncNow()
     expect((await app.api.get('/me')).data.expiryWarnDays).toBe(7)
     expect((await app.api.get('/doses')).data.items).toHaveLength(3)
@@ -103,6 +108,7 @@ it("reports a user's state as unreadable while storage is locked, and opens it a
 describe('a locked keychain', () => {
   it('signs nobody out, but offers a sign-in in case it stays so', async () => {
     const { phone, app } = await launch({ isKeychainLocked: true })
+    require('@/shared/session/state').useSession.setState({ agreed: { id: 'user-1', consentVersion: CONSENT_VERSION } })
     const household = (await app.currentAccount()).ownHousehold
     await household.syncNow()
     expect([app.isLoginLapsed(), household.syncStatus]).toMatchObject([false, { problem: 'signedOut', unsentCount: 2 }])

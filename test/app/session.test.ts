@@ -23,6 +23,7 @@ const wiped = jest.fn()
 async function signIn() {
   await session.requestSignInCode(address, 'en')
   await session.signInWithCode(address, server.accounts.codeFor(address))
+  await session.giveConsent()
   await session.syncProfile()
 }
 const outliveAccessToken = () => (now += HOUR_MS)

@@ -37,6 +37,7 @@ test('a new user reaches every part of the app by taps and typing alone', async 
     await button('Get a code').click()
     await expect(text('We sent six digits')).toBeVisible()
     await field('Code').fill(backend.inbox.codeFor(TEST_LOGIN))
+    await button('I agree').click()
     await button(/^Cabinet Stock/).click()
     await expect(text('Your cabinet is empty — scan a pack to start')).toBeVisible()
   })

@@ -151,6 +151,7 @@ test('a guest picks between two medicines, signs in and adds that same pack', as
   await button('Get a code').click()
   await field('Code').waitFor()
   await field('Code').fill(backend.inbox.codeFor(TEST_LOGIN))
+  await button('I agree').click()
   await expect(field('Name')).toHaveValue(SECOND_UNDER_BARCODE.tradeName)
   await expect(field('Batch')).toHaveValue(twoProducts.batch)
   await button('Save').click()

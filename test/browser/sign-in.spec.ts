@@ -17,6 +17,7 @@ test('signs in with a code sent by e-mail, after a wrong one', async ({ phone, p
   await page.getByLabel('Code', { exact: true }).fill(code === '000000' ? '111111' : '000000')
   await expect(page.getByText('Wrong or expired code')).toBeVisible()
   await page.getByLabel('Code', { exact: true }).fill(`${code.slice(0, 3)} ${code.slice(3)}`)
+  await page.getByRole('button', { name: 'I agree' }).click()
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
 
   await phone.restart()
@@ -41,7 +42,29 @@ test('signs in by phone, with a retry once the server is back and a resent code'
   await expect(page.getByRole('button', { name: /New code in/ })).toBeVisible()
 
   await page.getByLabel('Code', { exact: true }).fill(backend.inbox.codeFor('+79000000001'))
+  await page.getByRole('button', { name: 'I agree' }).click()
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
+})
+
+test('blames no address for an outage, and takes the code again when its reply was lost', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const outage = { status: 503, json: { error: { code: 'delivery_failed', message: 'The mail service failed.' } } }
+  await page.route('**/auth/code', route => route.fulfill(outage), { times: 1 })
+  await page.route('**/auth/verify', route => route.fetch().then(() => route.abort()), { times: 1 })
+  const retryAfter = (text: string) => page.getByRole('alert').filter({ hasText: text }).getByRole('button').click()
+  await phone.open()
+  await phone.go('SignIn')
+  await page.getByLabel('E-mail address').fill(TEST_LOGIN)
+  await page.getByRole('button', { name: 'Get a code' }).click()
+  await retryAfter('The fault is ours')
+
+  await expect(page.getByText('We sent six digits')).toBeVisible()
+  await page.getByLabel('Code', { exact: true }).fill(backend.inbox.codeFor(TEST_LOGIN))
+  await retryAfter('The server cannot be reached')
+  await expect(page.getByRole('button', { name: 'I agree' })).toBeVisible()
 })
 
 test('a lapsed login keeps its queue, and warns before another account takes its place', async ({
@@ -65,6 +88,7 @@ test('a lapsed login keeps its queue, and warns before another account takes its
   await page.getByRole('button', { name: 'Switch account' }).click()
   await expect(page.getByText('We sent six digits')).toBeVisible()
   await page.getByLabel('Code', { exact: true }).fill(backend.inbox.codeFor('+79000000001'))
+  await page.getByRole('button', { name: 'I agree' }).click()
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
   expect(await phone.call('getRecords', 'people')).toEqual([])
 

@@ -50,8 +50,14 @@ export const openings = (phone: Phone, backend: Backend, look: Look): Record<Cha
     await phone.page.getByRole('tablist').waitFor()
   },
 
-  async notLoaded() {
+  async undecided() {
     await takeStep(phone, 'common.dismiss')
+    await phone.call('requestSignInCode', 'newcomer@example.com', 'en')
+    await phone.call('signInWithCode', 'newcomer@example.com', backend.inbox.codeFor('newcomer@example.com'))
+    await takeStep(phone, 'account.consent.later')
+  },
+
+  async notLoaded() {
     await phone.page.route('**/api/sync', route => route.fulfill({ status: 503 }))
     await phone.signIn('newcomer@example.com')
   },

@@ -2,7 +2,16 @@ import type { PreviewPhoneSettings } from '../../dev/preview/notifications/phone
 import type { SamplePack } from '../../dev/sample-data/packs'
 
 /** One phone's life, in order: each chapter builds on those before it. */
-export const CHAPTERS = ['firstRun', 'guest', 'notLoaded', 'newcomer', 'household', 'troubles', 'longNames'] as const
+export const CHAPTERS = [
+  'firstRun',
+  'guest',
+  'undecided',
+  'notLoaded',
+  'newcomer',
+  'household',
+  'troubles',
+  'longNames',
+] as const
 export type Chapter = (typeof CHAPTERS)[number]
 
 /** The key of a text, so that a scene plays in any language, or a pattern for the sample data. */

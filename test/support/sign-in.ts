@@ -1,4 +1,4 @@
-import { currentAccount, requestSignInCode, signInWithCode } from '@/shared/session'
+import { currentAccount, giveConsent, requestSignInCode, signInWithCode } from '@/shared/session'
 import type { FakeServer } from '../fakes/server'
 
 let serial = 0
@@ -7,5 +7,6 @@ let serial = 0
 export async function signInTo(server: FakeServer, address = `person${++serial}@example.com`) {
   await requestSignInCode(address, 'en')
   await signInWithCode(address, server.accounts.codeFor(address)!)
+  await giveConsent()
   return currentAccount()
 }

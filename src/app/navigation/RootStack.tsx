@@ -3,7 +3,7 @@ import { useEffect } from 'react'
 import { behindSignIn } from '@/features/sign-in'
 import { useT } from '@/shared/i18n'
 import { navigate, type RouteName, type Routes } from '@/shared/navigation'
-import { useLoginLapsed } from '@/shared/session'
+import { useLoginLapsed, useShouldAskConsent } from '@/shared/session'
 import { typography } from '@/shared/theme'
 import { type ScreenEntry, stackScreens } from './screens'
 import { TabBar } from './TabBar'
@@ -15,9 +15,10 @@ const { fontSize, fontWeight } = typography.heading
 export function RootStack() {
   const t = useT()
   const isLapsed = useLoginLapsed()
+  const shouldAskConsent = useShouldAskConsent()
   useEffect(() => {
-    if (isLapsed) navigate('SignIn')
-  }, [isLapsed])
+    if (isLapsed || shouldAskConsent) navigate('SignIn')
+  }, [isLapsed, shouldAskConsent])
 
   return (
     <Stack.Navigator

@@ -2,6 +2,7 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import { type ComponentType, createElement } from 'react'
 import { CartButton } from '@/entities/cart'
 import type { LockedArea } from '@/features/sign-in'
+import { AboutScreen } from '@/screens/About'
 import { AsNeededScreen } from '@/screens/AsNeeded'
 import { CartScreen } from '@/screens/Cart'
 import { CheckResultScreen } from '@/screens/CheckResult'
@@ -9,6 +10,7 @@ import { DoctorReportScreen } from '@/screens/DoctorReport'
 import { HistoryScreen } from '@/screens/History'
 import { ItemEditScreen } from '@/screens/ItemEdit'
 import { MonographScreen } from '@/screens/Monograph'
+import { LicencesScreen } from '@/screens/Licences'
 import { OrdersScreen } from '@/screens/Orders'
 import { PackEntryScreen } from '@/screens/PackEntry'
 import { PeopleScreen } from '@/screens/People'
@@ -21,6 +23,7 @@ import { PrescriptionScreen } from '@/screens/Prescription'
 import { PrescriptionEditScreen } from '@/screens/PrescriptionEdit'
 import { PrescriptionsScreen } from '@/screens/Prescriptions'
 import { PurchasesScreen } from '@/screens/Purchases'
+import { PrivacyScreen } from '@/screens/Privacy'
 import { RecentChecksScreen } from '@/screens/RecentChecks'
 import { RecentlyDeletedScreen } from '@/screens/RecentlyDeleted'
 import { ReferenceScreen } from '@/screens/Reference'
@@ -99,6 +102,9 @@ export const stackScreens: { [Name in Exclude<RouteName, 'Tabs'>]: ScreenEntry<N
 
   // The account
   SignIn: { component: SignInScreen, title: 'account.title' },
+  About: { component: AboutScreen, title: 'more.About.title' },
+  Privacy: { component: PrivacyScreen, title: 'account.about.privacy.title' },
+  Licences: { component: LicencesScreen, title: 'account.about.licences.title' },
   Settings: { component: SettingsScreen, title: 'settings.title' },
   SyncStatus: { component: SyncStatusScreen, title: 'sync.title', needsAccount: 'data' },
   RecentlyDeleted: { component: RecentlyDeletedScreen, title: 'deleted.title', needsAccount: 'data' },

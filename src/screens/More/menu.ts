@@ -40,6 +40,7 @@ export const MENU = [
       entry('SyncStatus', 'cloud-sync-outline'),
       entry('RecentlyDeleted', 'delete-restore'),
       entry('Transfer', 'swap-vertical'),
+      entry('About', 'information-outline'),
     ],
   },
 ] as const

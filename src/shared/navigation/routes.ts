@@ -64,6 +64,9 @@ export type Routes = {
 
   // The account
   SignIn: undefined
+  About: undefined
+  Privacy: undefined
+  Licences: undefined
   Settings: undefined
   SyncStatus: undefined
   RecentlyDeleted: undefined

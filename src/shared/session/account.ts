@@ -7,6 +7,7 @@ import { perOwner, type Service, type Stop } from '../lifetime'
 import { phoneTimeZone } from '../locale'
 import { Household, type HouseholdService, type Transport } from '../records'
 import { openStorage, type StateFolder, type StateStore } from '../storage'
+import { needsConsent } from './consent'
 import { exchangeSettings } from './profile'
 import { isLoginLapsed } from './state'
 
@@ -203,7 +204,8 @@ export class Account {
       state: this.state.folder(`households/${id}`),
       transport: transportWith(requestOptions(this.id, id)),
       settings: exchangeSettings,
-      isSignedOut: isLoginLapsed,
+      // The consent is the last step of signing in.
+      isSignedOut: () => isLoginLapsed() || needsConsent(),
       now: () => Date.now(),
       zone: phoneTimeZone,
       services: this.services.household,

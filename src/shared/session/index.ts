@@ -1,6 +1,14 @@
 export { type Account, type AccountService, accountState, perAccount, requestOptionsOf } from './account'
 export { AccountProvider, useAccount } from './AccountProvider'
 export { autoSync } from './auto-sync'
+export {
+  giveConsent,
+  needsConsent,
+  noteConsentAsked,
+  refreshConsent,
+  useNeedsConsent,
+  useShouldAskConsent,
+} from './consent'
 export { currentAccount, useOpenAccount } from './current-account'
 export { deleteAccount, endLogin, requestSignInCode, signInWithCode, startSession } from './login'
 export { syncProfile, updateProfile } from './profile'

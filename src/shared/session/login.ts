@@ -1,8 +1,9 @@
-import { signInReplySchema } from '@sklyanka/core'
+import { codeReplySchema, signInReplySchema } from '@sklyanka/core'
 import { api, apiErrorOf } from '../api'
 import { logFailure } from '../events'
 import type { Account, Services } from './account'
 import { authorizeRequests } from './authorize'
+import { guardConsent } from './consent'
 import { createAccount, currentAccount, setServices, switchAccount } from './current-account'
 import { replaceAccount } from './hand-over'
 import { clearTokens, readTokens, storeTokens } from './keychain'
@@ -14,7 +15,12 @@ const SIGN_OUT_TIMEOUT_MS = 4000
 let launching: Promise<void> | undefined
 
 export async function requestSignInCode(address: string, language: string) {
-  await api.post('/auth/code', { address }, { anonymous: true, headers: { 'Accept-Language': language } })
+  const { data } = await api.post(
+    '/auth/code',
+    { address },
+    { anonymous: true, headers: { 'Accept-Language': language } },
+  )
+  return codeReplySchema.parse(data)
 }
 
 /** A guest who signs in keeps their screens, and so also their cached replies. */
@@ -25,12 +31,12 @@ async function loadAccountAfter(open: Account, userId: string) {
   return next
 }
 
-export async function signInWithCode(address: string, code: string) {
+export async function signInWithCode(address: string, code: string, requestId?: string) {
   await launching
   const former = getUser()
   // A server restored from an older backup uses this to give the account its old id, which the phone's records carry.
   const formerRefreshToken = former && (await readTokens(former.id).catch(logFailure))?.refreshToken
-  const { data } = await api.post('/auth/verify', { address, code, formerRefreshToken }, { anonymous: true })
+  const { data } = await api.post('/auth/verify', { address, code, requestId, formerRefreshToken }, { anonymous: true })
   const { user, ...tokens } = signInReplySchema.parse(data)
   await finishWipe().catch(logFailure)
   const open = await currentAccount()
@@ -75,5 +81,6 @@ async function tidyAtLaunch({ isGuest }: Account) {
 export function startSession(services: Partial<Services> = {}) {
   setServices({ account: [], household: [], ...services })
   authorizeRequests()
+  guardConsent()
   launching = currentAccount().then(tidyAtLaunch).catch(logFailure)
 }

@@ -7,6 +7,10 @@ export interface SessionState {
   /** The server refused the refresh token. The user's records and reminders stay until they sign in again. */
   lapsed?: boolean
   unsentProfile?: ProfileChange
+  /** Kept apart from `user`, which a reply that was already on its way may overwrite. */
+  agreed?: Pick<User, 'id' | 'consentVersion'>
+  /** Names the user and the text that were last asked about. */
+  consentAsked?: string
   /** The user whose data is being cleared, so that a restart finishes the job. */
   wiping?: string
 }

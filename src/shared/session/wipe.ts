@@ -14,7 +14,14 @@ async function createBlankGuest() {
 }
 
 async function wipe(userId: string) {
-  const signedOut = { user: undefined, lapsed: undefined, unsentProfile: undefined, wiping: userId }
+  const signedOut = {
+    user: undefined,
+    lapsed: undefined,
+    unsentProfile: undefined,
+    agreed: undefined,
+    consentAsked: undefined,
+    wiping: userId,
+  }
   const open = await currentAccount()
   const account = open.id === userId ? open : await createAccount(userId)
   if (account === open) await switchAccount(await createBlankGuest(), signedOut)

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises'
-import { type CabinetItem, dayAt, type Schedule, toInstant } from '@sklyanka/core'
+import { CONSENT_VERSION, type CabinetItem, dayAt, type Schedule, toInstant } from '@sklyanka/core'
 import { FakeAndroid, FakeIphone, type FakePhone, type Ring } from '../../fakes/notifee'
 import { editing, momentAt, MOSCOW, sampleItem, sampleSchedule } from '../../support/schedule-samples'
 import { type AppProcess, type Screens, startAppProcess } from './app-process'
@@ -14,7 +14,13 @@ export const PHONES = [
 const SIGN_IN_REPLY = {
   accessToken: 'access',
   refreshToken: 'refresh',
-  user: { id: 'owner', authId: 'owner@example.test', expiryWarnDays: 30, createdAt: '2027-01-01T00:00:00.000Z' },
+  user: {
+    id: 'owner',
+    authId: 'owner@example.test',
+    expiryWarnDays: 30,
+    consentVersion: CONSENT_VERSION,
+    createdAt: '2027-01-01T00:00:00.000Z',
+  },
 }
 
 /** A person with a phone. Times read like `2027-01-07 08:00`, or `08:00` for today, on the phone's own clock. */

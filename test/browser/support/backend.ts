@@ -1,5 +1,6 @@
 import { startInbox } from '../../../dev/inbox'
 import { servePreview } from '../../../dev/preview/serve'
+import { OPERATOR } from '../../../dev/sample-data/operator'
 import type { Environment } from '../../../server/src/settings'
 import { startTestServer } from '../../support/server'
 import { APP_FOLDER, MAP_FOLDER } from './global-setup'
@@ -11,6 +12,7 @@ export async function startBackend(settings: Environment = {}) {
     SMTP_URL: inbox.smtpUrl,
     MAIL_FROM: 'codes@sklyanka.example',
     SMS_GATEWAY_URL: inbox.smsGatewayUrl,
+    ...OPERATOR,
     ...settings,
   })
   const preview = await servePreview({ appFolder: APP_FOLDER, mapFolder: MAP_FOLDER, serverUrl: server.url })

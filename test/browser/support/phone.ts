@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test'
+import { CONSENT_VERSION, readAddress } from '@sklyanka/core'
 import type { Backend } from './backend'
 
 export const TEST_LOGIN = 'tester@example.com'
@@ -29,9 +30,10 @@ export function createPhone(page: Page, backend: Backend) {
       await page.reload()
       await started()
     },
-    /** Opens the app if it is not open yet. */
+    /** As someone who has given their consent before. Opens the app if it is not open yet. */
     async signIn(address = TEST_LOGIN) {
       if (page.url() === 'about:blank') await open()
+      await (await backend.signIn(readAddress(address).address)).put('/me/consent', { version: CONSENT_VERSION })
       await call('requestSignInCode', address, 'en')
       await call('signInWithCode', address, backend.inbox.codeFor(address))
     },

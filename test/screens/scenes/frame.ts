@@ -12,6 +12,9 @@ export const frameScenes: Scenes = {
   'sign-in': { chapter: 'guest', screen: 'SignIn' },
   'sign-in-offline': { chapter: 'guest', screen: 'SignIn', network: 'offline', steps: askForCode('new@example.com') },
   'sign-in-code': { chapter: 'guest', screen: 'SignIn', steps: askForCode('new@example.com') },
+  consent: { chapter: 'undecided', screen: 'SignIn' },
+  'home-no-consent': { chapter: 'undecided', screen: 'Home' },
+  'sync-no-consent': { chapter: 'undecided', screen: 'SyncStatus' },
 
   'home-guest': { chapter: 'guest', screen: 'Home' },
   home: { screen: 'Home' },
@@ -21,6 +24,10 @@ export const frameScenes: Scenes = {
   'home-long': { chapter: 'longNames', screen: 'Home' },
 
   more: { screen: 'More' },
+  about: { screen: 'About' },
+  'about-offline': { screen: 'About', network: 'offline' },
+  privacy: { screen: 'Privacy' },
+  licences: { screen: 'Licences', steps: [/^@gorhom/] },
   settings: { screen: 'Settings' },
   'settings-theme': { screen: 'Settings', steps: ['settings.theme'] },
   'settings-city': { screen: 'Settings', steps: ['pharmacy.city.title'] },

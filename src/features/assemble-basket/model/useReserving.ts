@@ -3,8 +3,9 @@ import { useEffect, useRef, useState } from 'react'
 import { cartOf } from '@/entities/cart'
 import { logFailure } from '@/shared/events'
 import { t } from '@/shared/i18n'
+import { navigate } from '@/shared/navigation'
 import { askNotificationPermission } from '@/shared/notifications'
-import { useAccount } from '@/shared/session'
+import { needsConsent, useAccount } from '@/shared/session'
 import { showToast, trySaving } from '@/shared/ui'
 import { reserve } from './reserve'
 
@@ -45,6 +46,7 @@ export function useReserving(onReserved: () => void) {
 
   async function send(basket: Basket) {
     if (isBusy.current) return
+    if (needsConsent()) return navigate('SignIn')
     setSending((isBusy.current = true))
     await trySaving(() => attempt(basketLines(basket)))
     setSending((isBusy.current = false))

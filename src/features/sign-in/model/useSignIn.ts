@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { apiErrorOf } from '@/shared/api'
 import { currentLanguage, t } from '@/shared/i18n'
+import { newId } from '@/shared/records'
 import { getUser, requestSignInCode, signInWithCode } from '@/shared/session'
 import { confirm } from '@/shared/ui'
 
@@ -11,14 +12,28 @@ export type Channel = 'email' | 'phone'
 const REFUSALS = [
   'invalid_address',
   'channel_unavailable',
+  'country_not_served',
   'delivery_failed',
+  'sms_limit_reached',
+  'unavailable',
   'too_many_requests',
   'wrong_code',
 ] as const
-export type SignInProblem = (typeof REFUSALS)[number] | 'unreachable'
+export type SignInProblem = (typeof REFUSALS)[number] | 'no_such_address' | 'unreachable'
 
-const problemOf = (error: unknown): SignInProblem =>
-  REFUSALS.find(code => code === apiErrorOf(error)?.code) ?? 'unreachable'
+function problemOf(error: unknown): SignInProblem {
+  const refusal = apiErrorOf(error)
+  if (refusal?.status === 422) return 'no_such_address'
+  return REFUSALS.find(code => code === refusal?.code) ?? 'unreachable'
+}
+
+interface SentCode {
+  address: string
+  at: number
+  unconfirmed?: boolean
+  /** Lets this phone, and no other, send the code again if the reply is lost. */
+  requestId: string
+}
 
 /** Someone asked to sign in again may think that their number and their e-mail address open the same account. */
 async function agreesToUse(address: string) {
@@ -33,7 +48,7 @@ async function agreesToUse(address: string) {
 }
 
 export function useSignIn(onSignedIn?: () => void) {
-  const [sent, setSent] = useState<{ address: string; at: number }>()
+  const [sent, setSent] = useState<SentCode>()
   const [problem, setProblem] = useState<SignInProblem>()
   const clearProblem = () => setProblem(undefined)
   const reporting = { onMutate: clearProblem, onError: (error: Error) => setProblem(problemOf(error)) }
@@ -41,11 +56,11 @@ export function useSignIn(onSignedIn?: () => void) {
   const sending = useMutation({
     ...reporting,
     mutationFn: (address: string) => requestSignInCode(address, currentLanguage()),
-    onSuccess: (_, address) => setSent({ address, at: Date.now() }),
+    onSuccess: ({ unconfirmed }, address) => setSent({ address, unconfirmed, at: Date.now(), requestId: newId() }),
   })
   const verifying = useMutation({
     ...reporting,
-    mutationFn: (code: string) => signInWithCode(sent?.address ?? '', code),
+    mutationFn: (code: string) => signInWithCode(sent?.address ?? '', code, sent?.requestId),
     onSuccess: () => onSignedIn?.(),
   })
 

@@ -49,7 +49,7 @@ export function CodeStep({ flow, address, sentAt }: CodeStepProps) {
       <StepHeading
         icon={channel === 'email' ? 'email-fast-outline' : 'message-processing-outline'}
         title={t('account.enterCode')}
-        hint={t('account.codeSent', { address })}
+        hint={t(flow.sent?.unconfirmed ? 'account.codeUnconfirmed' : 'account.codeSent', { address })}
       />
       <ProblemBanner problem={flow.problem} onRetry={isComplete ? handleVerify : handleResend} />
       <TextField

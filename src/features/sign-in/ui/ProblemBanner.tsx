@@ -11,7 +11,7 @@ interface ProblemBannerProps {
 export function ProblemBanner({ problem, onRetry }: ProblemBannerProps) {
   const t = useT()
   if (!problem || problem === 'invalid_address' || problem === 'wrong_code') return null
-  const canRetry = problem === 'unreachable' || problem === 'delivery_failed'
+  const canRetry = problem === 'unreachable' || problem === 'unavailable' || problem === 'delivery_failed'
   return (
     <AlertCard
       announce

@@ -5,6 +5,7 @@ import { useMoment } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { useAppNavigation } from '@/shared/navigation'
 import { useSyncStatus } from '@/shared/records'
+import { useNeedsConsent } from '@/shared/session'
 import { AlertCard } from '@/shared/ui'
 
 /** Being offline for a while is ordinary, and not worth a card. */
@@ -18,6 +19,7 @@ export function SyncNotice() {
   const { now } = useMoment()
   const { refused, repairedAt, unsent, problem } = useSyncStatus()
   const isLoaded = useIsLoaded()
+  const needsConsent = useNeedsConsent()
   const photos = useUnsentPhotos()
   const refusedPhotos = photos.filter(photo => photo.refusal).length
   const handleOpen = () => navigation.navigate('SyncStatus')
@@ -32,6 +34,15 @@ export function SyncNotice() {
     return <AlertCard tone='amber' icon='cloud-alert-outline' title={title} onPress={handleOpen} />
   }
   if (repairedAt) return <AlertCard tone='amber' title={t('sync.repaired.title')} onPress={handleOpen} />
+  if (needsConsent)
+    return (
+      <AlertCard
+        tone='amber'
+        icon='shield-lock-outline'
+        message={t('account.consent.needed')}
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    )
   if (problem === 'signedOut' || problem === 'full')
     return (
       <AlertCard tone='amber' icon='cloud-alert-outline' message={t(`sync.problems.${problem}`)} onPress={handleOpen} />

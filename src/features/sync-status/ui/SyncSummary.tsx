@@ -1,7 +1,7 @@
 import { useState } from 'react'
+import { useSyncProblem } from '@/entities/household'
 import { getUnsentPhotos, sendPhotosNow, useUnsentPhotos } from '@/entities/photo'
 import { useFormat, useT } from '@/shared/i18n'
-import { useAppNavigation } from '@/shared/navigation'
 import { useHousehold, useSyncStatus } from '@/shared/records'
 import { AlertCard, Button, IconCircle, showToast, Stack, Text, trySaving } from '@/shared/ui'
 
@@ -9,7 +9,7 @@ export function SyncSummary() {
   const t = useT()
   const format = useFormat()
   const household = useHousehold()
-  const navigation = useAppNavigation()
+  const explained = useSyncProblem()
   const { unsentCount, refused, lastSyncedAt, repairedAt, problem } = useSyncStatus()
   const photos = useUnsentPhotos()
   const [asked, setAsked] = useState(false)
@@ -66,9 +66,7 @@ export function SyncSummary() {
           {hint}
         </Text>
       </Stack>
-      {problem && (
-        <AlertCard tone={problem === 'unreachable' ? 'grey' : 'amber'} message={t(`sync.problems.${problem}`)} />
-      )}
+      {explained && <AlertCard tone={problem === 'unreachable' ? 'grey' : 'amber'} message={explained.cause} />}
       {repairedAt ? (
         <AlertCard
           tone='amber'
@@ -78,8 +76,8 @@ export function SyncSummary() {
         />
       ) : null}
       <Stack gap='sm'>
-        {problem === 'signedOut' ? (
-          <Button label={t('sync.signIn')} onPress={() => navigation.navigate('SignIn')} />
+        {explained?.remedy ? (
+          <Button {...explained.remedy} />
         ) : (
           <Button icon='sync' label={t('sync.syncNow')} loading={asked} onPress={handleSync} />
         )}

@@ -17,4 +17,5 @@ export const more = {
   SyncStatus: { title: 'Sync', hint: 'What has reached your account' },
   RecentlyDeleted: { title: 'Recently deleted', hint: 'Bring back what was deleted by mistake' },
   Transfer: { title: 'Export and import', hint: 'All your data in one file' },
+  About: { title: 'About', hint: 'Version, your data, licences' },
 }

@@ -1,0 +1,3 @@
+export { useOperator } from './api/useOperator'
+export { ConsentText } from './ui/ConsentText'
+export { OperatorCard } from './ui/OperatorCard'
