@@ -1,4 +1,4 @@
-import { uniq, uniqBy, zip } from 'es-toolkit'
+import { partition, uniq, uniqBy, zip } from 'es-toolkit'
 import type { Product } from '../products'
 import { byFit, type DetailFit, type FitOf } from './details'
 import { groupByPresentation, strengthKeyOf } from './presentation'
@@ -43,7 +43,10 @@ export class Brand {
   /** Its packs, those that fit the details first, or with no details those named to the letter. */
   packsFor(fitOf?: FitOf, typedName?: string): Product[] {
     const { packs } = this.overview
-    if (!fitOf) return [...packs].sort((a, b) => Number(b.tradeName === typedName) - Number(a.tradeName === typedName))
+    if (!fitOf) {
+      const [named, others] = partition(packs, ({ tradeName }) => tradeName === typedName)
+      return named.concat(others)
+    }
     return packs
       .map(pack => ({ pack, fit: fitOf(pack) }))
       .sort((one, other) => byFit(one.fit, other.fit))

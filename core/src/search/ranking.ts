@@ -107,13 +107,17 @@ export class NameRanking {
     const readings = readingsOf(query)
     const shortlist = new Shortlist()
     const worthShowing = () => (shortlist.matches[0]?.cost ?? Infinity) + SPREAD
+    // Fitting the details reads all of a name's packs, and one name has thousands.
+    const mayCount = ({ brand, cost, fitOf }: Match) =>
+      !fitOf || cost + COST.details < (shortlist.matches.find(rival => rival.brand === brand)?.cost ?? worthShowing())
     for (const round of ROUNDS) {
       const unbeatable = shortlist.matches.filter(({ cost }) => cost < costOfTry(round[0]))
       if (unbeatable.length >= ENOUGH_MATCHES || unbeatable.some(({ isWhole }) => isWhole)) break
       for (const attempt of round)
         for (const reading of readings)
           if (costOfTry(attempt) < worthShowing())
-            for (const match of this.candidates(reading, attempt)) shortlist.offer(withDetails(match))
+            for (const match of this.candidates(reading, attempt))
+              if (mayCount(match)) shortlist.offer(withDetails(match))
     }
     // Under an exact match, a guess would pass for one too.
     const mayGuess = shortlist.matches[0]?.isApproximate
