@@ -49,6 +49,7 @@ export class LetterMatcher {
 
   /** The letters that bear on a product. With a key, only those that may cover that batch or one like it. */
   matchesOf(product: ProductListing, key?: string): LetterMatch[] {
+    if (key !== undefined && !this.letters.hasNearBatch(key)) return []
     const names = product.aliases.tradeNames.flatMap(name => this.namesInLetters(name).alike)
     const bearings = new Map<LetterMedicine, LetterBearing | undefined>()
     return this.letters.under(names, regNumbersOf(product), key).flatMap(letter => {

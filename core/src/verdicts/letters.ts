@@ -115,6 +115,11 @@ export class LetterIndex {
     return uniq(lettersNear(this.byBatch, looseBatchKey(key)))
   }
 
+  /** False for nearly every pack, which then needs no matching at all. */
+  hasNearBatch(key: string): boolean {
+    return this.byBatch.has(MANY_BATCHES) || this.byBatch.has(looseBatchKey(key))
+  }
+
   /** The names in letters that are this one or similar to it. */
   namesLike(name: MedicineName): MedicineName[] {
     const sharingWord = uniq(wordsOf(name).flatMap(word => this.namesByWord.get(word) ?? []))
