@@ -31,7 +31,7 @@ CREATE TABLE "replaced_revisions" (
 -- Format 1 tells the server to upgrade the household's records and add up its stock before serving.
 INSERT INTO "households" ("id", "owner_id", "revision", "format") SELECT "id", "id", "revision", 1 FROM "users";--> statement-breakpoint
 INSERT INTO "records" ("household_id", "kind", "id", "revision", "listed", "record", "dated_at")
-SELECT "user_id", 'doses', "id", "revision", NOT "deleted", "record", greatest(("record"->>'dueAt')::timestamptz, "used_at") FROM "doses"
+SELECT "user_id", 'doses', "id", "revision", NOT "deleted", "record", greatest(coalesce("record"->>'dueAt', "record"->>'deletedAt')::timestamptz, "used_at") FROM "doses"
 UNION ALL SELECT "user_id", 'people', "id", "revision", NOT "deleted", "record", NULL FROM "people"
 UNION ALL SELECT "user_id", 'places', "id", "revision", NOT "deleted", "record", NULL FROM "places"
 UNION ALL SELECT "user_id", 'cabinet', "id", "revision", NOT "deleted", "record", NULL FROM "cabinet_items"

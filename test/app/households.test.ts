@@ -84,7 +84,8 @@ it('closes one, which keeps its data and takes no more, while the other carries 
   await dacha.close()
   await expect(fill(dacha, 'late')).rejects.toThrow('closed')
   await expect(dacha.saveRecord('cabinet', sampleItem())).rejects.toThrow('closed')
-  await fill(own, 'later')
+  await own.saveRecord('cabinet', sampleItem({ id: 'later' }))
+  await noteOf(own).save({ text: 'later' })
   expect([account.households.length, running.size, await tracesOf(dacha)]).toEqual([1, 1, ALL])
 })
 

@@ -41,6 +41,15 @@ describeContract('sync', backend => {
       expect((await sync({ changes: { people: many, places: many } })).error.code).toBe('invalid_request')
     })
 
+    it('does not end a schedule for a stale edit that names the deleted pack which it has left', async () => {
+      const edit = sampleSchedule({ unit: 'tablet' })
+      const changed = (set: object) => ({ schedules: [withEdit('schedules', edit, { edit, set }, minutesLater(1))] })
+      await sync({ changes: { cabinet: [sampleItem(), sampleItem({ id: 'spare' })], ...changed({ itemId: 'spare' }) } })
+      await put('cabinet', { id: 'pack', deletedAt: minutesLater(2) })
+      await sync({ changes: changed({ note: 'After food' }) })
+      expect(await list('schedules')).toMatchObject([{ itemId: 'spare', note: 'After food', state: 'active' }])
+    })
+
     it('postpones changes from a clock that is ahead', async () => {
       const reply = await sync({ changes: { cabinet: [sampleItem({ updatedAt: '2199-01-01T00:00:00.000Z' })] } })
       expect([reply.postponed, await list('cabinet')]).toEqual(['clock_ahead', []])

@@ -50,6 +50,7 @@ const simpleForm =
   (kind: 'people' | 'places'): Form =>
   (_, shown) =>
   scene => {
+    if (shown && !scene.household.getRecord(kind, shown.id)) return undefined
     const meant = typeIn(scene, kind, shown)
     return { save: () => saveFields(scene.household, kind, shown, meant), entries: () => [{ kind, shown, meant }] }
   }

@@ -18,11 +18,16 @@ export function createTypist(random: Random) {
   const clock = (hour: number) => `${hour + random.between(0, 3)}:${random.pick(['00', '30'])}`.padStart(5, '0')
   const counting = (unit: string) => ({ unit, counted: count(), packQty: random.between(10, 250), lowStockAt: next() })
 
+  // Some households mostly add photos and others mostly remove them, so that phones pass both limits between them.
+  const mostlyAdds = random.chance(0.5)
+
   function photos(shown: Fields, most: number, least: number) {
     const ids = photoIdsOf(shown)
-    const going = ids.length > least && (ids.length >= most || random.chance(0.7)) ? random.pick(ids) : undefined
+    const going =
+      ids.length > least && (ids.length >= most || (shown.updatedAt && !mostlyAdds)) ? random.pick(ids) : undefined
     const left = ids.filter(id => id !== going)
-    return left.length < most && (!going || random.chance(0.2)) ? [...left, `photo-${next()}`] : left
+    const added = going && !mostlyAdds ? [] : [`photo-${next()}`, `photo-${next()}`]
+    return [...left, ...added.slice(0, Math.max(0, (mostlyAdds ? most : least + 1) - left.length))]
   }
 
   const changesBy = (records: Records, today: Day): Record<string, ((shown: Fields) => Fields)[]> => ({

@@ -96,8 +96,8 @@ export function settleWrite(write: CheckedWrite, held: HeldRecords, clock: House
   for (const { kind, record, isEcho } of write.records) {
     const before = find(kind, record.id)
     const clamped = clampStamps(record, before && before.updatedAt >= present ? stampAfter(before.updatedAt) : present)
-    const version = followParents(kind, write.needsUpgrade ? upgradeRecord(kind, clamped, find) : clamped, find)
-    const merged = isEcho && before ? before : mergeVersions(kind, before, version)
+    const version = write.needsUpgrade ? upgradeRecord(kind, clamped, find) : clamped
+    const merged = isEcho && before ? before : followParents(kind, mergeVersions(kind, before, version), find)
     const count = (added.get(kind) ?? 0) + Number(!before)
     const fault =
       faultOf(kind, merged, merged !== before && merged !== version, find) ??

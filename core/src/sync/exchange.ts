@@ -3,7 +3,7 @@ import { profileRequestSchema, userSchema } from '../accounts/schema'
 import { membershipSchema, phoneReportSchema } from '../households/schema'
 import { DAY_MS, instantSchema, toInstant } from '../time'
 import type { KindedRecord } from './accept'
-import { RECORD_KINDS, type StoredRecord } from './kinds'
+import { isTombstone, RECORD_KINDS, rulesOf, type StoredRecord } from './kinds'
 import { MAX_RECORDS_PER_REQUEST, recordWriteSchema, refusedRecordSchema, servedRecordSchema } from './wire'
 
 // `POST /sync`: one request sends and fetches every kind of record, and the settings.
@@ -13,6 +13,12 @@ export const RECENT_DAYS = 17
 
 /** A dated record from before this instant is history. */
 export const historyEndAt = (now: number): string => toInstant(now - (RECENT_DAYS + 2) * DAY_MS)
+
+/** Undefined for a kind that has no history. */
+export function datedAtOf({ kind, record }: KindedRecord): string | undefined {
+  const { datedAt } = rulesOf(kind)
+  return datedAt && (isTombstone(record) ? record.deletedAt : datedAt(record))
+}
 
 const revisionSchema = z.int().min(0)
 

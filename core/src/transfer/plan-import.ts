@@ -63,13 +63,13 @@ export function planImport(account: RecordLists, file: RecordLists, now: string)
     for (const given of file[kind]) {
       const held = find(kind, given.id)
       if (held && !isListed(given)) continue
-      const version = followParents(kind, clampStamps(given, now), find)
-      const merged = mergeVersions(kind, held, version)
+      const version = clampStamps(given, now)
+      const merged = followParents(kind, mergeVersions(kind, held, version), find)
       const outcome = outcomeOf(kind, held, merged, find)
       if (isListed(given)) tally[kind][outcome]++
       if (outcome !== 'added' && outcome !== 'updated') continue
       current[kind].set(given.id, merged)
-      records[kind].push(version)
+      records[kind].push(merged)
     }
   }
 

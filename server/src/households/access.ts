@@ -37,10 +37,14 @@ export const serverAccessTo = (householdId: string): HouseholdAccess => ({
 })
 
 const { placeholder } = sql
+
+/** A placeholder that the planner cannot look at. One that lets it drop a branch has the statement planned on every call. */
+export const unseenValue = (name: string, type: string) => sql`(select ${placeholder(name)}::${sql.raw(type)})`
+
 const hasRole = sql`(households.owner_id = ${placeholder('userId')} or exists (select from ${members}
   where household_id = households.id and user_id = ${placeholder('userId')}
-    and case ${placeholder('leastRole')}::text when 'viewer' then true when 'editor' then can_edit else false end))`
-const isAllowed = sql`(${placeholder('isServer')} or (${hasRole} and ${sessionIsLive}))`
+    and case ${unseenValue('leastRole', 'text')} when 'viewer' then true when 'editor' then can_edit else false end))`
+const isAllowed = sql`(${unseenValue('isServer', 'boolean')} or (${hasRole} and ${sessionIsLive}))`
 
 export const isMember = (householdId: string, userId: string) =>
   and(eq(members.householdId, householdId), eq(members.userId, userId))

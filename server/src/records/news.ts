@@ -1,5 +1,6 @@
 import { type CabinetItem, RECORD_KINDS, type RecordKind, rulesOf, type StockTotal, type Used } from '@sklyanka/core'
 import { sql, type SQL } from 'drizzle-orm'
+import { partition } from 'es-toolkit'
 import { type Database, preparedSql } from '../database'
 import { selectInHousehold } from '../households'
 import { listRows, pageAndOneMore } from './queries'
@@ -10,7 +11,7 @@ import { records } from './tables'
 // What a sync reads. `selectHead` checks who is asking, and comes before the others.
 
 const { placeholder } = sql
-const DATED_KINDS = RECORD_KINDS.filter(kind => rulesOf(kind).datedAt)
+const [DATED_KINDS, UNDATED_KINDS] = partition(RECORD_KINDS, kind => !!rulesOf(kind).datedAt)
 
 export const selectHead = selectInHousehold<CursorCheck & { head: number; latestStamp: number }>('household_head', {
   columns: sql`${cursorCheck}, revision as head, latest_stamp as "latestStamp"`,
@@ -33,12 +34,16 @@ const changedRows = (kinds: RecordKind[], condition: SQL, limit = pageAndOneMore
         and revision > ${placeholder('after')} and ${condition} order by revision ${limit}
     ) changed order by revision ${limit}`
 
-const isHistory = sql`coalesce(dated_at < ${placeholder('historyEnd')}, false)`
-const isOwnWrite = sql`(revision > ${placeholder('from')} and revision <= ${placeholder('to')})`
+const isHistory = sql`dated_at < ${placeholder('historyEnd')}`
+const isOwnWrite = sql`(revision + 0 > ${placeholder('from')} and revision + 0 <= ${placeholder('to')})`
 
+// Dated records are found by their date, or a new phone would wait for a scan of its history. `+ 0` rules out the other index.
 export const selectNews = preparedSql<ChangedRow>(
   'sync_news',
-  changedRows(RECORD_KINDS, sql`not ${isHistory} and not ${isOwnWrite}`),
+  sql`(${changedRows(UNDATED_KINDS, sql`not ${isOwnWrite}`)}) union all (
+      select kind, revision, record from ${records} where household_id = ${placeholder('householdId')}
+        and not ${isHistory} and revision + 0 > ${placeholder('after')} and not ${isOwnWrite}
+    ) order by revision ${pageAndOneMore}`,
 )
 
 export const selectFirstLeftOut = preparedSql<ChangedRow>(

@@ -3,6 +3,7 @@ import { type Cursor, DAY_MS, toInstant } from '@sklyanka/core'
 import { and, eq, lt, sql } from 'drizzle-orm'
 import type { Context } from '../context'
 import { type Database, inTransaction } from '../database'
+import { unseenValue } from '../households'
 import { households } from '../households/tables'
 import { installation } from '../installation/tables'
 import { kindList } from './rows'
@@ -23,12 +24,13 @@ export interface CursorCheck {
 }
 
 const epoch = sql`(select epoch from ${installation}) || households.epoch`
-const seen = sql`${sql.placeholder('seen')}::bigint`
+const seen = unseenValue('seen', 'bigint')
 
 /** The columns of `CursorCheck` for `selectInHousehold`, about the revision in the placeholder `seen`. */
 export const cursorCheck = sql`${epoch} as epoch, (${seen} in (0, households.revision)
-  or exists (select from ${records} where household_id = households.id and kind = any(${kindList()}) and revision = ${seen})
-  or exists (select from ${replacedRevisions} where household_id = households.id and revision = ${seen})) as "isKnown"`
+  or ${seen} in (select (select revision from ${records} where household_id = households.id and kind = each_kind
+    and revision >= ${seen} order by revision limit 1) from unnest(${kindList()}) each_kind)
+  or exists (select from ${replacedRevisions} where household_id = households.id and revision = ${seen})) is true as "isKnown"`
 
 /**
  * Whether a cursor is from before a restore. The first client to show a restore that nobody announced renews the

@@ -1,12 +1,12 @@
 import {
   asLive,
+  datedAtOf,
   isListed,
   type KindedRecord,
   RECORD_KINDS,
   type RecordKind,
   remainingStock,
   removedAtOf,
-  rulesOf,
   type Used,
 } from '@sklyanka/core'
 import { sql } from 'drizzle-orm'
@@ -40,7 +40,7 @@ export const rowsAsJson = (rows: readonly RecordRow[]) =>
       id: row.record.id,
       listed: isListed(row.record),
       removed_at: removedAtOf(row.record),
-      dated_at: isListed(row.record) ? rulesOf(row.kind).datedAt?.(row.record) : undefined,
+      dated_at: datedAtOf(row),
       record: toServed(row),
     })),
   )

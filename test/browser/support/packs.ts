@@ -32,7 +32,8 @@ export async function putInCabinet(
 ) {
   const { countedAt, ...draft } = itemDraftFromProduct(product, { source: 'scan', countedAt: '', batch, expiry })
   const item = { ...draft, id: `pack-${product.id}`, ...change }
-  await phone.call('saveRecord', 'cabinet', item)
+  const edit = await phone.call('getRecord', 'cabinet', item.id)
+  await phone.call('commitChanges', [{ kind: 'cabinet', ...(edit ? { edit, set: item } : { save: item }) }])
   return item.id
 }
 

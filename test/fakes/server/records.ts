@@ -5,6 +5,7 @@ import {
   asViewersWrite,
   type CheckedWrite,
   type Cursor,
+  datedAtOf,
   erasureOf,
   FIRST_CURSOR,
   historyEndAt,
@@ -21,7 +22,6 @@ import {
   type RecordKind,
   recordQuerySchema,
   recordWriteSchema,
-  rulesOf,
   type SyncPosition,
   syncRequestSchema,
   toCursor,
@@ -36,8 +36,6 @@ function pageOf(found: Row[]) {
   const rows = found.slice(0, MAX_RECORDS_PER_REQUEST)
   return { rows, last: rows[rows.length - 1]?.revision, more: rows.length < found.length }
 }
-
-const datedAtOf = ({ kind, record }: Row) => (isListed(record) ? rulesOf(kind).datedAt?.(record) : undefined)
 
 export function fakeRecords(memberships: FakeMemberships, now: () => number, verdictsVersion: () => string) {
   let byHousehold = new Map<string, Holdings>()

@@ -45,7 +45,7 @@ const checkKeepingNewerFields = (kind: RecordKind, fields: object, held: RecordO
 /** Merges a version made or imported on this phone, and marks the result unsent. False if it changed nothing. */
 export async function mergeOwnVersion(ledger: Ledger, kind: RecordKind, version: StoredRecord) {
   const held = await ledger.get(kind, version.id)
-  const record = mergeVersions(kind, held?.record, followParents(kind, version, ledger.findParent))
+  const record = followParents(kind, mergeVersions(kind, held?.record, version), ledger.findParent)
   if (held && isSameRecord(held.record, record)) return false
   await ledger.put({ kind, record, unsent: held?.unsent ?? { since: toInstant(ledger.now()), accepted: held?.record } })
   return true

@@ -90,8 +90,8 @@ const listRefused = (ledger: Ledger) =>
 
 export function refreshView(view: RecordsView, ledger: Ledger): RecordsView {
   const { stale } = ledger
-  const { lastSyncedAt, repairedAt, position } = ledger.state
-  const progress = { lastSyncedAt, repairedAt, lacksHistory: position?.history !== undefined }
+  const { lastSyncedAt, repairedAt, position, missingUse } = ledger.state
+  const progress = { lastSyncedAt, repairedAt, lacksHistory: position?.history !== undefined || !!missingUse }
   if (stale.size === 0 && Object.entries(progress).every(([part, value]) => Reflect.get(view, part) === value))
     return view
 
