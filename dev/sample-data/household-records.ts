@@ -32,13 +32,19 @@ export function householdRecords(moment: Moment) {
     ...{ id, updatedAt },
     ...change,
   })
-  const painkiller = item('painkiller', approved, { counted: 14, batch: approved.batch, note: 'От головной боли' })
+  const painkiller = item('painkiller', approved, {
+    counted: 14,
+    batch: approved.batch,
+    note: 'От головной боли',
+    purposes: ['fever', 'pain'],
+    face: { shape: 'oval', colour: 'pink', accent: 'purple' },
+  })
   const cabinet = [
     painkiller,
-    item('syrup', bottle, { counted: 70, openedOn: day(-3), daysAfterOpening: 180 }),
+    item('syrup', bottle, { counted: 70, openedOn: day(-3), daysAfterOpening: 180, purposes: ['cough'] }),
     item('stomach', suspended, { counted: 23 }),
-    item('sugar', caution, { counted: 44 }),
-    item('heart', recalled, { counted: 5, lowStockAt: 7 }),
+    item('sugar', caution, { counted: 44, face: { shape: 'oblong', colour: 'white', accent: 'teal' } }),
+    item('heart', recalled, { counted: 5, lowStockAt: 7, face: { shape: 'heart', colour: 'yellow', accent: 'blue' } }),
     item('ointment', expiring, { counted: 18, batch: expiring.batch }),
     item('allergy', unknownBatch, { counted: 8, placeId: 'dacha' }),
     item('spare-painkiller', secondBrand, { counted: 36, placeId: 'dacha' }),

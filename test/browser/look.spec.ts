@@ -119,3 +119,55 @@ test('syringes are told apart by volume, and a pack with two barcodes is one row
   await expect(button(/Confirm reservation · 777/)).toBeVisible()
   await expect(text(/шприц 0,2 мл/).first()).toBeVisible()
 })
+
+test('a face and purposes hold for every pack of a medicine, and find it offline with the expired last', async ({
+  phone,
+  page,
+}) => {
+  const { button, choice, field } = screenOf(page)
+  const rows = button(/Use by/)
+  await phone.signIn()
+  await putInCabinet(phone, approved, { id: 'old', expiry: sampleDay(-5) })
+  await putInCabinet(phone, bottle)
+  const itemId = await putInCabinet(phone, approved)
+  await phone.goOffline()
+  await phone.go('ItemEdit', { itemId })
+  await button(/^What it is for/).click()
+  await page.getByRole('checkbox', { name: 'Throat' }).click()
+  await field('Something else').fill('спина')
+  await button('Done').click()
+  await button(/^Appearance/).click()
+  await choice('Heart-shaped tablet').click()
+  await choice('Pink').first().click()
+  await button('Done').click()
+  await button('Save').click()
+  await expect(field('Name')).toBeHidden()
+
+  await phone.go('ItemEdit', {
+    pack: { gtin: approved.product.gtin, product: approved.product, expiry: approved.expiry },
+  })
+  await button('Save').click()
+  await expect(field('Name')).toBeHidden()
+  const packs = (await phone.call('getRecords', 'cabinet')).filter(item => item.productId === approved.product.id)
+  expect(packs).toMatchObject(
+    Array(3).fill({ face: { shape: 'heart', colour: 'pink' }, purposes: ['throat', 'Спина'] }),
+  )
+
+  await phone.go('Cabinet', { query: 'горло' })
+  await expect(rows).toHaveText([/Велоран/, /Велоран/, /Велоран.*Expired/])
+  await page.getByRole('checkbox', { name: 'Спина' }).click()
+  await expect(rows).toHaveCount(3)
+})
+
+test('a saved item opens on its overview, and an expired one is not offered for taking', async ({ phone, page }) => {
+  const { button, text } = screenOf(page)
+  await phone.signIn()
+  await phone.go('ItemEdit', { itemId: await putInCabinet(phone, expired) })
+  await expect(text('Expired')).toBeInViewport()
+  await expect(button('Take now')).toBeHidden()
+
+  await phone.go('ItemEdit', { itemId: await putInCabinet(phone, approved) })
+  await expect(text(/^20\stablets$/)).toBeInViewport()
+  await button('Take now').click()
+  await expect.poll(() => page.evaluate('sklyanka.navigationRef.getCurrentRoute().name')).toBe('AsNeeded')
+})

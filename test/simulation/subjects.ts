@@ -12,6 +12,8 @@ const TYPED: Record<RecordKind, string[]> = {
   cabinet: [
     'productId productName manufacturer formName',
     'unit counted',
+    'face',
+    'purposes',
     ...'customName inn strength form gtin batch expiry source note placeId openedOn daysAfterOpening'.split(' '),
   ],
   schedules: [

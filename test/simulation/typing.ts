@@ -1,4 +1,4 @@
-import { addDays, type Day, PLACE_KINDS, TINTS } from '@sklyanka/core'
+import { addDays, type Day, FACE_COLOURS, FACE_SHAPES, PLACE_KINDS, TINTS } from '@sklyanka/core'
 import type { Random } from '../../dev/sample-data/random'
 import { type Fields, photoIdsOf, type Records } from './subjects'
 
@@ -42,6 +42,8 @@ export function createTypist(random: Random) {
       () => ({ expiry: orNone(day('2028-01-01')) }),
       () => ({ placeId: orNone(someOf(records.places)?.id) }),
       () => ({ daysAfterOpening: orNone(next()) }),
+      () => ({ face: { shape: someOf(FACE_SHAPES), colour: someOf(FACE_COLOURS), accent: someOf(FACE_COLOURS) } }),
+      () => ({ purposes: orNone(['throat', text()]) }),
       () => ({ openedOn: undefined }),
       () => ({ counted: count() }),
       () => ({ counted: count() }),

@@ -4,6 +4,7 @@ import type { Product } from '../products'
 import type { CabinetItem } from '../records'
 import { medicineOfProduct } from './identity'
 import { defaultLowStockAt } from './supply'
+import { rememberedTagsOf } from './tags'
 
 export type CabinetItemDraft = Omit<CabinetItem, 'id' | 'updatedAt'>
 
@@ -40,5 +41,6 @@ export function itemDraftFromProduct(
 ): CabinetItemDraft {
   const counting = countingOfProduct(product, cabinet)
   const counted = Math.min(fromThousandths(toThousandths(counting.packQty) * packs), MAX_QUANTITY)
-  return { ...medicineOfProduct(product), ...counting, ...facts, counted }
+  const medicine = medicineOfProduct(product)
+  return { ...medicine, ...rememberedTagsOf(medicine, cabinet), ...counting, ...facts, counted }
 }

@@ -26,6 +26,8 @@ function factsOf(values: ItemFormValues): TypedItem {
     inn: given(values.inn),
     manufacturer: given(values.manufacturer),
     formName: given(values.formName),
+    face: values.face,
+    purposes: values.purposes.length > 0 ? values.purposes : undefined,
     strength: given(values.strength),
     form: values.form,
     unit: values.unit,

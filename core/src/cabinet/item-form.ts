@@ -1,11 +1,13 @@
 import { z } from 'zod'
 import { doseAmountSchema, fromThousandths, isSameUnit, MAX_QUANTITY, readAmount, toThousandths } from '../amounts'
 import { printedGtin } from '../pack-code'
-import { dosageFormSchema, readGtin } from '../products'
+import { dosageFormSchema, readableName, readGtin } from '../products'
 import { type CabinetItem, cabinetItemSchema, itemPhotoIds, noteSchema } from '../records'
 import { type Day, readExpiry } from '../time'
+import { faceSchema } from './face'
 import { itemName } from './identity'
 import { MAIN_PLACE_ID } from './listing'
+import { purposesSchema } from './purposes'
 
 export type ItemFormFault = 'name' | 'text' | 'amount' | 'tooMuch' | 'barcode' | 'expiry' | 'days' | 'dose'
 
@@ -38,6 +40,8 @@ export function itemFormSchema(wordFault: (fault: ItemFormFault) => string, form
       formName: z.string(),
       strength: text,
       form: dosageFormSchema,
+      face: faceSchema.optional(),
+      purposes: purposesSchema,
       unit: z.string(),
       packQty: amount,
       remaining: amount.refine(typed => typed.trim(), wordFault('amount')),
@@ -68,10 +72,12 @@ export const itemFormValuesOf = (
 ): ItemFormValues => ({
   name: itemName(item),
   productId: item.productId ?? '',
-  productName: item.productName ?? '',
+  productName: readableName(item.productName ?? ''),
   inn: item.inn ?? '',
   manufacturer: item.manufacturer ?? '',
   formName: item.formName ?? '',
+  face: item.face,
+  purposes: item.purposes ?? [],
   strength: item.strength ?? '',
   form: item.form ?? (item.unit ? 'other' : 'tablet'),
   unit: item.unit ?? 'tablet',

@@ -2,6 +2,7 @@ import type { CabinetItem, Place } from '../records'
 import type { Day } from '../time'
 import { effectiveExpiry, type ExpiryState, expiryStateOf } from './expiry'
 import { itemName, plainWording } from './identity'
+import { namesPurpose } from './purposes'
 import { type SupplyState, supplyStateOf } from './supply'
 
 export const CABINET_FILTERS = ['all', 'expiring', 'expired', 'low'] as const
@@ -47,7 +48,8 @@ export function holdsEveryWord(fields: readonly (string | undefined)[], query: s
 }
 
 export const matchesCabinetSearch = (item: CabinetItem, query: string): boolean =>
-  holdsEveryWord([item.customName, item.productName, item.inn, item.strength, item.batch, item.note], query)
+  holdsEveryWord([item.customName, item.productName, item.inn, item.strength, item.batch, item.note], query) ||
+  namesPurpose(query, item.purposes)
 
 const ascending = <Key extends string | number>(one: Key, other: Key) => Number(one > other) - Number(one < other)
 const shareLeft = ({ item, remaining }: ItemStanding) => remaining / (item.packQty || item.counted || 1)

@@ -1,5 +1,7 @@
 import { z } from 'zod'
 import { MAX_QUANTITY, quantitySchema, toParts } from '../amounts'
+import { faceSchema } from '../cabinet/face'
+import { purposesSchema } from '../cabinet/purposes'
 import { dosageFormSchema } from '../products/schema'
 import { daySchema, instantSchema } from '../time'
 import { nameSchema, noteSchema, recordIdSchema, removableFields, removalGroup, textSchema } from './fields'
@@ -24,6 +26,8 @@ export const cabinetItemSchema = z.object({
   manufacturer: nameSchema.optional(),
   form: dosageFormSchema.optional(),
   formName: nameSchema.optional(),
+  face: faceSchema.optional(),
+  purposes: purposesSchema.optional(),
   batch: textSchema(100).optional(),
   expiry: daySchema.optional(),
   unit: unitSchema,

@@ -1,16 +1,15 @@
 import type { CabinetItem } from '@sklyanka/core'
 import { useState } from 'react'
-import { ItemBadges, useStandingOf } from '@/entities/cabinet-item'
 import {
   askAndDeleteItem,
+  FaceField,
   MedicineFields,
   PackFields,
   PackPhotoField,
+  PurposeFields,
   StockFields,
   useItemForm,
 } from '@/features/edit-item'
-import { ItemSchedules } from '@/features/manage-schedule'
-import { WatchStatus } from '@/features/watch-recalls'
 import { useT } from '@/shared/i18n'
 import { navigate, type ScreenProps } from '@/shared/navigation'
 import { useHousehold } from '@/shared/records'
@@ -25,6 +24,7 @@ import {
   useDiscardGuard,
   useLargeText,
 } from '@/shared/ui'
+import { ItemOverview } from './ItemOverview'
 
 const SCANNING_ROUTES = ['Scanner', 'PackEntry', 'RecentChecks', 'CheckResult']
 
@@ -38,7 +38,6 @@ export function ItemForm({ item, isDeleted, navigation, route }: ItemFormProps) 
   const household = useHousehold()
   const editor = useItemForm(item, route.params)
   const isLargeText = useLargeText()
-  const standingOf = useStandingOf()
   const [isAddingPhoto, setIsAddingPhoto] = useState(false)
   const isWaiting = editor.form.formState.isSubmitting || isAddingPhoto
   const leave = useDiscardGuard(editor.hasChanges)
@@ -83,17 +82,13 @@ export function ItemForm({ item, isDeleted, navigation, route }: ItemFormProps) 
   return (
     <FormScreen footer={footer}>
       {isDeleted && <AlertCard announce tone='amber' message={t('deleted.meanwhile')} />}
-      {item && !isDeleted && (
-        <Stack gap='none'>
-          <WatchStatus item={item} onAdd={editor.form.setFocus} />
-          <ItemBadges standing={{ ...standingOf(item), known: undefined }} />
-        </Stack>
-      )}
+      {item && !isDeleted && <ItemOverview item={item} onAdd={editor.form.setFocus} />}
       <MedicineFields {...editor} />
+      <PurposeFields {...editor} />
+      <FaceField {...editor} />
       <StockFields {...editor} />
       <PackFields {...editor} />
       <PackPhotoField {...editor} onBusyChange={setIsAddingPhoto} />
-      {item && !isDeleted && <ItemSchedules itemId={item.id} />}
       <Stack gap='none'>
         <MenuRow
           icon='calendar-plus'

@@ -41,6 +41,8 @@ export const cabinetScenes: Scenes = {
   'item-suggestions': { screen: 'ItemEdit', steps: [typeName] },
   'item-discard': { screen: 'ItemEdit', steps: [typeName, { go: 'Home' }] },
   'item-form': { screen: 'ItemEdit', steps: ['cabinet.item.form'] },
+  'item-face': { screen: 'ItemEdit', params: { itemId: 'heart' }, steps: ['face.title'] },
+  'item-purposes': { screen: 'ItemEdit', params: { itemId: 'painkiller' }, steps: ['purposes.title'] },
   'item-delete': { screen: 'ItemEdit', params: { itemId: 'syrup' }, steps: ['cabinet.item.delete'] },
   'item-recalled': { chapter: 'troubles', screen: 'ItemEdit', params: { itemId: 'heart' } },
   'item-long': { chapter: 'longNames', screen: 'ItemEdit', params: { itemId: 'long' } },

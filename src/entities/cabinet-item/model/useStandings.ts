@@ -10,6 +10,11 @@ export interface Standing extends ItemStanding {
   known: KnownVerdict | undefined
 }
 
+export const supplyTones = { enough: 'green', low: 'amber', out: 'red' } as const
+
+/** Of a full pack, or of the last count where that was more. */
+export const shareLeft = ({ item, remaining }: Standing) => remaining / (Math.max(item.packQty ?? 0, item.counted) || 1)
+
 export function useStandingOf() {
   const stock = useStock()
   const today = useToday()

@@ -5,12 +5,11 @@ import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { CompactRow, ProgressBar, Row, Text } from '@/shared/ui'
 import { describeStrength } from '../model/describe'
-import { useStandingOf } from '../model/useStandings'
+import { shareLeft, supplyTones, useStandingOf } from '../model/useStandings'
 import { ItemBadges } from './ItemBadges'
 import { MedicineImage } from './MedicineImage'
 
 const IMAGE_SIZE = 44
-const SUPPLY_TONES = { enough: 'green', low: 'amber', out: 'red' } as const
 
 interface ItemCardProps {
   item: CabinetItem
@@ -47,8 +46,8 @@ export function ItemCard({ item, runsOutOn, onPress }: ItemCardProps) {
             <ProgressBar
               thin
               label={t('cabinet.item.remaining')}
-              value={remaining / Math.max(item.packQty ?? 0, item.counted, 1)}
-              tone={SUPPLY_TONES[supply]}
+              value={shareLeft(standing)}
+              tone={supplyTones[supply]}
             />
           </View>
         </View>

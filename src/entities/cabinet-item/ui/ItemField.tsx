@@ -5,8 +5,8 @@ import { useFormat, useT } from '@/shared/i18n'
 import { useRecords } from '@/shared/records'
 import { SelectField, type SelectFieldProps } from '@/shared/ui'
 import { describeStrength } from '../model/describe'
+import { formIcons } from '../model/form-icons'
 import { useStandings } from '../model/useStandings'
-import { formIcons } from './FormIcon'
 
 /** Picks one of the cabinet's items by its id. */
 export function ItemField(props: Omit<SelectFieldProps<string>, 'options'>) {

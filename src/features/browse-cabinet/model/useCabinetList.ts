@@ -6,9 +6,9 @@ import {
   sortCabinet,
   withdrawalOf,
 } from '@sklyanka/core'
-import { partition } from 'es-toolkit'
+import { sortBy } from 'es-toolkit'
 import { useMemo } from 'react'
-import { useStandings } from '@/entities/cabinet-item'
+import { type Standing, useStandings } from '@/entities/cabinet-item'
 import { createPersistedStore } from '@/shared/storage'
 
 export interface CabinetView {
@@ -20,14 +20,15 @@ export interface CabinetView {
 
 export const useCabinetSort = createPersistedStore<{ sort: CabinetSort }>('cabinet-sort', { sort: 'name' })
 
-/** Withdrawn packs come first, whatever the order of the rest. */
+const rankToBrowse = ({ known }: Standing) => Number(!withdrawalOf(known))
+const rankToTake = ({ known, expiry }: Standing) => Number(!!withdrawalOf(known) || expiry === 'expired')
+
+/** Withdrawn packs come first. A search is for something to take, so there they come last, with the expired. */
 export function useCabinetList({ filter, query, placeId }: CabinetView) {
   const standings = useStandings()
   const { sort } = useCabinetSort()
-  const sorted = useMemo(
-    () => partition(sortCabinet(standings, sort), ({ known }) => !!withdrawalOf(known)).flat(),
-    [sort, standings],
-  )
+  const rank = query.trim() ? rankToTake : rankToBrowse
+  const sorted = useMemo(() => sortBy(sortCabinet(standings, sort), [rank]), [rank, sort, standings])
   const items = sorted
     .filter(standing => (!placeId || standing.placeId === placeId) && matchesCabinetFilter(standing, filter))
     .map(({ item }) => item)

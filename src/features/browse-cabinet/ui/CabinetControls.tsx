@@ -1,6 +1,7 @@
 import { CABINET_FILTERS, CABINET_SORTS } from '@sklyanka/core'
 import { useRef } from 'react'
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native'
+import { purposeInWords, usePurposesInUse } from '@/entities/cabinet-item'
 import { placeIcons, usePlaces } from '@/entities/place'
 import { useT } from '@/shared/i18n'
 import { spacing, useTheme } from '@/shared/theme'
@@ -17,6 +18,7 @@ export function CabinetControls({ view, onType, onChange }: CabinetControlsProps
   const t = useT()
   const { tints } = useTheme()
   const places = usePlaces()
+  const purposes = usePurposesInUse()
   const { sort } = useCabinetSort()
   const sortSheet = useSheet()
   const strip = useRef<ScrollView>(null)
@@ -38,22 +40,35 @@ export function CabinetControls({ view, onType, onChange }: CabinetControlsProps
         value={view.filter}
         onChange={filter => onChange({ filter })}
       />
-      {places.length > 1 && (
+      {(places.length > 1 || purposes.length > 0) && (
         <ScrollView
           ref={strip}
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps='handled'
           style={styles.strip}
+          contentContainerStyle={styles.chips}
         >
-          <Row role='radiogroup' aria-label={t('cabinet.places.title')} style={styles.places}>
-            <Chip role='radio' swatch={tints.slate} label={t('cabinet.places.everywhere')} {...choiceOf()} />
-            {places.map(({ id, name, kind, tint }) => (
-              <View key={id} onLayout={event => id === view.placeId && reveal(event)}>
-                <Chip role='radio' label={name} icon={placeIcons[kind]} swatch={tints[tint]} {...choiceOf(id)} />
-              </View>
-            ))}
-          </Row>
+          {places.length > 1 && (
+            <Row role='radiogroup' aria-label={t('cabinet.places.title')}>
+              <Chip role='radio' swatch={tints.slate} label={t('cabinet.places.everywhere')} {...choiceOf()} />
+              {places.map(({ id, name, kind, tint }) => (
+                <View key={id} onLayout={event => id === view.placeId && reveal(event)}>
+                  <Chip role='radio' label={name} icon={placeIcons[kind]} swatch={tints[tint]} {...choiceOf(id)} />
+                </View>
+              ))}
+            </Row>
+          )}
+          {purposes.map(purposeInWords).map(purpose => (
+            <Chip
+              key={purpose}
+              tone='grey'
+              icon='tag-outline'
+              label={purpose}
+              selected={view.query === purpose}
+              onPress={() => onType(view.query === purpose ? '' : purpose)}
+            />
+          ))}
         </ScrollView>
       )}
       <OptionSheet
@@ -69,5 +84,5 @@ export function CabinetControls({ view, onType, onChange }: CabinetControlsProps
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -spacing.gutter },
-  places: { paddingHorizontal: spacing.gutter },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 })

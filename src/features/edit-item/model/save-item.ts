@@ -1,19 +1,37 @@
 import {
   type CabinetItem,
+  changedFields,
+  isSameMedicine,
   isSameUnit,
   itemEditsFromForm,
   type ItemFormValues,
   itemsFromForm,
+  rememberedTagsOf,
   restatedAmountsOf,
   rewordSchedule,
   type Schedule,
 } from '@sklyanka/core'
+import { pick } from 'es-toolkit'
 import { changesBy, changesForEach, type Household, newId, restoreRecord } from '@/shared/records'
+
+const TAGS = ['face', 'purposes'] as const
 
 export async function addItem(household: Household, id: string, source: CabinetItem['source'], values: ItemFormValues) {
   const { item, sealed } = itemsFromForm(values)
   const drafts = [{ ...item, id }, ...(sealed ? [{ ...sealed, id: newId() }] : [])]
-  await household.commitChanges(drafts.map(draft => ({ kind: 'cabinet', save: { ...draft, source } })))
+  // A product's form opens with its tags. A typed medicine is known only now.
+  const known = item.productId ? {} : rememberedTagsOf(item, household.getRecords('cabinet'))
+  const tags = { face: item.face ?? known.face, purposes: item.purposes ?? known.purposes }
+  await household.commitChanges(drafts.map(draft => ({ kind: 'cabinet', save: { ...draft, ...tags, source } })))
+}
+
+/** Gives the medicine's other packs the face and purposes that its form changed. */
+export async function shareTags(household: Household, before: ItemFormValues, after: ItemFormValues) {
+  const { item } = itemsFromForm(after)
+  const set = changedFields(pick(itemsFromForm(before).item, TAGS), pick(item, TAGS))
+  if (Object.keys(set).length === 0) return
+  const packs = household.getRecords('cabinet').filter(pack => isSameMedicine(pack, item))
+  await household.commitChanges(packs.map(pack => ({ kind: 'cabinet', edit: pack, set })))
 }
 
 /** A change of the item's unit asks for these schedules' amounts. Any other keeps the unit that it has. */

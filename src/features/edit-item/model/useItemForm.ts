@@ -8,6 +8,7 @@ import {
   medicineOfProduct,
   placeIdOf,
   type Product,
+  rememberedTagsOf,
   scheduledAmountsOf,
 } from '@sklyanka/core'
 import { useState } from 'react'
@@ -19,11 +20,12 @@ import { askNotificationPermission } from '@/shared/notifications'
 import { type Household, newId, orIfDeleted, useHousehold, useRecords, useStock } from '@/shared/records'
 import { trySaving, useEditForm } from '@/shared/ui'
 import { getFormerPacks } from './former-packs'
-import { addItem, changeItem, isInUnit } from './save-item'
+import { addItem, changeItem, isInUnit, shareTags } from './save-item'
 
 export function formValuesOfProduct(household: Household, product: Product, rest: Partial<CabinetItem> = {}) {
-  const counting = countingOfProduct(product, [...household.getRecords('cabinet'), ...getFormerPacks(household)])
-  return itemFormValuesOf({ ...medicineOfProduct(product), ...counting, ...rest }, counting.packQty)
+  const packs = [...household.getRecords('cabinet'), ...getFormerPacks(household)]
+  const [medicine, counting] = [medicineOfProduct(product), countingOfProduct(product, packs)]
+  return itemFormValuesOf({ ...medicine, ...rememberedTagsOf(medicine, packs), ...counting, ...rest }, counting.packQty)
 }
 
 export function useItemForm(item: CabinetItem | undefined, { pack, placeId }: Routes['ItemEdit'] = {}) {
@@ -83,6 +85,7 @@ export function useItemForm(item: CabinetItem | undefined, { pack, placeId }: Ro
     form.handleSubmit(async after => {
       let savedId = id
       if (!(await trySaving(async () => (savedId = await write(after))))) return
+      await trySaving(() => shareTags(household, before, after))
       if (!item) askNotificationPermission().catch(logFailure)
       onSaved(savedId, after)
     })

@@ -1,4 +1,13 @@
-import { DOSAGE_FORMS, type DosageForm, MAX_NAME_LENGTH, type Product, readGtin, USUAL_UNITS } from '@sklyanka/core'
+import {
+  DOSAGE_FORMS,
+  type DosageForm,
+  MAX_NAME_LENGTH,
+  type PackWithTwins,
+  readableIngredients,
+  readableName,
+  readGtin,
+  USUAL_UNITS,
+} from '@sklyanka/core'
 import { compact, pick } from 'es-toolkit'
 import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
@@ -8,7 +17,7 @@ import { useBarcodeLookup } from '@/entities/verdict'
 import { MedicineSuggestions } from '@/features/find-medicine'
 import { useFormat, useT } from '@/shared/i18n'
 import { useHousehold } from '@/shared/records'
-import { Card, FormTextField, IconButton, Row, RowLabel, SelectField } from '@/shared/ui'
+import { AlertCard, Card, FormTextField, IconButton, Row, RowLabel, SelectField } from '@/shared/ui'
 import { formValuesOfProduct, type ItemEditor } from '../model/useItemForm'
 
 const UNLINKED = { productId: '', productName: '', inn: '', manufacturer: '', formName: '', strength: '' }
@@ -22,21 +31,26 @@ export function MedicineFields({ form: { control, getValues }, before, isNew, fi
   const values = useWatch({ control })
   const [typedName, setTypedName] = useState('')
   const [borrowedGtin, setBorrowedGtin] = useState<string>()
+  const [hasTwins, setHasTwins] = useState(false)
   // A pack that was added offline has a barcode and no product yet.
   const byBarcode =
     useBarcodeLookup(values.productId || !values.gtin ? undefined : readGtin(before.gtin)).data?.items ?? []
   const isUncounted = isNew && !values.remaining
 
-  function handlePick(product: Product) {
+  function handlePick(product: PackWithTwins) {
+    setHasTwins(!!product.twinIds?.length)
     const picked = formValuesOfProduct(household, product)
     if (!getValues('gtin')) setBorrowedGtin(picked.gtin)
     fill({ ...pick(picked, ['name', 'form', ...PRODUCT_FIELDS]), gtin: getValues('gtin') || picked.gtin })
+    if (!values.face && picked.face) fill({ face: picked.face })
+    if (!values.purposes?.length) fill({ purposes: picked.purposes })
     if (isUncounted) fill(pick(picked, COUNTING_FIELDS))
     Keyboard.dismiss()
   }
 
   function handleUnlink() {
     fill({ ...UNLINKED, ...(isNew && { packQty: '', remaining: '', lowStockAt: '', daysAfterOpening: '' }) })
+    fill({ face: undefined, purposes: [] })
     // A scanned or typed barcode is the pack's own, whatever the catalogue calls it.
     if (getValues('gtin') === borrowedGtin) fill({ gtin: '' })
     setBorrowedGtin(undefined)
@@ -65,7 +79,10 @@ export function MedicineFields({ form: { control, getValues }, before, isNew, fi
               title={compact([values.name !== values.productName && values.productName, describeMedicine(values)]).join(
                 ' · ',
               )}
-              hint={compact([spaceOutParts(values.inn), values.manufacturer]).join(' · ')}
+              hint={compact([
+                spaceOutParts(readableIngredients(values.inn ?? '')),
+                readableName(values.manufacturer ?? ''),
+              ]).join(' · ')}
             />
             <IconButton icon='link-variant-off' tone='grey' label={t('cabinet.item.unlink')} onPress={handleUnlink} />
           </Row>
@@ -78,6 +95,9 @@ export function MedicineFields({ form: { control, getValues }, before, isNew, fi
           maxLength={MAX_NAME_LENGTH}
         />
       )}
+      {hasTwins && borrowedGtin === values.gtin ? (
+        <AlertCard announce tone='amber' message={t('cabinet.item.guessedBarcode', { barcode: borrowedGtin })} />
+      ) : null}
       <SelectField
         label={t('cabinet.item.form')}
         options={DOSAGE_FORMS.map(form => ({ value: form, label: format.form(form), icon: formIcons[form] }))}

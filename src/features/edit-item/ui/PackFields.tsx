@@ -12,7 +12,7 @@ export function PackFields({ form: { control }, before }: ItemEditor) {
   const format = useFormat()
   const today = useToday()
   const places = usePlaces()
-  const values = { ...before, ...useWatch({ control }), doses: {} }
+  const values = { ...before, ...useWatch({ control }), doses: {}, face: undefined }
   const gtin = finishedGtin(values.gtin, useFormState({ control }).touchedFields.gtin)
   const expiry = readTypedExpiry(values.expiry)
   const lastDay = effectiveExpiry({

@@ -1,8 +1,7 @@
-import type { MedicineSummary } from '@sklyanka/core'
-import { FormIcon } from '@/entities/cabinet-item'
+import { faceOf, type MedicineSummary } from '@sklyanka/core'
 import { useT } from '@/shared/i18n'
 import { makeStyles } from '@/shared/theme'
-import { Icon, Stack, Text, Touchable, useLargeText } from '@/shared/ui'
+import { FaceTile, Icon, Stack, Text, Touchable, useLargeText } from '@/shared/ui'
 import { describeRange, ingredientLineOf } from '../model/describe-range'
 
 interface MedicineRowProps {
@@ -20,7 +19,7 @@ export function MedicineRow({ medicine, ruled = true, onPress }: MedicineRowProp
   const range = [describeRange(medicine), packCount > 1 && t('reference.search.packs', { count: packCount })]
   return (
     <Touchable onPress={() => onPress()} style={[styles.row, ruled && styles.ruled]}>
-      {!isLargeText && <FormIcon form={product.form} />}
+      {!isLargeText && <FaceTile {...faceOf(product)} size={40} />}
       <Stack grow gap='none'>
         <Text variant='strong' numberOfLines={3}>
           {product.tradeName}

@@ -36,7 +36,7 @@ export function ReferenceStart({ onOpen }: ReferenceStartProps) {
   if (recent.length + atHome.length === 0)
     return (
       <EmptyState
-        icon='book-open-page-variant-outline'
+        picture='book'
         title={t('reference.start.title')}
         hint={t('reference.start.hint')}
         secondaryAction={{ label: t('reference.start.scan'), icon: 'barcode-scan', onPress: () => navigate('Scanner') }}

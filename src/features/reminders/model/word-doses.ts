@@ -2,7 +2,7 @@ import {
   type CabinetItem,
   type DoseReminder,
   effectiveExpiry,
-  itemName,
+  fullStrengthOf, itemName,
   lastIntakeOf,
   type RemindedDose,
   withdrawalOf,
@@ -24,7 +24,7 @@ function shortened(name: string) {
 }
 
 export const medicineName = (item: CabinetItem | undefined) =>
-  compact([(item && itemName(item)) || t('reminders.unnamed'), item?.strength])
+  compact([(item && itemName(item)) || t('reminders.unnamed'), item && fullStrengthOf(item)])
     .map(shortened)
     .join(' ')
 

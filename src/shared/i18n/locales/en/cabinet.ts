@@ -23,7 +23,7 @@ export const cabinet = {
     expiring: 'Nothing expires soon',
     expired: 'Nothing has expired',
     low: 'Nothing is running low',
-    searchHint: 'Try the name, the active ingredient or the batch.',
+    searchHint: 'Try the name, the active ingredient, the batch or what it is for.',
     showAll: 'Show everything',
   },
   card: {
@@ -40,6 +40,7 @@ export const cabinet = {
     lasts_other: '{{count}} days',
     noExpiry: 'No expiry date',
   },
+  overview: { takeNow: 'Take now', lastDoses: 'Last doses', fields: 'About the medicine' },
   alerts: {
     expiring_one: '{{count}} medicine expires within {{days}} days',
     expiring_other: '{{count}} medicines expire within {{days}} days',
@@ -55,6 +56,8 @@ export const cabinet = {
     strength: 'Strength',
     form: 'Form',
     suggestions: 'From the catalogue',
+    guessedBarcode:
+      'This pack comes with several barcodes, and we put {{barcode}}. Compare it with the box and correct it below: recalls are watched by it.',
     unlink: 'Not this medicine',
     stock: 'Stock',
     unit: 'Unit',

@@ -1,6 +1,6 @@
 export const face = {
   title: 'Appearance',
-  hint: 'To know the medicine at a glance',
+  hint: 'Match the real shape and colour',
   shape: 'Shape',
   colour: 'Colour of the medicine',
   accent: 'Colour of the background and label',

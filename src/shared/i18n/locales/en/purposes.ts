@@ -1,0 +1,20 @@
+export const purposes = {
+  title: 'What it is for',
+  hint: 'Then a search for “throat”, say, finds it',
+  own: 'Something else',
+  invalid: 'At most {{most}}, with no unusual characters',
+  names: {
+    fever: 'Fever',
+    pain: 'Pain',
+    throat: 'Throat',
+    cough: 'Cough',
+    nose: 'Runny nose',
+    allergy: 'Allergy',
+    stomach: 'Stomach',
+    heart: 'Heart and blood pressure',
+    sleep: 'Sleep and nerves',
+    skin: 'Skin and wounds',
+    eyes: 'Eyes',
+    vitamins: 'Vitamins',
+  },
+}
