@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test'
 import { findFlaws } from '../screens/flaws'
 import { LOOKS } from '../screens/looks'
 import { browserOptionsOf, playScenes } from '../screens/play'
-import { SCENES } from '../screens/scenes'
+import { CHOSEN_SCENES, SCENES } from '../screens/scenes'
 import { expect, test } from './support/test'
 
 const PATIENCE_PER_SCENE_MS = 15_000
@@ -23,7 +23,7 @@ for (const lookName of ['ru-dark-320', 'en-light-320-large'] as const)
     test.use(browserOptionsOf(look))
     test('every scene is accessible, translated and fits the phone', async ({ phone, backend, page }) => {
       test.setTimeout(SCENES.length * PATIENCE_PER_SCENE_MS)
-      await playScenes({ phone, backend, look }, SCENES, async ({ name, chapter }) => {
+      await playScenes({ phone, backend, look }, CHOSEN_SCENES, async ({ name, chapter }) => {
         // A word that is wider than its column has to break.
         const mayBreak = look.textScale > 1 || chapter === 'longNames'
         const flaws = (await findFlaws(page)).filter(flaw => !(mayBreak && flaw.startsWith('broken word')))

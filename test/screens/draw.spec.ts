@@ -7,9 +7,7 @@ import { type Picture, TALLEST_PICTURE, writeContactSheets } from './contact-she
 import { findFlaws } from './flaws'
 import { type Look, LOOKS } from './looks'
 import { browserOptionsOf, playScenes, stillness } from './play'
-import { SCENES } from './scenes'
-
-const scenes = SCENES.filter(({ name }) => new RegExp(process.env.SCENES ?? '').test(name))
+import { CHOSEN_SCENES } from './scenes'
 
 /** How much the screen has below its fold. A sheet or a dialog is drawn as the phone shows it. */
 function measureHiddenHeight() {
@@ -39,7 +37,7 @@ for (const [lookName, look] of Object.entries(LOOKS))
       const pictures: Picture[] = []
       await rm(folder, { recursive: true, force: true })
       await mkdir(folder, { recursive: true })
-      await playScenes({ phone, backend, look }, scenes, async ({ name }) => {
+      await playScenes({ phone, backend, look }, CHOSEN_SCENES, async ({ name }) => {
         for (const flaw of await findFlaws(page)) console.log(`${lookName}/${name}: ${flaw}`)
         pictures.push({ name, png: await draw(page, look, join(folder, 'scenes', name)) })
       })

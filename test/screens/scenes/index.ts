@@ -15,3 +15,6 @@ export const SCENES = sortBy(
   [({ chapter }) => CHAPTERS.indexOf(chapter)],
 )
 export type NamedScene = (typeof SCENES)[number]
+
+/** Those whose name matches the pattern in `SCENES`, or all of them. */
+export const CHOSEN_SCENES = SCENES.filter(({ name }) => new RegExp(process.env.SCENES ?? '').test(name))
