@@ -8,6 +8,7 @@ import {
   mergeTwins,
   padGtin,
   settleBarcode,
+  strengthKeyOf,
 } from '@sklyanka/core'
 import { groupBy, uniq } from 'es-toolkit'
 import { substituteKeyOf } from '../../../core/src/search/substitutes'
@@ -79,13 +80,15 @@ for (const { file, encoding, strengths } of CATALOGUES)
     })
 
     it('never takes containers of different size for one medicine', () => {
+      // 3,95 г and 3950 мг are one size.
+      const sizeOf = ({ container = '' }) => strengthKeyOf(container)
       const confused = namesakes().flatMap(packs => {
         const kinds = groupByPresentation(packs.filter(pack => pack.container))
-        const mixed = kinds.filter(kind => uniq(kind.map(pack => pack.container)).length > 1)
+        const mixed = kinds.filter(kind => uniq(kind.map(sizeOf)).length > 1)
         const alike = kinds.filter(([one]) =>
           kinds.some(
             ([other]) =>
-              one.container !== other.container &&
+              sizeOf(one) !== sizeOf(other) &&
               (isSameMedicine(medicineOfProduct(one), medicineOfProduct(other)) ||
                 (substituteKeyOf(one) ?? one.id) === substituteKeyOf(other)),
           ),
