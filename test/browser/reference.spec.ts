@@ -204,3 +204,33 @@ test("a guest's entry survives signing in, and opens while the connection hangs 
     .click()
   await expect(panel).toContainText('Велоран показан')
 })
+
+test('the cabinet is divided by ATC group and the cart marks a prescription, offline too', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const { button, group } = referenceOf(page)
+  const register =
+    'tradeName,inn,form,atc,dispensing\nВелоран,,таблетки,M01,по рецепту\nБронхолея,,сироп,R05,без рецепта'
+  await backend.cli('import', 'groups', await backend.writeFile('groups.csv', register))
+  await phone.signIn()
+  await phone.call('updateProfile', { city: 'moscow' })
+  for (const pack of [secondBrand, bottle, approved]) await putInCabinet(phone, pack)
+  const grouped = /Bones, muscles and joints.*Велоран.*Respiratory system.*Бронхолея.*No group.*Долнефен/
+  await phone.go('Cabinet')
+  await expect(page.getByRole('main')).toContainText(grouped)
+  await phone.go('Monograph', { productId: approved.product.id })
+  await button('Add to list').click()
+  await phone.go('Purchases')
+  await button(/cart|Reserve/)
+    .first()
+    .click()
+  await phone.go('Cart')
+  await expect(group('Велоран').first()).toContainText('Prescription only')
+
+  await phone.goOffline()
+  await phone.restart()
+  await phone.go('Cabinet')
+  await expect(page.getByRole('main')).toContainText(grouped)
+})

@@ -6,8 +6,9 @@ import { CabinetControls, type CabinetView, NoItems, useCabinetList } from '@/fe
 import { t as translate } from '@/shared/i18n'
 import { navigate, type TabProps } from '@/shared/navigation'
 import { spacing } from '@/shared/theme'
-import { Disclaimer, IconButton, ListScreen } from '@/shared/ui'
+import { Disclaimer, IconButton, ListScreen, Text } from '@/shared/ui'
 import { CabinetRow } from './CabinetRow'
+import { useGrouping } from './useGrouping'
 
 const headerRight = () => (
   <IconButton icon='home-city-outline' label={translate('cabinet.places.title')} onPress={() => navigate('Places')} />
@@ -19,6 +20,7 @@ export function CabinetScreen({ navigation, route: { params } }: TabProps<'Cabin
   const placeId = usePlaces().find(({ id }, _, places) => places.length > 1 && id === params?.placeId)?.id
   const view = { filter: params?.filter ?? 'all', query, placeId }
   const { items, isCabinetEmpty } = useCabinetList(view)
+  const { rows, titles } = useGrouping(items, query)
 
   useLayoutEffect(
     () => navigation.setOptions({ headerRight, headerRightContainerStyle: { paddingRight: spacing.sm } }),
@@ -33,9 +35,18 @@ export function CabinetScreen({ navigation, route: { params } }: TabProps<'Cabin
   return (
     <ListScreen
       gap={0}
-      data={items}
+      data={rows}
       keyExtractor={item => item.id}
-      renderItem={({ item }) => <CabinetRow item={item} runsOutOn={runOutDays.get(item.id)} />}
+      renderItem={({ item }) => (
+        <>
+          {titles.has(item) && (
+            <Text role='heading' variant='label' tone='green' style={{ marginTop: spacing.sm }}>
+              {titles.get(item)}
+            </Text>
+          )}
+          <CabinetRow item={item} runsOutOn={runOutDays.get(item.id)} />
+        </>
+      )}
       header={!isCabinetEmpty && <CabinetControls view={view} onType={setQuery} onChange={handleViewChange} />}
       empty={
         <WhenLoaded>
