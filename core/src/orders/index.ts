@@ -1,4 +1,5 @@
 export * from './hand-over'
+export * from './limits'
 export * from './quote'
 export * from './schema'
 export * from './states'

@@ -7,7 +7,6 @@ import { ORDER_STATES } from './states'
 
 export const MAX_ORDER_LINES = 100
 export const MAX_PACKS_PER_LINE = 99
-export const MAX_OPEN_ORDERS = 100
 export const PICKUP_CODE_LENGTH = 6
 
 export const orderStateSchema = z.enum(ORDER_STATES)
@@ -64,6 +63,8 @@ const orderFields = {
   reason: z.string().optional(),
   /** Set on an order that is rejected because the pharmacy never answered. */
   unanswered: z.boolean().optional(),
+  /** Set on one that is rejected because the pharmacy confirmed it and never made it ready. */
+  neverReadied: z.boolean().optional(),
   holdUntil: z.string().optional(),
   total: z.number(),
   createdAt: z.string(),
@@ -82,6 +83,7 @@ export const orderSchema = z.object({
   pickupCode: z.string(),
   pharmacy: pharmacySchema,
   lines: z.array(orderLineSchema),
+  leftOut: z.array(orderLineSchema).optional().describe('Packs that were reserved and not handed over'),
 })
 export type Order = z.infer<typeof orderSchema>
 

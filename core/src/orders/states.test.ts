@@ -5,8 +5,14 @@ const stepsOf = (actor: OrderActor) =>
   ORDER_STATES.flatMap(from => ORDER_STATES.filter(to => canMoveOrder(actor, from, to)).map(to => `${from} ${to}`))
 
 describe('of all pairs of states', () => {
-  it('a pharmacy may take four', () => {
-    expect(stepsOf('pharmacy')).toEqual(['pending confirmed', 'pending rejected', 'confirmed ready', 'ready collected'])
+  it('a pharmacy may take five', () => {
+    expect(stepsOf('pharmacy')).toEqual([
+      'pending confirmed',
+      'pending rejected',
+      'confirmed ready',
+      'confirmed rejected',
+      'ready collected',
+    ])
   })
 
   it('a buyer may take two', () => {
@@ -16,11 +22,16 @@ describe('of all pairs of states', () => {
 
 describe('orderStateAt', () => {
   const placed = Date.UTC(2027, 0, 7)
-  const times = { createdAt: toInstant(placed), holdUntil: toInstant(placed + 50 * HOUR_MS) }
+  const times = { updatedAt: toInstant(placed), holdUntil: toInstant(placed + 50 * HOUR_MS) }
 
   it('rejects an order the moment it has gone unanswered for 24 hours', () => {
     expect(orderStateAt({ ...times, state: 'pending' }, placed + 24 * HOUR_MS - 1)).toBe('pending')
     expect(orderStateAt({ ...times, state: 'pending' }, placed + 24 * HOUR_MS)).toBe('rejected')
+  })
+
+  it('rejects a confirmed order that is not ready after 72 hours', () => {
+    expect(orderStateAt({ ...times, state: 'confirmed' }, placed + 72 * HOUR_MS - 1)).toBe('confirmed')
+    expect(orderStateAt({ ...times, state: 'confirmed' }, placed + 72 * HOUR_MS)).toBe('rejected')
   })
 
   it('expires a ready order the moment its hold ends', () => {
@@ -28,7 +39,7 @@ describe('orderStateAt', () => {
     expect(orderStateAt({ ...times, state: 'ready' }, placed + 50 * HOUR_MS)).toBe('expired')
   })
 
-  it.each(['confirmed', 'collected', 'cancelled', 'expired', 'rejected'] as const)('leaves %s as it is', state => {
+  it.each(['collected', 'cancelled', 'expired', 'rejected'] as const)('leaves %s as it is', state => {
     expect(orderStateAt({ ...times, state }, placed + 9999 * HOUR_MS)).toBe(state)
   })
 })

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { productSchema } from '../products/schema'
 import { recordIdSchema } from '../records/fields'
 import { HOUR_MS } from '../time'
 
@@ -31,6 +32,33 @@ export const offerSchema = z.object({
   updatedAt: z.string(),
 })
 export type Offer = z.infer<typeof offerSchema>
+
+export const OFFER_SCOPES = ['barcode', 'pack', 'medicine'] as const
+export type OfferScope = (typeof OFFER_SCOPES)[number]
+
+export const offersQuerySchema = z.object({
+  productId: recordIdSchema,
+  scope: z
+    .enum(OFFER_SCOPES)
+    .default('barcode')
+    .describe('`pack` adds the same pack under other barcodes, and `medicine` every maker and pack size'),
+})
+
+export const offerListSchema = z.object({
+  items: z.array(offerSchema),
+  products: z
+    .array(productSchema)
+    .optional()
+    .describe('This one and those that the offers name, unless the scope is `barcode`'),
+})
+
+/** One strength, volume and form of a medicine. */
+export const variantSchema = z.object({
+  product: productSchema,
+  packCount: z.int(),
+  lowestPrice: z.number().optional().describe('Of any of its packs. Absent if none can be reserved'),
+})
+export type Variant = z.infer<typeof variantSchema>
 
 export const MAX_PRICED_PRODUCTS = 500
 export const lowestPricesRequestSchema = z.object({

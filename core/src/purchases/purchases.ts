@@ -1,9 +1,12 @@
-import { sumBy } from 'es-toolkit'
+import { sortBy, sumBy, zip } from 'es-toolkit'
+import { packsCovered, type ProductsById } from '../basket'
 import { isLowStock, isSameMedicine, plainWording } from '../cabinet'
+import type { OrderLine } from '../orders'
 import { type CabinetItem, MAX_PURCHASE_PACKS, type Purchase } from '../records'
 import { findShortages, type Shelf, sparePacksOf } from '../safety'
 import type { DoseSources } from '../schedules'
-import { type Day, DAY_MS, type Moment } from '../time'
+import { withEdit } from '../sync'
+import { type Day, DAY_MS, type Moment, toInstant } from '../time'
 
 /** A ticked line left on the list for longer says nothing about what is at home. */
 const TIME_TO_UNPACK_MS = 3 * DAY_MS
@@ -66,3 +69,25 @@ export const purchasesCollected = (list: readonly Purchase[], items: readonly Ca
           Date.parse(countedAt) > Date.parse(line.updatedAt),
       ),
   )
+
+/** The open lines that these ordered packs go towards, each with how many of its packs they make up. */
+export function purchasesCovered(list: readonly Purchase[], products: ProductsById, ordered: readonly OrderLine[]) {
+  const open = sortBy(list, ['id']).flatMap(line =>
+    !line.bought && line.productId ? { line, productId: line.productId, qty: line.packs, anyMaker: line.anyMaker } : [],
+  )
+  return zip(open, packsCovered(open, products, ordered))
+    .map(([{ line }, packs]) => ({ line, packs }))
+    .filter(({ packs }) => packs > 0)
+}
+
+/** The lines that collected packs change: one is ticked once all its packs have come, and otherwise keeps the rest. */
+export const purchasesAfterCollecting = (
+  list: readonly Purchase[],
+  products: ProductsById,
+  collected: readonly OrderLine[],
+  now: number,
+): Purchase[] =>
+  purchasesCovered(list, products, collected).map(({ line, packs }) => {
+    const set = packs < line.packs ? { packs: line.packs - packs } : { bought: true }
+    return withEdit('purchases', line, { edit: line, set }, toInstant(Math.max(now, Date.parse(line.updatedAt) + 1)))
+  })

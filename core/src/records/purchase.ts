@@ -14,6 +14,8 @@ export const purchaseSchema = z.object({
   /** The cabinet item that it restocks. */
   itemId: recordIdSchema.optional(),
   packs: z.int().min(1).max(MAX_PURCHASE_PACKS),
+  /** Another maker's pack, or another size, will do. */
+  anyMaker: z.boolean().optional(),
   bought: z.boolean(),
 })
 export type Purchase = z.infer<typeof purchaseSchema>

@@ -5,8 +5,9 @@ import {
   lowestPricesRequestSchema,
   MAX_FEED_ROWS,
   offerEntrySchema,
-  offerSchema,
-  recordIdSchema,
+  offerListSchema,
+  offersQuerySchema,
+  variantSchema,
 } from '@sklyanka/core'
 import { Mutex } from 'es-toolkit'
 import type { Request, Response } from 'express'
@@ -17,8 +18,10 @@ import { limitedParser } from '../http/read-request'
 import { ImportReport, MEBIBYTE, UnreadableFile } from '../imports'
 import { inTurns, partnerKey } from '../partners'
 import { requireOwnPharmacy } from '../pharmacies/queries'
+import { aboutProduct, requireProduct } from '../products'
+import { lowestPricesOf, offerSourceOf } from './available'
+import { searchOffers, variantsOf } from './medicines'
 import { readFeed, type Feed } from './read-feed'
-import { lowestPricesOf, listOffers } from './stock'
 import { storeFeed } from './store-feed'
 
 const BYTES_PER_TURN = 4096
@@ -55,9 +58,18 @@ export const offerRoutes = [
     path: '/offers',
     summary: "A product's offers from pharmacies whose feed is under 48 hours old, in no particular order",
     access: guest,
-    query: z.object({ productId: recordIdSchema }),
-    reply: z.object({ items: z.array(offerSchema) }),
-    handle: async ({ context, query }) => ({ items: await listOffers(context.db, query.productId, context.now()) }),
+    query: offersQuerySchema,
+    reply: offerListSchema,
+    handle: ({ context, query }) => searchOffers(context, query.productId, query.scope),
+  }),
+  defineRoute({
+    ...aboutProduct,
+    path: '/products/:id/variants',
+    summary: 'Each strength, volume and form under this trade name, with its lowest price',
+    reply: z.object({ items: z.array(variantSchema) }),
+    handle: async ({ context, params }) => ({
+      items: await variantsOf(context, await requireProduct(context, params.id)),
+    }),
   }),
   defineRoute({
     method: 'post',
@@ -66,7 +78,10 @@ export const offerRoutes = [
     access: guest,
     body: lowestPricesRequestSchema,
     reply: z.object({ items: z.array(lowestPriceSchema) }),
-    handle: async ({ context, body }) => ({ items: await lowestPricesOf(context.db, body.productIds, context.now()) }),
+    async handle({ context, body }) {
+      const prices = await lowestPricesOf(await offerSourceOf(context), body.productIds)
+      return { items: Array.from(prices, ([productId, price]) => ({ productId, price })) }
+    },
   }),
   defineRoute({
     method: 'put',

@@ -1,25 +1,25 @@
 import { setImmediate as afterPendingRequests } from 'node:timers/promises'
-import type { PacksOnSale } from '@sklyanka/core'
 import { and, eq, isNotNull, sql } from 'drizzle-orm'
-import { invariant } from 'es-toolkit'
+import { invariant, isEqual } from 'es-toolkit'
 import type { Context } from '../context'
 import { preparedSql, type Database } from '../database'
 import { inTurns } from '../partners'
 import { partners } from '../partners/tables'
 import { pharmacies } from '../pharmacies/tables'
 import { offerFeeds } from './tables'
+import type { StoredOffer } from './withdrawals'
 
 const { placeholder } = sql
 
 /** An offer as it should be, or with no price one to remove. */
-interface Change extends Partial<PacksOnSale> {
+interface Change extends Partial<StoredOffer> {
   id: string
 }
 
-const selectPage = preparedSql<{ id: string } & PacksOnSale>(
+const selectPage = preparedSql<{ id: string } & StoredOffer>(
   'offers_page',
   sql`
-    select product_id as id, kopecks, packs from offers
+    select product_id as id, kopecks, packs, lots from offers
     where pharmacy_id = ${placeholder('pharmacyId')} and product_id > ${placeholder('after')}
     order by product_id limit 200`,
 )
@@ -32,28 +32,30 @@ const applyChanges = preparedSql(
       select pharmacy_id from offer_feeds
       where pharmacy_id = ${placeholder('pharmacyId')} and serial = ${placeholder('serial')} for no key update
     ), changes as (
-      select * from feed, json_to_recordset(${placeholder('changes')}::text::json) as sent (id text, kopecks int, packs int)
+      select * from feed, json_to_recordset(${placeholder('changes')}::text::json)
+        as sent (id text, kopecks int, packs int, lots jsonb)
     ), removed as (
       delete from offers
       where pharmacy_id = (table feed) and product_id = any(array(select id from changes where kopecks is null))
     )
-    insert into offers (pharmacy_id, product_id, kopecks, packs) select * from changes where kopecks is not null
-    on conflict (pharmacy_id, product_id) do update set kopecks = excluded.kopecks, packs = excluded.packs`,
+    insert into offers (pharmacy_id, product_id, kopecks, packs, lots) select * from changes where kopecks is not null
+    on conflict (pharmacy_id, product_id)
+    do update set kopecks = excluded.kopecks, packs = excluded.packs, lots = excluded.lots`,
 )
 
-async function changesTo(db: Database, pharmacyId: number, onSale: ReadonlyMap<string, PacksOnSale>) {
+async function changesTo(db: Database, pharmacyId: number, onSale: ReadonlyMap<string, StoredOffer>) {
   const unchanged = new Set<string>()
   const changes: Change[] = []
   for (let after: string | undefined = ''; after !== undefined; await afterPendingRequests()) {
     const page = await selectPage(db, { pharmacyId, after })
-    for (const { id, kopecks, packs } of page) {
+    for (const { id, ...stored } of page) {
       const sent = onSale.get(id)
       if (!sent) changes.push({ id })
-      else if (sent.kopecks === kopecks && sent.packs === packs) unchanged.add(id)
+      else if (isEqual(sent, stored)) unchanged.add(id)
     }
     after = page.at(-1)?.id
   }
-  for (const [id, { kopecks, packs }] of onSale) if (!unchanged.has(id)) changes.push({ id, kopecks, packs })
+  for (const [id, offer] of onSale) if (!unchanged.has(id)) changes.push({ id, ...offer })
   return changes
 }
 
@@ -61,7 +63,7 @@ async function changesTo(db: Database, pharmacyId: number, onSale: ReadonlyMap<s
  * Replaces a pharmacy's offers, and gives false if something newer took over meanwhile. It writes only what differs, in
  * short statements: one long transaction would hold up orders, and on the embedded database every request.
  */
-export async function storeFeed({ db, now }: Context, pharmacyId: number, onSale: ReadonlyMap<string, PacksOnSale>) {
+export async function storeFeed({ db, now }: Context, pharmacyId: number, onSale: ReadonlyMap<string, StoredOffer>) {
   const [feed] = await db
     .insert(offerFeeds)
     .values({ pharmacyId })

@@ -1,4 +1,5 @@
-import { index, integer, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core'
+import type { PacksOnSale } from '@sklyanka/core'
+import { index, integer, jsonb, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core'
 import { pharmacies } from '../pharmacies/tables'
 
 /** A row for each pharmacy that has sent offers. Locking it locks that pharmacy's stock. */
@@ -12,6 +13,11 @@ export const offerFeeds = pgTable('offer_feeds', {
   fedAt: timestamp({ withTimezone: true }),
 })
 
+export interface StoredLot extends PacksOnSale {
+  /** Its `batchKey`. Empty for the rows of a feed that named none. */
+  batch: string
+}
+
 // No foreign keys: checking them for every row of every feed would cost more than storing it.
 export const offers = pgTable(
   'offers',
@@ -20,6 +26,8 @@ export const offers = pgTable(
     productId: text().notNull(),
     kopecks: integer().notNull(),
     packs: integer().notNull(),
+    /** What the two figures above sum up, withdrawn lots included. Null if the feed named no batch. */
+    lots: jsonb().$type<StoredLot[]>(),
   },
   table => [
     primaryKey({ name: 'offers_key', columns: [table.pharmacyId, table.productId] }),
@@ -36,7 +44,7 @@ export const reservations = pgTable(
     productId: text().notNull(),
     pharmacyId: integer().notNull(),
     packs: integer().notNull(),
-    /** When its order times out, if it can. */
+    /** When its order times out. */
     until: timestamp({ withTimezone: true }),
   },
   table => [

@@ -1,11 +1,22 @@
 import { randomUUID } from 'node:crypto'
-import { handedOverLines, itemDraftFromProduct, MINUTE_MS, type CollectedLine } from '@sklyanka/core'
-import { invariant } from 'es-toolkit'
+import {
+  type CollectedLine,
+  handedOverLines,
+  itemDraftFromProduct,
+  linesLeftOut,
+  MINUTE_MS,
+  type OrderLine,
+  purchasesAfterCollecting,
+  readWrite,
+} from '@sklyanka/core'
+import { compact, invariant, keyBy } from 'es-toolkit'
 import type { Transaction } from '../database'
-import { canEditIn } from '../households'
+import { canEditIn, serverAccessTo } from '../households'
 import { ApiError, invalidRequest, tooManyRequests } from '../http'
-import { takeFromShelf } from '../offers/stock'
-import { addCabinetItems, listRecords } from '../records'
+import { takeFromStock } from '../offers/stock'
+import type { Withdrawals } from '../offers/withdrawals'
+import { findProducts } from '../products'
+import { addCabinetItems, listRecords, writeLocked } from '../records'
 import { saveOrder } from './lifecycle'
 import type { OrderRow } from './queries'
 
@@ -21,14 +32,41 @@ export async function checkPickupCode(tx: Transaction, order: OrderRow, code: st
   return new ApiError(403, 'wrong_pickup_code', "This is not the order's pickup code. Ask the buyer to show it.")
 }
 
-/** Moves the packs from the pharmacy's shelf to the household's cabinet, and gives the order's lines as they were sold. */
+export function refuseWithdrawn(sold: CollectedLine[], withdrawals: Withdrawals) {
+  const withdrawn = sold.flatMap(({ productId, batch }) => {
+    const { verdict, statusDate, reason, letters = [] } = withdrawals.of(productId, batch) ?? {}
+    return verdict ? { productId, batch, verdict, statusDate, reason, letters } : []
+  })
+  if (withdrawn.length === 0) return
+  const causes = withdrawn.map(({ batch, verdict, statusDate, letters: [letter] }) =>
+    compact([`Batch ${batch} is ${verdict} since ${statusDate}`, letter?.letterNumber]).join(', letter '),
+  )
+  const message = `${causes.join('. ')}. Nothing was handed over: give packs of another batch.`
+  throw new ApiError(409, 'batch_withdrawn', message, { withdrawn })
+}
+
+/** Done here, once, since each of a household's phones would take the same packs off again. */
+async function takeOffShoppingList(tx: Transaction, householdId: string, collected: OrderLine[], now: Date) {
+  const list = await listRecords(tx, householdId, 'purchases')
+  const products = await findProducts(tx, compact(list.map(line => !line.bought && line.productId)))
+  const purchases = purchasesAfterCollecting(
+    list,
+    keyBy(products, ({ id }) => id),
+    collected,
+    now.getTime(),
+  )
+  if (purchases.length > 0)
+    await writeLocked(tx, serverAccessTo(householdId), readWrite({ purchases }), { now, isUnlimited: true })
+}
+
+/** Moves the packs from the pharmacy's stock to the household's cabinet, and gives the order's lines as they were sold. */
 export async function handOver(tx: Transaction, order: OrderRow, sold: CollectedLine[], now: Date) {
   const { lines, problem } = handedOverLines(order.lines, sold)
   if (!lines) throw invalidRequest(problem)
   const { userId, pharmacyId } = order
   invariant(userId, 'An open order has its buyer')
 
-  for (const { productId, qty } of lines) await takeFromShelf(tx, { pharmacyId, productId }, qty)
+  for (const line of lines) await takeFromStock(tx, pharmacyId, line)
 
   // A buyer who can no longer write in the household gets the packs in their own.
   const householdId = order.householdId && (await canEditIn(tx, order.householdId, userId)) ? order.householdId : userId
@@ -39,5 +77,6 @@ export async function handOver(tx: Transaction, order: OrderRow, sold: Collected
     id: randomUUID(),
   }))
   await addCabinetItems(tx, householdId, items, now)
-  return lines
+  await takeOffShoppingList(tx, householdId, lines, now)
+  return { lines, leftOut: linesLeftOut(order.lines, lines) ?? null }
 }

@@ -67,7 +67,7 @@ export const partnerOrderRoutes = [
     refusals: {
       403: '`wrong_pickup_code`',
       404: 'No such order of yours',
-      409: "`wrong_step`, with the order's state in `error.state`",
+      409: "`wrong_step`, with the order's state in `error.state`; or `batch_withdrawn`, with the letters in `error.withdrawn`",
     },
     handle: async ({ context, caller, params, body }) =>
       toPartnerOrder(await takePharmacyStep(context, caller.partnerId, params.id, body), context.now()),

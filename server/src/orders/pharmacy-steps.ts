@@ -5,7 +5,8 @@ import { inTransaction, type Transaction } from '../database'
 import { ApiError, invalidRequest } from '../http'
 import { checked } from '../http/read-request'
 import { lockStock } from '../offers/stock'
-import { checkPickupCode, handOver } from './hand-over'
+import { currentWithdrawals } from '../offers/withdrawals'
+import { checkPickupCode, handOver, refuseWithdrawn } from './hand-over'
 import { requireStep, saveOrder } from './lifecycle'
 import { hasOrderId, lockBuyer, lockOrders, onlyOrder, orderAsOf, selectOrders, type OrderRow } from './queries'
 import { orders } from './tables'
@@ -21,7 +22,7 @@ function endOfHold(requested: string | null | undefined, now: Date) {
 async function effectsOf(tx: Transaction, order: OrderRow, step: OrderStep, now: Date): Promise<Partial<OrderRow>> {
   if (step.state === 'rejected') return { reason: step.reason || null }
   if (step.state === 'ready') return { holdUntil: endOfHold(step.holdUntil, now) }
-  if (step.state === 'collected') return { lines: await handOver(tx, order, step.lines, now) }
+  if (step.state === 'collected') return handOver(tx, order, step.lines, now)
   return {}
 }
 
@@ -40,6 +41,7 @@ export async function takePharmacyStep(
   id: string,
   sent: Pick<OrderStep, 'state'>,
 ) {
+  const withdrawals = await currentWithdrawals(context)
   const outcome = await inTransaction(context.db, async tx => {
     const { order, pharmacy } = await lockForStep(tx, partnerId, id)
     const now = context.now()
@@ -50,6 +52,7 @@ export async function takePharmacyStep(
     const step = checked(orderStepSchema, sent)
     const refusal = step.state === 'collected' && (await checkPickupCode(tx, order, step.pickupCode, now))
     if (refusal) return refusal
+    if (step.state === 'collected') refuseWithdrawn(step.lines, withdrawals)
     const effects = await effectsOf(tx, order, step, now)
     return { order: await saveOrder(tx, { ...order, ...effects, state: step.state, updatedAt: now }), pharmacy }
   })

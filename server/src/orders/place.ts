@@ -3,7 +3,9 @@ import {
   canReserveIn,
   changedQuote,
   fromKopecks,
+  limitPassedBy,
   MAX_OPEN_ORDERS,
+  MAX_OPEN_PACKS,
   orderDeadline,
   PICKUP_CODE_LENGTH,
   toKopecks,
@@ -11,34 +13,38 @@ import {
   type OrderRequest,
   type RequestedLine,
 } from '@sklyanka/core'
-import { and, eq, inArray } from 'drizzle-orm'
+import { and, eq, gt, inArray } from 'drizzle-orm'
 import { invariant, uniq } from 'es-toolkit'
 import { accountDeleted, type Login } from '../accounts'
 import type { Context } from '../context'
 import { inTransaction, type Transaction } from '../database'
 import { type HouseholdAccess, requireHousehold } from '../households'
 import { ApiError } from '../http'
-import { lockStock, offersOn } from '../offers/stock'
+import { offersFor, type OfferSource } from '../offers/available'
+import { lockStock } from '../offers/stock'
 import { reservations } from '../offers/tables'
+import { currentWithdrawals } from '../offers/withdrawals'
 import { pharmacyKeyOf } from '../pharmacies/queries'
 import { pharmacies } from '../pharmacies/tables'
 import { findProducts } from '../products'
-import { isStoredAsOpen, lockBuyer, selectOrders, type FoundOrder } from './queries'
+import { lockBuyer, selectOrders, type FoundOrder } from './queries'
 import { orders } from './tables'
 
 const moscowOnly = (message: string) => new ApiError(403, 'moscow_only', `Available in Moscow only. ${message}`)
 
 const newPickupCode = () => String(randomInt(10 ** PICKUP_CODE_LENGTH)).padStart(PICKUP_CODE_LENGTH, '0')
 
-async function requireRoomFor(tx: Transaction, userId: string, newOrders: number) {
-  const open = await tx.$count(orders, and(eq(orders.userId, userId), isStoredAsOpen))
-  if (open + newOrders <= MAX_OPEN_ORDERS) return
-  throw new ApiError(403, 'too_many_orders', `At most ${MAX_OPEN_ORDERS} orders can be open. Collect or cancel some.`)
+async function requireRoomFor(tx: Transaction, userId: string, lines: RequestedLine[], now: Date) {
+  const isOpen = and(eq(orders.userId, userId), gt(orders.deadline, now))
+  const limit = limitPassedBy(lines, await tx.select({ lines: orders.lines }).from(orders).where(isOpen))
+  if (!limit) return
+  const most = `At most ${MAX_OPEN_ORDERS} orders can be open, with ${MAX_OPEN_PACKS} packs in all.`
+  throw new ApiError(403, limit, `${most} Reserve fewer, or collect or cancel some.`)
 }
 
-async function requireSameQuote(tx: Transaction, lines: RequestedLine[], now: Date) {
-  const shelves = lines.map(({ pharmacyId, productId }) => ({ pharmacyId: pharmacyKeyOf(pharmacyId), productId }))
-  const quote = changedQuote(lines, await offersOn(tx, shelves, now))
+async function requireSameQuote(source: OfferSource, lines: RequestedLine[]) {
+  const wanted = lines.map(({ pharmacyId, productId }) => ({ pharmacyId: pharmacyKeyOf(pharmacyId), productId }))
+  const quote = changedQuote(lines, await offersFor(source, wanted))
   if (quote) throw new ApiError(409, 'quote_changed', 'A price or stock has changed. Nothing was reserved.', { quote })
 }
 
@@ -52,7 +58,7 @@ interface NewOrder {
 
 async function reserve(tx: Transaction, pharmacy: FoundOrder['pharmacy'], facts: NewOrder): Promise<FoundOrder> {
   const { id: pharmacyId, partnerId } = pharmacy
-  const deadline = orderDeadline({ state: 'pending', createdAt: facts.createdAt.toISOString() })
+  const deadline = orderDeadline({ state: 'pending', updatedAt: facts.createdAt.toISOString() })
   invariant(partnerId && deadline, 'Only a partner sends offers, and it has a time to answer in')
   const [order] = await tx
     .insert(orders)
@@ -73,12 +79,13 @@ async function reserve(tx: Transaction, pharmacy: FoundOrder['pharmacy'], facts:
 }
 
 /** Reserves the whole basket, an order for each pharmacy, or nothing. */
-export const placeOrders = (
+export async function placeOrders(
   context: Context,
   access: HouseholdAccess & { login: Login },
   { id: requestId, lines }: OrderRequest,
-) =>
-  inTransaction(context.db, async tx => {
+) {
+  const withdrawals = await currentWithdrawals(context)
+  return inTransaction(context.db, async tx => {
     const { userId } = access.login
     const buyer = await lockBuyer(tx, userId)
     if (!buyer) throw accountDeleted()
@@ -94,11 +101,11 @@ export const placeOrders = (
     const sellers = await tx.select().from(pharmacies).where(inArray(pharmacies.id, pharmacyIds))
     if (!canReserveIn(buyer.city)) throw moscowOnly(buyer.city ? 'Your city is another.' : 'Choose your city first.')
     if (!sellers.every(({ city }) => canReserveIn(city))) throw moscowOnly('This pharmacy is in another city.')
-    await requireRoomFor(tx, userId, sellers.length)
+    await requireRoomFor(tx, userId, lines, context.now())
 
     await lockStock(tx, pharmacyIds)
     const createdAt = context.now()
-    await requireSameQuote(tx, lines, createdAt)
+    await requireSameQuote({ db: tx, at: createdAt, withdrawals }, lines)
 
     const products = await findProducts(tx, uniq(lines.map(line => line.productId)))
     function toOrderLine({ productId, qty, price }: RequestedLine) {
@@ -113,3 +120,4 @@ export const placeOrders = (
     }
     return placed
   })
+}

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto'
-import { HOUR_MS, MAX_OPEN_ORDERS, orderSchema, quoteChangedSchema } from '@sklyanka/core'
+import { HOUR_MS, MAX_OPEN_ORDERS, MAX_OPEN_PACKS, orderSchema, quoteChangedSchema } from '@sklyanka/core'
 import { range } from 'es-toolkit'
 import { INVENTED_PHARMACIES } from '../../../dev/partner-simulator'
+import { csvText, PRODUCT_HEADER, productRow } from '../../../dev/sample-data/import-files'
 import { SAMPLE_PACKS } from '../../../dev/sample-data/packs'
 import type { HttpClient } from '../../../test/support/http-client'
 import { openPharmacy, placeOrder, signInBuyer, startServerWithProducts } from '../../../test/support/pharmacies'
 import type { TestServer } from '../../../test/support/server'
+import * as loading from '../imports/loading'
+import { loadCatalogue } from '../products'
 
 const { approved } = SAMPLE_PACKS
 const reserve = (buyer: HttpClient, ...lines: object[]) => buyer.post('/orders', { id: randomUUID(), lines })
@@ -109,6 +112,31 @@ it('limits how many orders one buyer holds', async () => {
   expect((await reserve(buyer, line)).body.error.code).toBe('too_many_orders')
   await buyer.delete(`/orders/${first?.id}`)
   expect((await reserve(buyer, line)).status).toBe(200)
+})
+
+it('limits how many packs one buyer holds, in all pharmacies together', async () => {
+  const [one, other] = [await openPharmacy(server, { inStock: 100_000 }), await openPharmacy(server)]
+  const buyer = await signInBuyer(server)
+  await placeOrder(buyer, { ...one.line, qty: MAX_OPEN_PACKS - 1 })
+  expect(await reserve(buyer, one.line, other.line)).toMatchObject({
+    status: 403,
+    body: { error: { code: 'too_many_packs' } },
+  })
+  expect((await reserve(buyer, other.line)).status).toBe(200)
+})
+
+it('serves eight buyers who order at once after an import from one catalogue', async () => {
+  const { line } = await openPharmacy(server, { inStock: 8 })
+  const buyers = await Promise.all(range(8).map(() => signInBuyer(server)))
+  const changed = csvText([[...PRODUCT_HEADER], productRow({ ...approved.product, country: 'Сербия' })])
+  await server.cli('import', 'products', await server.writeFile('changed.csv', changed))
+
+  const loads = vi.spyOn(loading, 'forEachRow')
+  const orders = await Promise.all(buyers.map(buyer => placeOrder(buyer, line)))
+  expect(orders.map(order => order.lines[0]?.product.country)).toEqual(Array(8).fill('Сербия'))
+  expect(loads).not.toHaveBeenCalled()
+  await loadCatalogue(server.context.db)
+  expect(loads).toHaveBeenCalledOnce()
 })
 
 it('neither shows nor sells from a feed that has been silent for 48 hours', async () => {

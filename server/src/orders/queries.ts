@@ -46,9 +46,9 @@ export async function lockBuyer(tx: Transaction, userId: string) {
   return buyer
 }
 
-export const timesOf = ({ state, createdAt, holdUntil }: Pick<OrderRow, 'state' | 'createdAt' | 'holdUntil'>) => ({
+export const timesOf = ({ state, updatedAt, holdUntil }: OrderRow) => ({
   state,
-  createdAt: createdAt.toISOString(),
+  updatedAt: updatedAt.toISOString(),
   holdUntil: holdUntil?.toISOString(),
 })
 
@@ -56,7 +56,8 @@ export const timesOf = ({ state, createdAt, holdUntil }: Pick<OrderRow, 'state' 
 export function orderAsOf(order: OrderRow, now: Date): OrderRow {
   const state = orderStateAt(timesOf(order), now.getTime())
   if (state === order.state) return order
-  return { ...order, state, unanswered: state === 'rejected', updatedAt: order.deadline ?? now }
+  const [unanswered, neverReadied] = [order.state === 'pending', order.state === 'confirmed']
+  return { ...order, state, unanswered, neverReadied, updatedAt: order.deadline ?? now }
 }
 
 function sharedFacts(stored: OrderRow, now: Date) {
@@ -68,8 +69,9 @@ function sharedFacts(stored: OrderRow, now: Date) {
     ...timesOf(order),
     reason: order.reason ?? undefined,
     unanswered: order.unanswered || undefined,
+    neverReadied: order.neverReadied || undefined,
     total: orderTotal(order.lines),
-    updatedAt: order.updatedAt.toISOString(),
+    createdAt: order.createdAt.toISOString(),
   }
 }
 
@@ -80,6 +82,7 @@ export const toBuyerOrder = ({ order, pharmacy }: FoundOrder, now: Date): Order 
   pickupCode: order.pickupCode,
   pharmacy: toPharmacy(pharmacy),
   lines: order.lines,
+  leftOut: order.leftOut ?? undefined,
 })
 
 export const toPartnerOrder = ({ order, pharmacy }: FoundOrder, now: Date): PartnerOrder => ({

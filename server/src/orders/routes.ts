@@ -1,4 +1,4 @@
-import { MAX_OPEN_ORDERS, orderRequestSchema, orderSchema } from '@sklyanka/core'
+import { orderRequestSchema, orderSchema } from '@sklyanka/core'
 import { desc, eq } from 'drizzle-orm'
 import { z } from 'zod'
 import { signedIn } from '../accounts'
@@ -9,7 +9,7 @@ import { placeOrders } from './place'
 import { isStoredAsOpen, selectOrders, toBuyerOrder } from './queries'
 import { orders } from './tables'
 
-const ORDERS_LISTED = 2 * MAX_OPEN_ORDERS
+const ORDERS_LISTED = 200
 const orderList = z.object({ items: z.array(orderSchema) })
 
 export const buyerRoutes = [
@@ -22,7 +22,7 @@ export const buyerRoutes = [
     body: orderRequestSchema,
     reply: orderList,
     refusals: {
-      403: '`moscow_only` or `too_many_orders`',
+      403: '`moscow_only`, `too_many_orders` or `too_many_packs`',
       409: '`quote_changed`: `error.quote` has every line with its `price` and `inStock` as they are now',
     },
     async handle({ context, caller, query, body }) {

@@ -7,6 +7,7 @@ import {
   toInstant,
   type OrderState,
 } from '@sklyanka/core'
+import { sortBy } from 'es-toolkit'
 import { handOverAll } from '../../../dev/partner-simulator'
 import { SAMPLE_PACKS } from '../../../dev/sample-data/packs'
 import {
@@ -61,7 +62,7 @@ async function orderThatIs(state: OrderState) {
 }
 
 describe.each(ORDER_STATES)('an order that is %s', from => {
-  const allowed = ['pending confirmed', 'pending rejected', 'confirmed ready', 'ready collected']
+  const allowed = ['pending confirmed', 'pending rejected', 'confirmed ready', 'confirmed rejected', 'ready collected']
 
   it.each(ORDER_STATES)('is sent %s by its pharmacy', async to => {
     const { step, seenByBuyer } = await orderThatIs(from)
@@ -150,6 +151,23 @@ describe('time-outs', () => {
     expect((await server.db.select().from(reservations)).map(row => row.orderId)).not.toContain(order.id)
   })
 
+  it('rejects an order that is not ready 72 hours after it was confirmed, and frees its packs', async () => {
+    const { partner, pharmacy, order, seenByBuyer, offerOf } = await orderThatIs('pending')
+    server.clock.advance(HOUR_MS)
+    await partner.confirm(order.id)
+    server.clock.advance(72 * HOUR_MS - 1)
+    await partner.sendOffers(pharmacy.id, [{ gtin, price: 120.5, inStock: 5 }])
+    expect([(await seenByBuyer()).state, (await offerOf())?.inStock]).toEqual(['confirmed', 2])
+
+    server.clock.advance(1)
+    const rejected = await seenByBuyer()
+    expect([rejected.state, rejected.neverReadied, rejected.unanswered]).toEqual(['rejected', true, undefined])
+    expect(await offerOf()).toMatchObject({ inStock: 5 })
+    await expect(partner.makeReady(order.id)).rejects.toThrow('The order is rejected')
+    await server.runJobs()
+    expect(await seenByBuyer()).toEqual(rejected)
+  })
+
   it.each([0, 31 * 24])('refuses a hold of %i hours', async hours => {
     const { step } = await orderThatIs('confirmed')
     expect((await step({ state: 'ready', holdUntil: inHours(hours) })).status).toBe(400)
@@ -175,6 +193,23 @@ describe('handing over', () => {
     expect(await offerOf()).toMatchObject({ inStock: 4 })
     await partner.sendOffers(pharmacy.id, [{ gtin, price: 120.5, inStock: 5 }])
     expect(await offerOf()).toMatchObject({ inStock: 5 })
+  })
+
+  it.each([
+    [1, { packs: 2, bought: false }, [{ productId: product.id, qty: 2 }]],
+    [3, { packs: 3, bought: true }, []],
+  ])('takes %i of 3 packs off the shopping list, once, and shows what was left out', async (qty, line, leftOut) => {
+    const { step, buyer, seenByBuyer } = await orderThatIs('ready')
+    const listed = { id: 'a', name: 'Велоран', productId: product.id, packs: 3, bought: false, updatedAt: inHours(0) }
+    const other = { ...listed, id: 'b', productId: SAMPLE_PACKS.secondBrand.product.id, anyMaker: true }
+    await buyer.put('/purchases', { items: [listed, other] })
+    await Promise.all([1, 2].map(() => step({ state: 'collected', lines: [{ ...pack, qty }] })))
+
+    expect(sortBy((await buyer.get('/purchases')).body.items, ['id'])).toMatchObject([
+      line,
+      { packs: 3, bought: false },
+    ])
+    expect((await seenByBuyer()).leftOut ?? []).toMatchObject(leftOut)
   })
 
   it('counts the packs as the buyer counts that product', async () => {

@@ -27,8 +27,10 @@ export const orders = pgTable(
     state: text().$type<OrderState>().notNull(),
     reason: text(),
     unanswered: boolean().notNull().default(false),
+    neverReadied: boolean().notNull().default(false),
     /** Each with its product as it was when ordered, which a later import does not change. */
     lines: jsonb().$type<OrderLine[]>().notNull(),
+    leftOut: jsonb().$type<OrderLine[]>(),
     pickupCode: text().notNull(),
     wrongCodes: integer().notNull().default(0),
     wrongCodeAt: moment(),

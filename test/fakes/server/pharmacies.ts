@@ -1,4 +1,5 @@
 import {
+  areTwins,
   canMoveOrder,
   canReserveIn,
   changedQuote,
@@ -8,9 +9,14 @@ import {
   handedOverLines,
   isOrderOpen,
   itemDraftFromProduct,
+  limitPassedBy,
+  linesLeftOut,
   lowestPricesRequestSchema,
+  medicineKeyOf,
   type Offer,
   OFFER_LIFETIME_MS,
+  type OfferScope,
+  offersQuerySchema,
   type Order,
   type OrderActor,
   orderRequestSchema,
@@ -23,7 +29,7 @@ import {
   searchDistricts,
   toInstant,
 } from '@sklyanka/core'
-import { sumBy, uniq } from 'es-toolkit'
+import { sumBy, uniq, uniqBy } from 'es-toolkit'
 import type { FakeAccounts } from './accounts'
 import { type FakeCall, FakeRefusal, type FakeRoutes, parsed } from './frame'
 import type { FakeMemberships } from './memberships'
@@ -47,7 +53,8 @@ export function fakePharmacies(
 
   function asOfNow(order: Order): Order {
     const state = orderStateAt(order, now())
-    return { ...order, state, unanswered: (order.state === 'pending' && state === 'rejected') || undefined }
+    const timedOutAs = (from: string) => (order.state === from && state === 'rejected') || undefined
+    return { ...order, state, unanswered: timedOutAs('pending'), neverReadied: timedOutAs('confirmed') }
   }
 
   function offersOf(productId = ''): Offer[] {
@@ -59,6 +66,17 @@ export function fakePharmacies(
       const inStock = Math.max(0, onShelf.inStock - sumBy(lines, line => (line.productId === productId ? line.qty : 0)))
       return { pharmacyId, productId, price: onShelf.price, inStock, updatedAt: toInstant(fedAt) }
     })
+  }
+
+  /** It knows only the products that are stocked. */
+  function searchOffers({ productId, scope }: { productId: string; scope: OfferScope }) {
+    if (scope === 'barcode') return { items: offersOf(productId) }
+    const stocked = [...shops.values()].flatMap(({ goods }) => [...goods.values()].map(({ product }) => product))
+    const wanted = stocked.find(({ id }) => id === productId)
+    const products = uniqBy(stocked, ({ id }) => id)
+      .filter(pack => wanted && medicineKeyOf(pack) === medicineKeyOf(wanted))
+      .filter(pack => scope === 'medicine' || areTwins(pack, wanted!))
+    return { items: products.flatMap(({ id }) => offersOf(id)), products }
   }
 
   function lowestPriceOf(productId: string) {
@@ -87,6 +105,12 @@ export function fakePharmacies(
       const { household } = memberships.enter(call, 'editor')
       const householdId = household.id === userId ? undefined : household.id
       if (!canReserveIn(city)) throw new FakeRefusal(403, 'moscow_only')
+      const own = entriesOf(call).map(({ order }) => asOfNow(order))
+      const limit = limitPassedBy(
+        lines,
+        own.filter(({ state }) => isOrderOpen(state)),
+      )
+      if (limit) throw new FakeRefusal(403, limit)
       const quote = changedQuote(
         lines,
         lines.flatMap(line => offersOf(line.productId)),
@@ -111,7 +135,7 @@ export function fakePharmacies(
     if (step.state === 'collected') {
       const { lines, problem } = handedOverLines(order.lines, step.lines)
       if (!lines) throw new Error(problem)
-      Object.assign(order, { lines, total: orderTotal(lines) })
+      Object.assign(order, { lines, leftOut: linesLeftOut(order.lines, lines), total: orderTotal(lines) })
       const household = [...memberships.all.values()].find(
         ({ id, members }) =>
           id === order.householdId && members.some(one => one.user.id === userId && one.role !== 'viewer'),
@@ -141,7 +165,7 @@ export function fakePharmacies(
     'GET /cities': () => ({ items: CITIES }),
     'GET /districts': ({ query }) => ({ items: searchDistricts(districts, query.q ?? '') }),
     'GET /pharmacies': () => ({ items: [...shops.values()].map(shop => shop.pharmacy) }),
-    'GET /offers': ({ query }) => ({ items: offersOf(query.productId) }),
+    'GET /offers': ({ query }) => searchOffers(parsed(offersQuerySchema, query)),
     'POST /offers/lowest': ({ body }) => ({
       items: uniq(parsed(lowestPricesRequestSchema, body).productIds).flatMap(lowestPriceOf),
     }),
