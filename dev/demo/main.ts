@@ -12,7 +12,7 @@ import { OPERATOR } from '../sample-data/operator'
 import { runServerCommand, startServerProcess } from '../server-process'
 import { loadRealData, loadSampleData } from './load-data'
 import { demoPages } from './pages'
-import { fillTestLogin, LOGIN } from './test-login'
+import { fillTestLogin, LOGIN, SECOND_LOGIN } from './test-login'
 
 // The browser keeps the app's data by origin, so the same port is tried first every time.
 const APP_PORT = 8090
@@ -83,6 +83,7 @@ Sklyanka is running. Ctrl+C stops it.
   App               ${preview.url}/
   Sample packs      ${preview.url}/demo   (with the app beside them: start here)
   Test login        ${LOGIN}, with the code from the inbox. Any other address starts empty
+  Second member     ${SECOND_LOGIN}, in the same household. Use a private window
   Inbox             ${inbox.pageUrl}/
   Pharmacy counter  ${simulator.counterUrl}
   Server            ${server.url}

@@ -8,14 +8,16 @@ import { cartSettling } from '@/features/assemble-basket'
 import { pendingChecks } from '@/features/check-pack'
 import { collectedPurchases } from '@/features/plan-purchases'
 import { startReminders } from '@/features/reminders'
+import { membershipWatch } from '@/features/share-household'
 import { orderWatch } from '@/features/track-orders'
+import { doubleDoseWatch } from '@/features/warn-double-dose'
 import { recallWatch, verdictWatch } from '@/features/watch-recalls'
 import { watchNetwork } from '@/shared/api'
 import { startBackgroundTurns } from '@/shared/background'
 import { logFailure } from '@/shared/events'
 import { clearScratch } from '@/shared/files'
 import { startNotifications } from '@/shared/notifications'
-import { type AccountService, autoSync, currentAccount, startSession } from '@/shared/session'
+import { type AccountService, autoSync, currentAccount, liveUpdates, startSession } from '@/shared/session'
 import { closeOverlays } from '@/shared/ui'
 
 const scratchFiles: AccountService = { leave: () => clearScratch() }
@@ -42,6 +44,9 @@ export function startServices() {
     ],
     household: [
       autoSync,
+      liveUpdates,
+      membershipWatch,
+      doubleDoseWatch,
       reminders.household,
       recallWatch,
       photoSync,

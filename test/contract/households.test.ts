@@ -108,6 +108,7 @@ describeContract('households', backend => {
   it.each([
     [1, 2],
     [2, 1],
+    [1, 1],
   ])('keeps both marks when two members tick one dose, at minutes %i and %i', async (first, second) => {
     const { anna, boris, put, list } = await family()
     const ticks = [

@@ -12,6 +12,7 @@ import { addPartner, importSampleProducts } from '../support/pharmacies'
 import { sampleItem, sampleSchedule } from '../support/schedule-samples'
 import type { Look } from './looks'
 import type { Chapter } from './scene'
+import { sharingOpenings } from './sharing-chapters'
 import { takeStep } from './steps'
 
 const PHARMACIES = 6
@@ -28,6 +29,8 @@ function hideNotifications() {
 
 /** What happens to the phone and the server before each chapter's scenes. */
 export const openings = (phone: Phone, backend: Backend, look: Look): Record<Chapter, () => Promise<unknown>> => ({
+  ...sharingOpenings(phone, backend),
+
   async firstRun() {
     await phone.setTime(`${sampleDay(0)}T13:05:00+03:00`)
     await phone.page.addInitScript(hideNotifications)

@@ -11,6 +11,9 @@ export const CHAPTERS = [
   'household',
   'troubles',
   'longNames',
+  'shared',
+  'member',
+  'viewer',
 ] as const
 export type Chapter = (typeof CHAPTERS)[number]
 

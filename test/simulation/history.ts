@@ -43,14 +43,14 @@ export type StartServer = (serverTime: () => number) => Promise<SimulatedServer>
 /** How often each kind of event happened and each field was set, which shows that a run exercised what it claims to. */
 export type Tally = Record<string, number>
 
-function expectedFailure(error: unknown) {
+export function expectedFailure(error: unknown) {
   if (![InjectedFault, LinkError, DeletedRecordError].some(kind => error instanceof kind)) throw error
 }
 
-const comparable = (records: RecordSet) =>
+export const comparable = (records: RecordSet) =>
   JSON.parse(JSON.stringify(mapRecordKinds(kind => sortBy<{ id: string }>(records[kind], ['id']))))
 
-async function readServer(server: SimulatedServer) {
+export async function readServer(server: Pick<SimulatedServer, 'handle'>) {
   const found = mapRecordKinds(() => new Map())
   const stock = new Map<string, number>()
   let reply: SyncReplyBody | undefined

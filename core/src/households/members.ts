@@ -1,5 +1,7 @@
 import { uniq } from 'es-toolkit'
 import { type Person, type Schedule, type Tint, TINTS } from '../records'
+import { slotsFrom } from '../schedules'
+import type { Moment } from '../time'
 import type { Member, Roster } from './schema'
 
 /** Stands for the founder, whose records have no `personId`. */
@@ -20,10 +22,10 @@ export const ringsByDefault = (roster: Members, me: string, personId: string): b
   personId === me || !loginOf(roster, personId)
 
 /** Those who have reminders that ring on nobody's phone. */
-export const unremindedPeople = ({ members }: Roster, running: readonly Schedule[]): string[] =>
-  uniq(running.filter(({ remind }) => remind).map(personKeyOf)).filter(
-    personId => !members.some(({ ringsFor }) => ringsFor.includes(personId)),
-  )
+export function unremindedPeople({ members }: Roster, schedules: readonly Schedule[], { now, zone }: Moment): string[] {
+  const silent = schedules.filter(one => !members.some(({ ringsFor }) => ringsFor.includes(personKeyOf(one))))
+  return uniq(silent.filter(one => one.remind && !slotsFrom(one, now, zone).next().done).map(personKeyOf))
+}
 
 /** Someone with no login is taken to be where a phone rings for them: the asker's own, if it does. */
 export function zoneOfPerson(roster: Members, personId: string, askerId: string): string | undefined {

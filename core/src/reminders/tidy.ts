@@ -46,7 +46,9 @@ export function tidyReminders(
   { remindingSince = Infinity, closedRoundIds }: TrayMemory,
   sources: DoseSources,
   moment: Moment,
+  householdCount = 1,
 ): ReminderTidying {
+  const most = Math.ceil(MOST_ON_SHOW / householdCount)
   const recent = recentRounds(sources, moment)
   const [withdrawn, lateRoundIds, kept]: [string[], string[], ArmedReminder[]] = [[], [], []]
   const toCome = reminders.filter(({ kind, shownAt }) => shownAt === undefined && kind !== 'followUp')
@@ -69,7 +71,7 @@ export function tidyReminders(
     const isWanted = kind === 'restored' ? !notToRestore.includes(roundId) : !isLate
     // It is early when the phone has travelled west since it was armed.
     const isTimely = dueAt <= moment.now + MINUTE_MS && dueAt > moment.now - DAY_MS
-    if (isNeeded && isWanted && isTimely && kept.length < MOST_ON_SHOW) kept.push(reminder)
+    if (isNeeded && isWanted && isTimely && kept.length < most) kept.push(reminder)
     else withdrawn.push(id)
   }
 
@@ -77,5 +79,5 @@ export function tidyReminders(
   const vanished = recent
     .filter(({ at }) => at <= moment.now && at > Math.max(remindingSince, moment.now - DAY_MS))
     .flatMap(round => (accountedFor.includes(roundIdOf(round)) ? [] : restoredReminderOf(round)))
-  return { withdrawn, lateRoundIds, restored: takeRight(vanished, MOST_ON_SHOW - kept.length) }
+  return { withdrawn, lateRoundIds, restored: takeRight(vanished, most - kept.length) }
 }

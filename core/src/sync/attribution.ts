@@ -21,16 +21,19 @@ const isAnswer = ({ status, actedAt }: Dose) => status === 'taken' || status ===
 /** `winner` is whichever of the stored and the sent version the merge chose. */
 export function attributeDose(winner: Dose, stored: Dose | undefined, sent: Dose, senderId: string): Dose {
   const bare = withoutAttribution(sent)
+  const known = sent.status === 'taken' ? intakesOf(stored) : []
+  const isSeparateMark = !sent.actedBy && known.length > 0
   // After a restore every phone sends every dose again, and the first need not be the giver's.
-  if (stored && isSameRecord(withoutAttribution(stored), bare))
+  if (stored && !isSeparateMark && isSameRecord(withoutAttribution(stored), bare))
     return sent.actedBy === senderId && !stored.alsoTaken ? { ...stored, actedBy: senderId } : stored
 
-  const known = sent.status === 'taken' ? intakesOf(stored) : []
   const actedBy = known.find(({ by }) => by === sent.actedBy)?.by ?? senderId
   const signed = isAnswer(sent) ? { ...bare, actedBy } : bare
   const kept = winner === stored ? stored : signed
+  if (stored?.status !== 'taken' || sent.status !== 'taken') return kept
+  if (known.length === 0) return { ...kept, actedBy }
   const others = uniqBy([...known, ...intakesOf(signed)], ({ by }) => by).filter(({ by }) => by !== kept.actedBy)
-  return known.length > 0 && others.length > 0 ? { ...kept, alsoTaken: others.slice(0, MAX_OTHER_INTAKES) } : kept
+  return others.length > 0 ? { ...kept, alsoTaken: others.slice(0, MAX_OTHER_INTAKES) } : kept
 }
 
 /** Undefined if the dose does not name this member. */

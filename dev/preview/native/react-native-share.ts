@@ -1,8 +1,9 @@
 import { download } from '../disk'
 
-/** The share sheet becomes a download. */
-async function open({ url }: { url: string }) {
-  download(url)
+/** The share sheet becomes a download for a file, and the clipboard for a text. */
+async function open({ url, message = '' }: { url?: string; message?: string }) {
+  if (url) download(url)
+  else await navigator.clipboard.writeText(message)
   return { success: true, message: '' }
 }
 

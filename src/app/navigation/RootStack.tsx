@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { useEffect } from 'react'
-import { behindSignIn } from '@/features/sign-in'
+import { type ReactElement, useEffect } from 'react'
+import { ScreenForEditors } from '@/entities/household'
+import { behindSignIn, type LockedArea } from '@/features/sign-in'
 import { useT } from '@/shared/i18n'
 import { navigate, type RouteName, type Routes } from '@/shared/navigation'
 import { useLoginLapsed, useShouldAskConsent } from '@/shared/session'
@@ -11,6 +12,13 @@ import { TabBar } from './TabBar'
 const Stack = createNativeStackNavigator<Routes>()
 const entries = Object.entries(stackScreens) as [RouteName, ScreenEntry<RouteName>][]
 const { fontSize, fontWeight } = typography.heading
+
+const FORMS: RouteName[] = ['AsNeeded', 'BringRecords', 'PersonEdit', 'PrescriptionEdit', 'ScheduleEditor']
+
+const layoutOf =
+  (name: RouteName, area: LockedArea) =>
+  ({ children }: { children: ReactElement }) =>
+    behindSignIn(area)({ children: FORMS.includes(name) ? <ScreenForEditors>{children}</ScreenForEditors> : children })
 
 export function RootStack() {
   const t = useT()
@@ -30,7 +38,7 @@ export function RootStack() {
           key={name}
           name={name}
           component={component}
-          layout={needsAccount && behindSignIn(needsAccount)}
+          layout={needsAccount && layoutOf(name, needsAccount)}
           options={{ title: t(title), ...options }}
         />
       ))}

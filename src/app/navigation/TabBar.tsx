@@ -6,13 +6,16 @@ import {
 } from '@react-navigation/bottom-tabs'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { ForEditors } from '@/entities/household'
+import { HouseholdBar } from '@/features/share-household'
 import { behindSignIn } from '@/features/sign-in'
 import { CabinetScreen } from '@/screens/Cabinet'
 import { HomeScreen } from '@/screens/Home'
 import { MoreScreen } from '@/screens/More'
 import { TodayScreen } from '@/screens/Today'
 import { t as translate, useT } from '@/shared/i18n'
-import type { TabRoutes } from '@/shared/navigation'
+import { navigate, type TabRoutes } from '@/shared/navigation'
+import { useCanEdit } from '@/shared/records'
 import { useTheme } from '@/shared/theme'
 import { Icon, type IconName, Logo, Row, Text } from '@/shared/ui'
 import { CreateButton } from './CreateButton'
@@ -41,14 +44,20 @@ const brand = () => (
 
 /** The create button sits between the tabs, where it can cover no text. */
 function barWithCreateButton(props: BottomTabBarProps) {
-  const params: TabRoutes['Cabinet'] = props.state.routes[props.state.index]?.params
+  const route = props.state.routes[props.state.index]
+  const params: TabRoutes['Cabinet'] = route?.params
   return (
-    <View>
-      <BottomTabBar {...props} />
-      <View style={styles.centre}>
-        <CreateButton placeId={params?.placeId} />
+    <>
+      <HouseholdBar onSwitched={() => navigate(route?.name as keyof TabRoutes)} />
+      <View>
+        <BottomTabBar {...props} />
+        <View style={styles.centre}>
+          <ForEditors>
+            <CreateButton placeId={params?.placeId} />
+          </ForEditors>
+        </View>
       </View>
-    </View>
+    </>
   )
 }
 
@@ -56,6 +65,7 @@ export function TabBar() {
   const t = useT()
   const { colors, typography } = useTheme()
   const { bottom } = useSafeAreaInsets()
+  const room = useCanEdit() ? ROOM_BESIDE_CENTRE : 0
   return (
     <Tab.Navigator
       tabBar={barWithCreateButton}
@@ -81,7 +91,7 @@ export function TabBar() {
         options={{
           title: t('home.tabs.today'),
           tabBarIcon: todayIcon,
-          tabBarItemStyle: { marginRight: ROOM_BESIDE_CENTRE },
+          tabBarItemStyle: { marginRight: room },
         }}
       />
       <Tab.Screen
@@ -91,7 +101,7 @@ export function TabBar() {
         options={{
           title: t('cabinet.title'),
           tabBarIcon: cabinetIcon,
-          tabBarItemStyle: { marginLeft: ROOM_BESIDE_CENTRE },
+          tabBarItemStyle: { marginLeft: room },
         }}
       />
       <Tab.Screen name='More' component={MoreScreen} options={{ title: t('home.tabs.more'), tabBarIcon: moreIcon }} />

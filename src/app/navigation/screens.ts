@@ -4,13 +4,18 @@ import { CartButton } from '@/entities/cart'
 import type { LockedArea } from '@/features/sign-in'
 import { AboutScreen } from '@/screens/About'
 import { AsNeededScreen } from '@/screens/AsNeeded'
+import { BringRecordsScreen } from '@/screens/BringRecords'
+import { CareAlertScreen } from '@/screens/CareAlert'
 import { CartScreen } from '@/screens/Cart'
 import { CheckResultScreen } from '@/screens/CheckResult'
 import { DoctorReportScreen } from '@/screens/DoctorReport'
 import { HistoryScreen } from '@/screens/History'
+import { InviteScreen } from '@/screens/Invite'
 import { ItemEditScreen } from '@/screens/ItemEdit'
+import { JoinHouseholdScreen } from '@/screens/JoinHousehold'
 import { MonographScreen } from '@/screens/Monograph'
 import { LicencesScreen } from '@/screens/Licences'
+import { NewHouseholdScreen } from '@/screens/NewHousehold'
 import { OrdersScreen } from '@/screens/Orders'
 import { PackEntryScreen } from '@/screens/PackEntry'
 import { PeopleScreen } from '@/screens/People'
@@ -32,6 +37,7 @@ import { ScannerScreen } from '@/screens/Scanner'
 import { ScheduleEditorScreen } from '@/screens/ScheduleEditor'
 import { SchedulesScreen } from '@/screens/Schedules'
 import { SettingsScreen } from '@/screens/Settings'
+import { SharingScreen } from '@/screens/Sharing'
 import { SignInScreen } from '@/screens/SignIn'
 import { SyncStatusScreen } from '@/screens/SyncStatus'
 import { TransferScreen } from '@/screens/Transfer'
@@ -73,6 +79,12 @@ export const stackScreens: { [Name in Exclude<RouteName, 'Tabs'>]: ScreenEntry<N
   // People
   People: { component: PeopleScreen, title: 'people.title', needsAccount: 'people' },
   PersonEdit: { component: PersonEditScreen, title: 'people.editTitle', needsAccount: 'people' },
+  Sharing: { component: SharingScreen, title: 'more.Sharing.title', needsAccount: 'people' },
+  Invite: { component: InviteScreen, title: 'sharing.invite.title', needsAccount: 'people' },
+  JoinHousehold: { component: JoinHouseholdScreen, title: 'sharing.join.title', needsAccount: 'people' },
+  NewHousehold: { component: NewHouseholdScreen, title: 'sharing.make.title', needsAccount: 'people' },
+  BringRecords: { component: BringRecordsScreen, title: 'sharing.bring.title', needsAccount: 'people' },
+  CareAlert: { component: CareAlertScreen, title: 'sharing.care.title', needsAccount: 'people' },
 
   // Prescriptions
   Prescriptions: { component: PrescriptionsScreen, title: 'prescriptions.title', needsAccount: 'prescriptions' },

@@ -1,5 +1,6 @@
 export * from './model/choice'
 export * from './model/label'
+export { GivenBy } from './ui/GivenBy'
 export { PersonField } from './ui/PersonField'
 export { PersonFilter } from './ui/PersonFilter'
 export { PersonTag } from './ui/PersonTag'

@@ -1,4 +1,4 @@
-export { saveWithPhotosOf } from './model/copy'
+export { copyPhotosTo, saveWithPhotosOf } from './model/copy'
 export { keepPhotoBytes, keepPhotoFile, photosOnPhone, readPhotoBytes, usePhotoUri } from './model/folder'
 export { photoSync } from './model/service'
 export { retryRefusedPhotos, sendPhotosNow, syncPhotos } from './model/sync'

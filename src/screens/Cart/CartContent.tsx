@@ -1,5 +1,6 @@
 import { basketLines } from '@sklyanka/core'
 import { cartOf, setCartPreference, useCart } from '@/entities/cart'
+import { OrderDestination } from '@/entities/household'
 import { LoadState } from '@/entities/pharmacy'
 import {
   type BasketOption,
@@ -90,6 +91,7 @@ export function CartContent() {
             <PreferenceCards options={shown.options} value={shown.preference} onChange={handlePreference} />
             <SectionTitle title={t('orders.basket.title')} />
             <ProposedBasket {...shown} />
+            <OrderDestination />
           </>
         ) : (
           <LoadState queries={queries} offlineHint={t('orders.cart.offline')} />

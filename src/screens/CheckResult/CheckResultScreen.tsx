@@ -5,7 +5,7 @@ import { correctBatchOf, useLiveCheck, VerdictCard } from '@/features/check-pack
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
-import { useRecords } from '@/shared/records'
+import { useCanEdit, useRecords } from '@/shared/records'
 import { useAccount } from '@/shared/session'
 import {
   AlertCard,
@@ -26,6 +26,7 @@ export function CheckResultScreen({ navigation, route }: ScreenProps<'CheckResul
   const format = useFormat()
   const { checkId, placeId } = route.params
   const { check, isUnanswered, isAsking, isRetrying, askAgain } = useLiveCheck(checkId)
+  const canEdit = useCanEdit()
   const today = useToday()
   const items = useRecords('cabinet')
   const scanNext = {
@@ -76,7 +77,7 @@ export function CheckResultScreen({ navigation, route }: ScreenProps<'CheckResul
   )
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={canEdit ? footer : <Button size='large' tone={tone} icon='barcode-scan' {...scanNext} />}>
       <VerdictCard check={check} isUnanswered={isUnanswered} isAsking={isAsking} onCorrectBatch={handleCorrectBatch} />
       {isUnanswered && answeredAt && warningOf(answer) && (
         <AlertCard

@@ -2,7 +2,7 @@ import { type Day, earlierDay } from '@sklyanka/core'
 import { useState } from 'react'
 import { UnsyncedWarning, USUAL_PERIOD_DAYS } from '@/entities/history'
 import { WhenLoaded } from '@/entities/household'
-import { EVERYONE, OWNER, PersonFilter, usePersonChoice } from '@/entities/person'
+import { OWNER, PersonFilter, personParamOf, usePersonChoice } from '@/entities/person'
 import { HistoryCalendar } from '@/features/browse-history'
 import { Statistics } from '@/features/review-adherence'
 import { useToday } from '@/shared/clock'
@@ -19,7 +19,7 @@ export function HistoryScreen() {
   const [person, setPerson] = usePersonChoice(OWNER)
   const [day, setDay] = useState<Day>()
   const [days, setDays] = useState(USUAL_PERIOD_DAYS)
-  const personId = person === EVERYONE || person === OWNER ? undefined : person
+  const personId = personParamOf(person)
   const views = VIEWS.map(value => ({ value, label: t(`history.views.${value}`) }))
 
   return (

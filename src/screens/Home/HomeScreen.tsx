@@ -10,6 +10,7 @@ import { useT } from '@/shared/i18n'
 import { Screen, SearchField } from '@/shared/ui'
 import { DisclaimerBanner } from './DisclaimerBanner'
 import { HomeTiles } from './HomeTiles'
+import { HouseholdNews } from './HouseholdNews'
 import { NothingExpiring } from './NothingExpiring'
 import { ScanTile } from './ScanTile'
 import { SearchResults } from './SearchResults'
@@ -26,6 +27,7 @@ export function HomeScreen() {
       ) : (
         <>
           <RecallAlerts />
+          <HouseholdNews />
           <SyncNotice />
           <KeptEditAlerts />
           <ScanTile />

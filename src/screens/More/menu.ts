@@ -11,6 +11,7 @@ export const MENU = [
       entry('History', 'chart-box-outline'),
       entry('Prescriptions', 'file-document-outline'),
       entry('People', 'account-multiple-outline'),
+      entry('Sharing', 'account-group-outline'),
     ],
   },
   {

@@ -1,21 +1,26 @@
 import { WhenLoaded } from '@/entities/household'
-import { usePeople } from '@/entities/person'
+import { useEveryone } from '@/entities/person'
 import { PersonCard } from '@/features/manage-person'
 import { useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
+import { useCanEdit, useRecords } from '@/shared/records'
 import { Button, EmptyState, ListScreen } from '@/shared/ui'
 
 export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
   const t = useT()
-  const people = usePeople()
+  const everyone = useEveryone()
+  const canEdit = useCanEdit()
   const add = { label: t('people.add'), onPress: () => navigation.navigate('PersonEdit') }
-  const isHousehold = people.length > 0
+  const isHousehold = useRecords('people').length > 0
   return (
     <ListScreen
-      data={people}
-      header={isHousehold && <PersonCard />}
+      data={isHousehold ? everyone : []}
+      keyExtractor={({ id }) => `person ${id}`}
       renderItem={({ item }) => (
-        <PersonCard person={item} onPress={() => navigation.navigate('PersonEdit', { personId: item.id })} />
+        <PersonCard
+          person={item}
+          onPress={canEdit && item.id ? () => navigation.navigate('PersonEdit', { personId: item.id }) : undefined}
+        />
       )}
       empty={
         <WhenLoaded>
@@ -27,7 +32,7 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
           />
         </WhenLoaded>
       }
-      footer={isHousehold && <Button icon='plus' {...add} />}
+      footer={isHousehold && canEdit && <Button icon='plus' {...add} />}
     />
   )
 }

@@ -4,10 +4,12 @@ import { useStandings } from '@/entities/cabinet-item'
 import { type PlaceFacts, usePlaces } from '@/entities/place'
 import { PlaceCard, PlaceSheet, suggestPlace } from '@/features/manage-places'
 import { useT } from '@/shared/i18n'
+import { useCanEdit } from '@/shared/records'
 import { Button, Screen, Text } from '@/shared/ui'
 
 export function PlacesScreen() {
   const t = useT()
+  const canEdit = useCanEdit()
   const places = usePlaces()
   const standings = useStandings()
   const [edited, setEdited] = useState<PlaceFacts>()
@@ -15,12 +17,14 @@ export function PlacesScreen() {
   return (
     <Screen
       footer={
-        <Button
-          size='large'
-          icon='plus'
-          label={t('cabinet.places.add')}
-          onPress={() => setEdited(suggestPlace(places))}
-        />
+        canEdit && (
+          <Button
+            size='large'
+            icon='plus'
+            label={t('cabinet.places.add')}
+            onPress={() => setEdited(suggestPlace(places))}
+          />
+        )
       }
     >
       <Text tone='secondary'>{t('cabinet.places.hint')}</Text>
@@ -29,7 +33,7 @@ export function PlacesScreen() {
           key={place.id}
           place={place}
           standings={standings}
-          onEdit={place.id === MAIN_PLACE_ID ? undefined : () => setEdited(place)}
+          onEdit={place.id === MAIN_PLACE_ID || !canEdit ? undefined : () => setEdited(place)}
         />
       ))}
       {edited && <PlaceSheet place={edited} onClose={() => setEdited(undefined)} />}

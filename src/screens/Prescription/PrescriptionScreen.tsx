@@ -5,7 +5,7 @@ import { askAndDeletePrescription } from '@/features/edit-prescription'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
-import { useHousehold, useRecord } from '@/shared/records'
+import { useCanEdit, useHousehold, useRecord } from '@/shared/records'
 import { Button, Card, EmptyState, IconButton, KeyValueRow, Row, Screen, Stack, Text } from '@/shared/ui'
 import { PrescriptionPages } from './PrescriptionPages'
 
@@ -13,6 +13,7 @@ export function PrescriptionScreen({ navigation, route: { params } }: ScreenProp
   const t = useT()
   const format = useFormat()
   const household = useHousehold()
+  const canEdit = useCanEdit()
   const today = useToday()
   const prescription = useRecord('prescriptions', params.prescriptionId)
   const showList = () => navigation.popTo('Prescriptions')
@@ -49,7 +50,7 @@ export function PrescriptionScreen({ navigation, route: { params } }: ScreenProp
   )
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={canEdit && footer}>
       <Stack gap='sm'>
         <Text role='heading' variant='title'>
           {title}

@@ -1,5 +1,6 @@
 import { WhenLoaded } from '@/entities/household'
 import { useT } from '@/shared/i18n'
+import { useCanEdit } from '@/shared/records'
 import { type Action, EmptyState } from '@/shared/ui'
 
 interface NoPrescriptionsProps {
@@ -10,6 +11,7 @@ interface NoPrescriptionsProps {
 
 export function NoPrescriptions({ sources: [camera, gallery], onShowAll }: NoPrescriptionsProps) {
   const t = useT()
+  const canEdit = useCanEdit()
 
   if (onShowAll) {
     const action = { label: t('prescriptions.empty.showAll'), onPress: onShowAll }
@@ -25,8 +27,7 @@ export function NoPrescriptions({ sources: [camera, gallery], onShowAll }: NoPre
         picture='prescription'
         title={t('prescriptions.empty.title')}
         hint={t('prescriptions.empty.hint')}
-        action={camera}
-        secondaryAction={gallery}
+        {...(canEdit && { action: camera, secondaryAction: gallery })}
       />
     </WhenLoaded>
   )

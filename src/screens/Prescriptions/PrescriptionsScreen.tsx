@@ -2,13 +2,13 @@ import { listPrescriptions, type Prescription } from '@sklyanka/core'
 import { chunk, range } from 'es-toolkit'
 import { useState } from 'react'
 import { useWindowDimensions } from 'react-native'
-import { EVERYONE, isForPerson, PersonFilter, usePersonChoice } from '@/entities/person'
+import { EVERYONE, isForPerson, PersonFilter, personParamOf, usePersonChoice } from '@/entities/person'
 import { PrescriptionCard } from '@/entities/prescription'
 import { usePhotoSources } from '@/features/attach-photos'
 import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
-import { useRecords } from '@/shared/records'
+import { useCanEdit, useRecords } from '@/shared/records'
 import { ActionSheet, Button, ListScreen, Row, SearchField, Stack, useSheet } from '@/shared/ui'
 import { NoPrescriptions } from './NoPrescriptions'
 
@@ -19,6 +19,7 @@ const SEARCHABLE_FROM = 7
 
 export function PrescriptionsScreen({ navigation }: ScreenProps<'Prescriptions'>) {
   const t = useT()
+  const canEdit = useCanEdit()
   const today = useToday()
   const all = useRecords('prescriptions')
   const people = useRecords('people')
@@ -28,7 +29,7 @@ export function PrescriptionsScreen({ navigation }: ScreenProps<'Prescriptions'>
   const columns = width >= 2 * NARROWEST_COLUMN * fontScale ? 2 : 1
   const shown = listPrescriptions(all, today, query).filter(prescription => isForPerson(prescription, choice))
 
-  const personId = people.find(({ id }) => id === choice)?.id
+  const personId = personParamOf(choice)
   const sources = usePhotoSources(source => navigation.navigate('PrescriptionEdit', { source, personId }))
   const addSheet = useSheet()
 
@@ -72,7 +73,9 @@ export function PrescriptionsScreen({ navigation }: ScreenProps<'Prescriptions'>
         gap={GAP}
         header={header}
         empty={<NoPrescriptions sources={sources} onShowAll={all.length > 0 ? handleShowAll : undefined} />}
-        footer={all.length > 0 && <Button icon='plus' label={t('prescriptions.add')} onPress={addSheet.open} />}
+        footer={
+          canEdit && all.length > 0 && <Button icon='plus' label={t('prescriptions.add')} onPress={addSheet.open} />
+        }
       />
       <ActionSheet title={t('prescriptions.add')} actions={sources} {...addSheet.props} />
     </>

@@ -16,7 +16,7 @@ import {
   wantedProduct,
 } from '@/features/plan-purchases'
 import { useT } from '@/shared/i18n'
-import { useRecord } from '@/shared/records'
+import { useCanEdit, useRecord } from '@/shared/records'
 import { spacing } from '@/shared/theme'
 import { Disclaimer, EmptyState, ListScreen, MenuRow, SearchField, useDiscardGuard } from '@/shared/ui'
 
@@ -25,6 +25,7 @@ type ListRow = Purchase | 'suggestions' | 'bought'
 export function PurchasesScreen() {
   const t = useT()
   const { toBuy, bought, suggestions } = usePurchases()
+  const canEdit = useCanEdit()
   const entry = useEntry()
   const [editedId, setEditedId] = useState<string>()
   const edited = useRecord('purchases', editedId)
@@ -34,7 +35,7 @@ export function PurchasesScreen() {
 
   const rows = compact<ListRow | false>([
     ...toBuy,
-    suggestions.length > 0 && 'suggestions',
+    canEdit && suggestions.length > 0 && 'suggestions',
     bought.length > 0 && 'bought',
     ...bought,
   ])
@@ -67,16 +68,18 @@ export function PurchasesScreen() {
         gap={0}
         automaticallyAdjustKeyboardInsets
         top={
-          <SearchField
-            icon={entry.isMatching ? 'magnify' : 'plus'}
-            label={t('shopping.field')}
-            value={entry.text}
-            autoCapitalize='sentences'
-            enterKeyHint='done'
-            submitBehavior='submit'
-            onChangeText={entry.type}
-            onSubmitEditing={() => entry.submit()}
-          />
+          canEdit && (
+            <SearchField
+              icon={entry.isMatching ? 'magnify' : 'plus'}
+              label={t('shopping.field')}
+              value={entry.text}
+              autoCapitalize='sentences'
+              enterKeyHint='done'
+              submitBehavior='submit'
+              onChangeText={entry.type}
+              onSubmitEditing={() => entry.submit()}
+            />
+          )
         }
         header={isTyping && choices}
         data={isTyping ? [] : rows}

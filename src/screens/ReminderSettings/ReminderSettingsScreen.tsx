@@ -4,6 +4,7 @@ import {
   PhoneSettingRows,
   ReminderBanner,
   ReminderReach,
+  RingingSwitches,
   useReminderHealth,
 } from '@/features/reminders'
 import { useT } from '@/shared/i18n'
@@ -18,6 +19,7 @@ export function ReminderSettingsScreen() {
       {permission ? (
         <>
           <ReminderReach />
+          <RingingSwitches />
           <NamesSwitch />
           <SectionTitle title={t('reminders.screen.phone')} />
           {permission.maker && <AutostartGuide maker={permission.maker} />}

@@ -41,6 +41,12 @@ export type Routes = {
   // People
   People: undefined
   PersonEdit: { personId?: string } | undefined
+  Sharing: undefined
+  Invite: { personId?: string } | undefined
+  JoinHousehold: undefined
+  NewHousehold: undefined
+  BringRecords: undefined
+  CareAlert: { personId: string }
 
   // Prescriptions
   Prescriptions: undefined

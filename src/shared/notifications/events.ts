@@ -1,4 +1,4 @@
-import { createSignal } from '../events'
+import { createSignal, logFailure } from '../events'
 import { openNoticeScreen } from './notices'
 import { notifier } from './notifee-notifier'
 import type { NotificationEvent } from './notifier'
@@ -20,7 +20,7 @@ async function handle(event: NotificationEvent) {
   } else if (event.type !== 'dismissed') {
     if (isEcho(event)) return
     lastPress = { ...event, at: Date.now() }
-    openNoticeScreen(event)
+    openNoticeScreen(event).catch(logFailure)
   }
   await events.emit(event)
 }

@@ -1,12 +1,18 @@
 import { createSignal } from '../events'
 import { type Destinations, navigate } from '../navigation'
+import { switchHousehold } from '../session'
 import { createPersistedStore } from '../storage'
 import { notifier } from './notifee-notifier'
 import type { KnownNotification, NotificationContent, NotificationWording } from './notifier'
 
 type Link = { [Name in keyof Destinations]: { screen: Name; params?: Destinations[Name] } }[keyof Destinations]
 
-export type NoticeText = Link & NotificationWording & { channel?: NotificationContent['channel'] }
+export type NoticeText = Link &
+  NotificationWording & {
+    channel?: NotificationContent['channel']
+    /** Put on show before the screen opens. */
+    householdId?: string
+  }
 
 /** A notification without buttons, which opens a screen. A later one with the same id replaces it. */
 export type Notice = NoticeText & {
@@ -43,12 +49,13 @@ export const noticeContent = ({
   channel,
   screen,
   params,
+  householdId,
 }: NoticeText): NotificationContent => ({
   title,
   body,
   withoutNames,
   channel: channel ?? 'notices',
-  data: { link: JSON.stringify({ screen, params }) },
+  data: { link: JSON.stringify({ screen, params }), ...(householdId && { household: householdId }) },
 })
 
 export async function showNotice({ at = 0, ...notice }: Notice) {
@@ -62,8 +69,9 @@ export async function cancelNotice(id: string) {
   await Promise.all([replaceTimed(id), notifier.dismiss(id)])
 }
 
-export function openNoticeScreen({ data }: KnownNotification) {
+export async function openNoticeScreen({ data }: KnownNotification) {
   if (!data.link) return
   const { screen, params } = JSON.parse(data.link) as Link
+  if (data.household) await switchHousehold(data.household)
   navigate(screen, params)
 }

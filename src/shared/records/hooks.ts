@@ -25,7 +25,14 @@ export const useRecord = <Kind extends RecordKind>(kind: Kind, id: string | unde
 export const useRecentDoses = () => useView(view => view.records.doses)
 export const useRemovedRecords = () => useView(view => view.removed)
 export const useStock = () => useView(view => view.stock)
+export const useMembership = () => useView(view => view.membership)
 export const useSyncStatus = (): SyncStatus => useView(useShallow(syncStatusOf))
+
+/** False for a viewer, who must be shown no control that writes. */
+export function useCanEdit() {
+  const household = useHousehold()
+  return useView(() => household.canEdit)
+}
 
 /** For a form, which stays open with what was typed if its record is deleted meanwhile. */
 export function useEditedRecord<Kind extends RecordKind>(kind: Kind, id: string | undefined) {

@@ -1,4 +1,13 @@
-import { type DoseSources, type Moment, RECORD_KINDS, type RecordKind, type RecordOf } from '@sklyanka/core'
+import {
+  type DoseSources,
+  FOUNDER,
+  type Moment,
+  RECORD_KINDS,
+  type RecordKind,
+  type RecordOf,
+  zoneOfPerson,
+} from '@sklyanka/core'
+import { delay } from 'es-toolkit'
 import { createStore } from 'zustand'
 import { createSignal, logFailure, runAll } from '../events'
 import { perOwner, type Service, type Stop } from '../lifetime'
@@ -18,6 +27,8 @@ import {
 } from './engine'
 import { createSyncRunner, type SyncEnding, type SyncProgress, syncStatusOf } from './syncing'
 
+const BRIEF_SYNC_MS = 700
+
 export type HouseholdService = Service<Household>
 export type HouseholdView = RecordsView & SyncProgress
 
@@ -26,6 +37,7 @@ export type ListedKind = Exclude<RecordKind, 'doses'>
 
 interface HouseholdOptions {
   id: string
+  isJoined?: boolean
   account: Account
   storageId: string
   storage: RecordStorage & { clear(): Promise<void> }
@@ -113,6 +125,34 @@ export class Household {
     await runAll(this.options.services.map(service => () => service.handOver?.(former, this)))
   }
 
+  get isOwn() {
+    return !this.options.isJoined
+  }
+
+  /** Undefined for the account's own until it is shared, and for any other until its first sync. */
+  get membership() {
+    return this.view.getState().membership
+  }
+
+  get canEdit() {
+    return this.membership ? this.membership.role !== 'viewer' : this.isOwn
+  }
+
+  /** The `personId` of whoever holds this phone. Undefined if they are the founder. */
+  get me() {
+    return this.membership?.personId || undefined
+  }
+
+  /** The zone of each person, by id or `FOUNDER`, who is in another than this phone's. */
+  get zones(): ReadonlyMap<string, string> {
+    const { membership } = this
+    if (!membership) return new Map()
+    const others = [FOUNDER, ...this.getRecords('people').map(({ id }) => id)].filter(id => id !== membership.personId)
+    const here = this.options.zone()
+    const zones = others.map(id => [id, zoneOfPerson(membership, id, this.account.id) ?? here] as const)
+    return new Map(zones.filter(([, zone]) => zone !== here))
+  }
+
   /** The phone's clock and zone. */
   moment(): Moment {
     return { now: this.options.now(), zone: this.options.zone() }
@@ -163,12 +203,12 @@ export class Household {
 
   /** All or nothing. Resolves once on disk, and rejects if a record is invalid or deleted, or the write fails. */
   async commitChanges(changes: readonly RecordChange[]) {
-    await this.announce(this.store.commit(changes))
+    await this.write(() => this.store.commit(changes))
   }
 
   /** For a new record, or a dose. Any other is changed by an edit. */
   async saveRecord<Kind extends RecordKind>(kind: Kind, draft: RecordDraft<Kind>) {
-    const [record] = await this.announce(this.store.commit([{ kind, save: draft } as RecordChange]))
+    const [record] = await this.write(() => this.store.commit([{ kind, save: draft } as RecordChange]))
     return record as RecordOf<Kind>
   }
 
@@ -179,7 +219,7 @@ export class Household {
 
   /** Merges records in with their own stamps, as sync would. Gives how many of each kind it changed. */
   mergeRecords(records: Partial<RecordSet>) {
-    return this.announce(this.store.merge(records))
+    return this.write(() => this.store.merge(records))
   }
 
   onLocalWrite(listener: () => unknown) {
@@ -193,6 +233,11 @@ export class Household {
   /** Sends what is unsent and fetches what is new. It never rejects: false means that it did not finish. */
   syncNow({ isRoutine = false } = {}) {
     return this.syncRunner.run({ isRoutine })
+  }
+
+  /** Looks for what others have just done, where there are others. The sync goes on after the wait has ended. */
+  async syncBriefly(patienceMs = BRIEF_SYNC_MS) {
+    if (this.view.getState().hasCompany) await Promise.race([this.syncNow(), delay(patienceMs)])
   }
 
   onSyncEnded(listener: (ending: SyncEnding) => unknown) {
@@ -212,8 +257,9 @@ export class Household {
     return this.store.dismissRepair()
   }
 
-  private async announce<Result>(write: Promise<Result>) {
-    const result = await write
+  private async write<Result>(work: () => Promise<Result>) {
+    if (this.membership?.role === 'viewer') throw new Error('A viewer cannot change records')
+    const result = await work()
     this.written.emit().catch(logFailure)
     return result
   }

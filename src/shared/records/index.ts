@@ -5,6 +5,7 @@ export type { RecordChange, RecordDraft, RecordSet, RefusedChange, Transport, Un
 export * from './hooks'
 export { Household, type HouseholdService, householdState, type ListedKind, perHousehold } from './household'
 export { newId } from './new-id'
+export { phoneReportOf, reportRinging } from './phone-report'
 export { removeRecord, restoreRecord, saveEdit, wasRemovedWith } from './removal'
 export { changesBy, changesForEach, type ScheduleRule } from './schedule-changes'
 export { orIfDeleted, saveFields } from './simple-forms'

@@ -1,4 +1,4 @@
-import type { SyncReplyBody } from '@sklyanka/core'
+import type { Departure, SyncReplyBody } from '@sklyanka/core'
 import { createSignal, logFailure } from '../events'
 import { LinkError, type RecordsView } from './engine'
 
@@ -16,6 +16,8 @@ export interface SyncEnding {
   isRoutine: boolean
   /** The server's last reply, if the sync finished. */
   reply?: SyncReplyBody
+  /** Why the account is no longer in the household. */
+  departure?: Departure
 }
 
 export const syncStatusOf = (view: RecordsView & SyncProgress) => ({
@@ -63,14 +65,14 @@ export function createSyncRunner({ sync, isOpen, isSignedOut, onProgress }: Sync
       latest.cause.isRoutine &&= cause.isRoutine
       return latest.outcome
     }
-    const report = (problem?: SyncProblem, reply?: SyncReplyBody) => {
+    const report = (problem: SyncProblem | undefined, news: Pick<SyncEnding, 'reply' | 'departure'>) => {
       onProgress({ problem, syncing: latest?.work !== work })
-      ended.emit({ ...cause, finished: !problem, reply }).catch(logFailure)
+      ended.emit({ ...cause, finished: !problem, ...news }).catch(logFailure)
       return !problem
     }
     const outcome = work.then(
-      reply => report(undefined, reply),
-      (error: unknown) => report(problemFrom(error)),
+      reply => report(undefined, { reply }),
+      (error: unknown) => report(problemFrom(error), error instanceof LinkError ? { departure: error.departure } : {}),
     )
     latest = { work, outcome, cause }
     onProgress({ syncing: true })

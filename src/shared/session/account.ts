@@ -5,7 +5,7 @@ import { api } from '../api'
 import { logFailure, runAll } from '../events'
 import { perOwner, type Service, type Stop } from '../lifetime'
 import { phoneTimeZone } from '../locale'
-import { Household, type HouseholdService, type Transport } from '../records'
+import { Household, type HouseholdService, phoneReportOf, type Transport } from '../records'
 import { openStorage, type StateFolder, type StateStore } from '../storage'
 import { needsConsent } from './consent'
 import { exchangeSettings } from './profile'
@@ -196,20 +196,22 @@ export class Account {
   private createHousehold(id: string) {
     // Two accounts on one phone may be in the same household, and must not share a queue.
     const storageId = id === this.id ? id : `${this.id}_${id}`
-    return new Household({
+    const household: Household = new Household({
       id,
+      isJoined: id !== this.id,
       account: this,
       storageId,
       storage: openStorage(`records-${storageId}`),
       state: this.state.folder(`households/${id}`),
       transport: transportWith(requestOptions(this.id, id)),
-      settings: exchangeSettings,
+      settings: () => ({ ...exchangeSettings(), phone: phoneReportOf(household) }),
       // The consent is the last step of signing in.
       isSignedOut: () => isLoginLapsed() || needsConsent(),
       now: () => Date.now(),
       zone: phoneTimeZone,
       services: this.services.household,
     })
+    return household
   }
 }
 

@@ -10,6 +10,8 @@ export {
   useShouldAskConsent,
 } from './consent'
 export { currentAccount, useOpenAccount } from './current-account'
+export { liveUpdates } from './live'
 export { deleteAccount, endLogin, requestSignInCode, signInWithCode, startSession } from './login'
 export { syncProfile, updateProfile } from './profile'
 export { getUser, isLoginLapsed, onUserChange, useLoginLapsed, useUser } from './state'
+export { switchHousehold } from './switch-household'

@@ -1,2 +1,2 @@
 export { DocumentTooLargeError, pickDocument, saveScratchFile } from './documents'
-export { shareFile, shareScratchFile } from './share'
+export { shareFile, shareScratchFile, shareText } from './share'

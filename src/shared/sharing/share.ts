@@ -13,3 +13,5 @@ export async function shareFile({ name, type, bytes }: { name: string; type: str
   await appendBytes(path, bytes)
   return shareScratchFile(path, type)
 }
+
+export const shareText = (message: string) => Share.open({ message, failOnCancel: false })

@@ -20,9 +20,10 @@ export function createCamera(file: string) {
       '--deny-permission-prompts',
     ],
     clear: () => writeFrame(Buffer.alloc(WIDTH * HEIGHT, 90)),
-    async show(barcode: Barcode) {
+    /** A barcode, or a picture of one. */
+    async show(barcode: Barcode | Buffer) {
       const frame = await sharp(blank)
-        .composite([{ input: await drawBarcode(barcode) }])
+        .composite([{ input: Buffer.isBuffer(barcode) ? barcode : await drawBarcode(barcode) }])
         .png()
         .toBuffer()
       writeFrame(await sharp(frame).extractChannel(0).raw().toBuffer())

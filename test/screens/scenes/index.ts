@@ -3,15 +3,18 @@ import { CHAPTERS } from '../scene'
 import { buyingScenes } from './buying'
 import { cabinetScenes } from './cabinet'
 import { frameScenes } from './frame'
+import { sharingScenes } from './sharing'
 import { treatmentScenes } from './treatment'
 
 /** In the order in which they are played. */
 export const SCENES = sortBy(
-  Object.entries({ ...frameScenes, ...cabinetScenes, ...treatmentScenes, ...buyingScenes }).map(([name, scene]) => ({
-    name,
-    chapter: 'household' as const,
-    ...scene,
-  })),
+  Object.entries({ ...frameScenes, ...cabinetScenes, ...treatmentScenes, ...buyingScenes, ...sharingScenes }).map(
+    ([name, scene]) => ({
+      name,
+      chapter: 'household' as const,
+      ...scene,
+    }),
+  ),
   [({ chapter }) => CHAPTERS.indexOf(chapter)],
 )
 export type NamedScene = (typeof SCENES)[number]

@@ -1,9 +1,10 @@
 import { type Order, type OrderRequest, orderSchema, toInstant } from '@sklyanka/core'
 import { orderBy, uniqBy } from 'es-toolkit'
 import { createStore, useStore } from 'zustand'
+import { householdForOrders } from '@/entities/household'
 import { api } from '@/shared/api'
 import { createSignal, logFailure, oneAtATime } from '@/shared/events'
-import { type Account, accountState, isLoginLapsed, perAccount, useAccount } from '@/shared/session'
+import { type Account, accountState, isLoginLapsed, perAccount, requestOptionsOf, useAccount } from '@/shared/session'
 
 /** On disk, because a pickup code is needed at a counter, where there may be no signal. */
 export const ordersOf = accountState<{ orders: Order[]; listedAt?: string }>('orders', { orders: [] })
@@ -35,7 +36,7 @@ async function keepChanged(account: Account, reply: unknown) {
 }
 
 export const placeOrders = async (account: Account, request: OrderRequest) =>
-  keepChanged(account, (await api.post('/orders', request, { senderId: account.id })).data.items)
+  keepChanged(account, (await api.post('/orders', request, requestOptionsOf(householdForOrders(account)))).data.items)
 
 export const cancelOrder = async (account: Account, id: string) =>
   keepChanged(account, [(await api.delete(`/orders/${id}`, { senderId: account.id })).data])

@@ -1,5 +1,6 @@
 import { isOrderOpen, type Order, type OrderState } from '@sklyanka/core'
 import type { ReactNode } from 'react'
+import { OrderDestination } from '@/entities/household'
 import { PharmacyLink, PriceLine } from '@/entities/pharmacy'
 import { useFormat, useT } from '@/shared/i18n'
 import type { Tone } from '@/shared/theme'
@@ -43,6 +44,7 @@ export function OrderCard({ order, state, children }: OrderCardProps) {
         </Row>
         {isOpen ? <PickupCode order={order} /> : <Text variant='small'>{explainOrder(order, state)}</Text>}
         <PharmacyLink pharmacy={order.pharmacy} />
+        {isOpen && <OrderDestination order={order} />}
         <Divider />
         <Stack gap='sm'>
           {order.lines.map(({ productId, product, batch, qty, price }) => (

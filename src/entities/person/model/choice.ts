@@ -1,12 +1,25 @@
+import { FOUNDER } from '@sklyanka/core'
 import { useState } from 'react'
-import { useRecords } from '@/shared/records'
+import { type Household, useRecords } from '@/shared/records'
 
 // No record id holds a NUL, so neither of these can be a person's.
 export const EVERYONE = '\0everyone'
 export const OWNER = '\0owner'
 
-/** `EVERYONE`, `OWNER` or a person's id. */
+/** `EVERYONE`, `OWNER` for the founder, or a person's id. */
 export type PersonChoice = string
+
+/** For a route's `personId`, which is absent where the form should choose. */
+export const personParamOf = (choice: PersonChoice) =>
+  choice === EVERYONE ? undefined : choice.replace(OWNER, FOUNDER)
+
+/** The `personId` that a new record starts with: the one asked for, or "me", or the one person that a carer looks after. */
+export function defaultPersonOf(household: Household, asked?: string): string | undefined {
+  if (asked !== undefined) return asked || undefined
+  const [only, another] = household.getRecords('people')
+  const isCarer = !household.isOwn && household.getRecords('schedules').every(({ personId }) => personId)
+  return household.me ?? (isCarer && !another ? only?.id : undefined)
+}
 
 export const isForPerson = ({ personId }: { personId?: string }, choice: PersonChoice) =>
   choice === EVERYONE || choice === (personId ?? OWNER)

@@ -2,11 +2,11 @@ import { useT } from '@/shared/i18n'
 import { useHousehold } from '@/shared/records'
 import { Stack, Text } from '@/shared/ui'
 import { OWNER } from '../model/choice'
-import { personLabel, usePeople } from '../model/label'
+import { personLabel, useEveryone } from '../model/label'
 import { PersonChips } from './PersonChips'
 
 interface PersonFieldProps {
-  /** Undefined, or empty, for the account's owner. */
+  /** Undefined, or empty, for the founder. */
   value: string | undefined
   onChange: (personId: string | undefined) => void
 }
@@ -14,10 +14,11 @@ interface PersonFieldProps {
 export function PersonField({ value, onChange }: PersonFieldProps) {
   const t = useT()
   const household = useHousehold()
-  const people = usePeople()
-  const former =
-    value && !people.some(({ id }) => id === value) ? { id: value, name: personLabel(household, value) } : undefined
-  if (people.length === 0 && !former) return null
+  const people = useEveryone()
+  const former = people.some(({ id }) => id === (value ?? ''))
+    ? undefined
+    : { id: value || OWNER, name: personLabel(household, value) }
+  if (people.length < 2 && !former) return null
   return (
     <Stack gap='sm'>
       <Text variant='label' tone='secondary'>

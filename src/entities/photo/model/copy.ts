@@ -1,6 +1,7 @@
-import { photoFileName, type PhotoOwner } from '@sklyanka/core'
+import { photoFileName, type PhotoOwner, type PhotoRef } from '@sklyanka/core'
 import { type Household, newId } from '@/shared/records'
 import { keepPhotoBytes, photosOnPhone, readPhotoBytes } from './folder'
+import { syncPhotos } from './sync'
 import { holdPhotos } from './tidy'
 
 /** Copies these photos of a record for a new one, which `save` stores under the id that it is given. Gives that id. */
@@ -25,4 +26,10 @@ export async function saveWithPhotosOf(
   } finally {
     release()
   }
+}
+
+/** Rejects if one of them cannot be brought to this phone. */
+export async function copyPhotosTo(target: Household, source: Household, photos: readonly PhotoRef[]) {
+  if (photos.length > 0) await syncPhotos(source)
+  for (const photo of photos) await keepPhotoBytes(target, photo, await readPhotoBytes(source, photo))
 }

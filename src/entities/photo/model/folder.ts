@@ -75,6 +75,7 @@ export const handOverPhotos = (former: Household, next: Household) =>
   withLock(former, async () => {
     await makeFolder(folderOf(next))
     for (const { path, name } of await listFolder(folderOf(former))) await moveFile(path, `${folderOf(next)}/${name}`)
+    listingOf(next).setState({ isRead: false })
   })
 
 export const erasePhotos = (household: Household) => withLock(household, () => removePath(folderOf(household)))

@@ -64,7 +64,7 @@ async function missingPhotos(household: Household) {
 async function sendPhotos(household: Household) {
   if (!household.isOpen || listedPhotos(household).length === 0) return
   const server = serverPhotosOf(household)
-  const waiting = () => getUnsentPhotos(household).filter(({ refusal }) => !refusal)
+  const waiting = () => getUnsentPhotos(household).filter(({ refusal }) => !refusal && household.canEdit)
   const hasWork = (await missingPhotos(household)).length > 0 || waiting().length > 0
   noteWaitingPhotos(household)
   if (!hasWork && Math.abs(Date.now() - server.getState().askedAt) < RECHECK_MS) return

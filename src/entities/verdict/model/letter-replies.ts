@@ -23,7 +23,7 @@ export async function replyToLetters(
     }
     return { ...replied, told: former.length > 0 ? known.told : warningOf(verdictOnPack(replied, pack, kept)) }
   })
-  if (account.isGuest) return
+  if (account.isGuest || !household.canEdit) return
 
   const changes: RecordChange[] = isTheirs
     ? questionIds.map(id => ({ kind: 'acknowledgements', save: { id: `${id}_${newId()}` } }))

@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit'
 import { useT } from '@/shared/i18n'
+import { useCanEdit } from '@/shared/records'
 import { EmptyState } from '@/shared/ui'
 import { useAddActions } from '../model/useAddActions'
 import type { CabinetView } from '../model/useCabinetList'
@@ -13,7 +14,7 @@ interface NoItemsProps {
 export function NoItems({ view: { filter, query, placeId }, isCabinetEmpty, onShowAll }: NoItemsProps) {
   const t = useT()
   const [action, secondaryAction] = useAddActions(placeId).map(add => omit(add, ['hint']))
-  const adding = { picture: 'cabinet', action, secondaryAction } as const
+  const adding = { picture: 'cabinet', ...(useCanEdit() && { action, secondaryAction }) } as const
   const showAll = { label: t('cabinet.empty.showAll'), onPress: onShowAll }
 
   if (isCabinetEmpty) return <EmptyState {...adding} title={t('cabinet.empty.title')} hint={t('cabinet.empty.hint')} />

@@ -7,7 +7,7 @@ import { DoseSheet } from '@/features/take-dose'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
-import { useRecords } from '@/shared/records'
+import { useCanEdit, useRecords } from '@/shared/records'
 import { AlertCard, ErrorState, LoadingState, SectionTitle, Stack, Text } from '@/shared/ui'
 import { summariseListedDay } from '../model/day-marks'
 import { LoggedDose } from './LoggedDose'
@@ -25,6 +25,7 @@ export function HistoryCalendar({ person, day, onDayChange }: HistoryCalendarPro
   const t = useT()
   const format = useFormat()
   const today = useToday()
+  const canEdit = useCanEdit()
   const livesAlone = useRecords('people').length === 0
   const hasSchedules = useRecords('schedules').length > 0
   const { first, last } = monthAround(day)
@@ -42,7 +43,7 @@ export function HistoryCalendar({ person, day, onDayChange }: HistoryCalendarPro
   function renderDoses() {
     if (hasFailed) return <ErrorState onRetry={reload} />
     if (!entries) return <LoadingState />
-    if (entries.length === 0 && !hasSchedules && day === today)
+    if (entries.length === 0 && !hasSchedules && day === today && canEdit)
       return (
         <AlertCard
           tone='green'

@@ -1,7 +1,7 @@
 import type { TimelineEntry } from '@sklyanka/core'
 import { doseTitle, joinFacts } from '@/entities/dose'
 import { outcomeInWords } from '@/entities/history'
-import { PersonTag } from '@/entities/person'
+import { GivenBy, PersonTag } from '@/entities/person'
 import { useFormat, useT } from '@/shared/i18n'
 import { makeStyles } from '@/shared/theme'
 import { Icon, Row, Stack, Text, Touchable, useLargeText } from '@/shared/ui'
@@ -42,6 +42,7 @@ export function LoggedDose({ entry, namesPerson, onPress }: LoggedDoseProps) {
             </Text>
           </Row>
         </Row>
+        <GivenBy dose={dose} />
         {namesPerson && <PersonTag personId={dose.personId} />}
       </Stack>
     </Touchable>

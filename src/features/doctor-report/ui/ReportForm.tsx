@@ -3,12 +3,11 @@ import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { UnsyncedWarning, USUAL_PERIOD_DAYS } from '@/entities/history'
 import { useIsLoaded } from '@/entities/household'
-import { PersonField, personLabel } from '@/entities/person'
+import { defaultPersonOf, PersonField, personName } from '@/entities/person'
 import { useToday } from '@/shared/clock'
 import { logFailure } from '@/shared/events'
 import { useT } from '@/shared/i18n'
 import { useHousehold } from '@/shared/records'
-import { useUser } from '@/shared/session'
 import { Button, ChoiceCards, FormScreen, showToast, SwitchRow, Text, TextField, useDiscardGuard } from '@/shared/ui'
 import { type ReportFormat, type ReportRequest, shareReport } from '../model/share-report'
 import { PeriodField } from './PeriodField'
@@ -26,14 +25,13 @@ export function ReportForm({ initial }: ReportFormProps) {
   const t = useT()
   const household = useHousehold()
   const today = useToday()
-  const ownName = useUser()?.displayName ?? ''
-  const [personId, setPersonId] = useState(initial?.personId)
+  const [personId, setPersonId] = useState(() => defaultPersonOf(household, initial?.personId))
   const [period, setPeriod] = useState(daysEndingOn(today, initial?.days ?? USUAL_PERIOD_DAYS))
   const [fileFormat, setFileFormat] = useState<ReportFormat>('pdf')
   const [withLog, setWithLog] = useState(true)
   // Kept per person, so that one person's name never heads another's doses.
   const [typedNames, setTypedNames] = useState(new Map<string | undefined, string>())
-  const patient = typedNames.get(personId) ?? (personId ? personLabel(household, personId) : ownName)
+  const patient = typedNames.get(personId) ?? personName(household, personId) ?? ''
   const periodError = periodLength(period) > MAX_REPORT_DAYS ? t('history.report.tooLong') : undefined
 
   const isLoaded = useIsLoaded()

@@ -8,7 +8,7 @@ import {
 } from '@sklyanka/core'
 import { useState } from 'react'
 import { useController } from 'react-hook-form'
-import { PersonField } from '@/entities/person'
+import { defaultPersonOf, PersonField } from '@/entities/person'
 import { saveWithPhotosOf } from '@/entities/photo'
 import { PhotoField } from '@/features/attach-photos'
 import { useToday } from '@/shared/clock'
@@ -39,7 +39,8 @@ export function PrescriptionForm({ prescriptionId, personId, source }: NonNullab
 
   const { form, shown, before, hasChanges } = useEditForm({
     stored: saved,
-    valuesOf: prescription => prescriptionFormValuesOf(prescription ?? { personId }, openedOn),
+    valuesOf: prescription =>
+      prescriptionFormValuesOf(prescription ?? { personId: defaultPersonOf(household, personId) }, openedOn),
     resolverOf: () => zodResolver(prescriptionFormSchema(fault => t(`prescriptions.faults.${fault}`))),
   })
   const { control, formState } = form

@@ -55,11 +55,12 @@ export async function signOut(account: Account): Promise<void> {
   if (await trySaving(endLogin)) navigate('Home')
 }
 
-export async function removeAccount() {
+export async function removeAccount(account: Account) {
   if (isLoginLapsed()) return navigate('SignIn')
+  const shared = account.households.some(({ membership }) => membership) ? [t('sharing.onAccountDeletion')] : []
   const answer = await choose({
     title: t('settings.deleteAccount.question'),
-    message: t('settings.deleteAccount.consequence'),
+    message: [t('settings.deleteAccount.consequence'), ...shared].join('\n\n'),
     choices: [
       { value: 'delete', label: t('settings.deleteAccount.confirm'), destructive: true },
       { value: 'export', label: t('settings.deleteAccount.exportFirst') },

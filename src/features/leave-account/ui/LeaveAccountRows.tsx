@@ -8,7 +8,7 @@ export function LeaveAccountRows() {
   const t = useT()
   const account = useAccount()
   const signingOut = useMutation({ mutationFn: () => signOut(account) })
-  const removing = useMutation({ mutationFn: removeAccount })
+  const removing = useMutation({ mutationFn: () => removeAccount(account) })
   const isBusy = signingOut.isPending || removing.isPending
   return (
     <Stack gap='none'>

@@ -1,32 +1,31 @@
-import type { Person } from '@sklyanka/core'
+import { loginOf } from '@sklyanka/core'
 import { useIsLoaded } from '@/entities/household'
-import { personLabel } from '@/entities/person'
+import type { PersonEntry } from '@/entities/person'
 import { useT } from '@/shared/i18n'
-import { useHousehold } from '@/shared/records'
+import { useMembership } from '@/shared/records'
 import { useTheme } from '@/shared/theme'
 import { Card, Icon, IconCircle, Row, RowLabel, useLargeText } from '@/shared/ui'
 import { useBelongings } from '../model/belongings'
 
 interface PersonCardProps {
-  /** Absent for the account's owner. */
-  person?: Person
+  person: PersonEntry
   onPress?: () => void
 }
 
 export function PersonCard({ person, onPress }: PersonCardProps) {
   const t = useT()
   const isLoaded = useIsLoaded()
-  const household = useHousehold()
+  const login = loginOf(useMembership(), person.id)
   const { tints } = useTheme()
   const isLargeText = useLargeText()
-  const belongings = useBelongings(person?.id)
+  const belongings = useBelongings(person.id || undefined) || t(isLoaded ? 'people.nothingYet' : 'sync.notLoaded.brief')
   return (
     <Card onPress={onPress}>
       <Row gap='md'>
-        <IconCircle solid icon='account' size={isLargeText ? 28 : 48} swatch={person && tints[person.tint]} />
+        <IconCircle solid icon='account' size={isLargeText ? 28 : 48} swatch={person.tint && tints[person.tint]} />
         <RowLabel
-          title={personLabel(household, person?.id)}
-          hint={belongings || t(isLoaded ? 'people.nothingYet' : 'sync.notLoaded.brief')}
+          title={person.label}
+          hint={login ? `${t(`sharing.roles.${login.role}.title`)} · ${belongings}` : belongings}
         />
         {onPress && !isLargeText && <Icon name='chevron-right' tone='secondary' />}
       </Row>

@@ -1,9 +1,18 @@
-import { type Person, TINTS } from '@sklyanka/core'
+import { loginOf, type Person, unusedTint } from '@sklyanka/core'
 import { useState } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { personLabel, usePeople } from '@/entities/person'
 import { useT } from '@/shared/i18n'
-import { newId, removeRecord, restoreRecord, saveFields, useEditedRecord, useHousehold } from '@/shared/records'
+import { navigate } from '@/shared/navigation'
+import {
+  newId,
+  removeRecord,
+  restoreRecord,
+  saveFields,
+  useEditedRecord,
+  useHousehold,
+  useMembership,
+} from '@/shared/records'
 import { useTheme } from '@/shared/theme'
 import {
   AlertCard,
@@ -21,10 +30,6 @@ import { askAboutRemoval } from '../model/belongings'
 
 const MAX_PERSON_NAME_LENGTH = 60
 
-/** Green is the owner's. */
-const unusedTint = (people: readonly Person[]) =>
-  TINTS.find(tint => tint !== 'green' && people.every(person => person.tint !== tint)) ?? 'green'
-
 interface PersonFormProps {
   /** Absent for a new person. */
   person?: Person
@@ -33,6 +38,8 @@ interface PersonFormProps {
 export function PersonForm({ person }: PersonFormProps) {
   const t = useT()
   const household = useHousehold()
+  const membership = useMembership()
+  const hasNoLogin = !!person && !loginOf(membership, person.id)
   const { tints } = useTheme()
   const [id] = useState(() => person?.id ?? newId())
   const { isDeleted } = useEditedRecord('people', person?.id)
@@ -86,7 +93,15 @@ export function PersonForm({ person }: PersonFormProps) {
         maxLength={MAX_PERSON_NAME_LENGTH}
       />
       <TintPicker value={tint.value} onChange={tint.onChange} />
-      {person && (
+      {hasNoLogin && (membership?.role ?? 'owner') === 'owner' && (
+        <Button
+          variant='outlined'
+          icon='account-plus-outline'
+          label={t('sharing.invite.person')}
+          onPress={() => navigate('Invite', { personId: id })}
+        />
+      )}
+      {hasNoLogin && (
         <Button
           variant='text'
           tone='red'

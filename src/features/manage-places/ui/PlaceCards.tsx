@@ -2,6 +2,7 @@ import { useStandings } from '@/entities/cabinet-item'
 import { usePlaces } from '@/entities/place'
 import { useT } from '@/shared/i18n'
 import { useAppNavigation } from '@/shared/navigation'
+import { useCanEdit } from '@/shared/records'
 import { SectionTitle, Stack } from '@/shared/ui'
 import { PlaceCard } from './PlaceCard'
 
@@ -9,6 +10,7 @@ import { PlaceCard } from './PlaceCard'
 export function PlaceCards() {
   const t = useT()
   const navigation = useAppNavigation()
+  const canEdit = useCanEdit()
   const places = usePlaces()
   const standings = useStandings()
   if (places.length < 2) return null
@@ -17,7 +19,7 @@ export function PlaceCards() {
     <Stack gap='sm'>
       <SectionTitle
         title={t('cabinet.places.title')}
-        action={{ label: t('common.edit'), onPress: () => navigation.navigate('Places') }}
+        action={canEdit ? { label: t('common.edit'), onPress: () => navigation.navigate('Places') } : undefined}
       />
       {places.map(place => (
         <PlaceCard key={place.id} place={place} standings={standings} />

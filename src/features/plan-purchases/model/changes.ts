@@ -46,7 +46,7 @@ export async function removeLines(household: Household, lines: readonly Purchase
 
 async function tickCollected(household: Household) {
   const collected = purchasesCollected(household.getRecords('purchases'), household.getRecords('cabinet'))
-  if (collected.length > 0) await changeLines(household, collected, { bought: true })
+  if (collected.length > 0 && household.canEdit) await changeLines(household, collected, { bought: true })
 }
 
 export const collectedPurchases: HouseholdService = {

@@ -1,7 +1,7 @@
 import type { Product } from '@sklyanka/core'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
-import { useHousehold, useRecords } from '@/shared/records'
+import { useCanEdit, useHousehold, useRecords } from '@/shared/records'
 import { useUser } from '@/shared/session'
 import { Chip } from '@/shared/ui'
 import { addToList, wantedProduct } from '../model/changes'
@@ -15,7 +15,7 @@ export function AddToListChip({ product }: AddToListChipProps) {
   const household = useHousehold()
   const user = useUser()
   const isListed = useRecords('purchases').some(line => line.productId === product.id && !line.bought)
-  if (!user) return null
+  if (!useCanEdit() || !user) return null
   if (isListed) return <Chip icon='check' label={t('shopping.isListed')} onPress={() => navigate('Purchases')} />
   return (
     <Chip

@@ -1,7 +1,7 @@
 import type { Purchase } from '@sklyanka/core'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
-import { useHousehold } from '@/shared/records'
+import { useCanEdit, useHousehold } from '@/shared/records'
 import { AlertCard, SectionTitle, Stack } from '@/shared/ui'
 import { removeLines } from '../model/changes'
 
@@ -12,6 +12,7 @@ interface BoughtHeadingProps {
 export function BoughtHeading({ bought }: BoughtHeadingProps) {
   const t = useT()
   const household = useHousehold()
+  if (!useCanEdit()) return <SectionTitle title={t('shopping.bought')} />
   return (
     <Stack gap='sm'>
       <SectionTitle

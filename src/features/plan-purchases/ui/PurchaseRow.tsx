@@ -1,6 +1,6 @@
 import type { Purchase } from '@sklyanka/core'
 import { useT } from '@/shared/i18n'
-import { useHousehold } from '@/shared/records'
+import { useCanEdit, useHousehold } from '@/shared/records'
 import { makeStyles } from '@/shared/theme'
 import { Badge, Icon, IconButton, Row, Stack, Text, Touchable } from '@/shared/ui'
 import { changeLine } from '../model/changes'
@@ -14,12 +14,14 @@ export function PurchaseRow({ line, onEdit }: PurchaseRowProps) {
   const t = useT()
   const styles = useStyles()
   const household = useHousehold()
+  const canEdit = useCanEdit()
   const { name, details, packs, bought } = line
   return (
     <Row gap='none' style={styles.row}>
       <Touchable
         role='checkbox'
         aria-checked={bought}
+        disabled={!canEdit}
         onPress={() => changeLine(household, line, { bought: !bought })}
         style={styles.tick}
       >
@@ -45,7 +47,14 @@ export function PurchaseRow({ line, onEdit }: PurchaseRowProps) {
           ) : null}
         </Stack>
       </Touchable>
-      <IconButton icon='dots-vertical' tone='grey' label={t('shopping.editNamed', { name })} onPress={() => onEdit()} />
+      {canEdit && (
+        <IconButton
+          icon='dots-vertical'
+          tone='grey'
+          label={t('shopping.editNamed', { name })}
+          onPress={() => onEdit()}
+        />
+      )}
     </Row>
   )
 }
@@ -59,6 +68,7 @@ const useStyles = makeStyles(({ colors, sizes }) => ({
     gap: 12,
     minHeight: sizes.largeButton,
     paddingVertical: 12,
+    opacity: 1,
   },
   title: { rowGap: 0 },
   crossed: { textDecorationLine: 'line-through' },

@@ -19,6 +19,7 @@ function lowStockNotice(household: Household, fallen: readonly CabinetItem[]): N
     fallen[0] && {
       id: noticeIdOf(fallen[0].id),
       ...listOfMedicines(t(fallen.some(remainingOf) ? 'reminders.stock.low' : 'reminders.stock.out'), fallen.map(line)),
+      householdId: household.id,
       screen: 'Cabinet',
       params: { filter: 'low' },
     }

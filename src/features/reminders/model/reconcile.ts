@@ -7,8 +7,11 @@ import {
   expiryNotices,
   IOS_REMINDER_BUDGET,
   MISSED_AFTER_MS,
+  type Moment,
+  planForHouseholds,
   type PlannedNotice,
-  planReminders,
+  type ReminderPlan,
+  type ReminderSources,
   type Snooze,
 } from '@sklyanka/core'
 import { AppState, Platform } from 'react-native'
@@ -19,23 +22,34 @@ import {
   askNotificationPermission,
   forgetTimedNotices,
   notifier,
+  type NotifierPermission,
+  type PendingNotification,
+  type ShownNotification,
   showNotice,
   type TimedNotice,
   timedNotices,
   wasPermissionAsked,
 } from '@/shared/notifications'
-import type { Household } from '@/shared/records'
+import { type Household, reportRinging } from '@/shared/records'
 import { currentAccount, getUser } from '@/shared/session'
 import { createPersistedStore } from '@/shared/storage'
 import { armOnly } from './arm'
 import { type Composed, createComposer } from './compose'
-import { closeRounds, reviewShown, startRememberingTray, withSubjects } from './on-show'
+import {
+  closeRounds,
+  remindedHouseholds,
+  reviewShown,
+  startRememberingTray,
+  surplusOnShow,
+  withSubjects,
+} from './on-show'
+import { peopleRungFor, ringingSourcesOf } from './ringing'
 import { useReminderStatus } from './status'
 
 const FAILURE_NOTICE_ID = 'reminders-failed'
 
 const useLastOpened = createPersistedStore<{ day?: Day }>('last-opened', {})
-const newSnoozes: Snooze[] = []
+const newSnoozes: (Snooze & { householdId: string })[] = []
 const awaitingSafety: (() => void)[] = []
 let hasPhoneRestarted = false
 
@@ -49,14 +63,59 @@ function noticesToPlan(household: Household, timed: readonly TimedNotice[], zone
   ]
 }
 
+const canRing = ({ notifications, doseChannel }: NotifierPermission) => notifications && doseChannel
 const silenced = (one: Composed): Composed => ({ ...one, content: { ...one.content, channel: 'unmarked' } })
+
+/** What the phone holds, as one pass finds it. */
+interface Pass {
+  permission: NotifierPermission
+  pending: PendingNotification[]
+  /** Those due within a day. */
+  soon: PendingNotification[]
+  shown: ShownNotification[]
+  timed: readonly TimedNotice[]
+  moment: Moment
+  isAfterRestart: boolean
+}
+
+const newSnoozesOf = (household: Household) => newSnoozes.filter(({ householdId }) => householdId === household.id)
+
+const sourcesOf = (household: Household, { permission, soon, timed, moment }: Pass): ReminderSources => ({
+  ...ringingSourcesOf(household),
+  snoozes: [
+    ...withSubjects(household, soon, moment).filter(({ kind }) => kind === 'snooze'),
+    ...newSnoozesOf(household),
+  ],
+  notices: noticesToPlan(household, household.isOwn ? timed : [], moment.zone),
+  unusedSince: permission.battery ? undefined : useLastOpened.getState().day,
+})
+
+/** What one household wants armed, shown at once and taken down. */
+function wishesOf(household: Household, plan: ReminderPlan, pass: Pass) {
+  const { permission, pending, soon, shown, timed, moment, isAfterRestart } = pass
+  const compose = createComposer(household, { zone: moment.zone, exact: permission.exactAlarms, timed })
+  const undelivered = plan.justDue
+    .map(compose)
+    .filter(due => pending.some(({ id }) => id === due.id) && !shown.some(({ id }) => id === due.id))
+
+  // Only a restart rings again, and only for a dose not yet missed. An earlier pass may have restored it silently.
+  const ringsAgainFrom = isAfterRestart ? moment.now - MISSED_AFTER_MS : Infinity
+  const inTray = isAfterRestart
+    ? withSubjects(household, shown, moment).filter(({ kind }) => kind !== 'restored')
+    : shown
+  const tray = reviewShown(household, { shown: inTray, pending: soon, snoozes: newSnoozesOf(household) }, moment)
+  const restored = (canRing(permission) ? tray.restored : []).map(reminder =>
+    reminder.at > ringsAgainFrom ? compose(reminder) : silenced(compose(reminder)),
+  )
+  return { household, ...plan, ...tray, wanted: plan.triggers.map(compose), toShow: [...restored, ...undelivered] }
+}
 
 async function reconcile() {
   const permission = await notifier.permission()
   // In this order, one that is delivered between the two readings is in both and not in neither.
   const pending = await notifier.pending()
   const shown = await notifier.shown()
-  const household = (await currentAccount()).ownHousehold
+  const account = await currentAccount()
   const [wasAsked, timed] = [wasPermissionAsked(), timedNotices()]
 
   const moment = currentMoment()
@@ -67,40 +126,33 @@ async function reconcile() {
   const addedSnoozes = newSnoozes.length
   const awaiting = awaitingSafety.splice(0)
   const soon = pending.filter(({ at }) => at <= moment.now + DAY_MS)
-  const plan = planReminders(
-    {
-      ...household.getDoseSources(),
-      snoozes: [...withSubjects(soon, moment).filter(({ kind }) => kind === 'snooze'), ...newSnoozes],
-      notices: noticesToPlan(household, timed, moment.zone),
-      unusedSince: permission.battery ? undefined : useLastOpened.getState().day,
-    },
-    Platform.OS === 'ios' ? IOS_REMINDER_BUDGET : ANDROID_REMINDER_BUDGET,
-    moment,
-  )
-  const compose = createComposer(household, { zone: moment.zone, exact: permission.exactAlarms, timed })
-  const undelivered = plan.justDue
-    .filter(due => pending.some(({ id }) => id === due.id) && !shown.some(({ id }) => id === due.id))
-    .map(compose)
-
-  // Only a restart rings again, and only for a dose not yet missed. An earlier pass may have restored it silently.
-  const ringsAgainFrom = hasPhoneRestarted ? moment.now - MISSED_AFTER_MS : Infinity
-  const inTray = hasPhoneRestarted ? withSubjects(shown, moment).filter(({ kind }) => kind !== 'restored') : shown
+  const pass = { permission, pending, soon, shown, timed, moment, isAfterRestart: hasPhoneRestarted }
   hasPhoneRestarted = false
-  const tray = reviewShown(household, { shown: inTray, pending: soon, snoozes: newSnoozes }, moment)
-  const restored = (permission.notifications && permission.doseChannel ? tray.restored : []).map(reminder =>
-    reminder.at > ringsAgainFrom ? compose(reminder) : silenced(compose(reminder)),
+  const households = remindedHouseholds(account)
+  const budget = Platform.OS === 'ios' ? IOS_REMINDER_BUDGET : ANDROID_REMINDER_BUDGET
+  const sources = households.map(household => sourcesOf(household, pass))
+  const wishes = planForHouseholds(sources, budget, moment).map((plan, index) =>
+    wishesOf(households[index]!, plan, pass),
   )
 
-  const { hasReminders, stopsAt } = plan
-  const wanted = plan.triggers.map(compose)
-  const nextReminder = wanted.find(({ actions }) => actions.length > 0)?.content
-  useReminderStatus.setState({ permission, wasAsked, hasReminders, nextReminder, stopsAt, plannedInZone: moment.zone })
-  if (hasReminders) startRememberingTray(moment.now)
-  if (isOpen && !wasAsked && plan.triggers.length > 0) askNotificationPermission().catch(logFailure)
+  const wanted = wishes.flatMap(one => one.wanted).sort((one, other) => one.when.at - other.when.at)
+  useReminderStatus.setState({
+    permission,
+    wasAsked,
+    hasReminders: wishes.some(one => one.hasReminders),
+    nextReminder: wanted.find(({ actions }) => actions.length > 0)?.content,
+    stopsAt: Math.min(...wishes.map(one => one.stopsAt)),
+    plannedInZone: moment.zone,
+  })
+  if (isOpen && !wasAsked && wanted.length > 0) askNotificationPermission().catch(logFailure)
+  for (const { household, hasReminders, lateRoundIds } of wishes) {
+    reportRinging(household, canRing(permission) ? peopleRungFor(household) : [])
+    if (hasReminders) startRememberingTray(household, moment.now)
+    if (lateRoundIds.length > 0) await closeRounds(household, lateRoundIds, moment)
+  }
 
-  if (tray.lateRoundIds.length > 0) await closeRounds(tray.lateRoundIds, moment)
-  await notifier.dismiss(...tray.withdrawn)
-  for (const { id, actions, content } of [...restored, ...undelivered])
+  await notifier.dismiss(...wishes.flatMap(one => one.withdrawn), ...surplusOnShow(account, shown))
+  for (const { id, actions, content } of wishes.flatMap(one => one.toShow))
     await notifier.show(id, actions, content).catch(logFailure)
   await armOnly(wanted, pending, {
     isOpen,
@@ -110,7 +162,7 @@ async function reconcile() {
   newSnoozes.splice(0, addedSnoozes)
   if (timed.some(({ at }) => at <= moment.now)) await forgetTimedNotices(moment.now)
   if (shown.some(({ id }) => id === FAILURE_NOTICE_ID)) await notifier.dismiss(FAILURE_NOTICE_ID)
-  if (tray.lateRoundIds.length > 0) await tell('late', 'reminders-late')
+  if (wishes.some(({ lateRoundIds }) => lateRoundIds.length > 0)) await tell('late', 'reminders-late')
 }
 
 const tell = (news: 'late' | 'failed', id: string) =>
@@ -150,7 +202,7 @@ export function followSystemChange({ isRestart }: { isRestart: boolean }) {
 }
 
 /** Once armed, a snooze is kept by the phone's own list. */
-export function armSnoozes(snoozes: readonly Snooze[]) {
-  newSnoozes.push(...snoozes)
+export function armSnoozes(household: Household, snoozes: readonly Snooze[]) {
+  newSnoozes.push(...snoozes.map(snooze => ({ ...snooze, householdId: household.id })))
   return reconcileReminders()
 }

@@ -16,14 +16,14 @@ import type { HouseholdService } from '@/shared/records'
 import { type AccountService, onUserChange } from '@/shared/session'
 import { answerNotification } from './answer'
 import { watchStock } from './low-stock'
-import { forgetTray } from './on-show'
 import { followSystemChange, reconcileReminders } from './reconcile'
+import { ringingChoicesOf } from './ringing'
 
 /** Long enough for the first screen, or a tick, to be drawn before planning takes the thread. */
 const AFTER_DRAWING_MS = 700
 
 async function clearNotifications() {
-  await Promise.all([forgetTimedNotices(Infinity), forgetTray()])
+  await forgetTimedNotices(Infinity)
   await reconcileReminders()
   await notifier.dismiss(...(await notifier.shown()).map(({ id }) => id))
 }
@@ -70,6 +70,8 @@ export function startReminders() {
           else if (kinds.includes('doses')) reconcileSoon()
           return watchStock(household)
         }),
+        household.view.subscribe((view, previous) => view.membership !== previous.membership && handleChange()),
+        ringingChoicesOf(household).subscribe(handleChange),
         afterBackgroundTurn(() => watchStock(household)),
       ]
     },

@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit'
+import { ForEditors } from '@/entities/household'
 import { describeChange } from '@/entities/record'
 import { useT } from '@/shared/i18n'
 import { useHousehold } from '@/shared/records'
@@ -39,13 +40,15 @@ export function DeletionCard({ deletion }: DeletionCardProps) {
           ]).join(' ')}
         </Text>
       </Stack>
-      <Button
-        variant='tinted'
-        icon='restore'
-        label={t('deleted.restore')}
-        aria-label={t('deleted.restoreNamed', { name: title })}
-        onPress={() => restoreDeletion(household, deletion)}
-      />
+      <ForEditors>
+        <Button
+          variant='tinted'
+          icon='restore'
+          label={t('deleted.restore')}
+          aria-label={t('deleted.restoreNamed', { name: title })}
+          onPress={() => restoreDeletion(household, deletion)}
+        />
+      </ForEditors>
     </Card>
   )
 }

@@ -1,6 +1,6 @@
 import { describeChange } from '@/entities/record'
 import { shorten, useT } from '@/shared/i18n'
-import { useHousehold } from '@/shared/records'
+import { useCanEdit, useHousehold } from '@/shared/records'
 import { AlertCard } from '@/shared/ui'
 import { leaveDeleted, restoreDeletion, useDeletions } from '../model/useDeletions'
 
@@ -12,6 +12,7 @@ export function KeptEditAlerts() {
   const t = useT()
   const household = useHousehold()
   const offered = useDeletions().filter(({ kind, hasKeptEdit }) => hasKeptEdit && kind !== 'purchases')
+  if (!useCanEdit()) return null
 
   return offered.slice(0, MOST_SHOWN).map(deletion => {
     const { title } = describeChange(household, deletion, deletion.record.removedAt)

@@ -5,7 +5,7 @@ import { type RefusedChange, useHousehold } from '@/shared/records'
 import { spacing } from '@/shared/theme'
 import { Button, Card, Divider, KeyValueRow, RowLabel, Stack, Text, trySaving } from '@/shared/ui'
 
-const WORDED_REASONS = ['invalid', 'missing_parent', 'deleted'] as const
+const WORDED_REASONS = ['invalid', 'missing_parent', 'deleted', 'read_only', 'is_member'] as const
 
 interface RefusedCardProps {
   change: RefusedChange

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { MedicineLabel } from '@/entities/cabinet-item'
 import { briefName } from '@/entities/dose'
 import { InstructionPassages } from '@/entities/passage'
-import { PersonField } from '@/entities/person'
+import { defaultPersonOf, PersonField } from '@/entities/person'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { newId, useHousehold, useStock } from '@/shared/records'
@@ -28,7 +28,7 @@ export function AsNeededForm({ item, onRecorded }: AsNeededFormProps) {
   const remaining = useStock().get(item.id) ?? 0
   // One id for the whole visit, so that a second press records no second dose.
   const [id] = useState(newId)
-  const [personId, setPersonId] = useState<string>()
+  const [personId, setPersonId] = useState(() => defaultPersonOf(household))
   const { control, handleSubmit, formState } = useIntakeForm(1)
   const leave = useDiscardGuard(formState.isDirty)
 

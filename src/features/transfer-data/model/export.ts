@@ -1,4 +1,13 @@
-import { dayAt, isListed, mapRecordKinds, photoFileName, type PhotoRef, type RecordLists } from '@sklyanka/core'
+import {
+  asFoundedBy,
+  dayAt,
+  isListed,
+  mapRecordKinds,
+  photoFileName,
+  type PhotoRef,
+  type RecordLists,
+} from '@sklyanka/core'
+import { personLabel } from '@/entities/person'
 import { photosOnPhone, readPhotoBytes, syncPhotos } from '@/entities/photo'
 import { isOnline } from '@/shared/api'
 import { currentMoment } from '@/shared/clock'
@@ -19,10 +28,20 @@ export async function catchUp(household: Household) {
   return { isFresh }
 }
 
+async function recordsToExport(household: Household) {
+  const records = await household.readAllRecords()
+  const founder = {
+    id: `founder-${household.id}`,
+    name: personLabel(household, undefined),
+    updatedAt: household.stampNow(),
+  }
+  return household.me ? asFoundedBy(records, household.me, { ...founder, tint: 'slate' }) : records
+}
+
 export async function exportData(household: Household, onProgress: OnProgress) {
   const { isFresh } = await catchUp(household)
   if (isFresh) await syncPhotos(household)
-  const records = await household.readAllRecords()
+  const records = await recordsToExport(household)
   const readPhoto = async (photo: PhotoRef) =>
     (await photosOnPhone(household)).has(photoFileName(photo)) ? readPhotoBytes(household, photo) : undefined
 

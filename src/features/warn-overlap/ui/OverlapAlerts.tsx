@@ -1,6 +1,6 @@
 import { isForPerson, type PersonChoice, PersonTag } from '@/entities/person'
 import { useT } from '@/shared/i18n'
-import { useHousehold } from '@/shared/records'
+import { useCanEdit, useHousehold } from '@/shared/records'
 import { AlertCard, trySaving } from '@/shared/ui'
 import { overlapInWords, OVERLAPS_AT_ONCE, useUnacknowledgedOverlaps } from '../model/overlaps'
 
@@ -11,6 +11,7 @@ interface OverlapAlertsProps {
 export function OverlapAlerts({ person }: OverlapAlertsProps) {
   const t = useT()
   const household = useHousehold()
+  const canEdit = useCanEdit()
   const overlaps = useUnacknowledgedOverlaps().filter(overlap => isForPerson(overlap, person))
   const acknowledge = (id: string) => trySaving(() => household.saveRecord('acknowledgements', { id }))
 
@@ -20,7 +21,9 @@ export function OverlapAlerts({ person }: OverlapAlertsProps) {
       tone='amber'
       title={t('safety.overlap.title')}
       message={`${overlapInWords(overlap)} ${t('safety.ask')}`}
-      actions={[{ label: t('safety.overlap.acknowledge'), onPress: () => acknowledge(overlap.id) }]}
+      actions={
+        canEdit ? [{ label: t('safety.overlap.acknowledge'), onPress: () => acknowledge(overlap.id) }] : undefined
+      }
     >
       <PersonTag personId={overlap.personId} />
     </AlertCard>

@@ -6,9 +6,10 @@ import { showNotice } from '@/shared/notifications'
 import type { Account } from '@/shared/session'
 import { watchedPacksOf } from './watched-packs'
 
-function tellOfItem(item: CabinetItem, news: PackWarning | 'lifted') {
+function tellOfItem(account: Account, item: CabinetItem, news: PackWarning | 'lifted') {
   const notice = { id: `recall/${packKey(item)}`, ...wordNews(news, itemName(item), item.batch) }
-  return showNotice({ ...notice, screen: 'ItemEdit', params: { itemId: item.id } })
+  const holder = account.households.find(household => household.getRecord('cabinet', item.id))
+  return showNotice({ ...notice, householdId: holder?.id, screen: 'ItemEdit', params: { itemId: item.id } })
 }
 
 async function tellOfCheck(account: Account, check: PackCheck, news: PackWarning | 'lifted') {
@@ -28,7 +29,7 @@ export async function tellNews(account: Account) {
     const isOwnDoing = news === 'unknown_product' && !!known.told
     // Shown before it is marked as told: if the app dies in between, the same id replaces it rather than adds to it.
     if (!isOwnDoing && !isPackOnScreen(account, pack))
-      await ('askedAt' in pack ? tellOfCheck(account, pack, news) : tellOfItem(pack, news))
+      await ('askedAt' in pack ? tellOfCheck(account, pack, news) : tellOfItem(account, pack, news))
     await changeItemVerdict(account, pack, latest => ({ ...latest, told: warningOf(known) })).catch(logFailure)
   }
 }

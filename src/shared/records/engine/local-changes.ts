@@ -20,8 +20,9 @@ import {
   type StoredRecord,
   toInstant,
   withEdit,
+  withoutAttribution,
 } from '@sklyanka/core'
-import { omit, omitBy } from 'es-toolkit'
+import { omit, omitBy, pick } from 'es-toolkit'
 import type { Ledger } from './ledger'
 import { intakeTimesOf, issueStamp } from './stamps'
 import type { RecordChange, RecordDraft } from './types'
@@ -51,15 +52,28 @@ export async function mergeOwnVersion(ledger: Ledger, kind: RecordKind, version:
   return true
 }
 
+/** A correction, or an answer that is put back, is of an intake that the server has signed. Any other is a new one. */
+function attributionOf(draft: RecordDraft<'doses'>, held: Dose | undefined) {
+  if (draft.status !== 'taken') return undefined
+  const isPutBack = (draft.actedAt ?? '') < (held?.actedAt ?? '')
+  const signed = held?.status === 'taken' ? held : isPutBack && draft
+  return signed && pick(signed, ['actedBy', 'alsoTaken'])
+}
+
 function savedDose(ledger: Ledger, draft: RecordDraft<'doses'>, held: Dose | undefined, commitStamp: string) {
   // Years of missed doses in one commit would otherwise carry the stamps into the future.
   const stamp = held || draft.actedAt || draft.status === 'taken' ? issueStamp(ledger, held) : commitStamp
-  const fields = { ...draft, ...intakeTimesOf(ledger, draft, held, stamp), updatedAt: stamp }
+  const fields = {
+    ...withoutAttribution(draft),
+    ...attributionOf(draft, held),
+    ...intakeTimesOf(ledger, draft, held, stamp),
+    updatedAt: stamp,
+  }
   const dose = checkKeepingNewerFields('doses', fields, held, stamp)
   if (!held) return dose
 
   // Only what a person really changed may beat what another phone did in the meantime.
-  if (isSameRecord({ ...dose, updatedAt: held.updatedAt }, held)) return held
+  if (isSameRecord({ ...withoutAttribution(dose), updatedAt: held.updatedAt }, withoutAttribution(held))) return held
   const isSameUndo = held.status === 'pending' && draft.status === 'pending' && held.actedAt === draft.actedAt
   return isSameUndo ? { ...dose, updatedAt: stampAfter(held.updatedAt) } : dose
 }

@@ -1,4 +1,11 @@
-import { errorReplySchema, type SyncReplyBody, syncReplySchema, type SyncRequestBody } from '@sklyanka/core'
+import {
+  type Departure,
+  errorReplySchema,
+  notMemberReplySchema,
+  type SyncReplyBody,
+  syncReplySchema,
+  type SyncRequestBody,
+} from '@sklyanka/core'
 
 export interface SyncRequest {
   method: 'GET' | 'PUT' | 'POST'
@@ -13,7 +20,10 @@ export interface SyncReply {
 export type Transport = (request: SyncRequest) => Promise<SyncReply>
 
 export class LinkError extends Error {
-  constructor(readonly problem: 'unreachable' | 'server' | 'signedOut' | 'full') {
+  constructor(
+    readonly problem: 'unreachable' | 'server' | 'signedOut' | 'full' | 'notMember',
+    readonly departure?: Departure,
+  ) {
     super(`Sync failed: ${problem}`)
   }
 }
@@ -25,5 +35,7 @@ export async function askServer(transport: Transport, request: SyncRequestBody):
   )
   const parsed = status === 200 ? syncReplySchema.safeParse(body) : undefined
   if (parsed?.success) return parsed.data
+  const notMember = status === 404 && notMemberReplySchema.safeParse(body).data
+  if (notMember) throw new LinkError('notMember', notMember.error.departure)
   throw new LinkError(status === 401 && errorReplySchema.safeParse(body).success ? 'signedOut' : 'server')
 }

@@ -1,6 +1,7 @@
 import {
   addUsed,
   asLive,
+  intakesOf,
   isListed,
   isRemovableKind,
   isSameRecord,
@@ -27,10 +28,16 @@ import type { RefusedChange } from './types'
 
 // What the server's replies do to the records on the phone.
 
+export function takeMembership(ledger: Ledger, { membership, version }: SyncReplyBody) {
+  if (!isEqual(ledger.state.membership, membership)) ledger.updateState({ membership })
+  ledger.updateState({ hasCompany: version ? true : undefined })
+}
+
 /** A restored server has forgotten writes that it once accepted, and only the phones still hold them. */
 export async function startOver(ledger: Ledger, position?: SyncPosition) {
   const since = toInstant(ledger.now())
-  await ledger.writeEach(await ledger.everything(), entry =>
+  const isViewer = ledger.state.membership?.role === 'viewer'
+  await ledger.writeEach(isViewer ? [] : await ledger.everything(), entry =>
     ledger.put({ ...entry, unsent: { since: entry.unsent?.since ?? since } }),
   )
   ledger.updateState({ position })
@@ -51,6 +58,12 @@ async function takeVersion(ledger: Ledger, { kind, record: accepted }: KindedRec
   const previous = held.unsent?.accepted
   if (previous && isTombstone(accepted) && isListed(held.record) && isRemovableKind(kind))
     listAsRefused(ledger, { kind, record: held.record, previous, message: '', reason: 'deleted' })
+
+  // Two members have each given this dose. Ours may lose the merge, but the server must still hear of it.
+  const [ours, theirs] = [held.record, accepted].map(version => asLive('doses', kind, version))
+  const isOwnIntake = !sent && ledger.state.membership && ours?.status === 'taken' && !ours.actedBy
+  if (held.unsent && isOwnIntake && intakesOf(theirs).length > 0)
+    return ledger.put({ ...held, unsent: { ...held.unsent, accepted } })
 
   const serverHasOurs = held.unsent
     ? sent && isSameRecord(held.record, sent)

@@ -1,4 +1,12 @@
-import { type Dose, mapRecordKinds, RECORD_KINDS, type RecordKind, type StoredRecord, toInstant } from '@sklyanka/core'
+import {
+  type Dose,
+  mapRecordKinds,
+  RECORD_KINDS,
+  type RecordKind,
+  type StoredRecord,
+  toInstant,
+  withoutAttribution,
+} from '@sklyanka/core'
 import { Mutex } from 'es-toolkit'
 import { upgradeFormat } from './format'
 import { refusalPages } from './layout'
@@ -53,7 +61,7 @@ export class RecordStore {
   async merge(records: Partial<RecordSet>): Promise<Record<RecordKind, number>> {
     const stamp = this.stampNow()
     const versions = RECORD_KINDS.flatMap(kind =>
-      (records[kind] ?? []).map(record => ({ kind, record: checkRecord(kind, record, stamp) })),
+      (records[kind] ?? []).map(record => ({ kind, record: checkRecord(kind, withoutAttribution(record), stamp) })),
     )
     return this.transact(async ledger => {
       const changed = mapRecordKinds(() => 0)

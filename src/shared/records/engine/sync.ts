@@ -2,6 +2,7 @@ import {
   type KindedRecord,
   listsByKind,
   MAX_RECORDS_PER_REQUEST,
+  type PhoneReport,
   type ProfileChange,
   RECORD_KINDS,
   type RefusedRecord,
@@ -12,7 +13,7 @@ import {
 import { noop } from 'es-toolkit'
 import type { Ledger } from './ledger'
 import { askServer, LinkError, type Transport } from './server-link'
-import { startOver, takeReplies } from './server-news'
+import { startOver, takeMembership, takeReplies } from './server-news'
 import { alignClock } from './stamps'
 import type { RecordStore } from './store'
 
@@ -23,7 +24,7 @@ const SMALL_BATCH = 10
 const MAX_POSTPONEMENTS = 3
 
 /** Called before each request. Gives the settings to send, and the function that takes the stored ones. */
-export type SettingsExchange = () => { unsent?: ProfileChange; take(user: User): Promise<void> }
+export type SettingsExchange = () => { unsent?: ProfileChange; phone?: PhoneReport; take(user: User): Promise<void> }
 
 /** Parents first, so that no child overtakes one. */
 function nextBatch(ledger: Ledger, tried: WeakSet<StoredRecord>): KindedRecord[] {
@@ -44,11 +45,12 @@ function nextBatch(ledger: Ledger, tried: WeakSet<StoredRecord>): KindedRecord[]
  */
 export function createSync(store: RecordStore, transport: Transport, now: () => number, settings?: SettingsExchange) {
   async function ask(position: SyncReplyBody['position'] | undefined, batch: readonly KindedRecord[]) {
-    const { unsent, take } = settings?.() ?? {}
+    const { unsent, phone, take } = settings?.() ?? {}
     const askedAt = now()
-    const reply = await askServer(transport, { position, changes: listsByKind(batch), settings: unsent })
+    const reply = await askServer(transport, { position, changes: listsByKind(batch), settings: unsent, phone })
     const reading = { askedAt, serverTime: Date.parse(reply.serverTime), answeredAt: now() }
     await store.transact(async ledger => {
+      takeMembership(ledger, reply)
       if (reply.postponed === 'restored') await startOver(ledger, reply.position)
       await alignClock(ledger, reading, reply.latestStamp)
     })

@@ -1,4 +1,5 @@
 import type {
+  Membership,
   RecordEdit,
   RecordKind,
   RecordOf,
@@ -54,6 +55,9 @@ export interface SyncState {
   position?: SyncPosition
   /** While history is on its way, what the doses in it have taken. */
   missingUse?: StockTotal[]
+  membership?: Membership
+  /** Another phone or member can write to the household. */
+  hasCompany?: boolean
   /** What format 1 had in place of `position`. */
   epoch?: string
   cursors?: { [Kind in RecordKind]?: string }

@@ -4,6 +4,7 @@ import {
   type Dose,
   isListed,
   mapRecordKinds,
+  type Membership,
   RECORD_KINDS,
   type RecordKind,
   type RecordOf,
@@ -31,6 +32,8 @@ export interface RecordsView {
   /** Older doses are still to come from the server. Stock and the recent days are right without them. */
   lacksHistory: boolean
   repairedAt: string | undefined
+  membership: Membership | undefined
+  hasCompany: boolean
 }
 
 export const EMPTY_VIEW: RecordsView = {
@@ -42,6 +45,8 @@ export const EMPTY_VIEW: RecordsView = {
   lastSyncedAt: undefined,
   lacksHistory: false,
   repairedAt: undefined,
+  membership: undefined,
+  hasCompany: false,
 }
 
 const compareText = (one: string, other: string) => (one < other ? -1 : Number(one > other))
@@ -90,8 +95,9 @@ const listRefused = (ledger: Ledger) =>
 
 export function refreshView(view: RecordsView, ledger: Ledger): RecordsView {
   const { stale } = ledger
-  const { lastSyncedAt, repairedAt, position, missingUse } = ledger.state
-  const progress = { lastSyncedAt, repairedAt, lacksHistory: position?.history !== undefined || !!missingUse }
+  const { lastSyncedAt, repairedAt, position, missingUse, membership, hasCompany = false } = ledger.state
+  const lacksHistory = position?.history !== undefined || !!missingUse
+  const progress = { lastSyncedAt, repairedAt, membership, hasCompany, lacksHistory }
   if (stale.size === 0 && Object.entries(progress).every(([part, value]) => Reflect.get(view, part) === value))
     return view
 

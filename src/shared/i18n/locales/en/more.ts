@@ -6,6 +6,7 @@ export const more = {
   History: { title: 'History and statistics', hint: 'A calendar and a report for the doctor' },
   Prescriptions: { title: 'Prescriptions', hint: 'Photos and notes' },
   People: { title: 'Household', hint: 'Who takes what' },
+  Sharing: { title: 'Family access', hint: 'Share with people on their own logins' },
   Reference: { title: 'Medicine reference', hint: 'Instructions, composition, dosage' },
   RecentChecks: { title: 'Recent checks', hint: 'Packs that you have scanned' },
   Places: { title: 'Cabinets', hint: 'Home, dacha, car' },

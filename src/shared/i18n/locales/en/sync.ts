@@ -25,6 +25,8 @@ export const sync = {
     server: 'The server is not answering properly. The app will try again by itself.',
     signedOut: 'Sign in again to carry on syncing. Nothing on this phone is lost.',
     full: 'Your account has reached its limit of records. New ones stay on this phone only, and their reminders work.',
+    notMember:
+      'The server no longer has you in this household, perhaps after a restore. Its records and reminders stay on this phone, but do not sync.',
     storage: 'Could not write to this phone. Check that it has free space.',
   },
   waiting: 'Waiting to be sent',
@@ -37,6 +39,8 @@ export const sync = {
     invalid: 'The server did not accept one of the values. Check them and enter the record again.',
     missing_parent: 'The medicine or schedule that this belongs to is not in your account.',
     deleted: 'This record was deleted for good. If you need it, add it again.',
+    read_only: 'You can now only view this household, so the change was not applied.',
+    is_member: 'This person has their own login. The owner must remove them from the household first.',
     other: 'The server did not accept this change.',
     serverSaid: 'The server said: {{message}}',
   },

@@ -6,6 +6,7 @@ export const more = {
   History: { title: 'История и статистика', hint: 'Календарь и отчёт для врача' },
   Prescriptions: { title: 'Рецепты', hint: 'Фото и заметки' },
   People: { title: 'Семья', hint: 'Кто что принимает' },
+  Sharing: { title: 'Семейный доступ', hint: 'Общая аптечка на разных аккаунтах' },
   Reference: { title: 'Справочник', hint: 'Инструкции, состав, дозировки' },
   RecentChecks: { title: 'Недавние проверки', hint: 'Упаковки, которые вы сканировали' },
   Places: { title: 'Аптечки', hint: 'Дом, дача, машина' },

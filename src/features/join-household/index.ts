@@ -1,0 +1,2 @@
+export { BringRecordsForm, BringRecordsRow } from './ui/BringRecords'
+export { JoinForm } from './ui/JoinForm'

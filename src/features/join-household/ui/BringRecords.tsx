@@ -1,0 +1,96 @@
+import { itemName } from '@sklyanka/core'
+import { useMutation } from '@tanstack/react-query'
+import { compact, sortBy, uniq, xor } from 'es-toolkit'
+import { useState } from 'react'
+import { householdLabel } from '@/entities/household'
+import { personLabel } from '@/entities/person'
+import { useT } from '@/shared/i18n'
+import { navigate } from '@/shared/navigation'
+import { useHousehold, useMembership } from '@/shared/records'
+import { Button, Checkbox, EmptyState, MenuRow, RowGroup, Screen, showToast, Text } from '@/shared/ui'
+import { bringableFrom, bringRecords, canBringInto } from '../model/bring'
+
+export function BringRecordsRow() {
+  const t = useT()
+  useMembership()
+  if (!canBringInto(useHousehold())) return null
+  return (
+    <RowGroup>
+      <MenuRow
+        icon='transfer-right'
+        title={t('sharing.bring.title')}
+        hint={t('sharing.bring.hint')}
+        onPress={() => navigate('BringRecords')}
+      />
+    </RowGroup>
+  )
+}
+
+export function BringRecordsForm() {
+  const t = useT()
+  const household = useHousehold()
+  const own = household.account.ownHousehold
+  const [{ items, prescriptions }] = useState(() => bringableFrom(own))
+  const [itemIds, setItemIds] = useState<string[]>([])
+  const [prescriptionIds, setPrescriptionIds] = useState<string[]>([])
+  const number = itemIds.length + prescriptionIds.length
+  const bringing = useMutation({
+    mutationFn: () => bringRecords(household, itemIds, prescriptionIds),
+    onError: () => showToast(t('sharing.bring.notReady'), { kind: 'error' }),
+    onSuccess() {
+      showToast(t('sharing.bring.done'))
+      navigate('Today')
+    },
+  })
+
+  function takersOf(itemId: string) {
+    const schedules = own.getRecords('schedules').filter(schedule => schedule.itemId === itemId)
+    const names = uniq(schedules.map(({ personId }) => personLabel(own, personId))).join(', ')
+    return names ? t('sharing.bring.takers', { names }) : undefined
+  }
+
+  const footer =
+    number > 0 ? (
+      <Button
+        size='large'
+        label={t('sharing.bring.action', { number })}
+        loading={bringing.isPending}
+        onPress={bringing.mutate}
+      />
+    ) : (
+      <Button size='large' variant='outlined' label={t('sharing.bring.skip')} onPress={() => navigate('Today')} />
+    )
+
+  return (
+    <Screen footer={footer}>
+      <Text tone='secondary'>{t('sharing.bring.about', { name: householdLabel(household) })}</Text>
+      {items.length + prescriptions.length === 0 && <EmptyState picture='cabinet' title={t('sharing.bring.nothing')} />}
+      {items.length > 0 && (
+        <RowGroup title={t('sharing.bring.medicines')}>
+          {sortBy(items, [itemName]).map(item => (
+            <Checkbox
+              key={item.id}
+              label={compact([itemName(item) || t('reminders.unnamed'), item.strength]).join(' ')}
+              hint={takersOf(item.id)}
+              value={itemIds.includes(item.id)}
+              onChange={() => setItemIds(xor(itemIds, [item.id]))}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {prescriptions.length > 0 && (
+        <RowGroup title={t('sharing.bring.prescriptions')}>
+          {prescriptions.map(({ id, title, personId }) => (
+            <Checkbox
+              key={id}
+              label={title}
+              hint={personId && personLabel(own, personId)}
+              value={prescriptionIds.includes(id)}
+              onChange={() => setPrescriptionIds(xor(prescriptionIds, [id]))}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,2 @@
+export { doubleDoseWatch } from './model/double-doses'
+export { DoubleDoseAlerts } from './ui/DoubleDoseAlerts'

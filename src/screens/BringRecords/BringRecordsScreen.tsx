@@ -1,0 +1,3 @@
+import { BringRecordsForm } from '@/features/join-household'
+
+export const BringRecordsScreen = () => <BringRecordsForm />

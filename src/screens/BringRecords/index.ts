@@ -1,0 +1,1 @@
+export { BringRecordsScreen } from './BringRecordsScreen'

@@ -1,0 +1,1 @@
+export { CareAlertScreen } from './CareAlertScreen'

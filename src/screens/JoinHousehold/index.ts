@@ -1,0 +1,1 @@
+export { JoinHouseholdScreen } from './JoinHouseholdScreen'

@@ -1,0 +1,3 @@
+import { NewHouseholdForm } from '@/features/share-household'
+
+export const NewHouseholdScreen = () => <NewHouseholdForm />

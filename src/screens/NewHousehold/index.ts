@@ -1,0 +1,1 @@
+export { NewHouseholdScreen } from './NewHouseholdScreen'
