@@ -46,7 +46,7 @@ async function stageBackup(file: string, dataDir: string) {
 
 export async function loadBackupFile(file: string, { DATA_DIR, DATABASE_URL }: Settings, terminal: Terminal) {
   if (DATABASE_URL) {
-    throw new CommandError('restore is for the embedded database. With DATABASE_URL, use pg_restore, then renew-epoch.')
+    throw new CommandError('restore is for the embedded database. With DATABASE_URL, use pg_restore.')
   }
   const unlock = lockFolder(DATA_DIR)
   try {
