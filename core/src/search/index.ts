@@ -1,5 +1,5 @@
 export * from './form-traits'
 export * from './medicine-index'
-export { groupByPresentation, strengthKeyOf } from './presentation'
+export { groupByPresentation, presentationKeyOf, strengthKeyOf } from './presentation'
 export * from './schema'
 export { compositionKeyOf } from './substitutes'

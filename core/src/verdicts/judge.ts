@@ -12,6 +12,8 @@ export interface BarcodeEvidence {
   medicines: { product: Product; matches: LetterMatch[] }[]
   /** Each batch's in the order of their import. */
   rows: RegistryRow[]
+  /** The same, for withdrawn batches of the packs that differ from this one only in their barcode. */
+  twinRows?: RegistryRow[]
 }
 
 /** What letters say about a batch. */
@@ -63,24 +65,21 @@ function similarInLetters(key: string, matches: LetterMatch[]): Caution[] {
     .map(({ quote }) => ({ ...quote, kind: 'similar_batch' }))
 }
 
-function similarInRegistry(key: string, rowsByKey: Record<string, RegistryRow[]>, tradeName = ''): Caution[] {
-  return Object.entries(rowsByKey).flatMap(([other, rows]) => {
-    const ruling = other !== key && looseBatchKey(other) === looseBatchKey(key) && registryRulingOf(rows)
-    if (!ruling || ruling.status === 'approved') return []
-    const { status, statusDate: date, reason } = ruling
-    const batch = rows[0]?.batch ?? other
-    return {
-      kind: 'similar_batch',
-      inRegistry: true,
-      outcome: status,
-      action: status,
-      tradeName,
-      batch,
-      date,
-      reason: reason ?? undefined,
-    }
-  })
+/** `rows` are those of one batch that may be this pack's. */
+function registryCautions(kind: Caution['kind'], rows: RegistryRow[], tradeName = ''): Caution[] {
+  const ruling = registryRulingOf(rows)
+  if (!rows[0] || !ruling || ruling.status === 'approved') return []
+  const { status, statusDate: date, reason } = ruling
+  const { batch } = rows[0]
+  return [
+    { kind, inRegistry: true, outcome: status, action: status, tradeName, batch, date, reason: reason ?? undefined },
+  ]
 }
+
+const similarInRegistry = (key: string, rowsByKey: Record<string, RegistryRow[]>, tradeName?: string) =>
+  Object.entries(rowsByKey)
+    .filter(([other]) => other !== key && looseBatchKey(other) === looseBatchKey(key))
+    .flatMap(([, rows]) => registryCautions('similar_batch', rows, tradeName))
 
 const rulingOf = (quote: LetterQuote): Ruling => ({
   status: quote.outcome === 'recalled' ? 'recalled' : 'suspended',
@@ -95,7 +94,7 @@ export function weighFindings(registered: Ruling | undefined, findings: Findings
   const ruling = mostSevereRuling([...(registered ? [registered] : []), ...letters.slice(0, 1).map(rulingOf)])
   const cautions = findings
     .flatMap(it => it.cautions)
-    .filter(it => it.kind !== 'similar_batch' || ruling?.status !== 'recalled')
+    .filter(it => (it.kind !== 'similar_batch' && it.kind !== 'other_barcode') || ruling?.status !== 'recalled')
   return {
     verdict: ruling?.status ?? 'not_found',
     statusDate: ruling?.statusDate,
@@ -108,13 +107,18 @@ export function weighFindings(registered: Ruling | undefined, findings: Findings
 export type BatchJudgement = Judgement & Pick<CheckResult, 'byProduct' | 'registryStatus' | 'expiry'>
 
 /** The verdict on the batch whose `batchKey` is `key`. */
-export function judgeBatch(key: string, { medicines, rows }: BarcodeEvidence): BatchJudgement {
+export function judgeBatch(key: string, { medicines, rows, twinRows = [] }: BarcodeEvidence): BatchJudgement {
   const rowsByKey = groupBy(rows, row => batchKey(row.batch))
   const ownRows = rowsByKey[key] ?? []
   const registered = registryRulingOf(ownRows)
+  const underTwins = twinRows.filter(row => batchKey(row.batch) === key)
   const findingsFor = (matches: LetterMatch[], tradeName?: string) => {
     const findings = letterFindings(key, matches)
-    findings.cautions.push(...similarInLetters(key, matches), ...similarInRegistry(key, rowsByKey, tradeName))
+    findings.cautions.push(
+      ...similarInLetters(key, matches),
+      ...similarInRegistry(key, rowsByKey, tradeName),
+      ...registryCautions('other_barcode', underTwins, tradeName),
+    )
     return findings
   }
   const each = medicines.map(({ product, matches }) => ({ id: product.id, ...findingsFor(matches, product.tradeName) }))

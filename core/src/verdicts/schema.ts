@@ -65,6 +65,7 @@ export const cautionSchema = letterQuoteSchema.extend({
   kind: z.enum([
     'counterfeit',
     'substandard',
+    'other_barcode',
     'similar_batch',
     'other_strength',
     'similar_name',
@@ -73,7 +74,7 @@ export const cautionSchema = letterQuoteSchema.extend({
     'other_maker',
     'informational',
   ]),
-  /** The similar batch was withdrawn by a registry row, so there is no letter to quote. */
+  /** The batch was withdrawn by a registry row, so there is no letter to quote. */
   inRegistry: z.boolean().optional(),
 })
 export type Caution = z.infer<typeof cautionSchema>
@@ -122,6 +123,18 @@ export const barcodeLookupSchema = z.object({
 export type BarcodeLookup = z.infer<typeof barcodeLookupSchema>
 
 const letterPlaces = z.array(z.int()).optional()
+const listedRows = z
+  .array(
+    z.object({
+      gtin: z.string(),
+      batch: z.string(),
+      status: verdictSchema.exclude(['not_found']),
+      statusDate: daySchema,
+      reason: z.string().nullish(),
+      expiry: daySchema.nullish(),
+    }),
+  )
+  .optional()
 
 /** All that a phone needs to warn about a pack with no connection. */
 export const warningListSchema = z.object({
@@ -156,18 +169,9 @@ export const warningListSchema = z.object({
         }),
       ),
       /** All registry rows of the batches that have ever been withdrawn. */
-      rows: z
-        .array(
-          z.object({
-            gtin: z.string(),
-            batch: z.string(),
-            status: verdictSchema.exclude(['not_found']),
-            statusDate: daySchema,
-            reason: z.string().nullish(),
-            expiry: daySchema.nullish(),
-          }),
-        )
-        .optional(),
+      rows: listedRows,
+      /** The same, of the packs that differ from this one only in their barcode. */
+      twinRows: listedRows,
     }),
   ),
 })

@@ -26,8 +26,8 @@ export class WarningListBuilder {
   private readonly places = new Map<ReadLetter, number>()
 
   /** Add a barcode after its base: one that is no cause for warning is still listed if its base would speak for it. */
-  add(gtin: string, { medicines, rows }: BarcodeEvidence) {
-    const mayWarn = rows.length > 0 || medicines.some(({ matches }) => matches.some(isListed))
+  add(gtin: string, { medicines, rows, twinRows }: BarcodeEvidence) {
+    const mayWarn = rows.length > 0 || twinRows || medicines.some(({ matches }) => matches.some(isListed))
     if (!mayWarn && !this.barcodes[baseGtin(gtin)]) return
     this.barcodes[gtin] = {
       medicines: medicines.map(({ product, matches }) => ({
@@ -38,6 +38,7 @@ export class WarningListBuilder {
         ),
       })),
       rows: rows.length > 0 ? rows.map(row => pick(row, ROW_FIELDS)) : undefined,
+      twinRows: twinRows?.map(row => pick(row, ROW_FIELDS)),
     }
   }
 
@@ -82,7 +83,7 @@ function listedEvidence({ barcodes, letters }: WarningList, barcode: string): Ba
       (medicine[bearing] ?? []).flatMap(rowsAt).map(letter => ({ letter, bearing })),
     ),
   }))
-  return { medicines, rows: entry.rows ?? [] }
+  return { medicines, rows: entry.rows ?? [], twinRows: entry.twinRows }
 }
 
 /** Undefined unless the list warns about this pack. It holds no approvals, so its silence is no answer. */

@@ -4,6 +4,7 @@ import type { Caution, CheckResult, Judgement, Verdict, Withdrawal } from './sch
 const SERIOUS_KINDS = [
   'counterfeit',
   'substandard',
+  'other_barcode',
   'similar_batch',
   'other_strength',
   'similar_name',

@@ -15,7 +15,7 @@ import { barcodesSpeakingFor, currentKnowledge, medicinesUnder, warningsUnder } 
 /** The verdicts on many packs, in order, at the cost of one query. Call it outside a transaction. */
 export async function checkPacks(context: Context, packs: ListedPack[]): Promise<CheckResult[]> {
   const knowledge = await currentKnowledge(context)
-  const { catalogue, matcher, withdrawnRows, registryAsOf } = knowledge
+  const { catalogue, matcher, withdrawnRows, twinRows, registryAsOf } = knowledge
   const cases = packs.map(pack => {
     const [gtin, key] = [readGtin(pack.gtin), batchKey(pack.batch)]
     const lookups = gtin ? barcodesSpeakingFor(gtin, catalogue).map(barcode => ({ gtin: barcode, key })) : []
@@ -32,7 +32,7 @@ export async function checkPacks(context: Context, packs: ListedPack[]): Promise
     const otherRows = lookups
       .flatMap(lookup => withdrawnRows[lookup.gtin] ?? [])
       .filter(row => batchKey(row.batch) !== key)
-    const judged = judgeBatch(key, { medicines, rows: ownRows.concat(otherRows) })
+    const judged = judgeBatch(key, { medicines, rows: ownRows.concat(otherRows), twinRows: twinRows[gtin ?? ''] })
     return {
       gtin: pack.gtin,
       batch: pack.batch,

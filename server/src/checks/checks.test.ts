@@ -54,6 +54,24 @@ it('sees a recall, and its undoing, at once', async () => {
   expect((await operator.check(approved)).verdict).toBe('approved')
 })
 
+it('warns of a batch recalled under a pack that differs only in its barcode, offline too', async () => {
+  const [listed, twin, stronger] = ['09520000070012', '09520000070029', '09520000070036']
+  const product = { ...approved.product, tradeName: 'Двойнол' }
+  const packs = [{ gtin: listed }, { gtin: twin }, { gtin: stronger, strength: '999 мг' }]
+  await operator.importText(
+    'products',
+    csvText([PRODUCT_HEADER, ...packs.map(pack => productRow({ ...product, ...pack }))]),
+  )
+  await operator.importText('registry', `gtin,batch,status,statusDate\n${listed},T7,recalled,2024-03-01`)
+
+  const answer = await operator.check({ gtin: twin, batch: 't7' })
+  expect(answer).toMatchObject({ verdict: 'not_found', cautions: [{ kind: 'other_barcode', date: '2024-03-01' }] })
+  expect(warningOf(checkInList((await server.guest.get('/warnings')).body, answer))).toBe('other_barcode')
+  expect(await operator.check({ gtin: listed, batch: 'T7' })).toMatchObject({ verdict: 'recalled', cautions: [] })
+  expect((await operator.check({ gtin: twin, batch: 'T9' })).cautions).toEqual([])
+  expect((await operator.check({ gtin: stronger, batch: 'T7' })).cautions).toEqual([])
+})
+
 it('finds letters by name and batch, alone and among packs', async () => {
   const query = { name: 'глюкорель 500', batch: `Серия ${caution.batch}` }
   const found = [{ tradeName: 'Глюкорель', batch: caution.batch }]

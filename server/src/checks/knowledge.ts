@@ -1,5 +1,14 @@
 import { hash } from 'node:crypto'
-import { type BarcodeEvidence, baseGtin, LetterMatcher, Namesakes } from '@sklyanka/core'
+import {
+  areTwins,
+  type BarcodeEvidence,
+  baseGtin,
+  LetterMatcher,
+  Namesakes,
+  presentationKeyOf,
+  type Product,
+  type RegistryRow,
+} from '@sklyanka/core'
 import type { Context } from '../context'
 import { cachedUntilImport, inSlices, newestDateOf } from '../imports'
 import { serverVersion } from '../package-files'
@@ -17,15 +26,35 @@ const currentProducts = cachedUntilImport('products', async (_db, { context }) =
   return { catalogue, namesakes: await namesakesIn(catalogue) }
 })
 
+type RowsByBarcode = Record<string, RegistryRow[]>
+
+/** A pack picked from a list may have been given its twin's barcode, and must still hear of a withdrawal under its own. */
+async function rowsOfTwins(withdrawnRows: RowsByBarcode, catalogue: Catalogue, namesakes: Namesakes) {
+  const twinsOf = (product: Product) =>
+    namesakes
+      .of(product.tradeName)
+      .filter(other => other.gtin !== product.gtin && other.packQty === product.packQty)
+      .flatMap(other => catalogue.under(other.gtin))
+      .filter(other => areTwins(product, other) && presentationKeyOf(product) === presentationKeyOf(other))
+  const twinRows: RowsByBarcode = {}
+  await inSlices(Object.entries(withdrawnRows), ([gtin, rows]) => {
+    for (const twin of catalogue.under(gtin).flatMap(twinsOf))
+      twinRows[twin.gtin] = rows.concat(twinRows[twin.gtin] ?? [])
+  })
+  return twinRows
+}
+
 /** All that checks keep in memory. An import reloads only its own part. */
 export const currentKnowledge = cachedUntilImport(
   ['products', 'letters', 'registry'],
   async (db, { context, revision }) => {
     const { catalogue, namesakes } = await currentProducts.newest(context)
+    const withdrawnRows = await currentWithdrawnRows.newest(context)
     return {
       catalogue,
       matcher: new LetterMatcher(await currentLetters.newest(context), namesakes),
-      withdrawnRows: await currentWithdrawnRows.newest(context),
+      withdrawnRows,
+      twinRows: await rowsOfTwins(withdrawnRows, catalogue, namesakes),
       registryAsOf: await newestDateOf(db, 'registry'),
       // Another release may judge the same files differently.
       version: hash('sha1', serverVersion + revision).slice(0, 12),
@@ -55,4 +84,5 @@ export const medicinesUnder = (
 export const warningsUnder = (knowledge: Knowledge, gtin: string): BarcodeEvidence => ({
   medicines: medicinesUnder(knowledge, gtin),
   rows: barcodesSpeakingFor(gtin, knowledge.catalogue).flatMap(barcode => knowledge.withdrawnRows[barcode] ?? []),
+  twinRows: knowledge.twinRows[gtin],
 })

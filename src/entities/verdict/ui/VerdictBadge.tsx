@@ -10,6 +10,7 @@ export const verdictLooks: Record<VerdictHeadline | 'pending', { tone: Tone; ico
   counterfeit: { tone: 'amber', icon: 'shield-alert' },
   substandard: { tone: 'amber', icon: 'alert' },
   similar_batch: { tone: 'amber', icon: 'alert' },
+  other_barcode: { tone: 'amber', icon: 'alert' },
   other_strength: { tone: 'amber', icon: 'alert' },
   similar_name: { tone: 'amber', icon: 'alert' },
   unknown_product: { tone: 'amber', icon: 'email-alert' },

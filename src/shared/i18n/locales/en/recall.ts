@@ -6,6 +6,7 @@ export const recall = {
     counterfeit: 'May be a fake',
     substandard: 'May be defective',
     similar_batch: 'Check the batch',
+    other_barcode: 'Check the barcode',
     other_strength: 'Check the strength',
     similar_name: 'Check the name',
     unknown_product: 'Check the letter',
@@ -19,6 +20,7 @@ export const recall = {
     counterfeit: 'Fake or illegal packs have carried this batch number',
     substandard: 'Defects have been found in this batch',
     similar_batch: 'There is a warning about a batch with a very similar number',
+    other_barcode: 'This batch is withdrawn under another barcode',
     other_strength: 'A letter names this batch in another strength',
     similar_name: 'A letter names this batch under another name',
     unknown_product: 'A letter names a medicine with this batch number',
@@ -45,6 +47,8 @@ export const recall = {
       'Fakes copy the number of a real batch, so your pack may well be genuine. Show it and the letter to a pharmacist before your next dose.',
     substandard: 'The batch is not recalled, but some of its packs failed a test. Show yours to a pharmacist.',
     similar_batch: 'O and 0, I and 1, B and 8 are easy to confuse. Read the number again, and correct it if need be.',
+    other_barcode:
+      'Identical packs of this medicine carry several barcodes. Show yours to a pharmacist before you take it.',
     other_strength:
       'Compare the strength on your pack with the letter. If they match, it is about your pack: ask your pharmacist.',
     similar_name:
