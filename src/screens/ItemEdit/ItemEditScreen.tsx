@@ -1,12 +1,15 @@
 import { useLayoutEffect } from 'react'
+import { ScreenForEditors } from '@/entities/household'
 import { useT } from '@/shared/i18n'
 import { navigate, type ScreenProps } from '@/shared/navigation'
-import { useEditedRecord } from '@/shared/records'
+import { useCanEdit, useEditedRecord } from '@/shared/records'
 import { EmptyState, Screen } from '@/shared/ui'
 import { ItemForm } from './ItemForm'
+import { ItemView } from './ItemView'
 
 export function ItemEditScreen({ navigation, route }: ScreenProps<'ItemEdit'>) {
   const t = useT()
+  const canEdit = useCanEdit()
   const itemId = route.params?.itemId
   const { record: item, isDeleted } = useEditedRecord('cabinet', itemId)
 
@@ -15,7 +18,7 @@ export function ItemEditScreen({ navigation, route }: ScreenProps<'ItemEdit'>) {
     [itemId, navigation, t],
   )
 
-  if (itemId && !item) {
+  if (itemId && (!item || (isDeleted && !canEdit))) {
     const action = { label: t('cabinet.item.openCabinet'), onPress: () => navigate('Cabinet') }
     return (
       <Screen>
@@ -23,5 +26,10 @@ export function ItemEditScreen({ navigation, route }: ScreenProps<'ItemEdit'>) {
       </Screen>
     )
   }
-  return <ItemForm key={itemId} item={item} isDeleted={isDeleted} navigation={navigation} route={route} />
+  if (item && !canEdit) return <ItemView item={item} />
+  return (
+    <ScreenForEditors>
+      <ItemForm key={itemId} item={item} isDeleted={isDeleted} navigation={navigation} route={route} />
+    </ScreenForEditors>
+  )
 }

@@ -1,6 +1,7 @@
 import { type CabinetItem, itemName, photosOf } from '@sklyanka/core'
 import type { ComponentProps } from 'react'
 import { describeMedicine, ItemBadges, MedicineImage, purposeInWords, useStandingOf } from '@/entities/cabinet-item'
+import { ForEditors } from '@/entities/household'
 import { ItemSchedules } from '@/features/manage-schedule'
 import { WatchStatus } from '@/features/watch-recalls'
 import { useT } from '@/shared/i18n'
@@ -35,7 +36,9 @@ export function ItemOverview({ item, onAdd }: ItemOverviewProps) {
       </Row>
       <WatchStatus item={item} onAdd={onAdd} />
       <StockCard standing={standing} />
-      <TakeNowButton item={item} />
+      <ForEditors>
+        <TakeNowButton item={item} />
+      </ForEditors>
       <LastDoses itemId={item.id} />
       <ItemSchedules itemId={item.id} />
       <SectionTitle title={t('cabinet.overview.fields')} />

@@ -2,7 +2,7 @@ import { takenAtOf } from '@sklyanka/core'
 import { orderBy, upperFirst } from 'es-toolkit'
 import { StyleSheet } from 'react-native'
 import { wallClockOf, whenInWords } from '@/entities/dose'
-import { PersonTag } from '@/entities/person'
+import { GivenBy, PersonTag } from '@/entities/person'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { useRecentDoses } from '@/shared/records'
@@ -31,6 +31,7 @@ export function LastDoses({ itemId }: LastDosesProps) {
             <Row wrap style={styles.amount}>
               <PersonTag personId={dose.personId} />
               <Text tone='secondary'>{format.amount(dose.amount, dose.unit)}</Text>
+              <GivenBy dose={dose} />
             </Row>
           </Row>
         ))}

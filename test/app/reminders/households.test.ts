@@ -70,7 +70,7 @@ it('takes down a reminder on Android when its delivery finds the dose marked els
   boris.app.setState('background')
   await boris.waitsUntil('07:59')
   const dose = { id: doseIdOf('plan', '2027-01-07', '08:00'), scheduleId: 'plan', status: 'taken', amount: 1 }
-  await anna.post('/sync', { changes: { doses: [{ ...dose, dueAt: toInstant(Date.now() + 60_000) }] } })
+  await anna.post('/doses', { items: [{ ...dose, dueAt: toInstant(Date.now() + 60_000) }] }, 'PUT')
   await boris.waitsUntil('08:01')
   expect(boris.reminders).toHaveLength(2)
   expect(boris.phone.onShow.map(({ id }) => id)).toEqual(['dose/2027-01-07/08:00'])

@@ -7,7 +7,7 @@ import { LiftedWarning } from './LiftedWarning'
 interface WatchStatusProps {
   item: CabinetItem
   /** The person has taken up the invitation to add what the watch lacks. */
-  onAdd: (field: 'batch') => void
+  onAdd?: (field: 'batch') => void
 }
 
 /** All that the recall watch knows about one item. */
@@ -35,7 +35,7 @@ export function WatchStatus({ item, onAdd }: WatchStatusProps) {
           icon='shield-plus-outline'
           title={t('recall.watch.noBatchTitle')}
           message={t('recall.watch.noBatch')}
-          onPress={() => onAdd('batch')}
+          onPress={onAdd && (() => onAdd('batch'))}
         />
       )}
     </Stack>
