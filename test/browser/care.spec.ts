@@ -69,6 +69,7 @@ test('a daughter looks after her mother from afar', async ({ installation, brows
     await expect(mother.page.getByText('Anna')).toBeVisible()
     await pressButton(mother, 'Agree and join')
     await expect(page.getByText('Mum has joined')).toBeVisible()
+    await expect(doseCard(mother, 'Testolin, today at 08:00')).toBeVisible()
   })
 
   await test.step('she asks to be told, and the mother sees that', async () => {

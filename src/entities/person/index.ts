@@ -1,3 +1,4 @@
+export * from './model/check-with-others'
 export * from './model/choice'
 export * from './model/label'
 export { GivenBy } from './ui/GivenBy'

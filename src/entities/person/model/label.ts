@@ -20,7 +20,7 @@ export function personLabel(household: Household, personId: string | undefined):
 
 export function memberLabel(household: Household, userId: string): string {
   const member = findMember(household.membership, userId)
-  return member ? personLabel(household, member.personId) : t('people.formerMember')
+  return member || userId === household.account.id ? personLabel(household, member?.personId) : t('people.formerMember')
 }
 
 /** Who answered a dose. Undefined where that goes without saying. */

@@ -1,14 +1,27 @@
 import { itemName } from '@sklyanka/core'
 import { useMutation } from '@tanstack/react-query'
 import { compact, sortBy, uniq, xor } from 'es-toolkit'
-import { useState } from 'react'
+import { type ReactNode, useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { joinFacts } from '@/entities/dose'
 import { householdLabel } from '@/entities/household'
 import { personLabel } from '@/entities/person'
-import { useT } from '@/shared/i18n'
+import { shorten, useFormat, useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
 import { useHousehold, useMembership } from '@/shared/records'
-import { Button, Checkbox, EmptyState, MenuRow, RowGroup, Screen, showToast, Text } from '@/shared/ui'
+import { spacing } from '@/shared/theme'
+import { Button, Checkbox, EmptyState, MenuRow, RowGroup, Screen, showToast, Stack, Text } from '@/shared/ui'
 import { bringableFrom, bringRecords, canBringInto } from '../model/bring'
+
+const LONGEST_NAME = 60
+
+const Choices = ({ title, children }: { title: string; children: ReactNode }) => (
+  <RowGroup title={title}>
+    <Stack gap='xs' style={styles.rows}>
+      {children}
+    </Stack>
+  </RowGroup>
+)
 
 export function BringRecordsRow() {
   const t = useT()
@@ -29,6 +42,7 @@ export function BringRecordsRow() {
 export function BringRecordsForm() {
   const t = useT()
   const household = useHousehold()
+  const format = useFormat()
   const own = household.account.ownHousehold
   const [{ items, prescriptions }] = useState(() => bringableFrom(own))
   const [itemIds, setItemIds] = useState<string[]>([])
@@ -66,31 +80,35 @@ export function BringRecordsForm() {
       <Text tone='secondary'>{t('sharing.bring.about', { name: householdLabel(household) })}</Text>
       {items.length + prescriptions.length === 0 && <EmptyState picture='cabinet' title={t('sharing.bring.nothing')} />}
       {items.length > 0 && (
-        <RowGroup title={t('sharing.bring.medicines')}>
+        <Choices title={t('sharing.bring.medicines')}>
           {sortBy(items, [itemName]).map(item => (
             <Checkbox
               key={item.id}
-              label={compact([itemName(item) || t('reminders.unnamed'), item.strength]).join(' ')}
-              hint={takersOf(item.id)}
+              label={compact([shorten(itemName(item), LONGEST_NAME) || t('reminders.unnamed'), item.strength]).join(
+                ' ',
+              )}
+              hint={joinFacts(format.amount(own.getStock().get(item.id) ?? 0, item.unit), takersOf(item.id))}
               value={itemIds.includes(item.id)}
               onChange={() => setItemIds(xor(itemIds, [item.id]))}
             />
           ))}
-        </RowGroup>
+        </Choices>
       )}
       {prescriptions.length > 0 && (
-        <RowGroup title={t('sharing.bring.prescriptions')}>
+        <Choices title={t('sharing.bring.prescriptions')}>
           {prescriptions.map(({ id, title, personId }) => (
             <Checkbox
               key={id}
-              label={title}
+              label={shorten(title, LONGEST_NAME)}
               hint={personId && personLabel(own, personId)}
               value={prescriptionIds.includes(id)}
               onChange={() => setPrescriptionIds(xor(prescriptionIds, [id]))}
             />
           ))}
-        </RowGroup>
+        </Choices>
       )}
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({ rows: { paddingVertical: spacing.sm } })

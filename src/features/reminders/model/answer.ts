@@ -7,6 +7,7 @@ import {
   type TimelineEntry,
   unansweredDosesOf,
 } from '@sklyanka/core'
+import { checkWithOthers } from '@/entities/person'
 import { takeDoses } from '@/features/take-dose'
 import { currentMoment } from '@/shared/clock'
 import { logFailure } from '@/shared/events'
@@ -37,7 +38,8 @@ async function act(household: Household, action: ReminderAction, subject: Remind
     if (subject.isDayInDoubt) showToast(t('reminders.dayInDoubt'), { kind: 'info' })
     else if (doseIds.length === 0) showToast(t('reminders.nothingWaiting'), { kind: 'info' })
     else if (action === 'snooze') await snooze(household, entries, moment.now + SNOOZE_MS)
-    else if (doseIds.length === 1) await takeDoses(household, doseIds)
+    else if (!household.canEdit) showToast(t('sync.refused.read_only'), { kind: 'error' })
+    else if (doseIds.length === 1) await takeDoses(household, await checkWithOthers(household, doseIds))
     else return doseIds
   } catch (error) {
     logFailure(error)

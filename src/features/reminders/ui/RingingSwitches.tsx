@@ -1,8 +1,10 @@
+import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { useEveryone } from '@/entities/person'
 import { useT } from '@/shared/i18n'
 import { useHousehold, useMembership } from '@/shared/records'
-import { RowGroup, SwitchRow, trySaving } from '@/shared/ui'
+import { spacing } from '@/shared/theme'
+import { RowGroup, Stack, SwitchRow, trySaving } from '@/shared/ui'
 import { chooseRinging, ringingChoicesOf, ringsHere } from '../model/ringing'
 
 /** Draws nothing until the household is shared. */
@@ -28,15 +30,19 @@ export function RingingSwitches() {
 
   return (
     <RowGroup title={t('sharing.ringing.title')}>
-      {everyone.map(({ id, label }) => (
-        <SwitchRow
-          key={id}
-          label={id === membership.personId ? t('sharing.ringing.mine') : label}
-          hint={hintFor(id)}
-          value={ringsHere(household, id)}
-          onChange={rings => trySaving(() => chooseRinging(household, id, rings))}
-        />
-      ))}
+      <Stack gap='sm' style={styles.rows}>
+        {everyone.map(({ id, label }) => (
+          <SwitchRow
+            key={id}
+            label={id === membership.personId ? t('sharing.ringing.mine') : label}
+            hint={hintFor(id)}
+            value={ringsHere(household, id)}
+            onChange={rings => trySaving(() => chooseRinging(household, id, rings))}
+          />
+        ))}
+      </Stack>
     </RowGroup>
   )
 }
+
+const styles = StyleSheet.create({ rows: { paddingVertical: spacing.sm } })

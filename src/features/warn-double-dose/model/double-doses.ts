@@ -20,13 +20,13 @@ export const doubleDosesAmong = (doses: readonly Dose[], now: number) =>
 
 export function wordDoubleDose(household: Household, dose: Dose) {
   const marks = sortBy(intakesOf(dose), ['at']).map(
-    ({ by, at }) => `${memberLabel(household, by)}, ${format.dateTime(at)}`,
+    ({ by, at }) => `${memberLabel(household, by)} (${format.dateTime(at)})`,
   )
   const title = t('sharing.twice.title')
   const bodyWith = (medicine?: string) =>
     t('sharing.twice.body', {
       dose: compact([personLabel(household, dose.personId), medicine]).join(': '),
-      marks: marks.join('; '),
+      marks: marks.join(', '),
     })
   return { title, body: bodyWith(doseTitle(dose)), withoutNames: { title, body: bodyWith() } }
 }
