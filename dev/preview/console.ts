@@ -25,6 +25,7 @@ Object.assign(globalThis, {
     ...session,
     ...Object.fromEntries(ofShownHousehold),
     askForCheck: async (pack: Parameters<typeof askForCheck>[1]) => askForCheck(await session.currentAccount(), pack),
+    remainingOf: async (id: string) => (await session.currentAccount()).shownHousehold.getStock().get(id),
     hasWarningList: async () => !!(await getWarningList()),
     forgetReplies: async () => (await session.currentAccount()).queryClient.clear(),
     finishFirstRun,

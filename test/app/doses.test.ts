@@ -1,7 +1,8 @@
-import { addDays, DAY_MS, doseIdOf, type Schedule, timelineBetween, toInstant } from '@sklyanka/core'
+import { addDays, DAY_MS, doseIdOf, readAmount, type Schedule, timelineBetween, toInstant } from '@sklyanka/core'
 import * as localize from 'react-native-localize'
 import { askAndDeleteItem } from '@/features/edit-item/model/delete-item'
-import { correctDose, recordAsNeeded, skipDoses, takeDoses, undoDoses } from '@/features/take-dose/model/answers'
+import { recordAsNeeded, skipDoses, undoDoses } from '@/features/take-dose/model/answers'
+import { correctDose, takeDoses } from '@/features/take-dose/model/presses'
 import { api } from '@/shared/api'
 import { currentMoment } from '@/shared/clock'
 import { changesBy } from '@/shared/records'
@@ -99,6 +100,61 @@ describe('answering a dose with no screen', () => {
     await correctDose(household, 'extra', { takenAt: toInstant(momentAt('2027-01-06 23:30').now) })
     expect(await historyThrough('2027-01-07')).toMatchObject([{ day: '2027-01-06', time: '23:30' }])
     expect(remaining()).toBe(19)
+  })
+})
+
+it('three doses typed as 1/3 use up exactly one tablet', async () => {
+  const times = ['08:00', '09:00', '10:00']
+  await startWith(1, { dose: readAmount('1/3'), times })
+  await takeDoses(
+    household,
+    times.map(time => doseIdOf('plan', '2027-01-07', time)),
+  )
+  expect(remaining()).toBe(0)
+})
+
+describe('with a spare pack at home', () => {
+  const addSpare = (fields = {}) => household.saveRecord('cabinet', sampleItem({ id: 'spare', counted: 10, ...fields }))
+  const inBoth = () => [remaining(), household.getStock().get('spare')]
+
+  it.each(['pack', 'spare'])('a dose of 2 on the %s takes the one tablet left and one of 10', async itemId => {
+    await startWith(1)
+    await addSpare()
+    await household.saveRecord('schedules', sampleSchedule({ dose: 2, itemId }))
+    await takeDoses(household, [FIRST])
+    expect(inBoth()).toEqual([0, 9])
+    await correctDose(household, FIRST, { amount: 3 })
+    expect(inBoth()).toEqual([0, 8])
+    await undoDoses(household, [FIRST])
+    expect(inBoth()).toEqual([1, 10])
+  })
+
+  it('two doses taken together share what is left', async () => {
+    await startWith(3, { dose: 2 }, { id: 'second', dose: 2 })
+    await addSpare()
+    await takeDoses(household, [FIRST, doseIdOf('second', '2027-01-07', '08:00')])
+    expect(inBoth()).toEqual([0, 9])
+  })
+
+  it.each([{ expiry: '2027-01-06' }, { strength: '20 mg' }, { placeId: 'dacha' }])(
+    'nothing comes off one with %j',
+    async fields => {
+      await startWith(1, { dose: 2 })
+      await addSpare(fields)
+      await takeDoses(household, [FIRST])
+      expect(inBoth()).toEqual([0, 10])
+    },
+  )
+
+  it('deleting the empty pack offers it, and the course keeps its 13 doses', async () => {
+    await startWith(1, { length: { kind: 'doses', count: 14 } })
+    await addSpare()
+    await takeDoses(household, [FIRST])
+    jest.mocked(choose).mockImplementationOnce(async ({ choices }) => choices[0].value)
+    await askAndDeleteItem(household, sampleItem())
+    const doses = (await historyThrough('2027-02-01')).map(({ dose }) => `${dose.status} ${dose.itemId}`)
+    expect(doses).toEqual(['taken pack', ...Array(13).fill('pending spare')])
+    expect(remaining()).toBeUndefined()
   })
 })
 

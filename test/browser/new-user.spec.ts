@@ -54,7 +54,9 @@ test('a new user reaches every part of the app by taps and typing alone', async 
     await button(/^Show names/).click()
     await waitForReminder(phone, `${DAY}T08:00:00+03:00`)
     await notificationsOn(page).getByRole('button', { name: 'Taken' }).click()
-    await expect(doseCard(phone, 'Велоран 200 мг, today')).toContainText('18 left')
+    await expect(doseCard(phone, 'Велоран 200 мг, today')).toContainText('Taken at')
+    await phone.go('Cabinet')
+    await expect(button(/Велоран.*18\stablets/)).toBeVisible()
   })
 
   await test.step('store a prescription', async () => {

@@ -22,7 +22,8 @@ test('acceptance: in airplane mode, a reminder comes at 09:00 with Taken and Sno
   await expect(reminder).toContainText('Testolin — 2 tablets')
   await expect(reminder.getByRole('button', { name: 'Snooze 10 min' })).toBeVisible()
   await reminder.getByRole('button', { name: 'Taken' }).click()
-  await expect(doseCard(phone, 'Testolin, today at 09:00')).toContainText(/18 left.*Taken at 09:0/)
+  await expect(doseCard(phone, 'Testolin, today at 09:00')).toContainText('Taken at 09:0')
+  expect(await phone.call('remainingOf', 'pack')).toBe(18)
   await expect(reminder).toHaveCount(0)
 })
 

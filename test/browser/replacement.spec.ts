@@ -70,7 +70,7 @@ test('a scheduled pack is recalled, replaced at a pharmacy, and its schedule goe
     await expect.poll(nextReminder).toMatch(/^(?!.*recalled).*Велоран/is)
     await phone.setTime(`${DAY}T07:55:00+03:00`)
     await dose.take()
-    await expect(dose).toContainText('19 left')
+    await expect(dose).toContainText('Taken at')
 
     await phone.go('Cabinet')
     await expect(button(/Велоран.*Recalled/)).toContainText(/20\stablets/)

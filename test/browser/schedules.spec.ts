@@ -1,14 +1,5 @@
-import { doseCard, inJanuary, openToday, pickOnWheels, pressButton } from './support/doses'
-import type { Phone } from './support/phone'
+import { doseCard, editFromToday, inJanuary, openToday, pickOnWheels, pressButton, summaryOn } from './support/doses'
 import { expect, test } from './support/test'
-
-const summaryOn = ({ page }: Phone) => page.getByRole('group', { name: 'Summary' })
-
-async function editFromToday(phone: Phone, dose: string) {
-  await doseCard(phone, dose).open()
-  await pressButton(phone, 'Edit schedule')
-  await expect(phone.page.getByRole('dialog')).toHaveCount(0)
-}
 
 test('a 7-day course started at 15:00 has all 21 doses, and keeps them through a pause', async ({ phone, page }) => {
   await openToday(phone, { at: '07 15:00', items: [{ expiry: '2027-01-12' }] })
@@ -37,7 +28,8 @@ test('a cycle with its own amount at each time, a step down and a note', async (
   await openToday(phone, { at: '07 07:00' })
   await pressButton(phone, 'Create schedule')
   await pressButton(phone, 'Increase: Times a day')
-  await page.getByRole('checkbox', { name: 'A different dose at each time' }).click()
+  await pressButton(phone, 'The dose varies')
+  await pressButton(phone, 'By time of day')
   await page.getByLabel('Dose at 20:00').fill('1,5')
   await pressButton(phone, /^Days/)
   await page.getByRole('radio', { name: 'In cycles' }).click()
@@ -45,8 +37,9 @@ test('a cycle with its own amount at each time, a step down and a note', async (
   await page.getByLabel('Days off').fill('1')
   await pressButton(phone, /^More options/)
   await page.getByRole('textbox', { name: 'Note' }).fill('after food')
-  await pressButton(phone, 'Change the dose from a date')
-  await pickOnWheels(phone, 'From', '2027-01-10')
+  await pressButton(phone, 'The dose varies')
+  await pressButton(phone, /^In phases/)
+  await page.getByLabel('Days at this dose').fill('3')
   await page.getByLabel('New dose').fill('.5')
   await pressButton(phone, 'Second reminder: None')
   await page.getByRole('radio', { name: 'After 30 min' }).click()
@@ -112,7 +105,7 @@ test('an edit does not ask again for a dose already taken, and deletion keeps th
   await pickOnWheels(phone, 'Change time 08:00', '09:30')
   await expect(summaryOn(phone)).toContainText('tomorrow at 09:30')
   await pressButton(phone, 'Save')
-  await expect(taken).toContainText('19 left')
+  await expect(taken).toContainText('Taken at')
   await expect(doseCard(phone, 'today at 09:30')).toBeHidden()
 
   await pressButton(phone, 'Schedules')

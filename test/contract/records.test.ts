@@ -22,6 +22,15 @@ describeContract('records', backend => {
     client = await backend.signIn()
   })
 
+  it("serves a counted taper with the spec's end date, and takes that back unchanged", async () => {
+    await put('cabinet', sampleItem())
+    await put('schedules', sampleSchedule({ dose: 2, phases: [{ days: 3 }, { dose: 1, days: 4 }] }))
+    const { items, cursor } = await page('schedules')
+    expect(items).toMatchObject([{ dose: 2, endDate: '2027-01-13', steps: [{ from: '2027-01-10', dose: 1 }] }])
+    expect((await put('schedules', ...items)).body.items).toEqual(items)
+    expect((await page('schedules')).cursor).toBe(cursor)
+  })
+
   describe.each(RECORD_KINDS)('/%s', kind => {
     const record = SAMPLE_RECORDS[kind]
     const newer = { ...record, updatedAt: minutesLater(5) }

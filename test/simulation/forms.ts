@@ -1,6 +1,5 @@
 import {
   type CabinetItem,
-  type CourseLength,
   dayAt,
   doseFieldOf,
   itemEditsFromForm,
@@ -18,7 +17,7 @@ import { ruleOfEdit } from '../../src/features/manage-schedule/model/save-schedu
 import { addLines, changeLines } from '../../src/features/plan-purchases/model/save-lines'
 import { changesBy, type Household, saveFields } from '../../src/shared/records'
 import type { Entry } from './oracle'
-import { AMOUNTS, factsOf, type Fields, type Records, SPAN } from './subjects'
+import { AMOUNTS, factsOf, type Fields, type Records, SPAN, TIMING } from './subjects'
 import type { Typist } from './typing'
 
 // Each form is filled in here and saved by the app's own function.
@@ -58,7 +57,8 @@ const simpleForm =
 function openOnePack({ household }: Scene, shown: CabinetItem, remaining: number): Action {
   const before = itemFormValuesOf(shown, remaining)
   const after = { ...before, openedOn: '2027-01-07' }
-  const inSealed = Math.max(0, Math.ceil(Number(before.remaining) / shown.packQty!) - 1) * shown.packQty!
+  const [all, pack] = [Number(before.remaining), shown.packQty!]
+  const inSealed = Math.max(0, Math.floor(all / pack) - Number(all % pack <= shown.lowStockAt)) * pack
   const opened = { ...shown, openedOn: after.openedOn, counted: shown.counted - inSealed }
   const id = itemEditsFromForm(shown, before, after)[1]?.edit.id
   const sealed = { ...shown, id, counted: inSealed, photoId: undefined, extraPhotos: undefined }
@@ -92,7 +92,8 @@ const itemForm: Form = (opened, shown) => {
         unit: meant.unit,
         dose: restated.get(schedule.dose),
         doseByTime: mapValues(schedule.doseByTime ?? {}, amount => restated.get(amount)),
-        steps: schedule.steps?.map(step => ({ ...step, dose: restated.get(step.dose) })),
+        doseByWeekday: schedule.doseByWeekday && mapValues(schedule.doseByWeekday, amount => restated.get(amount)),
+        phases: schedule.phases?.map(phase => ({ ...phase, dose: restated.get(phase.dose) })),
       }
       entries.push({ kind: 'schedules', shown: schedule, meant: { ...schedule, ...inNewUnit } })
     }
@@ -101,14 +102,8 @@ const itemForm: Form = (opened, shown) => {
   }
 }
 
-const PLAN_FIELDS =
-  'itemId personId unit dose doseByTime times pattern everyN weekdays cycle steps startDate note remind followUpMinutes'
+const PLAN_FIELDS = `itemId personId ${AMOUNTS} ${TIMING} ${SPAN} meal note remind followUpMinutes`
 const planOf = (schedule: Fields) => pick(schedule, PLAN_FIELDS.split(' '))
-
-function lengthOf({ endDate, endTime }: Fields): CourseLength {
-  if (endTime) return { kind: 'days', count: 200 }
-  return endDate ? { kind: 'until', endDate } : { kind: 'ongoing' }
-}
 
 const scheduleForm: Form = (_, shown) => scene => {
   const { household, records, typist, random } = scene
@@ -118,33 +113,25 @@ const scheduleForm: Form = (_, shown) => scene => {
   meant.doseByTime = meant.evening && { [meant.times[1]]: meant.evening }
   if (!household.getRecord('cabinet', meant.itemId)) return undefined
   if (!shown) {
-    const draft = startSchedule(meant.id, planOf(meant), lengthOf(meant), household.moment())
+    const draft = startSchedule(meant.id, planOf(meant), household.moment())
     const entry: Entry = { kind: 'schedules', meant: { ...meant, state: 'active' } }
     return { save: () => household.saveRecord('schedules', draft), entries: () => [entry] }
   }
 
   const stored = household.getRecord('schedules', shown.id)
   if (!stored || stored.state === 'ended') return undefined
-  const length = meant.endDate === shown.endDate && meant.endTime === shown.endTime ? undefined : lengthOf(meant)
-  const rule = ruleOfEdit(household, { shown, before: planOf(shown), after: planOf(meant), length })
-  // The editor lays a new start or length over the stored span, where every other group comes whole from the form.
-  const span = {
-    ...pick(length ? meant : stored, ['endDate', 'endTime']),
-    startDate: (meant.startDate === shown.startDate ? stored : meant).startDate,
-  }
+  const rule = ruleOfEdit(household, { shown, before: planOf(shown), after: planOf(meant) })
   return {
-    save: async () => household.commitChanges(await changesBy(household, rule.apply, stored)),
+    save: async () => household.commitChanges(await changesBy(household, rule, stored)),
     entries(saved) {
       const { medicineChangedAt } = saved.schedules.find(({ id }) => id === shown.id)!
       const isOtherMedicine = medicineChangedAt !== stored.medicineChangedAt
-      const noSpan = { endDate: undefined, endTime: undefined }
       return [
         {
           kind: 'schedules',
-          shown: { ...shown, ...noSpan, ...pick(stored, ['startDate', 'endDate', 'endTime']) },
-          meant: { ...meant, ...noSpan, ...span, ...(isOtherMedicine && { medicineChangedAt }) },
+          shown,
+          meant: { ...meant, ...(isOtherMedicine && { medicineChangedAt }) },
           confirmed: isOtherMedicine ? [AMOUNTS] : [],
-          carried: stored.endTime ? [SPAN] : [],
         },
       ]
     },

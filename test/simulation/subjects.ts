@@ -5,6 +5,11 @@ import type { RecordSet } from '../../src/shared/records/engine'
 
 export type Fields = Record<string, unknown>
 
+const ANSWER = 'status actedAt amount unit scheduleId itemId personId secondItemId secondAmount name strength inn'
+export const AMOUNTS = 'dose unit doseByTime doseByWeekday phases'
+export const TIMING = 'times pattern everyN weekdays cycle monthly'
+export const SPAN = 'startDate endDate length'
+
 /** Each is named by its fields. */
 const TYPED: Record<RecordKind, string[]> = {
   people: ['name', 'tint'],
@@ -17,14 +22,14 @@ const TYPED: Record<RecordKind, string[]> = {
     ...'customName inn strength form gtin batch expiry source note placeId openedOn daysAfterOpening'.split(' '),
   ],
   schedules: [
-    'dose unit doseByTime steps',
-    'times pattern everyN weekdays cycle',
-    'startDate endDate endTime',
-    ...'itemId medicineChangedAt personId note remind followUpMinutes state'.split(' '),
+    AMOUNTS,
+    TIMING,
+    SPAN,
+    ...'itemId medicineChangedAt personId meal note remind followUpMinutes state'.split(' '),
   ],
-  doses: ['status actedAt amount unit scheduleId itemId personId secondItemId secondAmount name strength inn'],
+  doses: [ANSWER],
   prescriptions: ['title', 'personId', 'doctorSpecialty', 'issuedOn validUntil', 'note'],
-  purchases: ['name details productId itemId', 'packs', 'bought'],
+  purchases: ['name details productId itemId', 'packs', 'bought', 'anyMaker'],
   acknowledgements: [],
 }
 
@@ -34,7 +39,8 @@ const JUDGED_APART = 'photoId photoPaths extraPhotos keptPhoto packQty lowStockA
 /** Nobody types these. Stock and validity judge them. */
 const WORKED_OUT = [
   ...'id updatedAt stamps removedAs countedAt dueAt takenAt countsAt keptAsDue actedBy alsoTaken'.split(' '),
-  ...'doseByTimeAsTyped formerTimes keptTimes effectiveFrom effectiveZone breaks stoppedWith'.split(' '),
+  ...'doseByTimeAsTyped formerTimes keptTimes effectiveFrom effectiveZone stoppedWith'.split(' '),
+  ...'startTime earlier steps endTime'.split(' '),
 ]
 
 export const knownFieldsOf = (kind: RecordKind) => [
@@ -44,15 +50,20 @@ export const knownFieldsOf = (kind: RecordKind) => [
 ]
 
 export const COUNT = 'unit counted'
-export const AMOUNTS = 'dose unit doseByTime steps'
-export const SPAN = 'startDate endDate endTime'
 
 const READINGS: Record<string, (record: Fields) => unknown> = {
   // Every count has thousandths of its own, which setting whole packs aside leaves as they are.
   [COUNT]: ({ unit, counted }) => [unit, Math.round(counted * 1000) % 1000],
+  // An undone dose is again whatever its schedule asks for.
+  [ANSWER]: ({ status, actedAt }) => (status === 'pending' ? [status, actedAt] : undefined),
   // Every schedule has a morning and an evening time.
-  [AMOUNTS]: ({ dose, unit, doseByTime, steps, times }) => [dose, unit, doseByTime?.[times[1]], steps],
-  [SPAN]: ({ startDate, endDate, endTime }) => [startDate, endTime ? 'counted' : endDate],
+  [AMOUNTS]: ({ dose, unit, doseByTime, doseByWeekday, phases, times }) => [
+    dose,
+    unit,
+    doseByTime?.[times[1]],
+    doseByWeekday,
+    phases?.map(phase => [phase.dose, phase.days]),
+  ],
 }
 
 export const photoIdsOf = ({ photoId, photoPaths = [], extraPhotos = [] }: Fields): string[] =>

@@ -1,33 +1,35 @@
 import { dayAt, pauseSchedule, REMOVABLE_KINDS, resumeSchedule, timelineOn, toInstant } from '@sklyanka/core'
 import {
-  correctDose,
   recordAsNeeded,
+  recordCorrection,
+  recordTaken,
   skipDoses,
-  takeDoses,
   undoDoses,
 } from '../../src/features/take-dose/model/answers'
 import { changesBy, removeRecord, restoreRecord } from '../../src/shared/records'
 import type { Action, Scene } from './forms'
 import type { Entry } from './oracle'
-import { type Fields, type Records, SPAN } from './subjects'
+import type { Fields, Records } from './subjects'
 
 // What people do outside forms, through the app's own functions.
+
+/** Split doses come from `takeAsNeeded`, which names its packs itself. */
+const noSpares = () => ({ items: [] })
 
 export function answerDose({ household, typist, random }: Scene): Action | undefined {
   const moment = household.moment()
   const { dose } = typist.someOf(timelineOn(household.getDoseSources(), dayAt(moment.now, moment.zone), moment)) ?? {}
   if (!dose) return undefined
   const amount = typist.amount()
+  const onTime = dose.status === 'missed' ? dose.dueAt : undefined
   const [typed, save] = random.pick<[Fields, () => Promise<unknown>]>([
-    [{ status: 'taken' }, () => takeDoses(household, [dose.id])],
-    [{ status: 'taken' }, () => takeDoses(household, [dose.id])],
-    [{ status: 'taken', amount }, () => correctDose(household, dose.id, { amount })],
+    [{ status: 'taken', takenAt: onTime }, () => recordTaken(household, [dose.id], noSpares, !!onTime)],
+    [{ status: 'taken' }, () => recordTaken(household, [dose.id], noSpares)],
+    [{ status: 'taken', amount }, () => recordCorrection(household, dose.id, { amount }, noSpares)],
     [{ status: 'skipped' }, () => skipDoses(household, [dose.id])],
-    [{ status: 'pending' }, () => undoDoses(household, [dose.id])],
+    [{ status: 'pending', secondItemId: undefined, secondAmount: undefined }, () => undoDoses(household, [dose.id])],
   ])
-  // A missed dose counts as taken on time.
-  const takenAt = dose.status === 'missed' ? dose.dueAt : undefined
-  const meant = { ...dose, ...typed, takenAt, actedAt: toInstant(moment.now) }
+  const meant = { ...dose, takenAt: undefined, ...typed, actedAt: toInstant(moment.now) }
   const wasAllowed = ({ doses }: Records) =>
     doses.some(({ id, actedAt }) => id === dose.id && actedAt === meant.actedAt)
   return { save, entries: saved => (wasAllowed(saved) ? [{ kind: 'doses', meant }] : []) }
@@ -62,7 +64,7 @@ export const deletionsBetween = (held: Records, saved: Records): Entry[] =>
     (held[kind] as Fields[]).flatMap((shown): Entry[] => {
       const { removedAt, state }: Fields = (saved[kind] as Fields[]).find(({ id }) => id === shown.id)!
       if (removedAt === shown.removedAt && state === shown.state) return []
-      return [{ kind, shown, meant: { ...shown, removedAt, state }, carried: shown.endTime ? [SPAN] : [] }]
+      return [{ kind, shown, meant: { ...shown, removedAt, state } }]
     }),
   )
 
@@ -72,7 +74,7 @@ export function pauseOrResume({ household, records, typist }: Scene): Action | u
   const [rule, state] = shown.state === 'active' ? [pauseSchedule, 'paused'] : [resumeSchedule, 'active']
   return {
     save: async () => household.commitChanges(await changesBy(household, rule, shown)),
-    entries: () => [{ kind: 'schedules', shown, meant: { ...shown, state }, carried: shown.endTime ? [SPAN] : [] }],
+    entries: () => [{ kind: 'schedules', shown, meant: { ...shown, state } }],
   }
 }
 

@@ -58,19 +58,26 @@ export function createTypist(random: Random) {
       () => ({ times: [clock(6), clock(19)] }),
       () => ({ dose: amount() }),
       () => ({ evening: orNone(amount()) }),
-      () => ({ steps: orNone([{ from: day(today), dose: amount() }]) }),
+      () => ({ doseByWeekday: orNone({ [random.between(1, 7)]: amount() }) }),
+      () => ({ phases: orNone([{ days: next() }, { dose: amount(), days: orNone(9000 + next()) }]) }),
+      () => ({ meal: orNone(random.pick(['before', 'with', 'after'])) }),
       () => ({
-        ...{ everyN: undefined, weekdays: undefined, cycle: undefined },
+        ...{ everyN: undefined, weekdays: undefined, cycle: undefined, monthly: undefined },
         ...random.pick<Fields>([
           { pattern: 'daily' },
           { pattern: 'daily' },
           { pattern: 'every_n', everyN: random.between(1, 3) },
           { pattern: 'weekdays', weekdays: [1, 2, 3, 4, random.between(5, 7)] },
+          { pattern: 'monthly', monthly: { day: random.between(7, 9), every: 1 } },
           { pattern: 'cycle', cycle: { daysOn: random.between(5, 21), daysOff: 2 } },
         ]),
       }),
-      () => ({ startDate: addDays('2026-12-01', -next()) }),
-      () => random.pick<Fields>([{ endDate: orNone(day('2027-09-01')), endTime: undefined }, { endTime: 'counted' }]),
+      () => ({ startDate: random.chance(0.1) ? today : addDays('2026-12-01', -next()) }),
+      () =>
+        random.pick<Fields>([
+          { endDate: orNone(day('2027-09-01')), length: undefined },
+          { endDate: undefined, length: { kind: random.pick(['days', 'doses']), count: 3 * next() } },
+        ]),
       () => ({ personId: orNone(someOf(records.people)?.id) }),
       () => ({ note: orNone(text()) }),
       shown => ({ remind: !shown.remind }),
@@ -88,6 +95,7 @@ export function createTypist(random: Random) {
     ],
     purchases: [
       () => ({ name: text(), details: text(), productId: orNone(text()), itemId: someOf(records.cabinet)?.id }),
+      shown => ({ anyMaker: !shown.anyMaker }),
       () => ({ packs: random.between(1, 99) }),
       shown => ({ bought: shown.bought === false }),
     ],

@@ -4,16 +4,16 @@ import {
   type Dose,
   type DoseDraft,
   editSchedule,
+  dosesToStore,
   findDoses,
-  type Moment,
   type Schedule,
-  type ScheduleChange,
-  type ScheduleContext,
+  type ScheduleRule,
   scheduleSchema,
   takenDose,
   timelineBetween,
   timelineOn,
   toInstant,
+  withinVersionLimit,
 } from '@sklyanka/core'
 import { momentAt, sampleItem, sampleSchedule, stampedDose } from './schedule-samples'
 
@@ -54,15 +54,16 @@ export class Diary {
     return this.store(answer(this.dose(slot), toInstant(this.moment.now)))
   }
 
-  apply(change: (context: ScheduleContext, moment: Moment) => ScheduleChange) {
-    const { schedule, doses } = change(this, this.moment)
+  apply(rule: ScheduleRule) {
+    const schedule = withinVersionLimit(rule(this, this.moment), this.moment)
+    const doses = dosesToStore(this, schedule, this.moment)
     this.schedule = scheduleSchema.parse({ ...schedule, updatedAt: toInstant(this.moment.now) })
     doses.forEach(dose => this.store(dose))
     return this
   }
 
   edit(fields: Partial<Schedule>) {
-    return this.apply((context, moment) => editSchedule(context, { ...this.schedule, ...fields }, undefined, moment))
+    return this.apply((context, moment) => editSchedule(context, { ...this.schedule, ...fields }, moment))
   }
 
   shows(daysAhead = 0) {

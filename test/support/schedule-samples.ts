@@ -55,6 +55,16 @@ const anyClockTime = fc.integer({ min: 0, max: 47 }).map(halfHours => toInstant(
 
 export const anyTimes = fc.uniqueArray(anyClockTime, { minLength: 1, maxLength: 8 })
 
+const anyDays = fc.integer({ min: 1, max: 15 })
+const anyPhases = fc
+  .tuple(
+    anyDays,
+    fc.array(fc.record({ dose: anyAmount, days: anyDays }), { maxLength: 2 }),
+    anyAmount,
+    optional(anyDays),
+  )
+  .map(([first, middle, dose, days]) => [{ days: first }, ...middle, { dose, days }])
+
 /** A moment in March 2027, when Berlin and New York change their clocks. */
 export const anyMoment: fc.Arbitrary<Moment> = fc.record({
   now: fc.integer({ min: Date.UTC(2027, 2, 1), max: Date.UTC(2027, 2, 30) }),
@@ -67,19 +77,16 @@ export const anySchedule: fc.Arbitrary<Schedule> = fc
     dose: anyAmount,
     firstAmount: anyAmount,
     times: anyTimes,
-    steps: optional(
-      fc.uniqueArray(fc.record({ from: anyDay(0, 60), dose: anyAmount }), {
-        maxLength: 3,
-        selector: step => step.from,
-      }),
-    ),
-    pattern: fc.constantFrom('daily', 'every_n', 'weekdays', 'cycle'),
+    doseByWeekday: optional(fc.record({ 1: anyAmount, 4: anyAmount })),
+    phases: optional(anyPhases),
+    pattern: fc.constantFrom('daily', 'daily', 'every_n', 'weekdays', 'cycle', 'monthly'),
+    monthly: fc.record({ day: fc.constantFrom(1, 15, 29, 31), every: fc.integer({ min: 1, max: 2 }) }),
     everyN: fc.integer({ min: 1, max: 9 }),
     weekdays: fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
     cycle: fc.record({ daysOn: fc.integer({ min: 1, max: 21 }), daysOff: fc.integer({ min: 1, max: 7 }) }),
     startDate: anyDay(-20, 35),
     endDate: optional(anyDay(10, 120)),
-    endTime: optional(anyClockTime),
+    length: optional(fc.record({ kind: fc.constantFrom('days', 'doses'), count: fc.integer({ min: 1, max: 120 }) })),
   })
   .map(({ firstAmount, ...fields }) =>
     sampleSchedule({
@@ -88,6 +95,6 @@ export const anySchedule: fc.Arbitrary<Schedule> = fc
     }),
   )
 
-/** The rule for an edit of these fields that leaves the course's length alone. */
+/** The rule for an edit of these fields. */
 export const editing = (change: Partial<Schedule>) => (context: ScheduleContext, moment: Moment) =>
-  editSchedule(context, { ...context.schedule, ...change }, undefined, moment)
+  editSchedule(context, { ...context.schedule, ...change }, moment)

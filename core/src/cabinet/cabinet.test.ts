@@ -142,3 +142,16 @@ describe('the list', () => {
     expect(placeIdOf({ placeId: 'car' }, [])).toBe(MAIN_PLACE_ID)
   })
 })
+
+it('sorts 25 before 100, in a name or in a strength', () => {
+  const items = [
+    { customName: 'Эутирокс 100' },
+    { customName: 'Эутирокс', strength: '50 мкг' },
+    { customName: 'Эутирокс 25' },
+  ]
+  const sorted = sortCabinet(
+    items.map(item => standingOf(itemWith(item), 1, today)),
+    'name',
+  )
+  expect(sorted.map(({ item }) => item)).toMatchObject(items.reverse())
+})

@@ -40,3 +40,16 @@ export const USUAL_UNITS: Record<DosageForm, UnitCode> = {
   injection: 'ampoule',
   other: 'piece',
 }
+
+/** No insulin is stronger. Heparin is, and is counted in ampoules. */
+const MOST_INSULIN_UNITS_IN_ML = 500
+
+export function isInsulin({ name = '', inn = '', strength = '' }: { name?: string; inn?: string; strength?: string }) {
+  const perMl = readAmount(unitsInMl.exec(strength.trim())?.[1] ?? '')
+  // Without the ingredient, the strength has to tell.
+  const isLikeInsulin = !inn && !!perMl && perMl % 100 === 0 && perMl <= MOST_INSULIN_UNITS_IN_ML
+  return isLikeInsulin || /инсулин|insulin/i.test(`${name} ${inn}`)
+}
+
+/** The units that doses are prescribed in, where a pack is sold in another. */
+export const DOSE_UNITS: Record<DosageForm, UnitCode> = { ...USUAL_UNITS, drops: 'drop', spray: 'puff' }

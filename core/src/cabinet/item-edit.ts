@@ -1,7 +1,6 @@
-import { mapValues } from 'es-toolkit'
 import { fromParts, isSameUnit, readAmount, toParts } from '../amounts'
 import { readGtin } from '../products'
-import { type CabinetItem, type ScheduleAmounts, scheduledAmountsOf } from '../records'
+import { type CabinetItem, mapAmounts, type ScheduleAmounts, scheduledAmountsOf } from '../records'
 import { digestOf } from '../schedules/digest'
 import { changedFields, NOT_REMOVED, type RecordEdit, stampOfGroup } from '../sync'
 import { doseFieldOf, type ItemFormValues, itemFormValuesOf, readTypedExpiry } from './item-form'
@@ -53,7 +52,10 @@ export function splitOnOpening(
 ): { opened: number; sealed: number } | undefined {
   const [all = 0, pack = 0] = [after.remaining, after.packQty].map(typed => toParts(readAmount(typed) ?? 0))
   if (before.openedOn || !after.openedOn || !pack || all <= pack) return undefined
-  const opened = all % pack || pack
+  // A remainder that already counts as low is the end of an earlier pack, and goes with the one being opened.
+  const remainder = all % pack
+  const opened = remainder > toParts(factsOf(after).lowStockAt) ? remainder : remainder + pack
+  if (opened === all) return undefined
   return { opened: fromParts(opened), sealed: fromParts(all - opened) }
 }
 
@@ -100,11 +102,5 @@ export function restatedAmountsOf(
   doses: ItemFormValues['doses'],
 ): ScheduleAmounts | undefined {
   const restate = (amount: number) => readAmount(doses[doseFieldOf(amount)] ?? '') ?? 0
-  if (!scheduledAmountsOf([amounts]).every(restate)) return undefined
-  const { dose, doseByTime, steps } = amounts
-  return {
-    dose: restate(dose),
-    doseByTime: doseByTime && mapValues(doseByTime, restate),
-    steps: steps?.map(step => ({ ...step, dose: restate(step.dose) })),
-  }
+  return scheduledAmountsOf([amounts]).every(restate) ? mapAmounts(amounts, restate) : undefined
 }

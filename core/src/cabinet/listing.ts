@@ -54,8 +54,15 @@ export const matchesCabinetSearch = (item: CabinetItem, query: string): boolean 
 const ascending = <Key extends string | number>(one: Key, other: Key) => Number(one > other) - Number(one < other)
 const shareLeft = ({ item, remaining }: ItemStanding) => remaining / (item.packQty || item.counted || 1)
 
+/** Numbers are padded, so that 25 comes before 100. */
+const nameOrderOf = ({ item }: ItemStanding) =>
+  plainWording(`${itemName(item)} ${item.strength ?? ''}`).replace(
+    /(\d+)(\.\d+)?/g,
+    (_, whole: string, part = '') => whole.padStart(9, '0') + part,
+  )
+
 const orders: Record<CabinetSort, (one: ItemStanding, other: ItemStanding) => number> = {
-  name: (one, other) => ascending(plainWording(itemName(one.item)), plainWording(itemName(other.item))),
+  name: (one, other) => ascending(nameOrderOf(one), nameOrderOf(other)),
   expiry: (one, other) => ascending(one.lastDay ?? '9999', other.lastDay ?? '9999'),
   remaining: (one, other) => ascending(shareLeft(one), shareLeft(other)),
   recent: (one, other) => ascending(other.item.updatedAt, one.item.updatedAt),

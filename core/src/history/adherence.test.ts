@@ -8,7 +8,15 @@ import {
   sampleSchedule,
   stampedDose,
 } from '../../../test/support/schedule-samples'
-import { type DoseDraft, endSchedule, skippedDose, takenDose, timelineBetween, type TimelineEntry } from '../schedules'
+import {
+  type DoseDraft,
+  dosesToStore,
+  endScheduleWith,
+  skippedDose,
+  takenDose,
+  timelineBetween,
+  type TimelineEntry,
+} from '../schedules'
 import { dayAt } from '../time'
 import { historyByMedicine } from './by-medicine'
 import { doctorReportOf } from './doctor-report'
@@ -157,7 +165,10 @@ describe('any history', () => {
   it('reads the same after its schedule and pack are deleted', () => {
     fc.assert(
       fc.property(anyHistory, ({ schedule, moment, doses, reportWith }) => {
-        const kept = endSchedule({ schedule, item: items[0], doses }, moment).doses.map(one => stampedDose(one, moment))
+        const context = { schedule, item: items[0], doses }
+        const kept = dosesToStore(context, endScheduleWith(context, 'pack', moment), moment).map(one =>
+          stampedDose(one, moment),
+        )
         const { trend, medicines } = reportWith()
         expect(reportWith({ schedules: [], items: [], doses: [...doses, ...kept] })).toMatchObject({ trend, medicines })
       }),

@@ -8,6 +8,8 @@ export interface FieldGroup<Fields> {
   rank?(record: Fields): string
   /** Groups that a change of this one confirms as they stand. */
   confirms?: readonly string[]
+  /** Combines two versions in place of choosing one. Order and repeats must make no difference. */
+  join?(one: Partial<Fields>, other: Partial<Fields>): Values
 }
 
 /** For a kind that merges something other than its fields as they are stored, such as each photo of a list. */

@@ -1,17 +1,25 @@
-import { difference, isEqual, uniq } from 'es-toolkit'
+import { difference, isEqual, mapValues, uniq } from 'es-toolkit'
 import type { Reshaping } from './rules'
 import type { Schedule } from './schedule'
 
-export type ScheduleAmounts = Pick<Schedule, 'dose' | 'doseByTime' | 'steps'>
+export type ScheduleAmounts = Pick<Schedule, 'dose' | 'doseByTime' | 'doseByWeekday' | 'phases'>
 
 export const scheduledAmountsOf = (schedules: readonly ScheduleAmounts[]): number[] =>
   uniq(
-    schedules.flatMap(({ dose, doseByTime = {}, steps = [] }) => [
+    schedules.flatMap(({ dose, doseByTime = {}, doseByWeekday = {}, phases = [] }) => [
       dose,
       ...Object.values(doseByTime),
-      ...steps.map(step => step.dose),
+      ...Object.values(doseByWeekday),
+      ...phases.flatMap(phase => phase.dose ?? []),
     ]),
   )
+
+export const mapAmounts = (amounts: ScheduleAmounts, change: (amount: number) => number): ScheduleAmounts => ({
+  dose: change(amounts.dose),
+  doseByTime: amounts.doseByTime && mapValues(amounts.doseByTime, change),
+  doseByWeekday: amounts.doseByWeekday && mapValues(amounts.doseByWeekday, change),
+  phases: amounts.phases?.map(phase => (phase.dose ? { ...phase, dose: change(phase.dose) } : phase)),
+})
 
 type ByTime = NonNullable<Schedule['doseByTime']>
 

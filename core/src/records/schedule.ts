@@ -1,76 +1,49 @@
 import { z } from 'zod'
 import { doseAmountSchema } from '../amounts'
 import { clockTimeSchema, daySchema, instantSchema } from '../time'
-import { mapSchema, nameSchema, recordIdSchema, removableFields, removalGroup, textSchema } from './fields'
+import { earlierPartSchema, joinEarlierParts, MAX_EARLIER_PARTS } from './earlier-parts'
+import { nameSchema, recordIdSchema, removableFields, removalGroup } from './fields'
 import type { KindRules } from './rules'
 import { amountsFollowTimes } from './schedule-amounts'
+import { byTimeOfDay, fieldsOfPart, MAX_PHASES, SCHEDULE_PARTS } from './schedule-parts'
 
-export const MAX_TIMES_A_DAY = 8
-export const MAX_FORMER_TIMES = 16
-export const MAX_DOSE_STEPS = 52
-export const MAX_PATTERN_DAYS = 365
-export const MAX_BREAKS = 20
+export const MEALS = ['before', 'with', 'after'] as const
 
-const patternDaysSchema = z.int().min(1).max(MAX_PATTERN_DAYS)
-
-const byTimeOfDay = <Value extends z.ZodType>(value: Value) =>
-  mapSchema(clockTimeSchema, value, MAX_TIMES_A_DAY, 'times of day')
-
+/** What the person was told to take. The last day and the dates of a taper are worked out from it. */
 export const scheduleSchema = z.object({
   ...removableFields,
-  itemId: recordIdSchema,
+  ...SCHEDULE_PARTS.pack.shape,
   /** When the schedule last moved to a different medicine or strength, rather than to another pack of the same. */
   medicineChangedAt: instantSchema.optional(),
-  /** Absent for the account's owner. */
-  personId: recordIdSchema.optional(),
-  dose: doseAmountSchema,
-  unit: textSchema(50)
-    .min(1)
-    .optional()
-    .describe("Of every amount here. Amounts changed without a change of `unit` are taken to be in the item's"),
-  times: z.array(clockTimeSchema).min(1).max(MAX_TIMES_A_DAY),
-  /** Times of day whose amount is not `dose`. */
-  doseByTime: byTimeOfDay(doseAmountSchema).optional(),
+  ...SCHEDULE_PARTS.person.shape,
+  ...SCHEDULE_PARTS.amounts.shape,
   /** The amount at each time of day when the amounts were given, where the times have changed since. */
   doseByTimeAsTyped: byTimeOfDay(doseAmountSchema).optional(),
-  /** For a time that was moved, the times it replaced. A dose taken at one of those is not asked for again that day. */
-  formerTimes: byTimeOfDay(z.array(clockTimeSchema).max(MAX_FORMER_TIMES)).optional(),
-  /** Doses that stay at a former time, because their new time had passed when they were moved. */
-  keptTimes: z
-    .array(z.object({ day: daySchema, time: clockTimeSchema }))
-    .max(2 * MAX_TIMES_A_DAY)
-    .optional(),
-  /** From each step's day on, its amount replaces the others. */
-  steps: z
-    .array(z.object({ from: daySchema, dose: doseAmountSchema }))
-    .max(MAX_DOSE_STEPS)
-    .optional(),
-  pattern: z.enum(['daily', 'every_n', 'weekdays', 'cycle']),
-  everyN: patternDaysSchema.optional(),
-  /** 1 is Monday and 7 is Sunday. */
-  weekdays: z.array(z.int().min(1).max(7)).max(7).optional(),
-  cycle: z.object({ daysOn: patternDaysSchema, daysOff: patternDaysSchema }).optional(),
-  startDate: daySchema,
-  endDate: daySchema.optional(),
-  /** The time of the last dose on `endDate`. Only a course counted in days or doses has one. */
-  endTime: clockTimeSchema.optional(),
-  /** No dose is computed before this instant: earlier ones are stored records. */
+  ...SCHEDULE_PARTS.timing.shape,
+  ...SCHEDULE_PARTS.span.shape,
+  /** No dose is computed before this instant: the schedule did not exist, or its doses are stored records. */
   effectiveFrom: instantSchema.optional(),
   /** The zone of the phone that set `effectiveFrom`. */
   effectiveZone: nameSchema.optional(),
-  /** Such as "after food". */
+  meal: z.enum(MEALS).optional(),
   note: nameSchema.optional(),
   remind: z.boolean(),
   /** A second reminder this long after an unanswered first. */
   followUpMinutes: z.int().min(5).max(110).optional(),
-  state: z.enum(['active', 'paused', 'ended']),
-  /** The latest spans during which it was paused or ended. */
-  breaks: z
-    .array(z.object({ from: instantSchema, until: instantSchema.optional() }))
-    .max(MAX_BREAKS)
-    .optional(),
+  ...SCHEDULE_PARTS.state.shape,
   /** The record whose deletion ended it, and the state to go back to if that is restored. */
   stoppedWith: z.object({ id: recordIdSchema, was: z.enum(['active', 'paused']) }).optional(),
+  earlier: z
+    .array(earlierPartSchema)
+    .max(MAX_EARLIER_PARTS)
+    .optional()
+    .describe('What each part was before it changed. PUT keeps this by itself'),
+  steps: z
+    .array(z.object({ from: daySchema, dose: doseAmountSchema }))
+    .max(MAX_PHASES - 1)
+    .optional()
+    .describe('On /schedules only: `phases` by their dates'),
+  endTime: clockTimeSchema.optional().describe('On /schedules only: the last dose of a counted course on `endDate`'),
 })
 export type Schedule = z.infer<typeof scheduleSchema>
 
@@ -80,20 +53,24 @@ const byMedicine = ({ medicineChangedAt = '' }: Schedule) => medicineChangedAt
 export const scheduleRules: KindRules<Schedule> = {
   groups: {
     pack: { fields: ['itemId', 'medicineChangedAt'], rank: byMedicine },
-    amounts: { fields: ['dose', 'unit', 'doseByTime', 'steps'], rank: byMedicine },
-    timing: { fields: ['times', 'formerTimes', 'keptTimes', 'pattern', 'everyN', 'weekdays', 'cycle'] },
-    span: { fields: ['startDate', 'endDate', 'endTime'] },
+    amounts: { fields: fieldsOfPart('amounts'), rank: byMedicine },
+    timing: { fields: fieldsOfPart('timing') },
+    span: { fields: fieldsOfPart('span') },
     effect: { fields: ['effectiveFrom', 'effectiveZone'] },
-    state: { fields: ['state', 'breaks', 'stoppedWith'] },
+    state: { fields: ['state', 'stoppedWith'] },
+    earlier: { fields: ['earlier'], join: (one, other) => ({ earlier: joinEarlierParts(one.earlier, other.earlier) }) },
     removal: removalGroup,
   },
   reshaping: amountsFollowTimes,
   parents: { itemId: 'cabinet' },
-  findFault({ pattern, everyN, weekdays, cycle, times, startDate, endDate }) {
+  findFault({ pattern, everyN, weekdays, cycle, monthly, times, phases = [], startDate, endDate }) {
     if (pattern === 'every_n' && !everyN) return 'everyN: Required for the pattern every_n'
     if (pattern === 'weekdays' && !weekdays?.length) return 'weekdays: Required for the pattern weekdays'
     if (pattern === 'cycle' && !cycle) return 'cycle: Required for the pattern cycle'
+    if (pattern === 'monthly' && !monthly) return 'monthly: Required for the pattern monthly'
     if (new Set(times).size < times.length) return 'times: A time of day is listed twice'
+    if (phases.slice(0, -1).some(({ days }) => !days)) return 'phases: Only the last may have no days'
+    if (phases.some(({ dose }, index) => !dose !== (index === 0))) return 'phases: All but the first have a dose'
     if (endDate && endDate < startDate) return 'endDate: Must not be before startDate'
     return undefined
   },

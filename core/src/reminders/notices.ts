@@ -8,18 +8,25 @@ const NOTICE_TIME = '10:00'
 /** From the eighth day without use, Android lets a restricted app ring once a day. */
 const IDLE_WARNING_DAY = 7
 
-/** One notice on the day that packs start to count as expiring, and one on the day that they count as expired. */
+/**
+ * One notice on the day that packs start to count as expiring, and one on the day that they count as expired. Packs
+ * that may have been added too late for the first get it on the eve of their last day.
+ */
 export function expiryNotices(items: readonly CabinetItem[], warnDays: number, zone: string): PlannedNotice[] {
   const byLastDay = groupBy(items, item => effectiveExpiry(item) ?? '')
   return Object.entries(byLastDay).flatMap(([lastDay, packs]) => {
-    const notice = (kind: 'expiring' | 'expired', daysAfter: number): PlannedNotice => ({
+    if (!lastDay) return []
+    const notice = (kind: 'expiring' | 'expired', daysAfter: number, about = packs): PlannedNotice => ({
       id: `${kind}/${lastDay}`,
       kind,
       at: instantOf(addDays(lastDay, daysAfter), NOTICE_TIME, zone),
-      itemIds: packs.map(({ id }) => id),
+      itemIds: about.map(({ id }) => id),
       lastDay,
     })
-    return lastDay ? [notice('expiring', -warnDays), notice('expired', 1)] : []
+    const first = notice('expiring', -warnDays)
+    const late = packs.filter(({ countedAt }) => Date.parse(countedAt) > first.at)
+    const onTheEve = late.length > 0 ? [{ ...notice('expiring', -1, late), id: `expiring-late/${lastDay}` }] : []
+    return [first, ...onTheEve, notice('expired', 1)]
   })
 }
 

@@ -9,7 +9,7 @@ import {
   sampleSchedule,
 } from '../../../test/support/schedule-samples'
 import type { Dose, Schedule } from '../records'
-import { doseIdOf, slotsFrom, slotsOn } from '../schedules'
+import { doseIdOf, lastDayOf, slotsFrom, slotsOn } from '../schedules'
 import { addDays, clockTimeAt, dayAt, instantOf, type Moment, toInstant, weekdayOf } from '../time'
 import {
   ANDROID_REMINDER_BUDGET as ANDROID,
@@ -100,7 +100,7 @@ describe.each([
         const dueIds = new Set(due.map(({ id }) => id))
         const declaredOver = triggers.flatMap(trigger => (trigger.kind === 'courseEnd' ? trigger.scheduleIds : []))
         const isOver = ({ scheduleId, day }: (typeof rings)[number]) =>
-          declaredOver.includes(scheduleId) && schedules.some(({ id, endDate }) => id === scheduleId && day >= endDate!)
+          declaredOver.includes(scheduleId) && schedules.some(one => one.id === scheduleId && day >= lastDayOf(one)!)
         expect(rings.filter(ring => ring.day <= days.at(-1)! && !dueIds.has(ring.id) && !isOver(ring))).toEqual([])
       }),
     )

@@ -1,6 +1,16 @@
-import { difference, groupBy, isSubset, orderBy, union } from 'es-toolkit'
+import { groupBy, isSubset, orderBy, range, union } from 'es-toolkit'
 import type { Schedule } from '../records'
-import { doseAmountOn, type DoseIndex, isSlotOpen, slotsFrom, slotsOn, sortedTimes } from '../schedules'
+import { lastIntakeOf } from '../safety'
+import {
+  courseEndOf,
+  doseAmountAt,
+  type DoseIndex,
+  isSlotOpen,
+  lastDayOf,
+  slotsFrom,
+  slotsOn,
+  sortedTimes,
+} from '../schedules'
 import {
   addDays,
   type ClockTime,
@@ -12,18 +22,20 @@ import {
   type Moment,
   weekdayOf,
 } from '../time'
-import { comingRounds } from './rounds'
+import { comingRounds, type TimesLeftOut } from './rounds'
 import { type DoseReminder, firstReminderOf, type PlannedNotice, type PlannedTrigger } from './triggers'
 
 const EVERY_DAY = undefined
 type RepeatDay = number | typeof EVERY_DAY
 
 /** The repeats that each time of this schedule would take. None, for a pattern that no repeat can follow. */
-function repeatDaysOf({ pattern, everyN = 1, weekdays = [], startDate }: Schedule): RepeatDay[] {
+function repeatDaysOf({ pattern, everyN = 1, weekdays = [], startDate, doseByWeekday }: Schedule): RepeatDay[] {
+  // A repeat has one text, so each weekday's amount needs its own.
+  const everyDay = doseByWeekday ? range(1, 8) : [EVERY_DAY]
   const chosen = [...new Set(weekdays)]
-  if (pattern === 'weekdays') return chosen.length === 7 ? [EVERY_DAY] : chosen
+  if (pattern === 'weekdays') return chosen.length === 7 ? everyDay : chosen
   if (pattern === 'every_n' && everyN === 7) return [weekdayOf(startDate)]
-  return pattern === 'daily' || (pattern === 'every_n' && everyN === 1) ? [EVERY_DAY] : []
+  return pattern === 'daily' || (pattern === 'every_n' && everyN === 1) ? everyDay : []
 }
 
 /** The day of a repeat's next delivery (`step` 1), or of its latest one (`step` -1). */
@@ -41,13 +53,15 @@ function sampleDelivery(time: ClockTime, weekday: RepeatDay, { now, zone }: Mome
   return clockTimeAt(at, zone) === time ? { day, at } : sampleDelivery(time, weekday, { now: at, zone })
 }
 
-/** A repeat cannot wait for a start date or pass over an answered round, so its next delivery must be a wanted one. */
+/** A repeat cannot wait for a start date, pass over an answered round or warn of a short gap. */
 function repeatableTimes(schedule: Schedule, all: readonly Schedule[], index: DoseIndex, moment: Moment) {
   const weekdays = repeatDaysOf(schedule)
+  const closeUntil = lastIntakeOf(schedule, [...index.values()])?.closeUntil ?? -Infinity
   const isWanted = (time: ClockTime, weekday: RepeatDay) => {
     const day = repeatDeliveryDay(time, weekday, moment, 1)
     const slotsOf = (one: Schedule) => slotsOn(one, day, moment.zone).filter(slot => slot.time === time)
     const isOpenIn = (one: Schedule) => slotsOf(one).some(slot => isSlotOpen(one, slot, index))
+    if (instantOf(day, time, moment.zone) <= closeUntil && isOpenIn(schedule)) return false
     return isOpenIn(schedule) || (slotsOf(schedule).length > 0 && all.some(isOpenIn))
   }
   return weekdays.length === 0
@@ -58,26 +72,26 @@ function repeatableTimes(schedule: Schedule, all: readonly Schedule[], index: Do
 const repeatId = (time: ClockTime, weekday: RepeatDay) => `repeat/${weekday ?? 'daily'}/${time}`
 const courseEndId = (day: Day) => `course-end/${day}`
 
-function repeatsFor(schedules: readonly Schedule[], moment: Moment): DoseReminder[] {
-  const today = dayAt(moment.now, moment.zone)
+/** The times of a schedule that repeats can serve. */
+interface Repeatable {
+  schedule: Schedule
+  times: ClockTime[]
+}
+
+function repeatsFor(repeated: readonly Repeatable[], moment: Moment): DoseReminder[] {
   const repeats = new Map<string, DoseReminder>()
-  for (const schedule of schedules) {
-    const willChange = schedule.steps?.some(step => step.from > today)
-    for (const time of schedule.times) {
-      const dose = { scheduleId: schedule.id, amount: willChange ? undefined : doseAmountOn(schedule, today, time) }
+  for (const { schedule, times } of repeated) {
+    const phase = slotsFrom(schedule, moment.now, moment.zone).next().value?.phase ?? 0
+    const willChange = phase + 1 < (schedule.phases?.length ?? 0)
+    for (const time of times) {
       for (const weekday of repeatDaysOf(schedule)) {
+        const delivery = sampleDelivery(time, weekday, moment)
+        const amount = willChange ? undefined : doseAmountAt(schedule, { day: delivery.day, time }, phase)
+        const dose = { scheduleId: schedule.id, amount, unit: schedule.unit }
         const id = repeatId(time, weekday)
         const known = repeats.get(id)
         if (known) known.doses.push(dose)
-        else
-          repeats.set(id, {
-            id,
-            kind: 'repeat',
-            weekday,
-            time,
-            doses: [dose],
-            ...sampleDelivery(time, weekday, moment),
-          })
+        else repeats.set(id, { id, kind: 'repeat', weekday, time, doses: [dose], ...delivery })
       }
     }
   }
@@ -85,11 +99,12 @@ function repeatsFor(schedules: readonly Schedule[], moment: Moment): DoseReminde
 }
 
 /** A repeat has no end of its own, so the last dose of a course is followed by word that it was the last. */
-function courseEndsFor(schedules: readonly Schedule[], zone: string): PlannedNotice[] {
-  const ends = schedules.flatMap(({ id, endDate, endTime, times }) =>
-    endDate ? { id, endDate, at: instantOf(endDate, endTime ?? sortedTimes(times).at(-1)!, zone) + MINUTE_MS } : [],
-  )
-  return Object.entries(groupBy(ends, ({ endDate }) => endDate)).map(([day, ending]) => ({
+function courseEndsFor(repeated: readonly Repeatable[], zone: string): PlannedNotice[] {
+  const ends = repeated.flatMap(({ schedule }) => {
+    const end = courseEndOf(schedule)
+    return end ? { id: schedule.id, lastDay: end.day, at: instantOf(end.day, end.time, zone) + MINUTE_MS } : []
+  })
+  return Object.entries(groupBy(ends, ({ lastDay }) => lastDay)).map(([day, ending]) => ({
     id: courseEndId(day),
     kind: 'courseEnd',
     at: Math.max(...ending.map(({ at }) => at)),
@@ -97,16 +112,12 @@ function courseEndsFor(schedules: readonly Schedule[], zone: string): PlannedNot
   }))
 }
 
-const triggerIdsOf = (schedule: Schedule) => [
-  ...schedule.times.flatMap(time => repeatDaysOf(schedule).map(weekday => repeatId(time, weekday))),
-  ...(schedule.endDate ? [courseEndId(schedule.endDate)] : []),
-]
-
-function endingWithKeptTimes(schedule: Schedule): Schedule {
-  const lastDay = schedule.keptTimes?.at(-1)?.day ?? schedule.startDate
-  return schedule.endDate && schedule.endDate <= lastDay
-    ? schedule
-    : { ...schedule, endDate: lastDay, endTime: undefined }
+function triggerIdsOf({ schedule, times }: Repeatable) {
+  const lastDay = lastDayOf(schedule)
+  return [
+    ...times.flatMap(time => repeatDaysOf(schedule).map(weekday => repeatId(time, weekday))),
+    ...(lastDay ? [courseEndId(lastDay)] : []),
+  ]
 }
 
 export interface FirstReminders {
@@ -119,8 +130,9 @@ export function oneShotsOnly(
   index: DoseIndex,
   moment: Moment,
   slots: number,
+  leftOut?: TimesLeftOut,
 ): FirstReminders {
-  const { rounds, stopsAt } = comingRounds(schedules, index, moment, slots)
+  const { rounds, stopsAt } = comingRounds(schedules, index, moment, slots, leftOut)
   return { triggers: rounds.map(firstReminderOf), stopsAt }
 }
 
@@ -136,31 +148,28 @@ export function oneShotsAndRepeats(
 ): FirstReminders {
   let best = oneShotsOnly(schedules, index, moment, slots)
   let fixedIds: string[] = []
-  const outlastsBest = (part: Schedule) =>
-    best.stopsAt < Infinity && !slotsFrom(part, best.stopsAt, moment.zone).next().done
+  const outlastsBest = (schedule: Schedule) =>
+    best.stopsAt < Infinity && !slotsFrom(schedule, best.stopsAt, moment.zone).next().done
 
   const candidates = orderBy(
     schedules.flatMap(schedule => {
-      const part = { ...schedule, times: repeatableTimes(schedule, schedules, index, moment) }
-      return part.times.length > 0 && outlastsBest(part) ? { part, ids: triggerIdsOf(part) } : []
+      const times = repeatableTimes(schedule, schedules, index, moment)
+      return times.length > 0 && outlastsBest(schedule)
+        ? { schedule, times, ids: triggerIdsOf({ schedule, times }) }
+        : []
     }),
-    [({ part }) => part.endDate ?? '9999', ({ ids }) => ids.length],
+    [({ schedule }) => lastDayOf(schedule) ?? '9999', ({ ids }) => ids.length],
     ['desc', 'asc'],
   )
   for (const candidate of candidates) {
     const grown = union(fixedIds, candidate.ids)
-    if (grown.length === fixedIds.length || grown.length > slots || !outlastsBest(candidate.part)) continue
+    if (grown.length === fixedIds.length || grown.length > slots || !outlastsBest(candidate.schedule)) continue
 
     // Any schedule that needs no further trigger comes along.
     fixedIds = grown
-    const repeated = candidates.flatMap(({ part, ids }) => (isSubset(grown, ids) ? part : []))
-    const repeatedTimes = new Map(repeated.map(({ id, times }) => [id, times]))
-    const rest = schedules
-      .map(schedule => ({ ...schedule, times: difference(schedule.times, repeatedTimes.get(schedule.id) ?? []) }))
-      .filter(({ times, keptTimes }) => times.length > 0 || keptTimes)
-      // With every time repeated, only the kept ones are left, and the search for more must end.
-      .map(schedule => (schedule.times.length > 0 ? schedule : endingWithKeptTimes(schedule)))
-    const { triggers, stopsAt } = oneShotsOnly(rest, index, moment, slots - grown.length)
+    const repeated = candidates.filter(({ ids }) => isSubset(grown, ids))
+    const repeatedTimes = new Map(repeated.map(({ schedule, times }) => [schedule.id, times]))
+    const { triggers, stopsAt } = oneShotsOnly(schedules, index, moment, slots - grown.length, repeatedTimes)
     if (stopsAt > best.stopsAt)
       best = {
         triggers: [...repeatsFor(repeated, moment), ...courseEndsFor(repeated, moment.zone), ...triggers],

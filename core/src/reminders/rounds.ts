@@ -1,13 +1,22 @@
-import { groupBy } from 'es-toolkit'
+import { groupBy, isSubset } from 'es-toolkit'
 import type { Schedule } from '../records'
-import { type DoseIndex, type DoseSources, isAnswered, openSlotsFrom, timelineBetween } from '../schedules'
-import { addDays, DAY_MS, dayAt, instantOf, type Moment } from '../time'
+import {
+  type DoseIndex,
+  type DoseSlot,
+  type DoseSources,
+  isAnswered,
+  openSlotsFrom,
+  timelineBetween,
+} from '../schedules'
+import { addDays, type ClockTime, DAY_MS, dayAt, instantOf, type Moment } from '../time'
 import type { DoseRound } from './triggers'
 
 /** Keeps a yearly dose from being followed for four centuries. */
 const FURTHEST_AHEAD_MS = 800 * DAY_MS
 /** Bounds the work for someone with dozens of medicines in each round, who gets fewer rounds armed at once. */
 const MOST_DOSES = 6000
+/** A dose stays at a former time for no longer than this. */
+const FURTHEST_KEPT_TIME_MS = 2 * DAY_MS
 /** As far back as a dose can still be answered. */
 const DAYS_BACK = 2
 
@@ -19,15 +28,32 @@ export interface ComingRounds {
   stopsAt: number
 }
 
+/** By schedule id, the times that are reminded of in another way. */
+export type TimesLeftOut = ReadonlyMap<string, readonly ClockTime[]>
+
+function* slotsExcept(
+  times: readonly ClockTime[],
+  schedule: Schedule,
+  index: DoseIndex,
+  { now, zone }: Moment,
+): Generator<DoseSlot, undefined> {
+  const leavesNone = isSubset(times, schedule.times)
+  for (const slot of openSlotsFrom(schedule, index, now + 1, zone)) {
+    if (!times.includes(slot.time)) yield slot
+    else if (leavesNone && slot.at > now + FURTHEST_KEPT_TIME_MS) return
+  }
+}
+
 /** The soonest `limit` rounds after now that still hold an unanswered dose. */
 export function comingRounds(
   schedules: readonly Schedule[],
   index: DoseIndex,
   { now, zone }: Moment,
   limit: number,
+  leftOut?: TimesLeftOut,
 ): ComingRounds {
   const queues = schedules.map(schedule => {
-    const slots = openSlotsFrom(schedule, index, now + 1, zone)
+    const slots = slotsExcept(leftOut?.get(schedule.id) ?? [], schedule, index, { now, zone })
     return { slots, next: slots.next().value }
   })
   const rounds: DoseRound[] = []

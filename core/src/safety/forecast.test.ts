@@ -96,6 +96,16 @@ describe('a shortage', () => {
     expect(shortagesOf(6, { endDate: '2027-01-24' })).toMatchObject([{ packs: 2 }])
   })
 
+  it('shows ahead when the spare expires before it is needed, or the pack before it is used up', () => {
+    expect(shortagesOf(3, {}, [{ ...pack, id: 'spare', counted: 30, expiry: '2027-01-09' }])).toMatchObject([
+      { runsOutOn: '2027-01-11', expiresOn: '2027-01-09' },
+    ])
+    const items = [{ ...pack, counted: 30, expiry: '2027-01-09' }]
+    expect(findShortages({ schedules: [sampleSchedule()], items, doses: [] }, shelfOf(items), noon)).toMatchObject([
+      { runsOutOn: '2027-01-10', expiresOn: '2027-01-09' },
+    ])
+  })
+
   it('counts a spare pack at home', () => {
     expect(shortagesOf(2, {}, [{ ...pack, id: 'spare', counted: 10 }])).toEqual([])
     expect(shortagesOf(2, {}, [{ ...pack, id: 'spare', counted: 1 }])).toMatchObject([{ runsOutOn: '2027-01-11' }])

@@ -2,9 +2,9 @@ import { toParts } from '../amounts'
 import { effectiveExpiry } from '../cabinet'
 import type { CabinetItem } from '../records'
 import {
-  doseAmountOn,
   type DoseSources,
-  doseTimesOn,
+  lastDayOf,
+  plannedDosesOn,
   type ScheduleDraft,
   schedulePhaseOn,
   timelineBetween,
@@ -35,9 +35,7 @@ function playDoses(sources: DoseSources, moment: Moment, lastDay: Day, draw: Dra
   }
   const goesOn = (day: Day) => (schedule: ScheduleDraft) =>
     schedulePhaseOn(schedule, day) === 'running' &&
-    doseTimesOn(schedule, day).every(time =>
-      drawAmount(schedule.itemId, day, doseAmountOn(schedule, day, time), schedule.unit),
-    )
+    plannedDosesOn(schedule, day).every(({ amount }) => drawAmount(schedule.itemId, day, amount, schedule.unit))
   let running = sources.schedules
   for (let day = addDays(tomorrow, 1); day <= lastDay && running.length > 0; day = addDays(day, 1)) {
     running = running.filter(goesOn(day))
@@ -64,28 +62,49 @@ export function forecastRunOutDays(
   return runOutDays
 }
 
-export interface Restock {
+export interface Shortfall {
+  /** The day of the first dose that the packs cannot cover in full. */
+  runsOutOn: Day
+  /** The last good day of a pack that would have covered it. */
+  expiresOn?: Day
+  /** How many more to buy. */
   packs: number
-  /** The last day that they are counted to cover. */
+  /** The last day that those are counted to cover: the end of a short course, or else a month on. */
   through: Day
 }
 
-/** The packs to buy on top of `available`: for the rest of a short course, or else for a month. */
-export function restockFor(item: CabinetItem, sources: DoseSources, available: number, moment: Moment): Restock {
+/** Plays an item's schedules on `packs`, in their order and each only until it expires. */
+export function shortfallOf(
+  item: CabinetItem,
+  packs: readonly CabinetItem[],
+  { stock, ...sources }: DoseSources & { stock: ReadonlyMap<string, number> },
+  moment: Moment,
+): Shortfall | undefined {
   const today = dayAt(moment.now, moment.zone)
   const schedules = sources.schedules.filter(one => one.itemId === item.id && schedulePhaseOn(one, today) === 'running')
   const through = schedules
-    .map(({ endDate }) =>
-      endDate && endDate <= addDays(today, LONGEST_COURSE_BOUGHT_WHOLE_DAYS) ? endDate : addDays(today, RESTOCK_DAYS),
+    .map(lastDayOf)
+    .map(last =>
+      last && last <= addDays(today, LONGEST_COURSE_BOUGHT_WHOLE_DAYS) ? last : addDays(today, RESTOCK_DAYS),
     )
     .reduce(laterDay, today)
-  let lacking = -toParts(available)
-  playDoses({ schedules, items: [item], doses: sources.doses }, moment, through, (itemId, _day, parts) => {
-    if (itemId === item.id) lacking += parts
+
+  const supplies = packs.map(pack => ({ left: toParts(stock.get(pack.id) ?? 0), lastDay: effectiveExpiry(pack) }))
+  let lacking = 0
+  let first: Pick<Shortfall, 'runsOutOn' | 'expiresOn'> | undefined
+  playDoses({ schedules, items: [item], doses: sources.doses }, moment, through, (itemId, day, parts) => {
+    let needed = itemId === item.id ? parts : 0
+    for (const supply of supplies.filter(({ lastDay = day }) => lastDay >= day)) {
+      const drawn = Math.min(needed, supply.left)
+      supply.left -= drawn
+      needed -= drawn
+    }
+    if (needed > 0) first ??= { runsOutOn: day, expiresOn: supplies.find(({ left }) => left > 0)?.lastDay }
+    lacking += needed
     return true
   })
-  if (lacking <= 0) return { packs: 0, through }
-  return { packs: item.packQty ? Math.min(MOST_PACKS, Math.ceil(lacking / toParts(item.packQty))) : 1, through }
+  const count = item.packQty ? Math.min(MOST_PACKS, Math.ceil(lacking / toParts(item.packQty))) : 1
+  return first && { ...first, packs: count, through }
 }
 
 /** The pack's last good day, if it comes before the course ends or, with no end, before the pack is used up. */

@@ -1,7 +1,7 @@
 import { groupBy, sortBy } from 'es-toolkit'
 import { itemName } from '../cabinet'
 import type { CabinetItem, Dose } from '../records'
-import { doseTimesOn, type ScheduleDraft, schedulePhaseOn, takenAtOf } from '../schedules'
+import { doseTimesOn, lastDayOf, type ScheduleDraft, schedulePhaseOn, takenAtOf } from '../schedules'
 import { digestOf } from '../schedules/digest'
 import { addDays, type Day, DAY_MS, laterDay } from '../time'
 import { activeIngredientsOf, sharedIngredients } from './ingredients'
@@ -26,7 +26,7 @@ const medicineOf = (item: CabinetItem) => ({ inn: item.inn, name: itemName(item)
 
 function runTogether(one: ScheduleDraft, other: ScheduleDraft, today: Day): boolean {
   const firstDay = laterDay(today, laterDay(one.startDate, other.startDate))
-  if ([one, other].some(({ endDate }) => endDate && endDate < firstDay)) return false
+  if ([one, other].some(schedule => (lastDayOf(schedule) ?? firstDay) < firstDay)) return false
   if (one.itemId !== other.itemId) return true
   // One pack at different times is one treatment. At the same time, it is a dose entered twice.
   if (!one.times.some(time => other.times.includes(time))) return false

@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { Diary } from '../../../test/support/diary'
 import { anyMoment, anySchedule, momentAt, sampleItem } from '../../../test/support/schedule-samples'
 import type { Schedule } from '../records'
-import { asNeededDose, editedSchedule } from '../schedules'
+import { asNeededDose, editSchedule } from '../schedules'
 import { toInstant } from '../time'
 import { dosesCrowdedBy, lastIntakeOf } from './spacing'
 
@@ -10,7 +10,7 @@ const inJanuary = (time: string) => momentAt(`2027-01-${time}`).now
 
 function crowdedBy(diary: Diary, fields: Partial<Schedule>) {
   const { schedule, doses, moment } = diary
-  return dosesCrowdedBy(schedule, editedSchedule(diary, { ...schedule, ...fields }, undefined, moment), doses, moment)
+  return dosesCrowdedBy(schedule, editSchedule(diary, { ...schedule, ...fields }, moment), doses, moment)
 }
 
 const takenAt = (time: string, fields: Partial<Schedule> = {}) =>

@@ -1,6 +1,6 @@
 import { windowed } from 'es-toolkit'
 import { type Dose, MAX_TIMES_A_DAY, type Schedule } from '../records'
-import { dosesMovedBy, indexDoses, openSlotsFrom, type ScheduleDraft, sortedTimes, takenAtOf } from '../schedules'
+import { dueSlotsOf, indexDoses, openSlotsFrom, type ScheduleDraft, sortedTimes, takenAtOf } from '../schedules'
 import { DAY_MS, MINUTE_MS, minutesOfDay, type Moment } from '../time'
 
 const SLOTS_AN_EDIT_CAN_CROWD = 2 * MAX_TIMES_A_DAY
@@ -10,12 +10,13 @@ const leastStep = (points: readonly number[], period: number) =>
   Math.min(...points.map((point, position) => (points[position + 1] ?? points[0]! + period) - point))
 
 /** Two doses are close at half of the schedule's shortest gap, or less. */
-function closeWithin({ times, pattern, everyN = 1, weekdays = [], cycle }: ScheduleDraft): number {
+function closeWithin({ times, pattern, everyN = 1, weekdays = [], cycle, monthly }: ScheduleDraft): number {
   const days = {
     daily: 1,
     every_n: everyN,
     weekdays: leastStep([...weekdays].sort(), 7),
     cycle: cycle?.daysOn === 1 ? 1 + cycle.daysOff : 1,
+    monthly: 28 * (monthly?.every ?? 1),
   }[pattern]
   const sinceMidnight = sortedTimes(times).map(time => minutesOfDay(time) * MINUTE_MS)
   return leastStep(sinceMidnight, days * DAY_MS) / 2
@@ -50,11 +51,8 @@ export function dosesCrowdedBy(
     const slots = openSlotsFrom(schedule, index, moment.now, moment.zone)
     return Array.from({ length: SLOTS_AN_EDIT_CAN_CROWD }).flatMap(() => slots.next().value?.at ?? [])
   }
-  const due = before ? dosesMovedBy(before, after, doses, moment).left : []
-  const latest = Math.max(
-    lastIntakeOf(after, doses)?.at ?? -Infinity,
-    ...due.flatMap(({ dose }) => (dose.status === 'pending' ? Date.parse(dose.dueAt) : [])),
-  )
+  const due = before ? dueSlotsOf(after, index, moment) : []
+  const latest = Math.max(lastIntakeOf(after, doses)?.at ?? -Infinity, ...due.map(({ at }) => at))
   const known = [latest, ...(before ? comingOf(before) : [])]
   return (windowed([latest, ...comingOf(after)], 2) as [number, number][]).find(
     ([one, next]) => next - one <= closeWithin(after) && !(known.includes(one) && known.includes(next)),

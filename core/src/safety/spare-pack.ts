@@ -1,10 +1,11 @@
-import { sortBy, sumBy } from 'es-toolkit'
-import { isSameUnit } from '../amounts'
+import { minBy, sortBy, sumBy } from 'es-toolkit'
+import { fromParts, isSameUnit, toParts } from '../amounts'
 import { effectiveExpiry, expiryStateOf, isSameMedicine } from '../cabinet'
-import type { CabinetItem } from '../records'
-import { type DoseSources, schedulePhaseOn } from '../schedules'
-import type { Day, Moment } from '../time'
-import { forecastRunOutDays, type Restock, restockFor, RUNNING_OUT_DAYS } from './forecast'
+import type { CabinetItem, Schedule } from '../records'
+import { type DoseDraft, type DoseIndex, type DoseSources, nextSlotOf, schedulePhaseOn } from '../schedules'
+import { inUnitOf } from '../stock'
+import { addDays, type Day, laterDay, type Moment } from '../time'
+import { forecastRunOutDays, RUNNING_OUT_DAYS, type Shortfall, shortfallOf } from './forecast'
 
 /** The cabinet as it stands today. */
 export interface Shelf {
@@ -35,29 +36,77 @@ export function sparePacksOf(item: CabinetItem, shelf: Shelf): CabinetItem[] {
   return sortBy(spares, [spare => Number(spare.placeId !== item.placeId), spare => effectiveExpiry(spare) ?? '9999'])
 }
 
-export interface Shortage extends Restock {
+const packsInUse = (schedules: readonly Schedule[], today: Day) =>
+  new Set(schedules.filter(one => schedulePhaseOn(one, today) === 'running').map(one => one.itemId))
+
+export interface PackChange {
+  /** What will be wrong with the pack at its next dose. */
+  reason: PackTrouble | 'expiring' | 'short'
+  spare: CabinetItem
+  /** Those that have a dose left. */
+  schedules: Schedule[]
+}
+
+/** The sound pack to go on with, if this one cannot give the next dose. There is none after the last dose. */
+export function packChangeFor(
+  item: CabinetItem,
+  schedules: readonly Schedule[],
+  index: DoseIndex,
+  shelf: Shelf,
+  moment: Moment,
+): PackChange | undefined {
+  const coming = schedules.flatMap(schedule => {
+    const slot = schedule.itemId === item.id && nextSlotOf(schedule, index, moment)
+    return slot ? { ...slot, schedule } : []
+  })
+  const next = minBy(coming, ({ at }) => at)
+  if (!next) return undefined
+
+  const byThen = { ...shelf, today: laterDay(shelf.today, next.day) }
+  const isShort = toParts(shelf.stock.get(item.id) ?? 0) < toParts(inUnitOf(item, next.amount, next.unit) ?? 0)
+  const reason = packTroubleOf(item, shelf) ?? (packTroubleOf(item, byThen) ? 'expiring' : isShort && 'short')
+  const spare = reason && sparePacksOf(item, byThen)[0]
+  return spare ? { reason, spare, schedules: coming.map(({ schedule }) => schedule) } : undefined
+}
+
+/**
+ * The packs that a scheduled dose comes from. What its own pack lacks comes from a sound one in the same cabinet, and
+ * less than a dose left in a former pack is used up first.
+ */
+export function packsForDose(dose: DoseDraft, schedules: readonly Schedule[], shelf: Shelf) {
+  const fromOne = { itemId: dose.itemId, secondItemId: undefined, secondAmount: undefined }
+  const item = shelf.items.find(({ id }) => id === dose.itemId)
+  if (!item || !dose.scheduleId || !isSameUnit(dose.unit ?? item.unit, item.unit)) return fromOne
+
+  const lackOf = (pack: CabinetItem) => toParts(dose.amount) - toParts(shelf.stock.get(pack.id) ?? 0)
+  const inUse = packsInUse(schedules, shelf.today)
+  const spares = sparePacksOf(item, shelf).filter(spare => spare.placeId === item.placeId && !inUse.has(spare.id))
+  const leftover = spares.find(spare => lackOf(spare) > 0)
+  const packs = leftover && lackOf(item) <= 0 ? [leftover, item] : [item, ...spares]
+  const [first = item, second] = packs.filter(({ id }) => shelf.stock.get(id))
+  return second && lackOf(first) > 0
+    ? { itemId: first.id, secondItemId: second.id, secondAmount: fromParts(lackOf(first)) }
+    : { ...fromOne, itemId: first.id }
+}
+
+export interface Shortage extends Shortfall {
   item: CabinetItem
   /** What it and the spare packs hold together. */
   available: number
-  runsOutOn: Day
 }
 
-/** Items that run out within a week and that the idle spare packs at home do not make up for. Soonest first. */
+/** Items that run out or expire within a week, where the idle spare packs do not make up for it. Soonest first. */
 export function findShortages(sources: DoseSources, shelf: Shelf, moment: Moment): Shortage[] {
-  const runOutDays = forecastRunOutDays(sources, shelf.stock, moment, RUNNING_OUT_DAYS)
-  const inUse = new Set(
-    sources.schedules.filter(one => schedulePhaseOn(one, shelf.today) === 'running').map(one => one.itemId),
-  )
+  const { stock, today } = shelf
+  const lastDay = addDays(today, RUNNING_OUT_DAYS)
+  const runOutDays = forecastRunOutDays(sources, stock, moment, RUNNING_OUT_DAYS)
+  const inUse = packsInUse(sources.schedules, today)
   const shortages = shelf.items.flatMap(item => {
-    const runsOutOn = runOutDays.get(item.id)
-    if (!runsOutOn) return []
-    const idleSpares = sparePacksOf(item, shelf).filter(spare => !inUse.has(spare.id))
-    const available = sumBy([item, ...idleSpares], ({ id }) => shelf.stock.get(id) ?? 0)
-    const withSpares =
-      idleSpares.length > 0
-        ? forecastRunOutDays(sources, new Map([[item.id, available]]), moment, RUNNING_OUT_DAYS).get(item.id)
-        : runsOutOn
-    return withSpares ? { item, available, runsOutOn: withSpares, ...restockFor(item, sources, available, moment) } : []
+    if (!inUse.has(item.id) || (!runOutDays.has(item.id) && expiryStateOf(item, lastDay) !== 'expired')) return []
+    const packs = [item, ...sparePacksOf(item, shelf).filter(spare => !inUse.has(spare.id))]
+    const shortfall = shortfallOf(item, packs, { ...sources, stock }, moment)
+    const available = sumBy(packs, ({ id }) => stock.get(id) ?? 0)
+    return shortfall && shortfall.runsOutOn <= lastDay ? { item, available, ...shortfall } : []
   })
   return sortBy(shortages, ['runsOutOn'])
 }

@@ -1,10 +1,8 @@
 import { itemName } from '../cabinet'
-import type { CabinetItem, Dose } from '../records'
+import type { CabinetItem, Dose, MedicineWording } from '../records'
 import { DAY_MS, dayAt, HOUR_MS, type Moment, toInstant } from '../time'
-import type { ScheduleDraft } from './pattern'
-import { type DoseSlot, isAnswered, placeOfDose } from './slots'
+import { type DoseSlot, isAnswered, MISSED_AFTER_MS, placeOfDose } from './slots'
 
-export const MISSED_AFTER_MS = 2 * HOUR_MS
 export const DOSE_CHANGE_WINDOW_MS = DAY_MS
 /** A dose due just after midnight can be taken on the way to bed. */
 const EARLY_WINDOW_MS = 2 * HOUR_MS
@@ -27,27 +25,18 @@ export function canChangeDose(dose: DoseDraft, { now, zone }: Moment): boolean {
   return dueAt - now <= EARLY_WINDOW_MS || placeOfDose(dose, zone).day <= dayAt(now, zone)
 }
 
-const medicineFacts = (item: CabinetItem | undefined) =>
-  item && { name: itemName(item), unit: item.unit, strength: item.strength, inn: item.inn }
+export const wordingOf = (item: CabinetItem): MedicineWording => ({
+  name: itemName(item),
+  unit: item.unit,
+  strength: item.strength,
+  inn: item.inn,
+})
 
-export function doseOfSlot(
-  schedule: ScheduleDraft,
-  slot: DoseSlot,
-  item: CabinetItem | undefined,
-  now: number,
-): DoseDraft {
+export function doseOfSlot(slot: DoseSlot, item: CabinetItem | undefined, now: number): DoseDraft {
+  const { id, scheduleId, itemId, personId, amount, wording = item && wordingOf(item), unit = wording?.unit } = slot
   const dueAt = toInstant(slot.at)
-  return {
-    id: slot.id,
-    scheduleId: schedule.id,
-    itemId: schedule.itemId,
-    personId: schedule.personId,
-    dueAt,
-    status: doseStatusAt({ status: 'pending', dueAt }, now),
-    amount: slot.amount,
-    ...medicineFacts(item),
-    unit: schedule.unit ?? item?.unit,
-  }
+  const status = doseStatusAt({ status: 'pending', dueAt }, now)
+  return { id, scheduleId, itemId, personId, dueAt, status, amount, ...wording, unit }
 }
 
 /** What really happened, where it differs from the plan. */
@@ -59,15 +48,9 @@ export interface DoseCorrection {
 /** When a taken dose was taken, as an instant. */
 export const takenAtOf = (dose: DoseDraft): string => dose.takenAt ?? dose.actedAt ?? dose.dueAt
 
-/**
- * When a dose counts as taken unless the person says otherwise. Undefined is "now", which the store stamps by the clock
- * that it counts packs by. A missed dose counts when it was due, so that a count made since is not lowered again.
- */
-export const usualTakenAt = (dose: DoseDraft): string | undefined =>
-  ({ pending: undefined, skipped: undefined, missed: dose.dueAt, taken: takenAtOf(dose) })[dose.status]
-
+/** With no time given, a dose keeps the one that it has. A new one gets none: the store stamps it, as it does counts. */
 export function takenDose(dose: DoseDraft, actedAt: string, correction: DoseCorrection = {}): DoseDraft {
-  const { amount = dose.amount, takenAt = usualTakenAt(dose) } = correction
+  const { amount = dose.amount, takenAt = dose.status === 'taken' ? takenAtOf(dose) : undefined } = correction
   // A dose taken as needed has no time but the real one.
   const dueAt = dose.scheduleId ? dose.dueAt : (correction.takenAt ?? dose.dueAt)
   return { ...dose, status: 'taken', dueAt, actedAt, takenAt, amount }
@@ -78,6 +61,8 @@ export const skippedDose = (dose: DoseDraft, actedAt: string): DoseDraft => ({
   status: 'skipped',
   actedAt,
   takenAt: undefined,
+  secondItemId: undefined,
+  secondAmount: undefined,
 })
 
 export const undoneDose = (dose: DoseDraft, actedAt: string): DoseDraft => ({
@@ -95,7 +80,7 @@ export interface AsNeededIntake {
 
 export const asNeededDose = ({ item, takenAt, ...intake }: AsNeededIntake, actedAt: string): DoseDraft => ({
   ...intake,
-  ...medicineFacts(item),
+  ...wordingOf(item),
   itemId: item.id,
   status: 'taken',
   dueAt: takenAt ?? actedAt,

@@ -2,10 +2,11 @@ import fc from 'fast-check'
 import { Diary } from '../../../test/support/diary'
 import { anyMoment, anySchedule, momentAt, sampleSchedule } from '../../../test/support/schedule-samples'
 import type { Schedule } from '../records'
-import { type Moment, toInstant } from '../time'
-import { canChangeDose, MISSED_AFTER_MS, skippedDose, takenDose, undoneDose } from './answers'
-import { endSchedule, moveSchedule, pauseSchedule, resumeSchedule, startSchedule } from './changes'
-import { type CourseLength, summariseCourse } from './course'
+import { dayAt, laterDay, type Moment, toInstant } from '../time'
+import { canChangeDose, skippedDose, takenDose, undoneDose } from './answers'
+import { endScheduleWith, moveScheduleTo, pauseSchedule, resumeSchedule, startSchedule } from './changes'
+import { MISSED_AFTER_MS } from './slots'
+import { summariseCourse } from './summary'
 import { changeableEarlierDoses, findDoses } from './timeline'
 
 describe('a dose', () => {
@@ -25,10 +26,10 @@ describe('a dose', () => {
     expect(changeableEarlierDoses(sources, momentAt('2027-01-09 09:01'))).toEqual([])
   })
 
-  it('counts as taken when it was due if it had been missed, and keeps that time when its amount is corrected', () => {
+  it('counts as taken when it is answered even if it had been missed, and keeps that time when its amount is corrected', () => {
     const dose = new Diary().at('07 15:00').answer('07 08:00').dose('07 08:00')
     expect(takenDose(dose, '2027-01-07T13:00:00.000Z', { amount: 0.5 })).toMatchObject({
-      takenAt: '2027-01-07T05:00:00.000Z',
+      takenAt: '2027-01-07T12:00:00.000Z',
       amount: 0.5,
     })
   })
@@ -73,7 +74,7 @@ describe('an edit', () => {
         anySchedule,
         anySchedule,
         anyMoment,
-        fc.constantFrom(pauseSchedule, endSchedule, undefined),
+        fc.constantFrom(pauseSchedule, (context, at) => endScheduleWith(context, 'pack', at), undefined),
         (before, after, moment, stop) => {
           const diary = Object.assign(new Diary(before), { moment })
           // An edit may put off a dose that is still pending.
@@ -154,8 +155,19 @@ describe('an edit', () => {
 })
 
 describe('a course', () => {
-  const started = (length: CourseLength, moment: Moment, fields: Partial<Schedule> = {}) =>
-    startSchedule('plan', sampleSchedule({ times: ['08:00', '14:00', '20:00'], dose: 0.1, ...fields }), length, moment)
+  const started = (length: Schedule['length'], moment: Moment, fields: Partial<Schedule> = {}) =>
+    startSchedule(
+      'plan',
+      sampleSchedule({
+        times: ['08:00', '14:00', '20:00'],
+        dose: 0.1,
+        ...fields,
+        endDate: undefined,
+        phases: undefined,
+        length,
+      }),
+      moment,
+    )
   const afternoon = momentAt('2027-01-07 15:00')
   const week = { kind: 'days', count: 7 } as const
 
@@ -170,9 +182,16 @@ describe('a course', () => {
     fc.assert(
       fc.property(anySchedule, anyMoment, fc.integer({ min: 1, max: 60 }), (plan, { now, zone }, count) => {
         const moment = { now: now - (now % 60_000), zone }
-        expect(summariseCourse(started({ kind: 'doses', count }, moment, plan), new Map(), moment).rest?.doses).toBe(
-          count,
-        )
+        expect(
+          summariseCourse(
+            started({ kind: 'doses', count }, moment, {
+              ...plan,
+              startDate: laterDay(plan.startDate, dayAt(now, zone)),
+            }),
+            new Map(),
+            moment,
+          ).rest?.doses,
+        ).toBe(count)
       }),
     )
   })
@@ -202,8 +221,8 @@ describe('a course', () => {
   })
 })
 
-it('moving a schedule takes the waiting doses to the new pack, and leaves history with the old', () => {
+it('moving a schedule takes the waiting doses to the new pack, and leaves those taken with the old', () => {
   const diary = new Diary({ endDate: '2027-01-11' }).at('09 08:00').answer('09 08:00').at('10 08:05')
-  diary.apply((context, moment) => moveSchedule(context, 'fresh', moment))
-  expect(diary.everyDose().map(dose => dose.itemId)).toEqual(['pack', 'pack', 'pack', 'fresh', 'fresh'])
+  diary.apply(moveScheduleTo('fresh'))
+  expect(diary.everyDose().map(dose => dose.itemId)).toEqual(['fresh', 'fresh', 'pack', 'fresh', 'fresh'])
 })

@@ -1,87 +1,42 @@
-import { isEqual } from 'es-toolkit'
 import type { CabinetItem, Dose, Schedule } from '../records'
 import { stampAfter, withEdit } from '../sync'
-import { DAY_MS, dayAt, MINUTE_MS, type Moment, toInstant } from '../time'
-import { canChangeDose, type DoseDraft, doseOfSlot } from './answers'
-import { breaksAfterResuming, breaksAfterStopping } from './breaks'
-import { type CourseLength, lengthLeftOf, withCourseLength } from './course'
+import { clockTimeAt, dayAt, MINUTE_MS, type Moment, toInstant } from '../time'
+import { wordingOf } from './answers'
+import { courseEndOf } from './course'
 import { formerTimesAfterEdit } from './former-times'
-import { dosesMovedBy } from './moved-doses'
+import { dosesOvertakenBy } from './moved-doses'
 import type { ScheduleDraft } from './pattern'
-import { indexDoses, isAnswered, openSlotsFrom, placeOfDose } from './slots'
-import { isKeptAsDue } from './timeline'
+import { dueSlotsOf, indexDoses, isSlotOpen, placeOfDose, slotsFrom, slotsOn } from './slots'
+import { changedFrom, comingMinute, hasSamePart, wallTimeAfter, wallTimeOf, withEarlierPart } from './versions'
 
-const LONGEST_KEPT_PAST_MS = 3660 * DAY_MS
-
-/** What a person chooses in the editor, apart from the length of the course. */
+/** What a person chooses in the editor. An item of another medicine must come with a new `medicineChangedAt`. */
 export type SchedulePlan = Omit<
   ScheduleDraft,
-  'id' | 'state' | 'effectiveFrom' | 'effectiveZone' | 'formerTimes' | 'keptTimes' | 'endDate' | 'endTime'
+  'id' | 'state' | 'effectiveFrom' | 'effectiveZone' | 'formerTimes' | 'keptTimes' | 'startTime' | 'earlier'
 >
 
 export interface ScheduleContext {
   schedule: Schedule
   /** The schedule's item before the change. */
   item?: CabinetItem
-  /** The stored doses since `computedSince(schedule)`. */
+  /** At least the stored doses of the nearest days. */
   doses: readonly Dose[]
+  isPackEmpty?: boolean
 }
 
-/** Records to be written together. */
-export interface ScheduleChange {
-  schedule: ScheduleDraft
-  doses: DoseDraft[]
+export type ScheduleRule = (context: ScheduleContext, moment: Moment) => ScheduleDraft
+
+export const takingEffect = ({ now, zone }: Moment) => ({ effectiveFrom: toInstant(now), effectiveZone: zone })
+
+/** A course that starts today counts from now. One that started earlier counts the days since as taken. */
+const startTimeOf = ({ startDate }: SchedulePlan, { now, zone }: Moment) =>
+  startDate === dayAt(now, zone) ? clockTimeAt(now, zone) : undefined
+
+export function startSchedule(id: string, plan: SchedulePlan, { now, zone }: Moment): ScheduleDraft {
+  // A dose due this very minute belongs to a schedule that starts now.
+  const start = { now: now - (now % MINUTE_MS), zone }
+  return { ...plan, id, state: 'active', startTime: startTimeOf(plan, start), ...takingEffect(start) }
 }
-
-/** In no zone does the schedule compute a dose before this instant. */
-export const computedSince = ({ effectiveFrom, startDate }: ScheduleDraft, now: number): number =>
-  Math.max(Date.parse(effectiveFrom ?? startDate) - DAY_MS, now - LONGEST_KEPT_PAST_MS)
-
-const takingEffect = ({ now, zone }: Moment) => ({ effectiveFrom: toInstant(now), effectiveZone: zone })
-
-/** The past doses that nobody answered, as records, so that no change to the schedule can rewrite them. */
-export function unansweredPastDoses({ schedule, item, doses }: ScheduleContext, { now, zone }: Moment): DoseDraft[] {
-  const index = indexDoses(doses, zone)
-  const past: DoseDraft[] = []
-  for (const slot of openSlotsFrom(schedule, index, computedSince(schedule, now), zone)) {
-    if (slot.at >= now) break
-    const stored = index.get(slot.id)
-    if (stored && isKeptAsDue(stored)) continue
-    past.push(stored ? { ...stored, keptAsDue: true } : doseOfSlot(schedule, slot, item, now))
-  }
-  return past
-}
-
-/** A dose due this very minute belongs to a schedule that starts now. */
-const startOfMinute = ({ now, zone }: Moment): Moment => ({ now: now - (now % MINUTE_MS), zone })
-
-export function startSchedule(id: string, plan: SchedulePlan, length: CourseLength, moment: Moment): ScheduleDraft {
-  const start = startOfMinute(moment)
-  return withCourseLength({ ...plan, id, state: 'active', ...takingEffect(start) }, length, new Map(), start)
-}
-
-const resumedAt = (schedule: ScheduleDraft, moment: Moment) => ({
-  state: 'active' as const,
-  breaks: breaksAfterResuming(schedule, moment.now),
-  stoppedWith: undefined,
-  ...takingEffect(moment),
-})
-
-/** A paused schedule stays as it was paused, and an ended one starts again. */
-function stateAfterEdit(schedule: Schedule, moment: Moment) {
-  const { state, breaks, effectiveFrom, effectiveZone } = schedule
-  if (state === 'ended') return resumedAt(schedule, moment)
-  return {
-    state,
-    breaks,
-    ...(state === 'paused' && effectiveFrom ? { effectiveFrom, effectiveZone } : takingEffect(moment)),
-  }
-}
-
-const hasSameTiming = (one: SchedulePlan, other: SchedulePlan) =>
-  (['times', 'pattern', 'everyN', 'weekdays', 'cycle', 'startDate'] as const).every(field =>
-    isEqual(one[field], other[field]),
-  )
 
 /** What the person changed in an editor that opened on `shown`, laid over the schedule as it is stored now. */
 export function planAfterChanges(stored: Schedule, shown: Schedule, changed: Partial<SchedulePlan>): SchedulePlan {
@@ -89,105 +44,115 @@ export function planAfterChanges(stored: Schedule, shown: Schedule, changed: Par
   return withEdit('schedules', stored, { edit: shown, set }, stampAfter(stored.updatedAt))
 }
 
-/** The schedule as an edit would leave it. With no `length`, the course keeps what it has left. */
-export function editedSchedule(
-  context: ScheduleContext,
-  plan: SchedulePlan,
-  length: CourseLength | undefined,
+const keepingWording = (draft: ScheduleDraft, item: CabinetItem | undefined, moment: Moment) =>
+  item
+    ? withEarlierPart(
+        draft,
+        { part: 'wording', was: { wording: wordingOf(item) }, until: comingMinute(moment) },
+        moment.now,
+      )
+    : draft
+
+/** A dose that is due stays with the former medicine, unless there is none left to take. */
+function withNewMedicine(
+  { schedule, item, doses, isPackEmpty }: ScheduleContext,
+  draft: ScheduleDraft,
   moment: Moment,
-): ScheduleDraft {
-  const { schedule } = context
-  const { id, formerTimes, keptTimes, endDate, endTime } = schedule
-  const planned: ScheduleDraft = { ...plan, id, ...stateAfterEdit(schedule, moment), formerTimes, keptTimes }
-  const index = indexDoses(context.doses, moment.zone)
-  // What is worked out again would count as changed, and undo another phone's edit of it.
-  if (hasSameTiming(schedule, plan))
-    return length ? withCourseLength(planned, length, index, moment) : { ...planned, endDate, endTime }
-
-  const today = dayAt(moment.now, moment.zone)
-  const takenToday = context.doses
-    .filter(dose => dose.scheduleId === id && dose.status === 'taken')
-    .map(dose => placeOfDose(dose, moment.zone))
-    .flatMap(({ day, time }) => (day === today ? time : []))
-  const edited: ScheduleDraft = {
-    ...planned,
-    formerTimes: formerTimesAfterEdit(context.schedule, plan.times, takenToday),
-    keptTimes: undefined,
-  }
-  const endless = { ...edited, endDate: undefined }
-  const { overtaken, putOff } = dosesMovedBy(context.schedule, endless, context.doses, moment)
-  if (overtaken.length > 0) edited.keptTimes = overtaken.map(({ day, time }) => ({ day, time }))
-
-  const left = lengthLeftOf(context.schedule, index, moment)
-  if (left.kind === 'doses') left.count += putOff.length
-  return withCourseLength(edited, length ?? left, index, moment)
+) {
+  const [due] = isPackEmpty ? dueSlotsOf(schedule, indexDoses(doses, moment.zone), moment) : []
+  const since = { ...moment, now: due?.at ?? moment.now }
+  return keepingWording(changedFrom(schedule, draft, since, ['pack', 'amounts']), item, since)
 }
 
-export const editSchedule = (
-  context: ScheduleContext,
-  plan: SchedulePlan,
-  length: CourseLength | undefined,
-  moment: Moment,
-): ScheduleChange => ({
-  schedule: editedSchedule(context, plan, length, moment),
-  doses: unansweredPastDoses(context, moment),
-})
+/** A course that is lengthened after its end was stopped in between, so those days do not count towards it. */
+function withStopSinceEnd(schedule: Schedule, draft: ScheduleDraft, moment: Moment) {
+  const end = schedule.state === 'active' && courseEndOf(schedule)
+  if (!end) return draft
+  // An edit may have shortened it to less than had been asked for by then.
+  const changes = (schedule.earlier ?? []).map(earlier => earlier.until)
+  const stoppedAt = [wallTimeAfter(wallTimeOf(end), MINUTE_MS), ...changes].sort().at(-1)!
+  const until = comingMinute(moment)
+  if (stoppedAt >= until) return draft
+  const stopped = withEarlierPart(draft, { part: 'state', was: { state: 'active' }, until: stoppedAt }, moment.now)
+  return withEarlierPart(stopped, { part: 'state', was: { state: 'ended' }, until }, moment.now)
+}
 
-/** For a change of the item's name, strength or unit. Past doses are stored, so they keep the wording that they had. */
-export function rewordSchedule(
-  context: ScheduleContext,
+function formerTimesOf({ schedule, doses }: ScheduleContext, plan: SchedulePlan, { now, zone }: Moment) {
+  const takenToday = doses
+    .filter(dose => dose.scheduleId === schedule.id && dose.status === 'taken')
+    .map(dose => placeOfDose(dose, zone))
+    .flatMap(({ day, time }) => (day === dayAt(now, zone) ? time : []))
+  return formerTimesAfterEdit(schedule, plan.times, takenToday)
+}
+
+/**
+ * A paused schedule stays paused, and an ended one starts again. Nothing is worked out again unless its part has
+ * changed, since that would undo another phone's edit of the part.
+ */
+export function editSchedule(context: ScheduleContext, plan: SchedulePlan, moment: Moment): ScheduleDraft {
+  const { schedule } = context
+  const { id, formerTimes, keptTimes, startTime, effectiveFrom, effectiveZone, earlier } = schedule
+  const state = schedule.state === 'paused' ? 'paused' : 'active'
+  const kept = { id, formerTimes, keptTimes, startTime, effectiveFrom, effectiveZone, earlier }
+  let draft: ScheduleDraft = { ...plan, ...kept, state, stoppedWith: undefined }
+
+  if (plan.startDate !== schedule.startDate) {
+    const [first] = slotsOn(schedule, dayAt(moment.now, moment.zone), moment.zone)
+    draft = { ...draft, startTime: startTimeOf(plan, { ...moment, now: Math.min(moment.now, first?.at ?? Infinity) }) }
+  }
+  const movesTimes = !hasSamePart(schedule, draft, 'timing')
+  if (movesTimes) draft = { ...draft, formerTimes: formerTimesOf(context, plan, moment), keptTimes: undefined }
+
+  draft = changedFrom(schedule, draft, moment)
+  if (draft.earlier !== earlier) draft = withStopSinceEnd(schedule, draft, moment)
+  if (plan.medicineChangedAt !== schedule.medicineChangedAt) draft = withNewMedicine(context, draft, moment)
+
+  const overtaken = movesTimes ? dosesOvertakenBy(schedule, draft, moment) : []
+  return overtaken.length > 0 ? { ...draft, keptTimes: overtaken } : draft
+}
+
+/** For a change of the item's name, strength or unit. Past doses keep the wording that they had. */
+export const rewordSchedule = (
+  { schedule, item }: ScheduleContext,
   amounts: Partial<SchedulePlan>,
   moment: Moment,
-): ScheduleChange {
-  const { schedule } = context
-  return {
-    schedule: { ...schedule, ...amounts, ...(schedule.state === 'active' && takingEffect(moment)) },
-    doses: unansweredPastDoses(context, moment),
+): ScheduleDraft => keepingWording(changedFrom(schedule, { ...schedule, ...amounts }, moment), item, moment)
+
+/** The stop comes after the doses that were answered ahead of their time, so that they count towards the course. */
+function stopSchedule({ schedule, doses }: ScheduleContext, state: 'paused' | 'ended', { now, zone }: Moment) {
+  const index = indexDoses(doses, zone)
+  let stopsAt = now
+  for (const slot of slotsFrom(schedule, now, zone)) {
+    if (isSlotOpen(schedule, slot, index)) break
+    stopsAt = slot.at + 1
   }
+  const stopped = { ...withStopSinceEnd(schedule, schedule, { now, zone }), state }
+  return changedFrom<ScheduleDraft>(schedule, stopped, { now: stopsAt, zone })
 }
 
-function stopSchedule(context: ScheduleContext, state: 'paused' | 'ended', moment: Moment): ScheduleChange {
-  const { schedule } = context
-  const fromNow = { ...takingEffect(moment), breaks: breaksAfterStopping(schedule, moment.now) }
-  const stopped = { ...schedule, state, ...(schedule.state === 'active' && fromNow) }
-  return { schedule: stopped, doses: unansweredPastDoses(context, moment) }
-}
+export const pauseSchedule: ScheduleRule = (context, moment) => stopSchedule(context, 'paused', moment)
 
-export const pauseSchedule = (context: ScheduleContext, moment: Moment) => stopSchedule(context, 'paused', moment)
-export const endSchedule = (context: ScheduleContext, moment: Moment) => stopSchedule(context, 'ended', moment)
+/** Starts from now. A counted course ends that much later, and a taper goes on from where it stopped. */
+export const resumeSchedule = ({ schedule }: { schedule: ScheduleDraft }, moment: Moment): ScheduleDraft =>
+  schedule.state === 'paused' ? changedFrom(schedule, { ...schedule, state: 'active' }, moment) : schedule
 
-/** Starts from now. A counted course ends that much later, so it loses none of its doses. */
-export function resumeSchedule({ schedule, doses }: ScheduleContext, moment: Moment): ScheduleChange {
-  if (schedule.state !== 'paused') return { schedule, doses: [] }
-  const index = indexDoses(doses, moment.zone)
-  const resumed: ScheduleDraft = { ...schedule, ...resumedAt(schedule, moment) }
-  return { schedule: withCourseLength(resumed, lengthLeftOf(schedule, index, moment), index, moment), doses: [] }
-}
-
-/** Ends a schedule because the record with this id is being deleted: itself, its item or its person. */
-export function endScheduleWith(context: ScheduleContext, id: string, moment: Moment): ScheduleChange {
-  const { schedule, doses } = endSchedule(context, moment)
+/**
+ * Ends a schedule because the record with this id is being deleted: itself, its item or its person. History must
+ * outlive them, so the schedule stops computing its past, and `dosesToStore` gives it as records.
+ */
+export function endScheduleWith(context: ScheduleContext, id: string, moment: Moment): ScheduleDraft {
   const was = context.schedule.state
-  return { schedule: was === 'ended' ? schedule : { ...schedule, stoppedWith: { id, was } }, doses }
+  const ended = { ...stopSchedule(context, 'ended', moment), ...takingEffect(moment) }
+  return was === 'ended' ? ended : { ...ended, stoppedWith: { id, was } }
 }
 
 /** Undoes `endScheduleWith`. The time in between counts as a pause. */
-export function reviveSchedule(context: ScheduleContext, moment: Moment): ScheduleChange {
-  const { state, stoppedWith } = context.schedule
-  if (state !== 'ended' || !stoppedWith) return { schedule: context.schedule, doses: [] }
-  const schedule: Schedule = { ...context.schedule, state: 'paused', stoppedWith: undefined }
-  return stoppedWith.was === 'paused' ? { schedule, doses: [] } : resumeSchedule({ ...context, schedule }, moment)
-}
+export const reviveSchedule: ScheduleRule = ({ schedule }, moment) =>
+  schedule.state === 'ended' && schedule.stoppedWith
+    ? changedFrom(schedule, { ...schedule, state: schedule.stoppedWith.was, stoppedWith: undefined }, moment)
+    : schedule
 
-/** Carries on from another pack of the same medicine. A dose that is waiting for its answer moves too. */
-export function moveSchedule(context: ScheduleContext, itemId: string, moment: Moment): ScheduleChange {
-  const { schedule } = context
-  const past = unansweredPastDoses(context, moment)
-  const waiting = context.doses.filter(
-    dose => dose.scheduleId === schedule.id && !isAnswered(dose) && isKeptAsDue(dose) && canChangeDose(dose, moment),
-  )
-  return {
-    schedule: { ...schedule, itemId, ...(schedule.state === 'active' && takingEffect(moment)) },
-    doses: [...past, ...waiting].map(dose => (canChangeDose(dose, moment) ? { ...dose, itemId } : dose)),
-  }
-}
+/** Carries on from another pack of the same medicine, as do the doses that are waiting for an answer. */
+export const moveScheduleTo =
+  (itemId: string): ScheduleRule =>
+  ({ schedule }) => ({ ...schedule, itemId })

@@ -1,77 +1,134 @@
-import { fromParts, toParts } from '../amounts'
-import { addDays, type Day, type Moment } from '../time'
-import { stoppedAtOf } from './breaks'
-import type { ScheduleDraft } from './pattern'
-import { type DoseIndex, type DoseSlot, effectiveFromIn, openSlotsFrom } from './slots'
+import { memoize } from 'es-toolkit'
+import { addDays, type ClockTime, type Day, daysBetween } from '../time'
+import { cachedBy } from './cached-by'
+import { doseAmountAt, type DosePlace, LAST_SUPPORTED_DAY, type ScheduleDraft, sortedTimes } from './pattern'
+import { type Progress, ProgressCounter, WHOLE_DAY } from './progress'
+import {
+  patternPlacesOn,
+  placeOfWallTime,
+  type ScheduleVersion,
+  versionAt,
+  type VersionedPlace,
+  versionsOf,
+  type WallTime,
+  wallTimeOf,
+} from './versions'
 
-export const MAX_COURSE_DAYS = 730
-export const MAX_COURSE_DOSES = 6000
+// What follows from a schedule's length and phases. None of it needs a zone or the stored doses.
 
-export type CourseLength =
-  { kind: 'ongoing' } | { kind: 'until'; endDate: Day } | { kind: 'days' | 'doses'; count: number }
-
-/** A paused course that is counted in days or doses keeps those that it had left when it was paused. */
-function slotsLeft(schedule: ScheduleDraft, index: DoseIndex, { now, zone }: Moment, isCounted = !!schedule.endTime) {
-  if (schedule.state !== 'paused') return openSlotsFrom(schedule, index, now, zone)
-  // An edit on a phone that had not heard of the pause moves `effectiveFrom` past it.
-  const effectiveFrom = stoppedAtOf(schedule) ?? schedule.effectiveFrom
-  const unpaused: ScheduleDraft = { ...schedule, state: 'active', effectiveFrom }
-  return openSlotsFrom(unpaused, index, effectiveFrom && isCounted ? effectiveFromIn(unpaused, zone) : now, zone)
-}
-
-/**
- * Sets the schedule's end. Days are counted from the first dose and not from midnight, so a course of 7 days at
- * three a day has 21 doses whenever it starts.
- */
-export function withCourseLength(
-  schedule: ScheduleDraft,
-  length: CourseLength,
-  index: DoseIndex,
-  moment: Moment,
-): ScheduleDraft {
-  const endless = { ...schedule, endDate: undefined, endTime: undefined }
-  if (length.kind === 'ongoing') return endless
-  if (length.kind === 'until') return { ...endless, endDate: length.endDate }
-
-  let last: DoseSlot | undefined
-  let limit: string | undefined
-  let count = 0
-  for (const slot of slotsLeft(endless, index, moment, true)) {
-    limit ??= addDays(slot.day, length.count) + slot.time
-    if (length.kind === 'days' ? slot.day + slot.time >= limit : count === length.count) break
-    last = slot
-    count += 1
+/** The first of the days from `first` on of which a test holds, given that it then holds for good. */
+function firstDayWhen(holds: (day: Day) => boolean, first: Day): Day | undefined {
+  if (!holds(LAST_SUPPORTED_DAY)) return undefined
+  let [low, high] = [0, daysBetween(first, LAST_SUPPORTED_DAY)]
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2)
+    if (holds(addDays(first, middle))) high = middle
+    else low = middle + 1
   }
-  return last ? { ...endless, endDate: last.day, endTime: last.time } : { ...schedule, state: 'ended' }
+  return addDays(first, low)
 }
 
-export interface CourseSummary {
-  /** Absent when no dose is left. */
-  next?: DoseSlot
-  /** What is left of a course. Absent for a schedule with no end, or one too far off to count. */
-  rest?: { last: DoseSlot; doses: number; amount: number }
-}
-
-export const nextSlotOf = (schedule: ScheduleDraft, index: DoseIndex, moment: Moment): DoseSlot | undefined =>
-  slotsLeft(schedule, index, moment).next().value
-
-export function summariseCourse(schedule: ScheduleDraft, index: DoseIndex, moment: Moment): CourseSummary {
-  const next = nextSlotOf(schedule, index, moment)
-  if (!next || !schedule.endDate) return { next }
-  let [last, doses, parts] = [next, 0, 0]
-  for (last of slotsLeft(schedule, index, moment)) {
-    doses += 1
-    parts += toParts(last.amount)
-    if (doses > MAX_COURSE_DOSES) return { next }
+function courseOfVersion({ startDate, length, phases = [] }: ScheduleVersion, counter: ProgressCounter) {
+  const sharesIn = (days: number) =>
+    days > daysBetween(startDate, LAST_SUPPORTED_DAY)
+      ? Infinity
+      : counter.before(addDays(startDate, days)).doseDays * WHOLE_DAY
+  let daysSoFar = 0
+  const phaseEnds = phases.map(({ days = Infinity }) => sharesIn((daysSoFar += days)))
+  const allShares = Math.min(phaseEnds.at(-1) ?? Infinity, length?.kind === 'days' ? sharesIn(length.count) : Infinity)
+  const allDoses = length?.kind === 'doses' ? length.count : Infinity
+  return {
+    counter,
+    sharesIn,
+    isOver: ({ shares, doses }: Progress) => shares >= allShares || doses >= allDoses,
+    phaseAt: ({ shares }: Progress) => phaseEnds.filter(end => shares >= end).length,
   }
-  return { next, rest: { last, doses, amount: fromParts(parts) } }
 }
 
-/** The length that leaves the course as it is: a counted one keeps its number of doses, a dated one its date. */
-export function lengthLeftOf(schedule: ScheduleDraft, index: DoseIndex, moment: Moment): CourseLength {
-  if (!schedule.endDate) return { kind: 'ongoing' }
-  const until = { kind: 'until', endDate: schedule.endDate } as const
-  if (!schedule.endTime) return until
-  const { next, rest } = summariseCourse(schedule, index, moment)
-  return next && !rest ? until : { kind: 'doses', count: rest?.doses ?? 0 }
+const coursesOf = cachedBy((schedule: ScheduleDraft) => {
+  const counterFrom = memoize((start: WallTime) => new ProgressCounter(versionsOf(schedule), placeOfWallTime(start)))
+  return cachedBy((version: ScheduleVersion) =>
+    courseOfVersion(version, counterFrom(wallTimeOf({ day: version.startDate, time: version.startTime ?? '00:00' }))),
+  )
+})
+
+const presentCourseOf = (schedule: ScheduleDraft) => coursesOf(schedule)(versionsOf(schedule).at(-1)!)
+
+export interface PlannedDose extends VersionedPlace {
+  amount: number
+  /** Its position in the `phases` of its version, or 0. */
+  phase: number
+}
+
+/** A day's doses, each as the schedule stood at its time. */
+export function plannedDosesOn(schedule: ScheduleDraft, day: Day): PlannedDose[] {
+  return patternPlacesOn(versionsOf(schedule), day).flatMap(place => {
+    const { version } = place
+    if (version.state !== 'active' || day > (version.endDate ?? day)) return []
+    let phase = 0
+    if (version.length || version.phases) {
+      const course = coursesOf(schedule)(version)
+      const progress = course.counter.at(place)
+      if (course.isOver(progress)) return []
+      phase = course.phaseAt(progress)
+    }
+    return { day, time: place.time, version, phase, amount: doseAmountAt(version, place, phase) }
+  })
+}
+
+export const doseTimesOn = (schedule: ScheduleDraft, day: Day): ClockTime[] =>
+  plannedDosesOn(schedule, day).map(({ time }) => time)
+
+/** True of a course that ends after so many days or doses, which a pause therefore puts off. */
+export const isCounted = ({ length, phases }: Pick<ScheduleDraft, 'length' | 'phases'>): boolean =>
+  Boolean(length ?? phases?.at(-1)?.days)
+
+/** Undefined unless the course is counted, and while it is stopped with doses left. */
+export const lastCountedDoseOf = cachedBy((schedule: ScheduleDraft): DosePlace | undefined => {
+  if (!isCounted(schedule)) return undefined
+  const { counter, isOver } = presentCourseOf(schedule)
+  const lastDay = firstDayWhen(day => isOver(counter.before(addDays(day, 1))), schedule.startDate)
+  if (!lastDay || lastDay > (schedule.endDate ?? lastDay)) return undefined
+  // The last dose may have been put off until after midnight.
+  const places = [lastDay, addDays(lastDay, 1)].flatMap(day => patternPlacesOn(versionsOf(schedule), day))
+  const { day = lastDay, time = '00:00' } = places.filter(place => !isOver(counter.at(place))).at(-1) ?? {}
+  return { day, time }
+})
+
+/** No dose comes after this. Undefined where no end is known. */
+export function courseEndOf(schedule: ScheduleDraft): DosePlace | undefined {
+  const { endDate, times } = schedule
+  return lastCountedDoseOf(schedule) ?? (endDate ? { day: endDate, time: sortedTimes(times).at(-1)! } : undefined)
+}
+
+export const lastDayOf = (schedule: ScheduleDraft): Day | undefined =>
+  lastCountedDoseOf(schedule)?.day ?? schedule.endDate
+
+/** The day of each phase's first dose. Undefined for those that a pause has put off. */
+export const phaseStartsOf = cachedBy((schedule: ScheduleDraft): (Day | undefined)[] =>
+  (schedule.phases ?? []).map((_, phase) => {
+    const { counter, phaseAt } = presentCourseOf(schedule)
+    const hasBegunBy = (day: Day) => {
+      const progress = counter.before(addDays(day, 1))
+      return progress.shares > 0 && phaseAt({ ...progress, shares: progress.shares - 1 }) >= phase
+    }
+    return firstDayWhen(hasBegunBy, schedule.startDate)
+  }),
+)
+
+/** The whole days and the doses of the course that lie before a day and time. */
+export function elapsedBefore(schedule: ScheduleDraft, place: DosePlace): { days: number; doses: number } {
+  const { startDate } = schedule
+  const { counter, sharesIn } = presentCourseOf(schedule)
+  const { shares, doses } = counter.at({ ...place, version: versionAt(schedule, place) })
+  const isUnfinished = (day: Day) => day >= place.day || sharesIn(daysBetween(startDate, day) + 1) > shares
+  return { days: daysBetween(startDate, firstDayWhen(isUnfinished, startDate) ?? startDate), doses }
+}
+
+export type SchedulePhase = 'running' | 'paused' | 'finished'
+
+/** A course that has run its length is finished by the calendar, with no change to its record. */
+export function schedulePhaseOn(schedule: ScheduleDraft, today: Day): SchedulePhase {
+  if (schedule.state === 'ended' || (lastDayOf(schedule) ?? today) < today) return 'finished'
+  return schedule.state === 'paused' ? 'paused' : 'running'
 }

@@ -2,12 +2,14 @@ import fc from 'fast-check'
 import { Diary } from '../../../test/support/diary'
 import { anyTimes, momentAt, sampleSchedule } from '../../../test/support/schedule-samples'
 import { undoneDose } from './answers'
-import { moveSchedule, pauseSchedule, resumeSchedule, startSchedule } from './changes'
+import { moveScheduleTo, pauseSchedule, resumeSchedule, startSchedule } from './changes'
 
 const VLADIVOSTOK = 'Asia/Vladivostok'
 
 const courseOf = (count: number, times: string[]) =>
-  new Diary(startSchedule('plan', sampleSchedule({ times }), { kind: 'doses', count }, momentAt('2027-01-07 00:00')))
+  new Diary(
+    startSchedule('plan', sampleSchedule({ times, length: { kind: 'doses', count } }), momentAt('2027-01-07 00:00')),
+  )
 
 describe('a dose moved to a time that has passed', () => {
   const overtaken = () => new Diary({ times: ['20:00'] }).at('07 12:00').edit({ times: ['09:00'] })
@@ -118,7 +120,7 @@ describe('moving times', () => {
 describe('after a flight east', () => {
   it('a dose that was still ahead at the last change is not lost', () => {
     const diary = new Diary({ times: ['08:00', '20:00'] }).at('07 15:00')
-    diary.apply((context, moment) => moveSchedule(context, 'fresh', moment)).at('08 07:00', VLADIVOSTOK)
+    diary.apply(moveScheduleTo('fresh')).at('08 07:00', VLADIVOSTOK)
     expect(diary.shows(-1)).toEqual(['08:00 missed', '20:00 missed'])
     expect(diary.edit({ dose: 2 }).shows(-1)).toEqual(['08:00 missed', '20:00 missed'])
   })

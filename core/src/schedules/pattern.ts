@@ -1,9 +1,11 @@
-import { findKey } from 'es-toolkit'
+import { findKey, sumBy, uniq } from 'es-toolkit'
 import type { Schedule } from '../records'
-import { type ClockTime, type Day, daysBetween, weekdayOf } from '../time'
+import { addDays, type ClockTime, type Day, daysBetween, lastDayOfMonth, weekdayOf } from '../time'
 
 /** A schedule before the store has stamped it. */
 export type ScheduleDraft = Omit<Schedule, 'updatedAt'>
+
+export const LAST_SUPPORTED_DAY = '2199-12-31'
 
 /** Where a dose stands in the calendar. */
 export interface DosePlace {
@@ -11,49 +13,60 @@ export interface DosePlace {
   time: ClockTime
 }
 
-export type SchedulePhase = 'running' | 'paused' | 'finished'
+export const isSamePlace = (one: DosePlace, other: DosePlace): boolean =>
+  one.day === other.day && one.time === other.time
 
-/** A course that has run its length is finished by the calendar, with no change to its record. */
-export function schedulePhaseOn({ state, endDate, endTime }: ScheduleDraft, today: Day): SchedulePhase {
-  // A counted course waits for its remaining doses, however long the pause.
-  if (state === 'paused' && endTime) return 'paused'
-  if (state === 'ended' || (endDate && endDate < today)) return 'finished'
-  return state === 'paused' ? 'paused' : 'running'
+/** The first month, counted from the year 0, whose dose falls on `day` or later. */
+function monthOfNextDose(day: Day, dayOfMonth: number) {
+  const [year = 0, month = 0, date = 0] = day.split('-').map(Number)
+  const doseDate = Math.min(dayOfMonth, Number(lastDayOfMonth(year, month).slice(8)))
+  return 12 * year + month + Number(date > doseDate)
 }
 
-export function isDoseDay(schedule: ScheduleDraft, day: Day): boolean {
-  const { startDate, endDate, cycle } = schedule
-  if (day < startDate || (endDate && day > endDate)) return false
+/** How many days with doses the pattern has from its start up to `day`, which is left out. */
+export function doseDaysBefore(schedule: ScheduleDraft, day: Day): number {
+  const { startDate, everyN = 1, weekdays = [], cycle, monthly = { day: 1, every: 1 } } = schedule
+  if (day <= startDate) return 0
+  const days = daysBetween(startDate, day)
   switch (schedule.pattern) {
     case 'daily':
-      return true
+      return days
     case 'every_n':
-      return daysBetween(startDate, day) % (schedule.everyN ?? 1) === 0
-    case 'weekdays':
-      return schedule.weekdays?.includes(weekdayOf(day)) ?? false
-    case 'cycle':
-      return !cycle || daysBetween(startDate, day) % (cycle.daysOn + cycle.daysOff) < cycle.daysOn
+      return Math.ceil(days / everyN)
+    case 'weekdays': {
+      const first = weekdayOf(startDate)
+      return sumBy(uniq(weekdays), weekday => Math.ceil((days - ((weekday - first + 7) % 7)) / 7))
+    }
+    case 'cycle': {
+      if (!cycle) return days
+      const period = cycle.daysOn + cycle.daysOff
+      return Math.floor(days / period) * cycle.daysOn + Math.min(days % period, cycle.daysOn)
+    }
+    case 'monthly':
+      return Math.ceil((monthOfNextDose(day, monthly.day) - monthOfNextDose(startDate, monthly.day)) / monthly.every)
   }
+}
+
+/** By the pattern alone, whatever the schedule's length or state. */
+export const isDoseDay = (schedule: ScheduleDraft, day: Day): boolean =>
+  day >= schedule.startDate &&
+  (schedule.pattern === 'daily' || doseDaysBefore(schedule, addDays(day, 1)) > doseDaysBefore(schedule, day))
+
+export const sortedTimes = (times: readonly ClockTime[]): ClockTime[] => [...new Set(times)].sort()
+
+export function patternTimesOn(schedule: ScheduleDraft, day: Day): ClockTime[] {
+  if (!isDoseDay(schedule, day)) return []
+  const kept = (schedule.keptTimes ?? []).flatMap(place => (place.day === day ? place.time : []))
+  return sortedTimes([...schedule.times, ...kept])
 }
 
 /** The time that a former one was moved to. Any other time is its own. */
 export const currentTimeOf = ({ formerTimes = {} }: ScheduleDraft, time: ClockTime): ClockTime =>
   findKey(formerTimes, former => former.includes(time)) ?? time
 
-export function doseAmountOn(schedule: ScheduleDraft, day: Day, time: ClockTime): number {
-  let current = { from: '', dose: schedule.doseByTime?.[currentTimeOf(schedule, time)] ?? schedule.dose }
-  for (const step of schedule.steps ?? []) {
-    if (step.from <= day && step.from >= current.from) current = step
-  }
-  return current.dose
-}
-
-export const sortedTimes = (times: readonly ClockTime[]): ClockTime[] => [...new Set(times)].sort()
-
-/** The day's times by the calendar alone, whatever the zone, the schedule's state or its last edit. */
-export function doseTimesOn(schedule: ScheduleDraft, day: Day): ClockTime[] {
-  if (!isDoseDay(schedule, day)) return []
-  const { endDate, endTime, keptTimes = [] } = schedule
-  const times = sortedTimes(schedule.times.concat(keptTimes.flatMap(kept => (kept.day === day ? kept.time : []))))
-  return day === endDate && endTime ? times.filter(time => time <= endTime) : times
-}
+/** `phase` is the position in `phases`. */
+export const doseAmountAt = (schedule: ScheduleDraft, { day, time }: DosePlace, phase: number): number =>
+  schedule.phases?.[phase]?.dose ??
+  schedule.doseByWeekday?.[weekdayOf(day)] ??
+  schedule.doseByTime?.[currentTimeOf(schedule, time)] ??
+  schedule.dose

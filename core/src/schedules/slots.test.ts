@@ -31,30 +31,40 @@ describe('the days of a schedule', () => {
     ])
   })
 
+  it.each([
+    ['2027-02-01', 1, 1, '02-01 03-01 04-01 05-01 06-01 07-01 08-01'],
+    ['2027-01-07', 31, 1, '01-31 02-28 03-31 04-30 05-31 06-30 07-31'],
+    ['2027-01-07', 5, 3, '02-05 05-05'],
+  ])('from %s on day %i of every %i months has %s', (startDate, day, every, days) => {
+    const slots = januaryOf({ startDate, pattern: 'monthly', monthly: { day, every }, endDate: '2027-08-01' })
+    expect(slots.map(slot => slot.day.slice(5)).join(' ')).toBe(days)
+  })
+
   it.each(['paused', 'ended'] as const)('has none while %s', state => {
     expect(datesOf({ state })).toEqual([])
   })
 })
 
 describe('the doses of a day', () => {
-  it('gives each time its own amount until a step replaces them', () => {
-    const steps = [
-      { from: '2027-01-09', dose: 0.25 },
-      { from: '2027-01-08', dose: 0.5 },
-    ]
-    const slots = januaryOf({ times: ['20:00', '08:00'], doseByTime: { '20:00': 2 }, steps, endDate: '2027-01-09' })
+  it('gives each time its own amount until a phase replaces them', () => {
+    const phases = [{ days: 1 }, { dose: 0.5, days: 1 }, { dose: 0.25, days: 1 }]
+    const slots = januaryOf({ times: ['20:00', '08:00'], doseByTime: { '20:00': 2 }, phases })
     expect(slots.map(slot => slot.amount)).toEqual([1, 2, 0.5, 0.5, 0.25, 0.25])
   })
 
-  it('starts at effectiveFrom, stops at endTime and ignores a repeated time', () => {
+  it('gives each weekday its own amount', () => {
+    const slots = januaryOf({ dose: 1.5, doseByWeekday: { 1: 1, 5: 0.75 }, endDate: '2027-01-13' })
+    expect(slots.map(slot => slot.amount)).toEqual([1.5, 0.75, 1.5, 1.5, 1, 1.5, 1.5])
+  })
+
+  it('starts at effectiveFrom and ignores a repeated time', () => {
     const effectiveFrom = toInstant(momentAt('2027-01-07 15:00').now)
     const slots = januaryOf({
       times: ['08:00', '20:00', '08:00'],
       effectiveFrom,
-      endDate: '2027-01-08',
-      endTime: '08:00',
+      endDate: '2027-01-07',
     })
-    expect(slots.map(slot => slot.id)).toEqual(['plan_2027-01-07T20:00', 'plan_2027-01-08T08:00'])
+    expect(slots.map(slot => slot.id)).toEqual(['plan_2027-01-07T20:00'])
   })
 
   it('reads the same lazily as day by day, in order and without repeats', () => {

@@ -1,19 +1,11 @@
 import { memoize, sortBy } from 'es-toolkit'
 import type { CabinetItem, Dose, Schedule } from '../records'
 import { addDays, type Day, dayAt, daysBetween, earlierDay, type Moment, toInstant } from '../time'
-import {
-  canChangeDose,
-  DOSE_CHANGE_WINDOW_MS,
-  type DoseDraft,
-  doseOfSlot,
-  doseStatusAt,
-  MISSED_AFTER_MS,
-} from './answers'
-import { wasStoppedAt } from './breaks'
+import { canChangeDose, DOSE_CHANGE_WINDOW_MS, type DoseDraft, doseOfSlot, doseStatusAt } from './answers'
 import { doseIdOf, readDoseId } from './dose-id'
 import { otherPlacesOf } from './former-times'
-import { doseAmountOn, type DosePlace } from './pattern'
-import { type DoseIndex, indexDoses, isAnswered, isSlotOpen, placeOfDose, slotsOn } from './slots'
+import type { DosePlace } from './pattern'
+import { type DoseIndex, indexDoses, isAnswered, isSlotOpen, MISSED_AFTER_MS, placeOfDose, slotsOn } from './slots'
 
 /** A dose due late on one day, corrected at the end of its window, can still be undone three days on. */
 const DAYS_A_DOSE_CAN_CHANGE = 3
@@ -48,14 +40,6 @@ function hasGivenWay(dose: Dose, place: DosePlace, schedule: Schedule, index: Do
   })
 }
 
-/** A phone that had not heard of a new amount may have stored a later dose, unanswered, with the former one. */
-function amountUnheardOf(dose: Dose, { day, time }: DosePlace, schedule: Schedule) {
-  const { amounts: changedAt = Infinity, timing: movedAt = 0 } = schedule.stamps ?? {}
-  const isLater = Date.parse(dose.dueAt) > changedAt && Date.parse(dose.updatedAt) > Math.max(changedAt, movedAt)
-  if (dose.actedAt || !isLater || !schedule.times.includes(time)) return undefined
-  return { amount: doseAmountOn(schedule, day, time), unit: schedule.unit ?? dose.unit, itemId: schedule.itemId }
-}
-
 /** Computed slots merged with stored doses, for the days from `firstDay` to `lastDay` inclusive, in order of time. */
 export function timelineBetween(
   sources: DoseSources,
@@ -76,22 +60,20 @@ export function timelineBetween(
   for (const [slotId, record] of stored) {
     const place = placeOfDose(record, zone)
     if (place.day < firstDay || place.day > lastDay) continue
-    const schedule = record.scheduleId && !isAnswered(record) ? scheduleOf(record.scheduleId) : undefined
     if (!isAnswered(record)) {
       if (!record.scheduleId || !isKeptAsDue(record)) continue
-      if (schedule && !record.actedAt && wasStoppedAt(schedule, record.dueAt)) continue
+      const schedule = scheduleOf(record.scheduleId)
       if (schedule && hasGivenWay(record, place, schedule, stored, zone)) continue
     }
     const { updatedAt, ...dose } = record
-    const amount = schedule && amountUnheardOf(record, place, schedule)
-    entries.set(slotId, { ...place, dose: { ...dose, ...amount, status: doseStatusAt(dose, now) } })
+    entries.set(slotId, { ...place, dose: { ...dose, status: doseStatusAt(dose, now) } })
   }
 
   for (let day = firstDay; day <= lastDay; day = addDays(day, 1)) {
     for (const schedule of sources.schedules) {
       for (const slot of slotsOn(schedule, day, zone)) {
         if (!isSlotOpen(schedule, slot, stored)) continue
-        const dose = doseOfSlot(schedule, slot, itemOf(schedule.itemId), now)
+        const dose = doseOfSlot(slot, itemOf(slot.itemId), now)
         const record = stored.get(slot.id)
         entries.set(slot.id, {
           day,

@@ -1,4 +1,5 @@
 import { isEqual, maxBy, range } from 'es-toolkit'
+import { MAX_TIMES_A_DAY } from '../records'
 import { type ClockTime, minutesOfDay } from '../time'
 
 const atHour = (hour: number): ClockTime => `${String(hour).padStart(2, '0')}:00`
@@ -25,3 +26,10 @@ export function timesForCount(times: readonly ClockTime[], count: number): Clock
   )
   return times.concat(freest ?? []).sort()
 }
+
+/** Round the clock from `first`, as far as the most times that a day can have. */
+export const timesEvery = (hours: number, first: ClockTime): ClockTime[] =>
+  range(0, 24, hours)
+    .slice(0, MAX_TIMES_A_DAY)
+    .map(later => atHour((Number(first.slice(0, 2)) + later) % 24).slice(0, 3) + first.slice(3))
+    .sort()

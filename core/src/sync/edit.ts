@@ -1,5 +1,5 @@
 import { union } from 'es-toolkit'
-import { beats, canonicalText, fromGroups, groupIn, isSameGroup, toGroups } from './groups'
+import { canonicalText, fromGroups, groupIn, isSameGroup, mergeGroup, toGroups } from './groups'
 import { type RecordKind, type RecordOf, rulesOf } from './kinds'
 
 export interface RecordEdit<Kind extends RecordKind = RecordKind> {
@@ -36,8 +36,9 @@ export function withEdit<Kind extends RecordKind>(
 
   const result = toGroups(kind, held)
   for (const name of changed) {
-    const group = { ...groupIn(after, name), stamp: Date.parse(stamp) }
-    if (!beats(group, groupIn(result, name))) continue
+    const stored = groupIn(result, name)
+    const group = mergeGroup(kind, name, stored, { ...groupIn(after, name), stamp: Date.parse(stamp) })
+    if (group === stored) continue
     result.groups.delete(name)
     result.groups.set(name, group)
   }

@@ -78,7 +78,14 @@ const contentOf = ({ values }: Group) => canonicalText(values).slice(1, -1)
 export const isSameGroup = (one: Group, other: Group): boolean =>
   one.rank === other.rank && contentOf(one) === contentOf(other)
 
-export function beats(one: Group, other: Group): boolean {
+function beats(one: Group, other: Group): boolean {
   if (one.rank !== other.rank) return one.rank > other.rank
   return one.stamp === other.stamp ? contentOf(one) > contentOf(other) : one.stamp > other.stamp
+}
+
+/** Gives `held` itself where that stands. */
+export function mergeGroup(kind: RecordKind, name: string, held: Group, arrived: Group): Group {
+  const winner = beats(arrived, held) ? arrived : held
+  const values = rulesOf(kind).groups?.[name]?.join?.(held.values, arrived.values)
+  return values ? { ...winner, values } : winner
 }

@@ -1,5 +1,5 @@
 import { toInstant } from '../time'
-import { beats, canonicalText, fromGroups, type Group, type GroupedRecord, groupIn, toGroups } from './groups'
+import { canonicalText, fromGroups, type Group, type GroupedRecord, groupIn, mergeGroup, toGroups } from './groups'
 import { isTombstone, type RecordKind, type RecordOf, rulesOf, type StoredRecord } from './kinds'
 
 export const isSameRecord = (one: StoredRecord, other: StoredRecord): boolean =>
@@ -16,12 +16,12 @@ function prevails(kind: RecordKind, one: StoredRecord, other: StoredRecord) {
 }
 
 /** Groups keep the order that they have in the version that gives them, which is the order of its photos. */
-function mergeGroups(first: GroupedRecord, second: GroupedRecord): GroupedRecord {
+function mergeGroups(kind: RecordKind, first: GroupedRecord, second: GroupedRecord): GroupedRecord {
   const groups = new Map<string, Group>()
-  const winnerOf = (name: string) => (beats(groupIn(second, name), groupIn(first, name)) ? second : first)
-  for (const name of first.groups.keys()) if (winnerOf(name) === first) groups.set(name, groupIn(first, name))
+  const merged = (name: string) => mergeGroup(kind, name, groupIn(first, name), groupIn(second, name))
+  for (const [name, group] of first.groups) if (merged(name) === group) groups.set(name, group)
   for (const name of [...second.groups.keys(), ...first.groups.keys()])
-    if (!groups.has(name)) groups.set(name, groupIn(winnerOf(name), name))
+    if (!groups.has(name)) groups.set(name, merged(name))
   return { id: first.id, otherStamp: Math.max(first.otherStamp, second.otherStamp), groups }
 }
 
@@ -35,5 +35,5 @@ export function mergeVersions<Kind extends RecordKind>(
   if (isSameRecord(held, arrived)) return held
   const [first, second] = prevails(kind, held, arrived) ? [held, arrived] : [arrived, held]
   if (isTombstone(first) || rulesOf(kind).rankOfWhole) return first as StoredRecord<Kind>
-  return fromGroups(kind, mergeGroups(toGroups(kind, first), toGroups(kind, second))) as RecordOf<Kind>
+  return fromGroups(kind, mergeGroups(kind, toGroups(kind, first), toGroups(kind, second))) as RecordOf<Kind>
 }

@@ -1,7 +1,8 @@
+import { withDatedTerms } from '../schedules/dated-terms'
 import { digestOf } from '../schedules/digest'
 import { DAY_MS } from '../time'
 import { canonicalText } from './groups'
-import { RECORD_KINDS, RECORD_SCHEMAS, type RecordKind, type RecordOf, type StoredRecord } from './kinds'
+import { asLive, RECORD_KINDS, RECORD_SCHEMAS, type RecordKind, type RecordOf, type StoredRecord } from './kinds'
 
 // What a person deletes is "removed": hidden, but whole and still merging. Later the server makes it a tombstone.
 
@@ -38,8 +39,13 @@ export const NOT_REMOVED = { removedAt: undefined, removedAs: undefined }
 export const hasUnseenEdit = (record: RecordOf<RemovableKind>): boolean =>
   record.removedAs !== undefined && record.removedAs !== digestOfContent(record)
 
-/** The routes of one kind know only live records and tombstones, so there a removed record passes for a tombstone. */
-export function asTombstoneIfRemoved<Served extends StoredRecord>(record: Served) {
+/**
+ * A record as the routes of its kind give it. They know only live records and tombstones, so a removed one passes for a
+ * tombstone. A schedule also gets the dates that follow from its lengths.
+ */
+export function asServedByKind(kind: RecordKind, record: StoredRecord) {
   const deletedAt = removedAtOf(record)
-  return deletedAt ? { id: record.id, updatedAt: record.updatedAt, deletedAt, restorable: true } : record
+  if (deletedAt) return { id: record.id, updatedAt: record.updatedAt, deletedAt, restorable: true }
+  const schedule = asLive('schedules', kind, record)
+  return schedule ? withDatedTerms(schedule) : record
 }

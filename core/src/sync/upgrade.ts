@@ -1,7 +1,7 @@
-import { isEqual } from 'es-toolkit'
-import { type Dose, type Schedule, scheduledAmountsOf } from '../records'
+import type { Dose } from '../records'
 import { asLive, isTombstone, type RecordKind, type RecordOf, type StoredRecord } from './kinds'
 import { type FindRecord, followParents } from './parents'
+import { upgradeSchedule } from './upgrade-schedule'
 
 /** Of a phone's store, an export and the server's rows alike. */
 export const RECORD_FORMAT = 2
@@ -12,31 +12,17 @@ type Upgrade<Kind extends RecordKind> = (
   find: FindRecord,
 ) => RecordOf<Kind>
 
-const unitOfItem = (itemId: string | undefined, find: FindRecord) =>
-  asLive('cabinet', 'cabinet', find('cabinet', itemId ?? ''))?.unit
+const itemOf = (id: string | undefined, find: FindRecord) => asLive('cabinet', 'cabinet', find('cabinet', id ?? ''))
 
 const takenAtOf = ({ takenAt, actedAt }: Dose) => takenAt ?? actedAt
 
 const withUnit = <Fields>(record: Fields, unit: string | undefined) => (unit ? { ...record, unit } : record)
 
-/** A client that knows nothing of `unit` leaves it out or echoes it, and means the item's for any amount that it types. */
-function unitOfSchedule(schedule: Schedule, earlier: Schedule | undefined, find: FindRecord) {
-  if (schedule.unit && schedule.unit !== earlier?.unit) return schedule.unit
-  const amountsOf = (version: Schedule) => [version.itemId, ...scheduledAmountsOf([version]).sort()]
-  const keptUnit = earlier && isEqual(amountsOf(earlier), amountsOf(schedule)) ? earlier.unit : undefined
-  return keptUnit ?? unitOfItem(schedule.itemId, find)
-}
-
 const UPGRADES: { [Kind in RecordKind]?: Upgrade<Kind> } = {
-  schedules(schedule, earlier, find) {
-    const { medicineChangedAt } = earlier ?? schedule
-    const upgraded = { ...withUnit(schedule, unitOfSchedule(schedule, earlier, find)), medicineChangedAt }
-    if (!schedule.breaks || schedule.state === earlier?.state) return upgraded
-    return { ...upgraded, breaks: schedule.breaks.filter(({ until }) => until), stoppedWith: undefined }
-  },
+  schedules: (schedule, earlier, find) => upgradeSchedule(schedule, earlier, id => itemOf(id, find)),
   doses(dose, earlier, find) {
     const keptUnit = earlier?.amount === dose.amount && earlier.itemId === dose.itemId ? earlier.unit : undefined
-    const upgraded = dose.unit ? dose : withUnit(dose, keptUnit ?? unitOfItem(dose.itemId, find))
+    const upgraded = dose.unit ? dose : withUnit(dose, keptUnit ?? itemOf(dose.itemId, find)?.unit)
     // A repeat from a clock that is ahead must not move the dose past a count made since.
     const isSameIntake = earlier?.countsAt && takenAtOf(earlier) === takenAtOf(dose)
     return isSameIntake ? { ...upgraded, countsAt: earlier.countsAt } : upgraded
@@ -49,7 +35,7 @@ const UPGRADES: { [Kind in RecordKind]?: Upgrade<Kind> } = {
  */
 export function upgradeRecord(kind: RecordKind, record: StoredRecord, find: FindRecord): StoredRecord {
   const upgrade = UPGRADES[kind] as Upgrade<RecordKind> | undefined
-  if (!upgrade || isTombstone(record) || record.stamps) return record
+  if (!upgrade || isTombstone(record)) return record
   const withItem = kind === 'doses' ? followParents(kind, record, find) : record
   return upgrade(withItem, asLive(kind, kind, find(kind, record.id)), find)
 }

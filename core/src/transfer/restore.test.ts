@@ -1,4 +1,5 @@
 import { doseTakenAt, minutesLater, SAMPLE_RECORDS } from '../../../test/support/record-samples'
+import { momentAt } from '../../../test/support/schedule-samples'
 import { mapRecordKinds } from '../sync'
 import { copiesOf, findDeletedSince, type RecordLists, upgradeFile } from '.'
 
@@ -19,11 +20,15 @@ it('brings back what was deleted for good as copies, once, with the stock that i
     schedules: [tombstone(schedule.id)],
     doses: [doseTakenAt(1)],
   })
-  const [pack, plan] = copiesOf(findDeletedSince(account, file), account).map(({ fields }) => fields)
+  const [pack, plan] = copiesOf(findDeletedSince(account, file), account, momentAt('2027-01-09 12:00')).map(
+    ({ fields }) => fields,
+  )
   expect([pack, plan]).toMatchObject([{ counted: 18 }, { itemId: pack.id, state: 'paused' }])
 
   account.cabinet.push(pack)
-  expect(copiesOf(findDeletedSince(account, file), account)).toEqual([{ kind: 'schedules', fields: plan }])
+  expect(copiesOf(findDeletedSince(account, file), account, momentAt('2027-01-09 12:00'))).toEqual([
+    { kind: 'schedules', fields: plan },
+  ])
 })
 
 it("gives the amounts in a file of format 1 the unit of that file's item", () => {

@@ -1,5 +1,6 @@
 import { mapValues } from 'es-toolkit'
 import type { Dose } from '../records'
+import { pauseSchedule, takingEffect } from '../schedules'
 import { digestOf } from '../schedules/digest'
 import { remainingStock, usedSinceCount } from '../stock'
 import {
@@ -12,6 +13,7 @@ import {
   type RemovableKind,
   type StoredRecord,
 } from '../sync'
+import type { Moment } from '../time'
 import type { RecordLists } from './plan-import'
 
 /** A record that a file holds and the account has since deleted. */
@@ -56,7 +58,7 @@ const REFERENCES: Record<string, RemovableKind> = { itemId: 'cabinet', personId:
  * The fields of each copy. It refers to the other copies, an item holds what its doses left of it, and a schedule comes
  * back paused, since the file may be far older than the treatment.
  */
-export function copiesOf(chosen: readonly DeletedSince[], account: RecordLists) {
+export function copiesOf(chosen: readonly DeletedSince[], account: RecordLists, moment: Moment) {
   const findCurrent = indexOf(account)
   const doses = account.doses.flatMap((record): Dose | [] => asLive('doses', 'doses', record) ?? [])
   function follow(value: unknown, field: string) {
@@ -70,10 +72,12 @@ export function copiesOf(chosen: readonly DeletedSince[], account: RecordLists) 
     .filter(({ isCopy }) => isCopy)
     .map(({ kind, record, id }) => {
       const item = asLive('cabinet', kind, record)
+      const schedule = asLive('schedules', kind, record)
+      const paused = schedule?.state === 'active' && pauseSchedule({ schedule, doses: [] }, moment)
       const fields = {
-        ...mapValues(record as Record<string, unknown>, follow),
+        ...mapValues((paused || record) as Record<string, unknown>, follow),
         ...(item && { counted: remainingStock(item, usedSinceCount(item, doses)), countedAt: undefined }),
-        ...(asLive('schedules', kind, record)?.state === 'active' && { state: 'paused', endTime: undefined }),
+        ...(schedule && takingEffect(moment)),
         id,
       }
       return { kind, fields }

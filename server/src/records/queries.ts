@@ -1,5 +1,5 @@
 import {
-  asTombstoneIfRemoved,
+  asServedByKind,
   FIRST_CURSOR,
   isListed,
   MAX_RECORDS_PER_REQUEST,
@@ -40,7 +40,7 @@ const selectPage = selectInHousehold<CursorCheck & { revision: number | null; li
   },
 )
 
-/** Without `since`, the live records. With it, whatever changed after that cursor. They go out as they are stored. */
+/** Without `since`, the live records. With it, whatever changed after that cursor. Most go out as they are stored. */
 export async function readPage(
   db: Database,
   access: HouseholdAccess,
@@ -55,7 +55,9 @@ export async function readPage(
   const page = rows[0].revision === null ? [] : rows.slice(0, MAX_RECORDS_PER_REQUEST)
   const items = page
     .filter(({ listed }) => listed || withDeleted)
-    .map(({ listed, text }) => (listed ? text : JSON.stringify(asTombstoneIfRemoved(JSON.parse(text)))))
+    .map(({ listed, text }) =>
+      listed && kind !== 'schedules' ? text : JSON.stringify(asServedByKind(kind, JSON.parse(text))),
+    )
   const cursor = toCursor({ epoch: rows[0].epoch, revision: page.at(-1)?.revision ?? from.revision })
   return new RawJson(`{"items":[${items.join()}],"cursor":"${cursor}","more":${rows.length > MAX_RECORDS_PER_REQUEST}}`)
 }

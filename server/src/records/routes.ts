@@ -1,5 +1,5 @@
 import {
-  asTombstoneIfRemoved,
+  asServedByKind,
   readWrite,
   RECORD_KINDS,
   type RecordKind,
@@ -54,7 +54,7 @@ function routesOf(kind: RecordKind) {
         const { answers } = await writeRecords(context.db, accessOf(caller, query, 'editor'), write, {
           now: context.now(),
         })
-        return { items: answers.map(({ record }) => asTombstoneIfRemoved(record)) }
+        return { items: answers.map(({ record }) => asServedByKind(kind, record)) }
       },
     }),
   ]

@@ -13,7 +13,14 @@ const Stack = createNativeStackNavigator<Routes>()
 const entries = Object.entries(stackScreens) as [RouteName, ScreenEntry<RouteName>][]
 const { fontSize, fontWeight } = typography.heading
 
-const FORMS: RouteName[] = ['AsNeeded', 'BringRecords', 'PersonEdit', 'PrescriptionEdit', 'ScheduleEditor']
+const FORMS: RouteName[] = [
+  'QuickSetUp',
+  'AsNeeded',
+  'BringRecords',
+  'PersonEdit',
+  'PrescriptionEdit',
+  'ScheduleEditor',
+]
 
 const layoutOf =
   (name: RouteName, area: LockedArea) =>

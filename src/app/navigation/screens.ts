@@ -29,6 +29,7 @@ import { PrescriptionEditScreen } from '@/screens/PrescriptionEdit'
 import { PrescriptionsScreen } from '@/screens/Prescriptions'
 import { PurchasesScreen } from '@/screens/Purchases'
 import { PrivacyScreen } from '@/screens/Privacy'
+import { QuickSetUpScreen } from '@/screens/QuickSetUp'
 import { RecentChecksScreen } from '@/screens/RecentChecks'
 import { RecentlyDeletedScreen } from '@/screens/RecentlyDeleted'
 import { ReferenceScreen } from '@/screens/Reference'
@@ -69,6 +70,7 @@ export const stackScreens: { [Name in Exclude<RouteName, 'Tabs'>]: ScreenEntry<N
   // Schedules and reminders
   Schedules: { component: SchedulesScreen, title: 'schedule.title', needsAccount: 'doses' },
   ScheduleEditor: { component: ScheduleEditorScreen, title: 'schedule.editorTitle', needsAccount: 'doses' },
+  QuickSetUp: { component: QuickSetUpScreen, title: 'schedule.quick.title', needsAccount: 'doses' },
   AsNeeded: { component: AsNeededScreen, title: 'today.asNeeded.title', needsAccount: 'doses' },
   ReminderSettings: { component: ReminderSettingsScreen, title: 'reminders.screen.title' },
 

@@ -1,4 +1,5 @@
-export * from './model/standings'
+export * from './model/courses'
+export * from './model/move-schedules'
 export * from './model/supply'
 export * from './model/wording'
 export * from './ui/NoSchedules'

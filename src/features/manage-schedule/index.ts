@@ -1,3 +1,4 @@
 export * from './ui/ItemSchedules'
-export { SparePackOffers } from './ui/SparePackOffer'
+export * from './ui/QuickSetUpForm'
 export * from './ui/ScheduleForm'
+export * from './ui/SparePackOffers'

@@ -1,37 +1,42 @@
 import type { Day, TimelineEntry } from '@sklyanka/core'
 import { upperFirst } from 'es-toolkit'
-import { summariseDay } from '@/entities/dose'
-import { useIsLoaded } from '@/entities/household'
+import { joinFacts, summariseDay } from '@/entities/dose'
 import { useFormat, useT } from '@/shared/i18n'
-import { StatTiles, Text } from '@/shared/ui'
-import { AllTaken } from './AllTaken'
+import { Icon, ProgressRing, Row, Stack, Text, useLargeText } from '@/shared/ui'
 
 interface DayOverviewProps {
   day: Day
-  /** Today's doses, to be counted. Empty for a day still to come. */
+  today: Day
   entries: readonly TimelineEntry[]
 }
 
-export function DayOverview({ day, entries }: DayOverviewProps) {
+export function DayOverview({ day, today, entries }: DayOverviewProps) {
   const t = useT()
   const format = useFormat()
-  const { taken, pending, missed, total } = summariseDay(entries)
-  const isAllTaken = useIsLoaded() && total > 0 && taken === total
+  const { taken, missed, total } = summariseDay(entries)
+  const hasProgress = total > 0 && day <= today
+  const progress = t('today.progress', { taken, total })
   return (
-    <>
-      <Text role='heading' variant='title'>
-        {upperFirst(format.day(day, 'EEEE, d\u00a0MMMM'))}
-      </Text>
-      {isAllTaken && <AllTaken />}
-      {total > 0 && !isAllTaken && (
-        <StatTiles
-          tiles={[
-            { label: t('today.tiles.taken'), value: taken, tone: 'green' },
-            { label: t('today.tiles.pending'), value: pending },
-            { label: t('today.tiles.missed'), value: missed, tone: missed ? 'red' : 'grey' },
-          ]}
-        />
+    <Row>
+      <Stack grow gap='none'>
+        <Text role='heading' variant='heading'>
+          {upperFirst(format.day(day, 'EEEE, d\u00a0MMMM'))}
+        </Text>
+        {hasProgress && (
+          <Text variant='small' tone={missed > 0 ? 'red' : 'secondary'}>
+            {joinFacts(progress, missed > 0 && t('today.missedCount', { missed }))}
+          </Text>
+        )}
+      </Stack>
+      {!useLargeText() && hasProgress && (
+        <ProgressRing label={progress} value={taken / total} size={48}>
+          {taken === total ? (
+            <Icon name='check-bold' tone='green' />
+          ) : (
+            <Text variant='caption' maxFontSizeMultiplier={1}>{`${taken}/${total}`}</Text>
+          )}
+        </ProgressRing>
       )}
-    </>
+    </Row>
   )
 }

@@ -9,7 +9,7 @@ import { useRecords } from '@/shared/records'
 import { makeStyles, sizes, spacing } from '@/shared/theme'
 import { Text, Touchable } from '@/shared/ui'
 
-const DAYS_SHOWN = 14
+const DAYS_AHEAD = 14
 // The strip is pinned, and must leave the screen to the doses.
 const LARGEST_TEXT_SCALE = 1.4
 
@@ -28,9 +28,7 @@ export const DayStrip = memo(function Strip({ today, person, value, onChange }: 
   // Half a day shows at the edge, which tells that the strip scrolls.
   const room = useWindowDimensions().width - spacing.gutter
   const minWidth = room / (Math.round(room / (sizes.target + spacing.xs)) - 0.5) - spacing.xs
-  const schedules = useRecords('schedules').filter(
-    schedule => schedule.state === 'active' && isForPerson(schedule, person),
-  )
+  const schedules = useRecords('schedules').filter(schedule => isForPerson(schedule, person))
 
   return (
     <ScrollView
@@ -41,7 +39,7 @@ export const DayStrip = memo(function Strip({ today, person, value, onChange }: 
       style={styles.strip}
       contentContainerStyle={styles.days}
     >
-      {range(DAYS_SHOWN).map(count => {
+      {range(-1, DAYS_AHEAD).map(count => {
         const day = addDays(today, count)
         const isChosen = day === value
         const hasDoses = schedules.some(schedule => slotsOn(schedule, day, zone).length > 0)

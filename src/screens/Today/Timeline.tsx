@@ -1,49 +1,51 @@
-import { canChangeDose, changeableEarlierDoses, type Day, type TimelineEntry, timelineOn } from '@sklyanka/core'
+import { changeableEarlierDoses, type Day, type TimelineEntry, timelineOn } from '@sklyanka/core'
 import { upperFirst } from 'es-toolkit'
 import { useMemo, useState } from 'react'
+import { StyleSheet } from 'react-native'
 import { dayInWords, useDoseSources } from '@/entities/dose'
 import { NotLoadedAlert, useIsLoaded } from '@/entities/household'
-import { isForPerson, PersonFilter, usePersonChoice } from '@/entities/person'
+import { EVERYONE, isForPerson, PersonFilter, usePersonChoice } from '@/entities/person'
 import { NoSchedules } from '@/entities/schedule'
 import { SparePackOffers } from '@/features/manage-schedule'
 import { ReminderBanner } from '@/features/reminders'
-import { DoseCard, DoseSheet, TakeAllRow } from '@/features/take-dose'
+import { DoseRow, TimeHeading } from '@/features/take-dose'
 import { OverlapAlerts } from '@/features/warn-overlap'
 import { RunningOutAlerts } from '@/features/watch-supply'
 import { useMoment } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
-import { useStock } from '@/shared/records'
+import { useCanEdit } from '@/shared/records'
+import { spacing } from '@/shared/theme'
 import { Button, Disclaimer, ListScreen, SectionTitle, Stack, Text } from '@/shared/ui'
+import { AllTaken } from './AllTaken'
 import { DayOverview } from './DayOverview'
 import { DayStrip } from './DayStrip'
 import { FreeDay } from './FreeDay'
 import { dueBelowTheFold, type TimelineRow, timelineRows } from './timeline-rows'
 import { useChosenDay } from './useChosenDay'
 
-const ROWS_ON_A_SCREEN = 5
+const ROWS_ON_A_SCREEN = 12
 const SCREENS_KEPT_DRAWN = 5
 
 interface TimelineProps {
   today: Day
+  /** Changes whenever a link or a reminder leads here. Its dose may be anyone's, so the filters are then cleared. */
+  visit: object | undefined
 }
 
-const belowTheDoses = (
-  <Stack>
-    <RunningOutAlerts />
-    <Disclaimer />
-  </Stack>
-)
-
-export function Timeline({ today }: TimelineProps) {
+export function Timeline({ today, visit }: TimelineProps) {
   const t = useT()
   const moment = useMoment()
   const sources = useDoseSources()
-  const stock = useStock()
   const isLoaded = useIsLoaded()
   const [day, setDay] = useChosenDay(today)
   const [person, setPerson] = usePersonChoice()
-  const [openedId, setOpenedId] = useState<string>()
+  const [lastVisit, setLastVisit] = useState(visit)
+  if (visit !== lastVisit) {
+    setLastVisit(visit)
+    setPerson(EVERYONE)
+    setDay(today)
+  }
 
   const [ofDay, earlier] = useMemo(() => {
     const theirs = (entries: TimelineEntry[]) => entries.filter(({ dose }) => isForPerson(dose, person))
@@ -52,59 +54,60 @@ export function Timeline({ today }: TimelineProps) {
       day === today ? theirs(changeableEarlierDoses(sources, moment)) : [],
     ]
   }, [sources, day, today, person, moment])
-  const opened = [...ofDay, ...earlier].find(({ dose }) => dose.id === openedId)
 
   function renderRow(row: TimelineRow) {
-    if (row.kind === 'day') return <SectionTitle title={upperFirst(dayInWords(row.day, today))} />
-    if (row.kind === 'time') return <TakeAllRow time={row.time} count={row.count} openIds={row.openIds} />
-    const { dose } = row.entry
+    if (row.kind === 'dose') return <DoseRow entry={row.entry} />
+    if (row.kind === 'time') return <TimeHeading entries={row.entries} />
     return (
-      <DoseCard
-        entry={row.entry}
-        today={today}
-        isDue={Date.parse(dose.dueAt) <= moment.now}
-        canChange={canChangeDose(dose, moment)}
-        remaining={stock.get(dose.itemId ?? '')}
-        onOpen={setOpenedId}
-      />
+      <Stack style={styles.apart}>
+        <SectionTitle title={upperFirst(dayInWords(row.day, today))} />
+      </Stack>
     )
   }
 
   const rows = timelineRows(ofDay, earlier, moment)
-  const dueIds = dueBelowTheFold(rows, moment)
+  const dueIds = useCanEdit() ? dueBelowTheFold(rows, moment) : []
+  const isAllTaken = isLoaded && day === today && ofDay.length > 0 && ofDay.every(({ dose }) => dose.status === 'taken')
 
   return (
-    <>
-      <ListScreen
-        top={<DayStrip today={today} person={person} value={day} onChange={setDay} />}
-        header={
-          <>
-            {rows.length > 0 && <NotLoadedAlert />}
-            <ReminderBanner />
-            <DayOverview day={day} entries={day === today ? ofDay : []} />
-            <PersonFilter value={person} onChange={setPerson} />
-            <OverlapAlerts person={person} />
-            <SparePackOffers />
-            {isLoaded && ofDay.length === 0 && earlier.length > 0 && <Text tone='secondary'>{t('today.noDoses')}</Text>}
-          </>
-        }
-        data={rows}
-        renderItem={({ item }) => renderRow(item)}
-        initialNumToRender={ROWS_ON_A_SCREEN}
-        windowSize={SCREENS_KEPT_DRAWN}
-        empty={sources.schedules.length > 0 ? <FreeDay day={day} person={person} /> : <NoSchedules />}
-        ListFooterComponent={belowTheDoses}
-        footer={
-          dueIds.length > 0 && (
-            <Button
-              icon='bell-ring-outline'
-              label={t('today.dueNow', { doses: t('schedule.words.doses', { count: dueIds.length }) })}
-              onPress={() => navigate('Today', { confirmDoseIds: dueIds })}
-            />
-          )
-        }
-      />
-      {opened && <DoseSheet key={openedId} entry={opened} onClose={() => setOpenedId(undefined)} />}
-    </>
+    <ListScreen
+      top={<DayStrip today={today} person={person} value={day} onChange={setDay} />}
+      header={
+        <Stack gap='sm'>
+          {rows.length > 0 && <NotLoadedAlert />}
+          <ReminderBanner />
+          <DayOverview day={day} today={today} entries={ofDay} />
+          <PersonFilter value={person} onChange={setPerson} />
+          <OverlapAlerts person={person} />
+          <SparePackOffers />
+          {isLoaded && ofDay.length === 0 && earlier.length > 0 && <Text tone='secondary'>{t('today.noDoses')}</Text>}
+        </Stack>
+      }
+      gap={0}
+      contentContainerStyle={styles.content}
+      data={rows}
+      renderItem={({ item }) => renderRow(item)}
+      initialNumToRender={ROWS_ON_A_SCREEN}
+      windowSize={SCREENS_KEPT_DRAWN}
+      empty={sources.schedules.length > 0 ? <FreeDay day={day} person={person} /> : <NoSchedules />}
+      ListFooterComponent={
+        <Stack style={styles.apart}>
+          {isAllTaken && <AllTaken />}
+          <RunningOutAlerts />
+          <Disclaimer />
+        </Stack>
+      }
+      footer={
+        dueIds.length > 0 && (
+          <Button
+            icon='bell-ring-outline'
+            label={t('today.dueNow', { doses: t('schedule.words.doses', { count: dueIds.length }) })}
+            onPress={() => navigate('Today', { confirmDoseIds: dueIds })}
+          />
+        )
+      }
+    />
   )
 }
+
+const styles = StyleSheet.create({ content: { paddingTop: 0 }, apart: { paddingTop: spacing.md } })

@@ -15,7 +15,7 @@ export function TodayScreen({ route, navigation }: TabProps<'Today'>) {
 
   return (
     <>
-      <Timeline today={today} />
+      <Timeline today={today} visit={route.params} />
       {confirmDoseIds && (
         <ConfirmDosesSheet
           key={confirmDoseIds.join()}

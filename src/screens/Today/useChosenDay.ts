@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { type Day, laterDay } from '@sklyanka/core'
+import { addDays, type Day, laterDay } from '@sklyanka/core'
 import { useCallback, useState } from 'react'
 import { onForeground } from '@/shared/clock'
 
@@ -12,5 +12,5 @@ export function useChosenDay(today: Day) {
       return onForeground(() => setChosen(today))
     }, [today]),
   )
-  return [laterDay(chosen, today), setChosen] as const
+  return [laterDay(chosen, addDays(today, -1)), setChosen] as const
 }

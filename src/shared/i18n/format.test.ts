@@ -17,6 +17,10 @@ describe('in Russian', () => {
     expect(spaced(format.amount(count, unit))).toBe(text)
   })
 
+  it('writes an amount for a field as it would be typed', () => {
+    expect([2.5, 1500, 4 / 3].map(format.typed)).toEqual(['2,5', '1500', '1⅓'])
+  })
+
   it('words days and prices', () => {
     expect(format.day('2026-08-07')).toBe('7 августа 2026')
     expect([1250, 99.5].map(format.money).map(spaced)).toEqual(['1 250 ₽', '99,50 ₽'])

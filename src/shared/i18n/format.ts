@@ -1,4 +1,4 @@
-import { clockTimeAt, type Day, dayAt, type DosageForm, unitCodeOf } from '@sklyanka/core'
+import { clockTimeAt, type Day, dayAt, type DosageForm, thirdsSignOf, unitCodeOf } from '@sklyanka/core'
 import { format as formatDate } from 'date-fns/format'
 import { enGB } from 'date-fns/locale/en-GB'
 import { ru } from 'date-fns/locale/ru'
@@ -18,8 +18,13 @@ const prices = memoize(
 )
 
 const timeOf = (instant: Instant) => new Date(instant).getTime()
-const number = (value: number) => amounts(currentLanguage()).format(value)
 const time = (instant: Instant) => clockTimeAt(timeOf(instant), phoneTimeZone())
+
+function number(value: number) {
+  const thirds = thirdsSignOf(value)
+  if (!thirds) return amounts(currentLanguage()).format(value)
+  return value < 1 ? thirds : amounts(currentLanguage()).format(Math.floor(value)) + thirds
+}
 
 /** `pattern` is date-fns's. Noon exists on every day, whatever the clocks do at midnight. */
 const day = (value: Day, pattern = 'd MMMM yyyy') =>
@@ -32,8 +37,12 @@ function unitWord(unit: string, count?: number): string {
   return count === undefined ? t(`measures.units.${code}`) : t(`measures.counted.${code}`, { count })
 }
 
+/** For a field. An English "1,500" would be read back as one and a half, so it has no groups of digits. */
+const typed = (value: number) => number(value).replace(currentLanguage() === 'en' ? /,/g : /\s/g, '')
+
 export const format = {
   number,
+  typed,
   day,
   time,
   dateTime: (instant: Instant, dayPattern = 'd MMMM') =>

@@ -31,6 +31,7 @@ export type Routes = {
   // Schedules and reminders
   Schedules: undefined
   ScheduleEditor: { scheduleId?: string; itemId?: string } | undefined
+  QuickSetUp: undefined
   AsNeeded: { itemId?: string } | undefined
   ReminderSettings: undefined
 

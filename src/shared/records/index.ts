@@ -7,6 +7,6 @@ export { Household, type HouseholdService, householdState, type ListedKind, perH
 export { newId } from './new-id'
 export { phoneReportOf, reportRinging } from './phone-report'
 export { removeRecord, restoreRecord, saveEdit, wasRemovedWith } from './removal'
-export { changesBy, changesForEach, type ScheduleRule } from './schedule-changes'
+export { changesBy, changesForEach } from './schedule-changes'
 export { orIfDeleted, saveFields } from './simple-forms'
 export type { SyncEnding, SyncProblem, SyncStatus } from './syncing'

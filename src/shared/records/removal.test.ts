@@ -14,8 +14,7 @@ beforeEach(async () => {
   household = new Household({ storage: createMemoryStorage(), now: () => ++time, zone: () => MOSCOW })
   const course = startSchedule(
     'plan',
-    sampleSchedule({ personId: 'child' }),
-    { kind: 'days', count: 7 },
+    sampleSchedule({ personId: 'child', length: { kind: 'days', count: 7 } }),
     household.moment(),
   )
   await household.commitChanges([

@@ -2,11 +2,11 @@ import {
   changedFields,
   computedSince,
   DAY_MS,
-  type Moment,
+  dosesToStore,
   type Schedule,
-  type ScheduleChange,
-  type ScheduleContext,
   type ScheduleDraft,
+  type ScheduleRule,
+  withinVersionLimit,
 } from '@sklyanka/core'
 import type { RecordChange } from './engine'
 import type { Household } from './household'
@@ -14,18 +14,21 @@ import type { Household } from './household'
 /** Covers the rest of a day, and a dose that was stored in a distant zone. */
 const MARGIN_MS = 3 * DAY_MS
 
-export type ScheduleRule = (context: ScheduleContext, moment: Moment) => ScheduleChange
+/** Applies a rule to the schedule as it is stored now. */
+export async function changesBy(household: Household, rule: ScheduleRule, shown: Schedule): Promise<RecordChange[]> {
+  const moment = household.moment()
+  const schedule = household.getRecord('schedules', shown.id) ?? shown
+  const context = { schedule, item: household.getRecord('cabinet', schedule.itemId), doses: household.getRecentDoses() }
+  const after = withinVersionLimit(rule(context, moment), moment)
 
-/** Applies a rule to the schedule as it is stored now, with every dose that the rule has to see. */
-export async function changesBy(household: Household, rule: ScheduleRule, schedule: Schedule): Promise<RecordChange[]> {
-  const { now } = household.moment()
-  const doses = await household.loadDoses(Math.min(computedSince(schedule, now), now) - MARGIN_MS, now + MARGIN_MS)
-  const current = household.getRecord('schedules', schedule.id) ?? schedule
-  const item = household.getRecord('cabinet', current.itemId)
-  const change = rule({ schedule: current, item, doses }, household.moment())
-  const set = changedFields<ScheduleDraft>(current, change.schedule)
+  const since = Math.min(computedSince(schedule, moment.now), moment.now)
+  const storesPast = after.effectiveFrom !== schedule.effectiveFrom
+  const doses = storesPast ? await household.loadDoses(since - MARGIN_MS, moment.now + MARGIN_MS) : context.doses
   // Years of doses take several writes, so the schedule goes last.
-  return [...change.doses.map(save => ({ kind: 'doses' as const, save })), { kind: 'schedules', edit: current, set }]
+  return [
+    ...dosesToStore({ ...context, doses }, after, moment).map(save => ({ kind: 'doses' as const, save })),
+    { kind: 'schedules', edit: schedule, set: changedFields<ScheduleDraft>(schedule, after) },
+  ]
 }
 
 export async function changesForEach(

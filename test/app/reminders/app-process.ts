@@ -89,6 +89,7 @@ export function startAppProcess(phone: FakePhone, screens: Screens, startedByTur
     ...(require('@/shared/session') as typeof import('@/shared/session')),
     ...(require('@/entities/verdict') as typeof import('@/entities/verdict')),
     ...(require('@/features/reminders') as typeof import('@/features/reminders')),
+    ...(require('@/features/take-dose/model/presses') as typeof import('@/features/take-dose/model/presses')),
     ...(require('@/features/take-dose/model/answers') as typeof import('@/features/take-dose/model/answers')),
     ...(require('@/features/manage-schedule/model/changes') as typeof import('@/features/manage-schedule/model/changes')),
   }

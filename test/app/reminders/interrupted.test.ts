@@ -54,10 +54,10 @@ describe.each(PHONES)('on %s', (_, Model) => {
   it('Taken counts when a sync that moves the time gets in before the press', async () => {
     const schedule = owner.app.household.getRecord('schedules', 'plan')!
     const moment = { now: Date.now(), zone: owner.phone.zone }
-    const theirs = editSchedule({ schedule, doses: [] }, { ...schedule, times: ['09:00'] }, undefined, moment)
+    const theirs = editSchedule({ schedule, doses: [] }, { ...schedule, times: ['09:00'] }, moment)
     await owner.waitsUntil('08:00')
     const { event } = owner.phone.press(owner.phone.onShow[0]!.id, 'Taken')
-    await owner.does(app => app.household.commitChanges([{ kind: 'schedules', edit: schedule, set: theirs.schedule }]))
+    await owner.does(app => app.household.commitChanges([{ kind: 'schedules', edit: schedule, set: theirs }]))
     owner.phone.events.push(event!)
     await owner.waitsUntil('12:00')
     expect(owner.app.household.getStock().get('pack')).toBe(19)
@@ -70,7 +70,7 @@ describe.each(PHONES)('on %s', (_, Model) => {
     await owner.does(app =>
       app.household.saveRecord('cabinet', sampleItem({ id: 'drops', customName: 'Probazol', unit: 'drop' })),
     )
-    await owner.edits({ itemId: 'drops', dose: 20 })
+    await owner.edits({ itemId: 'drops', dose: 20, medicineChangedAt: new Date().toISOString() })
     await owner.waitsUntil('08:15')
     expect(owner.reminders[1]?.body).toBe('Testolin — 1\u00a0tablet')
   })

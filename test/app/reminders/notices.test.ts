@@ -36,7 +36,7 @@ describe.each(PHONES)('on %s', (_, Model) => {
     })
 
     it('gives each day’s amount of a dose that steps down, and says when the pack has expired', async () => {
-      const taper = { dose: 2, steps: [{ from: '2027-01-08', dose: 0.5 }], endDate: '2027-01-09' }
+      const taper = { dose: 2, phases: [{ days: 1 }, { dose: 0.5, days: 2 }] }
       await owner.schedules(taper, { expiry: '2027-01-08' })
       await owner.closesApp()
       await owner.waitsUntil('2027-01-12 00:00')

@@ -45,3 +45,17 @@ export async function pickOnWheels(phone: Phone, field: string | RegExp, value: 
   await pressButton(phone, 'Done')
   await wheels.waitFor({ state: 'detached' })
 }
+
+export const summaryOn = ({ page }: Phone) => page.getByRole('group', { name: 'Summary' })
+
+export async function editFromToday(phone: Phone, dose: string) {
+  await doseCard(phone, dose).open()
+  await pressButton(phone, 'Edit schedule')
+  await phone.page.getByRole('dialog').waitFor({ state: 'detached' })
+}
+
+/** For `expect.poll`. */
+export const remainingOf =
+  (phone: Phone, itemId = 'pack') =>
+  () =>
+    phone.call('remainingOf', itemId)

@@ -1,7 +1,7 @@
 import {
   asLive,
   asMembersWrite,
-  asTombstoneIfRemoved,
+  asServedByKind,
   asViewersWrite,
   type CheckedWrite,
   type Cursor,
@@ -74,7 +74,7 @@ export function fakeRecords(memberships: FakeMemberships, now: () => number, ver
     const changed = rowsOf(holdings, kind).filter(row => row.revision > after)
     const { rows, last, more } = pageOf(changed.filter(row => since !== undefined || isListed(row.record)))
     const cursor = cursorAt(holdings, (more ? last : changed[changed.length - 1]?.revision) ?? after)
-    return { items: rows.map(row => asTombstoneIfRemoved(serve(holdings, row).record)), cursor, more }
+    return { items: rows.map(row => asServedByKind(kind, serve(holdings, row).record)), cursor, more }
   }
 
   function store(holdings: Holdings, checked: CheckedWrite, isPartial = false) {
@@ -89,7 +89,7 @@ export function fakeRecords(memberships: FakeMemberships, now: () => number, ver
   function write(householdId: string, kind: RecordKind, items: readonly { id: string }[], call?: FakeCall) {
     const checked = { ...readWrite({ [kind]: items }), needsUpgrade: true }
     const { answers } = store(holdingsOf(householdId), call ? signWrite(call, checked) : checked)
-    return answers.map(({ record }) => asTombstoneIfRemoved(record))
+    return answers.map(({ record }) => asServedByKind(kind, record))
   }
 
   function newsFor(holdings: Holdings, asked: SyncPosition, ownAfter: number) {

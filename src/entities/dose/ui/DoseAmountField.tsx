@@ -8,18 +8,20 @@ interface DoseAmountFieldProps<Values extends FieldValues, Output> {
   name: FieldPath<Values>
   label: string
   unit: string | undefined
+  isNarrow?: boolean
 }
 
 export function DoseAmountField<Values extends FieldValues, Output>({
   unit,
   label,
+  isNarrow,
   ...field
 }: DoseAmountFieldProps<Values, Output>) {
   const format = useFormat()
   const amount = readAmount(useWatch(field) ?? '') ?? 1
-  // Large text would cut the suffix short, and a dose must show its whole unit.
+  // Large text or a narrow box would cut the suffix short, and a dose must show its whole unit.
   const wording =
-    useLargeText() && unit
+    (useLargeText() || isNarrow) && unit
       ? { label: `${label}, ${format.unit(unit)}` }
       : { label, suffix: unit && format.unit(unit, amount) }
   return <FormTextField inputMode='decimal' maxLength={10} selectTextOnFocus {...wording} {...field} />

@@ -1,3 +1,4 @@
+import { lastDayOf } from '@sklyanka/core'
 import { StyleSheet } from 'react-native'
 import { MedicineLabel } from '@/entities/cabinet-item'
 import { dateInWords, joinFacts, whenInWords } from '@/entities/dose'
@@ -5,25 +6,27 @@ import { PersonTag } from '@/entities/person'
 import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
+import { useCanEdit } from '@/shared/records'
 import { Badge, Card, FactLine, Row, Stack, Text } from '@/shared/ui'
-import { dosesInWords, patternInWords } from '../model/wording'
-import type { ScheduleStanding } from '../model/standings'
+import type { Course } from '../model/courses'
+import { adviceInWords, dosesInWords, patternInWords } from '../model/wording'
 import { SupplyOutlook } from './SupplyOutlook'
 
 interface ScheduleCardProps {
-  standing: ScheduleStanding
+  course: Course
 }
 
-export function ScheduleCard({ standing }: ScheduleCardProps) {
+export function ScheduleCard({ course }: ScheduleCardProps) {
   const t = useT()
   const today = useToday()
-  const { schedule, item, phase, next, rest, runsOutOn } = standing
-  const until = schedule.endDate && t('schedule.words.until', { day: dateInWords(schedule.endDate, today) })
-  // The end of a counted course moves on while it is paused.
-  const length =
-    phase === 'paused' && schedule.endTime && rest ? t('schedule.words.doses', { count: rest.doses }) : until
+  const { schedule, item, status, next, rest, runsOutOn } = course
+  // A counted course has no last day while it is paused.
+  const lastDay = lastDayOf(schedule)
+  const length = lastDay
+    ? t('schedule.words.until', { day: dateInWords(lastDay, today) })
+    : rest && t('schedule.words.rest', { length: t('schedule.words.doses', { count: rest.doses }) })
 
-  const outlook = phase === 'running' && next && (
+  const outlook = status === 'running' && next && (
     <Stack grow gap='xs'>
       <FactLine
         icon={schedule.remind ? 'bell-outline' : 'bell-off-outline'}
@@ -37,18 +40,25 @@ export function ScheduleCard({ standing }: ScheduleCardProps) {
   )
 
   return (
-    <Card onPress={() => navigate('ScheduleEditor', { scheduleId: schedule.id })} footer={outlook}>
+    <Card
+      onPress={useCanEdit() ? () => navigate('ScheduleEditor', { scheduleId: schedule.id }) : undefined}
+      footer={outlook}
+    >
       <MedicineLabel brief medicine={item ?? { customName: t('schedule.deletedItem') }}>
         <Stack gap='none' style={styles.part}>
           <Text>{dosesInWords(schedule, item?.unit, today).join('\n')}</Text>
           <Text variant='small' tone='secondary' numberOfLines={4}>
-            {joinFacts(patternInWords(schedule), length, schedule.note)}
+            {joinFacts(patternInWords(schedule), length, adviceInWords(schedule))}
           </Text>
         </Stack>
         <Row wrap gap='xs' style={styles.part}>
           <PersonTag personId={schedule.personId} />
-          {phase !== 'running' && (
-            <Badge variant='tinted' tone={phase === 'paused' ? 'amber' : 'grey'} label={t(`schedule.phase.${phase}`)} />
+          {status !== 'running' && (
+            <Badge
+              variant='tinted'
+              tone={status === 'paused' ? 'amber' : 'grey'}
+              label={t(`schedule.phase.${status}`)}
+            />
           )}
         </Row>
       </MedicineLabel>

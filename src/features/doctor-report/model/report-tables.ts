@@ -1,8 +1,8 @@
-import { type Day, dayAt, type DoctorReport, type Dose, itemName } from '@sklyanka/core'
+import { type Day, dayAt, type DoctorReport, type Dose, itemName, lastDayOf } from '@sklyanka/core'
 import { compact, memoize } from 'es-toolkit'
 import { doseTitle } from '@/entities/dose'
 import { heaviestDayInWords, outcomeInWords, percentInWords, SETTLED_STATUSES } from '@/entities/history'
-import { dosesInWords, patternInWords } from '@/entities/schedule'
+import { adviceInWords, dosesInWords, patternInWords } from '@/entities/schedule'
 import { format, t } from '@/shared/i18n'
 import type { PdfCell, PdfTable, PdfText } from '@/shared/pdf'
 
@@ -22,14 +22,15 @@ export const schedulesTable = ({ schedules, madeAt }: DoctorReport): PdfTable =>
     { title: t('history.document.columns.daysAndTerm'), share: 29 },
   ],
   rows: schedules.map(({ schedule, item }) => {
-    const { startDate, endDate, state, note } = schedule
+    const { startDate, state } = schedule
+    const endDate = lastDayOf(schedule)
     const from = t('schedule.words.from', { day: shortDate(startDate) })
     const term = endDate
       ? `${from} ${t('schedule.words.until', { day: shortDate(endDate) })}`
       : `${from}, ${t('schedule.words.ongoing')}`
     return [
       medicineCell({ ...item, name: item && itemName(item) }),
-      compact([...dosesInWords(schedule, item?.unit, dayAt(madeAt.now, madeAt.zone)), quiet(note)]),
+      compact([...dosesInWords(schedule, item?.unit, dayAt(madeAt.now, madeAt.zone)), quiet(adviceInWords(schedule))]),
       compact([patternInWords(schedule), state === 'paused' ? strong(t('schedule.phase.paused')) : quiet(term)]),
     ]
   }),

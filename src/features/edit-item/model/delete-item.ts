@@ -1,21 +1,41 @@
-import { type CabinetItem, itemName } from '@sklyanka/core'
+import { type CabinetItem, indexDoses, itemName, nextSlotOf, sparePacksOf } from '@sklyanka/core'
 import { briefName } from '@/entities/dose'
+import { getShelf, moveSchedules, spareInWords } from '@/entities/schedule'
 import { t } from '@/shared/i18n'
 import { type Household, removeRecord, restoreRecord } from '@/shared/records'
 import { choose, confirm, showToast, trySaving } from '@/shared/ui'
 import { rememberCountingOf } from './former-packs'
 
+/** The item's schedules that have doses left, and a pack that they could go on with. */
+function successionOf(household: Household, item: CabinetItem) {
+  const moment = household.moment()
+  const index = indexDoses(household.getRecentDoses(), moment.zone)
+  const schedules = household
+    .getRecords('schedules')
+    .filter(one => one.itemId === item.id && nextSlotOf(one, index, moment))
+  const [spare] = schedules.length > 0 ? sparePacksOf(item, getShelf(household)) : []
+  return { schedules, spare }
+}
+
 /** What is to become of the item's schedules. Undefined when the person backs out. */
-async function askAboutDeleting(household: Household, item: CabinetItem) {
+async function askAboutDeleting(household: Household, item: CabinetItem, spare: CabinetItem | undefined) {
   const count = household.getRecords('schedules').filter(({ itemId }) => itemId === item.id).length
+  const endings = (['delete', 'end'] as const).map(value => ({
+    value,
+    label: t(`schedule.withItem.${value}`),
+    destructive: true,
+  }))
+  if (spare)
+    return choose({
+      title: t('schedule.withItem.spareTitle'),
+      message: `${spareInWords(household, spare)} ${t('schedule.withItem.otherwise')}`,
+      choices: [{ value: 'move', label: t('schedule.withItem.move') }, ...endings],
+    })
   if (count > 0)
     return choose({
       title: t('schedule.withItem.title'),
       message: t('schedule.withItem.message', { count, name: briefName(item) }),
-      choices: [
-        { value: 'delete', label: t('schedule.withItem.delete'), destructive: true },
-        { value: 'end', label: t('schedule.withItem.end'), destructive: true },
-      ],
+      choices: endings,
     })
   const title = t('cabinet.item.deleteQuestion', { name: itemName(item) })
   return (await confirm({ title, message: t('cabinet.item.deleteText'), destructive: true })) ? 'end' : undefined
@@ -23,10 +43,20 @@ async function askAboutDeleting(household: Household, item: CabinetItem) {
 
 /** Asks first, and says whether the item is gone. */
 export async function askAndDeleteItem(household: Household, item: CabinetItem): Promise<boolean> {
-  const answer = await askAboutDeleting(household, item)
+  const { schedules, spare } = successionOf(household, item)
+  const answer = await askAboutDeleting(household, item, spare)
   if (!answer) return false
   rememberCountingOf(household, item)
-  const isDeleted = await trySaving(() => removeRecord(household, 'cabinet', item.id, answer === 'delete'))
-  if (isDeleted) showToast(t('common.deleted'), { onUndo: () => restoreRecord(household, 'cabinet', item.id) })
+  const successor = answer === 'move' && spare
+
+  const isDeleted = await trySaving(async () => {
+    if (successor) await moveSchedules(household, schedules, successor.id)
+    await removeRecord(household, 'cabinet', item.id, answer === 'delete')
+  })
+  async function undo() {
+    await restoreRecord(household, 'cabinet', item.id)
+    if (successor) await moveSchedules(household, schedules, item.id)
+  }
+  if (isDeleted) showToast(t('common.deleted'), { onUndo: undo })
   return isDeleted
 }

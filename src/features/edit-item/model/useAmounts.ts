@@ -1,6 +1,7 @@
 import { convertByPack, defaultLowStockAt, estimatePackQty, isSameUnit, readAmount } from '@sklyanka/core'
 import { pick } from 'es-toolkit'
 import { useRef, useState } from 'react'
+import { format } from '@/shared/i18n'
 import type { ItemEditor } from './useItemForm'
 
 /** In a new item, and after a change of unit, the other amounts follow the pack's until the person types their own. */
@@ -8,11 +9,12 @@ export function useAmounts({ form: { getValues }, before, isNew, fill }: ItemEdi
   const [packQtyIs, setPackQtyIs] = useState<'estimated' | 'wanted'>()
   const remainingShare = useRef(isNew ? { remaining: 1, packQty: 1 } : undefined)
   const lowStockFollows = useRef(isNew)
+  const isPackQtyTyped = useRef(false)
 
   function followPackQty(typed: string) {
     const to = readAmount(typed)
     const share = remainingShare.current
-    if (share) fill({ remaining: to ? String(convertByPack(share.remaining, { from: share.packQty, to })) : '' })
+    if (share) fill({ remaining: to ? format.typed(convertByPack(share.remaining, { from: share.packQty, to })) : '' })
     if (lowStockFollows.current) fill({ lowStockAt: to ? String(defaultLowStockAt(to)) : '' })
   }
 
@@ -26,11 +28,12 @@ export function useAmounts({ form: { getValues }, before, isNew, fill }: ItemEdi
       return fill(pick(before, ['unit', 'packQty', 'remaining', 'lowStockAt']))
     }
 
-    const [packQty, remaining] = [readAmount(values.packQty), readAmount(values.remaining)]
-    const estimate = String(estimatePackQty({ ...values, packQty }, unit) ?? '')
     // Numbers that the person has just typed were meant in the unit that they are now choosing.
-    if (isNew && !values.productId && !estimate) return fill({ unit })
+    if (isNew && (!values.productId || isPackQtyTyped.current)) return fill({ unit })
 
+    const [packQty, remaining] = [readAmount(values.packQty), readAmount(values.remaining)]
+    const inNewUnit = estimatePackQty({ ...values, packQty }, unit)
+    const estimate = inNewUnit ? format.typed(inNewUnit) : ''
     if (packQty && remaining !== undefined) remainingShare.current = { remaining, packQty }
     lowStockFollows.current = true
     setPackQtyIs(estimate ? 'estimated' : 'wanted')
@@ -41,7 +44,10 @@ export function useAmounts({ form: { getValues }, before, isNew, fill }: ItemEdi
   return {
     packQtyIs,
     changeUnit,
-    followPackQty,
+    followPackQty(typed: string) {
+      isPackQtyTyped.current = true
+      followPackQty(typed)
+    },
     keepRemaining: () => (remainingShare.current = undefined),
     keepLowStock: () => (lowStockFollows.current = false),
   }

@@ -14,7 +14,7 @@ import {
 import { useState } from 'react'
 import { saveWithPhotosOf } from '@/entities/photo'
 import { logFailure } from '@/shared/events'
-import { useT } from '@/shared/i18n'
+import { format, useT } from '@/shared/i18n'
 import type { Routes } from '@/shared/navigation'
 import { askNotificationPermission } from '@/shared/notifications'
 import { type Household, newId, orIfDeleted, useHousehold, useRecords, useStock } from '@/shared/records'
@@ -25,7 +25,12 @@ import { addItem, changeItem, isInUnit, shareTags } from './save-item'
 export function formValuesOfProduct(household: Household, product: Product, rest: Partial<CabinetItem> = {}) {
   const packs = [...household.getRecords('cabinet'), ...getFormerPacks(household)]
   const [medicine, counting] = [medicineOfProduct(product), countingOfProduct(product, packs)]
-  return itemFormValuesOf({ ...medicine, ...rememberedTagsOf(medicine, packs), ...counting, ...rest }, counting.packQty)
+  return itemFormValuesOf(
+    { ...medicine, ...rememberedTagsOf(medicine, packs), ...counting, ...rest },
+    counting.packQty,
+    [],
+    format.typed,
+  )
 }
 
 export function useItemForm(item: CabinetItem | undefined, { pack, placeId }: Routes['ItemEdit'] = {}) {
@@ -53,7 +58,9 @@ export function useItemForm(item: CabinetItem | undefined, { pack, placeId }: Ro
   const { form, shown, before, hasChanges } = useEditForm({
     stored: stored || undefined,
     valuesOf: state =>
-      state ? itemFormValuesOf({ ...state.item, placeId: state.placeId }, state.remaining, state.amounts) : prefilled,
+      state
+        ? itemFormValuesOf({ ...state.item, placeId: state.placeId }, state.remaining, state.amounts, format.typed)
+        : prefilled,
     resolverOf: state => zodResolver(itemFormSchema(fault => t(`cabinet.item.faults.${fault}`), state?.item.unit)),
     // A dose taken meanwhile lowers the quantity, unless the person is changing that.
     follow: (state, now, changed) =>

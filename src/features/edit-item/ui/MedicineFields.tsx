@@ -36,6 +36,8 @@ export function MedicineFields({ form: { control, getValues }, before, isNew, fi
   const byBarcode =
     useBarcodeLookup(values.productId || !values.gtin ? undefined : readGtin(before.gtin)).data?.items ?? []
   const isUncounted = isNew && !values.remaining
+  // A number typed before the medicine was chosen is meant in that medicine's unit.
+  const isUnitOpen = isUncounted || (isNew && !values.productId && values.unit === USUAL_UNITS[values.form ?? 'other'])
 
   function handlePick(product: PackWithTwins) {
     setHasTwins(!!product.twinIds?.length)
@@ -45,6 +47,7 @@ export function MedicineFields({ form: { control, getValues }, before, isNew, fi
     if (!values.face && picked.face) fill({ face: picked.face })
     if (!values.purposes?.length) fill({ purposes: picked.purposes })
     if (isUncounted) fill(pick(picked, COUNTING_FIELDS))
+    else if (isUnitOpen) fill({ unit: product.unit || picked.unit })
     Keyboard.dismiss()
   }
 
@@ -58,7 +61,7 @@ export function MedicineFields({ form: { control, getValues }, before, isNew, fi
   }
 
   function handleFormChange(form: DosageForm) {
-    if (form !== values.form) fill({ form, formName: '', ...(isUncounted && { unit: USUAL_UNITS[form] }) })
+    if (form !== values.form) fill({ form, formName: '', ...(isUnitOpen && { unit: USUAL_UNITS[form] }) })
   }
 
   return (

@@ -13,15 +13,17 @@ interface MedicineSuggestionsProps {
   query: string
   /** Packs to offer first, such as those under a scanned barcode. */
   known?: Product[]
+  /** For a form that needs no maker or pack size. */
+  anyPack?: boolean
   onPick: (product: Product) => void
 }
 
 /** Catalogue entries for a name being typed into a form. Offline there are none, and the form works without them. */
-export function MedicineSuggestions({ query, known = [], onPick }: MedicineSuggestionsProps) {
+export function MedicineSuggestions({ query, known = [], anyPack, onPick }: MedicineSuggestionsProps) {
   const t = useT()
   const found = useMedicineSearch(query).data?.medicines.slice(0, SUGGESTIONS_SHOWN) ?? []
   const medicines = uniqBy([...known.map(summaryOfPack), ...found], ({ product }) => product.id)
-  const { choose, sheet } = usePackPicker(onPick)
+  const { choose, sheet } = usePackPicker(onPick, anyPack)
   return (
     <>
       {medicines.length > 0 && (

@@ -14,12 +14,14 @@ import { SavedEntries } from './SavedEntries'
 interface PackSheetProps {
   /** The pack that best fits what was typed. Its strength and form come first. */
   product: Product
+  /** Asks only for the strength and form, and gives any pack of them. */
+  anyPack?: boolean
   onPick: (product: Product) => void
   onClose: () => void
 }
 
 /** First the strength and form, then the pack. A step with one answer is passed over. */
-export function PackSheet({ product, onPick, onClose }: PackSheetProps) {
+export function PackSheet({ product, anyPack, onPick, onClose }: PackSheetProps) {
   const t = useT()
   const { data, error, refetch } = usePacksOf(product.id)
   const presentations = useMemo(
@@ -34,7 +36,7 @@ export function PackSheet({ product, onPick, onClose }: PackSheetProps) {
     .map(entry => entry.product)
     .filter(({ tradeName }) => wordingKey(tradeName) === wordingKey(product.tradeName))
   const [chosen, setChosen] = useState<(typeof presentations)[number]>()
-  const packs = presentations.length === 1 ? presentations[0] : chosen
+  const packs = presentations.length === 1 && !anyPack ? presentations[0] : chosen
   // One name's spray and lozenges can hold different substances.
   const ingredientsVary = uniqBy(presentations, ([pack]) => compositionKeyOf(pack.inn)).length > 1
 
@@ -71,8 +73,8 @@ export function PackSheet({ product, onPick, onClose }: PackSheetProps) {
             key={group[0].id}
             icon={formIcons[group[0].form]}
             title={describePresentation(group[0])}
-            hint={compact([ingredientsVary && group[0].inn, describePacks(group)]).join(' · ')}
-            onPress={() => (group.length === 1 ? onPick(group[0]) : setChosen(group))}
+            hint={compact([ingredientsVary && group[0].inn, !anyPack && describePacks(group)]).join(' · ')}
+            onPress={() => (group.length === 1 || anyPack ? onPick(group[0]) : setChosen(group))}
           />
         ))}
       </Stack>

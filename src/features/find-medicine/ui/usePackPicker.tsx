@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native'
 import { PackSheet } from './PackSheet'
 
 /** `choose` leads from a medicine to one of its packs, asking in `sheet` where it has several. */
-export function usePackPicker(onPick: (product: Product) => void) {
+export function usePackPicker(onPick: (product: Product) => void, anyPack = false) {
   const [asked, setAsked] = useState<Product>()
 
   function choose({ product, packCount }: MedicineSummary) {
@@ -18,6 +18,8 @@ export function usePackPicker(onPick: (product: Product) => void) {
     onPick(product)
   }
 
-  const sheet = asked && <PackSheet product={asked} onPick={handlePick} onClose={() => setAsked(undefined)} />
+  const sheet = asked && (
+    <PackSheet product={asked} anyPack={anyPack} onPick={handlePick} onClose={() => setAsked(undefined)} />
+  )
   return { choose, sheet }
 }

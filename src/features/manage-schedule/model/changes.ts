@@ -1,13 +1,6 @@
-import { moveSchedule, pauseSchedule, resumeSchedule, type Schedule } from '@sklyanka/core'
+import { pauseSchedule, resumeSchedule, type Schedule } from '@sklyanka/core'
 import { secureReminders } from '@/features/reminders'
-import {
-  changesBy,
-  changesForEach,
-  type Household,
-  type RecordChange,
-  removeRecord,
-  type ScheduleRule,
-} from '@/shared/records'
+import { changesBy, type Household, type RecordChange, removeRecord } from '@/shared/records'
 
 /** A person who is told that a schedule is saved may close the app at once, so this also waits for its reminders. */
 export async function commitSchedule(household: Household, changes: readonly RecordChange[]) {
@@ -17,11 +10,6 @@ export async function commitSchedule(household: Household, changes: readonly Rec
 
 export const setPaused = async (household: Household, schedule: Schedule, paused: boolean) =>
   commitSchedule(household, await changesBy(household, paused ? pauseSchedule : resumeSchedule, schedule))
-
-export async function moveSchedules(household: Household, schedules: readonly Schedule[], itemId: string) {
-  const rule: ScheduleRule = (context, moment) => moveSchedule(context, itemId, moment)
-  await household.commitChanges(await changesForEach(schedules, schedule => changesBy(household, rule, schedule)))
-}
 
 export async function deleteSchedule(household: Household, { id }: Schedule) {
   await removeRecord(household, 'schedules', id)

@@ -1,15 +1,12 @@
 import {
   changedFields,
-  type CourseLength,
-  editedSchedule,
   editSchedule,
+  fieldsOfPart,
   isSameMedicine,
-  type Moment,
   planAfterChanges,
   type Schedule,
-  type ScheduleChange,
-  type ScheduleContext,
   type SchedulePlan,
+  type ScheduleRule,
   stampAfter,
 } from '@sklyanka/core'
 import type { Household } from '@/shared/records'
@@ -19,39 +16,29 @@ export interface ScheduleEdit {
   shown: Schedule
   before: SchedulePlan | undefined
   after: SchedulePlan
-  /** Absent unless the person changed it. */
-  length?: CourseLength
 }
 
-const FIELDS_BESIDE_DOSES = ['note', 'remind', 'followUpMinutes']
+const typedFieldsOf = ({ before, after }: ScheduleEdit): Partial<SchedulePlan> =>
+  before ? changedFields(before, after) : { length: undefined, endDate: undefined, ...after }
 
 function medicineChangeOf(household: Household, { shown, after }: ScheduleEdit) {
   const [from, to] = [shown.itemId, after.itemId].map(id => household.getRecord('cabinet', id))
-  if (shown.itemId === after.itemId || (from && to && isSameMedicine(from, to))) return {}
+  if (shown.itemId === after.itemId || (from && to && isSameMedicine(from, to))) return undefined
   const [now, last] = [household.stampNow(), household.getRecord('schedules', shown.id)?.medicineChangedAt]
   return { medicineChangedAt: last && last >= now ? stampAfter(last) : now }
 }
 
 /** Applies what the person changed in the editor, and nothing else, to the schedule as it is stored by then. */
-export function ruleOfEdit(household: Household, edit: ScheduleEdit) {
-  const { shown, before, after, length } = edit
-  const typed = before ? changedFields(before, after) : after
-  // The form may share the same amounts out between these two differently than the record does.
-  const amounts = (typed.dose || typed.times || 'doseByTime' in typed) && {
-    dose: after.dose,
-    doseByTime: after.doseByTime,
-  }
-  const changed = { ...typed, ...amounts, ...medicineChangeOf(household, edit) }
-  const changesDoses = length || Object.keys(changed).some(field => !FIELDS_BESIDE_DOSES.includes(field))
-
-  const planOf = ({ schedule }: ScheduleContext) => planAfterChanges(schedule, shown, changed)
-
-  return {
-    /** The schedule from now on, for the editor's summary and warnings. */
-    preview: (context: ScheduleContext, moment: Moment) => editedSchedule(context, planOf(context), length, moment),
-    apply: (context: ScheduleContext, moment: Moment): ScheduleChange =>
-      changesDoses || context.schedule.state === 'ended'
-        ? editSchedule(context, planOf(context), length, moment)
-        : { schedule: { ...context.schedule, ...changed }, doses: [] },
-  }
+export function ruleOfEdit(household: Household, edit: ScheduleEdit): ScheduleRule {
+  const { shown, after } = edit
+  const typed = typedFieldsOf(edit)
+  const medicineChange = medicineChangeOf(household, edit)
+  // The form may share the same amounts out between the fields differently than the record does.
+  const fields = fieldsOfPart('amounts')
+  const givesAmounts = medicineChange || (typed.times && shown.doseByTime) || fields.some(field => field in typed)
+  const amounts = givesAmounts && Object.fromEntries(fields.map(field => [field, after[field]]))
+  const changed = { ...typed, ...amounts, ...medicineChange }
+  const isPackEmpty = !household.getStock().get(shown.itemId)
+  return (context, moment) =>
+    editSchedule({ ...context, isPackEmpty }, planAfterChanges(context.schedule, shown, changed), moment)
 }

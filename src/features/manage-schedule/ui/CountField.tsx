@@ -1,8 +1,10 @@
+import type { FieldPathByValue } from 'react-hook-form'
 import { FormTextField } from '@/shared/ui'
 import { useScheduleFields } from '../model/form-schema'
+import type { ScheduleFormValues } from '../model/form-values'
 
 interface CountFieldProps {
-  name: 'everyN' | 'daysOn' | 'daysOff' | 'length.days' | 'length.doses'
+  name: FieldPathByValue<ScheduleFormValues, string>
   label: string
   hint?: string
 }

@@ -13,7 +13,9 @@ const PATTERNS = [
   { value: 'every_n', icon: 'calendar-arrow-right' },
   { value: 'weekdays', icon: 'calendar-week-outline' },
   { value: 'cycle', icon: 'calendar-sync-outline' },
+  { value: 'monthly', icon: 'calendar-today-outline' },
 ] as const
+const FIGURES = ['everyN', 'daysOn', 'daysOff', 'dayOfMonth', 'everyMonths'] as const
 
 export function DaysFold() {
   const t = useT()
@@ -22,15 +24,25 @@ export function DaysFold() {
   const pattern = useController({
     control,
     name: 'pattern',
-    rules: { deps: ['everyN', 'weekdays', 'daysOn', 'daysOff'] },
+    rules: { deps: ['weekdays', ...FIGURES] },
   }).field
   const weekdays = useController({ control, name: 'weekdays' }).field
-  const [everyN = 0, daysOn = 0, daysOff = 0] = useWatch({ control, name: ['everyN', 'daysOn', 'daysOff'] }).map(Number)
-  const isFilledIn = { daily: true, every_n: everyN, weekdays: weekdays.value.length, cycle: daysOn && daysOff }[
-    pattern.value
-  ]
+  const [everyN = 0, daysOn = 0, daysOff = 0, day = 0, every = 0] = useWatch({ control, name: FIGURES }).map(Number)
+  const isFilledIn = {
+    daily: true,
+    every_n: everyN,
+    weekdays: weekdays.value.length,
+    cycle: daysOn && daysOff,
+    monthly: day && every,
+  }[pattern.value]
   const hint = isFilledIn
-    ? patternInWords({ pattern: pattern.value, everyN, weekdays: weekdays.value, cycle: { daysOn, daysOff } })
+    ? patternInWords({
+        pattern: pattern.value,
+        everyN,
+        weekdays: weekdays.value,
+        cycle: { daysOn, daysOff },
+        monthly: { day, every },
+      })
     : t(`schedule.form.patterns.${pattern.value}`)
 
   return (
@@ -38,7 +50,7 @@ export function DaysFold() {
       icon='calendar-month-outline'
       title={t('schedule.form.days')}
       hint={hint}
-      hasError={Boolean(errors.everyN ?? errors.weekdays ?? errors.daysOn ?? errors.daysOff)}
+      hasError={Boolean(errors.weekdays) || FIGURES.some(name => errors[name])}
     >
       <ChoiceCards
         label={t('schedule.form.days')}
@@ -69,6 +81,16 @@ export function DaysFold() {
         <>
           <CountField name='daysOn' label={t('schedule.form.daysOn')} hint={t('schedule.form.fromStart')} />
           <CountField name='daysOff' label={t('schedule.form.daysOff')} />
+        </>
+      )}
+      {pattern.value === 'monthly' && (
+        <>
+          <CountField
+            name='dayOfMonth'
+            label={t('schedule.form.dayOfMonth')}
+            hint={t('schedule.form.dayOfMonthHint')}
+          />
+          <CountField name='everyMonths' label={t('schedule.form.everyMonths')} />
         </>
       )}
     </Fold>

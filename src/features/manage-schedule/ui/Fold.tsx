@@ -9,7 +9,7 @@ interface FoldProps {
   /** What is chosen inside, in words. */
   hint: string
   /** Opens the fold, so that no error is hidden. */
-  hasError: boolean
+  hasError?: boolean
   children: ReactNode
 }
 

@@ -1,7 +1,7 @@
-import { ScheduleCard, useScheduleStandings } from '@/entities/schedule'
+import { ScheduleCard, useCourses } from '@/entities/schedule'
 import { useT } from '@/shared/i18n'
 import { SectionTitle, Stack } from '@/shared/ui'
-import { SparePackOffer } from './SparePackOffer'
+import { SparePackOffers } from './SparePackOffers'
 
 interface ItemSchedulesProps {
   itemId: string
@@ -10,16 +10,15 @@ interface ItemSchedulesProps {
 /** An item's schedules, with the day it runs out. Draws nothing while it has none. */
 export function ItemSchedules({ itemId }: ItemSchedulesProps) {
   const t = useT()
-  const standings = useScheduleStandings(itemId)
-  const item = standings[0]?.item
-  if (!item) return null
+  const courses = useCourses(itemId)
+  if (!courses[0]?.item) return null
 
   return (
     <Stack>
       <SectionTitle title={t('schedule.title')} />
-      <SparePackOffer item={item} />
-      {standings.map(standing => (
-        <ScheduleCard key={standing.schedule.id} standing={standing} />
+      <SparePackOffers itemId={itemId} />
+      {courses.map(course => (
+        <ScheduleCard key={course.schedule.id} course={course} />
       ))}
     </Stack>
   )

@@ -1,42 +1,35 @@
-import {
-  type CabinetItem,
-  forecastRunOutDays,
-  indexDoses,
-  type ScheduleDraft,
-  summariseCourse,
-  toInstant,
-} from '@sklyanka/core'
+import { forecastRunOutDays, summariseCourse, toInstant } from '@sklyanka/core'
 import { useWatch } from 'react-hook-form'
-import { joinFacts, useDoseSources, whenInWords } from '@/entities/dose'
+import { joinFacts, useDoseIndex, useDoseSources, whenInWords } from '@/entities/dose'
 import { dosesInWords, patternInWords, SupplyOutlook } from '@/entities/schedule'
-import { useToday } from '@/shared/clock'
+import { useMoment, useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
-import { useStock } from '@/shared/records'
+import { useHousehold, useStock } from '@/shared/records'
 import { makeStyles } from '@/shared/theme'
 import { AlertCard, KeyValueRow, Stack, Text } from '@/shared/ui'
-import { type ScheduleEntry, scheduleFormSchema } from '../model/form-schema'
-import { startOf } from '../model/useScheduleEditor'
+import { scheduleFormSchema } from '../model/form-schema'
+import { draftOf, itemOfEntry, type OpenedForm } from '../model/prepare-save'
 
 interface PlanSummaryProps {
-  item: CabinetItem
-  isUnderWay: boolean
-  draftOf: (entry: ScheduleEntry) => ScheduleDraft
+  opened: OpenedForm
 }
 
 /** What saving would give, in plain words. It waits until every field can be read. */
-export function PlanSummary({ item, isUnderWay, draftOf }: PlanSummaryProps) {
+export function PlanSummary({ opened }: PlanSummaryProps) {
   const t = useT()
   const format = useFormat()
   const styles = useStyles()
-  const today = useToday()
-  const sources = useDoseSources()
-  const stock = useStock()
+  const household = useHousehold()
+  const [today, moment] = [useToday(), useMoment()]
+  const [sources, index] = [useDoseSources(), useDoseIndex()]
+  const allStock = useStock()
   const entry = scheduleFormSchema.safeParse(useWatch()).data
-  if (!entry) return null
+  const item = entry && itemOfEntry(household, entry)
+  if (!entry || !item) return null
 
-  const draft = draftOf(entry)
-  const moment = startOf(draft)
-  const { next, rest } = summariseCourse(draft, indexDoses(sources.doses, moment.zone), moment)
+  const stock = new Map([[item.id, allStock.get(item.id) ?? item.counted]])
+  const draft = draftOf(household, opened, entry.plan)
+  const { next, rest } = summariseCourse(draft, index, moment)
   if (!next) return <AlertCard tone='amber' message={t('schedule.errors.noDoses')} />
 
   const others = sources.schedules.filter(({ id, itemId }) => itemId === item.id && id !== draft.id)
@@ -54,7 +47,7 @@ export function PlanSummary({ item, isUnderWay, draftOf }: PlanSummaryProps) {
         {isActive && <KeyValueRow label={t('schedule.summary.next')} value={whenInWords(next, today)} />}
         {isActive && <KeyValueRow label={t('schedule.summary.last')} value={rest && whenInWords(rest.last, today)} />}
         <KeyValueRow
-          label={t(isUnderWay ? 'schedule.summary.left' : 'schedule.summary.total')}
+          label={t(opened.shown ? 'schedule.summary.left' : 'schedule.summary.total')}
           value={
             rest && joinFacts(t('schedule.words.doses', { count: rest.doses }), format.amount(rest.amount, item.unit))
           }

@@ -1,4 +1,5 @@
-import { type Schedule, schedulePhaseOn } from '@sklyanka/core'
+import { isCounted, lastDayOf, type Schedule, type SchedulePhase } from '@sklyanka/core'
+import { dateInWords } from '@/entities/dose'
 import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import { restoreRecord, useHousehold } from '@/shared/records'
@@ -7,18 +8,22 @@ import { deleteSchedule, setPaused } from '../model/changes'
 
 interface ScheduleActionsProps {
   schedule: Schedule
+  status: SchedulePhase | undefined
   onDeleted: () => void
 }
 
-export function ScheduleActions({ schedule, onDeleted }: ScheduleActionsProps) {
+export function ScheduleActions({ schedule, status, onDeleted }: ScheduleActionsProps) {
   const t = useT()
   const household = useHousehold()
-  const phase = schedulePhaseOn(schedule, useToday())
-  const isPaused = phase === 'paused'
+  const today = useToday()
+  const isPaused = status === 'paused'
 
   const handlePause = async () => {
-    if (await trySaving(() => setPaused(household, schedule, !isPaused)))
-      showToast(t(isPaused ? 'schedule.resumed' : 'schedule.paused'))
+    if (!(await trySaving(() => setPaused(household, schedule, !isPaused)))) return
+    const lastDay =
+      isPaused && isCounted(schedule) && lastDayOf(household.getRecord('schedules', schedule.id) ?? schedule)
+    if (lastDay) showToast(t('schedule.resumedUntil', { day: dateInWords(lastDay, today) }))
+    else showToast(t(isPaused ? 'schedule.resumed' : 'schedule.paused'))
   }
 
   const handleDelete = async () => {
@@ -31,7 +36,7 @@ export function ScheduleActions({ schedule, onDeleted }: ScheduleActionsProps) {
 
   return (
     <Stack gap='sm'>
-      {phase !== 'finished' && (
+      {status !== 'finished' && (
         <Button
           variant='outlined'
           icon={isPaused ? 'play' : 'pause'}

@@ -1,58 +1,54 @@
-import type { Schedule } from '@sklyanka/core'
-import { FormProvider } from 'react-hook-form'
+import { type Schedule, summariseCourse } from '@sklyanka/core'
+import { FormProvider, useWatch } from 'react-hook-form'
+import { useDoseIndex } from '@/entities/dose'
 import { InstructionPassages } from '@/entities/passage'
+import { useMoment } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
-import { AlertCard, Button, Disclaimer, FormScreen, FormSwitchRow, Stack } from '@/shared/ui'
+import { useHousehold, useRecord } from '@/shared/records'
+import { AlertCard, Button, Disclaimer, FormScreen, showToast } from '@/shared/ui'
+import { isPackBlocked } from '../model/prepare-save'
 import { useScheduleEditor } from '../model/useScheduleEditor'
-import { DaysFold } from './DaysFold'
-import { DurationFold } from './DurationFold'
+import { IntakePlanFields } from './IntakePlanFields'
 import { MedicineFields } from './MedicineFields'
-import { MoreFold } from './MoreFold'
 import { PlanSummary } from './PlanSummary'
 import { ScheduleActions } from './ScheduleActions'
-import { TimesFields } from './TimesFields'
+import { StatusAlert } from './StatusAlert'
 
 interface ScheduleFormProps {
-  /** Absent for a new one. */
+  /** Absent for a new one, and for one that another phone deletes meanwhile. */
   schedule: Schedule | undefined
   itemId: string | undefined
 }
 
-export function ScheduleForm({ schedule, itemId }: ScheduleFormProps) {
+export function ScheduleForm({ schedule, itemId = '' }: ScheduleFormProps) {
   const t = useT()
-  const { form, item, unit, isDeleted, isItemBlocked, personId, draftOf, save, leave, sheet } = useScheduleEditor(
-    schedule,
-    itemId,
-  )
-  const isUnderWay = Boolean(schedule)
+  const household = useHousehold()
+  const { form, opened, saveThen, leave, sheet } = useScheduleEditor(schedule, { itemId })
+  const [chosenId, personId] = useWatch({ control: form.control, name: ['itemId', 'personId'] })
+  const item = useRecord('cabinet', chosenId)
+  const isBlocked = Boolean(item && isPackBlocked(household, opened, item))
+  const [index, moment] = [useDoseIndex(), useMoment()]
+  const status = schedule && summariseCourse(schedule, index, moment).status
+
+  const handleSave = saveThen(() => {
+    showToast(t('schedule.saved'))
+    leave()
+  })
 
   return (
     <FormProvider {...form}>
       <FormScreen
-        footer={<Button size='large' label={t('common.save')} loading={form.formState.isSubmitting} onPress={save} />}
+        footer={
+          <Button size='large' label={t('common.save')} loading={form.formState.isSubmitting} onPress={handleSave} />
+        }
       >
-        {isDeleted && <AlertCard announce tone='amber' message={t('deleted.meanwhile')} />}
-        {schedule?.state === 'paused' && (
-          <AlertCard
-            tone='amber'
-            icon='pause-circle-outline'
-            title={t('schedule.phase.paused')}
-            message={t('schedule.pausedHint')}
-          />
-        )}
-        <MedicineFields item={item} isBlocked={isItemBlocked} />
-        <TimesFields unit={unit} />
-        <Stack gap='sm'>
-          <FormSwitchRow control={form.control} name='remind' icon='bell-outline' label={t('schedule.form.remind')} />
-          <Stack gap='none'>
-            <DaysFold />
-            <DurationFold isUnderWay={isUnderWay} />
-            <MoreFold unit={unit} />
-          </Stack>
-          {item && !isItemBlocked && <PlanSummary item={item} isUnderWay={isUnderWay} draftOf={draftOf} />}
-        </Stack>
+        {opened.shown && !schedule && <AlertCard announce tone='amber' message={t('deleted.meanwhile')} />}
+        {schedule && <StatusAlert status={status} isEnded={schedule.state === 'ended'} />}
+        <MedicineFields item={item} isBlocked={isBlocked} opened={opened} />
+        <IntakePlanFields />
+        {!isBlocked && <PlanSummary opened={opened} />}
         {item && <InstructionPassages medicine={item} personId={personId || undefined} />}
-        {schedule && <ScheduleActions schedule={schedule} onDeleted={leave} />}
+        {schedule && <ScheduleActions schedule={schedule} status={status} onDeleted={leave} />}
         <Disclaimer />
       </FormScreen>
       {sheet}

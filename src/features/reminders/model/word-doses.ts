@@ -4,6 +4,7 @@ import {
   effectiveExpiry,
   fullStrengthOf,
   itemName,
+  lastDayOf,
   lastIntakeOf,
   type RemindedDose,
   withdrawalOf,
@@ -59,13 +60,15 @@ function doseLine(
   { kind }: DoseReminder,
   { isExpired, previousAt }: Cautions,
 ) {
-  const { note, endDate } = household.getRecord('schedules', dose.scheduleId) ?? {}
+  const schedule = household.getRecord('schedules', dose.scheduleId)
+  const endDate = schedule && lastDayOf(schedule)
   const item = itemOf(household, dose)
   const lastDay = kind === 'repeat' && endDate && { day: format.day(endDate) }
   const facts = compact([
     dose.amount === undefined ? t('reminders.dose.changing') : format.amount(dose.amount, dose.unit ?? item?.unit),
     lastDay && t('reminders.dose.until', lastDay),
-    note && shortened(note),
+    schedule?.meal && t(`schedule.meals.${schedule.meal}`),
+    schedule?.note && shortened(schedule.note),
   ])
   const warnings = compact([
     item && household.getStock().get(item.id) === 0 && t('reminders.stock.out'),

@@ -1,4 +1,5 @@
 import {
+  addUsed,
   asNeededDose,
   type AsNeededIntake,
   canChangeDose,
@@ -6,10 +7,15 @@ import {
   type DoseDraft,
   findDoses,
   isAnswered,
+  packsForDose,
+  packsOf,
+  remainingStock,
+  type Shelf,
   skippedDose,
   takenDose,
   toInstant,
   undoneDose,
+  usedSinceCount,
 } from '@sklyanka/core'
 import { Mutex } from 'es-toolkit'
 import { type Household, perHousehold } from '@/shared/records'
@@ -35,8 +41,49 @@ async function answerDoses(household: Household, ids: readonly string[], answer:
   }
 }
 
-export const takeDoses = (household: Household, ids: readonly string[]) =>
-  answerDoses(household, ids, (dose, actedAt) => dose.status !== 'taken' && takenDose(dose, actedAt))
+/** The cabinet comes from the caller, since it needs the verdicts. */
+type ShelfOf = (household: Household) => Shelf
+
+/** Takes doses one after another, each from the packs that those before it have left. */
+function takerFor(household: Household, shelfOf: ShelfOf) {
+  let left: Map<string, number> | undefined
+  return (dose: DoseDraft, actedAt: string, correction?: DoseCorrection): DoseDraft => {
+    const stock = (left ??= new Map(household.getStock()))
+    function count(counted: DoseDraft, sign: 1 | -1) {
+      const record = { ...counted, updatedAt: actedAt }
+      for (const item of packsOf(record).flatMap(id => household.getRecord('cabinet', id) ?? [])) {
+        const used = addUsed([], usedSinceCount(item, [record]), sign)
+        stock.set(item.id, remainingStock({ ...item, counted: stock.get(item.id) ?? 0 }, used))
+      }
+    }
+    const taken = takenDose(dose, actedAt, correction)
+    if (!dose.scheduleId || (dose.status === 'taken' && taken.amount === dose.amount)) return taken
+    const countedAt = household.getRecord('cabinet', dose.itemId)?.countedAt ?? ''
+    // A dose from before the count is already out of the pack.
+    if (taken.takenAt && taken.takenAt <= countedAt)
+      return { ...taken, secondItemId: undefined, secondAmount: undefined }
+
+    count(dose, -1)
+    const packInUse = household.getRecord('schedules', dose.scheduleId)?.itemId
+    const itemId = packInUse && dose.secondItemId === packInUse ? packInUse : dose.itemId
+    const drawn = {
+      ...taken,
+      ...packsForDose({ ...taken, itemId }, household.getRecords('schedules'), { ...shelfOf(household), stock }),
+    }
+    count(drawn, 1)
+    return drawn
+  }
+}
+
+/** As taken now or, with `onTime`, when each was due. */
+export function recordTaken(household: Household, ids: readonly string[], shelfOf: ShelfOf, onTime = false) {
+  const take = takerFor(household, shelfOf)
+  return answerDoses(
+    household,
+    ids,
+    (dose, actedAt) => dose.status !== 'taken' && take(dose, actedAt, onTime ? { takenAt: dose.dueAt } : {}),
+  )
+}
 
 /** Never replaces a Taken, which may just have come from another phone. */
 export const skipDoses = (household: Household, ids: readonly string[]) =>
@@ -46,8 +93,10 @@ export const undoDoses = (household: Household, ids: readonly string[]) =>
   answerDoses(household, ids, (dose, actedAt) => isAnswered(dose) && undoneDose(dose, actedAt))
 
 /** Records a dose as taken with its real amount or time, whatever its status was. */
-export const correctDose = (household: Household, id: string, correction: DoseCorrection) =>
-  answerDoses(household, [id], (dose, actedAt) => takenDose(dose, actedAt, correction))
+export function recordCorrection(household: Household, id: string, correction: DoseCorrection, shelfOf: ShelfOf) {
+  const take = takerFor(household, shelfOf)
+  return answerDoses(household, [id], (dose, actedAt) => take(dose, actedAt, correction))
+}
 
 export const recordAsNeeded = (household: Household, intake: AsNeededIntake) =>
   household.saveRecord('doses', asNeededDose(intake, toInstant(household.moment().now)))

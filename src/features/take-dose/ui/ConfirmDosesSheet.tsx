@@ -1,15 +1,15 @@
-import { canChangeDose, findDoses, isAnswered, packTroubleOf, type TimelineEntry } from '@sklyanka/core'
+import { canChangeDose, findDoses, isAnswered, type TimelineEntry } from '@sklyanka/core'
 import { xor } from 'es-toolkit'
 import { useState } from 'react'
 import { doseTitle, joinFacts, useDoseSources, whenInWords } from '@/entities/dose'
 import { needsPersonLabel, personLabel } from '@/entities/person'
-import { useShelf } from '@/entities/schedule'
-import { currentMoment } from '@/shared/clock'
+import { adviceInWords } from '@/entities/schedule'
+import { currentMoment, useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
-import { useHousehold } from '@/shared/records'
+import { useHousehold, useStock } from '@/shared/records'
 import { Button, Checkbox, FactLine, Sheet, Stack, Text } from '@/shared/ui'
-import { takeDosesWithUndo } from '../model/feedback'
-import { CloseDoseWarning } from './CloseDoseWarning'
+import { takeWithUndo } from '../model/presses'
+import { DoseWarnings } from './DoseWarnings'
 
 interface ConfirmDosesSheetProps {
   doseIds: readonly string[]
@@ -21,7 +21,8 @@ export function ConfirmDosesSheet({ doseIds, onClose }: ConfirmDosesSheetProps) 
   const t = useT()
   const format = useFormat()
   const household = useHousehold()
-  const shelf = useShelf()
+  const today = useToday()
+  const stock = useStock()
   const [unticked, setUnticked] = useState<string[]>([])
   const moment = currentMoment()
   const entries = findDoses(useDoseSources(), doseIds, moment).filter(
@@ -30,17 +31,17 @@ export function ConfirmDosesSheet({ doseIds, onClose }: ConfirmDosesSheetProps) 
   const ticked = entries.map(({ dose }) => dose.id).filter(id => !unticked.includes(id))
 
   const handleConfirm = async () => {
-    if (await takeDosesWithUndo(household, ticked)) onClose()
+    await household.syncBriefly()
+    if (await takeWithUndo(household, ticked)) onClose()
   }
 
   const renderEntry = (entry: TimelineEntry) => {
     const { id, amount, unit, personId, itemId, scheduleId } = entry.dose
     const item = household.getRecord('cabinet', itemId)
-    const trouble = item && packTroubleOf(item, shelf)
     const hint = joinFacts(
       format.amount(amount, unit),
-      household.getRecord('schedules', scheduleId)?.note,
-      whenInWords(entry, shelf.today),
+      adviceInWords(household.getRecord('schedules', scheduleId)),
+      whenInWords(entry, today),
       needsPersonLabel(household, personId) && personLabel(household, personId),
     )
     return (
@@ -51,14 +52,9 @@ export function ConfirmDosesSheet({ doseIds, onClose }: ConfirmDosesSheetProps) 
           value={ticked.includes(id)}
           onChange={() => setUnticked(xor(unticked, [id]))}
         />
-        <CloseDoseWarning dose={entry.dose} />
-        {trouble === 'empty' && <FactLine icon='package-variant' tone='red' text={t('today.supply.out')} />}
-        {trouble && trouble !== 'empty' && (
-          <FactLine
-            icon='alert-octagon-outline'
-            tone='red'
-            text={`${t(`safety.trouble.${trouble}`)}. ${t('safety.ask')}`}
-          />
+        <DoseWarnings entry={entry} item={item} />
+        {item && stock.get(item.id) === 0 && (
+          <FactLine icon='package-variant' tone='red' text={t('today.supply.out')} />
         )}
       </Stack>
     )

@@ -1,13 +1,14 @@
-import { canChangeDose, type TimelineEntry, usualTakenAt } from '@sklyanka/core'
+import { canChangeDose, isAnswered, takenAtOf, type TimelineEntry } from '@sklyanka/core'
 import { doseTitle, whenInWords } from '@/entities/dose'
 import { useMoment, useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
-import { useHousehold, useRecord } from '@/shared/records'
+import { useCanEdit, useHousehold, useRecord, useStock } from '@/shared/records'
 import { Button, MenuRow, Sheet, showToast, Stack, Text, trySaving } from '@/shared/ui'
-import { correctDose } from '../model/answers'
 import { useIntakeForm } from '../model/intake-form'
+import { agreesToShortGap, correctDose, skipWithUndo, withdrawAnswer } from '../model/presses'
 import { IntakeFields } from './IntakeFields'
+import { StockLine } from './StockLine'
 
 interface DoseSheetProps {
   entry: TimelineEntry
@@ -28,13 +29,17 @@ function DoseDetails({ entry, onClose }: DoseSheetProps) {
   const household = useHousehold()
   const today = useToday()
   const { dose } = entry
-  const canChange = canChangeDose(dose, useMoment())
+  const canEdit = useCanEdit()
+  const canChange = canChangeDose(dose, useMoment()) && canEdit
   const schedule = useRecord('schedules', dose.scheduleId)
   const item = useRecord('cabinet', dose.itemId)
+  const remaining = useStock().get(dose.itemId ?? '') ?? 0
   const { control, handleSubmit, formState } = useIntakeForm(dose.amount)
 
   const handleSave = handleSubmit(correction =>
     trySaving(async () => {
+      const isTakenNow = dose.status !== 'taken' && !correction.takenAt
+      if (isTakenNow && !(await agreesToShortGap(household, [dose], today))) return
       const changed = await correctDose(household, dose.id, correction)
       if (changed.length === 0) showToast(t('today.tooLate'), { kind: 'error' })
       onClose()
@@ -51,19 +56,30 @@ function DoseDetails({ entry, onClose }: DoseSheetProps) {
       <Text tone='secondary'>
         {dose.scheduleId ? t('today.intake.planned', { when: whenInWords(entry, today) }) : t('today.asNeeded.tag')}
       </Text>
+      {item && <StockLine item={item} remaining={remaining} doseUnit={dose.unit} />}
       {canChange && (
         <>
-          <IntakeFields control={control} unit={dose.unit} usualTime={usualTakenAt(dose)} />
+          <IntakeFields
+            control={control}
+            unit={dose.unit}
+            usualTime={dose.status === 'taken' ? takenAtOf(dose) : undefined}
+          />
           <Button
             size='large'
             label={t(dose.status === 'taken' ? 'common.save' : 'today.take')}
             loading={formState.isSubmitting}
             onPress={handleSave}
           />
+          <Button
+            variant='outlined'
+            tone='grey'
+            label={t(isAnswered(dose) ? 'today.withdraw' : 'today.skip')}
+            onPress={leaveFor(() => (isAnswered(dose) ? withdrawAnswer : skipWithUndo)(household, dose))}
+          />
         </>
       )}
       <Stack gap='none'>
-        {schedule && (
+        {schedule && canEdit && (
           <MenuRow
             icon='calendar-edit'
             ruled={false}

@@ -1,4 +1,4 @@
-import { type CabinetItem, inUnitOf, isSameUnit, supplyStateOf } from '@sklyanka/core'
+import { type CabinetItem, isSameUnit, supplyStateOf } from '@sklyanka/core'
 import { upperFirst } from 'es-toolkit'
 import { joinFacts } from '@/entities/dose'
 import { useFormat, useT } from '@/shared/i18n'
@@ -20,10 +20,9 @@ export function StockLine({ item, remaining, doseUnit = item.unit }: StockLinePr
   // With no unit, what is left cannot be mistaken for the dose above it.
   const amount = format.amount(remaining, isSameUnit(doseUnit, item.unit) ? undefined : item.unit)
   const left = supply !== 'out' && t('today.left', { amount })
-  const notCounted = inUnitOf(item, 1, doseUnit) === undefined && t('today.otherUnit')
   return (
     <Text variant={supply === 'enough' ? 'small' : 'label'} tone={TONES[supply]}>
-      {upperFirst(joinFacts(supply !== 'enough' && t(`today.supply.${supply}`), left, notCounted))}
+      {upperFirst(joinFacts(supply !== 'enough' && t(`today.supply.${supply}`), left))}
     </Text>
   )
 }

@@ -104,7 +104,7 @@ export async function restoreOffer(
   )
   await withPhotos(household, photos, onProgress, async () => {
     for (const { kind, id } of chosen) await restoreRecord(household, kind, id)
-    const copies = copiesOf(chosen, await household.readAllRecords())
+    const copies = copiesOf(chosen, await household.readAllRecords(), household.moment())
     await household.commitChanges(copies.map(({ kind, fields }) => ({ kind, save: fields }) as RecordChange))
   })
   return offersFrom(household, archive)

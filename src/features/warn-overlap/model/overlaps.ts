@@ -1,4 +1,10 @@
-import { type Day, findIngredientOverlaps, type IngredientOverlap, type ScheduleDraft } from '@sklyanka/core'
+import {
+  type CabinetItem,
+  type Day,
+  findIngredientOverlaps,
+  type IngredientOverlap,
+  type ScheduleDraft,
+} from '@sklyanka/core'
 import { useMemo } from 'react'
 import { briefName } from '@/entities/dose'
 import { useToday } from '@/shared/clock'
@@ -36,10 +42,11 @@ export function useUnacknowledgedOverlaps(): IngredientOverlap[] {
 export async function askAboutOverlaps(
   household: Household,
   draft: ScheduleDraft,
+  item: CabinetItem,
   today: Day,
 ): Promise<RecordChange[] | undefined> {
   const schedules = [...household.getRecords('schedules').filter(({ id }) => id !== draft.id), draft]
-  const overlaps = findIngredientOverlaps(schedules, household.getRecords('cabinet'), today)
+  const overlaps = findIngredientOverlaps(schedules, [...household.getRecords('cabinet'), item], today)
     .filter(
       ({ id, pair }) => pair.some(({ schedule }) => schedule === draft) && !household.getRecord('acknowledgements', id),
     )

@@ -1,4 +1,5 @@
 import { canReserveIn, findShortages, type Shortage } from '@sklyanka/core'
+import { compact } from 'es-toolkit'
 import { useDeferredValue, useMemo, useState } from 'react'
 import { briefName, dateInWords, dayInWords, useDoseSources } from '@/entities/dose'
 import { useShelf } from '@/entities/schedule'
@@ -10,7 +11,7 @@ import { type Action, AlertCard, Button } from '@/shared/ui'
 
 const SHOWN_AT_FIRST = 2
 
-/** A card for each scheduled item that runs out within a week, with the way to get enough of it. */
+/** A card for each scheduled item that runs out or expires within a week, with the way to get enough of it. */
 export function RunningOutAlerts() {
   const t = useT()
   const city = useUser()?.city
@@ -35,7 +36,11 @@ export function RunningOutAlerts() {
   return (
     <>
       {shortages.slice(0, limit).map(shortage => {
-        const { item, runsOutOn, available, packs, through } = shortage
+        const { item, runsOutOn, expiresOn, available, packs, through } = shortage
+        const facts = [
+          expiresOn && t('safety.shortage.expiry', { day: dateInWords(expiresOn, shelf.today) }),
+          item.packQty && t('safety.shortage.packs', { count: packs, day: dateInWords(through, shelf.today) }),
+        ]
         return (
           <AlertCard
             key={item.id}
@@ -45,11 +50,7 @@ export function RunningOutAlerts() {
               name: briefName(item),
               day: dayInWords(runsOutOn, shelf.today),
             })}
-            message={
-              item.packQty
-                ? t('safety.shortage.packs', { count: packs, day: dateInWords(through, shelf.today) })
-                : undefined
-            }
+            message={compact(facts).join(' ') || undefined}
             actions={[wayToRestock(shortage)]}
           />
         )

@@ -21,6 +21,7 @@ export const safety = {
   shortage: {
     title: '{{name}} runs out {{day}}',
     emptyTitle: '{{name}} has run out',
+    expiry: 'A pack of it is good only until {{day}}.',
     packs_one: '{{count}} more pack covers the schedule through {{day}}.',
     packs_other: '{{count}} more packs cover the schedule through {{day}}.',
     reserve_one: 'Reserve {{count}} pack',
@@ -36,6 +37,8 @@ export const safety = {
   spare: {
     empty: '{{name}}: the pack is empty',
     expired: '{{name}}: the pack has expired',
+    expiring: '{{name}}: the pack expires before the next dose',
+    short: '{{name}}: too little is left for the next dose',
     withdrawn: '{{name}}: the batch is withdrawn',
     message: 'You have another pack of the same medicine: {{facts}}.',
     goodUntil: 'good until {{day}}',

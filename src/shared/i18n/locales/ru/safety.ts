@@ -21,6 +21,7 @@ export const safety = {
   shortage: {
     title: '{{name}}: запас кончится {{day}}',
     emptyTitle: '{{name}}: запас закончился',
+    expiry: 'Упаковка, которая есть дома, годна только по {{day}}.',
     packs_one: 'Чтобы хватило по {{day}}, нужна ещё {{count}} упаковка.',
     packs_few: 'Чтобы хватило по {{day}}, нужно ещё {{count}} упаковки.',
     packs_many: 'Чтобы хватило по {{day}}, нужно ещё {{count}} упаковок.',
@@ -40,6 +41,8 @@ export const safety = {
   spare: {
     empty: '{{name}}: упаковка закончилась',
     expired: '{{name}}: срок годности истёк',
+    expiring: '{{name}}: срок истечёт до следующего приёма',
+    short: '{{name}}: на следующий приём не хватит',
     withdrawn: '{{name}}: серия снята с продажи',
     message: 'У вас есть другая упаковка того же лекарства: {{facts}}.',
     goodUntil: 'годна до {{day}}',

@@ -1,0 +1,115 @@
+import {
+  type DoseCorrection,
+  type DoseDraft,
+  findDoses,
+  lastIntakeOf,
+  takenAtOf,
+  type TimelineEntry,
+} from '@sklyanka/core'
+import { partition } from 'es-toolkit'
+import { create } from 'zustand'
+import { doseTitle, wallClockOf, whenInWords } from '@/entities/dose'
+import { giverInWords } from '@/entities/person'
+import { getShelf } from '@/entities/schedule'
+import { shorten, t } from '@/shared/i18n'
+import type { Household } from '@/shared/records'
+import { choose, confirm, showToast, trySaving } from '@/shared/ui'
+import { recordCorrection, recordTaken, skipDoses, undoDoses } from './answers'
+
+// What a press on a dose does: its questions, its record and its Undo.
+
+const DOUBLE_TAP_MS = 600
+const LONGEST_NAME = 50
+
+/** Skip and Undo change places, and rows close up, so for a moment after any answer they take no press. */
+export const useJustAnswered = create(() => 0)
+
+function noteAnswer() {
+  useJustAnswered.setState(count => count + 1)
+  setTimeout(() => useJustAnswered.setState(count => count - 1), DOUBLE_TAP_MS)
+}
+
+/** Records doses as taken now, and asks nothing: for a reminder's button. */
+export const takeDoses = (household: Household, ids: readonly string[]) => recordTaken(household, ids, getShelf)
+
+export const correctDose = (household: Household, id: string, correction: DoseCorrection) =>
+  recordCorrection(household, id, correction, getShelf)
+
+/** With one Undo for exactly those that it changed. */
+export const takeWithUndo = (household: Household, ids: readonly string[], onTime = false) =>
+  trySaving(async () => {
+    const taken = (await recordTaken(household, ids, getShelf, onTime)).map(({ id }) => id)
+    if (taken.length > 0)
+      showToast(t('today.takenCount', { count: taken.length }), { onUndo: () => undoDoses(household, taken) })
+  })
+
+const nameOf = (dose: DoseDraft) => shorten(doseTitle(dose), LONGEST_NAME)
+
+function askWhen(missed: TimelineEntry, today: string, offersOtherTime: boolean) {
+  const answers = (['now', 'onTime', 'other'] as const).filter(answer => answer !== 'other' || offersOtherTime)
+  return choose({
+    title: t('today.when.title'),
+    message: t('today.intake.planned', { when: whenInWords(missed, today) }),
+    choices: answers.map(value => ({ value, label: t(`today.when.${value}`) })),
+  })
+}
+
+export async function agreesToShortGap(household: Household, doses: readonly DoseDraft[], today: string) {
+  const facts = doses.flatMap(dose => {
+    const schedule = household.getRecord('schedules', dose.scheduleId)
+    const last = schedule && lastIntakeOf(schedule, household.getRecentDoses())
+    if (!last || household.moment().now > last.closeUntil) return []
+    return `${nameOf(dose)}. ${t('safety.close.onDose', { when: whenInWords(wallClockOf(last.at), today) })}`
+  })
+  if (facts.length === 0) return true
+  const message = [...facts, t('safety.askIfUnsure')].join('\n\n')
+  return confirm({ title: t('safety.close.title'), message, confirmLabel: t('today.takeAnyway') })
+}
+
+/**
+ * The Taken of any screen, for doses of one time. It asks when a missed dose was taken, and warns of one that follows
+ * the last too closely. `onOtherTime` adds the answer "At another time".
+ */
+export async function askAndTake(household: Household, shown: readonly TimelineEntry[], onOtherTime?: () => void) {
+  noteAnswer()
+  await household.syncBriefly()
+  const moment = household.moment()
+  const today = wallClockOf(moment.now).day
+  const shownIds = shown.map(({ dose }) => dose.id)
+  const [given, entries] = partition(
+    findDoses(household.getDoseSources(), shownIds, moment),
+    ({ dose }) => dose.status === 'taken',
+  )
+  const giver = given[0] && giverInWords(household, given[0].dose)
+  if (giver) showToast(giver, { kind: 'info' })
+
+  const missed = entries.find(({ dose }) => dose.status === 'missed')
+  const when = missed ? await askWhen(missed, today, Boolean(onOtherTime)) : 'now'
+  if (!when) return
+  if (when === 'other') return onOtherTime?.()
+
+  const doses = entries.map(({ dose }) => dose)
+  if (when === 'now' && !(await agreesToShortGap(household, doses, today))) return
+  const ids = doses.map(({ id }) => id)
+  if (ids.length > 1) await takeWithUndo(household, ids, when === 'onTime')
+  else await trySaving(() => recordTaken(household, ids, getShelf, when === 'onTime'))
+}
+
+export function skipWithUndo(household: Household, dose: DoseDraft) {
+  noteAnswer()
+  return trySaving(async () => {
+    if ((await skipDoses(household, [dose.id])).length > 0)
+      showToast(t('today.skipped', { name: nameOf(dose) }), { onUndo: () => undoDoses(household, [dose.id]) })
+  })
+}
+
+/** Its own Undo puts the answer back as it was, with its amount and time. */
+export function withdrawAnswer(household: Household, dose: DoseDraft) {
+  noteAnswer()
+  const answer = { ...dose, takenAt: dose.status === 'taken' ? takenAtOf(dose) : undefined }
+  return trySaving(async () => {
+    if ((await undoDoses(household, [dose.id])).length === 0) return
+    const onPress = () => void trySaving(() => household.saveRecord('doses', answer))
+    showToast(t('today.withdrawn', { name: nameOf(dose) }), { action: { label: t('today.putBack'), onPress } })
+  })
+}
