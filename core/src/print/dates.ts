@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit'
 import { foldToCyrillic } from '../products/look-alikes'
 import { type Day, readExpiry } from '../time'
 import { matchesIn, type Span, textOf } from './lines'
+import { RUSSIAN_MONTHS, withRussianMonths } from './month-names'
 
 const LONGEST_LIFE_YEARS = 10
 
@@ -14,7 +15,7 @@ const DAY = '([0-3] ?\\d)'
 const MONTH = '(0 ?[1-9]|1 ?[0-2])'
 const FULL_YEAR = '(2 ?0 ?\\d ?\\d)'
 const YEAR = '((?:2 ?0 ?)?\\d ?\\d)'
-const NAME = `(${MONTH_NAMES.map(name => [...name].join(' ?')).join('|')})[A-Z]{0,6}`
+const NAME = `(${[...MONTH_NAMES, ...RUSSIAN_MONTHS].map(name => [...name].join(' ?')).join('|')})[A-ZЬ]{0,7}`
 const ROMAN = '(XI{0,2}|I[XV]|VI{0,3}|I{1,3})'
 const SPELLINGS = [
   `${DAY}${BREAK}(?:${MONTH}|${ROMAN})${BREAK}${YEAR}`,
@@ -39,7 +40,7 @@ function plausibleDay(text: string, today: Day) {
 
 /** Dates whose parts are told apart by punctuation, spaces or a month's name. A month alone means its last day. */
 export const findSpelledDates = (span: Span, today: Day) =>
-  matchesIn(span, SPELLED_DATE, withZeros(textOf(span))).flatMap(found => {
+  matchesIn(span, SPELLED_DATE, withRussianMonths(withZeros(textOf(span)))).flatMap(found => {
     const parts = compact(found.groups).map(part => part.replaceAll(' ', '').replace(/0(?=[CKV])/i, 'O'))
     const day = plausibleDay(parts.join(' '), today)
     return day ? { ...found, day } : []

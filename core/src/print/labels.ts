@@ -70,7 +70,7 @@ function standsApart(wording: string, text: string, { start, end }: Pick<Span, '
       : !/\w$/.test(before) && !/^[A-Z]\w*\d/.test(after)
   }
   const isNumberSign = /^N[Oo0]$/.test(found) && /[a-z]\.? ?$/i.test(before)
-  return !isNumberSign && !/\w$/.test(before) && /^($|[\s.,:;/]|\w{13})/.test(after)
+  return !isNumberSign && !/[\wИ]$/.test(before) && /^($|[\s.,:;/]|\w{13})/.test(after)
 }
 
 export function findLabels(line: PrintedLine): Label[] {

@@ -76,10 +76,38 @@ it.each([
   expect(read(`EXP ${spelling}`)[1]).toBe('2028-03-31')
 })
 
-it.each(['NV0119IP371', 'PPC0003', 'A0576A', 'CHG-007/18', 'B02/21/110', '100824.02', 'ZRSU', '34', '0625', 'V2030'])(
-  'reads the batch %s',
-  batch => expect(read(`Серия ${batch}`, 'Годен до 03.2028')).toEqual([batch, '2028-03-31']),
-)
+it.each([
+  ['01', 'A~HB', 'Я~HBapb', 'H~HB'],
+  ['02', '?EB', '?eBpanb', '?EBPAJ~I~b'],
+  ['03', 'Map', 'MAPT'],
+  ['04', 'AN~I~P', 'anp', 'AIIP', 'anpeJ~I~b', 'AN~PE?~b'],
+  ['05', 'MAV~', 'M~an~', 'Ma?~', 'MAИ~'],
+  ['06', 'И~IOH', 'W~IOHb', 'HH~OH', 'M~I~0Hb'],
+  ['07', 'И~I~O?~', 'H~I~OJI~', 'MON', 'H~Io?~b', 'M~0n6~'],
+  ['08', 'AB?~', 'aBr', 'ABT~Y~CT'],
+  ['09', 'ceH', 'ceHT9~6pb', 'CEHTA5Pb'],
+  ['10', 'OKT', 'OKT9~6pb', 'OKTH~B~Pb'],
+  ['11', 'HOA~', 'HO9~', 'H09~6pb', 'HOH~B~Pb'],
+  ['12', '?~EK', 'n~eK', 'A~eka6pb', 'J~EKA5Pb'],
+])('reads Russian month %s as the recogniser spells it', (month, ...names) => {
+  for (const date of names.flatMap(name => [`${name} 2028`, `15 ${name}. 28`]))
+    expect(read('CepW9 010325', `ToeH Ao ${date}`), date).toEqual(['010325', expect.stringMatching(`^2028-${month}`)])
+})
+
+it.each([
+  'ANP28',
+  'AHB031',
+  'NV0119IP371',
+  'PPC0003',
+  'A0576A',
+  'CHG-007/18',
+  'B02/21/110',
+  '100824.02',
+  'ZRSU',
+  '34',
+  '0625',
+  'V2030',
+])('reads the batch %s', batch => expect(read(`Серия ${batch}`, 'Годен до 03.2028')).toEqual([batch, '2028-03-31']))
 
 it.each([['010325 0328'], ['C 010325', 'A~O 03 28'], ['LOT/EXP: 010325/03.2028'], ['LOT 010325 10:30', 'EXP 03.28']])(
   'reads the terse %s',

@@ -32,8 +32,9 @@ const WORD = /[\p{L}\d?](?:(?:[^\s:;]| ?[/-] ?)*[\p{L}\d?])?/gu
 // These small letters differ from their capitals in size alone.
 const CODE_LETTERS = /^[\dA-ZПcikmopsuvwxyz ./-]+$/
 
-const confidenceOf = (span: Span) =>
-  Math.min(...glyphsOf(span).map(({ text, confidence }) => (/[\s.,:/-]/.test(text) ? 1 : confidence)))
+/** A Russian month is known by its whole spelling, although the recogniser is unsure of its letters. */
+const confidenceOf = (date: Span & { text: string }) =>
+  Math.min(...glyphsOf(date).map(({ confidence }, at) => (/[\s.,:/А-Я-]/.test(date.text.charAt(at)) ? 1 : confidence)))
 
 /** What is left of a span between some spans that lie in it, in order. */
 const gapsIn = ({ line, start, end }: Span, taken: Span[]): Span[] =>
