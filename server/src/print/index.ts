@@ -27,11 +27,12 @@ const readingRoute = defineRoute({
   handle(call) {
     const { context, request, response } = call
     const reader = readerOf(context)
-    reader.requireRoom()
-    return receive(call, networkOf(request), async bytes => {
+    const sender = networkOf(request)
+    reader.requireRoom(sender)
+    return receive(call, sender, async bytes => {
       const { fullSize } = await openPhoto(bytes)
       const today = dayAt(context.now().getTime(), 'Europe/Moscow')
-      const answer = await reader.read({ bytes, today }, () => !response.closed)
+      const answer = await reader.read({ bytes, today }, sender, () => !response.closed)
       return answer === 'not_an_image' ? refuseAsNoImage() : (answer ?? { photo: fullSize })
     })
   },

@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto'
 import { mkdtemp, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { range, uniq } from 'es-toolkit'
-import { createReader, MAX_QUEUED_PHOTOS } from './reader'
+import { createReader, MAX_PHOTOS_PER_SENDER, MAX_QUEUED_PHOTOS } from './reader'
 
 /** Answers with its process id, unless the "photo" tells it to fail. */
 const PROGRAM = `process.on('message', ({ bytes }) => {
@@ -11,8 +12,8 @@ const PROGRAM = `process.on('message', ({ bytes }) => {
 })`
 
 let reader: ReturnType<typeof createReader>
-const read = (photo = '', isWanted = true) =>
-  reader.read({ bytes: Buffer.from(photo), today: '2027-01-01' }, () => isWanted)
+const read = (photo = '', isWanted = true, sender: string = randomUUID()) =>
+  reader.read({ bytes: Buffer.from(photo), today: '2027-01-01' }, sender, () => isWanted)
 
 beforeEach(async () => {
   const folder = await mkdtemp(join(tmpdir(), 'sklyanka-reader-'))
@@ -25,6 +26,14 @@ it('refuses a photo at once while the queue is full, and reads the others in one
   const queued = range(MAX_QUEUED_PHOTOS).map(() => read())
   await expect(Promise.race([read(), ...queued])).rejects.toMatchObject({ status: 503, details: { retryAfter: 2 } })
   expect(uniq([...(await Promise.all(queued)), await read()])).toEqual([expect.any(Number)])
+})
+
+it('gives one sender only a share of the queue', async () => {
+  const flood = Promise.allSettled(range(MAX_QUEUED_PHOTOS).map(() => read('', true, 'greedy')))
+  expect(await read()).toEqual(expect.any(Number))
+  const refused = (await flood).flatMap(outcome => (outcome.status === 'rejected' ? outcome.reason.status : []))
+  expect(refused).toEqual(Array(MAX_QUEUED_PHOTOS - MAX_PHOTOS_PER_SENDER).fill(429))
+  expect(await read('', true, 'greedy')).toEqual(expect.any(Number))
 })
 
 it('skips a photo whose sender has gone', async () => {

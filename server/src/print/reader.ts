@@ -3,10 +3,12 @@ import { setPriority } from 'node:os'
 import { dirname } from 'node:path'
 import { MINUTE_MS } from '@sklyanka/core'
 import { attempt, Mutex } from 'es-toolkit'
-import { ApiError } from '../http'
+import { ApiError, tooManyRequests } from '../http'
 import type { ReaderAnswer, ReaderTask } from './reader-process'
 
 export const MAX_QUEUED_PHOTOS = 8
+/** A phone sends one at a time, but several phones may share an address. */
+export const MAX_PHOTOS_PER_SENDER = 3
 const NICENESS = 5
 const DEADLINE_MS = MINUTE_MS
 
@@ -35,10 +37,11 @@ function ask(child: ChildProcess, task: ReaderTask) {
 export function createReader(program: string) {
   const mutex = new Mutex()
   let child: ChildProcess | undefined
-  let queued = 0
+  const senders: string[] = []
 
-  function requireRoom() {
-    if (queued < MAX_QUEUED_PHOTOS) return
+  function requireRoom(sender: string) {
+    if (senders.filter(other => other === sender).length >= MAX_PHOTOS_PER_SENDER) throw tooManyRequests(0)
+    if (senders.length < MAX_QUEUED_PHOTOS) return
     throw new ApiError(503, 'unavailable', 'Too many photos are waiting to be read.', { retryAfter: 2 })
   }
 
@@ -50,9 +53,9 @@ export function createReader(program: string) {
   return {
     requireRoom,
     /** Gives nothing for a photo that is no longer wanted when the reader is free for it. */
-    async read(task: ReaderTask, isWanted: () => boolean) {
-      requireRoom()
-      queued++
+    async read(task: ReaderTask, sender: string, isWanted: () => boolean) {
+      requireRoom(sender)
+      senders.push(sender)
       await mutex.acquire()
       try {
         if (!isWanted()) return undefined
@@ -62,7 +65,7 @@ export function createReader(program: string) {
         endProcess()
         throw error
       } finally {
-        queued--
+        senders.splice(senders.indexOf(sender), 1)
         mutex.release()
       }
     },
