@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { escape } from 'es-toolkit'
 import express from 'express'
-import { type Barcode, batchCodeOf, drawBarcode, ean13Of, markingCodeOf } from '../barcodes'
-import { SAMPLE_PACKS, type SamplePack } from '../sample-data/packs'
+import { batchCodeOf, drawBarcode, ean13Of } from '../barcodes'
+import { drawFlap } from '../flaps'
+import { SAMPLE_PACKS, sampleDay, type SamplePack } from '../sample-data/packs'
 
 interface DemoPageOptions {
   appFolder: string
@@ -12,17 +13,19 @@ interface DemoPageOptions {
   counterUrl: string
 }
 
-const codeButton = async (label: string, barcode: Barcode) =>
-  `<button aria-pressed="false"><img alt="" src="data:image/png;base64,${(await drawBarcode(barcode)).toString('base64')}" />${label}</button>`
+const FLAP = { width: 600 }
+
+const codeButton = async (label: string, picture: Promise<Buffer>) =>
+  `<button aria-pressed="false"><img alt="" src="data:image/png;base64,${(await picture).toString('base64')}" />${label}</button>`
 
 const packCard = async (pack: SamplePack) => `
   <article>
     <h3>${escape(pack.shows)}</h3>
     <p>${escape(pack.product.tradeName)} · ${pack.gtin} · batch <b>${escape(pack.batch)}</b></p>
     <div>
-      ${await codeButton('With batch', batchCodeOf(pack))}
-      ${await codeButton('No batch', markingCodeOf(pack))}
-      ${await codeButton('EAN-13', ean13Of(pack))}
+      ${await codeButton('Russian flap', drawFlap(pack, FLAP))}
+      ${await codeButton('With batch', drawBarcode(batchCodeOf(pack)))}
+      ${await codeButton('EAN-13', drawBarcode(ean13Of(pack)))}
     </div>
   </article>`
 
@@ -41,7 +44,7 @@ const desk = async ({ login, inboxUrl, counterUrl }: DemoPageOptions) => `<!doct
         <a href="${counterUrl}" target="counter">pharmacy counter</a>.</p>
       <h2>Sample packs</h2>
       <p>These medicines are invented. Open the scanner, then press a code to hold it in front of the app's camera.</p>
-      <form><label>Any other EAN-13 <input name="gtin" required pattern="\\d{13}" /></label> <input type="submit" value="Hold it up" /> <output></output></form>
+      <form><label>Any other EAN-13 <input name="gtin" required pattern="\\d{13}" /></label> <label>and a batch for its flap <input name="batch" size="10" maxlength="20" /></label> <input type="submit" value="Hold it up" /> <output></output></form>
       <label><input type="checkbox" /> Use this computer's camera instead</label>
       <section>${(await Promise.all(Object.values(SAMPLE_PACKS).map(packCard))).join('')}</section>
     </main>
@@ -53,9 +56,11 @@ export const demoPages = (options: DemoPageOptions) =>
   express
     .Router()
     .get('/demo', async (_request, response) => response.send(await desk(options)))
-    .get('/demo/ean13/:gtin', async ({ params }, response) => {
-      const image = await drawBarcode(ean13Of(params)).catch(() => undefined)
-      return image ? response.type('png').send(image) : response.sendStatus(400)
+    .get('/demo/pack/:gtin', async ({ params: { gtin }, query: { batch } }, response) => {
+      const barcode = await drawBarcode(ean13Of({ gtin })).catch(() => undefined)
+      if (!barcode) return response.sendStatus(400)
+      const flap = batch && (await drawFlap({ gtin, batch: String(batch), expiry: sampleDay(600) }, FLAP))
+      return response.type('png').send(flap || barcode)
     })
     .use('/demo', express.static(join(import.meta.dirname, 'static')))
     .get('/', async (_request, response) => {

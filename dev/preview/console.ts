@@ -2,6 +2,7 @@ import { getWarningList } from '@/entities/verdict'
 import { askForCheck } from '@/features/check-pack'
 import { finishFirstRun } from '@/features/first-run'
 import { setPhoneGuideSeen } from '@/features/reminders'
+import { printConsentOf } from '@/features/scan-pack'
 import * as i18n from '@/shared/i18n'
 import * as navigation from '@/shared/navigation'
 import { chooseMedicineNames } from '@/shared/notifications'
@@ -26,6 +27,7 @@ Object.assign(globalThis, {
     ...Object.fromEntries(ofShownHousehold),
     askForCheck: async (pack: Parameters<typeof askForCheck>[1]) => askForCheck(await session.currentAccount(), pack),
     remainingOf: async (id: string) => (await session.currentAccount()).shownHousehold.getStock().get(id),
+    setPrintConsent: async (isGiven?: boolean) => printConsentOf(await session.currentAccount()).save({ isGiven }),
     hasWarningList: async () => !!(await getWarningList()),
     forgetReplies: async () => (await session.currentAccount()).queryClient.clear(),
     finishFirstRun,

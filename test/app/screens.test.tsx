@@ -20,6 +20,7 @@ const PARAMS = {
   PackEntry: {},
   PhotoViewer: { photos: [{ kind: 'prescriptions', recordId: prescriptions.id, id: 'photo' }], index: 0 },
   Prescription: { prescriptionId: prescriptions.id },
+  ScanSummary: { packs: [{ itemId: cabinet.id, wasAtHome: false }] },
   ScheduleEditor: { scheduleId: schedules.id },
 }
 

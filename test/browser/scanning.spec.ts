@@ -40,7 +40,7 @@ test('a recalled batch is red with its date and reason, and the serial stays on 
   page,
   camera,
 }) => {
-  const { banner, field, text } = screenOf(page)
+  const { banner, button, field, text } = screenOf(page)
   const sent: string[] = []
   page.on('request', request => sent.push(request.url() + request.postData()))
   const code = markingCodeOf(recalled)
@@ -48,6 +48,7 @@ test('a recalled batch is red with its date and reason, and the serial stays on 
   await phone.go('Scanner')
   await expect(text('Кардовель')).toBeVisible()
   await expect(text('Some batches are withdrawn')).toBeVisible()
+  await button('I will type').click()
   await expect(field('Batch number')).toBeFocused()
 
   await page.keyboard.type(`${recalled.batch.toLowerCase()}\n`)
@@ -168,13 +169,14 @@ test('packs are added one after another, and the one still in view is not taken 
   await phone.go('Cabinet')
   await camera.show(batchCodeOf(approved))
   await button('Scan a pack').click()
-  await button('Add to cabinet').click()
-  await button('Save and scan next').click()
+  await expect(page.getByRole('dialog')).toContainText('Approved')
+  await button('Confirm and save').click()
   await expect(text('You have just scanned this pack')).toBeVisible()
 
   await camera.show(batchCodeOf(bottle))
-  await button('Add to cabinet').click()
-  await button('Save').click()
+  await button('Confirm and save').click()
+  await button('Done (2)').click()
+  await button('Done').click()
   await expect(button(/Use by/)).toHaveText([/Бронхолея.*100\sml/, /Велоран/])
 })
 

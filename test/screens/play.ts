@@ -1,5 +1,6 @@
 import type { Page, Route } from '@playwright/test'
 import { padGtin } from '@sklyanka/core'
+import { drawFlap } from '../../dev/flaps'
 import type { Backend } from '../browser/support/backend'
 import { setPhoneSettings } from '../browser/support/notifications'
 import { ON_THE_ARBAT } from '../browser/support/pharmacies'
@@ -65,9 +66,23 @@ async function imposeConditions(phone: Phone, { network, spoiled, refused, phone
   }
 }
 
-async function enter(phone: Phone, { screen, params, check, network, steps = [] }: Scene) {
+/** Shows it to the demo's camera. Without a flap, the browser's own camera is back. */
+async function holdUp({ page }: Phone, flap: Scene['flap']) {
+  const picture = flap && `data:image/png;base64,${(await drawFlap(flap, { width: 600 })).toString('base64')}`
+  const held = { 'demo.heldCode': picture ?? '', 'demo.ownCamera': String(!flap) }
+  await page.evaluate(items => void Object.assign(globalThis.localStorage, items), held)
+  if (flap) await page.addScriptTag({ path: 'dev/demo/static/camera.js' })
+}
+
+async function enter(phone: Phone, { screen, params, check, flap, firstFlap, network, steps = [] }: Scene) {
   const checkId = check && (await phone.call('askForCheck', { gtin: padGtin(check.gtin), batch: check.batch }))
+  if (flap) await Promise.all([holdUp(phone, flap), phone.call('setPrintConsent', firstFlap ? undefined : true)])
   if (screen) await phone.go(screen, checkId ? { checkId } : params)
+  if (flap)
+    await phone.page
+      .getByRole('dialog')
+      .waitFor()
+      .then(() => stillness(phone.page))
   for (const step of steps) await takeStep(phone, step)
   await stillness(phone.page, { maySpin: network === 'silent' })
 }
@@ -94,6 +109,7 @@ export async function playScenes(
     const shown = enter(phone, scene).then(() => onShow(scene))
     await expect.soft(shown, scene.name).resolves.toBeUndefined()
     if (scene.screen) await returnHome(phone)
+    if (scene.flap) await holdUp(phone, undefined)
     await lift()
   }
 

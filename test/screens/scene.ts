@@ -31,6 +31,10 @@ export interface Scene {
   params?: object
   /** A pack whose check the screen is given. */
   check?: Pick<SamplePack, 'gtin' | 'batch'>
+  /** A pack whose flap is before the camera. */
+  flap?: Pick<SamplePack, 'gtin' | 'batch' | 'expiry'>
+  /** The person has yet to say whether its picture may be sent. */
+  firstFlap?: boolean
   network?: 'offline' | 'silent' | 'failing'
   /** Fields replaced in each write on its way, so that the real server turns it down. */
   spoiled?: Record<string, number>

@@ -4,7 +4,7 @@ import type { Product } from '../products'
 import type { CabinetItem } from '../records'
 import { medicineOfProduct } from './identity'
 import { defaultLowStockAt } from './supply'
-import { rememberedTagsOf } from './tags'
+import { type MedicineTags, rememberedTagsOf } from './tags'
 
 export type CabinetItemDraft = Omit<CabinetItem, 'id' | 'updatedAt'>
 
@@ -37,7 +37,7 @@ export function countingOfProduct(product: Product, cabinet: readonly PackCounti
 export function itemDraftFromProduct(
   product: Product,
   { packs = 1, ...facts }: NewPacks,
-  cabinet: readonly CabinetItem[] = [],
+  cabinet: readonly (PackCounting & MedicineTags)[] = [],
 ): CabinetItemDraft {
   const counting = countingOfProduct(product, cabinet)
   const counted = Math.min(fromThousandths(toThousandths(counting.packQty) * packs), MAX_QUANTITY)

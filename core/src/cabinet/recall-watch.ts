@@ -111,7 +111,7 @@ export function headlineOf(answer: Judgement & Partial<CheckResult>): VerdictHea
 const FRESH_FOR_DAYS = 30
 
 /** Whether a withdrawal could be missing from this answer because the server's data is old, or absent altogether. */
-export function hasStaleSources(answer: CheckResult, today: Day): boolean {
+export function hasStaleSources(answer: Judgement & Partial<CheckResult>, today: Day): boolean {
   const dates = compact([answer.registryAsOf, answer.lettersAsOf])
   return !withdrawalOf(answer) && (!dates.length || dates.some(day => daysBetween(day, today) > FRESH_FOR_DAYS))
 }

@@ -6,7 +6,7 @@
   const usesOwnCamera = () => localStorage.getItem('demo.ownCamera') === 'true'
 
   const filmHeldCode = () => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 540, height: 960 })
+    const canvas = Object.assign(document.createElement('canvas'), { width: 720, height: 1280 })
     const context = canvas.getContext('2d')
     const stream = canvas.captureStream()
     const code = new Image()

@@ -49,6 +49,7 @@ article p {
 }
 article div {
   display: flex;
+  flex-wrap: wrap;
   gap: 8px;
 }
 button {
@@ -65,7 +66,7 @@ button[aria-pressed='true'] {
   border-color: #2b7a3d;
 }
 img {
-  height: 72px;
+  height: 56px;
 }
 form {
   margin-bottom: 8px;

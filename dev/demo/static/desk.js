@@ -17,7 +17,7 @@ for (const button of document.querySelectorAll('button')) button.onclick = () =>
 
 form.onsubmit = async event => {
   event.preventDefault()
-  const image = await fetch(`/demo/ean13/${form.gtin.value}`)
+  const image = await fetch(`/demo/pack/${form.gtin.value}?batch=${encodeURIComponent(form.batch.value)}`)
   form.querySelector('output').value = image.ok ? '' : 'The check digit is wrong.'
   if (image.ok) hold(image.url)
 }

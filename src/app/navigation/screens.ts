@@ -35,6 +35,7 @@ import { RecentlyDeletedScreen } from '@/screens/RecentlyDeleted'
 import { ReferenceScreen } from '@/screens/Reference'
 import { ReminderSettingsScreen } from '@/screens/ReminderSettings'
 import { ScannerScreen } from '@/screens/Scanner'
+import { ScanSummaryScreen } from '@/screens/ScanSummary'
 import { ScheduleEditorScreen } from '@/screens/ScheduleEditor'
 import { SchedulesScreen } from '@/screens/Schedules'
 import { SettingsScreen } from '@/screens/Settings'
@@ -59,6 +60,7 @@ const withCart = { headerRight: () => createElement(CartButton) }
 export const stackScreens: { [Name in Exclude<RouteName, 'Tabs'>]: ScreenEntry<Name> } = {
   // Checking a pack
   Scanner: { component: ScannerScreen, title: 'scan.camera.check', options: { headerShown: false } },
+  ScanSummary: { component: ScanSummaryScreen, title: 'scan.summary.title', needsAccount: 'cabinet' },
   PackEntry: { component: PackEntryScreen, title: 'scan.entry.title' },
   CheckResult: { component: CheckResultScreen, title: 'scan.result.title' },
   RecentChecks: { component: RecentChecksScreen, title: 'scan.recent.title' },

@@ -1,5 +1,6 @@
 export * from './model/describe'
 export * from './model/form-icons'
+export * from './model/former-packs'
 export * from './model/purposes'
 export * from './model/useStandings'
 export * from './ui/ItemBadges'

@@ -1,11 +1,12 @@
-import { hasStaleSources, headlineOf, packKey, warningOf } from '@sklyanka/core'
-import { expiryOfCheck, isPackExpired, productOfCheck } from '@/entities/pack-check'
+import { hasStaleSources, headlineOf, warningOf } from '@sklyanka/core'
+import { expiryOfCheck, isPackExpired, packOfCheck, productOfCheck } from '@/entities/pack-check'
 import { LetterCards, VerdictEvidence } from '@/entities/verdict'
 import { correctBatchOf, useLiveCheck, VerdictCard } from '@/features/check-pack'
+import { askIfSamePack, usePackAtHome } from '@/features/scan-pack'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
-import { useCanEdit, useRecords } from '@/shared/records'
+import { useCanEdit, useHousehold } from '@/shared/records'
 import { useAccount } from '@/shared/session'
 import {
   AlertCard,
@@ -28,7 +29,8 @@ export function CheckResultScreen({ navigation, route }: ScreenProps<'CheckResul
   const { check, isUnanswered, isAsking, isRetrying, askAgain } = useLiveCheck(checkId)
   const canEdit = useCanEdit()
   const today = useToday()
-  const items = useRecords('cabinet')
+  const household = useHousehold()
+  const atHome = usePackAtHome(check && packOfCheck(check))
   const scanNext = {
     label: t('scan.result.next'),
     onPress: () => navigation.popTo('Scanner', { placeId }, { merge: true }),
@@ -49,16 +51,15 @@ export function CheckResultScreen({ navigation, route }: ScreenProps<'CheckResul
     !isWorrying && !isUnanswered && !!answer && answer.cautions.length === 0 && headlineOf(answer) !== 'not_found'
   // Beside a warning nothing is green, not even a button.
   const tone = isWorrying ? 'grey' : 'green'
-  const sameAtHome = items.find(item => packKey(item) === packKey(check))
   const handleCorrectBatch = async (corrected: string) =>
     navigation.setParams({ checkId: await correctBatchOf(account, check, corrected) })
-  const handleAdd = () =>
-    answer?.products.length && !product
-      ? showToast(t('scan.result.pickFirst'), { kind: 'info' })
-      : navigation.navigate('ItemEdit', {
-          pack: { gtin, batch, expiry, product, ...(!product && { customName }) },
-          placeId,
-        })
+
+  const handleAdd = async () => {
+    if (answer?.products.length && !product) return showToast(t('scan.result.pickFirst'), { kind: 'info' })
+    const pack = { gtin, batch, expiry, product, ...(!product && { customName }) }
+    const reply = atHome ? await askIfSamePack(household, atHome, pack) : 'another'
+    if (reply) navigation.navigate('ItemEdit', reply === 'same' ? { itemId: atHome?.item.id } : { pack, placeId })
+  }
 
   const footer = (
     <Row>
@@ -115,12 +116,12 @@ export function CheckResultScreen({ navigation, route }: ScreenProps<'CheckResul
           onPress={() => navigation.navigate('Monograph', { productId: product.id })}
         />
       )}
-      {sameAtHome && (
+      {atHome && (
         <AlertCard
           tone='blue'
           icon='first-aid-kit'
           title={t('scan.result.atHome')}
-          onPress={() => navigation.navigate('ItemEdit', { itemId: sameAtHome.id })}
+          onPress={() => navigation.navigate('ItemEdit', { itemId: atHome.item.id })}
         />
       )}
       {answeredAt && !answer?.isFromList && (

@@ -15,6 +15,7 @@ export function PrivacyScreen() {
     <Screen>
       <SectionTitle title={t('account.about.privacy.phone')} />
       <Text>{t('account.about.privacy.onlyOurServer')}</Text>
+      <Text>{t('account.about.privacy.packPhotos')}</Text>
       <Text>{t('account.about.privacy.mlKit')}</Text>
 
       <SectionTitle title={t('account.consent.title')} />

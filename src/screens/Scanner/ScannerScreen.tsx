@@ -1,15 +1,14 @@
-import type { PackCode } from '@sklyanka/core'
 import { useLayoutEffect, useState } from 'react'
 import { askForCheck } from '@/features/check-pack'
-import { CameraTrouble, PackEntryForm, Viewfinder } from '@/features/scan-pack'
-import { useT } from '@/shared/i18n'
+import { CameraTrouble, PackEntryForm, PackScanner, type PackToCheck } from '@/features/scan-pack'
 import type { ScreenProps } from '@/shared/navigation'
 import { usePermission } from '@/shared/permissions'
+import { useCanEdit } from '@/shared/records'
 import { useAccount } from '@/shared/session'
 
 export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
-  const t = useT()
   const account = useAccount()
+  const mayAdd = useCanEdit() && !account.isGuest
   const { intent = 'check', placeId } = route.params ?? {}
   const permission = usePermission('camera')
   const [hasFailed, setHasFailed] = useState(false)
@@ -19,9 +18,8 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
 
   useLayoutEffect(() => navigation.setOptions({ headerShown: !!trouble }), [navigation, trouble])
 
-  async function handlePack({ batch, ...code }: PackCode) {
-    if (!batch) return navigation.navigate('PackEntry', { code, placeId })
-    navigation.navigate('CheckResult', { checkId: await askForCheck(account, { ...code, batch }), placeId })
+  async function handleCheck(pack: PackToCheck) {
+    navigation.navigate('CheckResult', { checkId: await askForCheck(account, pack), placeId })
     setPacksChecked(count => count + 1)
   }
 
@@ -32,17 +30,21 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
       <PackEntryForm
         key={packsChecked}
         notice={<CameraTrouble state={trouble} onRetry={handleRetry} />}
-        onCheck={handlePack}
+        onCheck={handleCheck}
       />
     )
   }
 
   return (
-    <Viewfinder
-      title={t(`scan.camera.${intent}`)}
+    <PackScanner
+      intent={mayAdd ? intent : 'check'}
+      onIntentChange={mayAdd ? chosen => navigation.setParams({ intent: chosen }) : undefined}
+      placeId={placeId}
+      onPlaceChange={chosen => navigation.setParams({ placeId: chosen })}
       allowed={state === 'granted'}
-      onPack={handlePack}
-      onManualEntry={() => navigation.navigate('PackEntry', { placeId })}
+      onCheck={handleCheck}
+      onManualCheck={() => navigation.navigate('PackEntry', { placeId })}
+      onEnd={packs => (packs.length > 0 ? navigation.replace('ScanSummary', { packs, placeId }) : navigation.goBack())}
       onFailure={() => setHasFailed(true)}
     />
   )

@@ -2,6 +2,7 @@ import { EXPIRY_WARNING_CHOICES } from '@sklyanka/core'
 import { CityRow } from '@/entities/city'
 import { LeaveAccountRows } from '@/features/leave-account'
 import { useReminderHealth } from '@/features/reminders'
+import { PrintConsentRow } from '@/features/scan-pack'
 import { type LanguageChoice, LANGUAGES, useLanguageChoice, useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
 import { updateProfile, useUser } from '@/shared/session'
@@ -52,6 +53,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           onChange={setThemePreference}
         />
       </Stack>
+      <PrintConsentRow />
       {user && (
         <Stack gap='xs'>
           <SectionTitle title={t('settings.account')} />

@@ -1,6 +1,7 @@
-import { useRef } from 'react'
+import { type Ref, useRef } from 'react'
 import { StyleSheet } from 'react-native'
 import { Camera, CameraType, type CodeFormat } from 'react-native-camera-kit'
+import type { PhotoCameraHandle } from './PhotoCamera'
 import { useCameraStart } from './useCameraStart'
 
 const STRIPED: CodeFormat[] = ['ean-13', 'ean-8', 'upc-a']
@@ -15,6 +16,7 @@ export interface SeenCode {
 }
 
 interface CodeCameraProps {
+  ref?: Ref<PhotoCameraHandle>
   torch: boolean
   /** Called again and again while a code stays in view. */
   onCode(code: SeenCode): void
@@ -23,7 +25,7 @@ interface CodeCameraProps {
 }
 
 /** Fills its parent. Mount it only with the camera's permission, and only while its screen is in front. */
-export function CodeCamera({ torch, onCode, onFailure }: CodeCameraProps) {
+export function CodeCamera({ ref, torch, onCode, onFailure }: CodeCameraProps) {
   const markStarted = useCameraStart(onFailure)
   const reportedAt = useRef<Partial<Record<CodeFormat, number>>>({})
 
@@ -37,9 +39,12 @@ export function CodeCamera({ torch, onCode, onFailure }: CodeCameraProps) {
 
   return (
     <Camera
+      ref={ref}
       style={StyleSheet.absoluteFill}
       cameraType={CameraType.Back}
       resizeMode='cover'
+      flashMode='off'
+      shutterPhotoSound={false}
       torchMode={torch ? 'on' : 'off'}
       scanBarcode
       allowedBarcodeTypes={FORMATS}

@@ -3,6 +3,8 @@ import { AppState } from 'react-native'
 import { create } from 'zustand'
 import { phoneTimeZone } from '../locale'
 
+export { useHasLasted } from './useHasLasted'
+
 export const currentMoment = (): Moment => ({ now: Date.now(), zone: phoneTimeZone() })
 
 /** False in a process that a notification or a background turn has started, until `onForeground` fires. */

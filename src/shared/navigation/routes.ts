@@ -17,9 +17,10 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
 
   // Checking a pack
+  /** With `add`, each confirmed pack is saved and the camera goes on. */
   Scanner: ({ intent?: 'check' | 'add' } & ForPlace) | undefined
-  /** Asks for the batch of a scanned `code`; without one, for the barcode too. */
-  PackEntry: { code?: PackCode } & ForPlace
+  ScanSummary: { packs: { itemId: string; wasAtHome: boolean }[] } & ForPlace
+  PackEntry: ForPlace
   CheckResult: { checkId: string } & ForPlace
   RecentChecks: undefined
 

@@ -8,7 +8,7 @@ const search = { screen: 'Reference', params: { query: 'велопрофен' } 
 export const cabinetScenes: Scenes = {
   scanner: { screen: 'Scanner' },
   'scanner-refused': { screen: 'Scanner', refused: true },
-  'pack-batch': { screen: 'PackEntry', params: { code: { gtin: recalled.product.gtin } } },
+  'pack-batch': { screen: 'PackEntry', params: {}, steps: [{ type: recalled.gtin, into: 'scan.entry.barcode' }] },
   'pack-errors': { screen: 'PackEntry', params: {}, steps: ['scan.entry.check'] },
   'pack-by-name': { screen: 'PackEntry', params: {}, steps: ['scan.entry.ways.name', 'scan.entry.check'] },
 

@@ -3,18 +3,24 @@ import { CHAPTERS } from '../scene'
 import { buyingScenes } from './buying'
 import { cabinetScenes } from './cabinet'
 import { frameScenes } from './frame'
+import { scanningScenes } from './scanning'
 import { sharingScenes } from './sharing'
 import { treatmentScenes } from './treatment'
 
 /** In the order in which they are played. */
 export const SCENES = sortBy(
-  Object.entries({ ...frameScenes, ...cabinetScenes, ...treatmentScenes, ...buyingScenes, ...sharingScenes }).map(
-    ([name, scene]) => ({
-      name,
-      chapter: 'household' as const,
-      ...scene,
-    }),
-  ),
+  Object.entries({
+    ...frameScenes,
+    ...cabinetScenes,
+    ...scanningScenes,
+    ...treatmentScenes,
+    ...buyingScenes,
+    ...sharingScenes,
+  }).map(([name, scene]) => ({
+    name,
+    chapter: 'household' as const,
+    ...scene,
+  })),
   [({ chapter }) => CHAPTERS.indexOf(chapter)],
 )
 export type NamedScene = (typeof SCENES)[number]

@@ -25,4 +25,10 @@ const packSize = ({ packQty, unit, form }: Product) => format.amount(packQty, un
 export const describeProduct = (product: Product, beforeMaker = ' · ') =>
   compact([compact([describeMedicine(product), packSize(product)]).join(' · '), product.manufacturer]).join(beforeMaker)
 
+export const optionOfProduct = (product: Product) => ({
+  value: product.id,
+  label: product.tradeName,
+  hint: describeProduct(product, '\n'),
+})
+
 export const printedBarcode = ({ gtin }: Product) => printedGtin(gtin)

@@ -2,7 +2,9 @@ import {
   type CheckResult,
   type Day,
   expiryStateOf,
+  medicineOfProduct,
   type PackCode,
+  type PackInHand,
   packKey,
   type Product,
   warningOf,
@@ -123,6 +125,12 @@ export function nameOfCheck(check: PackCheck): string {
 
 /** The pack's own date, if its code has one, or else the registry's for the batch. */
 export const expiryOfCheck = (check: PackCheck) => check.expiry ?? check.answer?.expiry
+
+export function packOfCheck(check: PackCheck): PackInHand {
+  const { gtin, batch, customName } = check
+  const product = productOfCheck(check)
+  return { ...(product ? medicineOfProduct(product) : { customName }), gtin, batch, expiry: expiryOfCheck(check) }
+}
 
 export const isPackExpired = (check: PackCheck, today: Day) =>
   expiryStateOf({ expiry: expiryOfCheck(check) }, today) === 'expired'

@@ -12,6 +12,9 @@ import {
 import { chunk } from 'es-toolkit'
 import { api } from '@/shared/api'
 
+/** A request goes on after this, but the person is no longer kept waiting for it. */
+export const PATIENCE_MS = 3000
+
 // Every reply is parsed, since a captive portal answers 200 too.
 
 /** With no packs, it only asks for the version of the server's data. */

@@ -1,6 +1,7 @@
 import { lookUpInList } from '@sklyanka/core'
 import { skipToken, useQuery } from '@tanstack/react-query'
-import { fetchBarcodeLookup } from '../api/registry'
+import { useHasLasted } from '@/shared/clock'
+import { fetchBarcodeLookup, PATIENCE_MS } from '../api/registry'
 import { getWarningList } from './warning-list'
 
 async function lookUpOnPhone(gtin: string) {
@@ -15,5 +16,12 @@ export function useBarcodeLookup(gtin: string | undefined) {
     queryFn: gtin ? ({ signal }) => fetchBarcodeLookup(gtin, signal) : skipToken,
   })
   const listed = useQuery({ queryKey: ['listed barcode', gtin], queryFn: gtin ? () => lookUpOnPhone(gtin) : skipToken })
-  return { data: asked.data ?? listed.data ?? undefined, isError: asked.isError }
+  const isSlow = useHasLasted(asked.isFetching && gtin, PATIENCE_MS)
+  const { isError } = asked
+  // An earlier reply outlives a failed request, and may lack a recall that the list has had since.
+  return {
+    data: (isError && listed.data) || asked.data || listed.data || undefined,
+    isError,
+    isUnanswered: isError || isSlow,
+  }
 }

@@ -1,5 +1,14 @@
-import { defectOf, type Judgement, letterFindingOf, type LetterQuote, readDefects } from '@sklyanka/core'
-import { t } from '@/shared/i18n'
+import {
+  defectOf,
+  type Judgement,
+  letterFindingOf,
+  type LetterQuote,
+  readDefects,
+  warningOf,
+  withdrawalOf,
+} from '@sklyanka/core'
+import { compact } from 'es-toolkit'
+import { format, t } from '@/shared/i18n'
 
 /** In plain words, with the regulator's own beside them for a pharmacist. Undefined if they are not understood. */
 function wordDefect(defect: string) {
@@ -26,4 +35,12 @@ export function wordReason({ verdict, statusDate, reason, letters = [] }: Judgem
   const deciding = letters.find(({ outcome, date }) => outcome === verdict && date === statusDate)
   const words = deciding ? wordLetterReason(deciding) : reason && wordRegistryReason(reason)
   return words && t('recall.reason', { reason: words })
+}
+
+/** A withdrawal's date and reason, and what to do about any warning. */
+export function wordWarning(answer: Judgement): string {
+  const [withdrawal, warning] = [withdrawalOf(answer), warningOf(answer)]
+  if (!withdrawal) return warning ? t(`recall.nextStep.${warning}`) : ''
+  const since = answer.statusDate && t(`recall.since.${withdrawal}`, { day: format.day(answer.statusDate) })
+  return compact([since, wordReason(answer), t('recall.advice')]).join('. ')
 }

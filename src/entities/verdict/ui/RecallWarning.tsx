@@ -1,12 +1,12 @@
 import { type CabinetItem, canReserveIn, itemName, warningOf, withdrawalOf } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
-import { useFormat, useT } from '@/shared/i18n'
+import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
 import { useUser } from '@/shared/session'
 import { AlertCard, Text } from '@/shared/ui'
 import { useItemVerdict } from '../model/known-verdicts'
 import { namePack } from '../model/word-news'
-import { wordReason } from '../model/word-reason'
+import { wordWarning } from '../model/word-reason'
 import { verdictLooks } from './VerdictBadge'
 
 interface RecallWarningProps {
@@ -20,7 +20,6 @@ interface RecallWarningProps {
 /** Draws nothing unless the item's batch is withdrawn, or has a serious caution. */
 export function RecallWarning({ item, standalone, places }: RecallWarningProps) {
   const t = useT()
-  const format = useFormat()
   const city = useUser()?.city
   const known = useItemVerdict(item)
   const withdrawal = withdrawalOf(known)
@@ -37,17 +36,12 @@ export function RecallWarning({ item, standalone, places }: RecallWarningProps) 
     !!withdrawal && mayReserve && { label: t('recall.replace'), onPress: handleReplace },
     standalone && { label: t('recall.details'), onPress: () => navigate('ItemEdit', { itemId: item.id }) },
   ])
-  const facts = compact([
-    withdrawal && known.statusDate && t(`recall.since.${withdrawal}`, { day: format.day(known.statusDate) }),
-    withdrawal && wordReason(known),
-    t(withdrawal ? 'recall.advice' : `recall.nextStep.${warning}`),
-  ])
 
   return (
     <AlertCard {...verdictLooks[warning]} title={t(`recall.titles.${warning}`)} actions={actions}>
       {standalone && <Text variant='label'>{namePack(itemName(item), item.batch)}</Text>}
       {!!places?.length && <Text variant='label'>{t('recall.keptIn', { places: places.join(', ') })}</Text>}
-      <Text variant='small'>{facts.join('. ')}</Text>
+      <Text variant='small'>{wordWarning(known)}</Text>
     </AlertCard>
   )
 }

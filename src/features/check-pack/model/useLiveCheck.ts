@@ -2,44 +2,32 @@ import { useFocusEffect } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useCallback, useEffect, useState } from 'react'
 import { changeCheck, markCheckOnScreen, useCheck } from '@/entities/pack-check'
+import { PATIENCE_MS } from '@/entities/verdict'
 import { useOnline } from '@/shared/api'
+import { useHasLasted } from '@/shared/clock'
 import { logFailure } from '@/shared/events'
 import { askNotificationPermission } from '@/shared/notifications'
 import { useAccount } from '@/shared/session'
 import { answerCheck } from './answer'
-
-/** The request goes on after this, but the person is no longer kept waiting for it. */
-const PATIENCE_MS = 3000
-
-function useHasLasted(isUnderWay: boolean) {
-  const [hasLasted, setHasLasted] = useState(false)
-  useEffect(() => {
-    if (!isUnderWay) return
-    const timer = setTimeout(() => setHasLasted(true), PATIENCE_MS)
-    return () => {
-      clearTimeout(timer)
-      setHasLasted(false)
-    }
-  }, [isUnderWay])
-  return hasLasted
-}
 
 /** A check for its screen, which asks the server again whenever it opens or the person returns to the app. */
 export function useLiveCheck(id: string) {
   const account = useAccount()
   const check = useCheck(id)
   const isOnline = useOnline()
-  const [retries, setRetries] = useState(0)
+  const [retried, setRetried] = useState({ id, times: 0 })
+  const retries = retried.id === id ? retried.times : 0
   const [isRetrying, setIsRetrying] = useState(false)
-  const { errorUpdatedAt, isFetching } = useQuery({
+  const { errorUpdatedAt, isFetching, isSuccess } = useQuery({
     queryKey: ['check', id, check?.askedAt, retries],
     queryFn: () => answerCheck(account, id, { anew: retries > 0 }).then(() => null),
     gcTime: 0,
   })
   // A retry in the background may have succeeded since this screen's own attempt failed.
   const hasFailed = errorUpdatedAt > (check?.answeredAt && !check.pending ? Date.parse(check.answeredAt) : 0)
-  const isSlow = useHasLasted(isFetching)
-  const isUnanswered = hasFailed || (isFetching && (isSlow || retries > 0)) || (!isOnline && !!check?.pending)
+  const isSlow = useHasLasted(isFetching && id, PATIENCE_MS)
+  const isUnanswered =
+    hasFailed || (isFetching && (isSlow || (retries > 0 && !isSuccess))) || (!isOnline && !!check?.pending)
   const isLeftPending = !!check?.pending && isUnanswered
 
   useFocusEffect(
@@ -62,7 +50,7 @@ export function useLiveCheck(id: string) {
   }, [retries])
 
   function askAgain() {
-    setRetries(retries + 1)
+    setRetried({ id, times: retries + 1 })
     setIsRetrying(true)
   }
 

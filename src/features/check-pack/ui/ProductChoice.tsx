@@ -1,5 +1,5 @@
 import { warningOf } from '@sklyanka/core'
-import { describeProduct } from '@/entities/cabinet-item'
+import { optionOfProduct } from '@/entities/cabinet-item'
 import { changeCheck, type PackCheck } from '@/entities/pack-check'
 import { useT } from '@/shared/i18n'
 import { useAccount } from '@/shared/session'
@@ -22,11 +22,7 @@ export function ProductChoice({ check }: ProductChoiceProps) {
       {dependsOnPick && !check.productId && <Text variant='small'>{t('scan.result.dependsOnPick')}</Text>}
       <ChoiceCards
         label={t('scan.result.pick')}
-        options={products.map(product => ({
-          value: product.id,
-          label: product.tradeName,
-          hint: describeProduct(product, '\n'),
-        }))}
+        options={products.map(optionOfProduct)}
         value={check.productId}
         onChange={productId => trySaving(() => changeCheck(account, check.id, { productId }))}
       />

@@ -1,10 +1,10 @@
 import { type CabinetItem, indexDoses, itemName, nextSlotOf, sparePacksOf } from '@sklyanka/core'
+import { rememberCountingOf } from '@/entities/cabinet-item'
 import { briefName } from '@/entities/dose'
 import { getShelf, moveSchedules, spareInWords } from '@/entities/schedule'
 import { t } from '@/shared/i18n'
 import { type Household, removeRecord, restoreRecord } from '@/shared/records'
 import { choose, confirm, showToast, trySaving } from '@/shared/ui'
-import { rememberCountingOf } from './former-packs'
 
 /** The item's schedules that have doses left, and a pack that they could go on with. */
 function successionOf(household: Household, item: CabinetItem) {

@@ -12,6 +12,7 @@ import {
   scheduledAmountsOf,
 } from '@sklyanka/core'
 import { useState } from 'react'
+import { getFormerPacks } from '@/entities/cabinet-item'
 import { saveWithPhotosOf } from '@/entities/photo'
 import { logFailure } from '@/shared/events'
 import { format, useT } from '@/shared/i18n'
@@ -19,7 +20,6 @@ import type { Routes } from '@/shared/navigation'
 import { askNotificationPermission } from '@/shared/notifications'
 import { type Household, newId, orIfDeleted, useHousehold, useRecords, useStock } from '@/shared/records'
 import { trySaving, useEditForm } from '@/shared/ui'
-import { getFormerPacks } from './former-packs'
 import { addItem, changeItem, isInUnit, shareTags } from './save-item'
 
 export function formValuesOfProduct(household: Household, product: Product, rest: Partial<CabinetItem> = {}) {

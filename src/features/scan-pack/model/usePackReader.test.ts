@@ -21,7 +21,7 @@ function openScanner() {
     rerender(false)
     rerender(true)
   }
-  return { packs: onPack.mock.calls, see, leaveAndReturn, hint: () => result.current.hint }
+  return { packs: onPack.mock.calls, see, leaveAndReturn, rerender, hint: () => result.current.hint }
 }
 
 beforeEach(() => jest.useFakeTimers())
@@ -47,4 +47,13 @@ it('passes over both codes of the box still in hand, and takes its twin', () => 
   expect(hint()).toHaveProperty('repeated')
   see(squareOf('2'))
   expect(packs).toHaveLength(2)
+})
+
+it('forgets a code that passed by while it was paused', () => {
+  const { packs, see, rerender } = openScanner()
+  rerender(false)
+  see(squareOf('1'))
+  rerender(true)
+  act(() => jest.advanceTimersByTime(1000))
+  expect(packs).toEqual([])
 })

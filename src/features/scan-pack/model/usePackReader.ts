@@ -17,8 +17,8 @@ export type ScanHint = { error: PackCodeError } | { repeated: PackCode }
 const isSameBox = (reading: Reading, last: Reading | undefined) =>
   reading.text === last?.text || (reading.striped && reading.pack.gtin === last?.pack.gtin)
 
-/** Turns the camera's stream of codes into one pack each time the scanner comes to the front. */
-export function usePackReader(isInFront: boolean, onPack: (pack: PackCode) => void) {
+/** Turns the camera's stream of codes into one pack each time the scanner is ready for one. */
+export function usePackReader(isReady: boolean, onPack: (pack: PackCode) => void) {
   const today = useToday()
   const [best, setBest] = useState<Reading>()
   const [hint, setHint] = useState<ScanHint>()
@@ -31,14 +31,14 @@ export function usePackReader(isInFront: boolean, onPack: (pack: PackCode) => vo
   })
 
   useEffect(() => {
-    if (!isInFront) {
+    if (!isReady) {
       setBest(undefined)
       setHint(undefined)
     }
-    if (!isInFront || !best) return
+    if (!isReady || !best) return
     const timer = setTimeout(() => give(best), best.striped ? STRIPED_CODE_HOLD_MS : 0)
     return () => clearTimeout(timer)
-  }, [best, isInFront])
+  }, [best, isReady])
 
   useEffect(() => {
     const timer = setTimeout(() => setHint(undefined), HINT_MS)
@@ -46,6 +46,7 @@ export function usePackReader(isInFront: boolean, onPack: (pack: PackCode) => vo
   }, [hint])
 
   function handleCode(code: SeenCode) {
+    if (!isReady) return
     const pack = readPackCode(code.text, today)
     if ('error' in pack) return setHint(pack)
     const reading = { ...code, pack }

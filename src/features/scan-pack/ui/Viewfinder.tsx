@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native'
 import type { PackCode } from '@sklyanka/core'
-import { useState } from 'react'
+import { type ReactNode, type Ref, useState } from 'react'
 import { StatusBar, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { CodeCamera } from '@/shared/camera'
+import { CodeCamera, type PhotoCameraHandle } from '@/shared/camera'
 import { useT } from '@/shared/i18n'
 import { useAppNavigation } from '@/shared/navigation'
 import { makeStyles } from '@/shared/theme'
@@ -15,21 +15,39 @@ import { AimingFrame } from './AimingFrame'
 const MAX_TEXT_SCALE = 1.4
 
 interface ViewfinderProps {
+  camera: Ref<PhotoCameraHandle>
   title: string
   /** False while the person is being asked for the camera. */
   allowed: boolean
+  /** The picture goes on, and codes are ignored. */
+  isPaused: boolean
+  instruction: string
+  /** Under the title. */
+  notice: ReactNode
   onPack: (pack: PackCode) => void
-  onManualEntry: () => void
+  onClose: () => void
   onFailure: () => void
+  /** The buttons beside the torch. */
+  children: ReactNode
 }
 
-export function Viewfinder({ title, allowed, onPack, onManualEntry, onFailure }: ViewfinderProps) {
+export function Viewfinder({
+  camera,
+  title,
+  allowed,
+  isPaused,
+  instruction,
+  notice,
+  children,
+  ...handlers
+}: ViewfinderProps) {
+  const { onPack, onClose, onFailure } = handlers
   const t = useT()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const navigation = useAppNavigation()
   const isInFront = useIsFocused()
-  const { handleCode, hint, hasCode } = usePackReader(isInFront, onPack)
+  const { handleCode, hint, hasCode } = usePackReader(isInFront && !isPaused, onPack)
   const [torch, setTorch] = useState(false)
   // The camera comes back with its torch off, whatever it is told at that moment.
   if (torch && !isInFront) setTorch(false)
@@ -40,10 +58,10 @@ export function Viewfinder({ title, allowed, onPack, onManualEntry, onFailure }:
   return (
     <View style={styles.screen}>
       {isInFront && <StatusBar barStyle='light-content' />}
-      {isInFront && allowed && <CodeCamera torch={torch} onCode={handleCode} onFailure={onFailure} />}
+      {isInFront && allowed && <CodeCamera ref={camera} torch={torch} onCode={handleCode} onFailure={onFailure} />}
       <Stack grow style={[styles.overlay, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <Row justify='space-between'>
-          <IconButton variant='overlay' icon='close' label={t('common.close')} onPress={() => navigation.goBack()} />
+          <IconButton variant='overlay' icon='close' label={t('common.close')} onPress={onClose} />
           <View style={styles.title}>
             <Text role='heading' variant='strong' tone='onFill' centered maxFontSizeMultiplier={MAX_TEXT_SCALE}>
               {title}
@@ -56,27 +74,20 @@ export function Viewfinder({ title, allowed, onPack, onManualEntry, onFailure }:
             onPress={() => navigation.navigate('RecentChecks')}
           />
         </Row>
+        {notice}
         <Stack grow align='center' justify='center' style={styles.aim}>
           <AimingFrame hasCode={hasCode} />
         </Stack>
         <Stack gap='sm' style={[styles.advice, hint && 'error' in hint && styles.warning]}>
           <Text tone='onFill' centered maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-            {advice ?? t('scan.camera.aim')}
+            {advice ?? instruction}
           </Text>
           {hint && 'repeated' in hint && (
-            <Button label={t('scan.camera.again')} onPress={() => onPack(hint.repeated)} />
+            <Button variant='tinted' label={t('scan.camera.again')} onPress={() => onPack(hint.repeated)} />
           )}
         </Stack>
         <Row gap='md'>
-          <Stack grow>
-            <Button
-              variant='tinted'
-              size='large'
-              icon='keyboard-outline'
-              label={t('scan.camera.manual')}
-              onPress={onManualEntry}
-            />
-          </Stack>
+          <Stack grow>{children}</Stack>
           <IconButton
             size={56}
             variant={torch ? 'filled' : 'overlay'}

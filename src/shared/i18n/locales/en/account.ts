@@ -78,9 +78,11 @@ export const account = {
       hint: 'Consent and privacy policy',
       phone: 'What the phone sends',
       onlyOurServer:
-        'Your records go only to the operator’s server. To check medicines and find their texts, the app sends it their barcodes, batches and names; without your consent they are not tied to your account. A photo of a pack’s print is sent only if you agree, and is not stored. Your location stays on the phone. There is no advertising.',
+        'Your records go only to the operator’s server. To check medicines and find their texts, the app sends it their barcodes, batches and names; without your consent they are not tied to your account. Your location stays on the phone. There is no advertising.',
+      packPhotos:
+        'If you agree, the scanner sends the server a picture of each pack whose code holds no batch, to read the batch and expiry. It shows all that the camera sees, the pack’s code and serial number included, and carries no location. The server neither stores nor logs it, and the phone deletes it once you confirm or close the pack. You can turn this off in Settings.',
       mlKit:
-        'On Android, codes are read by Google’s ML Kit library. The picture and the code stay on the phone, but the library sends Google technical figures: the phone’s model, the app’s version, an installation identifier, and how often and how fast it ran. This cannot be switched off.',
+        'On Android, codes are read by Google’s ML Kit library. It gives Google neither the picture nor the code, but it does send technical figures: the phone’s model, the app’s version, an installation identifier, and how often and how fast it ran. This cannot be switched off.',
       given: 'You agreed: {{when}}',
       notGiven: 'Not given. Without it, no record leaves this phone.',
       policy: 'Privacy policy',

@@ -1,0 +1,1 @@
+export { ScanSummaryScreen } from './ScanSummaryScreen'
