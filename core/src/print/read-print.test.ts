@@ -91,7 +91,7 @@ it.each([
   ['12', '?~EK', 'n~eK', 'A~eka6pb', 'J~EKA5Pb'],
 ])('reads Russian month %s as the recogniser spells it', (month, ...names) => {
   for (const date of names.flatMap(name => [`${name} 2028`, `15 ${name}. 28`]))
-    expect(read('CepW9 010325', `ToeH Ao ${date}`), date).toEqual(['010325', expect.stringMatching(`^2028-${month}`)])
+    expect(read('CepW9 010325', `ToeH Ao ${date}`)).toEqual(['010325', expect.stringMatching(`^2028-${month}`)])
 })
 
 it.each([
