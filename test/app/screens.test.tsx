@@ -14,6 +14,7 @@ jest.mock('react-native-camera-kit/src/specs/NativeCameraKitModule', () => ({}))
 
 const { cabinet, prescriptions, schedules } = SAMPLE_RECORDS
 const PARAMS = {
+  CareAlert: { personId: 'unknown' },
   CheckResult: { checkId: 'unknown' },
   ItemEdit: { itemId: cabinet.id },
   Monograph: { productId: 'unknown' },
