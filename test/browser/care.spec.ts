@@ -100,7 +100,7 @@ test('a daughter looks after her mother from afar', async ({ installation, brows
     await page.clock.pauseAt(new Date(inJanuary('07 08:10')))
     await daughter.call('syncNow')
     await notificationsOn(mother.page).getByRole('button', { name: 'Taken', exact: true }).click()
-    await expect(doseCard(daughter, 'Testolin, today at 08:00')).toContainText('Taken at')
+    await expect(doseCard(daughter, 'Testolin, today at 08:00')).toContainText('Marked by Mum')
     await page.clock.resume()
   })
 

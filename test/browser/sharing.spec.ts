@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm'
 import { households } from '../../server/src/households/tables'
+import { joinHousehold } from '../support/households'
 import { photoForm, smallJpeg } from '../support/pictures'
 import { SAMPLE_RECORDS } from '../support/record-samples'
 import { sampleItem, sampleSchedule } from '../support/schedule-samples'
@@ -35,6 +36,102 @@ test('two parents who each give one dose are both told', async ({ backend, phone
     await go('Home')
     await expect(page.getByRole('main').getByText('A dose may have been given twice').first()).toBeVisible()
   }
+})
+
+test('a dose that the other parent has just given is found before it is marked again', async ({
+  backend,
+  phone,
+  secondPhone,
+}) => {
+  await secondPhone.page.route('**/api/changes*', () => undefined)
+  await joinFamily({ backend, phone, secondPhone })
+  await secondPhone.go('Today')
+  await expect(doseCard(secondPhone, DOSE)).toBeVisible()
+  // With his timers stopped, no routine sync comes first and the short one has all the time it needs.
+  await secondPhone.page.clock.pauseAt(new Date(inJanuary('07 08:15')))
+  await secondPhone.call('syncNow')
+  await doseCard(phone, DOSE).take()
+  await expect(doseCard(phone, DOSE)).toContainText('Given by you')
+
+  await doseCard(secondPhone, DOSE).take()
+  await expect(doseCard(secondPhone, DOSE)).toContainText('Given by Anna')
+  await secondPhone.call('syncNow')
+  expect((await secondPhone.call('getRecentDoses'))[0]).not.toHaveProperty('alsoTaken')
+})
+
+test("a member's dose is judged in their own zone, and is never called missed", async ({ backend, phone }) => {
+  const [anna, boris] = [await backend.signIn(TEST_LOGIN), await backend.signIn(SECOND_LOGIN)]
+  const { id, personId } = await joinHousehold(anna, anna.user.id, boris)
+  await boris.post(`/sync?household=${id}`, { phone: { zone: 'Asia/Omsk', ringsFor: [] } })
+  await phone.call('saveRecord', 'schedules', sampleSchedule({ id: 'his', personId, times: ['09:00'] }))
+  await expect(doseCard(phone, 'Testolin, today at 09:00')).toContainText('Not confirmed')
+
+  await phone.go('Sharing')
+  const isArmed = async () => (await armedNotifications(phone.page)).some(({ text }) => text.includes('09:00'))
+  await expect.poll(isArmed).toBe(false)
+  await pressButton(phone, 'Ring on this phone')
+  await expect.poll(isArmed).toBe(true)
+})
+
+test('a viewer is offered nothing that would be refused, until made an editor', async ({
+  backend,
+  phone,
+  secondPhone,
+}) => {
+  for (const kind of ['prescriptions', 'purchases', 'places'])
+    await phone.call('saveRecord', kind, SAMPLE_RECORDS[kind])
+  await joinFamily({ backend, phone, secondPhone }, { role: 'viewer' })
+  const main = secondPhone.page.getByRole('main')
+  const writing = main.getByRole('button', {
+    name: /^(Add|Create|Save|Edit|Delete|Taken:|Take |Skip|Invite|Choose a file)/,
+  })
+  const screens = [
+    ['Today', 'Testolin'],
+    ['Cabinet', 'Testolin'],
+    ['Schedules', 'Testolin'],
+    ['ItemEdit', 'Testolin', { itemId: 'pack' }],
+    ['Places', 'Dacha'],
+    ['People', 'Child'],
+    ['Prescriptions', 'For a cough'],
+    ['Prescription', 'For a cough', { prescriptionId: 'paper' }],
+    ['Purchases', 'Plasters'],
+    ['Transfer', 'A file can be imported only'],
+    ['ScheduleEditor', 'View only', { scheduleId: 'plan' }],
+    ['Sharing', 'You can look'],
+  ] as const
+  for (const [screen, text, params] of screens) {
+    await secondPhone.go(screen, params)
+    await expect(main.getByText(text).filter({ visible: true }).first(), screen).toBeVisible()
+    await expect(writing, screen).toHaveCount(0)
+  }
+
+  await secondPhone.go('Today')
+  await phone.go('Sharing')
+  await pressButton(phone, /^Boris\s*Viewer/)
+  await pressButton(phone, /^Make an editor/)
+  await doseCard(secondPhone, DOSE).take()
+  await expect(doseCard(secondPhone, DOSE)).toContainText('Given by you')
+})
+
+test('an owner switches to a household, hands it over and leaves', async ({ backend, phone }) => {
+  const [anna, boris] = [await backend.signIn(TEST_LOGIN), await backend.signIn(SECOND_LOGIN)]
+  const { id } = (await anna.post('/households', { name: 'Dacha' })).body
+  await joinHousehold(anna, id, boris, { name: 'Boris' })
+  await phone.call('syncNow')
+  await pressButton(phone, /Switch household$/)
+  await phone.page.getByRole('radio', { name: 'Dacha' }).click()
+  await expect(phone.page.getByRole('button', { name: 'Dacha. Switch household' })).toBeVisible()
+  await expect(phone.page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible()
+  await expect(doseCard(phone, DOSE)).toBeHidden()
+
+  await phone.go('Sharing')
+  await pressButton(phone, /^Boris\s*Editor/)
+  for (const action of ['Make the owner', 'Leave the household']) {
+    await pressButton(phone, action)
+    await agree(phone, action)
+  }
+  await expect.poll(() => phone.call('getRecords', 'cabinet')).toHaveLength(1)
+  expect((await boris.get('/households')).body.items[1]).toMatchObject({ role: 'owner', members: [{}] })
 })
 
 test('a removed member is told, and nothing that they had not sent is applied', async ({

@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit'
-import type { CabinetItem, Dose, Person } from '../records'
+import type { CabinetItem, Dose, Person, Schedule } from '../records'
 import { isListed, isTombstone, mapRecordKinds, RECORD_SCHEMAS, type RecordKind, type RecordOf } from '../sync'
 import type { RecordLists } from '../transfer'
 import { FOUNDER, personKeyOf } from './members'
@@ -13,7 +13,7 @@ function withPeopleMapped(records: Partial<RecordLists>, keyOf: PersonMap): Reco
   return mapRecordKinds(kind =>
     (records[kind] ?? []).map(record => {
       if (isTombstone(record) || !('personId' in RECORD_SCHEMAS[kind].shape)) return record
-      const { earlier } = record as { earlier?: { part: string; was: object }[] }
+      const { earlier } = record as Partial<Schedule>
       const parts = earlier?.map(one => (one.part === 'person' ? { ...one, was: mapped(one.was) } : one))
       return { ...mapped(record), ...(parts && { earlier: parts }) }
     }),

@@ -15,6 +15,8 @@ export interface DoseSources {
   /** At least the stored doses of the days asked about. */
   doses: readonly Dose[]
   items: readonly CabinetItem[]
+  /** By person, with an empty id for the founder: the zones of those who are not in the moment's. */
+  zones?: ReadonlyMap<string, string>
 }
 
 /** A dose at its place in the calendar, with its status as of now. */
@@ -71,7 +73,7 @@ export function timelineBetween(
 
   for (let day = firstDay; day <= lastDay; day = addDays(day, 1)) {
     for (const schedule of sources.schedules) {
-      for (const slot of slotsOn(schedule, day, zone)) {
+      for (const slot of slotsOn(schedule, day, sources.zones?.get(schedule.personId ?? '') ?? zone)) {
         if (!isSlotOpen(schedule, slot, stored)) continue
         const dose = doseOfSlot(slot, itemOf(slot.itemId), now)
         const record = stored.get(slot.id)

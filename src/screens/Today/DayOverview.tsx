@@ -1,7 +1,9 @@
 import type { Day, TimelineEntry } from '@sklyanka/core'
 import { upperFirst } from 'es-toolkit'
 import { joinFacts, summariseDay } from '@/entities/dose'
+import { isUnconfirmed } from '@/entities/person'
 import { useFormat, useT } from '@/shared/i18n'
+import { useHousehold } from '@/shared/records'
 import { Icon, ProgressRing, Row, Stack, Text, useLargeText } from '@/shared/ui'
 
 interface DayOverviewProps {
@@ -14,6 +16,8 @@ export function DayOverview({ day, today, entries }: DayOverviewProps) {
   const t = useT()
   const format = useFormat()
   const { taken, missed, total } = summariseDay(entries)
+  const household = useHousehold()
+  const isInDoubt = entries.some(({ dose }) => isUnconfirmed(household, dose))
   const hasProgress = total > 0 && day <= today
   const progress = t('today.progress', { taken, total })
   return (
@@ -24,7 +28,7 @@ export function DayOverview({ day, today, entries }: DayOverviewProps) {
         </Text>
         {hasProgress && (
           <Text variant='small' tone={missed > 0 ? 'red' : 'secondary'}>
-            {joinFacts(progress, missed > 0 && t('today.missedCount', { missed }))}
+            {joinFacts(progress, missed > 0 && t(isInDoubt ? 'sharing.care.count' : 'today.missedCount', { missed }))}
           </Text>
         )}
       </Stack>

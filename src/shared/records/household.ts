@@ -158,6 +158,12 @@ export class Household {
     return { now: this.options.now(), zone: this.options.zone() }
   }
 
+  /** With the zone of the person whose doses are in question. */
+  momentOf(personId: string | undefined): Moment {
+    const { now, zone } = this.moment()
+    return { now, zone: this.zones.get(personId ?? FOUNDER) ?? zone }
+  }
+
   /** The time by the server's clock, as far as this phone knows it. Counts and taken doses are timed by it. */
   stampNow() {
     return this.store.stampNow()
@@ -178,7 +184,12 @@ export class Household {
   }
 
   getDoseSources(): DoseSources {
-    return { schedules: this.getRecords('schedules'), doses: this.getRecentDoses(), items: this.getRecords('cabinet') }
+    return {
+      schedules: this.getRecords('schedules'),
+      doses: this.getRecentDoses(),
+      items: this.getRecords('cabinet'),
+      zones: this.zones,
+    }
   }
 
   /** What remains of each item, by its id. */

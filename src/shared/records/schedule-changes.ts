@@ -16,7 +16,7 @@ const MARGIN_MS = 3 * DAY_MS
 
 /** Applies a rule to the schedule as it is stored now. */
 export async function changesBy(household: Household, rule: ScheduleRule, shown: Schedule): Promise<RecordChange[]> {
-  const moment = household.moment()
+  const moment = household.momentOf(shown.personId)
   const schedule = household.getRecord('schedules', shown.id) ?? shown
   const context = { schedule, item: household.getRecord('cabinet', schedule.itemId), doses: household.getRecentDoses() }
   const after = withinVersionLimit(rule(context, moment), moment)

@@ -1,13 +1,20 @@
 import { type DoseIndex, type DoseSources, indexDoses } from '@sklyanka/core'
 import { useMemo } from 'react'
+import { useStore } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
 import { useMoment } from '@/shared/clock'
-import { useRecentDoses, useRecords } from '@/shared/records'
+import { useHousehold, useRecentDoses, useRecords } from '@/shared/records'
 
 export function useDoseSources(): DoseSources {
   const schedules = useRecords('schedules')
   const doses = useRecentDoses()
   const items = useRecords('cabinet')
-  return useMemo(() => ({ schedules, doses, items }), [schedules, doses, items])
+  const household = useHousehold()
+  const zones = useStore(
+    household.view,
+    useShallow(() => household.zones),
+  )
+  return useMemo(() => ({ schedules, doses, items, zones }), [schedules, doses, items, zones])
 }
 
 export function useDoseIndex(): DoseIndex {

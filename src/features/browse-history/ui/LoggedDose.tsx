@@ -1,8 +1,9 @@
 import type { TimelineEntry } from '@sklyanka/core'
 import { doseTitle, joinFacts } from '@/entities/dose'
 import { outcomeInWords } from '@/entities/history'
-import { GivenBy, PersonTag } from '@/entities/person'
+import { GivenBy, isUnconfirmed, PersonTag } from '@/entities/person'
 import { useFormat, useT } from '@/shared/i18n'
+import { useHousehold } from '@/shared/records'
 import { makeStyles } from '@/shared/theme'
 import { Icon, Row, Stack, Text, Touchable, useLargeText } from '@/shared/ui'
 import { DAY_MARKS } from '../model/day-marks'
@@ -18,6 +19,7 @@ interface LoggedDoseProps {
 export function LoggedDose({ entry, namesPerson, onPress }: LoggedDoseProps) {
   const t = useT()
   const format = useFormat()
+  const household = useHousehold()
   const styles = useStyles()
   const isStacked = useLargeText()
   const { dose, time } = entry
@@ -38,7 +40,7 @@ export function LoggedDose({ entry, namesPerson, onPress }: LoggedDoseProps) {
           <Row gap='xs' style={styles.outcome}>
             <Icon name={icon} tone={tone} size={16} />
             <Text variant='label' tone={tone}>
-              {outcomeInWords(entry)}
+              {isUnconfirmed(household, dose) ? t('sharing.care.status') : outcomeInWords(entry)}
             </Text>
           </Row>
         </Row>

@@ -82,8 +82,11 @@ function editOf(household: Household, { shown, values }: OpenedForm, after: Sche
 /** The schedule as saving now would leave it. */
 export function draftOf(household: Household, opened: OpenedForm, plan: SchedulePlan): ScheduleDraft {
   const edit = editOf(household, opened, plan)
-  if (!edit) return startSchedule(opened.newId, plan, household.moment())
-  return edit.rule({ schedule: edit.stored, doses: household.getRecentDoses() }, household.moment())
+  if (!edit) return startSchedule(opened.newId, plan, household.momentOf(plan.personId))
+  return edit.rule(
+    { schedule: edit.stored, doses: household.getRecentDoses() },
+    household.momentOf(edit.stored.personId),
+  )
 }
 
 interface PreparedSave {
@@ -93,7 +96,7 @@ interface PreparedSave {
 }
 
 async function prepareNew(household: Household, id: string, plan: SchedulePlan, item: CabinetItem) {
-  const moment = household.moment()
+  const moment = household.momentOf(plan.personId)
   const { now, zone } = moment
   let draft = startSchedule(id, plan, moment)
   const passed = dosesJustPassed(draft, moment)
@@ -106,7 +109,7 @@ async function prepareNew(household: Household, id: string, plan: SchedulePlan, 
   } else if (first && answer !== 'next') {
     draft = startSchedule(id, plan, { now: instantOf(first.day, first.time, zone), zone })
   }
-  const taken = answer === 'taken' ? slotsOn(draft, todayOf(household), zone).slice(0, passed.length) : []
+  const taken = answer === 'taken' ? slotsOn(draft, dayAt(now, zone), zone).slice(0, passed.length) : []
   const doses = taken.map(slot =>
     takenDose(doseOfSlot(slot, item, now), toInstant(now), { takenAt: toInstant(slot.at) }),
   )
@@ -137,7 +140,8 @@ export async function prepareSave(household: Household, opened: OpenedForm, valu
     ? { draft: draftOf(household, opened, plan), changes: () => changesBy(household, edit.rule, edit.stored) }
     : await prepareNew(household, opened.newId, plan, item)
   if (!prepared) return undefined
-  if (!nextSlotOf(prepared.draft, recentDoseIndex(household), household.moment())) return refuse('noDoses')
+  if (!nextSlotOf(prepared.draft, recentDoseIndex(household), household.momentOf(plan.personId)))
+    return refuse('noDoses')
   const isAgreed = await askAboutEffects(household, edit?.stored, prepared.draft, typedResultsOf(opened.values, values))
   return isAgreed ? { ...prepared, item } : undefined
 }

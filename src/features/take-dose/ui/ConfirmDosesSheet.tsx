@@ -2,7 +2,7 @@ import { canChangeDose, findDoses, isAnswered, type TimelineEntry } from '@sklya
 import { xor } from 'es-toolkit'
 import { useState } from 'react'
 import { doseTitle, joinFacts, useDoseSources, whenInWords } from '@/entities/dose'
-import { needsPersonLabel, personLabel } from '@/entities/person'
+import { checkWithOthers, needsPersonLabel, personLabel } from '@/entities/person'
 import { adviceInWords } from '@/entities/schedule'
 import { currentMoment, useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
@@ -31,7 +31,8 @@ export function ConfirmDosesSheet({ doseIds, onClose }: ConfirmDosesSheetProps) 
   const ticked = entries.map(({ dose }) => dose.id).filter(id => !unticked.includes(id))
 
   const handleConfirm = async () => {
-    await household.syncBriefly()
+    // The sheet stays, so that word of a dose which is already given is not covered by the next toast.
+    if ((await checkWithOthers(household, ticked)).length < ticked.length) return
     if (await takeWithUndo(household, ticked)) onClose()
   }
 

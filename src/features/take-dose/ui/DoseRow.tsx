@@ -1,9 +1,12 @@
 import {
   canChangeDose,
+  clockTimeAt,
   type Day,
+  dayAt,
   faceOf,
   fullStrengthOf,
   isAnswered,
+  personKeyOf,
   supplyStateOf,
   takenAtOf,
   type TimelineEntry,
@@ -11,8 +14,8 @@ import {
 import { isEqual } from 'es-toolkit'
 import { memo } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { doseTitle, joinFacts, wallClockOf, whenInWords } from '@/entities/dose'
-import { GivenBy } from '@/entities/person'
+import { doseTitle, joinFacts, whenInWords } from '@/entities/dose'
+import { GivenBy, isUnconfirmed } from '@/entities/person'
 import { adviceInWords } from '@/entities/schedule'
 import { useMoment, useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
@@ -70,7 +73,12 @@ function PlainDoseRow({ entry, showsTime, today, state, canChange, remaining = 0
 
   const name = doseTitle(dose)
   const dueWhen = day === today ? time : whenInWords(entry, today)
-  const taken = wallClockOf(takenAtOf(dose))
+  const [takenAt, { zone }] = [
+    Date.parse(takenAtOf(dose)),
+    household.momentOf(dose.scheduleId ? dose.personId : household.me),
+  ]
+  const taken = { day: dayAt(takenAt, zone), time: clockTimeAt(takenAt, zone) }
+  const isElsewhere = !!dose.scheduleId && household.zones.has(personKeyOf(dose))
   const takenWhen = taken.day === day ? t('today.atTime', taken) : whenInWords(taken, today)
   const labelOf = (action: string) => t('today.actionOn', { action, name, when: dueWhen })
   const advice = dose.scheduleId ? isOpen && adviceInWords(schedule) : t('today.asNeeded.tag')
@@ -99,14 +107,21 @@ function PlainDoseRow({ entry, showsTime, today, state, canChange, remaining = 0
       >
         <Row wrap style={styles.facts}>
           <Text variant='small' numberOfLines={3}>
-            {joinFacts(showsTime && dueWhen, format.amount(dose.amount, dose.unit), advice)}
+            {joinFacts(
+              showsTime && dueWhen,
+              format.amount(dose.amount, dose.unit),
+              advice,
+              isElsewhere && t('sharing.care.theirTime'),
+            )}
           </Text>
           {item && day >= today && supplyStateOf(item, remaining) !== 'enough' && (
             <StockLine item={item} remaining={remaining} doseUnit={dose.unit} />
           )}
           {state !== 'pending' && (
             <Text aria-live='polite' variant='label' tone={STATE_TONES[state]}>
-              {t(`today.status.${state}`, { when: takenWhen })}
+              {isUnconfirmed(household, dose)
+                ? t('sharing.care.status')
+                : t(`today.status.${state}`, { when: takenWhen })}
             </Text>
           )}
           {!isOpen && <GivenBy dose={dose} />}

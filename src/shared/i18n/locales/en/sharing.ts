@@ -174,6 +174,8 @@ export const sharing = {
     start: 'Turn on',
     stop: 'Turn off',
     status: 'Not confirmed',
+    count: '{{missed}} not confirmed',
+    theirTime: 'their local time',
     unconfirmed: '{{name}}: the dose at {{times}} is not confirmed',
     doubt: 'It may have been taken and not marked, or their phone may be offline.',
     notSynced: 'This phone could not sync, so it may have been marked since.',
