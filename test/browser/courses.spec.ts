@@ -185,3 +185,30 @@ test('a number typed in a new item stays as it is when its form or unit is chose
   await expect(page.getByRole('button', { name: /: drops/ })).toBeVisible()
   await expect(packQty).toHaveValue('200')
 })
+
+test('the quick set-up takes a strength from the catalogue with no maker, and counts insulin in units', async ({
+  backend,
+  phone,
+  page,
+}) => {
+  const rows = [
+    'gtin,tradeName,inn,form,strength,packQty,unit,manufacturer,country',
+    '4600000000015,Глюкобаз,Инсулин пробный,injection,100 ЕД/мл,15,ml,Первый,Россия',
+    '4600000000022,Глюкобаз,Инсулин пробный,injection,100 ЕД/мл,15,ml,Второй,Россия',
+    '4600000000039,Глюкобаз,Инсулин пробный,injection,300 ЕД/мл,5,ml,Первый,Россия',
+  ]
+  await backend.cli('import', 'products', await backend.writeFile('insulin.csv', rows.join('\n')))
+  await openToday(phone, { at: '07 07:00', items: [] })
+  await phone.go('QuickSetUp')
+  await page.getByRole('textbox', { name: 'Name' }).fill('глюкоб')
+  await pressButton(phone, /^Глюкобаз/)
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^100\sЕД/ })
+    .click()
+  await doseField(page).fill('14')
+  await pressButton(phone, 'Done')
+  await expect(doseCard(phone, 'Глюкобаз')).toBeVisible()
+  const [{ unit, counted, gtin, manufacturer }] = await phone.call('getRecords', 'cabinet')
+  expect([unit, counted, gtin, manufacturer]).toEqual(['unit', 1500, undefined, undefined])
+})

@@ -45,7 +45,8 @@ test('the calendar follows the clock, and a missed dose can be corrected from it
   await expect(radio(page, 'Thursday, 7 January: Missed')).toBeVisible()
   await pressButton(phone, /^08:00.*Missed/)
   await pressButton(phone, 'Taken')
-  await expect(page.getByRole('button', { name: /^08:00.*Taken at 10:0/ })).toBeVisible()
+  await pressButton(phone, 'On time')
+  await expect(page.getByRole('button', { name: /^08:00.*Taken at 08:00/ })).toBeVisible()
 })
 
 test('statistics count the unopened week, and neither pending nor as-needed doses', async ({ phone, page }) => {

@@ -103,7 +103,7 @@ test('the first reminder brings the question of names and the maker’s guide, o
   await expect(page.getByRole('dialog')).toHaveCount(0)
 
   const [schedule] = await phone.call('getRecords', 'schedules')
-  await phone.call('saveRecord', 'schedules', { ...schedule, remind: true })
+  await phone.call('commitChanges', [{ kind: 'schedules', edit: schedule, set: { remind: true } }])
   await expect(page.getByRole('button', { name: /^Show names/ })).toContainText('Testolin')
   await pressButton(phone, /^Hide names/)
   await expect(page.getByRole('heading', { name: 'Autostart on Xiaomi, Redmi and POCO' })).toBeVisible()

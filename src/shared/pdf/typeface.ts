@@ -21,6 +21,8 @@ export class Typeface {
       .normalize('NFC')
       .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
       .replace(/[ \p{Cc}\u2028\u2029]+/gu, ' ')
+      // Thirds are spelled out, and "1⅓" must not read as eleven of them.
+      .replace(/(\d)([⅓⅔])/g, '$1\u00a0$2')
       .trim()
     return Array.from(line, character => this.standInFor(character)).join('')
   })

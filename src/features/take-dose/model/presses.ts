@@ -54,7 +54,7 @@ function askWhen(missed: TimelineEntry, today: string, offersOtherTime: boolean)
   })
 }
 
-export async function agreesToShortGap(household: Household, doses: readonly DoseDraft[], today: string) {
+async function agreesToShortGap(household: Household, doses: readonly DoseDraft[], today: string) {
   const facts = doses.flatMap(dose => {
     const schedule = household.getRecord('schedules', dose.scheduleId)
     const last = schedule && lastIntakeOf(schedule, household.getRecentDoses())
@@ -93,6 +93,13 @@ export async function askAndTake(household: Household, shown: readonly TimelineE
   const ids = doses.map(({ id }) => id)
   if (ids.length > 1) await takeWithUndo(household, ids, when === 'onTime')
   else await trySaving(() => recordTaken(household, ids, getShelf, when === 'onTime'))
+}
+
+/** The same questions, for a dose that is recorded with its own amount and no time. Undefined if the person backs out. */
+export async function askAboutTime(household: Household, entry: TimelineEntry, today: string) {
+  const when = entry.dose.status === 'missed' ? await askWhen(entry, today, false) : 'now'
+  if (when === 'onTime') return { takenAt: entry.dose.dueAt }
+  return when && (await agreesToShortGap(household, [entry.dose], today)) ? {} : undefined
 }
 
 export function skipWithUndo(household: Household, dose: DoseDraft) {

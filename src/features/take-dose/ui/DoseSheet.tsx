@@ -6,7 +6,7 @@ import { navigate } from '@/shared/navigation'
 import { useCanEdit, useHousehold, useRecord, useStock } from '@/shared/records'
 import { Button, MenuRow, Sheet, showToast, Stack, Text, trySaving } from '@/shared/ui'
 import { useIntakeForm } from '../model/intake-form'
-import { agreesToShortGap, correctDose, skipWithUndo, withdrawAnswer } from '../model/presses'
+import { askAboutTime, correctDose, skipWithUndo, withdrawAnswer } from '../model/presses'
 import { IntakeFields } from './IntakeFields'
 import { StockLine } from './StockLine'
 
@@ -38,9 +38,10 @@ function DoseDetails({ entry, onClose }: DoseSheetProps) {
 
   const handleSave = handleSubmit(correction =>
     trySaving(async () => {
-      const isTakenNow = dose.status !== 'taken' && !correction.takenAt
-      if (isTakenNow && !(await agreesToShortGap(household, [dose], today))) return
-      const changed = await correctDose(household, dose.id, correction)
+      const hasTime = dose.status === 'taken' || correction.takenAt
+      const time = hasTime ? {} : await askAboutTime(household, entry, today)
+      if (!time) return
+      const changed = await correctDose(household, dose.id, { ...correction, ...time })
       if (changed.length === 0) showToast(t('today.tooLate'), { kind: 'error' })
       onClose()
     }),

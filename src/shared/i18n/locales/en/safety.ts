@@ -30,10 +30,6 @@ export const safety = {
     list: 'Shopping list',
     more: 'Show {{number}} more',
   },
-  trouble: {
-    expired: 'This pack has expired',
-    withdrawn: 'This batch is recalled or suspended',
-  },
   spare: {
     empty: '{{name}}: the pack is empty',
     expired: '{{name}}: the pack has expired',
