@@ -66,7 +66,8 @@ async function bodyFor(route: Route, caller: string) {
   if (route.uploads) return isInHousehold(route) && photoForm('photo', await smallJpeg())
   const items = [{ ...SAMPLE_RECORDS[route.path.slice(1)], id: caller }]
   const changes = { places: [{ ...SAMPLE_RECORDS.places, id: caller }] }
-  const fields = { id: caller, lines: [shop.line], name: SECRET, role: 'viewer', personId: 'child', delayMinutes: 30 }
+  const name = isInHousehold(route) ? SECRET : 'Another'
+  const fields = { id: caller, lines: [shop.line], name, role: 'viewer', personId: 'child', delayMinutes: 30 }
   return route.body && { items, changes, ...fields }
 }
 
