@@ -5,6 +5,7 @@ import {
   DAY_MS,
   dayAt,
   itemDraftFromProduct,
+  linkTo,
   MINUTE_MS,
   type Moment,
   type RecordKind,
@@ -15,6 +16,7 @@ import {
   timelineBetween,
   toInstant,
 } from '@sklyanka/core'
+import { diaryRecords } from './diary-records'
 import { SAMPLE_PACKS, type SamplePack, SPARE_BATCH } from './packs'
 import { seededRandom } from './random'
 
@@ -80,21 +82,29 @@ export function householdRecords(moment: Moment) {
     ...{ issuedOn: day(-age), validUntil: day(term - age), photoPaths: [`${id}-front`] },
   })
   const purchase = (id: string, name: string) => ({ id, updatedAt, name, packs: 1, bought: false })
+  const medicinesOf = (itemId: string) => cabinet.filter(({ id }) => id === itemId).map(linkTo)
+  const { doses: forFever, ...diary } = diaryRecords(painkiller, moment)
 
   return {
     people: [{ id: 'mother', updatedAt, name: 'Мама', tint: 'purple' }],
     places: [{ id: 'dacha', updatedAt, name: 'Дача', kind: 'dacha', tint: 'teal' }],
     cabinet,
     schedules,
-    doses: [...scheduled, ...asNeeded].map(dose => ({ ...dose, updatedAt })),
+    doses: [...scheduled, ...asNeeded, ...forFever].map(dose => ({ ...dose, updatedAt })),
+    ...diary,
     prescriptions: [
       {
         ...prescription('heart', 'Кардовель, от давления', 'Кардиолог', 55, 60),
         personId: 'mother',
+        medicines: medicinesOf('heart'),
         photoPaths: ['heart-front', 'heart-back'],
         note: 'По одной таблетке вечером. На приём взять дневник давления.',
       },
-      { ...prescription('sugar', 'Глюкорель', 'Эндокринолог', 72, 365), personId: 'mother' },
+      {
+        ...prescription('sugar', 'Глюкорель', 'Эндокринолог', 72, 365),
+        personId: 'mother',
+        medicines: medicinesOf('sugar'),
+      },
       prescription('cough', 'От кашля', 'Терапевт', 3, 60),
       prescription('stomach', 'Гастровен', 'Гастроэнтеролог', 71, 60),
     ],

@@ -1,24 +1,13 @@
-import { readFileSync } from 'node:fs'
 import { parse } from 'csv-parse/sync'
-import { extractText } from 'unpdf'
 import { pickOnWheels, pressButton } from './support/doses'
-import { addRelative, openWithHistory } from './support/history'
+import { addRelative, openWithHistory, pagesOf, sharedFile } from './support/history'
 import type { Phone } from './support/phone'
 import { expect, test } from './support/test'
 
 const LONG_NAME = 'Вакцина комбинированная адсорбированная '.repeat(5).slice(0, 190)
 const AWKWARD_NAMES = ['=1+1', '<b>', 'Сбор "Ночной"; №2', LONG_NAME]
 
-async function share(phone: Phone) {
-  const [download] = await Promise.all([
-    phone.page.waitForEvent('download'),
-    pressButton(phone, /^(Share|Поделиться)$/),
-  ])
-  return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) }
-}
-
-const pagesOf = async ({ bytes }: { bytes: Buffer }) =>
-  (await extractText(new Uint8Array(bytes))).text.map(page => page.replace(/\s+/g, ' '))
+const share = (phone: Phone) => sharedFile(phone, /^(Share|Поделиться)$/)
 
 const rowsOf = ({ bytes }: { bytes: Buffer }) =>
   parse<Record<string, string>>(bytes, { bom: true, delimiter: ';', columns: true })

@@ -8,6 +8,8 @@ const SCREENS = [
   'Schedules',
   'AsNeeded',
   'History',
+  'Diary',
+  'PillBox',
   'Prescriptions',
   'Purchases',
   'People',
@@ -16,7 +18,7 @@ const SCREENS = [
   'Cabinet',
 ]
 const ALL_CLEAR =
-  /is empty|No doses|No schedules|No prescriptions|Nothing|Only you|Add a medicine first|Everything is sent/
+  /is empty|No doses|No schedules|No prescriptions|Nothing|no entries|nothing is|Only you|Add a medicine first|Everything is sent/
 
 test('a new phone calls nothing empty while the server is silent or answers 503', async ({ phone, page, backend }) => {
   const { text, button } = screenOf(page)

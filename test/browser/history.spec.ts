@@ -96,5 +96,5 @@ test('with no doses, each view says so and no empty report is made', async ({ ph
   await expect(page.getByRole('heading', { name: 'No doses in this period' })).toBeVisible()
   await pressButton(phone, 'Report for the doctor')
   await pressButton(phone, 'Share')
-  await expect(page.getByText('There are no doses in this period')).toBeVisible()
+  await expect(page.getByText('no doses or diary entries in this period')).toBeVisible()
 })

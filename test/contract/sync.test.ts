@@ -24,7 +24,7 @@ describeContract('sync', backend => {
       const { verdictsVersion, ...idle } = await sync({ position })
       expect(Object.keys(idle).sort()).toEqual(['latestStamp', 'position', 'serverTime', 'user'])
 
-      const { doses, ...current } = changes
+      const { doses, readings, ...current } = changes
       expect(await sync()).toMatchObject({ news: current, user: { expiryWarnDays: 7 } })
     })
 

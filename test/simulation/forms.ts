@@ -46,7 +46,7 @@ const typeIn = (scene: Scene, kind: string, shown?: Fields) =>
     : scene.typist.fillIn(kind, scene.records, todayOf(scene))
 
 const simpleForm =
-  (kind: 'people' | 'places'): Form =>
+  (kind: Parameters<typeof saveFields>[1]): Form =>
   (_, shown) =>
   scene => {
     if (shown && !scene.household.getRecord(kind, shown.id)) return undefined
@@ -162,6 +162,9 @@ const purchaseForm: Form = (_, shown) => scene => {
 export const FORMS: Record<RemovableKind, Form> = {
   people: simpleForm('people'),
   places: simpleForm('places'),
+  limits: simpleForm('limits'),
+  readings: simpleForm('readings'),
+  readingReminders: simpleForm('readingReminders'),
   cabinet: itemForm,
   schedules: scheduleForm,
   prescriptions: prescriptionForm,

@@ -11,7 +11,7 @@ import {
   type RemovableKind,
   type SyncReplyBody,
 } from '@sklyanka/core'
-import { omit, sortBy } from 'es-toolkit'
+import { difference, omit, sortBy } from 'es-toolkit'
 import { seededRandom } from '../../dev/sample-data/random'
 import { restoreRecord } from '../../src/shared/records'
 import { DeletedRecordError, LinkError, type RecordSet } from '../../src/shared/records/engine'
@@ -37,7 +37,15 @@ const TAPS = [
   deleteOrRestore,
   deleteOrRestore,
 ]
-const FORM_KINDS = [...Object.keys(FORMS), 'cabinet', 'cabinet', 'schedules', 'schedules', 'prescriptions']
+const DIARY_KINDS = ['limits', 'readings', 'readings', 'readingReminders']
+const OTHER_KINDS = [
+  ...difference(Object.keys(FORMS), DIARY_KINDS),
+  'cabinet',
+  'cabinet',
+  'schedules',
+  'schedules',
+  'prescriptions',
+]
 
 export type StartServer = (serverTime: () => number) => Promise<SimulatedServer>
 /** How often each kind of event happened and each field was set, which shows that a run exercised what it claims to. */
@@ -78,6 +86,8 @@ export async function runHistory(seed: number, startServer: StartServer, tally: 
   const network = createNetwork(server, serverTime, random, note)
   const [steadyClocks, steadyServer] = [seed % 2 === 0, seed % 4 !== 3]
   const oracle = createOracle(steadyClocks)
+  // Each history keeps to a few kinds, so that its phones often meet on one record.
+  const formKinds = seed % 7 === 6 ? [...DIARY_KINDS, 'people'] : OTHER_KINDS
   const typist = createTypist(random)
   const unexpected: unknown[] = []
   let restore: Awaited<ReturnType<SimulatedServer['backUp']>> | undefined
@@ -132,7 +142,7 @@ export async function runHistory(seed: number, startServer: StartServer, tally: 
   }
 
   function openForm(phone: SimulatedPhone, scene: Scene) {
-    const kind = (scene.records.cabinet.length > 0 ? random.pick(FORM_KINDS) : 'cabinet') as RemovableKind
+    const kind = (scene.records.cabinet.length > 0 ? random.pick(formKinds) : 'cabinet') as RemovableKind
     // Most edits go to the first record, so that phones often meet on one.
     const [first, ...others] = sortBy<{ id: string }>(scene.records[kind], ['id'])
     const shown = random.chance(0.75) ? first : typist.someOf([undefined, ...others])
@@ -169,7 +179,7 @@ export async function runHistory(seed: number, startServer: StartServer, tally: 
 
   /** As the server does after thirty days, and another client at any time. */
   async function deleteForGood(phone: SimulatedPhone) {
-    const kind = random.pick(FORM_KINDS) as RemovableKind
+    const kind = random.pick(formKinds) as RemovableKind
     const record = typist.someOf<{ id: string }>(withContent(await look(phone))[kind])
     if (!record) return
     oracle.allowErasing(kind, record.id)

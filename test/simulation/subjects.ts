@@ -28,7 +28,10 @@ const TYPED: Record<RecordKind, string[]> = {
     ...'itemId medicineChangedAt personId meal note remind followUpMinutes state'.split(' '),
   ],
   doses: [ANSWER],
-  prescriptions: ['title', 'personId', 'doctorSpecialty', 'issuedOn validUntil', 'note'],
+  limits: ['personId', 'medicine', 'usual', 'intervalMinutes', 'mostDoses', 'remind'],
+  readings: ['personId', 'measuredAt utcOffset', 'type value diastolic pulse text'],
+  readingReminders: ['personId', 'type', 'times weekdays'],
+  prescriptions: ['title', 'medicines', 'personId', 'doctorSpecialty', 'issuedOn validUntil', 'note'],
   purchases: ['name details productId itemId', 'packs', 'bought', 'anyMaker'],
   acknowledgements: [],
 }
@@ -40,7 +43,7 @@ const JUDGED_APART = 'photoId photoPaths extraPhotos keptPhoto packQty lowStockA
 const WORKED_OUT = [
   ...'id updatedAt stamps removedAs countedAt dueAt takenAt countsAt keptAsDue actedBy alsoTaken'.split(' '),
   ...'doseByTimeAsTyped formerTimes keptTimes effectiveFrom effectiveZone stoppedWith'.split(' '),
-  ...'startTime earlier steps endTime'.split(' '),
+  ...'startTime earlier steps endTime utcOffset'.split(' '),
 ]
 
 export const knownFieldsOf = (kind: RecordKind) => [

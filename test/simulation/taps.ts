@@ -83,7 +83,7 @@ export function deleteOrRestore({ household, records, typist, random }: Scene, h
   const removed = typist.someOf(household.view.getState().removed)
   if (removed && random.chance(0.6))
     return { save: () => restoreRecord(household, removed.kind, removed.record.id), entries }
-  const kind = random.pick(REMOVABLE_KINDS)
-  const record = typist.someOf<Fields>(records[kind])
+  const kind = typist.someOf(REMOVABLE_KINDS.filter(one => records[one].length > 0))
+  const record = kind && typist.someOf<Fields>(records[kind])
   return record && { save: () => removeRecord(household, kind, record.id, random.chance(0.5)), entries }
 }

@@ -1,4 +1,4 @@
-import { addDays, type Day, FACE_SHAPES, PLACE_KINDS, TINTS } from '@sklyanka/core'
+import { addDays, type Day, FACE_SHAPES, PLACE_KINDS, READING_TYPES, TINTS } from '@sklyanka/core'
 import type { Random } from '../../dev/sample-data/random'
 import { type Fields, photoIdsOf, type Records } from './subjects'
 
@@ -18,6 +18,7 @@ export function createTypist(random: Random) {
   const count = () => (random.between(3, 9) * 100_000 + ++counts) / 1000
   const clock = (hour: number) => `${hour + random.between(0, 3)}:${random.pick(['00', '30'])}`.padStart(5, '0')
   const counting = (unit: string) => ({ unit, counted: count(), packQty: random.between(10, 250), lowStockAt: next() })
+  const medicine = () => ({ itemId: text(), name: text(), strength: text(), inn: text() })
 
   // Some households mostly add photos and others mostly remove them, so that phones pass both limits between them.
   const mostlyAdds = random.chance(0.5)
@@ -83,7 +84,38 @@ export function createTypist(random: Random) {
       shown => ({ remind: !shown.remind }),
       () => ({ followUpMinutes: orNone(random.between(5, 110)) }),
     ],
+    limits: [
+      () => ({ personId: orNone(someOf(records.people)?.id) }),
+      () => ({ medicine: medicine() }),
+      () => ({ usual: orNone({ amount: amount(), unit: random.pick(UNITS) }) }),
+      () => ({ intervalMinutes: orNone(next()) }),
+      () => ({ mostDoses: orNone(random.between(1, 99)) }),
+      shown => ({ remind: !shown.remind }),
+    ],
+    readings: [
+      () => ({ personId: orNone(someOf(records.people)?.id) }),
+      // Recent and old ones lie in different pages, and travel in different parts of a sync.
+      () => ({
+        measuredAt: `${addDays(today, -random.pick([0, 1, 18, 400]))}T${clock(6)}:00.000Z`,
+        utcOffset: random.between(-720, 840),
+      }),
+      () => ({
+        ...{ value: undefined, diastolic: undefined, pulse: undefined, text: undefined },
+        ...random.pick<Fields>([
+          { type: 'temperature', value: amount(), text: orNone(text()) },
+          { type: 'pressure', value: amount(), diastolic: amount(), pulse: orNone(amount()) },
+          { type: 'note', text: text() },
+        ]),
+      }),
+    ],
+    readingReminders: [
+      () => ({ personId: orNone(someOf(records.people)?.id) }),
+      () => ({ type: someOf(READING_TYPES) }),
+      () => ({ times: [clock(6), clock(19)] }),
+      () => ({ weekdays: [random.between(1, 7)] }),
+    ],
     prescriptions: [
+      () => ({ medicines: orNone([medicine()]) }),
       () => ({ title: text() }),
       () => ({ doctorSpecialty: orNone(text()) }),
       () => ({ note: orNone(text()) }),

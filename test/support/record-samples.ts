@@ -1,4 +1,5 @@
 import { type Dose, type RecordKind, type RecordOf } from '@sklyanka/core'
+import { measured, sampleLimit } from './fever-samples'
 import { sampleItem, sampleSchedule } from './schedule-samples'
 
 const { updatedAt } = sampleItem()
@@ -26,6 +27,9 @@ export const SAMPLE_RECORDS: { [Kind in RecordKind]: RecordOf<Kind> } = {
   cabinet: sampleItem(),
   schedules: sampleSchedule(),
   doses: doseTakenAt(0),
+  limits: sampleLimit(),
+  readings: measured(38.4, '07 03:00', { id: 'fever', measuredAt: updatedAt }),
+  readingReminders: { id: 'mornings', updatedAt, type: 'pressure', times: ['09:00'], weekdays: [1, 4] },
   prescriptions: { id: 'paper', updatedAt, title: 'For a cough', issuedOn: '2026-01-01', photoPaths: ['photo'] },
   purchases: { id: 'line', updatedAt, name: 'Plasters', packs: 1, bought: false },
   acknowledgements: { id: 'seen', updatedAt },

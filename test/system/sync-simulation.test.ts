@@ -32,7 +32,7 @@ it('brings three phones to agree with what people typed in every field, through 
   const fields = RECORD_KINDS.flatMap(kind =>
     fieldsOf(kind).flatMap(field => (field === 'stamps' && !rulesOf(kind).groups ? [] : `${kind}.${field}`)),
   )
-  const tally = await runHistories(range(120), startFakeServer)
+  const tally = await runHistories(range(140), startFakeServer)
   // The last takes two accounts, which the simulation of members has.
   expect(difference([...EVENTS, ...fields], Object.keys(tally))).toEqual([...NEVER_STORED, 'doses.alsoTaken'])
 })

@@ -35,7 +35,7 @@ export function itemFormSchema(wordFault: (fault: ItemFormFault) => string, form
       name: text.refine(typed => typed.trim(), wordFault('name')),
       productId: z.string(),
       productName: z.string(),
-      inn: z.string(),
+      inn: text,
       manufacturer: z.string(),
       formName: z.string(),
       strength: text,

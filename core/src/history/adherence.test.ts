@@ -29,7 +29,15 @@ const AS_NEEDED = { scheduleId: undefined }
 const entry = (dose: Partial<DoseDraft> = {}, day = '2027-01-07', time = '08:00'): TimelineEntry => ({
   day,
   time,
-  dose: { id: 'dose', scheduleId: 'plan', dueAt: '', status: 'taken', amount: 1, name: 'Testolin', ...dose },
+  dose: {
+    id: 'dose',
+    scheduleId: 'plan',
+    dueAt: `${day}T${time}:00Z`,
+    status: 'taken',
+    amount: 1,
+    name: 'Testolin',
+    ...dose,
+  },
 })
 const entriesOf = (statuses: string) =>
   statuses.split(' ').map(status => entry(status === 'asNeeded' ? AS_NEEDED : { status }))

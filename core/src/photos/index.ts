@@ -1,5 +1,6 @@
 export * from './image-header'
 export * from './prescription-form'
+export * from './prescription-renewal'
 export * from './prescriptions'
 export * from './refs'
 export * from './room'

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { doseAmountSchema } from '../amounts'
 import { instantSchema } from '../time'
-import { nameSchema, recordFields, recordIdSchema, textSchema } from './fields'
+import { nameSchema, recordFields, recordIdSchema, textSchema, utcOffsetSchema } from './fields'
 import type { KindRules } from './rules'
 
 export const MAX_OTHER_INTAKES = 20
@@ -23,6 +23,8 @@ export const doseSchema = z.object({
     .optional()
     .describe('Other members who marked it taken without knowing of that. Set by the server'),
   takenAt: instantSchema.optional(),
+  /** For a dose taken as needed. A scheduled one has its local time in its id. */
+  utcOffset: utcOffsetSchema.optional(),
   /** Its place among the item's counts, where a wrong clock has made that differ from when it was taken. */
   countsAt: instantSchema.optional(),
   /** Undone before it was due, and still asked for when its time came. */

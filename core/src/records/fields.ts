@@ -48,3 +48,9 @@ export const removableFields = {
   removedAs: textSchema(16).optional(),
 }
 export const removalGroup = { fields: ['removedAt', 'removedAs'] } as const
+
+export const utcOffsetSchema = z
+  .int()
+  .min(-720)
+  .max(840)
+  .describe('Of the place where it happened, in minutes east of UTC')

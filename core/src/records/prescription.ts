@@ -1,10 +1,12 @@
 import { z } from 'zod'
 import { daySchema } from '../time'
 import { nameSchema, noteSchema, recordIdSchema, removableFields, removalGroup } from './fields'
+import { medicineLinkSchema } from './medicine-link'
 import { extraPhotosSchema, photoValues, takePhotos } from './photo-list'
 import type { KindRules } from './rules'
 
 export const MAX_PRESCRIPTION_PHOTOS = 5
+export const MAX_PRESCRIBED_MEDICINES = 20
 
 export const prescriptionSchema = z.object({
   ...removableFields,
@@ -14,6 +16,7 @@ export const prescriptionSchema = z.object({
   issuedOn: daySchema,
   validUntil: daySchema.optional(),
   note: noteSchema.optional(),
+  medicines: z.array(medicineLinkSchema).max(MAX_PRESCRIBED_MEDICINES).optional(),
   /** Photo ids, uploaded yet or not. */
   photoPaths: z.array(recordIdSchema).min(1).max(MAX_PRESCRIPTION_PHOTOS),
   extraPhotos: extraPhotosSchema,

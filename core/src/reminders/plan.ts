@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit'
+import { groupBy, sortBy } from 'es-toolkit'
 import type { Schedule } from '../records'
 import { type DoseSources, indexDoses, MISSED_AFTER_MS } from '../schedules'
 import { type Day, MINUTE_MS, type Moment } from '../time'
@@ -93,7 +93,7 @@ export function planReminders(sources: ReminderSources, budget: ReminderBudget, 
   )
 
   const idle = hasReminders && sources.unusedSince ? [idleNotice(sources.unusedSince, zone)] : []
-  const others = soonestFirst(sources.notices ?? [])
+  const others = sortBy(sources.notices ?? [], [({ kind }) => kind !== 'waitEnded', 'at'])
   const notices = [...stoppingNotices(first.stopsAt), ...idle, ...others].filter(isAhead)
 
   const byImportance = [

@@ -39,11 +39,12 @@ export function planForHouseholds(
   const requestKinds = ['stopsNow', 'stopsSoon', 'idle'] as const
   const requests = requestKinds.flatMap(kind => all.find(isOfKind(kind)) ?? [])
   const rest = all.filter(trigger => !isOfKind(...requestKinds)(trigger))
+  const notices = all.filter(isOfKind('expiring', 'expired', 'reading', 'renewal', 'other'))
 
   const byImportance = uniq([
     ...all.filter(isOfKind('first', 'repeat', 'courseEnd')),
     ...all.filter(isOfKind('snooze')),
-    ...[...requests, ...all.filter(isOfKind('expiring', 'expired', 'other'))].slice(0, KEPT_FOR_NOTICES),
+    ...[...requests, ...all.filter(isOfKind('waitEnded')), ...notices].slice(0, KEPT_FOR_NOTICES),
     ...all.filter(isOfKind('followUp')),
     ...requests,
     ...rest,

@@ -1,3 +1,5 @@
+import type { Renewal } from '../photos'
+import type { Limit, ReadingReminder } from '../records'
 import type { ClockTime, Day } from '../time'
 
 export interface RemindedDose {
@@ -37,6 +39,9 @@ export type PlannedNotice = { id: string; at: number } & (
   | { kind: 'stopsSoon' | 'stopsNow'; stopsAt: number }
   | { kind: 'idle' }
   | { kind: 'expiring' | 'expired'; itemIds: string[]; lastDay: Day }
+  | { kind: 'waitEnded'; limit: Limit }
+  | { kind: 'reading'; reminder: ReadingReminder }
+  | { kind: 'renewal'; renewal: Renewal }
   /** Worded by whoever asked for it. */
   | { kind: 'other' }
 )

@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs'
 import { parse } from 'csv-parse/sync'
 import fc from 'fast-check'
 import { lacksSharedFile, sharedFile } from '../../../test/support/shared-files'
-import { sharedIngredients, splitIngredients } from './ingredients'
+import { sharedIngredients } from './ingredient-matching'
+import { splitIngredients } from './ingredients'
 
 const CATALOGUE = 'data/medicines/regulator-catalogue-2018.csv'
 const namesIn = (wording: string) => splitIngredients(wording).map(({ name }) => name)
@@ -47,6 +48,23 @@ describe('the same substance', () => {
     ['Интерферон бета-1a', 'Интерферон бета-1а'],
     ['Ко-тримоксазол', 'Триметоприм'],
     ['Metformin', 'metformin hydrochloride'],
+    ['Парацетамол', 'Paracetamol'],
+    ['Парацетамол', 'Paracetamolum'],
+    ['Парацетамол', 'acetaminophen'],
+    ['Парацетамол', 'парацитомол'],
+    ['Ибупрофен', 'IBUPROFEN 200 mg'],
+    ['Кофеин+Фенилэфрин', 'phenylephrine hydrochloride'],
+    ['Кофеин', 'caffeine'],
+    ['Метамизол натрия', 'metamizole sodium'],
+    ['Ацетилсалициловая кислота', 'acetylsalicylic acid'],
+    ['Ацетилсалициловая кислота', 'Acidum acetylsalicylicum'],
+    ['Фолиевая кислота', 'folic acid'],
+    ['Натрия хлорид', 'sodium chloride'],
+    ['Цетиризина дигидрохлорид', 'cetirizine'],
+    ['Нимесулид', 'nimesulide'],
+    ['Амоксициллин', 'amoxicillin'],
+    ['Варфарин', 'warfarin'],
+    ['Ксилометазолин', 'xylometazoline'],
   ])('is in %s and %s', (one, other) => {
     expect(sharedIngredients({ inn: one }, { inn: other })).toHaveLength(1)
   })
@@ -60,13 +78,34 @@ describe('the same substance', () => {
     ['Прокаин', 'Прокаинамид'],
     ['Инсулин гларгин', 'Инсулин аспарт'],
     ['Витамин B6', 'Витамин B12'],
+    ['Омепразол', 'esomeprazole'],
+    ['Калия хлорид', 'sodium chloride'],
+    ['Фолиевая кислота', 'ascorbic acid'],
+    ['Фактор VII', 'Фактор VIII'],
+    ['Витамин С', 'Витамин'],
     ['~', '~'],
   ])('is not in %s and %s', (one, other) => {
     expect(sharedIngredients({ inn: one }, { inn: other })).toEqual([])
   })
 
-  it('is found by the name of a medicine typed in without ingredients', () => {
-    expect(sharedIngredients({ name: 'Парацетамол 500' }, { inn: 'Кофеин+Парацетамол' })).toHaveLength(1)
+  const PANADOL = { name: 'Панадол', inn: 'Парацетамол' }
+  const NUROFEN = { name: 'Нурофен для детей', inn: 'Ибупрофен' }
+
+  it.each([
+    ['Парацетамол 500', { inn: 'Кофеин+Парацетамол' }, ['Парацетамол']],
+    ['Парацетамол детский', PANADOL, ['Парацетамол']],
+    ['свечи парацетамол-Акрихин 100мг', PANADOL, ['Парацетамол']],
+    ['Panadol baby', PANADOL, ['Парацетамол']],
+    ['Нурофен', NUROFEN, ['Ибупрофен']],
+    ['Нурофен сироп клубника 100 мг/5 мл', NUROFEN, ['Ибупрофен']],
+    ['Нурофен клубника', { name: 'Нурофен' }, ['Нурофен']],
+    ['Нурофен', PANADOL, []],
+    ['Сироп детский', NUROFEN, []],
+    ['Витамин D', { name: 'Витамин C' }, []],
+    ['Сироп от кашля', { name: 'Сироп алтея' }, []],
+  ])('in a typed «%s» and %j is %j', (name, other, names) => {
+    expect(sharedIngredients({ name }, other).map(shared => shared.name)).toEqual(names)
+    expect(sharedIngredients(other, { name }).map(shared => shared.name)).toEqual(names)
   })
 })
 

@@ -17,8 +17,9 @@ const SALTS = wordSet(`гидрохлорид дигидрохлорид гид�
   карбонат гидрокарбонат глюконат аспарагинат оротат перманганат оксид гидроксид
   ацетонид биглюконат аргинин эрбумин лизин лизинат трометамин трометамол диэтиламин аксетил этексилат hydrochloride
   hcl chloride sulfate sulphate phosphate acetate citrate tartrate maleate fumarate succinate besylate`)
+export const SALT_WORDS = [...METALS, ...SALTS]
 /** Words that tell how a substance is prepared, not which it is. */
-const PREPARATION =
+export const PREPARATION =
   /^((моно|ди|три|тетра|пента|гекса|гепта|геми|сескви)?гидрат|безводн..|бензатина|двухфазный|растворимый|изофан)$/
 const NOT_AN_INGREDIENT = /^(прочие препараты|вода|вода для инъекций|.* раствор сложный)$/i
 /** Names in which a comma belongs to a description and does not part two ingredients. */
@@ -34,7 +35,7 @@ const NAMED_COMBINATIONS = new Map([
 const [LATIN, CYRILLIC] = ['abcekmhoptx', 'авсекмнортх']
 
 /** Drops the ending that the genitive changes, and what registers spell in two ways. */
-const stemOf = (word: string) =>
+export const stemOf = (word: string) =>
   word
     .replace(/ь/g, '')
     .replace(/(.{4})[аяйы]$/, '$1')
@@ -81,7 +82,7 @@ export const splitIngredients = memoize((wording: string): readonly ActiveIngred
   return uniqBy(ingredients, ({ key }) => key)
 })
 
-interface NamedMedicine {
+export interface NamedMedicine {
   inn?: string
   name?: string
 }
@@ -90,13 +91,4 @@ interface NamedMedicine {
 export function activeIngredientsOf({ inn = '', name = '' }: NamedMedicine): readonly ActiveIngredient[] {
   const listed = splitIngredients(inn)
   return listed.length > 0 ? listed : splitIngredients(name)
-}
-
-export function sharedIngredients(one: NamedMedicine, other: NamedMedicine): ActiveIngredient[] {
-  const theirs = activeIngredientsOf(other)
-  return activeIngredientsOf(one).flatMap(ours => {
-    const same = theirs.find(({ key }) => key === ours.key)
-    // The shorter name is the one without a salt.
-    return same ? [same.name.length < ours.name.length ? same : ours] : []
-  })
 }

@@ -1,8 +1,6 @@
-import { momentAt, sampleItem, sampleSchedule, stampedDose } from '../../../test/support/schedule-samples'
-import type { CabinetItem, Schedule } from '../records'
-import { asNeededDose } from '../schedules'
-import { toInstant } from '../time'
-import { findIngredientOverlaps, recentDosesLike } from './overlap'
+import { sampleItem, sampleSchedule } from '../../../test/support/schedule-samples'
+import type { Schedule } from '../records'
+import { findIngredientOverlaps } from './overlap'
 
 const plain = sampleItem({ id: 'pack', inn: 'Парацетамол' })
 const powder = sampleItem({ id: 'powder', inn: 'Парацетамол+Фенилэфрин+[Аскорбиновая кислота]' })
@@ -50,24 +48,4 @@ describe('an overlap', () => {
     expect(idWith({ times: ['12:00'], itemId: 'next-powder' })).toBe(idWith({}))
     expect(idWith({ id: 'third' })).not.toBe(idWith({}))
   })
-})
-
-it("lists one person's doses of the substance from any item in the last 24 hours, latest first", () => {
-  const took = (id: string, item: CabinetItem, wallClock: string, personId?: string) =>
-    stampedDose(
-      asNeededDose({ id, item, personId, amount: 1 }, toInstant(momentAt(wallClock).now)),
-      momentAt(wallClock),
-    )
-  const doses = [
-    took('too old', plain, '2027-01-09 11:59'),
-    took('last night', powder, '2027-01-09 22:00'),
-    took('this morning', plain, '2027-01-10 07:00'),
-    took('other substance', unrelated, '2027-01-10 08:00'),
-    took('other person', plain, '2027-01-10 09:00', 'child'),
-    { ...took('undone', plain, '2027-01-10 10:00'), status: 'pending' as const },
-  ]
-  expect(recentDosesLike(plain, undefined, doses, momentAt('2027-01-10 12:00').now).map(({ id }) => id)).toEqual([
-    'this morning',
-    'last night',
-  ])
 })

@@ -1,10 +1,10 @@
 import { groupBy, sortBy } from 'es-toolkit'
 import { itemName } from '../cabinet'
-import type { CabinetItem, Dose } from '../records'
-import { doseTimesOn, lastDayOf, type ScheduleDraft, schedulePhaseOn, takenAtOf } from '../schedules'
+import type { CabinetItem } from '../records'
+import { doseTimesOn, lastDayOf, type ScheduleDraft, schedulePhaseOn } from '../schedules'
 import { digestOf } from '../schedules/digest'
-import { addDays, type Day, DAY_MS, laterDay } from '../time'
-import { activeIngredientsOf, sharedIngredients } from './ingredients'
+import { addDays, type Day, laterDay } from '../time'
+import { matchKeysOf, sharedIngredients } from './ingredient-matching'
 
 const DAYS_SEARCHED_FOR_A_CLASH = 366
 
@@ -66,12 +66,13 @@ export function findIngredientOverlaps(
   const uses = sortBy(schedules, ['id']).flatMap(schedule => {
     const item = itemsById.get(schedule.itemId)
     if (!item || schedulePhaseOn(schedule, today) !== 'running') return []
-    return activeIngredientsOf(medicineOf(item)).map(({ key }) => ({ key, use: { schedule, item } }))
+    return Array.from(matchKeysOf(medicineOf(item)), key => ({ key, use: { schedule, item } }))
   })
   const overlaps = new Map<string, IngredientOverlap>()
   for (const group of Object.values(groupBy(uses, ({ key, use }) => `${key}:${use.schedule.personId ?? ''}`))) {
     for (const [position, { use: one }] of group.entries()) {
       for (const { use: other } of group.slice(position + 1)) {
+        if (sharedIngredients(medicineOf(one.item), medicineOf(other.item)).length === 0) continue
         if (!runTogether(one.schedule, other.schedule, today)) continue
         const overlap = overlapOf(one, other)
         overlaps.set(overlap.id, overlap)
@@ -79,21 +80,4 @@ export function findIngredientOverlaps(
     }
   }
   return [...overlaps.values()]
-}
-
-/** What this person took in the last 24 hours from the item, or from any other with a substance of it. Latest first. */
-export function recentDosesLike(
-  item: CabinetItem,
-  personId: string | undefined,
-  doses: readonly Dose[],
-  now: number,
-): Dose[] {
-  const recent = doses.filter(
-    dose =>
-      dose.status === 'taken' &&
-      dose.personId === personId &&
-      Date.parse(takenAtOf(dose)) >= now - DAY_MS &&
-      (dose.itemId === item.id || sharedIngredients(dose, medicineOf(item)).length > 0),
-  )
-  return sortBy(recent, [takenAtOf]).reverse()
 }

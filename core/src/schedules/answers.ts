@@ -76,6 +76,7 @@ export interface AsNeededIntake {
   personId?: string
   amount: number
   takenAt?: string
+  utcOffset?: number
 }
 
 export const asNeededDose = ({ item, takenAt, ...intake }: AsNeededIntake, actedAt: string): DoseDraft => ({

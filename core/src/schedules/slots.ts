@@ -1,5 +1,15 @@
 import type { Dose, MedicineWording } from '../records'
-import { addDays, clockTimeAt, type Day, dayAt, HOUR_MS, instantOf, laterDay, type Moment } from '../time'
+import {
+  addDays,
+  clockAtOffset,
+  clockTimeAt,
+  type Day,
+  dayAt,
+  HOUR_MS,
+  instantOf,
+  laterDay,
+  type Moment,
+} from '../time'
 import { offsetAt } from '../time/offset'
 import { lastDayOf, type PlannedDose, plannedDosesOn } from './course'
 import { doseIdOf, readDoseId } from './dose-id'
@@ -100,11 +110,12 @@ export const firstDayOf = (schedule: ScheduleDraft): Day =>
     .map(({ startDate }) => startDate)
     .sort()[0]!
 
-/** Where a stored dose stands in the calendar. A scheduled one stays there when the phone changes zone. */
-export function placeOfDose(dose: Pick<Dose, 'id' | 'dueAt'>, zone: string): DosePlace {
+/** Where a stored dose stands in the calendar. It stays there when the phone changes zone. */
+export function placeOfDose(dose: Pick<Dose, 'id' | 'dueAt' | 'utcOffset'>, zone: string): DosePlace {
   const place = readDoseId(dose.id)
   if (place) return place
   const dueAt = Date.parse(dose.dueAt)
+  if (dose.utcOffset !== undefined) return clockAtOffset(dueAt, dose.utcOffset)
   return { day: dayAt(dueAt, zone), time: clockTimeAt(dueAt, zone) }
 }
 

@@ -1,4 +1,5 @@
 export * from './calendar'
 export * from './read-day'
 export * from './schemas'
+export * from './utc-offset'
 export * from './zone'

@@ -1,7 +1,8 @@
+import { sumBy } from 'es-toolkit'
 import { z } from 'zod'
 import { profileChangeSchema } from '../accounts/schema'
 import { MAX_PHOTOS_PER_ACCOUNT, photoRefSchema } from '../photos'
-import { RECORD_FORMAT, RECORD_KINDS } from '../sync'
+import { RECORD_FORMAT, RECORD_KINDS, recordLimitOf } from '../sync'
 import { instantSchema } from '../time'
 
 export const EXPORT_FORMAT = { format: 'sklyanka-export', version: RECORD_FORMAT } as const
@@ -11,12 +12,13 @@ export const EXPORT_MANIFEST_FILE = 'manifest.json'
 export const EXPORT_LIMITS = {
   /** The phone's file library counts bytes in 32 bits. */
   bytes: 2_000_000_000,
-  records: 200_000,
-  recordBytes: 100_000_000,
+  /** All that an account can hold. */
+  records: sumBy(RECORD_KINDS, recordLimitOf),
+  recordBytes: 2_000_000_000,
   jsonFileBytes: 4_000_000,
   /** A phone may hold photos for which its account has no room. */
   photos: 2 * MAX_PHOTOS_PER_ACCOUNT,
-  recordFiles: 1000,
+  recordFiles: 12_000,
 }
 
 /** What every version of the format begins with. */

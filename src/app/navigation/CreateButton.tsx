@@ -5,6 +5,7 @@ import { ActionSheet, IconButton, useSheet } from '@/shared/ui'
 
 const FURTHER = [
   { route: 'AsNeeded', icon: 'pill' },
+  { route: 'ReadingEdit', icon: 'thermometer' },
   { route: 'ScheduleEditor', icon: 'calendar-plus' },
   { route: 'PrescriptionEdit', icon: 'file-document-plus-outline' },
 ] as const

@@ -14,11 +14,14 @@ const entries = Object.entries(stackScreens) as [RouteName, ScreenEntry<RouteNam
 const { fontSize, fontWeight } = typography.heading
 
 const FORMS: RouteName[] = [
-  'QuickSetUp',
   'AsNeeded',
   'BringRecords',
+  'LimitEdit',
   'PersonEdit',
   'PrescriptionEdit',
+  'QuickSetUp',
+  'ReadingEdit',
+  'ReadingReminderEdit',
   'ScheduleEditor',
 ]
 

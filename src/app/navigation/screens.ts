@@ -8,11 +8,13 @@ import { BringRecordsScreen } from '@/screens/BringRecords'
 import { CareAlertScreen } from '@/screens/CareAlert'
 import { CartScreen } from '@/screens/Cart'
 import { CheckResultScreen } from '@/screens/CheckResult'
+import { DiaryScreen } from '@/screens/Diary'
 import { DoctorReportScreen } from '@/screens/DoctorReport'
 import { HistoryScreen } from '@/screens/History'
 import { InviteScreen } from '@/screens/Invite'
 import { ItemEditScreen } from '@/screens/ItemEdit'
 import { JoinHouseholdScreen } from '@/screens/JoinHousehold'
+import { LimitEditScreen } from '@/screens/LimitEdit'
 import { MonographScreen } from '@/screens/Monograph'
 import { LicencesScreen } from '@/screens/Licences'
 import { NewHouseholdScreen } from '@/screens/NewHousehold'
@@ -23,6 +25,7 @@ import { PersonEditScreen } from '@/screens/PersonEdit'
 import { PharmaciesScreen } from '@/screens/Pharmacies'
 import { PharmacySearchScreen } from '@/screens/PharmacySearch'
 import { PhotoViewerScreen } from '@/screens/PhotoViewer'
+import { PillBoxScreen } from '@/screens/PillBox'
 import { PlacesScreen } from '@/screens/Places'
 import { PrescriptionScreen } from '@/screens/Prescription'
 import { PrescriptionEditScreen } from '@/screens/PrescriptionEdit'
@@ -30,6 +33,9 @@ import { PrescriptionsScreen } from '@/screens/Prescriptions'
 import { PurchasesScreen } from '@/screens/Purchases'
 import { PrivacyScreen } from '@/screens/Privacy'
 import { QuickSetUpScreen } from '@/screens/QuickSetUp'
+import { ReadingEditScreen } from '@/screens/ReadingEdit'
+import { ReadingReminderEditScreen } from '@/screens/ReadingReminderEdit'
+import { ReadingRemindersScreen } from '@/screens/ReadingReminders'
 import { RecentChecksScreen } from '@/screens/RecentChecks'
 import { RecentlyDeletedScreen } from '@/screens/RecentlyDeleted'
 import { ReferenceScreen } from '@/screens/Reference'
@@ -74,10 +80,16 @@ export const stackScreens: { [Name in Exclude<RouteName, 'Tabs'>]: ScreenEntry<N
   ScheduleEditor: { component: ScheduleEditorScreen, title: 'schedule.editorTitle', needsAccount: 'doses' },
   QuickSetUp: { component: QuickSetUpScreen, title: 'schedule.quick.title', needsAccount: 'doses' },
   AsNeeded: { component: AsNeededScreen, title: 'today.asNeeded.title', needsAccount: 'doses' },
+  LimitEdit: { component: LimitEditScreen, title: 'limits.title', needsAccount: 'doses' },
+  PillBox: { component: PillBoxScreen, title: 'pillBox.title', needsAccount: 'doses' },
   ReminderSettings: { component: ReminderSettingsScreen, title: 'reminders.screen.title' },
 
   // History and reports
   History: { component: HistoryScreen, title: 'history.title', needsAccount: 'history' },
+  Diary: { component: DiaryScreen, title: 'diary.title', needsAccount: 'history' },
+  ReadingEdit: { component: ReadingEditScreen, title: 'diary.entry', needsAccount: 'history' },
+  ReadingReminders: { component: ReadingRemindersScreen, title: 'diary.reminder.list', needsAccount: 'history' },
+  ReadingReminderEdit: { component: ReadingReminderEditScreen, title: 'diary.reminder.title', needsAccount: 'history' },
   DoctorReport: { component: DoctorReportScreen, title: 'history.report.title', needsAccount: 'history' },
 
   // People

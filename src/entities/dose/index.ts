@@ -1,5 +1,7 @@
+export * from './model/same-ingredient'
 export * from './model/sources'
 export * from './model/summary'
 export * from './model/typed-dose'
 export * from './model/wording'
 export * from './ui/DoseAmountField'
+export * from './ui/DoseFace'

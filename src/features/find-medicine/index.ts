@@ -1,5 +1,6 @@
 export * from './ui/Alternative'
 export * from './ui/Analogues'
+export * from './ui/IngredientSuggestions'
 export * from './ui/LoadFailure'
 export * from './ui/MedicineSearch'
 export * from './ui/MedicineSuggestions'

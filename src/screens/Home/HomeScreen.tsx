@@ -1,6 +1,8 @@
 import { useState } from 'react'
+import { RenewalAlerts } from '@/entities/prescription'
 import { CabinetAlerts } from '@/features/browse-cabinet'
 import { PlaceCards } from '@/features/manage-places'
+import { RecentMedicines } from '@/features/repeat-dose'
 import { KeptEditAlerts } from '@/features/restore-deleted'
 import { SyncNotice } from '@/features/sync-status'
 import { ReadyOrderAlerts } from '@/features/track-orders'
@@ -8,6 +10,7 @@ import { RecallAlerts } from '@/features/watch-recalls'
 import { RunningOutAlerts } from '@/features/watch-supply'
 import { useT } from '@/shared/i18n'
 import { Screen, SearchField } from '@/shared/ui'
+import { DiaryShortcuts } from './DiaryShortcuts'
 import { DisclaimerBanner } from './DisclaimerBanner'
 import { HomeTiles } from './HomeTiles'
 import { HouseholdNews } from './HouseholdNews'
@@ -30,6 +33,8 @@ export function HomeScreen() {
           <HouseholdNews />
           <SyncNotice />
           <KeptEditAlerts />
+          <RecentMedicines />
+          <DiaryShortcuts />
           <ScanTile />
           <DisclaimerBanner />
           <HomeTiles />
@@ -37,6 +42,7 @@ export function HomeScreen() {
           <CabinetAlerts />
           <NothingExpiring />
           <RunningOutAlerts />
+          <RenewalAlerts />
           <PlaceCards />
         </>
       )}

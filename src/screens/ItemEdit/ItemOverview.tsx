@@ -2,6 +2,7 @@ import { type CabinetItem, itemName, photosOf } from '@sklyanka/core'
 import type { ComponentProps } from 'react'
 import { describeMedicine, ItemBadges, MedicineImage, purposeInWords, useStandingOf } from '@/entities/cabinet-item'
 import { ForEditors } from '@/entities/household'
+import { LimitRows } from '@/entities/limit'
 import { ItemSchedules } from '@/features/manage-schedule'
 import { WatchStatus } from '@/features/watch-recalls'
 import { useT } from '@/shared/i18n'
@@ -41,6 +42,7 @@ export function ItemOverview({ item, onAdd }: ItemOverviewProps) {
       </ForEditors>
       <LastDoses itemId={item.id} />
       <ItemSchedules itemId={item.id} />
+      <LimitRows item={item} />
       <SectionTitle title={t('cabinet.overview.fields')} />
     </>
   )

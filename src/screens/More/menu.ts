@@ -8,6 +8,8 @@ export const MENU = [
     tone: 'green',
     entries: [
       entry('Schedules', 'calendar-clock-outline'),
+      entry('Diary', 'notebook-heart-outline'),
+      entry('PillBox', 'view-week-outline'),
       entry('History', 'chart-box-outline'),
       entry('Prescriptions', 'file-document-outline'),
       entry('People', 'account-multiple-outline'),

@@ -7,6 +7,7 @@ import { useFormat, useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
 import { useCanEdit, useHousehold, useRecord } from '@/shared/records'
 import { Button, Card, EmptyState, IconButton, KeyValueRow, Row, Screen, Stack, Text } from '@/shared/ui'
+import { PrescribedMedicines } from './PrescribedMedicines'
 import { PrescriptionPages } from './PrescriptionPages'
 
 export function PrescriptionScreen({ navigation, route: { params } }: ScreenProps<'Prescription'>) {
@@ -27,7 +28,7 @@ export function PrescriptionScreen({ navigation, route: { params } }: ScreenProp
     )
   }
 
-  const { title, personId, doctorSpecialty, issuedOn, validUntil, note } = prescription
+  const { title, personId, doctorSpecialty, issuedOn, validUntil, note, medicines = [] } = prescription
   const footer = (
     <Row>
       <Stack grow>
@@ -70,6 +71,7 @@ export function PrescriptionScreen({ navigation, route: { params } }: ScreenProp
           tone={isPrescriptionExpired(prescription, today) ? 'red' : undefined}
         />
       </Card>
+      {medicines.length > 0 && <PrescribedMedicines medicines={medicines} />}
       {note ? (
         <Card>
           <Text variant='small' tone='secondary'>
@@ -78,6 +80,14 @@ export function PrescriptionScreen({ navigation, route: { params } }: ScreenProp
           <Text selectable>{note}</Text>
         </Card>
       ) : null}
+      {canEdit && (
+        <Button
+          variant='outlined'
+          icon='file-document-plus-outline'
+          label={t('prescriptions.renewal.add')}
+          onPress={() => navigation.navigate('PrescriptionEdit', { renewedId: prescription.id })}
+        />
+      )}
     </Screen>
   )
 }

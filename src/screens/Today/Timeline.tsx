@@ -8,6 +8,7 @@ import { EVERYONE, isForPerson, PersonFilter, usePersonChoice } from '@/entities
 import { NoSchedules } from '@/entities/schedule'
 import { SparePackOffers } from '@/features/manage-schedule'
 import { ReminderBanner } from '@/features/reminders'
+import { RecentMedicines } from '@/features/repeat-dose'
 import { DoseRow, TimeHeading } from '@/features/take-dose'
 import { OverlapAlerts } from '@/features/warn-overlap'
 import { RunningOutAlerts } from '@/features/watch-supply'
@@ -80,6 +81,7 @@ export function Timeline({ today, visit }: TimelineProps) {
           <PersonFilter value={person} onChange={setPerson} />
           <OverlapAlerts person={person} />
           <SparePackOffers />
+          {day === today && <RecentMedicines person={person} onlyWithLimits />}
           {isLoaded && ofDay.length === 0 && earlier.length > 0 && <Text tone='secondary'>{t('today.noDoses')}</Text>}
         </Stack>
       }

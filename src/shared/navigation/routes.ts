@@ -1,5 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
-import type { CabinetFilter, PackCode, PhotoRef, Product } from '@sklyanka/core'
+import type { CabinetFilter, PackCode, PhotoRef, Product, Reading, ReadingType } from '@sklyanka/core'
 import type { PhotoSource } from '../images'
 
 /** The cabinet that a scanned pack is offered to. */
@@ -33,11 +33,19 @@ export type Routes = {
   Schedules: undefined
   ScheduleEditor: { scheduleId?: string; itemId?: string } | undefined
   QuickSetUp: undefined
-  AsNeeded: { itemId?: string } | undefined
+  AsNeeded: { itemId?: string; personId?: string } | undefined
+  /** A saved limit, or the one on an item. */
+  LimitEdit: { limitId?: string; itemId?: string; personId?: string }
+  PillBox: undefined
   ReminderSettings: undefined
 
   // History and reports
   History: undefined
+  Diary: { personId?: string } | undefined
+  /** A saved reading is given whole, since an old one is not in memory. */
+  ReadingEdit: { reading?: Reading; type?: ReadingType; personId?: string } | undefined
+  ReadingReminders: { personId?: string } | undefined
+  ReadingReminderEdit: { reminderId?: string; personId?: string } | undefined
   DoctorReport: { personId?: string; days?: number } | undefined
 
   // People
@@ -53,8 +61,8 @@ export type Routes = {
   // Prescriptions
   Prescriptions: undefined
   Prescription: { prescriptionId: string }
-  /** A new one may start at the camera or the gallery, and with its person chosen. */
-  PrescriptionEdit: { prescriptionId?: string; source?: PhotoSource; personId?: string } | undefined
+  /** A new one may start at the camera or the gallery, with its person chosen, or as another's successor. */
+  PrescriptionEdit: { prescriptionId?: string; renewedId?: string; source?: PhotoSource; personId?: string } | undefined
   PhotoViewer: { photos: PhotoRef[]; index: number }
 
   // The reference

@@ -1,3 +1,5 @@
+import type { Drawing } from '../drawings'
+
 export type PdfInk = 'black' | 'grey' | 'green' | 'red'
 
 export interface PdfText {
@@ -22,6 +24,8 @@ export interface PdfTable {
   title: string
   columns: readonly PdfColumn[]
   rows: readonly (readonly PdfCell[])[]
+  /** One for each row, before its first cell. */
+  pictures?: readonly Drawing[]
   /** A run of equal first cells is written once on each page. */
   groupedByFirstColumn?: boolean
 }
@@ -38,7 +42,19 @@ export interface PdfBars {
   bars: readonly (Labelled & { height: number })[]
 }
 
+/** Every `x` and `y` is from 0 to 1. Levels and ticks stand at even steps. */
+export interface PdfLines {
+  kind: 'lines'
+  title: string
+  lines: readonly (readonly { x: number; y: number; label: string }[])[]
+  levels: readonly string[]
+  ticks: readonly string[]
+  /** Rows of marks under the chart. */
+  lanes: readonly { label: string; xs: readonly number[] }[]
+}
+
 export type PdfBlock =
+  | PdfLines
   | PdfTable
   | PdfBars
   | { kind: 'facts'; facts: readonly Labelled[] }

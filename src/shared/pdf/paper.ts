@@ -1,5 +1,18 @@
 import { mapValues } from 'es-toolkit'
-import { type Color, degrees, drawText, PageSizes, type PDFDocument, PDFName, type PDFPage, rgb } from 'pdf-lib'
+import {
+  type Color,
+  degrees,
+  drawText,
+  LineCapStyle,
+  LineJoinStyle,
+  PageSizes,
+  type PDFDocument,
+  PDFName,
+  type PDFPage,
+  rgb,
+  setLineJoin,
+} from 'pdf-lib'
+import type { Layer } from '../drawings'
 import { lightTheme } from '../theme/themes'
 import type { PdfInk } from './content'
 import type { Typeface } from './typeface'
@@ -104,6 +117,17 @@ export class Paper {
 
   fill(x: number, y: number, width: number, height: number, color: Color) {
     this.page.drawRectangle({ x: MARGIN + x, y: PAGE_HEIGHT - y - height, width, height, color })
+  }
+
+  draw(layers: readonly Layer[], x = 0, y = 0, scale = 1) {
+    this.page.pushOperators(setLineJoin(LineJoinStyle.Round))
+    for (const { d, fill, stroke, strokeWidth = 1, opacity } of layers) {
+      this.page.drawSvgPath(d, {
+        ...{ x: MARGIN + x, y: PAGE_HEIGHT - y, scale, opacity, borderOpacity: opacity },
+        ...(fill && { color: colourOf(fill) }),
+        ...(stroke && { borderColor: colourOf(stroke), borderWidth: strokeWidth, borderLineCap: LineCapStyle.Round }),
+      })
+    }
   }
 
   rule(y: number) {

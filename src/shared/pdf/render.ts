@@ -5,6 +5,7 @@ import { PDFDocument } from 'pdf-lib'
 import { readBundledAsset } from '../assets'
 import { drawBars, drawFacts, drawFigures, drawNote } from './blocks'
 import type { PdfBlock, PdfContent } from './content'
+import { drawLines } from './lines'
 import { BOTTOM, LINE, Paper, SIZES, TOP, WIDTH } from './paper'
 import { drawTable } from './table'
 import { LOST_CHARACTER, Typeface } from './typeface'
@@ -18,6 +19,8 @@ function drawBlock(paper: Paper, block: PdfBlock) {
       return drawTable(paper, block)
     case 'bars':
       return drawBars(paper, block)
+    case 'lines':
+      return drawLines(paper, block)
     case 'facts':
       return drawFacts(paper, block.facts)
     case 'figures':

@@ -5,6 +5,7 @@ import { INKS, LINE, type Paper, SIZES, WIDTH } from './paper'
 
 const SIDE_PADDING = 5
 const PADDING = 4
+const PICTURE_SIZE = 2 * LINE
 /** Between the rows of one group, which have no rule. */
 const GROUP_GAP = 2
 /** A taller row may be split between pages. */
@@ -16,10 +17,11 @@ type SetRow = PdfText[][]
 const lineCountOf = (row: SetRow) => Math.max(...row.map(lines => lines.length))
 const heightOf = (row: SetRow) => Math.min(lineCountOf(row), MOST_LINES_KEPT_TOGETHER) * LINE + 2 * PADDING
 
-export function drawTable(paper: Paper, { title, columns, rows, groupedByFirstColumn }: PdfTable) {
+export function drawTable(paper: Paper, { title, columns, rows, pictures, groupedByFirstColumn }: PdfTable) {
   const places = columns.map(({ share, isFigure }, index) => {
-    const left = (sumBy(columns.slice(0, index), column => column.share) * WIDTH) / 100 + SIDE_PADDING
-    const width = (share * WIDTH) / 100 - 2 * SIDE_PADDING
+    const indent = pictures && index === 0 ? PICTURE_SIZE + SIDE_PADDING : 0
+    const left = (sumBy(columns.slice(0, index), column => column.share) * WIDTH) / 100 + SIDE_PADDING + indent
+    const width = (share * WIDTH) / 100 - 2 * SIDE_PADDING - indent
     return { width, x: isFigure ? left + width : left, anchor: isFigure ? ('end' as const) : undefined }
   })
 
@@ -61,6 +63,8 @@ export function drawTable(paper: Paper, { title, columns, rows, groupedByFirstCo
 
   rows.forEach((cells, index) => {
     const row = setRow(cells)
+    const picture = pictures?.[index]
+    if (picture && lineCountOf(row) * LINE < PICTURE_SIZE) row[0]?.push({ text: '' })
     if (index === 0) {
       drawHeading(paper, title, heightOf(header) + heightOf(row) + 2 * LINE)
       drawHeader()
@@ -72,6 +76,7 @@ export function drawTable(paper: Paper, { title, columns, rows, groupedByFirstCo
     } else {
       paper.rule(paper.y)
     }
+    if (picture) paper.draw(picture.layers, SIDE_PADDING, paper.y + PADDING, PICTURE_SIZE / picture.width)
     drawAcrossPages(row)
   })
 }

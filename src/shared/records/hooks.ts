@@ -23,6 +23,7 @@ export const useRecords = <Kind extends ListedKind>(kind: Kind): readonly Record
 export const useRecord = <Kind extends RecordKind>(kind: Kind, id: string | undefined) =>
   useView(view => findRecord(view, kind, id))
 export const useRecentDoses = () => useView(view => view.records.doses)
+export const useRecentReadings = () => useView(view => view.records.readings)
 export const useRemovedRecords = () => useView(view => view.removed)
 export const useStock = () => useView(view => view.stock)
 export const useMembership = () => useView(view => view.membership)

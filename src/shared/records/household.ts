@@ -32,8 +32,8 @@ const BRIEF_SYNC_MS = 700
 export type HouseholdService = Service<Household>
 export type HouseholdView = RecordsView & SyncProgress
 
-/** Doses are too many to list whole: see `getRecentDoses` and `loadDoses`. */
-export type ListedKind = Exclude<RecordKind, 'doses'>
+/** Doses and readings are too many to list whole: the view has the recent ones, and `loadDays` gives any. */
+export type ListedKind = Exclude<RecordKind, 'doses' | 'readings'>
 
 interface HouseholdOptions {
   id: string
@@ -173,7 +173,7 @@ export class Household {
     return this.view.getState().records[kind]
   }
 
-  /** Undefined for a deleted record, and for a dose that is not recent. */
+  /** Undefined for a deleted record, and for a dose or reading that is not recent. */
   getRecord<Kind extends RecordKind>(kind: Kind, id: string | undefined) {
     return findRecord(this.view.getState(), kind, id)
   }
@@ -181,6 +181,10 @@ export class Household {
   /** Stored doses of at least the last 15 days and everything later, by due time. */
   getRecentDoses() {
     return this.view.getState().records.doses
+  }
+
+  getRecentReadings() {
+    return this.view.getState().records.readings
   }
 
   getDoseSources(): DoseSources {
@@ -200,6 +204,11 @@ export class Household {
   /** Stored doses due from `from` to `to`, both included, in milliseconds since the epoch. */
   loadDoses(from: number, to: number) {
     return this.store.loadDoses(from, to)
+  }
+
+  /** The same, with the readings of that time. */
+  loadDays(from: number, to: number) {
+    return this.store.loadDays(from, to)
   }
 
   /** The whole history, with tombstones: a past dose needs its deleted item's to be accepted in another household. */

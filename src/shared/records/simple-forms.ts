@@ -9,7 +9,7 @@ export const orIfDeleted = <Result>(edit: Promise<Result>, addAnew: () => Promis
   edit.catch((error: unknown) => (error instanceof DeletedRecordError ? addAnew() : Promise.reject(error)))
 
 /** For a form whose fields are its record's. `shown` is the record that it opened on, and is absent for a new one. */
-export async function saveFields<Kind extends 'people' | 'places'>(
+export async function saveFields<Kind extends 'people' | 'places' | 'limits' | 'readings' | 'readingReminders'>(
   household: Household,
   kind: Kind,
   shown: RecordOf<Kind> | undefined,

@@ -1,6 +1,8 @@
+import { readFileSync } from 'node:fs'
 import { asNeededDose, type DoseDraft, skippedDose, takenDose, timelineBetween } from '@sklyanka/core'
+import { extractText } from 'unpdf'
 import { momentAt, sampleItem, sampleSchedule } from '../../support/schedule-samples'
-import { inJanuary, openToday } from './doses'
+import { inJanuary, openToday, pressButton } from './doses'
 import type { Phone } from './phone'
 
 const instantOf = (dayAndTime: string) => new Date(inJanuary(dayAndTime)).toISOString()
@@ -49,3 +51,13 @@ export const addRelative = (phone: Phone, name: string, medicines: string[], sta
       ]
     }),
   ])
+
+/** Presses a button that shares a file. `copyPath` keeps the file, for a person to look at. */
+export async function sharedFile(phone: Phone, button: string | RegExp, copyPath?: string) {
+  const [download] = await Promise.all([phone.page.waitForEvent('download'), pressButton(phone, button)])
+  if (copyPath) await download.saveAs(copyPath)
+  return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) }
+}
+
+export const pagesOf = async ({ bytes }: { bytes: Buffer }) =>
+  (await extractText(new Uint8Array(bytes))).text.map(page => page.replace(/\s+/g, ' '))

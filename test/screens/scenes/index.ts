@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit'
 import { CHAPTERS } from '../scene'
 import { buyingScenes } from './buying'
 import { cabinetScenes } from './cabinet'
+import { diaryScenes } from './diary'
 import { frameScenes } from './frame'
 import { scanningScenes } from './scanning'
 import { sharingScenes } from './sharing'
@@ -14,6 +15,7 @@ export const SCENES = sortBy(
     ...cabinetScenes,
     ...scanningScenes,
     ...treatmentScenes,
+    ...diaryScenes,
     ...buyingScenes,
     ...sharingScenes,
   }).map(([name, scene]) => ({

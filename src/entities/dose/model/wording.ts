@@ -8,6 +8,8 @@ import {
   fullStrengthOf,
   itemName,
   type MedicineFacts,
+  takenAtOf,
+  type TimelineEntry,
 } from '@sklyanka/core'
 import { currentMoment } from '@/shared/clock'
 import { format, shorten, t } from '@/shared/i18n'
@@ -39,3 +41,10 @@ export const doseTitle = ({ name, strength }: Pick<Dose, 'name' | 'strength'>): 
 export const briefName = (medicine: MedicineFacts) => shorten(itemName(medicine), BRIEF_NAME_LENGTH)
 
 export const joinFacts = (...facts: (string | false | undefined)[]): string => facts.filter(Boolean).join(' · ')
+
+/** "Panadol, today at 13:30". */
+export const plannedInWords = ({ dose, ...place }: TimelineEntry): string =>
+  `${shorten(doseTitle({ name: dose.name }), BRIEF_NAME_LENGTH)}, ${whenInWords(place, wallClockOf(currentMoment().now).day)}`
+
+/** The same, for the time at which a dose was taken. */
+export const intakeInWords = (dose: Dose): string => plannedInWords({ ...wallClockOf(takenAtOf(dose)), dose })

@@ -3,13 +3,12 @@ import {
   type CalendarUnit,
   type DayPeriod,
   type DoseTally,
+  intakePlaceFrom,
   type MedicineHistory,
   MISSED_AFTER_MS,
-  takenAtOf,
   type TimelineEntry,
 } from '@sklyanka/core'
 import { upperFirst } from 'es-toolkit'
-import { wallClockOf } from '@/entities/dose'
 import { format, t } from '@/shared/i18n'
 import type { Option } from '@/shared/ui'
 
@@ -37,23 +36,29 @@ export function periodInWords({ first, last }: DayPeriod, { withYear = true } = 
 
 const TICK_PATTERNS: Record<CalendarUnit, string> = { day: 'd', week: 'dd.MM', month: 'LLL' }
 
+const tickPatternOf = ({ unit, parts }: AdherenceTrend) =>
+  unit === 'month' && new Set(parts.map(({ period }) => period.first.slice(0, 4))).size > 1
+    ? 'MM.yyyy'
+    : TICK_PATTERNS[unit]
+
 /** A trend's parts, each with a short `tick` for an axis and a `name` in full. */
 export const wordTrend = ({ unit, parts }: AdherenceTrend) =>
   parts.map(({ period, tally }) => ({
     tally,
-    tick: format.day(period.first, TICK_PATTERNS[unit]),
+    tick: format.day(period.first, tickPatternOf({ unit, parts })),
     name:
       unit === 'month' ? upperFirst(format.day(period.first, 'LLLL yyyy')) : periodInWords(period, { withYear: false }),
   }))
 export type WordedPart = ReturnType<typeof wordTrend>[number]
 
 /** "Missed", or "Taken at 08:05", with the date if that is not the dose's own. */
-export function outcomeInWords({ day, dose }: TimelineEntry): string {
+export function outcomeInWords(entry: TimelineEntry): string {
+  const { day, dose } = entry
   if (dose.status !== 'taken') return t(`history.status.${dose.status}`)
-  const taken = wallClockOf(takenAtOf(dose))
+  const taken = intakePlaceFrom(entry)
   const when =
     taken.day === day
-      ? t('today.atTime', taken)
+      ? t('today.atTime', { time: taken.time })
       : t('schedule.dayAtTime', { day: format.day(taken.day, 'd MMMM'), time: taken.time })
   return t('today.status.taken', { when })
 }

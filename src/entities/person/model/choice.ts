@@ -34,3 +34,11 @@ export function usePersonChoice(whenAlone: PersonChoice = EVERYONE) {
   const choice = chosen === OWNER || people.some(({ id }) => id === chosen) ? chosen : EVERYONE
   return [people.length > 0 ? choice : whenAlone, setChosen] as const
 }
+
+/** The usual person if any of these records is theirs, or if there are none. Otherwise the person of the last. */
+export function defaultPersonAmong(household: Household, records: readonly { personId?: string }[]) {
+  const usual = defaultPersonOf(household)
+  const present = records.filter(({ personId }) => !personId || household.getRecord('people', personId))
+  const last = present.at(-1)
+  return last && present.every(({ personId }) => personId !== usual) ? last.personId : usual
+}

@@ -1,8 +1,10 @@
 import { type Dose, findMember, FOUNDER, loginOf, personKeyOf, type Tint } from '@sklyanka/core'
 import { sortBy } from 'es-toolkit'
-import { t, useT } from '@/shared/i18n'
+import { shorten, t, useT } from '@/shared/i18n'
 import { type Household, useHousehold, useMembership, useRecords } from '@/shared/records'
 import { getUser, useUser } from '@/shared/session'
+
+const LONGEST_NAME = 24
 
 /** For a report, where "Me" says nothing. No id, or an empty one, means the founder. */
 export function personName(household: Household, personId: string | undefined): string | undefined {
@@ -37,6 +39,12 @@ export function giverInWords(household: Household, dose: Pick<Dose, 'status' | '
 /** False for the records of someone who lives alone, which need no name on them. */
 export const needsPersonLabel = (household: Household, personId: string | undefined) =>
   Boolean(personId) || household.getRecords('people').length > 0
+
+/** "Save · Masha", so that an action or a notice says whose it is. */
+export const labelForPerson = (household: Household, personId: string | undefined, label: string): string =>
+  needsPersonLabel(household, personId)
+    ? `${label} · ${shorten(personLabel(household, personId), LONGEST_NAME)}`
+    : label
 
 /** The people who have a record, by name. The component is also drawn again whenever a `personLabel` changes. */
 export function usePeople() {

@@ -9,6 +9,8 @@ import {
   type RecordOf,
   type StoredRecord,
 } from '@sklyanka/core'
+import { limitInWords } from '@/entities/limit'
+import { figuresInWords } from '@/entities/reading'
 import { format, t } from '@/shared/i18n'
 import type { Household } from '@/shared/records'
 import type { IconName } from '@/shared/ui'
@@ -25,6 +27,9 @@ const icons: Record<RecordKind, IconName> = {
   cabinet: 'pill',
   schedules: 'calendar-clock-outline',
   doses: 'clock-check-outline',
+  limits: 'timer-outline',
+  readings: 'notebook-heart-outline',
+  readingReminders: 'bell-outline',
   prescriptions: 'file-document-outline',
   purchases: 'format-list-checks',
   acknowledgements: 'bell-check-outline',
@@ -73,6 +78,18 @@ const describers: { [Kind in RecordKind]: (record: RecordOf<Kind>, household: Ho
       [t('sync.fields.due'), dose.scheduleId && format.dateTime(dose.dueAt)],
       [t('sync.fields.takenAt'), dose.takenAt && format.dateTime(dose.takenAt)],
     ],
+  }),
+  limits: limit => ({ name: limit.medicine.name, fields: [[t('limits.title'), limitInWords(limit)]] }),
+  readings: reading => ({
+    name: `${t(`diary.types.${reading.type}`)} ${figuresInWords(reading)}`.trim(),
+    fields: [
+      [t('diary.form.time'), format.dateTime(reading.measuredAt)],
+      [t('sync.fields.note'), reading.text],
+    ],
+  }),
+  readingReminders: ({ type, times }) => ({
+    name: t(`diary.types.${type}`),
+    fields: [[t('sync.fields.times'), times.join(', ')]],
   }),
   prescriptions: prescription => ({
     name: prescription.title,

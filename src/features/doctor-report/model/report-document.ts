@@ -1,11 +1,11 @@
 import type { DoctorReport, InstructionComparison } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
-import { joinFacts } from '@/entities/dose'
-import { percentInWords, periodInWords, SETTLED_STATUSES, syncCaveat, wordTrend } from '@/entities/history'
+import { pdfFrame, percentInWords, periodInWords, SETTLED_STATUSES, syncCaveat, wordTrend } from '@/entities/history'
 import { passagesTable } from '@/entities/passage'
-import { currentLanguage, format, t } from '@/shared/i18n'
+import { format, t } from '@/shared/i18n'
 import type { PdfBlock, PdfContent } from '@/shared/pdf'
-import { adherenceTable, asNeededTable, logTable, schedulesTable } from './report-tables'
+import { diaryBlocks } from './report-diary'
+import { adherenceTable, asNeededTable, dosePeriodsTable, logTable, schedulesTable } from './report-tables'
 
 export interface ReportWording {
   /** May be empty. */
@@ -41,34 +41,23 @@ export function reportDocument(
   comparison?: InstructionComparison | null,
 ): PdfContent {
   const { madeAt, log, schedules, tally } = report
-  const period = periodInWords(report.period)
   const caveat = syncCaveat(lastSyncedAt, madeAt.now)
-  return {
-    language: currentLanguage(),
-    maker: t('common.appName'),
-    title: t('history.document.title'),
-    runningTitle: joinFacts(period, patient),
-    footer: t('common.disclaimer'),
-    pageLabel: (page, pages) => t('history.document.page', { page, pages }),
-    lostCharactersNote: sign => t('history.document.lostCharacters', { sign }),
-    blocks: compact<PdfBlock | false>([
-      {
-        kind: 'facts',
-        facts: [
-          { label: t('history.document.columns.patient'), value: patient },
-          { label: t('history.period.label'), value: period },
-          { label: t('history.document.made'), value: format.dateTime(madeAt.now, 'd MMMM yyyy') },
-        ].filter(({ value }) => value),
-      },
-      log.length > 0 ? totals(report) : note(`${t('history.stats.empty.title')}.`),
-      log.length > 0 && note(`${t('history.document.source', { zone: madeAt.zone })} ${t('history.stats.method')}`),
+  const isScheduled = tally.settled > 0
+  return pdfFrame(
+    { title: t('history.document.title'), patient, period: periodInWords(report.period), madeAt: madeAt.now },
+    compact<PdfBlock | false>([
+      isScheduled && totals(report),
+      log.length === 0 && note(`${t('history.stats.empty.title')}.`),
+      note(compact([t('history.document.source'), isScheduled && t('history.stats.method')]).join(' ')),
       caveat !== undefined && note(caveat),
       schedules.length > 0 ? schedulesTable(report) : note(t('history.document.noSchedules')),
+      dosePeriodsTable(report),
       adherenceTable(report),
-      tally.settled > 0 && chart(report),
+      isScheduled && chart(report),
       asNeededTable(report),
+      ...diaryBlocks(report),
       !!comparison && passagesTable(comparison),
       withLog && logTable(report),
     ]),
-  }
+  )
 }

@@ -33,14 +33,14 @@ export async function shareReport(
   const { period, patient, fileFormat } = request
   const report = doctorReportOf(await loadHistorySources(household, period), request, currentMoment())
   // With no doses yet, a document still tells the doctor what is being taken.
-  if (report.log.length === 0 && (fileFormat === 'csv' || report.schedules.length === 0)) return 'empty'
+  if (report.log.length + report.diary.length === 0 && (fileFormat === 'csv' || report.schedules.length === 0))
+    return 'empty'
 
+  const { historySyncedAt } = household.syncStatus
   const bytes =
     fileFormat === 'pdf'
-      ? await makePdf(
-          reportDocument(report, request, household.syncStatus.historySyncedAt, await comparisonFor(household, report)),
-        )
-      : strToU8(reportCsv(report, patient))
+      ? await makePdf(reportDocument(report, request, historySyncedAt, await comparisonFor(household, report)))
+      : strToU8(reportCsv(report, patient, historySyncedAt))
   const stem = `${t('history.report.fileName')} ${period.last} ${patient}`.trim()
   const isShared = await shareFile({ name: `${stem}.${fileFormat}`, type: MEDIA_TYPES[fileFormat], bytes })
   return isShared ? 'shared' : 'dismissed'

@@ -1,9 +1,9 @@
-import { daysEndingOn, MAX_NAME_LENGTH, MAX_REPORT_DAYS, periodLength } from '@sklyanka/core'
+import { daysEndingOn, FOUNDER, MAX_NAME_LENGTH, MAX_REPORT_DAYS, periodLength } from '@sklyanka/core'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
-import { UnsyncedWarning, USUAL_PERIOD_DAYS } from '@/entities/history'
+import { UnsyncedWarning, useHistory, USUAL_PERIOD_DAYS } from '@/entities/history'
 import { useIsLoaded } from '@/entities/household'
-import { defaultPersonOf, PersonField, personName } from '@/entities/person'
+import { defaultPersonAmong, PersonField, personLabel, personName } from '@/entities/person'
 import { useToday } from '@/shared/clock'
 import { logFailure } from '@/shared/events'
 import { useT } from '@/shared/i18n'
@@ -25,8 +25,12 @@ export function ReportForm({ initial }: ReportFormProps) {
   const t = useT()
   const household = useHousehold()
   const today = useToday()
-  const [personId, setPersonId] = useState(() => defaultPersonOf(household, initial?.personId))
+  const [chosen, setChosen] = useState(initial?.personId)
   const [period, setPeriod] = useState(daysEndingOn(today, initial?.days ?? USUAL_PERIOD_DAYS))
+  const [firstPeriod] = useState(period)
+  const { entries = [], readings = [] } = useHistory(firstPeriod)
+  const reported = [...readings, ...entries.map(({ dose }) => dose)]
+  const personId = chosen === undefined ? defaultPersonAmong(household, reported) : chosen || undefined
   const [fileFormat, setFileFormat] = useState<ReportFormat>('pdf')
   const [withLog, setWithLog] = useState(true)
   // Kept per person, so that one person's name never heads another's doses.
@@ -38,7 +42,9 @@ export function ReportForm({ initial }: ReportFormProps) {
   const sharing = useMutation({
     mutationFn: (request: ReportRequest) => shareReport(household, request),
     onSuccess(outcome) {
-      if (outcome === 'empty') showToast(t(isLoaded ? 'history.report.nothing' : 'sync.neverSynced'), { kind: 'info' })
+      const name = personLabel(household, personId)
+      if (outcome === 'empty')
+        showToast(isLoaded ? t('history.report.nothing', { name }) : t('sync.neverSynced'), { kind: 'info' })
     },
     onError(error) {
       logFailure(error)
@@ -65,7 +71,7 @@ export function ReportForm({ initial }: ReportFormProps) {
       }
     >
       <UnsyncedWarning />
-      <PersonField value={personId} onChange={setPersonId} />
+      <PersonField value={personId} onChange={(other = FOUNDER) => setChosen(other)} />
       <TextField
         label={t('history.report.name')}
         hint={t('history.report.nameHint')}

@@ -1,6 +1,7 @@
 import {
   DOSAGE_FORMS,
   type DosageForm,
+  MAX_INGREDIENTS_LENGTH,
   MAX_NAME_LENGTH,
   type PackWithTwins,
   readableIngredients,
@@ -9,7 +10,7 @@ import {
   USUAL_UNITS,
 } from '@sklyanka/core'
 import { compact, pick } from 'es-toolkit'
-import { useState } from 'react'
+import { type ComponentType, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { Keyboard } from 'react-native'
 import { describeMedicine, formIcons, spaceOutParts } from '@/entities/cabinet-item'
@@ -24,7 +25,17 @@ const UNLINKED = { productId: '', productName: '', inn: '', manufacturer: '', fo
 const PRODUCT_FIELDS = Object.keys(UNLINKED) as (keyof typeof UNLINKED)[]
 const COUNTING_FIELDS = ['unit', 'packQty', 'remaining', 'lowStockAt', 'daysAfterOpening'] as const
 
-export function MedicineFields({ form: { control, getValues }, before, isNew, fill }: ItemEditor) {
+interface MedicineFieldsProps extends ItemEditor {
+  IngredientSuggestions: ComponentType<{ name: string; typed: string; onPick: (ingredients: string) => void }>
+}
+
+export function MedicineFields({
+  form: { control, getValues },
+  before,
+  isNew,
+  fill,
+  IngredientSuggestions,
+}: MedicineFieldsProps) {
   const t = useT()
   const format = useFormat()
   const household = useHousehold()
@@ -91,12 +102,23 @@ export function MedicineFields({ form: { control, getValues }, before, isNew, fi
           </Row>
         </Card>
       ) : (
-        <FormTextField
-          control={control}
-          name='strength'
-          label={t('cabinet.item.strength')}
-          maxLength={MAX_NAME_LENGTH}
-        />
+        <>
+          <FormTextField
+            control={control}
+            name='strength'
+            label={t('cabinet.item.strength')}
+            maxLength={MAX_NAME_LENGTH}
+          />
+          <FormTextField
+            control={control}
+            name='inn'
+            label={t('limits.ingredient.label')}
+            hint={t('limits.ingredient.hint')}
+            maxLength={MAX_INGREDIENTS_LENGTH}
+            autoCorrect={false}
+          />
+          <IngredientSuggestions name={values.name ?? ''} typed={values.inn ?? ''} onPick={inn => fill({ inn })} />
+        </>
       )}
       {hasTwins && borrowedGtin === values.gtin ? (
         <AlertCard announce tone='amber' message={t('cabinet.item.guessedBarcode', { barcode: borrowedGtin })} />

@@ -5,6 +5,7 @@ import {
   prescriptionFormSchema,
   type PrescriptionFormValues,
   prescriptionFormValuesOf,
+  renewedFrom,
 } from '@sklyanka/core'
 import { useState } from 'react'
 import { useController } from 'react-hook-form'
@@ -12,12 +13,13 @@ import { defaultPersonOf, PersonField } from '@/entities/person'
 import { saveWithPhotosOf } from '@/entities/photo'
 import { PhotoField } from '@/features/attach-photos'
 import { useToday } from '@/shared/clock'
-import { useT } from '@/shared/i18n'
+import { useFormat, useT } from '@/shared/i18n'
 import { type Routes, useAppNavigation } from '@/shared/navigation'
 import { newId, orIfDeleted, useHousehold, useRecord } from '@/shared/records'
 import {
   AlertCard,
   Button,
+  confirm,
   FormScreen,
   FormTextField,
   showToast,
@@ -26,26 +28,36 @@ import {
   useEditForm,
 } from '@/shared/ui'
 import { addPrescription, changePrescription } from '../model/save-prescription'
+import { MedicinesField } from './MedicinesField'
 import { ValidityFields } from './ValidityFields'
 
-export function PrescriptionForm({ prescriptionId, personId, source }: NonNullable<Routes['PrescriptionEdit']>) {
+export function PrescriptionForm({
+  prescriptionId,
+  renewedId,
+  personId,
+  source,
+}: NonNullable<Routes['PrescriptionEdit']>) {
   const t = useT()
+  const format = useFormat()
   const household = useHousehold()
   const navigation = useAppNavigation()
   const [id] = useState(() => prescriptionId ?? newId())
-  const [openedOn] = useState(useToday())
+  const today = useToday()
+  const [openedOn] = useState(today)
   const saved = useRecord('prescriptions', prescriptionId)
+  const [renewed] = useState(() => household.getRecord('prescriptions', renewedId))
   const [isAddingPhoto, setIsAddingPhoto] = useState(false)
+  const blank = renewed ? renewedFrom(renewed, openedOn) : { personId: defaultPersonOf(household, personId) }
 
   const { form, shown, before, hasChanges } = useEditForm({
     stored: saved,
-    valuesOf: prescription =>
-      prescriptionFormValuesOf(prescription ?? { personId: defaultPersonOf(household, personId) }, openedOn),
+    valuesOf: prescription => prescriptionFormValuesOf(prescription ?? blank, openedOn),
     resolverOf: () => zodResolver(prescriptionFormSchema(fault => t(`prescriptions.faults.${fault}`))),
   })
   const { control, formState } = form
   const photos = useController({ control, name: 'photoPaths' })
   const { field: person } = useController({ control, name: 'personId' })
+  const { field: medicines } = useController({ control, name: 'medicines' })
   const leave = useDiscardGuard(hasChanges)
 
   function write(values: PrescriptionFormValues) {
@@ -54,9 +66,19 @@ export function PrescriptionForm({ prescriptionId, personId, source }: NonNullab
     return shown ? orIfDeleted<unknown>(changePrescription(household, shown, before, values), addAnew) : add(id)
   }
 
+  const agreesToIssueDate = ({ issuedOn }: PrescriptionFormValues) =>
+    issuedOn <= today ||
+    issuedOn === shown?.issuedOn ||
+    confirm({
+      title: t('prescriptions.future.title'),
+      message: t('prescriptions.future.message', { day: format.day(issuedOn) }),
+      confirmLabel: t('common.save'),
+      cancelLabel: t('prescriptions.future.correct'),
+    })
+
   const handleSave = form.handleSubmit(
     async values => {
-      if (!(await trySaving(() => write(values)))) return
+      if (!(await agreesToIssueDate(values)) || !(await trySaving(() => write(values)))) return
       showToast(t('prescriptions.saved'))
       leave(saved ? undefined : () => navigation.popTo('Prescriptions'))
     },
@@ -94,6 +116,7 @@ export function PrescriptionForm({ prescriptionId, personId, source }: NonNullab
         maxLength={MAX_NAME_LENGTH}
       />
       <ValidityFields form={form} />
+      <MedicinesField value={medicines.value} onChange={medicines.onChange} />
       <FormTextField {...text('note')} multiline maxLength={MAX_NOTE_LENGTH} />
     </FormScreen>
   )

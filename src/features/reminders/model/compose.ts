@@ -47,8 +47,8 @@ export function createComposer(household: Household, { zone, exact, timed }: Cir
     const { id, at } = trigger
     if (!('doses' in trigger)) {
       const content = noticeContent(wordNotice(household, trigger, timed))
-      // Of the notices, only the test reminder must come exactly as a dose's does.
-      const isAlarmClock = trigger.kind === 'other' && content.channel === 'doses'
+      // Of the notices, only the end of a wait and the test reminder must come exactly as a dose's does.
+      const isAlarmClock = (trigger.kind === 'other' || trigger.kind === 'waitEnded') && content.channel === 'doses'
       return {
         id,
         when: { at, isAlarmClock },

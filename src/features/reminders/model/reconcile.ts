@@ -35,6 +35,7 @@ import { currentAccount, getUser } from '@/shared/session'
 import { createPersistedStore } from '@/shared/storage'
 import { armOnly } from './arm'
 import { type Composed, createComposer } from './compose'
+import { careNotices } from './care-notices'
 import {
   closeRounds,
   remindedHouseholds,
@@ -60,6 +61,7 @@ function noticesToPlan(household: Household, timed: readonly TimedNotice[], zone
   return [
     ...timed.map(({ id, at }) => ({ id, at, kind: 'other' as const })),
     ...expiryNotices(inStock, getUser()?.expiryWarnDays ?? DEFAULT_EXPIRY_WARN_DAYS, zone),
+    ...careNotices(household),
   ]
 }
 
@@ -139,7 +141,9 @@ async function reconcile() {
   useReminderStatus.setState({
     permission,
     wasAsked,
-    hasReminders: wishes.some(one => one.hasReminders),
+    hasReminders: wishes.some(
+      one => one.hasReminders || one.triggers.some(({ kind }) => kind === 'reading' || kind === 'waitEnded'),
+    ),
     nextReminder: wanted.find(({ actions }) => actions.length > 0)?.content,
     stopsAt: Math.min(...wishes.map(one => one.stopsAt)),
     plannedInZone: moment.zone,

@@ -67,7 +67,7 @@ export function startReminders() {
       return [
         household.onRecordsChange(kinds => {
           if (kinds.some(kind => kind === 'schedules' || kind === 'cabinet' || kind === 'people')) handleChange()
-          else if (kinds.includes('doses')) reconcileSoon()
+          else if (kinds.some(kind => kind !== 'places' && kind !== 'purchases')) reconcileSoon()
           return watchStock(household)
         }),
         household.view.subscribe((view, previous) => view.membership !== previous.membership && handleChange()),

@@ -1,12 +1,17 @@
 import {
+  asNeededSinceLastDose,
   type CabinetItem,
+  type Dose,
   type DoseReminder,
   effectiveExpiry,
   fullStrengthOf,
+  isWithinADayOf,
   itemName,
   lastDayOf,
   lastIntakeOf,
+  linkTo,
   type RemindedDose,
+  takenAtOf,
   withdrawalOf,
 } from '@sklyanka/core'
 import { compact, memoize, uniq } from 'es-toolkit'
@@ -51,6 +56,8 @@ interface Cautions {
   isExpired: boolean
   /** When the previous dose was taken, if this one follows it much sooner than usual. */
   previousAt: number | undefined
+  /** Taken as needed within the day before, with a substance of this dose. */
+  alike: Dose | undefined
 }
 
 /** Gives the dose's line, and what must still be said where its medicine is not named. */
@@ -58,7 +65,7 @@ function doseLine(
   household: Household,
   dose: RemindedDose,
   { kind }: DoseReminder,
-  { isExpired, previousAt }: Cautions,
+  { isExpired, previousAt, alike }: Cautions,
 ) {
   const schedule = household.getRecord('schedules', dose.scheduleId)
   const endDate = schedule && lastDayOf(schedule)
@@ -75,9 +82,14 @@ function doseLine(
     isExpired && t('reminders.dose.expired'),
     previousAt && t('safety.close.reminder', { when: format.dateTime(previousAt) }),
   ])
+  const when = alike && format.dateTime(takenAtOf(alike))
+  const sameIngredient = (name?: string) =>
+    when ? [t('limits.same.taken', { dose: compact([name && shortened(name), when]).join(', ') })] : []
   return {
-    line: [`${doseName(household, dose)} — ${facts.join(', ')}`, ...warnings].join(' · '),
-    warnings: compact([lastDay && t('reminders.withoutNames.until', lastDay), ...warnings]),
+    line: [`${doseName(household, dose)} — ${facts.join(', ')}`, ...warnings, ...sameIngredient(alike?.name)].join(
+      ' · ',
+    ),
+    warnings: compact([lastDay && t('reminders.withoutNames.until', lastDay), ...warnings, ...sameIngredient()]),
   }
 }
 
@@ -95,10 +107,24 @@ export function createDoseWording(household: Household) {
   const lastIntakeBy = memoize((scheduleId: string) =>
     lastIntakeOf(household.getRecord('schedules', scheduleId)!, household.getRecentDoses()),
   )
+  const asNeededBy = memoize((scheduleId: string) => {
+    const { personId } = household.getRecord('schedules', scheduleId)!
+    const item = itemOf(household, { scheduleId })
+    return (
+      item &&
+      asNeededSinceLastDose(
+        { ...linkTo(item), scheduleId, personId },
+        household.getDoseSources(),
+        household.moment().now,
+      )
+    )
+  })
 
   function cautionsOf(dose: RemindedDose, { kind, day, at }: DoseReminder): Cautions {
     const last = kind === 'repeat' ? undefined : lastIntakeBy(dose.scheduleId)
+    const alike = asNeededBy(dose.scheduleId)
     return {
+      alike: alike && isWithinADayOf(alike, at) ? alike : undefined,
       isExpired: day > lastGoodDayOf(itemOf(household, dose)),
       previousAt: last && at <= last.closeUntil ? last.at : undefined,
     }
@@ -121,8 +147,8 @@ export function createDoseWording(household: Household) {
 
   function keyOf(reminder: DoseReminder) {
     const doses = reminder.doses.map(dose => {
-      const { isExpired, previousAt } = cautionsOf(dose, reminder)
-      return `${dose.scheduleId}/${dose.itemId}/${dose.amount}/${dose.unit}/${isExpired}/${previousAt}`
+      const { isExpired, previousAt, alike } = cautionsOf(dose, reminder)
+      return `${dose.scheduleId}/${dose.itemId}/${dose.amount}/${dose.unit}/${isExpired}/${previousAt}/${alike?.id}`
     })
     return reminder.kind + (reminder.kind === 'restored' ? reminder.id : reminder.time) + doses.join()
   }

@@ -5,7 +5,7 @@ import { spacing, useTheme } from '@/shared/theme'
 import { Text, type TextProps } from '@/shared/ui'
 
 const HEIGHT = 120
-const LABEL_WIDTH = 48
+const LABEL_WIDTH = 56
 const LETTER_WIDTH = 8
 const WIDEST_BAR = 36
 /** Room for a "100" that is wider than the first bar. */
@@ -31,8 +31,9 @@ export function TrendChart({ parts }: TrendChartProps) {
   const barWidth = Math.min(WIDEST_BAR, (0.7 * width) / parts.length)
   const pitch = (width - barWidth - 2 * EDGE) / Math.max(1, parts.length - 1)
   const barsPerTick = Math.ceil((LETTER_WIDTH * Math.max(...parts.map(({ tick }) => tick.length))) / pitch)
-  // The chart clips at its edges, so a tick that is wider than its bar cannot stand first.
-  const hasTick = (index: number) => barsPerTick === 1 || (index > 0 && (parts.length - 1 - index) % barsPerTick === 0)
+  // The chart clips at its edges, so a tick that is wider than its bar cannot stand first, nor a much wider one last.
+  const lastTick = parts.length - (barsPerTick > 2 ? 2 : 1)
+  const hasTick = (index: number) => barsPerTick === 1 || (index > 0 && (lastTick - index) % barsPerTick === 0)
   const bars = parts.map(({ tally: { percent }, tick }, index): barDataItem => ({
     value: percent ?? 0,
     topLabelComponent: label(percent ?? '–', { style: barsPerTick > 1 ? styles.tight : styles.value }),

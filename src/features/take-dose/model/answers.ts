@@ -16,6 +16,7 @@ import {
   toInstant,
   undoneDose,
   usedSinceCount,
+  utcOffsetAt,
 } from '@sklyanka/core'
 import { Mutex } from 'es-toolkit'
 import { type Household, perHousehold } from '@/shared/records'
@@ -98,5 +99,8 @@ export function recordCorrection(household: Household, id: string, correction: D
   return answerDoses(household, [id], (dose, actedAt) => take(dose, actedAt, correction))
 }
 
-export const recordAsNeeded = (household: Household, intake: AsNeededIntake) =>
-  household.saveRecord('doses', asNeededDose(intake, toInstant(household.moment().now)))
+export function recordAsNeeded(household: Household, intake: AsNeededIntake) {
+  const { now, zone } = household.moment()
+  const utcOffset = utcOffsetAt(intake.takenAt ? Date.parse(intake.takenAt) : now, zone)
+  return household.saveRecord('doses', asNeededDose({ ...intake, utcOffset }, toInstant(now)))
+}

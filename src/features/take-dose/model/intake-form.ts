@@ -20,9 +20,11 @@ const intakeSchema = z.object({
     .transform(time => (time ? toInstant(time) : undefined)),
 })
 
+/** The amount follows the one given until the person types their own. */
 export const useIntakeForm = (amount: number) =>
   useForm({
-    defaultValues: { amount: format.number(amount), takenAt: null },
+    values: { amount: format.number(amount), takenAt: null },
+    resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(intakeSchema),
   })
 

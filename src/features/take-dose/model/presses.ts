@@ -6,9 +6,10 @@ import {
   takenAtOf,
   type TimelineEntry,
 } from '@sklyanka/core'
-import { partition } from 'es-toolkit'
+import { compact, partition, uniq } from 'es-toolkit'
 import { create } from 'zustand'
-import { doseTitle, wallClockOf, whenInWords } from '@/entities/dose'
+import { doseTitle, sameIngredientWarning, wallClockOf, whenInWords } from '@/entities/dose'
+import { breachesInWords } from '@/entities/limit'
 import { giverInWords } from '@/entities/person'
 import { getShelf } from '@/entities/schedule'
 import { shorten, t } from '@/shared/i18n'
@@ -55,15 +56,23 @@ function askWhen(missed: TimelineEntry, today: string, offersOtherTime: boolean)
 }
 
 async function agreesToShortGap(household: Household, doses: readonly DoseDraft[], today: string) {
-  const facts = doses.flatMap(dose => {
+  const [sources, { now }] = [household.getDoseSources(), household.moment()]
+  const breaches = doses.flatMap(dose => breachesInWords(household, dose, dose.personId, now))
+  const facts = doses.map(dose => {
     const schedule = household.getRecord('schedules', dose.scheduleId)
-    const last = schedule && lastIntakeOf(schedule, household.getRecentDoses())
-    if (!last || household.moment().now > last.closeUntil) return []
-    return `${nameOf(dose)}. ${t('safety.close.onDose', { when: whenInWords(wallClockOf(last.at), today) })}`
+    const last = schedule && lastIntakeOf(schedule, sources.doses)
+    if (last && now <= last.closeUntil)
+      return `${nameOf(dose)}. ${t('safety.close.onDose', { when: whenInWords(wallClockOf(last.at), today) })}`
+    // A pending dose shows this in its row.
+    return dose.status === 'missed' && sameIngredientWarning(dose, sources, now)
   })
-  if (facts.length === 0) return true
-  const message = [...facts, t('safety.askIfUnsure')].join('\n\n')
-  return confirm({ title: t('safety.close.title'), message, confirmLabel: t('today.takeAnyway') })
+  const warnings = uniq(compact([...breaches, ...facts]))
+  if (warnings.length === 0) return true
+  return confirm({
+    title: t(breaches.length > 0 ? 'limits.breach.title' : 'safety.close.title'),
+    message: [...warnings, t('safety.askIfUnsure')].join('\n\n'),
+    confirmLabel: t('today.takeAnyway'),
+  })
 }
 
 /**

@@ -1,16 +1,20 @@
 import { type DoseDraft, lastIntakeOf } from '@sklyanka/core'
-import { wallClockOf, whenInWords } from '@/entities/dose'
-import { useToday } from '@/shared/clock'
+import { sameIngredientWarning, useDoseSources, wallClockOf, whenInWords } from '@/entities/dose'
+import { currentMoment, useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
-import { useRecentDoses, useRecord } from '@/shared/records'
+import { useRecord } from '@/shared/records'
 
-/** A warning, if a pending dose follows the last one much sooner than its schedule's doses do. */
+/** A warning, if a pending dose follows the last one much sooner than its schedule's doses do, or one with its substance. */
 export function useShortGap(dose: DoseDraft): string | undefined {
   const t = useT()
   const today = useToday()
-  const doses = useRecentDoses()
+  const sources = useDoseSources()
   const schedule = useRecord('schedules', dose.scheduleId)
-  const last = schedule && dose.status === 'pending' && lastIntakeOf(schedule, doses)
-  if (!last || Date.parse(dose.dueAt) > last.closeUntil) return undefined
-  return `${t('safety.close.onDose', { when: whenInWords(wallClockOf(last.at), today) })} ${t('safety.askIfUnsure')}`
+  if (!schedule || dose.status !== 'pending') return undefined
+  const last = lastIntakeOf(schedule, sources.doses)
+  const isClose = last && Date.parse(dose.dueAt) <= last.closeUntil
+  const fact =
+    sameIngredientWarning(dose, sources, currentMoment().now) ??
+    (isClose && t('safety.close.onDose', { when: whenInWords(wallClockOf(last.at), today) }))
+  return fact ? `${fact} ${t('safety.askIfUnsure')}` : undefined
 }

@@ -3,7 +3,18 @@ import { useFormat, useT } from '@/shared/i18n'
 import { KeyValueRow, Stack } from '@/shared/ui'
 
 /** Marks of warnings that were read travel too, but nobody thinks of them as records. */
-export const SHOWN_KINDS = ['cabinet', 'schedules', 'doses', 'prescriptions', 'people', 'places', 'purchases'] as const
+export const SHOWN_KINDS = [
+  'cabinet',
+  'schedules',
+  'doses',
+  'limits',
+  'readings',
+  'readingReminders',
+  'prescriptions',
+  'people',
+  'places',
+  'purchases',
+] as const
 
 interface ContentsProps {
   counts: Record<RecordKind, number>

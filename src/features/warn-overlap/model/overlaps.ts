@@ -1,12 +1,16 @@
 import {
   type CabinetItem,
   type Day,
+  doseOfSlot,
   findIngredientOverlaps,
+  indexDoses,
   type IngredientOverlap,
+  nextSlotOf,
   type ScheduleDraft,
 } from '@sklyanka/core'
+import { compact } from 'es-toolkit'
 import { useMemo } from 'react'
-import { briefName } from '@/entities/dose'
+import { briefName, sameIngredientWarning } from '@/entities/dose'
 import { useToday } from '@/shared/clock'
 import { t } from '@/shared/i18n'
 import { type Household, type RecordChange, useRecords } from '@/shared/records'
@@ -38,6 +42,12 @@ export function useUnacknowledgedOverlaps(): IngredientOverlap[] {
   )
 }
 
+function warningOnNextDose(household: Household, draft: ScheduleDraft, item: CabinetItem) {
+  const [sources, moment] = [household.getDoseSources(), household.moment()]
+  const next = nextSlotOf(draft, indexDoses(sources.doses, moment.zone), moment)
+  return next && sameIngredientWarning(doseOfSlot(next, item, moment.now), sources, moment.now)
+}
+
 /** Before a schedule is saved: gives the acknowledgements to save with it, or undefined if the person goes back. */
 export async function askAboutOverlaps(
   household: Household,
@@ -51,14 +61,15 @@ export async function askAboutOverlaps(
       ({ id, pair }) => pair.some(({ schedule }) => schedule === draft) && !household.getRecord('acknowledgements', id),
     )
     .slice(0, OVERLAPS_AT_ONCE)
-  if (overlaps.length === 0) return []
+  const afterAsNeeded = warningOnNextDose(household, draft, item)
+  if (overlaps.length === 0 && !afterAsNeeded) return []
 
   const answer = await choose({
     title: t('safety.overlap.title'),
-    message: [...overlaps.map(overlapInWords), t('safety.ask')].join('\n\n'),
+    message: compact([...overlaps.map(overlapInWords), afterAsNeeded, t('safety.ask')]).join('\n\n'),
     choices: [
       { value: 'save', label: t('common.save') },
-      { value: 'acknowledge', label: t('safety.overlap.saveAndAcknowledge') },
+      ...(overlaps.length > 0 ? [{ value: 'acknowledge', label: t('safety.overlap.saveAndAcknowledge') }] : []),
     ],
     cancelLabel: t('common.discard.keep'),
   })

@@ -18,23 +18,24 @@ function hashedPages<Row>(family: string, count: number) {
   }
 }
 
-/** Every kind but doses. A fixed set of keys can be read at start-up without listing the history's. */
+/** All that is not kept by day. A fixed set of keys can be read at start-up without listing the history's. */
 export const recordPages = hashedPages<Entry>('records', 64)
 export const refusalPages = hashedPages<RefusedChange>('refused', 8)
-/** The day of each dose that is not kept under the day in its id. */
-export const doseDayPages = hashedPages<Day>('dose-days', 64)
+/** The day of each dose or reading that is not kept under the day in its id. */
+export const dayIndexPages = hashedPages<Day>('dose-days', 64)
 export const STATE_PAGE: PageKey<SyncState> = 'state'
-/** Each month that has doses, with the last day on which one of them drew on stock. */
+/** Each month that has day pages, with the last day on which a dose in them drew on stock. */
 export const MONTHS_PAGE: PageKey<Day> = 'months'
-/** The dose pages that hold something unsent. */
+/** The day pages that hold something unsent. */
 export const WAITING_PAGE: PageKey<true> = 'waiting'
 
-const DOSE_PAGE_PREFIX = 'doses/'
-export const dosePage = (day: Day): PageKey<Entry> => DOSE_PAGE_PREFIX + day
-export const isDosePage = (key: string) => key.startsWith(DOSE_PAGE_PREFIX)
-export const dayOfPage = (key: string): Day => key.slice(DOSE_PAGE_PREFIX.length)
-export const dosePagesOfMonth = (month: string) =>
-  range(1, 32).map(day => dosePage(`${month}-${String(day).padStart(2, '0')}`))
+/** Readings lie in these pages too. */
+const DAY_PAGE_PREFIX = 'doses/'
+export const dayPage = (day: Day): PageKey<Entry> => DAY_PAGE_PREFIX + day
+export const isDayPage = (key: string) => key.startsWith(DAY_PAGE_PREFIX)
+export const dayOfPage = (key: string): Day => key.slice(DAY_PAGE_PREFIX.length)
+export const dayPagesOfMonth = (month: string) =>
+  range(1, 32).map(day => dayPage(`${month}-${String(day).padStart(2, '0')}`))
 
 export const utcDayOf = (instant: string): Day => instant.slice(0, 10)
 export const monthOf = (day: Day) => day.slice(0, 7)
@@ -44,7 +45,7 @@ export function dayInId(id: string): Day | undefined {
   return parts ? dayFromParts(Number(parts[1]), Number(parts[2]), Number(parts[3])) : undefined
 }
 
-/** A scheduled dose's id holds its local day, so it is found with no index. No dose lies over a day from when it is due. */
+/** The id of a scheduled dose or a reading holds its day, so it needs no index. None lies over a day from its time. */
 export function dayToKeepUnder(id: string, dueAt: string): Day {
   const named = dayInId(id)
   return named && Math.abs(daysBetween(named, utcDayOf(dueAt))) <= 1 ? named : utcDayOf(dueAt)

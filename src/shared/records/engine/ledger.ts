@@ -8,10 +8,11 @@ import {
   RECORD_KINDS,
   recordKey,
   type RecordKind,
+  removedAtOf,
   type Used,
   usedSinceCount,
 } from '@sklyanka/core'
-import { DoseArchive } from './dose-archive'
+import { DayArchive, isKeptByDay } from './day-archive'
 import { MONTHS_PAGE, recordPages, refusalPages, STATE_PAGE, WAITING_PAGE } from './layout'
 import { MAX_KEYS_PER_CALL, Pages } from './pages'
 import type { Entry, RecordStorage, SyncState } from './types'
@@ -30,7 +31,7 @@ export type Stale = RecordKind | 'stock' | 'unsent' | 'refused'
 /** Entries by kind and id. It keeps each item's running total of doses true, in the same write as what changed it. */
 export class Ledger {
   readonly pages: Pages
-  readonly doses: DoseArchive
+  readonly days: DayArchive
   readonly stale = new Set<Stale>()
 
   constructor(
@@ -38,7 +39,7 @@ export class Ledger {
     readonly now: () => number,
   ) {
     this.pages = new Pages(storage)
-    this.doses = new DoseArchive(this.pages)
+    this.days = new DayArchive(this.pages)
     this.markAllStale()
   }
 
@@ -48,7 +49,7 @@ export class Ledger {
 
   async open() {
     await this.pages.load(STARTUP_PAGES)
-    if (await this.doses.loadRecent(this.now())) this.stale.add('doses')
+    if (await this.days.loadRecent(this.now())) this.stale.add('doses')
   }
 
   get state(): SyncState {
@@ -61,25 +62,25 @@ export class Ledger {
     if (differs) this.pages.set(STATE_PAGE, STATE_ROW, { ...state, ...change })
   }
 
-  /** Of doses, only the recent ones. */
+  /** Of doses and readings, only the recent ones. */
   entriesOf(kind: RecordKind): Entry[] {
-    if (kind === 'doses') return this.doses.recent()
+    if (isKeptByDay(kind)) return this.days.recent(kind)
     return this.pages.rowsOf(recordPages.all).filter(entry => entry.kind === kind)
   }
 
   unsent(): Entry[] {
-    return [...this.pages.rowsOf(recordPages.all), ...this.doses.inMemory()].filter(entry => entry.unsent)
+    return [...this.pages.rowsOf(recordPages.all), ...this.days.inMemory()].filter(entry => entry.unsent)
   }
 
   async everything(): Promise<Entry[]> {
-    return this.pages.rowsOf(recordPages.all).concat(await this.doses.all())
+    return this.pages.rowsOf(recordPages.all).concat(await this.days.all())
   }
 
   /** Finds any record that can be a parent, all of which are in memory. */
   findParent: FindRecord = (kind, id) => this.entryInMemory(kind, id)?.record
 
   async get(kind: RecordKind, id: string): Promise<Entry | undefined> {
-    return kind === 'doses' ? this.doses.get(id) : this.entryInMemory(kind, id)
+    return this.entryInMemory(kind, id) ?? (isKeptByDay(kind) ? this.days.get(kind, id) : undefined)
   }
 
   async put(entry: Entry) {
@@ -100,7 +101,7 @@ export class Ledger {
 
   async commit() {
     await this.totalRecounted()
-    this.doses.noteWaiting(this.pages.editedKeys())
+    this.days.noteWaiting(this.pages.editedKeys())
     await this.pages.commit()
   }
 
@@ -116,12 +117,12 @@ export class Ledger {
       if (item) totals.set(item.id, { entry, item, doses: [] })
     }
     const [oldestCount] = Array.from(totals.values(), ({ item }) => item.countedAt).sort()
-    for (const dose of oldestCount ? await this.doses.usedAfter(oldestCount) : [])
+    for (const dose of oldestCount ? await this.days.usedAfter(oldestCount) : [])
       for (const id of packsOf(dose)) totals.get(id)?.doses.push(dose)
     totals.forEach(({ entry, item, doses }) => this.setTaken(entry, usedSinceCount(item, doses)))
   }
 
-  /** For any kind but doses. */
+  /** For any record that is not kept by day. */
   entryInMemory(kind: RecordKind, id: string) {
     return this.pages.read(recordPages.holding(id)).get(recordKey(kind, id))
   }
@@ -130,9 +131,12 @@ export class Ledger {
     const before = await this.get(kind, id)
     if (before?.record !== entry?.record) this.stale.add(kind)
     if (before?.unsent || entry?.unsent) this.stale.add('unsent')
-    if (kind === 'doses') {
-      await this.doses.set(id, entry)
-      if (before?.record === entry?.record) return
+    if (isKeptByDay(kind)) {
+      // One that can be restored waits among the other kinds, where it is listed whatever its day.
+      const removed = entry && removedAtOf(entry.record) ? entry : undefined
+      await this.days.set(kind, id, removed ? undefined : entry)
+      this.pages.set(recordPages.holding(id), recordKey(kind, id), removed)
+      if (kind !== 'doses' || before?.record === entry?.record) return
       this.countDose(before, -1)
       this.countDose(entry, 1)
     } else {

@@ -1,18 +1,18 @@
 import { toInstant } from '@sklyanka/core'
 import { chunk, partition } from 'es-toolkit'
-import { dayOfPage, doseDayPages, isDosePage } from './layout'
+import { dayOfPage, dayIndexPages, isDayPage } from './layout'
 import { type Ledger, STARTUP_PAGES } from './ledger'
 import { MAX_KEYS_PER_CALL } from './pages'
 import type { Entry, RecordStorage } from './types'
 
 /** Keeps every row that can still be read, derives the indexes and totals again, and has the next sync fetch the rest. */
 export async function repair(ledger: Ledger, storage: RecordStorage) {
-  const { pages, doses } = ledger
-  const dosePages = (await storage.getAllKeys()).filter(isDosePage)
-  await pages.salvage([...STARTUP_PAGES, ...doseDayPages.all, ...dosePages])
+  const { pages, days } = ledger
+  const dayPages = (await storage.getAllKeys()).filter(isDayPage)
+  await pages.salvage([...STARTUP_PAGES, ...dayIndexPages.all, ...dayPages])
 
-  for (const key of dosePages) pages.read<Entry>(key).forEach(entry => doses.index(dayOfPage(key), entry))
-  doses.noteWaiting(dosePages)
+  for (const key of dayPages) pages.read<Entry>(key).forEach(entry => days.index(dayOfPage(key), entry))
+  days.noteWaiting(dayPages)
   await ledger.total(ledger.entriesOf('cabinet'))
   const { position } = ledger.state
   const fromStart = position && { epoch: position.epoch, seen: position.seen, fetched: 0 }
@@ -20,6 +20,6 @@ export async function repair(ledger: Ledger, storage: RecordStorage) {
   ledger.markAllStale()
 
   // Damaged days go last, so that a kill part-way leaves one of them to start the repair again.
-  const [damagedDays, derived] = partition(pages.editedKeys(), isDosePage)
+  const [damagedDays, derived] = partition(pages.editedKeys(), isDayPage)
   for (const keys of chunk([...derived, ...damagedDays], MAX_KEYS_PER_CALL)) await pages.commit(keys)
 }

@@ -1,5 +1,5 @@
 import { RECORD_KINDS } from '@sklyanka/core'
-import { mapValues } from 'es-toolkit'
+import { mapValues, sortBy } from 'es-toolkit'
 import { createMemoryStorage } from '../../../../test/fakes/memory-storage'
 import formatOne from '../../../../test/fixtures/records-format-1.json'
 import { SAMPLE_RECORDS } from '../../../../test/support/record-samples'
@@ -83,7 +83,8 @@ describe('stored data', () => {
   it('of format 1 opens whole', async () => {
     phone = await account.restart({ disk: createMemoryStorage(formatOne.storage) })
     const { view } = phone.store
-    expect(await phone.store.readAll()).toMatchObject(formatOne.records)
+    const doses = sortBy(formatOne.records.doses, ['dueAt'])
+    expect(await phone.store.readAll()).toMatchObject({ ...formatOne.records, doses })
     expect(view.records.schedules).toMatchObject([{ unit: 'tablet' }])
     expect(RECORD_KINDS.filter(kind => view.records[kind].length > 0)).toEqual(Object.keys(formatOne.records))
     expect([phone.stock(), view.unsent.length, view.refused.length, view.repairedAt]).toEqual([14, 2, 1, undefined])

@@ -73,10 +73,15 @@ export class RecordStore {
   }
 
   /** `from` and `to` are milliseconds since the epoch, both included. */
-  loadDoses(from: number, to: number): Promise<Dose[]> {
-    return this.transact(async ledger =>
-      listDoses(ledger, await ledger.doses.dueBetween(toInstant(from), toInstant(to))),
-    )
+  loadDays(from: number, to: number) {
+    return this.transact(async ledger => {
+      const { doses, readings } = await ledger.days.between(toInstant(from), toInstant(to))
+      return { doses: listDoses(ledger, doses), readings }
+    })
+  }
+
+  async loadDoses(from: number, to: number): Promise<Dose[]> {
+    return (await this.loadDays(from, to)).doses
   }
 
   readAll(): Promise<RecordSet> {
@@ -123,7 +128,7 @@ export class RecordStore {
     await ledger.open()
     const result = await work(ledger)
     await ledger.commit()
-    ledger.doses.releaseOld()
+    ledger.days.releaseOld()
     this.clock = ledger.state
     const view = refreshView(this.view, ledger)
     if (view !== this.view) {

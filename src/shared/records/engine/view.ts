@@ -13,7 +13,7 @@ import {
   removedAtOf,
   type RemovedRecord,
 } from '@sklyanka/core'
-import { liveDoses } from './dose-archive'
+import { liveDoses } from './day-archive'
 import { recordPages, refusalPages } from './layout'
 import type { Ledger } from './ledger'
 import { byPhoneClock } from './stamps'
@@ -21,7 +21,7 @@ import type { RefusedChange, UnsentChange } from './types'
 
 /** What is on disk, as screens read it. A part keeps its identity until it changes. */
 export interface RecordsView {
-  /** Live records: doses, only the recent ones, by due time, and the other kinds by id. */
+  /** Live records: doses by due time, and the other kinds by id. Of doses and readings, only the recent ones. */
   records: { [Kind in RecordKind]: readonly RecordOf<Kind>[] }
   /** Deleted records that can be restored, the latest first. */
   removed: readonly RemovedRecord[]

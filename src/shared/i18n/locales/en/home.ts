@@ -29,6 +29,7 @@ export const home = {
   create: {
     title: 'Add new',
     AsNeeded: { label: 'A dose as needed', hint: 'Outside any schedule' },
+    ReadingEdit: { label: 'A diary entry', hint: 'Temperature, blood pressure, a symptom' },
     ScheduleEditor: { label: 'A schedule', hint: 'With reminders' },
     PrescriptionEdit: { label: 'A prescription', hint: 'Its photos and your note' },
   },

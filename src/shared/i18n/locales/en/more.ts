@@ -3,6 +3,8 @@ export const more = {
   whySignIn: 'To keep a cabinet, schedules, prescriptions and orders',
   sections: { treatment: 'Treatment', medicines: 'Medicines', buying: 'Buying', app: 'App' },
   Schedules: { title: 'Schedules', hint: 'What to take and when' },
+  Diary: { title: 'Diary', hint: 'Temperature, blood pressure, symptoms' },
+  PillBox: { title: 'Pill box', hint: 'A week’s grid to fill from and print' },
   History: { title: 'History and statistics', hint: 'A calendar and a report for the doctor' },
   Prescriptions: { title: 'Prescriptions', hint: 'Photos and notes' },
   People: { title: 'Household', hint: 'Who takes what' },

@@ -27,6 +27,27 @@ export const prescriptions = {
   },
   examples: { title: 'Medicine or diagnosis', doctorSpecialty: 'Such as cardiologist' },
   term: { label: 'Valid for', days_one: '{{count}} day', days_other: '{{count}} days', year: '1 year' },
+  medicines: {
+    title: 'Medicines',
+    add: 'Link a medicine',
+    hint: 'The app warns sooner if its stock will run out with no prescription in force',
+    remove: 'Unlink {{name}}',
+    atHome: 'At home: {{amount}}',
+  },
+  renewal: {
+    ends: 'A prescription ends on {{day}}',
+    ended: 'A prescription ended on {{day}}',
+    runsOut: '{{name}} runs out on {{day}}, and no later prescription is saved.',
+    ranOut: '{{name}} has run out, and no later prescription is saved.',
+    tap: 'Tap to see which.',
+    open: 'Open it',
+    add: 'Add the next one',
+  },
+  future: {
+    title: 'Issued in the future?',
+    message: 'The issue date, {{day}}, is still to come.',
+    correct: 'Correct it',
+  },
   faults: {
     photos: 'Add at least one photo',
     title: 'Give the prescription a title',

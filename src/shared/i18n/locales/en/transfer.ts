@@ -26,6 +26,9 @@ export const transfer = {
     cabinet: 'Medicines',
     schedules: 'Schedules',
     doses: 'Doses',
+    limits: 'The doctor’s limits',
+    readings: 'Diary entries',
+    readingReminders: 'Diary reminders',
     prescriptions: 'Prescriptions',
     people: 'People',
     places: 'Further cabinets',
@@ -55,7 +58,7 @@ export const transfer = {
     newer: { title: 'The file is from a newer version', hint: 'Nothing was changed. Update the app and try again.' },
     tooLarge: {
       title: 'Too much for one file',
-      hint: 'Nothing was changed. A file holds up to 2 GB, 200,000 records and 4,000 photos.',
+      hint: 'Nothing was changed. A file holds up to 2 GB, and no more than an account can.',
     },
     notSynced: {
       title: 'Needs internet connection',

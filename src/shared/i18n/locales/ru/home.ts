@@ -33,6 +33,7 @@ export const home = {
   create: {
     title: 'Добавить',
     AsNeeded: { label: 'Разовый приём', hint: 'Вне расписания' },
+    ReadingEdit: { label: 'Запись в дневник', hint: 'Температура, давление, симптом' },
     ScheduleEditor: { label: 'Расписание', hint: 'С напоминаниями' },
     PrescriptionEdit: { label: 'Рецепт', hint: 'Фото и ваша заметка' },
   },

@@ -3,6 +3,8 @@ export const more = {
   whySignIn: 'Чтобы вести аптечку, расписания, рецепты и заказы',
   sections: { treatment: 'Лечение', medicines: 'Лекарства', buying: 'Покупки', app: 'Приложение' },
   Schedules: { title: 'Расписания', hint: 'Что и когда принимать' },
+  Diary: { title: 'Дневник', hint: 'Температура, давление, симптомы' },
+  PillBox: { title: 'Таблетница', hint: 'Разложить на неделю и распечатать' },
   History: { title: 'История и статистика', hint: 'Календарь и отчёт для врача' },
   Prescriptions: { title: 'Рецепты', hint: 'Фото и заметки' },
   People: { title: 'Семья', hint: 'Кто что принимает' },

@@ -1,0 +1,4 @@
+export * from './chart'
+export * from './reading-form'
+export * from './reminders'
+export * from './timeline'

@@ -1,0 +1,3 @@
+export * from './as-needed'
+export * from './limit-form'
+export * from './limits'

@@ -1,0 +1,3 @@
+export * from './model/sources'
+export * from './model/wording'
+export * from './ui/LimitRows'

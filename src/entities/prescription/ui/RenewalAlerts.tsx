@@ -1,0 +1,48 @@
+import { renewalsDue } from '@sklyanka/core'
+import { useDeferredValue, useMemo } from 'react'
+import { useDoseSources } from '@/entities/dose'
+import { labelForPerson } from '@/entities/person'
+import { useMoment, useToday } from '@/shared/clock'
+import { useT } from '@/shared/i18n'
+import { navigate } from '@/shared/navigation'
+import { useCanEdit, useHousehold, useRecords, useStock } from '@/shared/records'
+import { AlertCard, trySaving } from '@/shared/ui'
+import { renewalInWords } from '../model/renewals'
+
+/** A card for each prescription that is ending with no successor, until it is closed on any phone. */
+export function RenewalAlerts() {
+  const t = useT()
+  const household = useHousehold()
+  const canEdit = useCanEdit()
+  const [today, moment] = [useToday(), useMoment()]
+  const [sources, stock] = [useDeferredValue(useDoseSources()), useDeferredValue(useStock())]
+  const [prescriptions, acknowledgements] = [useRecords('prescriptions'), useRecords('acknowledgements')]
+  const renewals = useMemo(
+    () => renewalsDue({ ...sources, stock, prescriptions, acknowledgements }, moment),
+    [sources, stock, prescriptions, acknowledgements, moment],
+  )
+
+  return renewals.map(renewal => {
+    const { id, prescription } = renewal
+    const { title, facts } = renewalInWords(renewal, today)
+    const open = {
+      label: t('prescriptions.renewal.open'),
+      onPress: () => navigate('Prescription', { prescriptionId: prescription.id }),
+    }
+    const renew = {
+      label: t('prescriptions.renewal.add'),
+      onPress: () => navigate('PrescriptionEdit', { renewedId: prescription.id }),
+    }
+    return (
+      <AlertCard
+        key={id}
+        tone='amber'
+        icon='file-clock-outline'
+        title={labelForPerson(household, prescription.personId, title)}
+        message={facts.join('\n')}
+        actions={canEdit ? [open, renew] : [open]}
+        onDismiss={canEdit ? () => trySaving(() => household.saveRecord('acknowledgements', { id })) : undefined}
+      />
+    )
+  })
+}

@@ -1,0 +1,3 @@
+export * from './model/wording'
+export * from './ui/ReadingIcon'
+export * from './ui/TypeChips'

@@ -1,0 +1,2 @@
+export * from './ui/DiaryCharts'
+export * from './ui/DiaryRow'

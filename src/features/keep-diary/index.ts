@@ -1,0 +1,5 @@
+export * from './model/likely-person'
+export * from './ui/DiaryChips'
+export * from './ui/ReadingForm'
+export * from './ui/ReadingReminderForm'
+export * from './ui/ReadingReminderRows'

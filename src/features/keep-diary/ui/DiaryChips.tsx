@@ -1,0 +1,29 @@
+import { isMeasure } from '@sklyanka/core'
+import { compact, maxBy } from 'es-toolkit'
+import { READING_LOOKS } from '@/entities/reading'
+import { useT } from '@/shared/i18n'
+import { navigate } from '@/shared/navigation'
+import { useCanEdit, useRecentReadings } from '@/shared/records'
+import { Chip, IconButton } from '@/shared/ui'
+
+/** Ways into the diary: a temperature, the other measure that was last noted, and the diary itself. */
+export function DiaryChips() {
+  const t = useT()
+  const others = useRecentReadings().filter(({ type }) => isMeasure(type) && type !== 'temperature')
+  const latest = maxBy(others, ({ measuredAt }) => Date.parse(measuredAt))
+  const types = useCanEdit() ? compact(['temperature' as const, latest?.type]) : []
+  const diary = { icon: 'notebook-heart-outline', label: t('diary.title'), onPress: () => navigate('Diary') } as const
+  return (
+    <>
+      {types.map(type => (
+        <Chip
+          key={type}
+          icon={READING_LOOKS[type].icon}
+          label={t(`diary.types.${type}`)}
+          onPress={() => navigate('ReadingEdit', { type })}
+        />
+      ))}
+      {types.length > 1 ? <IconButton variant='tinted' {...diary} /> : <Chip {...diary} />}
+    </>
+  )
+}

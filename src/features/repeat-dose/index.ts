@@ -1,0 +1,2 @@
+export * from './ui/RecentMedicines'
+export * from './ui/RepeatChip'
