@@ -1,7 +1,7 @@
 // Unpacks the Moscow map for the preview, Android and iOS. The results are not committed.
 import { cp } from 'node:fs/promises'
 import { join } from 'node:path'
-import { PREVIEW_MAP_FOLDER, removeFolder, unpackMap } from './unpack'
+import { MAP_PARTS, PREVIEW_MAP_FOLDER, removeFolder, unpackMap } from './unpack'
 
 const PHONE_FOLDERS = ['android/app/src/main/assets/map', 'ios/map']
 
@@ -10,8 +10,7 @@ async function unpackEverywhere(source: string | undefined) {
   await unpackMap(source, PREVIEW_MAP_FOLDER)
   for (const folder of PHONE_FOLDERS) {
     await removeFolder(folder)
-    for (const part of ['tiles', 'glyphs'])
-      await cp(join(PREVIEW_MAP_FOLDER, part), join(folder, part), { recursive: true })
+    for (const part of MAP_PARTS) await cp(join(PREVIEW_MAP_FOLDER, part), join(folder, part), { recursive: true })
   }
   console.log(`The map is in ${[...PHONE_FOLDERS, PREVIEW_MAP_FOLDER].join(', ')}.`)
 }

@@ -1,6 +1,8 @@
 import { mkdir, readFile, stat, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
+import type { MetroStation } from '@sklyanka/core'
 import { FileSource, type Header, PMTiles, tileIdToZxy, TileType } from 'pmtiles'
+import { addStationsOf } from './stations'
 
 const MAX_ARCHIVE_MEGABYTES = 200
 const MAX_TILES = 50_000
@@ -32,9 +34,13 @@ async function openArchive(file: string) {
   return { archive, header }
 }
 
-/** MapLibre reads an app's assets as they are, and on Android it cannot read an archive there: so no gzip, a file each. */
+/**
+ * Gives the metro stations on the tiles. MapLibre reads an app's assets as they are, and on Android it cannot read an
+ * archive there: so no gzip, a file each.
+ */
 export async function unpackTiles(file: string, folder: string) {
   const { archive, header } = await openArchive(file)
+  const stations: MetroStation[] = []
   for await (const id of tileIdsIn(archive, header, header.rootDirectoryOffset, header.rootDirectoryLength)) {
     const [z, x, y] = tileIdToZxy(id)
     const tile = await archive.getZxy(z, x, y)
@@ -42,5 +48,7 @@ export async function unpackTiles(file: string, folder: string) {
     const column = join(folder, String(z), String(x))
     await mkdir(column, { recursive: true })
     await writeFile(join(column, `${y}.pbf`), new Uint8Array(tile.data))
+    if (z === STREET_ZOOM) addStationsOf(tile.data, [z, x, y], stations)
   }
+  return stations
 }

@@ -8,6 +8,8 @@ export const PREVIEW_MAP_FOLDER = '.cache/map'
 
 const ARCHIVE = 'tiles.pmtiles'
 const GLYPHS = 'glyphs'
+const STATIONS = 'stations.json'
+export const MAP_PARTS = ['tiles', GLYPHS, STATIONS]
 const STAMP = 'made-from.json'
 
 export const removeFolder = (folder: string) => rm(folder, { recursive: true, force: true })
@@ -18,10 +20,10 @@ function stampOf(source: string) {
     const { size, mtimeMs } = statSync(join(source, file))
     return { file, size, mtimeMs }
   })
-  return JSON.stringify(files)
+  return JSON.stringify({ files, parts: MAP_PARTS })
 }
 
-/** Fills `folder` with `tiles/` and `glyphs/`, unless it is up to date. A source that cannot be read changes nothing. */
+/** Fills `folder` with the `MAP_PARTS`, unless it is up to date. A source that cannot be read changes nothing. */
 export async function unpackMap(source: string, folder: string) {
   const required = [ARCHIVE, ...REQUIRED_GLYPH_FILES.map(file => join(GLYPHS, file))]
   const missing = required.filter(file => !existsSync(join(source, file)))
@@ -33,7 +35,8 @@ export async function unpackMap(source: string, folder: string) {
   const draft = `${folder}.partial`
   try {
     await removeFolder(draft)
-    await unpackTiles(join(source, ARCHIVE), join(draft, 'tiles'))
+    const stations = await unpackTiles(join(source, ARCHIVE), join(draft, 'tiles'))
+    await writeFile(join(draft, STATIONS), JSON.stringify(stations))
     await copyGlyphs(join(source, GLYPHS), join(draft, GLYPHS))
     await writeFile(join(draft, STAMP), stamp)
     await removeFolder(folder)

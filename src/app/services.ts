@@ -1,12 +1,11 @@
 import { DAY_MS } from '@sklyanka/core'
-import { cityKeeping, landmarkKeeping } from '@/entities/city'
+import { cityKeeping, whereaboutsKeeping } from '@/entities/city'
 import { cabinetMonographs, savedMonographs } from '@/entities/monograph'
 import { cabinetQuotableTexts, savedQuotableTexts } from '@/entities/passage'
 import { photoSync } from '@/entities/photo'
 import { productGroups } from '@/entities/product-group'
 import { cartSettling } from '@/features/assemble-basket'
 import { pendingChecks } from '@/features/check-pack'
-import { collectedPurchases } from '@/features/plan-purchases'
 import { startReminders } from '@/features/reminders'
 import { membershipWatch } from '@/features/share-household'
 import { orderWatch } from '@/features/track-orders'
@@ -36,7 +35,7 @@ export function startServices() {
       savedQuotableTexts,
       productGroups,
       cityKeeping,
-      landmarkKeeping,
+      whereaboutsKeeping,
       orderWatch,
       cartSettling,
       scratchFiles,
@@ -52,7 +51,6 @@ export function startServices() {
       photoSync,
       cabinetMonographs,
       cabinetQuotableTexts,
-      collectedPurchases,
     ],
   })
   startNotifications()

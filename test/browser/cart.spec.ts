@@ -33,7 +33,7 @@ test('compares the preferences, and reserves at two pharmacies what can be had',
   const [basket, only24h] = [groupOn(page, 'Proposed basket'), page.getByRole('checkbox', { name: 'Open 24h' })]
   await fillCart(phone, approved, bottle, recalled)
   await expect(page.getByRole('radio')).toHaveText([
-    /Cheapest2 pharmacies · up to 3\skmWithout 1 medicine300\s₽/,
+    /Cheapest2 pharmacies · up to 3\skm.*Without 1 medicine300\s₽/,
     /Nearest1 pharmacy · 110\sm.*400\s₽/,
     /A single pharmacy1 pharmacy · 1\.7\skm.*320\.50\s₽/,
   ])
@@ -159,4 +159,30 @@ test('says what is at home and what is cheaper, and swaps only when asked', asyn
   await button('Undo').click()
   await expect(button(/^Remove/)).toHaveAccessibleName('Remove: Велоран')
   await expect(button(/Confirm reservation · 361\.50/)).toBeVisible()
+})
+
+test('a chosen pharmacy stays when the medicine is added again, and says how few it has', async ({ phone, page }) => {
+  const { button, choice } = screenOf(page)
+  await chain.sendOffers(chain.ids.arbat, [selling(approved, 140, 1)])
+  await phone.go('Cart', { add: [{ productId: approved.product.id, packs: 1, pharmacyId: chain.ids.arbat }] })
+  await expect(choice(/My choice/)).toBeChecked()
+  await fillCart(phone, approved, bottle)
+  await expect(choice(/My choice.*340/)).toBeChecked()
+  await button('Remove: Бронхолея').click()
+  await button('Increase: Packs of Велоран').click()
+  await expect(choice(/My choice Only 1 there/)).toBeChecked()
+  await expect(groupOn(page, 'Proposed basket')).toContainText('only 1 there')
+})
+
+test('answers within 20 seconds when every request hangs', async ({ phone, page }) => {
+  const { button, text } = screenOf(page)
+  await page.clock.install()
+  await fillCart(phone, approved)
+  await expect(button(/Confirm reservation/)).toBeVisible()
+  await page.route('**/api/**', () => {})
+  await phone.call('updateProfile', { expiryWarnDays: 7 })
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 30_000)
+  await button(/Confirm reservation/).dispatchEvent('click')
+  for (let seconds = 0; seconds < 20; seconds++) await page.clock.runFor(1000)
+  await expect(text('Your reservation may have gone through')).toBeVisible()
 })

@@ -114,7 +114,6 @@ test('syringes are told apart by volume, and a pack with two barcodes is one row
   await button(/^Тромбовель/).click()
   await expect(button(/12,5 мг\/мл, шприц 0,6 мл/)).toBeVisible()
   await button(/шприц 0,2 мл/).click()
-  await page.getByRole('dialog').getByRole('button', { name: /^2\s/ }).click()
   await button('Add to cart').click()
   await expect(button(/Confirm reservation · 777/)).toBeVisible()
   await expect(text(/шприц 0,2 мл/).first()).toBeVisible()

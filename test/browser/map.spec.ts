@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 import { INVENTED_PHARMACIES } from '../../dev/partner-simulator'
 import { lacksSharedFile, sharedFile } from '../support/shared-files'
 import { screenOf } from './support/packs'
-import { ON_THE_ARBAT, openPharmacies } from './support/pharmacies'
+import { importDistrict, ON_THE_ARBAT, openPharmacies } from './support/pharmacies'
 import { expect, test } from './support/test'
 
 /** What the map has drawn in a layer, once it has come to rest. */
@@ -51,6 +51,55 @@ test.describe('with location allowed', () => {
     await expect(screenOf(page).text('© OpenMapTiles © OpenStreetMap contributors')).toBeInViewport()
   })
 
+  test('finds a real metro station and the nearest house', async ({ phone, page, backend }) => {
+    test.skip(lacksSharedFile('data/moscow/tiles.pmtiles'))
+    const { button } = screenOf(page)
+    const search = page.getByRole('searchbox', { name: 'Metro, district or address' })
+    await backend.cli('import', 'pharmacies', sharedFile('data/moscow/pharmacies-2013.csv'))
+    await phone.open()
+    await phone.go('Pharmacies')
+    await button('List').click()
+    await button('Near me').click()
+    const first = page
+      .getByRole('dialog')
+      .getByRole('button', { name: /Ленинский/ })
+      .first()
+    await search.fill('Ленинский проспект 120')
+    await expect(first).toHaveText(/д\.\s?123/)
+    await search.fill('Ленинский проспект, д. 99, кв. 12')
+    await expect(first).toHaveText(/д\.\s?99/)
+    await search.fill('м. сокол')
+    await button('Сокол Metro station').click()
+    await expect(button(/\d\sm$/).first()).toContainText('Ленинградский')
+  })
+
+  test('the 24h filter brings the nearest such pharmacy into view, "my location" leaves a district, and Kazan is told', async ({
+    phone,
+    page,
+    backend,
+  }) => {
+    const { button, text } = screenOf(page)
+    await openPharmacies(backend)
+    await importDistrict(backend, 'Арбат', INVENTED_PHARMACIES[1])
+    await page.route('**/map/**', route => route.fulfill({ status: 404 }))
+    await phone.signIn()
+    await phone.go('Pharmacies')
+    await button('Near me').click()
+    await page.getByRole('dialog').getByRole('button', { name: 'Арбат' }).click()
+    await expect(button('Near me')).toBeHidden()
+    await button('Back to my place').click()
+    await expect(button('Near me')).toBeVisible()
+
+    await page.waitForFunction(() => globalThis.previewMap?.getZoom() === 14)
+    await page.getByRole('checkbox', { name: 'Open 24h' }).click()
+    await expectDrawn(page, 'always').toHaveLength(1)
+
+    await phone.call('updateProfile', { city: 'kazan' })
+    await button('List').click()
+    await expect(button(/Аптека/)).toHaveCount(1)
+    await expect(text('Available in Moscow only')).toBeVisible()
+  })
+
   test('with no tiles, says how to add them; a cluster opens, and a pin leads to hours and a call', async ({
     phone,
     page,
@@ -91,23 +140,8 @@ test.describe('with location allowed', () => {
 
 test('with location refused, a district or an address says what is near', async ({ phone, page, backend }) => {
   const { button } = screenOf(page)
-  const { lat, lon } = INVENTED_PHARMACIES[2]
-  const corners = [
-    [-1, -1],
-    [1, -1],
-    [1, 1],
-    [-1, 1],
-    [-1, -1],
-  ].map(([east, north]) => [lon + east / 100, lat + north / 100])
-  const features = [
-    { type: 'Feature', properties: { name: 'Басманный' }, geometry: { type: 'Polygon', coordinates: [corners] } },
-  ]
   await openPharmacies(backend)
-  await backend.cli(
-    'import',
-    'districts',
-    await backend.writeFile('districts.geojson', JSON.stringify({ type: 'FeatureCollection', features })),
-  )
+  await importDistrict(backend, 'Басманный', INVENTED_PHARMACIES[2])
   await phone.open()
   await phone.go('Pharmacies')
   await button('List').click()
@@ -120,7 +154,7 @@ test('with location refused, a district or an address says what is near', async 
   await phone.go('Pharmacies')
   await button('List').click()
   await button('Басманный').click()
-  await page.getByRole('searchbox', { name: 'District or address' }).fill('улица Арбат, д. 5')
+  await page.getByRole('searchbox', { name: 'Metro, district or address' }).fill('улица Арбат, д. 5')
   await page.getByRole('dialog').getByRole('button', { name: /Арбат/ }).click()
   await expect(button(/Аптека/)).toHaveText([/Арбат/, /Тверская/, /Мясницкая/])
 })

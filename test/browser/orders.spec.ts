@@ -3,7 +3,15 @@ import { SAMPLE_PACKS, sampleDay, SPARE_BATCH } from '../../dev/sample-data/pack
 import { placeOrder } from '../support/pharmacies'
 import { armedNotifications, grantBackgroundTurn, notificationsOn } from './support/notifications'
 import { inWords, screenOf } from './support/packs'
-import { type Chain, groupOn, openPharmacies, pickupCodeOn, signInFromMoscow, SOLD_EXPIRY } from './support/pharmacies'
+import {
+  type Chain,
+  fillCart,
+  groupOn,
+  openPharmacies,
+  pickupCodeOn,
+  signInFromMoscow,
+  SOLD_EXPIRY,
+} from './support/pharmacies'
 import { type Phone, TEST_LOGIN } from './support/phone'
 import { expect, test } from './support/test'
 
@@ -114,4 +122,61 @@ test('cancels an order unless it became ready first, and says why others were re
   await expect(cardOf(refused)).toHaveText(/Rejected.*Нужен рецепт/)
   await cardOf(refused).getByRole('button', { name: 'Order again' }).click()
   await expect(groupOn(page, 'Packs of Велоран')).toContainText('3')
+})
+
+test('Home tells of a rejection, and ordering again leads to another pharmacy', async ({ phone, page }) => {
+  const { button, text } = screenOf(page)
+  await fillCart(phone, SAMPLE_PACKS.approved)
+  await button(/Confirm reservation · 100/).click()
+  await expect(text('Waiting for the pharmacy')).toBeVisible()
+  await phone.go('Home')
+  const [{ id }] = await chain.orders('pending')
+  await chain.confirm(id)
+  await chain.reject(id, 'Упаковка повреждена')
+  await phone.returnToApp()
+  await expect(text(/Order \d+ was rejected/)).toBeVisible()
+
+  await button('Order elsewhere').click()
+  await expect(groupOn(page, 'Proposed basket')).toHaveText(/rejected your order is left out.*Тверская/)
+  await button(/Confirm reservation · 120/).click()
+  await expect(text('Waiting for the pharmacy')).toBeVisible()
+  await phone.go('Home')
+  await expect(page.getByText(/was rejected/)).toHaveCount(0)
+})
+
+test('the list says what is in an order, and keeps what the pharmacy left out', async ({ phone, page }) => {
+  const { button } = screenOf(page)
+  const { product } = SAMPLE_PACKS.approved
+  const line = page.getByRole('checkbox', { name: /Велоран/ })
+  await phone.call('saveRecord', 'purchases', {
+    id: 'a',
+    name: 'Велоран',
+    productId: product.id,
+    packs: 3,
+    bought: false,
+  })
+  await phone.call('syncNow')
+  const order = await seeOnce(phone, await reserve(3))
+  await phone.go('Purchases')
+  await expect(line).toContainText('In an order')
+  await expect(button(/in the cart/)).toBeHidden()
+
+  await chain.prepare(order.id)
+  await chain.sell({ ...order, lines: [{ productId: product.id, qty: 1 }] }, order.pickupCode)
+  await button('My orders').click()
+  await expect(groupOn(page, `Order ${order.number}`)).toHaveText(/1 × 120.*Not handed over.*Велоран.*2\spacks/)
+  await phone.go('Purchases')
+  await expect(line).toHaveText(/Велоран2\spacks$/)
+
+  const [pack] = await phone.call('getRecords', 'cabinet')
+  await phone.call('commitChanges', [{ kind: 'cabinet', edit: pack, set: { counted: 60 } }])
+  await phone.call('syncNow')
+  await expect(line).not.toBeChecked()
+
+  const rest = await reserve(2)
+  await chain.prepare(rest.id)
+  await chain.sell(rest, rest.pickupCode)
+  await phone.call('syncNow')
+  await expect(line).toBeChecked()
+  await expect(button(/scan/i)).toHaveCount(0)
 })

@@ -14,6 +14,7 @@ import type { Look } from './looks'
 import type { Chapter } from './scene'
 import { sharingOpenings } from './sharing-chapters'
 import { takeStep } from './steps'
+import { addTroubledOrders } from './troubled-orders'
 
 const PHARMACIES = 6
 const LONG_NAME =
@@ -105,6 +106,7 @@ export const openings = (phone: Phone, backend: Backend, look: Look): Record<Cha
       })),
       { kind: 'cabinet', edit: deleted, set: { note: 'Встряхнуть' } },
     ])
+    await addTroubledOrders(phone, backend)
   },
 
   async longNames() {

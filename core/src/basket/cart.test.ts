@@ -1,8 +1,12 @@
 import fc from 'fast-check'
+import { GENERICS } from '../../../test/support/generics'
 import { MAX_ORDER_LINES, MAX_PACKS_PER_LINE } from '../orders'
-import { cartLess, cartWith, offersAsQuoted } from './cart'
+import { cartLess, cartWith, joinLines, offersAsQuoted } from './cart'
 import { cheaperPerUnit, packsToMatch, pricePerUnit } from './unit-price'
 
+const { twenty, ten, smallSyringes, largeSyringes } = GENERICS
+const products = Object.fromEntries(Object.values(GENERICS).map(product => [product.id, product]))
+const anyMaker = ({ id }, qty) => ({ productId: id, qty, anyMaker: true })
 const line = (productId, qty) => ({ productId, qty })
 
 describe('the cart', () => {
@@ -27,7 +31,26 @@ describe('the cart', () => {
 
   it('keeps what was not reserved', () => {
     const cart = [line('a', 2), line('b', 3), line('c', 1)]
-    expect(cartLess(cart, [line('a', 1), line('a', 1), line('b', 1)])).toEqual([line('b', 2), line('c', 1)])
+    expect(
+      cartLess(
+        cart,
+        {},
+        ['a', 'a', 'b'].map(id => ({ product: { ...twenty, id, tradeName: id }, qty: 1 })),
+      ),
+    ).toEqual([line('b', 2), line('c', 1)])
+  })
+
+  it("takes another maker's packs off a line that allows them", () => {
+    expect(cartLess([anyMaker(twenty, 3)], products, [{ product: ten, qty: 4 }])).toEqual([anyMaker(twenty, 1)])
+  })
+
+  it('joins a line for any maker to a chosen pack of that medicine, and never two volumes', () => {
+    const syringes = [anyMaker(smallSyringes, 1), anyMaker(largeSyringes, 1)]
+    const picks = { [ten.id]: 'chosen' }
+    expect(joinLines([line(ten.id, 1), anyMaker(twenty, 2), ...syringes], products, picks)).toEqual({
+      lines: [line(ten.id, 4), ...syringes],
+      picks,
+    })
   })
 
   it('takes new prices and stock from a quote, and drops an offer that is gone', () => {

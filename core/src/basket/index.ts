@@ -1,3 +1,4 @@
+export { streetAddress } from './address'
 export * from './assemble'
 export * from './at-home'
 export * from './cart'

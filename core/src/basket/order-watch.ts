@@ -1,11 +1,12 @@
 import { type Order, type OrderState, orderStateAt } from '../orders'
 import { MOSCOW_ZONE, openStateAt } from '../pharmacies'
-import { clockTimeAt, HOUR_MS, MINUTE_MS } from '../time'
+import { clockTimeAt, DAY_MS, HOUR_MS, MINUTE_MS } from '../time'
 
 const HOLD_WARNING_MS = 3 * HOUR_MS
 const SEARCH_STEP_MS = 30 * MINUTE_MS
 const LONGEST_WARNING_MS = 48 * HOUR_MS
 const MINUTES_TO_GET_THERE = 120
+const REJECTION_COUNTS_MS = 3 * DAY_MS
 const WAKING_HOURS = { from: '08:00', to: '20:00' }
 
 /**
@@ -14,6 +15,10 @@ const WAKING_HOURS = { from: '08:00', to: '20:00' }
  */
 export const lastKnownOrderState = (order: Order, now: number): OrderState =>
   order.state === 'ready' ? orderStateAt(order, now) : order.state
+
+/** For so long Home tells of it, and a basket leaves that pharmacy out for those packs. */
+export const isLatelyRejected = ({ state, updatedAt }: Order, now: number): boolean =>
+  state === 'rejected' && now - Date.parse(updatedAt) < REJECTION_COUNTS_MS
 
 /** When to say that a hold is about to end: late, but while the person is awake and can still find the door open. */
 export function holdWarningAt({ state, holdUntil, updatedAt, pharmacy }: Order): number | undefined {

@@ -69,19 +69,63 @@ describe('the city of a point', () => {
 
 describe('a typed place', () => {
   const districts = ['Арбат', 'Тверской', 'Щукино'].map(name => ({ id: name, name, okrug: '', okrugAbbr: '' }))
-  const pharmacies = ['ул. Арбат, 12', 'ул. Арбат, 30', 'ул. Арбат, 30', '111141, г. Москва, Зелёный просп., 5'].map(
-    address => ({
-      address,
-    }),
-  )
+  const stations = ['Арбатская', 'Улица 1905 года', 'Щукинская'].map(name => ({ name }))
+  const pharmacies = [
+    'ул. Арбат, 12',
+    'ул. Арбат, 30',
+    'Арбат ул. 30 корп.1',
+    '111141, г. Москва, Зелёный просп., 5',
+    'Ленинский пр-т, д. 12',
+    'Ленинский пр-т, д. 99',
+    'просп. Ленинский, д. 123',
+    'Ленинский р-н, г. Московский, д. 120',
+    'улица 1905 года, д.19',
+    'улица 1905 года, д.4',
+    'ул. 3-я Парковая, д.24',
+    'Парковая 13-я ул. 3',
+    'бульв. Измайловский, д.22, пом.1',
+    'Измайловский проспект, д. 61',
+    'Черемушкинская Б. ул. 6А',
+    'Зеленоград, корп. 1106',
+    'Зеленоград, корп. 405',
+  ].map(address => ({ address }))
+  const found = typed => searchLandmarks({ districts, stations, pharmacies }, typed).map(place => place.name)
 
   it.each([
     ['', ['Арбат', 'Тверской', 'Щукино']],
-    ['щу', ['Щукино']],
-    ['г. Москва, улица Арбат, д. 30', ['Арбат', 'ул. Арбат, 30', 'ул. Арбат, 12']],
+    ['щу', ['Щукино', 'Щукинская']],
+    ['м. арбат', ['Арбатская']],
+    ['станция метро Щукинская', ['Щукинская']],
+    ['г. Москва, улица Арбат, д. 30', ['ул. Арбат, 30', 'ул. Арбат, 12', 'Арбат']],
     ['зеленый проспект 77к2', ['Зелёный просп., 5']],
     ['Невский', []],
   ])('"%s" finds %j', (typed, names) => {
-    expect(searchLandmarks(districts, pharmacies, typed).map(place => place.name)).toEqual(names)
+    expect(found(typed)).toEqual(names)
+  })
+
+  it.each([
+    ['Ленинский проспект 120', 'просп. Ленинский, д. 123'],
+    ['Ленинский проспект, д. 99, кв. 12', 'Ленинский пр-т, д. 99'],
+    ['119421, Москва, ленинский 99-12', 'Ленинский пр-т, д. 99'],
+    ['улица 1905 года', 'Улица 1905 года'],
+    ['ул 1905 года 17', 'улица 1905 года, д.19'],
+    ['3 парковая 3', 'ул. 3-я Парковая, д.24'],
+    ['Измайловский пр-т 22', 'Измайловский проспект, д. 61'],
+    ['Большая Черёмушкинская 8', 'Черемушкинская Б. ул. 6А'],
+    ['Зеленоград к1100', 'Зеленоград, корп. 1106'],
+  ])('"%s" leads with %s', (typed, name) => {
+    expect(found(typed)[0]).toBe(name)
+  })
+
+  it('leads with the nearest house number, whatever follows it', () => {
+    const house = fc.integer({ min: 1, max: 300 })
+    const tail = fc.constantFrom('', 'А', '/2', 'к3', ' корп. 2', ', стр. 1, кв. 5', ', подъезд 4')
+    fc.assert(
+      fc.property(fc.array(fc.tuple(house, tail), { minLength: 1 }), house, tail, (houses, typed, rest) => {
+        const known = houses.map(([lat, more]) => ({ lat, address: `ул. Новая, д. ${lat}${more}` }))
+        const [first] = searchLandmarks({ districts, stations, pharmacies: known }, `новая улица ${typed}${rest}`)
+        expect(Math.abs(first.lat - typed)).toBe(Math.min(...known.map(({ lat }) => Math.abs(lat - typed))))
+      }),
+    )
   })
 })

@@ -1,6 +1,7 @@
 import { unitKeyOf } from '../amounts'
 import { isSameMedicine, medicineOfProduct } from '../cabinet'
 import { mergeTwins, type Product } from '../products'
+import { makerWordsOf } from '../products/maker-words'
 import { presentationKeyOf } from '../search/presentation'
 import { substituteKeyOf } from '../search/substitutes'
 import { nameKeyOf } from '../search/words'
@@ -27,6 +28,9 @@ export function medicineKeyOf(product: Product): string {
 
 /** False where too little is known of a medicine for any pack to be chosen on the person's behalf. */
 export const allowsAnyMaker = (product: Product): boolean => isComparable(product) && !!substituteKeyOf(product)
+
+/** Equal for the spellings of one maker's name. */
+export const makerKeyOf = ({ manufacturer }: Product): string => makerWordsOf(manufacturer).sort().join(' ')
 
 /** Of two packs of one medicine: they differ only in their barcode. */
 export const areTwins = (one: Product, other: Product): boolean =>

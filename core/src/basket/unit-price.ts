@@ -27,3 +27,7 @@ export function cheaperPerUnit(own: PricedProduct, others: readonly PricedProduc
 /** The fewest packs of `other` that hold as much as `qty` packs of `own`. */
 export const packsToMatch = (qty: number, own: Pick<Product, 'packQty'>, other: Pick<Product, 'packQty'>): number =>
   Math.ceil((qty * toThousandths(own.packQty)) / toThousandths(other.packQty))
+
+/** The most packs of `other` that hold no more than `qty` packs of `own`. */
+export const packsWithin = (qty: number, own: Pick<Product, 'packQty'>, other: Pick<Product, 'packQty'>): number =>
+  own.packQty === other.packQty ? qty : Math.floor((qty * toThousandths(own.packQty)) / toThousandths(other.packQty))

@@ -1,6 +1,7 @@
+import { GENERICS } from '../../../test/support/generics'
 import { momentAt, sampleItem, sampleSchedule } from '../../../test/support/schedule-samples'
 import type { CabinetItem, Purchase, Schedule } from '../records'
-import { purchasesCollected, suggestPurchases } from './purchases'
+import { purchasesAfterCollecting, suggestPurchases } from './purchases'
 
 const line = (fields: Partial<Purchase>): Purchase => ({
   id: 'line',
@@ -59,16 +60,25 @@ describe('suggestions', () => {
   })
 })
 
-it('takes a line as bought only when a later order has brought a whole pack of its product', () => {
-  const ordered = { source: 'order', productId: 'p', packQty: 20, countedAt: '2027-01-07T10:00:00.000Z' } as const
-  const changes: Partial<CabinetItem>[] = [
-    {},
-    { counted: 2 },
-    { productId: 'q' },
-    { countedAt: '2027-01-01T10:00:00.000Z' },
-  ]
-  const collected = changes.map(change =>
-    purchasesCollected([line({ productId: 'p' })], [sampleItem({ ...ordered, ...change })]),
-  )
-  expect(collected.map(lines => lines.length)).toEqual([1, 0, 0, 0])
+describe('a collected order', () => {
+  const { twenty, twin, ten, brand } = GENERICS
+  const after = (wish: Partial<Purchase>, product, qty: number) =>
+    purchasesAfterCollecting(
+      [line({ productId: twenty.id, packs: 3, ...wish })],
+      { [twenty.id]: twenty },
+      [{ product, qty }],
+      0,
+    )
+
+  it.each([
+    ['1 of 3 packs', {}, twenty, 1, [{ packs: 2, bought: false }]],
+    ['more than was listed, under another barcode', {}, twin, 4, [{ packs: 3, bought: true }]],
+    ["another maker's", {}, ten, 6, []],
+    ['as many tablets from any maker', { anyMaker: true }, ten, 6, [{ bought: true }]],
+    ['half as many from any maker', { anyMaker: true }, ten, 3, [{ packs: 2, bought: false }]],
+    ['a brand with the same ingredient', { anyMaker: true }, brand, 3, []],
+    ['what is ticked already', { bought: true }, twenty, 1, []],
+  ])('that brings %s', (_what, wish, product, qty, changed) => {
+    expect(after(wish, product, qty)).toMatchObject(changed)
+  })
 })

@@ -55,21 +55,6 @@ export const isSamePurchase = (one: Wanted, other: Wanted): boolean =>
   (one.productId !== undefined ||
     (plainWording(one.name) === plainWording(other.name) && one.details === other.details))
 
-/** Open lines whose product has since come home with a collected order. Counting an old pack anew is not that. */
-export const purchasesCollected = (list: readonly Purchase[], items: readonly CabinetItem[]): Purchase[] =>
-  list.filter(
-    line =>
-      !line.bought &&
-      line.productId &&
-      items.some(
-        ({ source, productId, counted, countedAt, packQty = 0 }) =>
-          source === 'order' &&
-          productId === line.productId &&
-          counted >= packQty &&
-          Date.parse(countedAt) > Date.parse(line.updatedAt),
-      ),
-  )
-
 /** The open lines that these ordered packs go towards, each with how many of its packs they make up. */
 export function purchasesCovered(list: readonly Purchase[], products: ProductsById, ordered: readonly OrderLine[]) {
   const open = sortBy(list, ['id']).flatMap(line =>

@@ -40,3 +40,6 @@ export async function getFSInfo() {
   const { quota = Infinity, usage = 0 } = await navigator.storage.estimate()
   return { totalSpace: quota, freeSpace: quota - usage }
 }
+
+/** What a phone reads from its assets, as text, the preview's server has under the same path. */
+export const readFileAssets = async (path: string) => (await fetch(`/${path}`)).text()

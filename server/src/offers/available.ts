@@ -5,10 +5,10 @@ import type { Context } from '../context'
 import { type Database, preparedSql } from '../database'
 import { currentWithdrawals, type StoredOffer, type Withdrawals } from './withdrawals'
 
+/** Its `packs` are less the reserved ones, and can be below zero. */
 interface OfferRow extends StoredOffer {
-  pharmacyId: number
+  pharmacyId: string
   productId: string
-  reserved: number
   updatedAt: string
 }
 
@@ -16,9 +16,9 @@ const now = sql`${sql.placeholder('now')}::timestamptz`
 const productIds = sql`${sql.placeholder('productIds')}::text[]`
 
 // The index has every column but the lots, so the table itself is read only for a doubtful product.
-const liveOffersOf = (productId: SQL) => sql`
-  select o.pharmacy_id as "pharmacyId", o.product_id as "productId", o.kopecks, o.packs,
-    coalesce(held.packs, 0)::int as reserved,
+const liveOffersOf = (productId: SQL, condition = sql`true`) => sql`
+  select o.pharmacy_id::text as "pharmacyId", o.product_id as "productId", o.kopecks,
+    o.packs - coalesce(held.packs, 0) as packs,
     to_char(f.fed_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "updatedAt",
     case when o.product_id = any(${sql.placeholder('doubtful')}::text[])
       then (select lots from offers where pharmacy_id = o.pharmacy_id and product_id = o.product_id)
@@ -26,22 +26,23 @@ const liveOffersOf = (productId: SQL) => sql`
   from offers o
   join offer_feeds f using (pharmacy_id)
   left join (
-    select pharmacy_id, product_id, sum(packs) as packs from reservations
+    select pharmacy_id, product_id, sum(packs)::int as packs from reservations
     where product_id = ${productId} and until > ${now}
     group by product_id, pharmacy_id
   ) held using (pharmacy_id, product_id)
-  where o.product_id = ${productId} and f.fed_at > ${now} - interval '${sql.raw(String(OFFER_LIFETIME_MS))} ms'`
+  where o.product_id = ${productId} and ${condition}
+    and f.fed_at > ${now} - interval '${sql.raw(String(OFFER_LIFETIME_MS))} ms'`
 
 const selectOffers = preparedSql<OfferRow>('offers_of_products', liveOffersOf(sql`any(${productIds})`))
+
+const isInMoscow = sql`o.pharmacy_id in (select id from pharmacies where city = ${MOSCOW})`
 
 // A doubtful product's price is known only once its lots are judged, so all of its offers are read.
 const selectCheapest = preparedSql<OfferRow>(
   'cheapest_offers',
   sql`
     select cheapest.* from unnest(${productIds}) as wanted (id), lateral (
-      select live.* from (${liveOffersOf(sql`wanted.id`)}) live
-      join pharmacies on pharmacies.id = "pharmacyId" and city = ${MOSCOW}
-      where packs > reserved order by kopecks
+      select * from (${liveOffersOf(sql`wanted.id`, isInMoscow)}) live where packs > 0 order by kopecks
       limit case when wanted.id <> all(${sql.placeholder('doubtful')}::text[]) then 1 end
     ) cheapest`,
 )
@@ -49,8 +50,8 @@ const selectCheapest = preparedSql<OfferRow>(
 const selectRequested = preparedSql<OfferRow>(
   'requested_offers',
   sql`
-    select live.* from unnest(${sql.placeholder('pharmacyIds')}::int[], ${productIds}) as wanted (pharmacy, id)
-    join lateral (${liveOffersOf(sql`wanted.id`)}) live on "pharmacyId" = wanted.pharmacy`,
+    select live.* from unnest(${sql.placeholder('pharmacyIds')}::int[], ${productIds}) as wanted (pharmacy, id),
+      lateral (${liveOffersOf(sql`wanted.id`, sql`o.pharmacy_id = wanted.pharmacy`)}) live`,
 )
 
 /** Where and when offers are read, and what is withdrawn by then. */
@@ -73,13 +74,14 @@ async function readOffers(
   wanted: { productIds: string[]; pharmacyIds?: number[] },
 ) {
   const doubtful = withdrawals.doubtfulAmong(wanted.productIds)
+  const isDoubtful = new Set(doubtful)
   const offers: Offer[] = []
   for (const row of await select(db, { ...wanted, doubtful, now: at.toISOString() })) {
-    const { pharmacyId, productId, reserved, updatedAt } = row
-    const onSale = withdrawals.onSale(productId, row)
+    const { pharmacyId, productId, updatedAt } = row
+    const onSale = isDoubtful.has(productId) ? withdrawals.onSale(productId, row) : row
     if (!onSale) continue
-    const inStock = Math.max(0, onSale.packs - reserved)
-    offers.push({ pharmacyId: String(pharmacyId), productId, price: fromKopecks(onSale.kopecks), inStock, updatedAt })
+    const inStock = Math.max(0, onSale.packs)
+    offers.push({ pharmacyId, productId, price: fromKopecks(onSale.kopecks), inStock, updatedAt })
   }
   return offers
 }

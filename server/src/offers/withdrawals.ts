@@ -41,7 +41,6 @@ export class Withdrawals {
 
   /** An offer less its withdrawn lots. Undefined if it has no other. */
   onSale(productId: string, offer: StoredOffer): PacksOnSale | undefined {
-    if (!this.evidence.memo(productId)) return offer
     const [withdrawn, sound] = partition(offer.lots ?? [{ ...offer, batch: '' }], ({ batch }) =>
       this.verdicts.memo(`${productId} ${batch}`, { context: [productId, batch] }),
     )

@@ -4,6 +4,7 @@ import {
   groupByPresentation,
   isSameMedicine,
   type ListedProduct,
+  medicineKeyOf,
   medicineOfProduct,
   mergeTwins,
   padGtin,
@@ -96,6 +97,18 @@ for (const { file, encoding, strengths } of CATALOGUES)
         return [...mixed, ...alike].map(([pack]) => pack.id)
       })
       expect(confused).toEqual([])
+    })
+
+    it('searches for every maker of a generic at once, and never for two volumes', () => {
+      const medicines = Object.values(groupBy(products, medicineKeyOf))
+      const mixed = medicines.filter(packs => uniq(packs.map(pack => strengthKeyOf(fullStrengthOf(pack)))).length > 1)
+      expect(mixed.map(([pack]) => pack.id)).toEqual([])
+
+      const isPlain = (it: ListedProduct) =>
+        [it.tradeName, it.strength, it.formName].join() === 'Парацетамол,500 мг,таблетки'
+      const paracetamol = medicines.find(packs => packs.some(isPlain))!
+      expect(uniq(paracetamol.map(pack => pack.manufacturer)).length).toBeGreaterThan(10)
+      expect(paracetamol.filter(pack => !pack.tradeName.startsWith('Парацетамол'))).toEqual([])
     })
 
     it('lists no two packs that differ only by barcode, and loses none', () => {

@@ -1,5 +1,6 @@
-export { collectedPurchases, wantedProduct } from './model/changes'
+export { wantedProduct } from './model/changes'
 export * from './model/useEntry'
+export * from './model/useOrderedPacks'
 export * from './model/usePurchases'
 export * from './ui/AddToListChip'
 export * from './ui/BoughtHeading'

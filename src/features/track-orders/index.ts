@@ -1,3 +1,3 @@
 export * from './model/watch'
 export * from './ui/OrderAction'
-export * from './ui/ReadyOrderAlerts'
+export { OrderAlerts, OrderAlerts as ReadyOrderAlerts } from './ui/OrderAlerts'

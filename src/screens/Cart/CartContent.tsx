@@ -1,4 +1,4 @@
-import { basketLines } from '@sklyanka/core'
+import { basketLines, type CartLine } from '@sklyanka/core'
 import { cartOf, setCartPreference, useCart } from '@/entities/cart'
 import { OrderDestination } from '@/entities/household'
 import { LoadState } from '@/entities/pharmacy'
@@ -25,7 +25,7 @@ export function CartContent() {
   const navigation = useAppNavigation()
   const isOnline = useOnline()
   const originSheet = useSheet()
-  const { lines, only24h, isInDoubt } = useCart()
+  const { lines, products, only24h, isInDoubt } = useCart()
   const { proposal, queries } = useBaskets()
   const { send, isSending, changed, dismissChange } = useReserving(
     () => navigation.isFocused() && navigation.popTo('Orders'),
@@ -60,7 +60,11 @@ export function CartContent() {
 
   // Offline there is no basket and no button: its prices could not be checked, and an order is never queued.
   const shown = isOnline ? proposal : undefined
-  const prices = new Map(shown && basketLines(shown.basket).map(line => [line.productId, line.price]))
+  function chosenFor({ productId }: CartLine) {
+    const line = shown && basketLines(shown.basket).find(({ wantedId }) => wantedId === productId)
+    const product = line && shown.products[line.productId]
+    return product && { product, price: line.price, qty: line.qty }
+  }
   const reserveButton = shown && shown.basket.stops.length > 0 && (
     <ReserveButton basket={shown.basket} isSending={isSending} onReserve={send} />
   )
@@ -77,7 +81,7 @@ export function CartContent() {
           />
         )}
         {lines.map(line => (
-          <CartLineCard key={line.productId} {...line} price={prices.get(line.productId)} />
+          <CartLineCard key={line.productId} {...line} chosen={chosenFor(line)} />
         ))}
         <Button variant='tinted' icon='plus' label={t('orders.cart.add')} onPress={handleSearch} />
         {shown ? (
@@ -88,7 +92,7 @@ export function CartContent() {
               onOnly24hChange={next => cartOf(account).setState({ only24h: next })}
               onChooseOrigin={originSheet.open}
             />
-            <PreferenceCards options={shown.options} value={shown.preference} onChange={handlePreference} />
+            <PreferenceCards proposal={shown} onChange={handlePreference} />
             <SectionTitle title={t('orders.basket.title')} />
             <ProposedBasket {...shown} />
             <OrderDestination />
@@ -100,7 +104,7 @@ export function CartContent() {
       </Screen>
       <LandmarkSheet {...originSheet.props} />
       {changed && shown && (
-        <ChangedQuoteSheet {...changed} onClose={dismissChange}>
+        <ChangedQuoteSheet {...changed} products={{ ...products, ...shown.products }} onClose={dismissChange}>
           <ProposedBasket {...shown} />
           {reserveButton}
         </ChangedQuoteSheet>

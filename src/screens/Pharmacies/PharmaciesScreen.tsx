@@ -14,7 +14,7 @@ export function PharmaciesScreen() {
   const t = useT()
   const account = useAccount()
   const isLargeText = useLargeText()
-  const { origin, landmark } = useWhereabouts()
+  const { origin, landmark, isRefused } = useWhereabouts()
   const { nearby, query } = useNearbyPharmacies()
   const [view, setView] = useState<PharmaciesView>('map')
   const [only24h, setOnly24h] = useState(false)
@@ -83,14 +83,14 @@ export function PharmaciesScreen() {
             origin={origin}
             chosen={chosen?.pharmacy}
             onPinPress={handleChoose}
-            onReturn={() => landmark ?? locateOnRequest(account)}
+            onReturn={() => (landmark && isRefused) || locateOnRequest(account)}
           />
         </Screen>
       ) : (
         <ListScreen
           top={filters}
           footer={footer}
-          header={!origin && shown.length > 0 && notice}
+          header={shown.length > 0 && notice}
           data={shown}
           keyExtractor={({ pharmacy }) => pharmacy.id}
           renderItem={({ item }) => (

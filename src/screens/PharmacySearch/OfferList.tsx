@@ -1,61 +1,86 @@
-import { listOffers, OFFER_SORTS, type OfferSort, type Product } from '@sklyanka/core'
+import { allowsAnyMaker, listOffers, type NearbyOffer, OFFER_SORTS, type OfferSort, type Product } from '@sklyanka/core'
 import { useQuery } from '@tanstack/react-query'
-import { minBy } from 'es-toolkit'
+import { minBy, uniqBy } from 'es-toolkit'
 import { useMemo, useState } from 'react'
+import { cartOf } from '@/entities/cart'
 import { useWhereabouts } from '@/entities/city'
 import { LoadState, OfferCard, offersQuery, PackLabel, PharmacySheet, useSellers } from '@/entities/pharmacy'
 import { LandmarkSheet, PlaceFilters } from '@/features/choose-origin'
 import { useOnline } from '@/shared/api'
 import { useFormat, useT } from '@/shared/i18n'
 import { useAppNavigation } from '@/shared/navigation'
+import { useAccount } from '@/shared/session'
 import { Button, Disclaimer, EmptyState, ListScreen, Segments, Text, useSheet } from '@/shared/ui'
+import { usePackFilters } from './usePackFilters'
+
+const keyOf = ({ offer }: NearbyOffer) => `${offer.pharmacyId} ${offer.productId}`
 
 interface OfferListProps {
   product: Product
-  twinIds?: string[]
 }
 
-export function OfferList({ product, twinIds }: OfferListProps) {
+/** The offers of this product's medicine, from every maker and in every pack size. */
+export function OfferList({ product }: OfferListProps) {
   const t = useT()
   const format = useFormat()
   const navigation = useAppNavigation()
+  const account = useAccount()
   const isOnline = useOnline()
   const originSheet = useSheet()
   const { origin } = useWhereabouts()
   const [wantedSort, setSort] = useState<OfferSort>('price')
   const [only24h, setOnly24h] = useState(false)
-  const [openedId, setOpenedId] = useState<string>()
+  const [openedKey, setOpenedKey] = useState<string>()
   const { sellers, query: pharmacies } = useSellers(only24h)
-  const offers = useQuery(offersQuery(product.id, twinIds))
+  const offers = useQuery(offersQuery(product.id, 'medicine'))
+  const packs = usePackFilters(offers.data?.products)
 
   const sort = origin ? wantedSort : 'price'
   const rows = useMemo(
-    () => (isOnline && offers.data && sellers ? listOffers(offers.data, sellers, sort) : undefined),
-    [isOnline, offers.data, sellers, sort],
+    () =>
+      isOnline && offers.data && sellers ? listOffers(offers.data.items, packs.chosen ?? [], sellers, sort) : undefined,
+    [isOnline, offers.data, packs.chosen, sellers, sort],
   )
   const stocked = rows?.filter(row => row.offer.inStock > 0) ?? []
-  const cheapest = minBy(stocked, row => row.offer.price)
-  const lowest = cheapest?.offer.price
-  const opened = rows?.find(row => row.pharmacy.id === openedId)
+  const [first] = stocked
+  const lowestPrice = minBy(stocked, row => row.offer.price)?.offer.price ?? 0
+  const lowestPerUnit = minBy(stocked, row => row.kopecksPerUnit)?.kopecksPerUnit
+  const opened = openedKey ? rows?.find(row => keyOf(row) === openedKey) : undefined
 
   function handleSort(next: OfferSort) {
     setSort(next)
     if (next === 'distance' && !origin) originSheet.open()
   }
 
-  function handleAdd(pharmacyId?: string) {
-    setOpenedId(undefined)
-    const productId = (pharmacyId ? opened : cheapest)?.offer.productId ?? product.id
-    navigation.navigate('Cart', { add: [{ productId, packs: 1, pharmacyId }] }, { pop: true })
+  function addToCart(row: NearbyOffer, wish: { pharmacyId?: string; anyMaker?: boolean }) {
+    setOpenedKey(undefined)
+    // The cart's filter, if left from last time, could hide the pharmacy that was just chosen.
+    if (wish.pharmacyId) cartOf(account).setState({ only24h })
+    navigation.navigate('Cart', { add: [{ productId: row.product.id, packs: 1, ...wish }] }, { pop: true })
+  }
+
+  // Someone who has asked what is near or open means the pharmacy at the top of the list.
+  const handleAddFirst = (row: NearbyOffer) =>
+    addToCart(row, {
+      pharmacyId: only24h || sort === 'distance' ? row.pharmacy.id : undefined,
+      anyMaker: !packs.hasMaker && allowsAnyMaker(row.product),
+    })
+
+  function handleShowAll() {
+    setOnly24h(false)
+    packs.clear()
   }
 
   const header = (
     <>
-      <PackLabel product={product} />
-      {rows && (only24h || rows.length > 0) && (
-        <PlaceFilters only24h={only24h} onOnly24hChange={setOnly24h} onChooseOrigin={originSheet.open} />
+      <PackLabel product={product} pack='' />
+      {rows && !!offers.data?.items.length && (
+        <>
+          <PlaceFilters only24h={only24h} onOnly24hChange={setOnly24h} onChooseOrigin={originSheet.open} />
+          {packs.filters}
+        </>
       )}
-      {lowest !== undefined && (
+      {first && (
         <>
           <Segments
             label={t('pharmacy.offers.sort')}
@@ -64,40 +89,47 @@ export function OfferList({ product, twinIds }: OfferListProps) {
             onChange={handleSort}
           />
           <Text variant='label' tone='secondary'>
-            {t('pharmacy.offers.summary', { count: stocked.length, price: format.money(lowest) })}
+            {t('pharmacy.offers.summary', {
+              count: uniqBy(stocked, row => row.pharmacy).length,
+              price: format.money(lowestPrice),
+            })}
           </Text>
         </>
       )}
     </>
   )
-  const nothing = (
-    <EmptyState
-      icon='store-search-outline'
-      tone='grey'
-      title={t(only24h ? 'pharmacy.offers.none24h' : 'pharmacy.offers.none')}
-      hint={only24h ? undefined : t('pharmacy.offers.noneHint')}
-      action={
-        only24h
-          ? { label: t('pharmacy.list.showAll'), onPress: () => setOnly24h(false) }
-          : {
-              label: t('pharmacy.offers.otherPacks'),
-              onPress: () => navigation.push('PharmacySearch', { query: product.inn || product.tradeName }),
-            }
-      }
-    />
-  )
+  const nothing =
+    only24h || packs.isNarrowed ? (
+      <EmptyState
+        icon='store-search-outline'
+        tone='grey'
+        title={t(packs.isNarrowed ? 'pharmacy.offers.noneSuch' : 'pharmacy.offers.none24h')}
+        action={{ label: t('pharmacy.offers.showAll'), onPress: handleShowAll }}
+      />
+    ) : (
+      <EmptyState
+        icon='store-search-outline'
+        tone='grey'
+        title={t('pharmacy.offers.none')}
+        hint={t('pharmacy.offers.noneHint')}
+        action={{
+          label: t('pharmacy.offers.sameIngredient'),
+          onPress: () => navigation.push('PharmacySearch', { query: product.inn || product.tradeName }),
+        }}
+      />
+    )
 
   return (
     <>
       <ListScreen
         data={rows}
-        keyExtractor={row => row.pharmacy.id}
+        keyExtractor={keyOf}
         renderItem={({ item }) => (
           <OfferCard
             {...item}
-            product={product}
-            isCheapest={item.offer.price === lowest}
-            onPress={() => setOpenedId(item.pharmacy.id)}
+            listName={product.tradeName}
+            isCheapest={item.kopecksPerUnit === lowestPerUnit}
+            onPress={() => setOpenedKey(keyOf(item))}
           />
         )}
         header={header}
@@ -107,7 +139,9 @@ export function OfferList({ product, twinIds }: OfferListProps) {
         footer={
           <>
             <Disclaimer />
-            {lowest !== undefined && <Button icon='cart-plus' label={t('pharmacy.offers.add')} onPress={handleAdd} />}
+            {first && (
+              <Button icon='cart-plus' label={t('pharmacy.offers.add')} onPress={() => handleAddFirst(first)} />
+            )}
           </>
         }
       />
@@ -115,14 +149,17 @@ export function OfferList({ product, twinIds }: OfferListProps) {
       {opened && (
         <PharmacySheet
           {...opened}
-          onClose={() => setOpenedId(undefined)}
+          onClose={() => setOpenedKey(undefined)}
           lead={
             opened.offer.inStock > 0 && (
-              <Button
-                size='large'
-                label={t('pharmacy.offers.addHere', { price: format.money(opened.offer.price) })}
-                onPress={() => handleAdd(openedId)}
-              />
+              <>
+                <PackLabel brief product={opened.product} />
+                <Button
+                  size='large'
+                  label={t('pharmacy.offers.addHere', { price: format.money(opened.offer.price) })}
+                  onPress={() => addToCart(opened, { pharmacyId: opened.pharmacy.id })}
+                />
+              </>
             )
           }
         />

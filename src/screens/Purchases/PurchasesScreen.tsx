@@ -12,6 +12,7 @@ import {
   RestockSuggestions,
   useEntry,
   useMayReserve,
+  useOrderedPacks,
   usePurchases,
   wantedProduct,
 } from '@/features/plan-purchases'
@@ -25,6 +26,7 @@ type ListRow = Purchase | 'suggestions' | 'bought'
 export function PurchasesScreen() {
   const t = useT()
   const { toBuy, bought, suggestions } = usePurchases()
+  const ordered = useOrderedPacks(toBuy)
   const canEdit = useCanEdit()
   const entry = useEntry()
   const [editedId, setEditedId] = useState<string>()
@@ -41,7 +43,8 @@ export function PurchasesScreen() {
   ])
 
   function renderRow({ item: row, index }: { item: ListRow; index: number }) {
-    if (typeof row !== 'string') return <PurchaseRow line={row} onEdit={() => setEditedId(row.id)} />
+    if (typeof row !== 'string')
+      return <PurchaseRow line={row} ordered={ordered.get(row.id)} onEdit={() => setEditedId(row.id)} />
     return (
       <View style={index > 0 && styles.apart}>
         {row === 'bought' ? <BoughtHeading bought={bought} /> : <RestockSuggestions suggestions={suggestions} />}
@@ -95,7 +98,7 @@ export function PurchasesScreen() {
         contentContainerStyle={styles.list}
         ListFooterComponent={isTyping || rows.length > 0 ? <Disclaimer /> : null}
         ListFooterComponentStyle={styles.apart}
-        footer={canReserve && !isTyping && <ReserveList toBuy={toBuy} />}
+        footer={canReserve && !isTyping && <ReserveList toBuy={toBuy} ordered={ordered} />}
       />
       {edited && (
         <PurchaseSheet line={edited} onMatch={() => entry.match(edited)} onClose={() => setEditedId(undefined)} />

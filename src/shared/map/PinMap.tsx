@@ -10,27 +10,19 @@ import {
 } from '@maplibre/maplibre-react-native'
 import type { GeoPoint } from '@sklyanka/core'
 import { clamp, compact, mapValues } from 'es-toolkit'
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import { useEffect, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { logFailure } from '../events'
 import { useTheme } from '../theme'
 import { MAP_BOUNDS, mapStyles } from './map-style'
 import { MapControls } from './MapControls'
 import { asFeatures, type MapPin, pinLayers, pressedAmong, toLngLat } from './pins'
-
-const ZOOM = { least: 8, city: 9.5, neighbourhood: 14, lastClustered: 15, house: 16, most: 18 }
-const WHOLE_CITY = { center: toLngLat({ lat: 55.75, lon: 37.62 }), zoom: ZOOM.city }
-
-function viewOf(point: GeoPoint | undefined, zoom: number) {
-  const [west, south, east, north] = MAP_BOUNDS
-  const isOnMap = point && point.lon > west && point.lon < east && point.lat > south && point.lat < north
-  return isOnMap ? { center: toLngLat(point), zoom } : WHOLE_CITY
-}
+import { viewAround, viewOf, ZOOM } from './views'
 
 interface PinMapProps {
   label: string
   pins: readonly MapPin[]
-  /** Where the person is, or measures from. The map moves there whenever it changes. */
+  /** Where the person is, or measures from. The map moves there whenever it or the pins change. */
   origin?: GeoPoint
   /** Marked with a halo. A map that opens with one starts on it. */
   chosen?: MapPin
@@ -44,9 +36,10 @@ export function PinMap({ label, pins, origin, chosen, onPinPress, onReturn }: Pi
   const map = useRef<MapRef>(null)
   const camera = useRef<CameraRef>(null)
   const source = useRef<GeoJSONSourceRef>(null)
-  const [firstView] = useState(() => (chosen ? viewOf(chosen, ZOOM.house) : viewOf(origin, ZOOM.neighbourhood)))
+  const homeView = useMemo(() => viewAround(origin, pins), [origin, pins])
+  const [firstView] = useState(() => (chosen ? viewOf(chosen, ZOOM.house) : homeView))
   const [isLoaded, setLoaded] = useState(false)
-  const shownOrigin = useRef(origin)
+  const shownView = useRef(homeView)
 
   // Given an object, the source would write out thousands of pins at every render.
   const pinData = useMemo(() => JSON.stringify(asFeatures(pins)), [pins])
@@ -55,12 +48,11 @@ export function PinMap({ label, pins, origin, chosen, onPinPress, onReturn }: Pi
     [theme],
   )
 
-  const showOrigin = useCallback(() => camera.current?.easeTo(viewOf(origin, ZOOM.neighbourhood)), [origin])
   useEffect(() => {
-    if (!isLoaded || shownOrigin.current === origin) return
-    shownOrigin.current = origin
-    showOrigin()
-  }, [isLoaded, origin, showOrigin])
+    if (!isLoaded || shownView.current === homeView) return
+    shownView.current = homeView
+    camera.current?.easeTo(homeView)
+  }, [isLoaded, homeView])
 
   async function handlePress({ features, lngLat }: PressEventWithFeatures) {
     const pressed = pressedAmong(features, lngLat)
@@ -76,7 +68,7 @@ export function PinMap({ label, pins, origin, chosen, onPinPress, onReturn }: Pi
   }
 
   function handleReturn() {
-    showOrigin()
+    camera.current?.easeTo(homeView)
     onReturn()
   }
 

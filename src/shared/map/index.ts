@@ -1,2 +1,3 @@
 export { PinMap } from './PinMap'
 export type { MapPin } from './pins'
+export { readMetroStations } from './stations'

@@ -16,7 +16,7 @@ export const ON_THE_ARBAT = {
 }
 export const SOLD_EXPIRY = sampleDay(500)
 
-export const selling = ({ gtin }: SamplePack, price: number, inStock = 9) => ({ gtin, price, inStock })
+export const selling = ({ gtin }: { gtin: string }, price: number, inStock = 9) => ({ gtin, price, inStock })
 
 /** Three pharmacies. Tverskaya's never closes, the Arbat's is dear, and Myasnitskaya's is cheap but has no syrup. */
 export async function openPharmacies(backend: Backend) {
@@ -47,6 +47,21 @@ export async function openPharmacies(backend: Backend) {
   }
 }
 export type Chain = Awaited<ReturnType<typeof openPharmacies>>
+
+/** A square about 2 km across, which is then all of Moscow's outline. */
+export async function importDistrict(backend: Backend, name: string, { lat, lon }: { lat: number; lon: number }) {
+  const [west, south, east, north] = [lon - 0.01, lat - 0.01, lon + 0.01, lat + 0.01]
+  const corners = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ]
+  const features = [{ type: 'Feature', properties: { name }, geometry: { type: 'Polygon', coordinates: [corners] } }]
+  const file = await backend.writeFile('districts.geojson', JSON.stringify({ type: 'FeatureCollection', features }))
+  await backend.cli('import', 'districts', file)
+}
 
 export async function signInFromMoscow(phone: Phone) {
   await phone.signIn()

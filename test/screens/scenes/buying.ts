@@ -1,8 +1,10 @@
 import { SAMPLE_PACKS } from '../../../dev/sample-data/packs'
+import { GENERICS } from '../../support/generics'
 import type { Scenes } from '../scene'
 
 const { approved, bottle } = SAMPLE_PACKS
 const offers = { screen: 'PharmacySearch', params: { productId: approved.product.id } }
+const paracetamol = { screen: 'PharmacySearch', params: { productId: GENERICS.twenty.id } }
 const cart = {
   screen: 'Cart',
   params: { add: [approved, bottle].map(({ product }) => ({ productId: product.id, packs: 1 })) },
@@ -26,16 +28,30 @@ export const buyingScenes: Scenes = {
   offers,
   'offers-pharmacy': { ...offers, steps: [/Тверская/] },
   'offers-origin': { ...offers, steps: ['pharmacy.origin.nearMe'] },
+  'offers-variants': {
+    chapter: 'troubles',
+    screen: 'PharmacySearch',
+    params: { query: 'парацетамол' },
+    steps: [/^Парацетамол(?!-)/],
+  },
+  'offers-makers': { chapter: 'troubles', ...paracetamol },
+  'offers-maker-filter': { chapter: 'troubles', ...paracetamol, steps: ['pharmacy.filters.maker.title'] },
   'offers-error': { ...offers, network: 'failing' },
 
   'cart-empty': { screen: 'Cart' },
   cart,
   'cart-cheaper': { ...cart, steps: ['orders.cheaper.from'] },
   'cart-changed': { ...cart, spoiled: { price: 299 }, steps: ['orders.basket.reserve'] },
+  'cart-any-maker': {
+    chapter: 'troubles',
+    screen: 'Cart',
+    params: { add: [{ productId: GENERICS.twenty.id, packs: 2, anyMaker: true }] },
+  },
   'cart-offline': { ...cart, network: 'offline' },
 
   'orders-empty': { chapter: 'newcomer', screen: 'Orders' },
   orders: { screen: 'Orders' },
+  'orders-troubled': { chapter: 'troubles', screen: 'Orders' },
   'orders-offline': { screen: 'Orders', network: 'offline', steps: ['orders.cancel.action'] },
 
   'purchases-empty': { chapter: 'newcomer', screen: 'Purchases' },
@@ -48,5 +64,6 @@ export const buyingScenes: Scenes = {
     spoiled: { packs: 0 },
     steps: [/^Пластырь/, { go: 'SyncStatus' }, 'sync.syncNow'],
   },
+  'purchases-ordered': { chapter: 'troubles', screen: 'Purchases' },
   'purchases-long': { chapter: 'longNames', screen: 'Purchases' },
 }

@@ -1,5 +1,5 @@
-import { type BasketPreference, type CartLine, cartWith, type Product } from '@sklyanka/core'
-import { omit, pick } from 'es-toolkit'
+import { type BasketPreference, type CartLine, cartWith, joinLines, type Product } from '@sklyanka/core'
+import { pick } from 'es-toolkit'
 import { useStore } from 'zustand'
 import { type Account, accountState, useAccount } from '@/shared/session'
 
@@ -32,9 +32,10 @@ export const cartOf = accountState<Cart>('cart', {
 export const useCart = () => useStore(cartOf(useAccount()))
 
 /** The change that gives the cart these lines, and forgets what it knew of any other. */
-export function withLines(cart: Cart, lines: CartLine[]) {
+export function withLines(cart: Cart, wanted: CartLine[]) {
+  const { lines, picks } = joinLines(wanted, cart.products, cart.picks)
   const ids = lines.map(line => line.productId)
-  return { lines, products: pick(cart.products, ids), picks: pick(cart.picks, ids) }
+  return { lines, products: pick(cart.products, ids), picks: pick(picks, ids) }
 }
 
 export interface Addition extends CartLine {
@@ -48,12 +49,8 @@ export async function addToCart(account: Account, additions: readonly Addition[]
     pharmacyId ? [[productId, pharmacyId] as const] : [],
   )
   await cartOf(account).save(cart => ({
-    ...withLines(
-      { ...cart, picks: { ...omit(cart.picks, ids), ...Object.fromEntries(picked) } },
-      cartWith(cart.lines, additions),
-    ),
-    // A filter left on from last time must not hide the pharmacy that was just chosen.
-    ...(picked.length > 0 && { usesPicks: true, only24h: false }),
+    ...withLines({ ...cart, picks: { ...cart.picks, ...Object.fromEntries(picked) } }, cartWith(cart.lines, additions)),
+    ...(picked.length > 0 && { usesPicks: true }),
   }))
   return ids.every(id =>
     cartOf(account)

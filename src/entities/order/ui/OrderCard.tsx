@@ -1,10 +1,11 @@
 import { isOrderOpen, type Order, type OrderState } from '@sklyanka/core'
 import type { ReactNode } from 'react'
+import { joinFacts } from '@/entities/dose'
 import { OrderDestination } from '@/entities/household'
 import { PharmacyLink, PriceLine } from '@/entities/pharmacy'
 import { useFormat, useT } from '@/shared/i18n'
 import type { Tone } from '@/shared/theme'
-import { Badge, Card, Divider, type IconName, KeyValueRow, Row, Stack, Text } from '@/shared/ui'
+import { AlertCard, Badge, Card, Divider, type IconName, KeyValueRow, Row, Stack, Text } from '@/shared/ui'
 import { explainOrder, productTitle } from '../model/wording'
 import { PickupCode } from './PickupCode'
 
@@ -53,11 +54,20 @@ export function OrderCard({ order, state, children }: OrderCardProps) {
               name={productTitle(product)}
               qty={qty}
               price={price}
-              remark={batch && t('orders.batch', { batch })}
+              remark={joinFacts(product.manufacturer, batch && t('orders.batch', { batch }))}
             />
           ))}
           <KeyValueRow label={t(isOpen ? 'orders.toPay' : 'orders.total')} value={format.money(order.total)} />
         </Stack>
+        {order.leftOut && (
+          <AlertCard tone='amber' title={t('orders.leftOut')}>
+            {order.leftOut.map(({ productId, product, qty }) => (
+              <Text key={productId} variant='small'>
+                {productTitle(product)}: {t('shopping.packs', { count: qty })}
+              </Text>
+            ))}
+          </AlertCard>
+        )}
         {children}
       </Stack>
     </Card>

@@ -4,13 +4,15 @@ import {
   lowestPriceSchema,
   MAX_PRICED_PRODUCTS,
   MINUTE_MS,
-  offerSchema,
+  type Offer,
+  offerListSchema,
+  type OfferScope,
   pharmacySchema,
   type Product,
   productSchema,
+  variantSchema,
 } from '@sklyanka/core'
 import { queryOptions } from '@tanstack/react-query'
-import { sortBy, uniqBy } from 'es-toolkit'
 import type { z } from 'zod'
 import { api } from '@/shared/api'
 
@@ -33,15 +35,24 @@ export const districtsQuery = queryOptions({
 const fetchLowestPrices = async (productIds: string[]) =>
   lowestPriceSchema.array().parse((await api.post('/offers/lowest', { productIds })).data.items)
 
-/** An offer for each pharmacy: its best, where it has the pack under several barcodes. */
-export const offersQuery = (productId: string, twinIds: string[] = []) =>
+export interface OfferList {
+  items: Offer[]
+  products: Product[]
+}
+
+export const OFFERS_KEY = ['offers'] as const
+
+export const offersQuery = (productId: string, scope: OfferScope) =>
   queryOptions({
-    queryKey: ['offers', productId, ...twinIds],
-    async queryFn() {
-      const stocked = twinIds.length > 0 ? await fetchLowestPrices(twinIds.slice(0, MAX_PRICED_PRODUCTS)) : []
-      const ids = [productId, ...stocked.map(twin => twin.productId)]
-      const lists = await Promise.all(ids.map(id => fetchList('/offers', offerSchema, { productId: id })))
-      return uniqBy(sortBy(lists.flat(), [offer => Number(offer.inStock === 0), 'price']), offer => offer.pharmacyId)
+    queryKey: [...OFFERS_KEY, productId, scope],
+    async queryFn({ client }): Promise<OfferList> {
+      const reply = await api.get('/offers', { params: { productId, scope } })
+      const { items, products = [] } = offerListSchema.parse(reply.data)
+      // An offer is shown only with its pharmacy, which may have joined since they were fetched.
+      const known = new Set(client.getQueryData(pharmaciesQuery.queryKey)?.map(({ id }) => id))
+      if (items.some(offer => !known.has(offer.pharmacyId)))
+        await client.fetchQuery({ ...pharmaciesQuery, staleTime: 0 })
+      return { items, products }
     },
     staleTime: MINUTE_MS,
   })
@@ -77,4 +88,11 @@ export const substitutesQuery = (productId: string) =>
     queryKey: ['substitutes', productId],
     queryFn: () => fetchList(`${productPath(productId)}/analogues`, productSchema, { exact: true }),
     staleTime: DAY_MS,
+  })
+
+export const variantsQuery = (productId: string) =>
+  queryOptions({
+    queryKey: ['variants', productId],
+    queryFn: () => fetchList(`${productPath(productId)}/variants`, variantSchema),
+    staleTime: MINUTE_MS,
   })

@@ -10,6 +10,7 @@ import {
   unitCodeOf,
 } from '@sklyanka/core'
 import { upperFirst } from 'es-toolkit'
+import { joinFacts } from '@/entities/dose'
 import { weekdayName } from '@/entities/schedule'
 import { format, t } from '@/shared/i18n'
 
@@ -20,6 +21,9 @@ export function distanceInWords(metres: number): string {
   const kilometres = metres < 10_000 ? Math.round(metres / 100) / 10 : Math.round(metres / 1000)
   return t('pharmacy.kilometres', { number: format.number(kilometres) })
 }
+
+export const packInWords = ({ packQty, unit, manufacturer }: Product) =>
+  joinFacts(format.amount(packQty, unit), manufacturer)
 
 export function unitPriceInWords(packPrice: number, product: Product): string | undefined {
   const price = pricePerUnit(packPrice, product)

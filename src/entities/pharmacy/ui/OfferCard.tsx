@@ -1,8 +1,9 @@
-import type { NearbyOffer, PricedProduct, Product } from '@sklyanka/core'
+import type { NearbyOffer, PricedProduct } from '@sklyanka/core'
+import { joinFacts } from '@/entities/dose'
 import { useMoment } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
-import { Card, Stack, Text, useLargeText } from '@/shared/ui'
-import { freshnessInWords, unitPriceInWords } from '../model/wording'
+import { Card, FactLine, Stack, Text, useLargeText } from '@/shared/ui'
+import { freshnessInWords, packInWords, unitPriceInWords } from '../model/wording'
 import { PharmacyLabel } from './PharmacyLabel'
 
 interface PriceTagProps extends PricedProduct {
@@ -28,14 +29,16 @@ export function PriceTag({ price, product, tone }: PriceTagProps) {
 }
 
 interface OfferCardProps extends NearbyOffer {
-  product: Product
+  /** The trade name that heads the list, which the card then need not repeat. */
+  listName: string
   isCheapest: boolean
   onPress: () => void
 }
 
-export function OfferCard({ offer, pharmacy, metres, product, isCheapest, onPress }: OfferCardProps) {
+export function OfferCard({ offer, pharmacy, metres, product, listName, isCheapest, onPress }: OfferCardProps) {
   const t = useT()
   const { now } = useMoment()
+  const pack = packInWords(product)
   const isSoldOut = offer.inStock === 0
   const toneInStock = isCheapest ? 'green' : undefined
   const tag = <PriceTag price={offer.price} product={product} tone={isSoldOut ? 'secondary' : toneInStock} />
@@ -52,6 +55,10 @@ export function OfferCard({ offer, pharmacy, metres, product, isCheapest, onPres
   return (
     <Card onPress={onPress} footer={footer}>
       <PharmacyLabel pharmacy={pharmacy} metres={metres} trailing={tag} />
+      <FactLine
+        icon='package-variant-closed'
+        text={listName === product.tradeName ? pack : joinFacts(product.tradeName, pack)}
+      />
     </Card>
   )
 }

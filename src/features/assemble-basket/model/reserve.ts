@@ -8,15 +8,21 @@ import {
   type RequestedLine,
 } from '@sklyanka/core'
 import { isAxiosError } from 'axios'
-import { xor } from 'es-toolkit'
+import { noop, withTimeout, xor } from 'es-toolkit'
 import { cartOf, withLines } from '@/entities/cart'
 import { onOrdersReceived, ordersOf, placeOrders, refreshOrders } from '@/entities/order'
-import { offersQuery } from '@/entities/pharmacy'
+import { type OfferList, OFFERS_KEY } from '@/entities/pharmacy'
 import { apiErrorOf } from '@/shared/api'
 import { newId } from '@/shared/records'
 import { type Account, type AccountService, syncProfile } from '@/shared/session'
 
-const REFUSALS = ['moscow_only', 'too_many_orders'] as const
+const REFUSALS = ['moscow_only', 'too_many_orders', 'too_many_packs'] as const
+
+// At most two side steps stand beside the request itself, so the person has an answer within 18 seconds.
+const PLACING_MS = 10_000
+const SIDE_STEP_MS = 4000
+
+const waitBriefly = (step: () => Promise<unknown>) => withTimeout(step, SIDE_STEP_MS).catch(noop)
 
 export type Outcome =
   | { kind: 'changed'; quote: QuotedLine[] }
@@ -31,11 +37,11 @@ async function settleCart(account: Account, orders: readonly Order[]) {
   if (placed.length === 0) return
   const reserved = placed.flatMap(({ state, lines }) => (isOrderOpen(state) || state === 'collected' ? lines : []))
   await cartOf(account).save(cart => ({
-    ...withLines(cart, cartLess(cart.lines, reserved)),
+    ...withLines(cart, cartLess(cart.lines, cart.products, reserved)),
     requestId: undefined,
     isInDoubt: false,
   }))
-  for (const { productId } of reserved) void account.queryClient.invalidateQueries(offersQuery(productId))
+  void account.queryClient.invalidateQueries({ queryKey: OFFERS_KEY })
 }
 
 export const cartSettling: AccountService = {
@@ -52,28 +58,25 @@ function outcomeOf(orders: readonly Order[], asked: readonly RequestedLine[]): O
 }
 
 /** The quote is applied first, so that the basket changes even if fresh offers cannot be had. */
-const reviseOffers = (account: Account, quote: readonly QuotedLine[]) =>
-  Promise.all(
-    quote.map(({ productId }) => {
-      const { queryKey } = offersQuery(productId)
-      account.queryClient.setQueryData(queryKey, offers => offers && offersAsQuoted(offers, quote))
-      return account.queryClient.invalidateQueries({ queryKey })
-    }),
-  )
+function reviseOffers({ queryClient }: Account, quote: readonly QuotedLine[]) {
+  const all = { queryKey: OFFERS_KEY }
+  queryClient.setQueriesData<OfferList>(all, list => list && { ...list, items: offersAsQuoted(list.items, quote) })
+  return queryClient.invalidateQueries(all)
+}
 
 /** Sends the basket once, now. It rejects only if the request's id cannot be stored, and then nothing was sent. */
 export async function reserve(account: Account, lines: RequestedLine[]): Promise<Outcome> {
   const { requestId = newId(), isInDoubt: wasInDoubt } = cartOf(account).getState()
   await cartOf(account).save({ requestId, isInDoubt: true })
   // The server goes by the city in the profile, which may have been chosen offline.
-  await syncProfile()
+  await waitBriefly(syncProfile)
 
   try {
-    return outcomeOf(await placeOrders(account, { id: requestId, lines }), lines)
+    return outcomeOf(await withTimeout(() => placeOrders(account, { id: requestId, lines }), PLACING_MS), lines)
   } catch (error) {
     const answer = apiErrorOf(error)
     if (!answer || answer.status >= 500) {
-      await refreshOrders(account)
+      await waitBriefly(() => refreshOrders(account))
       const placed = ordersWith(requestId, ordersOf(account).getState().orders)
       return placed.length > 0 ? outcomeOf(placed, lines) : { kind: 'unanswered' }
     }
@@ -83,7 +86,7 @@ export async function reserve(account: Account, lines: RequestedLine[]): Promise
     // These come only after the server has looked for the id. A refusal at the door says nothing of an earlier attempt.
     cartOf(account).setState({ isInDoubt: quote || refusal ? false : wasInDoubt })
     if (!quote) return { kind: refusal ?? 'refused' }
-    await reviseOffers(account, quote)
+    await waitBriefly(() => reviseOffers(account, quote))
     return { kind: 'changed', quote }
   }
 }

@@ -1,4 +1,12 @@
-import { type Basket, basketLines, type QuotedLine, type RequestedLine } from '@sklyanka/core'
+import {
+  type Basket,
+  basketLines,
+  MAX_OPEN_ORDERS,
+  MAX_OPEN_PACKS,
+  type QuotedLine,
+  type RequestedLine,
+} from '@sklyanka/core'
+import { omit } from 'es-toolkit'
 import { useEffect, useRef, useState } from 'react'
 import { cartOf } from '@/entities/cart'
 import { logFailure } from '@/shared/events'
@@ -38,7 +46,9 @@ export function useReserving(onReserved: () => void) {
 
     setChanged(undefined)
     const isPlaced = outcome.kind === 'reserved' || outcome.kind === 'reservedEarlier'
-    showToast(t(`orders.outcomes.${outcome.kind}`), { kind: isPlaced ? 'success' : 'error' })
+    showToast(t(`orders.outcomes.${outcome.kind}`, { orders: MAX_OPEN_ORDERS, packs: MAX_OPEN_PACKS }), {
+      kind: isPlaced ? 'success' : 'error',
+    })
     if (!isPlaced) return
     onReserved()
     askNotificationPermission().catch(logFailure)
@@ -48,7 +58,7 @@ export function useReserving(onReserved: () => void) {
     if (isBusy.current) return
     if (needsConsent()) return navigate('SignIn')
     setSending((isBusy.current = true))
-    await trySaving(() => attempt(basketLines(basket)))
+    await trySaving(() => attempt(basketLines(basket).map(line => omit(line, ['wantedId']))))
     setSending((isBusy.current = false))
   }
 

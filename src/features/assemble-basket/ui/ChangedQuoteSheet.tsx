@@ -1,20 +1,20 @@
+import type { ProductsById } from '@sklyanka/core'
 import { zip } from 'es-toolkit'
 import type { ReactNode } from 'react'
-import { useCart } from '@/entities/cart'
 import { useT } from '@/shared/i18n'
 import { AlertCard, Sheet, Text } from '@/shared/ui'
 import type { ChangedQuote } from '../model/useReserving'
 import { changeInWords, lineName } from '../model/wording'
 
 interface ChangedQuoteSheetProps extends ChangedQuote {
+  products: ProductsById
   onClose: () => void
   /** The new basket, and the button that accepts it. */
   children: ReactNode
 }
 
-export function ChangedQuoteSheet({ asked, quote, onClose, children }: ChangedQuoteSheetProps) {
+export function ChangedQuoteSheet({ asked, quote, products, onClose, children }: ChangedQuoteSheetProps) {
   const t = useT()
-  const { products } = useCart()
   const changes = zip(asked, quote)
     .map(([line, quoted]) => ({ productId: line.productId, change: changeInWords(line, quoted) }))
     .filter(({ change }) => change)

@@ -1,27 +1,39 @@
-import type { CartPreference } from '@/entities/cart'
+import { upperFirst } from 'es-toolkit'
+import { useCart } from '@/entities/cart'
+import { useMoment } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { makeStyles } from '@/shared/theme'
 import { Card, Icon, Row, Stack, Text, useLargeText } from '@/shared/ui'
-import type { BasketOption } from '../model/useBaskets'
-import { tripInWords } from '../model/wording'
+import type { BasketOption, Proposal } from '../model/useBaskets'
+import { closedInWords, tripInWords, whyUnavailable } from '../model/wording'
 
 interface PreferenceCardsProps {
-  options: readonly BasketOption[]
-  value: CartPreference
+  proposal: Proposal
   onChange: (option: BasketOption) => void
 }
 
 /** Each way to fill the cart, with what it costs and how far it leads. */
-export function PreferenceCards({ options, value, onChange }: PreferenceCardsProps) {
+export function PreferenceCards({ proposal, onChange }: PreferenceCardsProps) {
   const t = useT()
   const format = useFormat()
   const styles = useStyles()
   const isLargeText = useLargeText()
+  const { now } = useMoment()
+  const { picks, only24h } = useCart()
+
+  function summaryOf({ preference, basket }: BasketOption) {
+    if (!basket) return t('orders.basket.needsOrigin')
+    const [line, ...others] = basket.unavailable
+    if (basket.stops.length > 0 || !line || others.length > 0) return tripInWords(basket)
+    const pickedId = preference === 'picked' ? picks[line.productId] : undefined
+    return upperFirst(whyUnavailable(line, proposal, { pickedId, only24h }))
+  }
 
   function renderCard(option: BasketOption) {
     const { preference, basket } = option
-    const isChosen = preference === value
+    const isChosen = preference === proposal.preference
     const missing = basket?.stops.length ? basket.unavailable.length : 0
+    const closed = basket && closedInWords(basket, now)
     const total = basket?.stops.length ? <Text variant='heading'>{format.money(basket.total)}</Text> : null
     return (
       <Card
@@ -36,8 +48,13 @@ export function PreferenceCards({ options, value, onChange }: PreferenceCardsPro
           <Stack grow gap='none'>
             <Text variant='strong'>{t(`orders.preferences.${preference}`)}</Text>
             <Text variant='small' tone='secondary'>
-              {basket ? tripInWords(basket) : t('orders.basket.needsOrigin')}
+              {summaryOf(option)}
             </Text>
+            {closed ? (
+              <Text variant='label' tone='red'>
+                {closed}
+              </Text>
+            ) : null}
             {missing > 0 && (
               <Text variant='label' tone='amber'>
                 {t('orders.basket.without', { count: missing })}
@@ -53,7 +70,7 @@ export function PreferenceCards({ options, value, onChange }: PreferenceCardsPro
 
   return (
     <Stack role='radiogroup' aria-label={t('orders.preferences.title')} gap='sm'>
-      {options.map(renderCard)}
+      {proposal.options.map(renderCard)}
     </Stack>
   )
 }

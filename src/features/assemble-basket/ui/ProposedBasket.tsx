@@ -1,21 +1,20 @@
-import { mostInStock, type OfferedLine, orderTotal } from '@sklyanka/core'
+import { type OfferedLine, orderTotal } from '@sklyanka/core'
 import { useCart } from '@/entities/cart'
 import { PharmacyLink, PriceLine } from '@/entities/pharmacy'
 import { useFormat, useT } from '@/shared/i18n'
-import { AlertCard, Card, Divider, KeyValueRow, Stack, Text } from '@/shared/ui'
+import { AlertCard, Card, Divider, FactLine, KeyValueRow, Stack, Text } from '@/shared/ui'
 import type { Proposal } from '../model/useBaskets'
-import { lineName } from '../model/wording'
+import { lineName, whyUnavailable } from '../model/wording'
 
-export function ProposedBasket({ basket, sellers }: Pick<Proposal, 'basket' | 'sellers'>) {
+export function ProposedBasket(proposal: Proposal) {
   const t = useT()
   const format = useFormat()
-  const { products, only24h } = useCart()
+  const { basket, preference, rejectedIds } = proposal
+  const { picks, only24h, ...cart } = useCart()
+  const products = { ...cart.products, ...proposal.products }
 
-  function whyUnavailable({ offers, qty }: OfferedLine) {
-    const most = mostInStock(offers, sellers)
-    if (most === 0) return t(only24h ? 'orders.unavailable.not24h' : 'orders.unavailable.nowhere')
-    return most < qty ? t('orders.unavailable.tooFew', { count: most }) : t('orders.unavailable.elsewhere')
-  }
+  const reasonFor = (line: OfferedLine) =>
+    whyUnavailable(line, proposal, { only24h, pickedId: preference === 'picked' ? picks[line.productId] : undefined })
 
   return (
     <Stack role='group' aria-label={t('orders.basket.title')}>
@@ -23,11 +22,12 @@ export function ProposedBasket({ basket, sellers }: Pick<Proposal, 'basket' | 's
         <AlertCard tone='amber' title={t('orders.unavailable.title')}>
           {basket.unavailable.map(line => (
             <Text key={line.productId} variant='small'>
-              <Text variant='label'>{lineName(products[line.productId])}</Text>: {whyUnavailable(line)}
+              <Text variant='label'>{lineName(products[line.productId])}</Text>: {reasonFor(line)}
             </Text>
           ))}
         </AlertCard>
       )}
+      {rejectedIds.length > 0 && <FactLine icon='store-remove-outline' text={t('orders.basket.withoutRejecter')} />}
       {basket.stops.map(({ pharmacy, metres, lines }) => (
         <Card key={pharmacy.id}>
           <Stack>
@@ -35,7 +35,13 @@ export function ProposedBasket({ basket, sellers }: Pick<Proposal, 'basket' | 's
             <Divider />
           </Stack>
           {lines.map(({ productId, qty, price }) => (
-            <PriceLine key={productId} name={lineName(products[productId])} qty={qty} price={price} />
+            <PriceLine
+              key={productId}
+              name={lineName(products[productId])}
+              qty={qty}
+              price={price}
+              remark={products[productId]?.manufacturer}
+            />
           ))}
           {lines.length > 1 && <KeyValueRow label={t('orders.toPay')} value={format.money(orderTotal(lines))} />}
         </Card>

@@ -1,8 +1,9 @@
 import { type Basket, streetAddress } from '@sklyanka/core'
 import { joinFacts } from '@/entities/dose'
+import { useMoment } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { Button, Stack, Text } from '@/shared/ui'
-import { tripInWords } from '../model/wording'
+import { closedInWords, tripInWords } from '../model/wording'
 
 interface ReserveButtonProps {
   basket: Basket
@@ -17,11 +18,18 @@ export function ReserveButton({ basket, isSending, onReserve }: ReserveButtonPro
   const { stops, unavailable, total } = basket
   const onlyStop = stops.length === 1 && stops[0]
   const lacks = unavailable.length > 0 && t('orders.basket.without', { count: unavailable.length })
+  const warning = joinFacts(lacks, closedInWords(basket, useMoment().now))
   return (
     <Stack gap='sm'>
-      <Text variant='small' tone={lacks ? 'amber' : 'secondary'} centered numberOfLines={2} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant='small'
+        tone={warning ? 'amber' : 'secondary'}
+        centered
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+      >
         {joinFacts(
-          lacks || t('orders.basket.payAtPickup'),
+          warning || t('orders.basket.payAtPickup'),
           onlyStop ? streetAddress(onlyStop.pharmacy.address) : tripInWords(basket),
         )}
       </Text>

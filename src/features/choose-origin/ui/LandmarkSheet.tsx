@@ -1,11 +1,14 @@
 import { type Landmark, MOSCOW, searchLandmarks } from '@sklyanka/core'
-import { useQuery } from '@tanstack/react-query'
+import { queryOptions, useQuery } from '@tanstack/react-query'
 import { useDeferredValue, useMemo, useState } from 'react'
 import { chooseCity, chooseLandmark, getCity, locateOnRequest } from '@/entities/city'
 import { districtsQuery, LoadState, pharmaciesQuery } from '@/entities/pharmacy'
 import { useT } from '@/shared/i18n'
+import { readMetroStations } from '@/shared/map'
 import { useAccount } from '@/shared/session'
 import { EmptyState, MenuRow, SearchField, Sheet, Stack, trySaving } from '@/shared/ui'
+
+const stationsQuery = queryOptions({ queryKey: ['metro'], queryFn: readMetroStations, staleTime: Infinity })
 
 interface LandmarkSheetProps {
   visible: boolean
@@ -28,15 +31,15 @@ function LandmarkSearch({ onClose }: Pick<LandmarkSheetProps, 'onClose'>) {
   const query = useDeferredValue(typed.trim())
   const districts = useQuery(districtsQuery)
   const pharmacies = useQuery(pharmaciesQuery).data
-  const found = useMemo(
-    () =>
-      districts.data && searchLandmarks(districts.data, pharmacies?.filter(({ city }) => city === MOSCOW) ?? [], query),
-    [districts.data, pharmacies, query],
-  )
+  const stations = useQuery(stationsQuery).data
+  const found = useMemo(() => {
+    const inMoscow = pharmacies?.filter(({ city }) => city === MOSCOW) ?? []
+    return searchLandmarks({ districts: districts.data ?? [], stations: stations ?? [], pharmacies: inMoscow }, query)
+  }, [districts.data, stations, pharmacies, query])
 
-  async function handleLocate() {
+  function handleLocate() {
     onClose()
-    if (await locateOnRequest(account)) await trySaving(() => chooseLandmark(undefined))
+    void locateOnRequest(account)
   }
 
   function handleChoose(landmark: Landmark) {
@@ -59,18 +62,18 @@ function LandmarkSearch({ onClose }: Pick<LandmarkSheetProps, 'onClose'>) {
             onPress={handleLocate}
           />
         )}
-        {found?.map(landmark => (
+        {found.map(landmark => (
           <MenuRow
             key={landmark.id}
             title={landmark.name}
-            hint={landmark.okrug}
+            hint={landmark.isStation ? t('pharmacy.origin.station') : landmark.okrug}
             chevron={false}
             onPress={() => handleChoose(landmark)}
           />
         ))}
       </Stack>
-      {!found && <LoadState queries={[districts]} />}
-      {found?.length === 0 && (
+      {found.length === 0 && !districts.data && <LoadState queries={[districts]} />}
+      {found.length === 0 && districts.data && (
         <EmptyState
           icon='map-search-outline'
           tone='grey'

@@ -16,6 +16,7 @@ export function PlaceFilters({ only24h, onOnly24hChange, onChooseOrigin }: Place
   const { tints } = useTheme()
   const { width } = useWindowDimensions()
   const { origin, landmark, status } = useWhereabouts()
+  const placeIcon = landmark?.isStation ? 'subway-variant' : 'map-marker-outline'
   const withoutOrigin = t(status === 'locating' ? 'pharmacy.location.locating' : 'pharmacy.origin.choose')
   return (
     <ScrollView
@@ -28,7 +29,7 @@ export function PlaceFilters({ only24h, onOnly24hChange, onChooseOrigin }: Place
       <View style={{ maxWidth: width * 0.75 }}>
         <Chip
           tone='blue'
-          icon={origin && !landmark ? 'crosshairs-gps' : 'map-marker-outline'}
+          icon={origin && !landmark ? 'crosshairs-gps' : placeIcon}
           label={landmark?.name ?? (origin ? t('pharmacy.origin.nearMe') : withoutOrigin)}
           onPress={onChooseOrigin}
         />

@@ -1,22 +1,23 @@
-import { type CartLine, itemName, MAX_PACKS_PER_LINE } from '@sklyanka/core'
+import { allowsAnyMaker, type CartLine, itemName, MAX_PACKS_PER_LINE, type PricedProduct } from '@sklyanka/core'
 import { useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { MedicineLabel } from '@/entities/cabinet-item'
 import { rememberCartProduct, replaceLine, useCart } from '@/entities/cart'
-import { PackLabel, productQuery } from '@/entities/pharmacy'
+import { joinFacts } from '@/entities/dose'
+import { packInWords, PackLabel, productQuery } from '@/entities/pharmacy'
 import { useFormat, useT } from '@/shared/i18n'
 import { useRecords } from '@/shared/records'
 import { useAccount } from '@/shared/session'
-import { Card, IconButton, Row, showToast, Stepper, Text, trySaving } from '@/shared/ui'
+import { Card, FactLine, IconButton, Row, showToast, Stepper, SwitchRow, Text, trySaving } from '@/shared/ui'
 import { AtHome } from './AtHome'
 import { CheaperPacks } from './CheaperPacks'
 
 interface CartLineCardProps extends CartLine {
-  /** Of one pack in the proposed basket, if the line is in it. */
-  price: number | undefined
+  /** What the proposed basket fills it with, if the line is in it. */
+  chosen: (PricedProduct & { qty: number }) | undefined
 }
 
-export function CartLineCard({ productId, qty, price }: CartLineCardProps) {
+export function CartLineCard({ productId, qty, anyMaker, chosen }: CartLineCardProps) {
   const t = useT()
   const format = useFormat()
   const account = useAccount()
@@ -30,12 +31,19 @@ export function CartLineCard({ productId, qty, price }: CartLineCardProps) {
   }
   const name = product?.tradeName ?? itemName(standIn)
 
+  const isOwnPack = chosen?.product.id === productId
+  const change = (set: Partial<CartLine>) =>
+    trySaving(() => replaceLine(account, productId, { productId, qty, anyMaker, ...set }))
   const handleRemove = () =>
     trySaving(async () => showToast(t('orders.cart.removed'), { onUndo: await replaceLine(account, productId) }))
 
   return (
     <Card role='group' aria-label={name}>
-      {product ? <PackLabel brief product={product} /> : <MedicineLabel brief medicine={standIn} />}
+      {product ? (
+        <PackLabel brief product={product} pack={anyMaker ? format.amount(product.packQty, product.unit) : undefined} />
+      ) : (
+        <MedicineLabel brief medicine={standIn} />
+      )}
       <Row align='flex-start' gap='none'>
         <Row grow wrap>
           <Stepper
@@ -43,10 +51,10 @@ export function CartLineCard({ productId, qty, price }: CartLineCardProps) {
             label={t('orders.cart.packsOf', { name })}
             value={qty}
             max={MAX_PACKS_PER_LINE}
-            onChange={next => trySaving(() => replaceLine(account, productId, { productId, qty: next }))}
+            onChange={next => change({ qty: next })}
           />
           <Text variant='small' tone='secondary'>
-            {price === undefined ? t('orders.cart.packs', { count: qty }) : `× ${format.money(price)}`}
+            {isOwnPack ? `× ${format.money(chosen.price)}` : t('orders.cart.packs', { count: qty })}
           </Text>
         </Row>
         <IconButton
@@ -56,8 +64,21 @@ export function CartLineCard({ productId, qty, price }: CartLineCardProps) {
           onPress={handleRemove}
         />
       </Row>
+      {product && allowsAnyMaker(product) && (
+        <SwitchRow label={t('orders.cart.anyMaker')} value={!!anyMaker} onChange={next => change({ anyMaker: next })} />
+      )}
+      {chosen && (anyMaker || !isOwnPack) && (
+        <FactLine
+          icon='package-variant-closed'
+          text={joinFacts(
+            chosen.product.tradeName,
+            packInWords(chosen.product),
+            `${chosen.qty} × ${format.money(chosen.price)}`,
+          )}
+        />
+      )}
       {product && <AtHome product={product} />}
-      {product && price !== undefined && <CheaperPacks product={product} price={price} qty={qty} />}
+      {chosen && <CheaperPacks {...chosen} wantedId={productId} />}
     </Card>
   )
 }

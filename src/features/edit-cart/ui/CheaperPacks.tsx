@@ -10,10 +10,12 @@ const MOST_SHOWN = 10
 
 interface CheaperPacksProps extends PricedProduct {
   qty: number
+  /** The product of the cart's line that these packs fill. */
+  wantedId: string
 }
 
 /** Shows products of the same ingredient, strength and form that cost less per unit. Only the person swaps one in. */
-export function CheaperPacks({ qty, ...own }: CheaperPacksProps) {
+export function CheaperPacks({ qty, wantedId, ...own }: CheaperPacksProps) {
   const t = useT()
   const account = useAccount()
   const sheet = useSheet()
@@ -27,7 +29,7 @@ export function CheaperPacks({ qty, ...own }: CheaperPacksProps) {
   function handleSwap(other: Product) {
     sheet.close()
     void trySaving(async () => {
-      const onUndo = await replaceLine(account, own.product.id, { productId: other.id, qty: packsOf(other) })
+      const onUndo = await replaceLine(account, wantedId, { productId: other.id, qty: packsOf(other) })
       showToast(t('orders.cheaper.swapped'), { onUndo })
     })
   }

@@ -12,6 +12,8 @@ interface MedicineSearchProps {
   query: string
   onQueryChange: (query: string) => void
   onPick: (product: Product) => void
+  /** For a screen with a picker of its own: takes the best fitting pack of a medicine that has several. */
+  onSeveral?: (product: Product) => void
   /** Fills the screen until something is typed. */
   idle: ReactElement
   /** Shown for as long as the server has not answered, such as what is saved on the phone. */
@@ -20,7 +22,15 @@ interface MedicineSearchProps {
 }
 
 /** A whole screen: the search field, a row for each medicine found, and the disclaimer. */
-export function MedicineSearch({ query, onQueryChange, onPick, idle, fallback, autoFocus }: MedicineSearchProps) {
+export function MedicineSearch({
+  query,
+  onQueryChange,
+  onPick,
+  onSeveral,
+  idle,
+  fallback,
+  autoFocus,
+}: MedicineSearchProps) {
   const t = useT()
   const { data, error, isFetching, refetch } = useMedicineSearch(query)
   const { choose, sheet } = usePackPicker(onPick)
@@ -61,7 +71,12 @@ export function MedicineSearch({ query, onQueryChange, onPick, idle, fallback, a
         }
         data={data?.medicines}
         keyExtractor={({ product }) => product.id}
-        renderItem={({ item }) => <MedicineRow medicine={item} onPress={() => choose(item)} />}
+        renderItem={({ item }) => (
+          <MedicineRow
+            medicine={item}
+            onPress={() => (onSeveral && item.packCount > 1 ? onSeveral(item.product) : choose(item))}
+          />
+        )}
         empty={renderEmpty()}
         footer={<Disclaimer />}
       />

@@ -1,16 +1,8 @@
-import {
-  itemName,
-  MAX_NAME_LENGTH,
-  type Product,
-  type Purchase,
-  purchasesCollected,
-  type PurchaseSuggestion,
-} from '@sklyanka/core'
+import { itemName, MAX_NAME_LENGTH, type Product, type Purchase, type PurchaseSuggestion } from '@sklyanka/core'
 import { describeMedicine, describeProduct } from '@/entities/cabinet-item'
 import { joinFacts } from '@/entities/dose'
-import { logFailure } from '@/shared/events'
 import { format, t } from '@/shared/i18n'
-import type { Household, HouseholdService } from '@/shared/records'
+import type { Household } from '@/shared/records'
 import { showToast, trySaving } from '@/shared/ui'
 import { addLines, changeLines, type Wanted } from './save-lines'
 
@@ -42,16 +34,4 @@ export async function removeLines(household: Household, lines: readonly Purchase
     return
   const restore = () => household.commitChanges(lines.map(({ id }) => ({ kind: 'purchases', restore: id })))
   showToast(t('shopping.removed'), { onUndo: restore })
-}
-
-async function tickCollected(household: Household) {
-  const collected = purchasesCollected(household.getRecords('purchases'), household.getRecords('cabinet'))
-  if (collected.length > 0 && household.canEdit) await changeLines(household, collected, { bought: true })
-}
-
-export const collectedPurchases: HouseholdService = {
-  start(household) {
-    tickCollected(household).catch(logFailure)
-    return [household.onRecordsChange(kinds => kinds.includes('cabinet') && tickCollected(household))]
-  },
 }

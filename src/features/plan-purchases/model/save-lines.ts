@@ -16,3 +16,11 @@ export const addLines = (household: Household, wanted: readonly Wanted[]) =>
 
 export const changeLines = (household: Household, lines: readonly Purchase[], set: Partial<Purchase>) =>
   household.commitChanges(lines.map(line => ({ kind: 'purchases', edit: line, set })))
+
+/** Says what a typed line means. If that is on the list already, the typed line's packs go there. */
+export function matchLine(household: Household, typed: Purchase, wanted: Wanted) {
+  const twin = household.getRecords('purchases').find(line => isSamePurchase(line, wanted))
+  if (!twin || twin.id === typed.id) return changeLines(household, [typed], wanted)
+  const moved = typed.bought ? [] : [changeFor(household, { ...wanted, packs: typed.packs })]
+  return household.commitChanges([...moved, { kind: 'purchases', delete: typed.id }])
+}

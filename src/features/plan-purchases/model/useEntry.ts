@@ -1,8 +1,9 @@
 import type { Purchase } from '@sklyanka/core'
 import { useState } from 'react'
 import { useHousehold } from '@/shared/records'
-import { addToList, changeLine } from './changes'
-import type { Wanted } from './save-lines'
+import { trySaving } from '@/shared/ui'
+import { addToList } from './changes'
+import { matchLine, type Wanted } from './save-lines'
 
 /** What is being typed: a new line, or a search for the product that a typed line means. */
 export function useEntry() {
@@ -15,7 +16,7 @@ export function useEntry() {
     if (!wanted.name) return
     const matched = household.getRecord('purchases', matchedId)
     setEntry({ text: '' })
-    if (!(await (matched ? changeLine(household, matched, wanted) : addToList(household, wanted))))
+    if (!(await (matched ? trySaving(() => matchLine(household, matched, wanted)) : addToList(household, wanted))))
       setEntry({ text, matchedId })
   }
 

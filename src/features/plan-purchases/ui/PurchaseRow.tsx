@@ -1,4 +1,5 @@
 import type { Purchase } from '@sklyanka/core'
+import { joinFacts } from '@/entities/dose'
 import { useT } from '@/shared/i18n'
 import { useCanEdit, useHousehold } from '@/shared/records'
 import { makeStyles } from '@/shared/theme'
@@ -7,15 +8,18 @@ import { changeLine } from '../model/changes'
 
 interface PurchaseRowProps {
   line: Purchase
+  /** How many of its packs are in open orders. */
+  ordered?: number
   onEdit: () => void
 }
 
-export function PurchaseRow({ line, onEdit }: PurchaseRowProps) {
+export function PurchaseRow({ line, ordered = 0, onEdit }: PurchaseRowProps) {
   const t = useT()
   const styles = useStyles()
   const household = useHousehold()
   const canEdit = useCanEdit()
-  const { name, details, packs, bought } = line
+  const { name, packs, bought } = line
+  const details = joinFacts(line.details, line.anyMaker && t('shopping.orAnyMaker'))
   return (
     <Row gap='none' style={styles.row}>
       <Touchable
@@ -38,6 +42,13 @@ export function PurchaseRow({ line, onEdit }: PurchaseRowProps) {
             </Text>
             {packs > 1 && (
               <Badge variant='tinted' tone={bought ? 'grey' : 'green'} label={t('shopping.packs', { count: packs })} />
+            )}
+            {ordered > 0 && (
+              <Badge
+                tone='blue'
+                icon='clock-outline'
+                label={ordered < packs ? t('shopping.partlyOrdered', { number: ordered }) : t('shopping.ordered')}
+              />
             )}
           </Row>
           {details ? (

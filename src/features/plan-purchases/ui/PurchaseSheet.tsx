@@ -1,8 +1,10 @@
-import { MAX_PURCHASE_PACKS, type Purchase } from '@sklyanka/core'
+import { allowsAnyMaker, MAX_PURCHASE_PACKS, type Purchase } from '@sklyanka/core'
+import { useQuery } from '@tanstack/react-query'
+import { productQuery } from '@/entities/pharmacy'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
 import { useHousehold } from '@/shared/records'
-import { MenuRow, Sheet, Stack, Stepper, Text } from '@/shared/ui'
+import { MenuRow, Sheet, Stack, Stepper, SwitchRow, Text } from '@/shared/ui'
 import { changeLine, removeLines } from '../model/changes'
 
 interface PurchaseSheetProps {
@@ -16,6 +18,7 @@ export function PurchaseSheet({ line, onMatch, onClose }: PurchaseSheetProps) {
   const t = useT()
   const household = useHousehold()
   const { productId } = line
+  const product = useQuery({ ...productQuery(productId ?? ''), enabled: !!productId }).data
   const action = (run: () => unknown) => ({
     ruled: false,
     chevron: false,
@@ -33,6 +36,14 @@ export function PurchaseSheet({ line, onMatch, onClose }: PurchaseSheetProps) {
         max={MAX_PURCHASE_PACKS}
         onChange={packs => changeLine(household, line, { packs })}
       />
+      {productId && (!product || allowsAnyMaker(product)) ? (
+        <SwitchRow
+          label={t('orders.cart.anyMaker')}
+          hint={t('shopping.anyMakerHint')}
+          value={!!line.anyMaker}
+          onChange={anyMaker => changeLine(household, line, { anyMaker })}
+        />
+      ) : null}
       <Stack gap='none'>
         {productId ? (
           <MenuRow

@@ -6,6 +6,7 @@ import { useT } from '@/shared/i18n'
 import { navigate, useAppNavigation } from '@/shared/navigation'
 import { useAccount } from '@/shared/session'
 import { Button, confirm, Row, showToast } from '@/shared/ui'
+import { packsToRepeat } from '../model/repeat'
 
 interface OrderActionProps {
   order: Order
@@ -38,10 +39,7 @@ export function OrderAction({ order, state }: OrderActionProps) {
     if (isSure) cancelling.mutate()
   }
 
-  function handleRepeat() {
-    const add = order.lines.map(({ productId, qty }) => ({ productId, packs: qty }))
-    navigation.navigate('Cart', { add }, { pop: true })
-  }
+  const handleRepeat = () => navigation.navigate('Cart', { add: packsToRepeat(order) }, { pop: true })
 
   if (state === 'ready') return null
   if (canCancelOrder(state))
@@ -56,7 +54,7 @@ export function OrderAction({ order, state }: OrderActionProps) {
     )
   return (
     <Row wrap>
-      <Button variant='tinted' label={t('orders.again')} onPress={handleRepeat} />
+      <Button variant='tinted' label={t(order.leftOut ? 'orders.orderRest' : 'orders.again')} onPress={handleRepeat} />
       {state === 'collected' && (
         <Button variant='text' label={t('orders.openCabinet')} onPress={() => navigate('Cabinet')} />
       )}

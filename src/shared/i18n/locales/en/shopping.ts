@@ -18,7 +18,10 @@ export const shopping = {
   remove: 'Remove from the list',
   removed: 'Removed from the list',
   bought: 'Bought',
-  scanBought: 'Scan the new packs to check them and add them to your cabinet',
+  anyMakerHint: 'The cart picks the cheapest packs that hold as much',
+  orAnyMaker: 'or any other maker',
+  ordered: 'In an order',
+  partlyOrdered: '{{number}} in an order',
   suggestions: {
     title: 'Running low',
     addAll: 'Add all',

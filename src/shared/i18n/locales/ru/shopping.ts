@@ -20,7 +20,10 @@ export const shopping = {
   remove: 'Убрать из списка',
   removed: 'Убрано из списка',
   bought: 'Куплено',
-  scanBought: 'Отсканируйте новые упаковки, чтобы проверить их и добавить в аптечку',
+  anyMakerHint: 'Корзина подберёт самые дешёвые упаковки на то же количество',
+  orAnyMaker: 'или другой производитель',
+  ordered: 'В заказе',
+  partlyOrdered: '{{number}} в заказе',
   suggestions: {
     title: 'Заканчивается',
     addAll: 'Добавить всё',
