@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit'
 import { INVENTED_PHARMACIES } from '../../dev/partner-simulator'
 import { csvText, PRODUCT_HEADER, productRow } from '../../dev/sample-data/import-files'
 import { SAMPLE_PACKS, sampleDay, sampleProduct } from '../../dev/sample-data/packs'
@@ -16,20 +15,58 @@ const SYSTEM_BARS = 47 + 34
 test.describe('in Russian, on a usual phone,', () => {
   test.use({ locale: 'ru-RU', viewport: { width: 390, height: 844 - SYSTEM_BARS } })
 
-  test('the cabinet shows seven packs, and the create button covers none', async ({ phone, page }) => {
+  test('the cabinet shows seven packs of seven groups, and the create button covers none', async ({
+    phone,
+    page,
+    backend,
+  }) => {
     const { button } = screenOf(page)
+    const packs = [...'ABCDJMNR'].map((group, index) => {
+      const pack = [approved, bottle, expired, expiring][index % 4]!
+      const product = sampleProduct(910 + index, { ...pack.product, tradeName: `Пробол${'абвгдежз'[index]}н` })
+      return { ...pack, product, gtin: product.gtin, group }
+    })
+    const files = {
+      products: [PRODUCT_HEADER, ...packs.map(({ product }) => productRow(product))],
+      groups: [
+        ['tradeName', 'inn', 'form', 'atc', 'dispensing'],
+        ...packs.map(({ product, group }) => [product.tradeName, '', product.formName, `${group}01`, '']),
+      ],
+    }
+    for (const [kind, rows] of Object.entries(files))
+      await backend.cli('import', kind, await backend.writeFile(`${kind}.csv`, csvText(rows)))
     await phone.signIn()
     await phone.call('saveRecord', 'places', { id: 'car', name: 'Машина', kind: 'car', tint: 'blue' })
-    for (const index of range(2))
-      for (const pack of [approved, bottle, expired, expiring])
-        await putInCabinet(phone, pack, { id: `${pack.product.id}-${index}` })
+    for (const pack of packs) await putInCabinet(phone, pack, { id: pack.group })
     await phone.go('Cabinet')
+    await expect(page.getByRole('heading', { name: /^Нервная/ })).toBeInViewport()
 
     const seventh = button(/до\s\d\d\./).nth(6)
     await expect(seventh).toBeInViewport({ ratio: 1 })
     const [create, tabs] = [await button('Добавить').boundingBox(), await page.getByRole('tablist').boundingBox()]
     expect(create!.y).toBeGreaterThanOrEqual(tabs!.y)
   })
+})
+
+test('the headers follow a switch to dark while the app is open', async ({ phone, page }) => {
+  const whiteBars = () =>
+    page
+      .getByRole('main')
+      .locator('div')
+      .evaluateAll(
+        boxes =>
+          boxes.filter(
+            box => box.clientWidth > 300 && globalThis.getComputedStyle(box).backgroundColor === 'rgb(255, 255, 255)',
+          ).length,
+      )
+  await phone.open()
+  for (const screen of ['Home', 'Settings']) {
+    await phone.go(screen)
+    await page.emulateMedia({ colorScheme: 'light' })
+    await expect.poll(whiteBars).toBeGreaterThan(0)
+    await page.emulateMedia({ colorScheme: 'dark' })
+    await expect.poll(whiteBars).toBe(0)
+  }
 })
 
 test('a guest sees what each locked screen gives, and gets the screen after signing in', async ({

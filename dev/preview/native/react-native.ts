@@ -1,5 +1,6 @@
 import { createElement } from 'react'
 import * as web from 'react-native-web'
+import { create } from 'zustand'
 import { Image } from '../file-uris'
 import { textScale, withTextScale } from '../text-scale'
 
@@ -15,6 +16,12 @@ Object.assign(Image, { resolveAssetSource: (path: string) => ({ uri: new URL(pat
 export const Text = withTextScale(web.Text)
 export const TextInput = Object.assign(withTextScale(web.TextInput), { State })
 export const useWindowDimensions = () => ({ ...web.useWindowDimensions(), fontScale: textScale })
+
+// React Native Web reads the query at every render, and Chromium sends no event for a change that was already read.
+const darkQuery = matchMedia('(prefers-color-scheme: dark)')
+const useIsDark = create(() => darkQuery.matches)
+darkQuery.addEventListener('change', ({ matches }) => useIsDark.setState(matches))
+export const useColorScheme = () => (useIsDark() ? 'dark' : 'light')
 
 /** The web switch has a colour of its own for the thumb when on. */
 export const Switch = (props: web.SwitchProps) =>

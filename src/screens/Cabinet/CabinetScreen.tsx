@@ -6,8 +6,9 @@ import { CabinetControls, type CabinetView, NoItems, useCabinetList } from '@/fe
 import { t as translate } from '@/shared/i18n'
 import { navigate, type TabProps } from '@/shared/navigation'
 import { spacing } from '@/shared/theme'
-import { Disclaimer, IconButton, ListScreen, Text } from '@/shared/ui'
+import { Disclaimer, IconButton, ListScreen } from '@/shared/ui'
 import { CabinetRow } from './CabinetRow'
+import { GroupTitle } from './GroupTitle'
 import { useGrouping } from './useGrouping'
 
 const headerRight = () => (
@@ -39,11 +40,7 @@ export function CabinetScreen({ navigation, route: { params } }: TabProps<'Cabin
       keyExtractor={item => item.id}
       renderItem={({ item }) => (
         <>
-          {titles.has(item) && (
-            <Text role='heading' variant='label' tone='green' style={{ marginTop: spacing.sm }}>
-              {titles.get(item)}
-            </Text>
-          )}
+          <GroupTitle title={titles.get(item)} />
           <CabinetRow item={item} runsOutOn={runOutDays.get(item.id)} />
         </>
       )}
@@ -54,7 +51,7 @@ export function CabinetScreen({ navigation, route: { params } }: TabProps<'Cabin
         </WhenLoaded>
       }
       ListFooterComponent={items.length ? <Disclaimer /> : null}
-      ListHeaderComponentStyle={{ marginBottom: spacing.xs }}
+      ListHeaderComponentStyle={{ marginBottom: titles.has(rows[0]) ? 12 : spacing.xs }}
       ListFooterComponentStyle={{ marginTop: spacing.md }}
       contentContainerStyle={{ paddingTop: spacing.sm }}
     />

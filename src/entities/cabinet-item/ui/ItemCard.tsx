@@ -64,5 +64,5 @@ export function ItemCard({ item, runsOutOn, onPress }: ItemCardProps) {
 const styles = StyleSheet.create({
   facts: { columnGap: 8 },
   stock: { flexShrink: 1 },
-  bar: { width: 88, marginVertical: 3 },
+  bar: { width: 88, marginTop: 1, marginBottom: 3 },
 })
