@@ -5,6 +5,7 @@ import { WhenLoaded } from '@/entities/household'
 import { OWNER, PersonFilter, personParamOf, usePersonChoice } from '@/entities/person'
 import { HistoryCalendar } from '@/features/browse-history'
 import { Statistics } from '@/features/review-adherence'
+import { DoseSheet } from '@/features/take-dose'
 import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
@@ -37,7 +38,12 @@ export function HistoryScreen() {
         <UnsyncedWarning />
         <PersonFilter value={person} onChange={setPerson} />
         {view === 'calendar' ? (
-          <HistoryCalendar person={person} day={earlierDay(day ?? today, today)} onDayChange={setDay} />
+          <HistoryCalendar
+            person={person}
+            day={earlierDay(day ?? today, today)}
+            onDayChange={setDay}
+            DoseSheet={DoseSheet}
+          />
         ) : (
           <Statistics person={person} days={days} onDaysChange={setDays} />
         )}

@@ -1,9 +1,8 @@
-import { type Day, earlierDay, monthAround } from '@sklyanka/core'
+import { type Day, earlierDay, monthAround, type TimelineEntry } from '@sklyanka/core'
 import { groupBy, mapValues, upperFirst } from 'es-toolkit'
-import { useMemo, useState } from 'react'
+import { type ComponentType, useMemo, useState } from 'react'
 import { useHistory } from '@/entities/history'
 import { EVERYONE, isForPerson, type PersonChoice } from '@/entities/person'
-import { DoseSheet } from '@/features/take-dose'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
@@ -19,9 +18,11 @@ interface HistoryCalendarProps {
   person: PersonChoice
   day: Day
   onDayChange: (day: Day) => void
+  /** Opens when a dose is pressed. */
+  DoseSheet: ComponentType<{ entry: TimelineEntry; onClose: () => void }>
 }
 
-export function HistoryCalendar({ person, day, onDayChange }: HistoryCalendarProps) {
+export function HistoryCalendar({ person, day, onDayChange, DoseSheet }: HistoryCalendarProps) {
   const t = useT()
   const format = useFormat()
   const today = useToday()
