@@ -3,6 +3,7 @@ import { askForCheck } from '@/features/check-pack'
 import { finishFirstRun } from '@/features/first-run'
 import { setPhoneGuideSeen } from '@/features/reminders'
 import { printConsentOf } from '@/features/scan-pack'
+import { setSimpleMode } from '@/features/simple-mode'
 import * as i18n from '@/shared/i18n'
 import * as navigation from '@/shared/navigation'
 import { chooseMedicineNames } from '@/shared/notifications'
@@ -33,6 +34,7 @@ Object.assign(globalThis, {
     finishFirstRun,
     setRemindersSetUp: (isDone: boolean) =>
       Promise.all([chooseMedicineNames(isDone ? 'shown' : undefined), setPhoneGuideSeen(isDone)]),
+    leaveSimpleMode: async () => setSimpleMode(await session.currentAccount(), null),
     hideToast,
   },
 })

@@ -46,8 +46,8 @@ test('records an as-needed dose in two taps, after showing what was already take
   await doseCard(phone, 'Testolin, today').take()
   await expect(doseCard(phone, 'Testolin, today')).toContainText('Taken at')
   await phone.setTime(inJanuary('07 13:00'))
-  await pressButton(phone, 'Add a dose or schedule')
-  await pressButton(phone, /^As-needed dose/)
+  await pressButton(phone, 'Add new')
+  await pressButton(phone, /^A dose as needed/)
 
   await pressButton(phone, /^Probazol/)
   await expect(page.getByText(/^Today at 08:0\d · 1\stablet$/)).toBeVisible()
@@ -59,6 +59,7 @@ test('records an as-needed dose in two taps, after showing what was already take
   await recorded.undo()
   await expect(recorded).toBeHidden()
 
+  await phone.call('hideToast')
   await phone.go('AsNeeded', { itemId: 'powder' })
   await pickOnWheels(phone, /^Time taken/, '06:30')
   await pressButton(phone, 'Record dose')

@@ -22,7 +22,7 @@ const LONG_NAME =
   'с растворителем, для детей и взрослых, в комплекте с мерным стаканом и аппликатором.'
 
 /** In the preview they would push the app down. */
-function hideNotifications() {
+export function hideNotifications() {
   const sheet = new globalThis.CSSStyleSheet()
   sheet.replaceSync('.shade { display: none } body { display: block !important }')
   globalThis.document.adoptedStyleSheets.push(sheet)

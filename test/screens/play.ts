@@ -92,6 +92,7 @@ async function returnHome(phone: Phone) {
   const backOut = page.getByRole('alertdialog').getByRole('button').last()
   if (await backOut.isVisible()) await backOut.click()
   await phone.call('setRemindersSetUp', true)
+  await phone.call('leaveSimpleMode')
   await page.evaluate(`sklyanka.hideToast(), sklyanka.navigationRef.resetRoot({ routes: [{ name: 'Tabs' }] })`)
   // A form with changes asks before it closes.
   if (await backOut.isVisible()) await phone.restart()

@@ -7,6 +7,7 @@ const FURTHER = [
   { route: 'AsNeeded', icon: 'pill' },
   { route: 'ReadingEdit', icon: 'thermometer' },
   { route: 'ScheduleEditor', icon: 'calendar-plus' },
+  { route: 'QuickSetUp', icon: 'clipboard-plus-outline' },
   { route: 'PrescriptionEdit', icon: 'file-document-plus-outline' },
 ] as const
 

@@ -6,8 +6,8 @@ import { useT } from '@/shared/i18n'
 import { navigate, type RouteName, type Routes } from '@/shared/navigation'
 import { useLoginLapsed, useShouldAskConsent } from '@/shared/session'
 import { typography } from '@/shared/theme'
+import { MainScreen } from './MainScreen'
 import { type ScreenEntry, stackScreens } from './screens'
-import { TabBar } from './TabBar'
 
 const Stack = createNativeStackNavigator<Routes>()
 const entries = Object.entries(stackScreens) as [RouteName, ScreenEntry<RouteName>][]
@@ -42,7 +42,7 @@ export function RootStack() {
     <Stack.Navigator
       screenOptions={{ headerTitleStyle: { fontSize, fontWeight }, headerBackButtonDisplayMode: 'minimal' }}
     >
-      <Stack.Screen name='Tabs' component={TabBar} options={{ headerShown: false, title: t('common.appName') }} />
+      <Stack.Screen name='Tabs' component={MainScreen} options={{ headerShown: false, title: t('common.appName') }} />
       {entries.map(([name, { component, title, needsAccount, options }]) => (
         <Stack.Screen
           key={name}

@@ -1,6 +1,7 @@
 export * from './model/check-with-others'
 export * from './model/choice'
 export * from './model/label'
+export * from './model/missed-doses'
 export { GivenBy } from './ui/GivenBy'
 export { PersonField } from './ui/PersonField'
 export { PersonFilter } from './ui/PersonFilter'

@@ -1,4 +1,7 @@
-export { askAndTake, takeDoses } from './model/presses'
+export { undoDoses } from './model/answers'
+export { doseStateOf } from './model/dose-state'
+export { agreesToShortGap, askAndTake, takeDoses } from './model/presses'
+export { useShortGap } from './model/useShortGap'
 export * from './ui/AsNeededForm'
 export * from './ui/ConfirmDosesSheet'
 export * from './ui/DoseRow'

@@ -11,6 +11,8 @@ import { CabinetRow } from './CabinetRow'
 import { GroupTitle } from './GroupTitle'
 import { useGrouping } from './useGrouping'
 
+const ROOM_FOR_FIRST_TITLE = 12
+
 const headerRight = () => (
   <IconButton icon='home-city-outline' label={translate('cabinet.places.title')} onPress={() => navigate('Places')} />
 )
@@ -51,7 +53,7 @@ export function CabinetScreen({ navigation, route: { params } }: TabProps<'Cabin
         </WhenLoaded>
       }
       ListFooterComponent={items.length ? <Disclaimer /> : null}
-      ListHeaderComponentStyle={{ marginBottom: titles.has(rows[0]) ? 12 : spacing.xs }}
+      ListHeaderComponentStyle={{ marginBottom: titles.has(rows[0]) ? ROOM_FOR_FIRST_TITLE : spacing.xs }}
       ListFooterComponentStyle={{ marginTop: spacing.md }}
       contentContainerStyle={{ paddingTop: spacing.sm }}
     />

@@ -1,20 +1,26 @@
+import { useNavigationState } from '@react-navigation/native'
 import { useState } from 'react'
+import { InEachHousehold } from '@/entities/household'
 import { RenewalAlerts } from '@/entities/prescription'
 import { CabinetAlerts } from '@/features/browse-cabinet'
 import { PlaceCards } from '@/features/manage-places'
+import { UnremindedAlerts } from '@/features/reminders'
 import { RecentMedicines } from '@/features/repeat-dose'
 import { KeptEditAlerts } from '@/features/restore-deleted'
+import { DepartureAlerts, LostHouseholdAlert } from '@/features/share-household'
 import { SyncNotice } from '@/features/sync-status'
 import { ReadyOrderAlerts } from '@/features/track-orders'
-import { RecallAlerts } from '@/features/watch-recalls'
+import { DoubleDoseAlerts } from '@/features/warn-double-dose'
+import { UnconfirmedAlerts, Watchers } from '@/features/watch-person'
+import { RecallAlerts, RecallsElsewhere } from '@/features/watch-recalls'
 import { RunningOutAlerts } from '@/features/watch-supply'
 import { useT } from '@/shared/i18n'
 import { Screen, SearchField } from '@/shared/ui'
 import { DiaryShortcuts } from './DiaryShortcuts'
 import { DisclaimerBanner } from './DisclaimerBanner'
 import { HomeTiles } from './HomeTiles'
-import { HouseholdNews } from './HouseholdNews'
 import { NothingExpiring } from './NothingExpiring'
+import { NowCard } from './NowCard'
 import { ScanTile } from './ScanTile'
 import { SearchResults } from './SearchResults'
 
@@ -22,6 +28,8 @@ export function HomeScreen() {
   const t = useT()
   const [typed, setTyped] = useState('')
   const query = typed.trim()
+  // Home stays mounted behind Today, where its dose rows would slow every tick.
+  const isChosenTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Home')
   return (
     <Screen>
       <SearchField label={t('home.search.label')} value={typed} onChangeText={setTyped} />
@@ -29,20 +37,46 @@ export function HomeScreen() {
         <SearchResults query={query} />
       ) : (
         <>
+          {/* Dangers */}
           <RecallAlerts />
-          <HouseholdNews />
-          <SyncNotice />
-          <KeptEditAlerts />
+          <InEachHousehold>
+            <RecallsElsewhere />
+            <DoubleDoseAlerts />
+          </InEachHousehold>
+
+          {/* What to take now */}
+          {isChosenTab && <NowCard />}
+          <InEachHousehold>
+            <UnconfirmedAlerts />
+          </InEachHousehold>
           <RecentMedicines />
-          <DiaryShortcuts />
+
+          {/* Faults that can lose a record or a reminder */}
+          <SyncNotice />
+          <InEachHousehold>
+            <UnremindedAlerts />
+            <LostHouseholdAlert />
+          </InEachHousehold>
+          <DepartureAlerts />
+
+          {/* The ways into the app */}
           <ScanTile />
-          <DisclaimerBanner />
           <HomeTiles />
-          <ReadyOrderAlerts />
+          <DiaryShortcuts />
           <CabinetAlerts />
           <NothingExpiring />
+          <DisclaimerBanner />
+
+          {/* Errands */}
+          <ReadyOrderAlerts />
           <RunningOutAlerts />
           <RenewalAlerts />
+
+          {/* The household */}
+          <KeptEditAlerts />
+          <InEachHousehold>
+            <Watchers asNews />
+          </InEachHousehold>
           <PlaceCards />
         </>
       )}

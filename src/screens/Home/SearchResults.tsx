@@ -40,7 +40,6 @@ export function SearchResults({ query }: SearchResultsProps) {
       )}
       {!isCabinetEmpty && items.length === 0 && <Text tone='secondary'>{noMatch}</Text>}
       <Stack gap='none'>
-        {' '}
         {items.slice(0, MOST_SHOWN).map(item => (
           <ItemCard key={item.id} item={item} onPress={() => navigate('ItemEdit', { itemId: item.id })} />
         ))}

@@ -9,6 +9,7 @@ import { updateProfile, useUser } from '@/shared/session'
 import { setThemePreference, THEME_PREFERENCES, useThemePreference } from '@/shared/theme'
 import { MenuRow, Screen, SectionTitle, Stack, Text, trySaving } from '@/shared/ui'
 import { ChoiceRow } from './ChoiceRow'
+import { SimpleModeRow } from './SimpleModeRow'
 
 const LANGUAGE_CHOICES: LanguageChoice[] = ['system', ...LANGUAGES]
 
@@ -37,6 +38,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             onChange={expiryWarnDays => trySaving(() => updateProfile({ expiryWarnDays }))}
           />
         )}
+        {user && <SimpleModeRow />}
         <CityRow />
         <ChoiceRow
           icon='translate'

@@ -1,8 +1,6 @@
-import { type Day, HOUR_MS, type Moment, type TimelineEntry } from '@sklyanka/core'
+import { type Day, LAST_NIGHT_MS, type Moment, type TimelineEntry } from '@sklyanka/core'
 import { groupBy, partition } from 'es-toolkit'
 
-/** Until morning, last night's doses are the ones that a person comes for. */
-const LAST_NIGHT_MS = 6 * HOUR_MS
 const ROWS_ABOVE_THE_FOLD = 6
 
 export type TimelineRow = { key: string } & (

@@ -5,6 +5,11 @@ const askForCode = (address: string) => [{ type: address, into: 'account.email.l
 const AN_EXPORT = 'test/fixtures/export-format-1.zip'
 const picking = (file: string) => ({ file, through: 'transfer.import.choose' })
 
+const simpleMode = (...person: RegExp[]) => ({
+  screen: 'Settings',
+  steps: ['simple.title', ...person, 'simple.enter.confirm'],
+})
+
 export const frameScenes: Scenes = {
   'first-run': { chapter: 'firstRun' },
   'first-run-second': { chapter: 'firstRun', steps: ['firstRun.next'] },
@@ -29,6 +34,13 @@ export const frameScenes: Scenes = {
   privacy: { screen: 'Privacy' },
   licences: { screen: 'Licences', steps: [/^@gorhom/] },
   settings: { screen: 'Settings' },
+  'settings-simple': { screen: 'Settings', steps: ['simple.title', /^Мама/] },
+  'simple-not-loaded': { chapter: 'notLoaded', ...simpleMode() },
+  'simple-empty': { chapter: 'newcomer', ...simpleMode() },
+  'simple-waiting': simpleMode(/^Мама/),
+  'simple-due': simpleMode(/^(Я|Me)$/),
+  'simple-recall': { chapter: 'troubles', ...simpleMode(/^Мама/) },
+  'simple-long': { chapter: 'longNames', ...simpleMode(/^Двоюродная/) },
   'settings-theme': { screen: 'Settings', steps: ['settings.theme'] },
   'settings-city': { screen: 'Settings', steps: ['pharmacy.city.title'] },
   'settings-delete': { screen: 'Settings', steps: ['settings.deleteAccount.title'] },

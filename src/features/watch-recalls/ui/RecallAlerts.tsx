@@ -1,5 +1,5 @@
-import { type CabinetItem, packKey, placeIdOf, warningOf, withdrawalOf } from '@sklyanka/core'
-import { sortBy, uniqBy } from 'es-toolkit'
+import { type CabinetItem, itemName, packKey, placeIdOf, warningOf, withdrawalOf } from '@sklyanka/core'
+import { compact, sortBy, uniqBy } from 'es-toolkit'
 import { nameOfCheck, useChecks } from '@/entities/pack-check'
 import { usePlaces } from '@/entities/place'
 import { namePack, RecallWarning, useVerdictOf, verdictLooks } from '@/entities/verdict'
@@ -33,11 +33,28 @@ export function RecallAlerts() {
     return places.length > 1 ? places.filter(({ id }) => ids.includes(id)).map(({ name }) => name) : []
   }
 
+  // Several full cards would push the day's doses off the screen.
+  function renderWarning(item: CabinetItem) {
+    const [warning, keptIn] = [warningOf(verdictOf(item)), placesOf(item)]
+    if (warned.length === 1 || !warning) return <RecallWarning key={item.id} standalone item={item} places={keptIn} />
+    const lines = [
+      namePack(itemName(item), item.batch),
+      keptIn.length > 0 && t('recall.keptIn', { places: keptIn.join(', ') }),
+    ]
+    return (
+      <AlertCard
+        key={item.id}
+        {...verdictLooks[warning]}
+        title={t(`recall.titles.${warning}`)}
+        message={compact(lines).join('\n')}
+        onPress={() => navigation.navigate('ItemEdit', { itemId: item.id })}
+      />
+    )
+  }
+
   return (
     <Stack gap='sm'>
-      {warned.map(item => (
-        <RecallWarning key={item.id} standalone item={item} places={placesOf(item)} />
-      ))}
+      {warned.map(renderWarning)}
       {unread.map(({ check, warning }) => (
         <AlertCard
           key={check.id}

@@ -5,7 +5,13 @@ import { typesetRussian } from './typeset'
 import { useInk, type Ink } from './useInk'
 
 // Titles start large; at the full scale one Russian word would be wider than a small phone.
-const scaleLimits: Partial<Record<TextVariant, number>> = { display: 1.4, title: 1.5, heading: 1.8 }
+const scaleLimits: Partial<Record<TextVariant, number>> = {
+  poster: 1.1,
+  display: 1.4,
+  title: 1.5,
+  large: 1.5,
+  heading: 1.8,
+}
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant

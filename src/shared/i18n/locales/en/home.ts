@@ -1,5 +1,19 @@
 export const home = {
   tabs: { home: 'Home', today: 'Today', more: 'More' },
+  now: {
+    label: 'What to take now',
+    due: 'Time to take',
+    missed: 'Some doses were missed',
+    next: 'Next to take',
+    allTaken: 'All taken for today',
+    over: 'No more doses today',
+    missedOn: { today: '{{number}} missed today', yesterday: '{{number}} missed yesterday' },
+    unconfirmed: 'Some doses have no mark',
+    unconfirmedOn: { today: '{{number}} unconfirmed today', yesterday: '{{number}} unconfirmed yesterday' },
+    more_one: '{{count}} more dose',
+    more_other: '{{count}} more doses',
+    notSynced: 'Last sync {{when}}. Doses marked on other phones since then are not shown.',
+  },
   tiles: {
     scan: 'Scan',
     scanHint: 'Is this pack’s batch approved or recalled?',
@@ -31,6 +45,7 @@ export const home = {
     AsNeeded: { label: 'A dose as needed', hint: 'Outside any schedule' },
     ReadingEdit: { label: 'A diary entry', hint: 'Temperature, blood pressure, a symptom' },
     ScheduleEditor: { label: 'A schedule', hint: 'With reminders' },
+    QuickSetUp: { label: 'A treatment', hint: 'A medicine and its schedule at once' },
     PrescriptionEdit: { label: 'A prescription', hint: 'Its photos and your note' },
   },
   startFailed: {

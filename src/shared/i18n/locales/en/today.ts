@@ -5,8 +5,6 @@ export const today = {
   nextDose: 'Next dose: {{when}}',
   dueNow: 'Time to take: {{doses}}',
   allSchedules: 'All schedules',
-  add: 'Add a dose or schedule',
-  createHint: 'For a medicine in your cabinet',
   status: { pending: 'Pending', due: 'Due now', taken: 'Taken {{when}}', skipped: 'Skipped', missed: 'Missed' },
   atTime: 'at {{time}}',
   take: 'Taken',

@@ -1,5 +1,21 @@
 export const home = {
   tabs: { home: 'Главная', today: 'Сегодня', more: 'Ещё' },
+  now: {
+    label: 'Что принять сейчас',
+    due: 'Пора принять',
+    missed: 'Принято не всё',
+    next: 'Следующий приём',
+    allTaken: 'На сегодня всё принято',
+    over: 'Сегодня приёмов больше нет',
+    missedOn: { today: 'сегодня не принято: {{number}}', yesterday: 'вчера не принято: {{number}}' },
+    unconfirmed: 'Отмечено не всё',
+    unconfirmedOn: { today: 'сегодня не подтверждено: {{number}}', yesterday: 'вчера не подтверждено: {{number}}' },
+    more_one: 'Ещё {{count}} приём',
+    more_few: 'Ещё {{count}} приёма',
+    more_many: 'Ещё {{count}} приёмов',
+    more_other: 'Ещё {{count}} приёма',
+    notSynced: 'Последняя синхронизация {{when}}. Отметки, сделанные позже на других телефонах, не видны.',
+  },
   tiles: {
     scan: 'Сканировать',
     scanHint: 'Проверьте, не отозвана ли серия',
@@ -35,6 +51,7 @@ export const home = {
     AsNeeded: { label: 'Разовый приём', hint: 'Вне расписания' },
     ReadingEdit: { label: 'Запись в дневник', hint: 'Температура, давление, симптом' },
     ScheduleEditor: { label: 'Расписание', hint: 'С напоминаниями' },
+    QuickSetUp: { label: 'Назначение', hint: 'Лекарство и расписание сразу' },
     PrescriptionEdit: { label: 'Рецепт', hint: 'Фото и ваша заметка' },
   },
   startFailed: {

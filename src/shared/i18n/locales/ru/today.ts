@@ -5,8 +5,6 @@ export const today = {
   nextDose: 'Следующий приём {{when}}',
   dueNow: 'Пора отметить {{doses}}',
   allSchedules: 'Все расписания',
-  add: 'Добавить приём или расписание',
-  createHint: 'Для лекарства из аптечки',
   status: {
     pending: 'Ожидает',
     due: 'Пора принять',

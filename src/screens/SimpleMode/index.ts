@@ -1,0 +1,1 @@
+export { SimpleModeScreen } from './SimpleModeScreen'
