@@ -25,6 +25,11 @@ module.exports = {
       { path: '^src/screens/', pathNot: '^src/screens/$1/' },
     ),
     forbid(
+      'features-stand-alone',
+      { path: '^src/features/([^/]+)/' },
+      { path: '^src/features/', pathNot: '^src/features/$1/' },
+    ),
+    forbid(
       'slices-are-used-through-their-index',
       { path: '^src/([^/]+/[^/]+)' },
       { path: '^src/(features|entities|screens)/', pathNot: ['^src/$1/', '^src/[^/]+/[^/]+/index\\.ts$'] },

@@ -5,7 +5,7 @@ import {
   recordTaken,
   skipDoses,
   undoDoses,
-} from '../../src/features/take-dose/model/answers'
+} from '../../src/entities/dose/model/answers'
 import { changesBy, removeRecord, restoreRecord } from '../../src/shared/records'
 import type { Action, Scene } from './forms'
 import type { Entry } from './oracle'

@@ -1,3 +1,4 @@
+export * from './model/answers'
 export * from './model/same-ingredient'
 export * from './model/sources'
 export * from './model/summary'

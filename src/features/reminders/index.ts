@@ -1,5 +1,4 @@
 export { useReminderHealth } from './model/health'
-export { secureReminders } from './model/reconcile'
 export { chooseRinging } from './model/ringing'
 export { setPhoneGuideSeen } from './model/setup'
 export { startReminders } from './model/start'

@@ -1,6 +1,5 @@
-export { undoDoses } from './model/answers'
 export { doseStateOf } from './model/dose-state'
-export { agreesToShortGap, askAndTake, takeDoses } from './model/presses'
+export { agreesToShortGap, askAndTake } from './model/presses'
 export { useShortGap } from './model/useShortGap'
 export * from './ui/AsNeededForm'
 export * from './ui/ConfirmDosesSheet'

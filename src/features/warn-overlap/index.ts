@@ -1,2 +1,1 @@
-export { askAboutOverlaps } from './model/overlaps'
 export * from './ui/OverlapAlerts'

@@ -10,7 +10,7 @@ import {
   StockFields,
   useItemForm,
 } from '@/features/edit-item'
-import { IngredientSuggestions } from '@/features/find-medicine'
+import { IngredientSuggestions, MedicineSuggestions } from '@/features/find-medicine'
 import { useT } from '@/shared/i18n'
 import { navigate, type ScreenProps } from '@/shared/navigation'
 import { useHousehold } from '@/shared/records'
@@ -84,7 +84,7 @@ export function ItemForm({ item, isDeleted, navigation, route }: ItemFormProps) 
     <FormScreen footer={footer}>
       {isDeleted && <AlertCard announce tone='amber' message={t('deleted.meanwhile')} />}
       {item && !isDeleted && <ItemOverview item={item} onAdd={editor.form.setFocus} />}
-      <MedicineFields {...editor} IngredientSuggestions={IngredientSuggestions} />
+      <MedicineFields {...editor} Suggestions={MedicineSuggestions} IngredientSuggestions={IngredientSuggestions} />
       <PurposeFields {...editor} />
       <FaceField {...editor} />
       <StockFields {...editor} />

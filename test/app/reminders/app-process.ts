@@ -87,10 +87,10 @@ export function startAppProcess(phone: FakePhone, screens: Screens, startedByTur
     ...(require('@/shared/notifications') as typeof import('@/shared/notifications')),
     ...(require('@/shared/records') as typeof import('@/shared/records')),
     ...(require('@/shared/session') as typeof import('@/shared/session')),
+    ...(require('@/entities/schedule') as typeof import('@/entities/schedule')),
     ...(require('@/entities/verdict') as typeof import('@/entities/verdict')),
     ...(require('@/features/reminders') as typeof import('@/features/reminders')),
-    ...(require('@/features/take-dose/model/presses') as typeof import('@/features/take-dose/model/presses')),
-    ...(require('@/features/take-dose/model/answers') as typeof import('@/features/take-dose/model/answers')),
+    ...(require('@/entities/dose/model/answers') as typeof import('@/entities/dose/model/answers')),
     ...(require('@/features/manage-schedule/model/changes') as typeof import('@/features/manage-schedule/model/changes')),
   }
   modules.api.defaults.adapter = () => Promise.reject(new (require('axios').AxiosError)('Network Error'))

@@ -4,6 +4,7 @@ import {
   MAX_INGREDIENTS_LENGTH,
   MAX_NAME_LENGTH,
   type PackWithTwins,
+  type Product,
   readableIngredients,
   readableName,
   readGtin,
@@ -15,7 +16,6 @@ import { useWatch } from 'react-hook-form'
 import { Keyboard } from 'react-native'
 import { describeMedicine, formIcons, spaceOutParts } from '@/entities/cabinet-item'
 import { useBarcodeLookup } from '@/entities/verdict'
-import { MedicineSuggestions } from '@/features/find-medicine'
 import { useFormat, useT } from '@/shared/i18n'
 import { useHousehold } from '@/shared/records'
 import { AlertCard, Card, FormTextField, IconButton, Row, RowLabel, SelectField } from '@/shared/ui'
@@ -27,6 +27,8 @@ const COUNTING_FIELDS = ['unit', 'packQty', 'remaining', 'lowStockAt', 'daysAfte
 
 interface MedicineFieldsProps extends ItemEditor {
   IngredientSuggestions: ComponentType<{ name: string; typed: string; onPick: (ingredients: string) => void }>
+  /** Lists the catalogue's packs for a name that is being typed, after the `known` ones. */
+  Suggestions: ComponentType<{ query: string; known: Product[]; onPick: (product: PackWithTwins) => void }>
 }
 
 export function MedicineFields({
@@ -35,6 +37,7 @@ export function MedicineFields({
   isNew,
   fill,
   IngredientSuggestions,
+  Suggestions,
 }: MedicineFieldsProps) {
   const t = useT()
   const format = useFormat()
@@ -85,7 +88,7 @@ export function MedicineFields({
         autoCorrect={false}
         onChangeText={setTypedName}
       />
-      <MedicineSuggestions query={values.productId ? '' : typedName} known={byBarcode} onPick={handlePick} />
+      <Suggestions query={values.productId ? '' : typedName} known={byBarcode} onPick={handlePick} />
       {values.productId ? (
         <Card>
           <Row>

@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form'
-import { PhotoField } from '@/features/attach-photos'
+import { PhotoField } from '@/entities/photo-attachment'
 import type { ItemEditor } from '../model/useItemForm'
 
 interface PackPhotoFieldProps extends ItemEditor {

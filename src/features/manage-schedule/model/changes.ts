@@ -1,5 +1,5 @@
 import { pauseSchedule, resumeSchedule, type Schedule } from '@sklyanka/core'
-import { secureReminders } from '@/features/reminders'
+import { secureReminders } from '@/shared/notifications'
 import { changesBy, type Household, type RecordChange, removeRecord } from '@/shared/records'
 
 /** A person who is told that a schedule is saved may close the app at once, so this also waits for its reminders. */

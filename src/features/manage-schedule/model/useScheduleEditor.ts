@@ -3,7 +3,7 @@ import { rememberedTagsOf, type Schedule, type ScheduleDraft } from '@sklyanka/c
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { usePassagesQuestion } from '@/entities/passage'
-import { askAboutOverlaps } from '@/features/warn-overlap'
+import { askAboutOverlaps } from '@/entities/schedule'
 import { useToday } from '@/shared/clock'
 import { t } from '@/shared/i18n'
 import { type RecordChange, restoreRecord, useHousehold } from '@/shared/records'

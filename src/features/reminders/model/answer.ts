@@ -8,7 +8,7 @@ import {
   unansweredDosesOf,
 } from '@sklyanka/core'
 import { checkWithOthers } from '@/entities/person'
-import { takeDoses } from '@/features/take-dose'
+import { takeDoses } from '@/entities/schedule'
 import { currentMoment } from '@/shared/clock'
 import { logFailure } from '@/shared/events'
 import { format, t } from '@/shared/i18n'

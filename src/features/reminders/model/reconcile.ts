@@ -196,8 +196,8 @@ export const reconcileReminders = oneAtATime(async () => {
   }
 })
 
-/** Resolves once the reminders follow the records far enough that killing the app loses none. */
-export const secureReminders = () =>
+/** Resolves as soon as killing the app would lose no reminder. The pass itself goes on. */
+export const reconcileUntilSafe = () =>
   Promise.race([new Promise<void>(resolve => awaitingSafety.push(resolve)), reconcileReminders()])
 
 export function followSystemChange({ isRestart }: { isRestart: boolean }) {

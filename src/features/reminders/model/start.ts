@@ -10,13 +10,14 @@ import {
   onMedicineNamesChange,
   onNotificationEvent,
   onPermissionAnswered,
+  onSecureRequest,
   onTimedNoticesChange,
 } from '@/shared/notifications'
 import type { HouseholdService } from '@/shared/records'
 import { type AccountService, onUserChange } from '@/shared/session'
 import { answerNotification } from './answer'
 import { watchStock } from './low-stock'
-import { followSystemChange, reconcileReminders } from './reconcile'
+import { followSystemChange, reconcileReminders, reconcileUntilSafe } from './reconcile'
 import { ringingChoicesOf } from './ringing'
 
 /** Long enough for the first screen, or a tick, to be drawn before planning takes the thread. */
@@ -47,6 +48,7 @@ export function startReminders() {
   AppState.addEventListener('change', state => (state === 'active' ? handleChange() : afterDrawing.flush()))
 
   onNotificationEvent(answerNotification)
+  onSecureRequest(reconcileUntilSafe)
   onTimedNoticesChange(reconcileReminders)
   onSystemChange(followSystemChange)
 

@@ -8,14 +8,22 @@ import {
 } from '@sklyanka/core'
 import { compact, partition, uniq } from 'es-toolkit'
 import { create } from 'zustand'
-import { doseTitle, sameIngredientWarning, wallClockOf, whenInWords } from '@/entities/dose'
+import {
+  doseTitle,
+  recordCorrection,
+  recordTaken,
+  sameIngredientWarning,
+  skipDoses,
+  undoDoses,
+  wallClockOf,
+  whenInWords,
+} from '@/entities/dose'
 import { breachesInWords } from '@/entities/limit'
 import { giverInWords } from '@/entities/person'
 import { getShelf } from '@/entities/schedule'
 import { shorten, t } from '@/shared/i18n'
 import type { Household } from '@/shared/records'
 import { choose, confirm, showToast, trySaving } from '@/shared/ui'
-import { recordCorrection, recordTaken, skipDoses, undoDoses } from './answers'
 
 // What a press on a dose does: its questions, its record and its Undo.
 
@@ -29,9 +37,6 @@ function noteAnswer() {
   useJustAnswered.setState(count => count + 1)
   setTimeout(() => useJustAnswered.setState(count => count - 1), DOUBLE_TAP_MS)
 }
-
-/** Records doses as taken now, and asks nothing: for a reminder's button. */
-export const takeDoses = (household: Household, ids: readonly string[]) => recordTaken(household, ids, getShelf)
 
 export const correctDose = (household: Household, id: string, correction: DoseCorrection) =>
   recordCorrection(household, id, correction, getShelf)
@@ -55,7 +60,7 @@ function askWhen(missed: TimelineEntry, today: string, offersOtherTime: boolean)
   })
 }
 
-async function agreesToShortGap(household: Household, doses: readonly DoseDraft[], today: string) {
+export async function agreesToShortGap(household: Household, doses: readonly DoseDraft[], today: string) {
   const [sources, { now }] = [household.getDoseSources(), household.moment()]
   const breaches = doses.flatMap(dose => breachesInWords(household, dose, dose.personId, now))
   const facts = doses.map(dose => {

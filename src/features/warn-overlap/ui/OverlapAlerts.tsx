@@ -1,8 +1,8 @@
 import { isForPerson, type PersonChoice, PersonTag } from '@/entities/person'
+import { overlapInWords, OVERLAPS_AT_ONCE, useUnacknowledgedOverlaps } from '@/entities/schedule'
 import { useT } from '@/shared/i18n'
 import { useCanEdit, useHousehold } from '@/shared/records'
 import { AlertCard, trySaving } from '@/shared/ui'
-import { overlapInWords, OVERLAPS_AT_ONCE, useUnacknowledgedOverlaps } from '../model/overlaps'
 
 interface OverlapAlertsProps {
   person: PersonChoice
