@@ -58,11 +58,12 @@ export function PackSheet({ ref, visible, code, camera, isAdding, placeId, ...ha
   const isUnseen = !useHasLasted(newlyRead, GLANCE_MS) && !!newlyRead
   const awaitsReading = isUnseen || (isReading && !pack.batch && !entries.skipsBatch)
   const unread = !pack.batch ? 'batch' : !draft.texts.expiry && 'expiry'
-  const hasFaults = Object.values({ ...draft.faults, ...(isAdding && cabinet.faults) }).some(Boolean)
+  // Its own field may be out of view.
+  const fault = Object.values({ ...draft.faults, ...(isAdding && cabinet.faults) }).find(Boolean)
 
   async function handleConfirm() {
     if (awaitsReading) return
-    if (hasFaults) return draft.showFaults()
+    if (fault) return draft.showFaults()
     const { gtin = '', batch = '', expiry } = pack
     if (!isAdding) return onCheck({ gtin, batch, expiry, customName: draft.customName })
     setActivity('saving')
@@ -84,9 +85,7 @@ export function PackSheet({ ref, visible, code, camera, isAdding, placeId, ...ha
 
   const footer = (
     <>
-      {draft.showsFaults && hasFaults && (
-        <FactLine tone='red' icon='alert-circle-outline' text={t('scan.sheet.hasFaults')} />
-      )}
+      {draft.showsFaults && !!fault && <FactLine tone='red' icon='alert-circle-outline' text={fault} />}
       <Button
         size='large'
         tone={tone}

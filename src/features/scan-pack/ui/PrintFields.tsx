@@ -52,17 +52,6 @@ export function PrintFields({ draft, print: { uri, reading }, startsTyping, onSu
         />
         {cropOf(t('scan.print.batch'), reading?.batchArea)}
       </FieldPair>
-      {nearBatches.length > 0 && (
-        <Question
-          tone='amber'
-          label={t('scan.near.question')}
-          hint={t('scan.near.hint')}
-          error={faults?.nearBatch}
-          options={choices}
-          value={choices.find(({ value }) => batchKey(value) === batchKey(entries.batch ?? ''))?.value}
-          onChange={batch => enter({ batch })}
-        />
-      )}
       <FieldPair>
         <TextField
           label={t('cabinet.item.expiry')}
@@ -77,6 +66,17 @@ export function PrintFields({ draft, print: { uri, reading }, startsTyping, onSu
         />
         {cropOf(t('scan.print.expiry'), reading?.expiryArea)}
       </FieldPair>
+      {nearBatches.length > 0 && (
+        <Question
+          tone='amber'
+          label={t('scan.near.question')}
+          hint={t('scan.near.hint')}
+          error={faults?.nearBatch}
+          options={choices}
+          value={choices.find(({ value }) => batchKey(value) === batchKey(entries.batch ?? ''))?.value}
+          onChange={batch => enter({ batch })}
+        />
+      )}
     </>
   )
 }

@@ -1,7 +1,7 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import { type ReactNode, useState } from 'react'
 import { useKeyboardState } from 'react-native-keyboard-controller'
-import { makeStyles } from '@/shared/theme'
+import { makeStyles, spacing } from '@/shared/theme'
 import { useLargeText } from '../basics/useLargeText'
 import { Stack } from '../layout/Stack'
 import { SheetFrame, SheetTitle, useSheetPadding, type SheetBaseProps } from './SheetFrame'
@@ -26,7 +26,7 @@ export function Sheet({ visible, footer, children, ...frame }: SheetProps) {
     <SheetFrame {...frame}>
       <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
         {/* The library sizes a sheet by what scrolls in it, so the footer's room is left there. */}
-        <Stack gap='sm' style={[padding, isPinned && { paddingBottom: footerHeight }]}>
+        <Stack gap='sm' style={[padding, isPinned && { paddingBottom: footerHeight + spacing.sm }]}>
           <SheetTitle title={frame.title} onClose={frame.onClose} />
           <Stack>
             {children}
@@ -48,5 +48,14 @@ export function Sheet({ visible, footer, children, ...frame }: SheetProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  footer: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingTop: 12, backgroundColor: colors.card },
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
 }))

@@ -94,7 +94,6 @@ export const scan = {
     letterFollows: 'You can read the letter once you confirm.',
     leftInPack: 'Left in it',
     leftInAll: 'Left in all',
-    hasFaults: 'See what is marked in red',
     save: 'Confirm and save',
   },
   inventory: { added: 'Added: {{name}}', found: 'Already at home: {{name}}', done: 'Done ({{packs}})' },

@@ -93,7 +93,6 @@ export const scan = {
     letterFollows: 'Письмо можно будет прочитать после подтверждения.',
     leftInPack: 'Осталось',
     leftInAll: 'Осталось всего',
-    hasFaults: 'Заполните отмеченное красным',
     save: 'Верно, сохранить',
   },
   inventory: { added: 'Добавлено: {{name}}', found: 'Уже в аптечке: {{name}}', done: 'Готово ({{packs}})' },
