@@ -98,7 +98,8 @@ export function PackScanner({ intent, onIntentChange, allowed, placeId, ...handl
         allowed={allowed}
         isPaused={!!inHand}
         instruction={t(isAiming ? 'scan.print.aimHint' : 'scan.camera.aim')}
-        notice={!isAiming && notice}
+        // The last pack's verdict must not be taken for that of the pack in hand.
+        notice={!inHand && notice}
         onPack={handlePack}
         onClose={() => (isAiming ? setIsAiming(false) : onEnd(packs))}
         onFailure={onFailure}
