@@ -91,7 +91,7 @@ test('no picture is sent before consent, or after it is withdrawn', async ({ pho
 })
 
 test('a Б read as 5 cannot hide a recall', async ({ phone, page, camera, backend }) => {
-  const { button, choice, text } = screenOf(page)
+  const { button, choice } = screenOf(page)
   await importLetter(backend, { ...approved, batch: 'Б120325' })
   await readAs(page, { batch: '5120325' })
   await camera.show(markingCodeOf(approved))

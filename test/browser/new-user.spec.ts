@@ -44,8 +44,7 @@ test('a new user reaches every part of the app by taps and typing alone', async 
 
   await test.step('keep the pack, schedule it and answer its reminder', async () => {
     await button('Scan a pack').click()
-    await button('Add to cabinet').click()
-    await button('Save').click()
+    for (const name of ['Confirm and save', 'Done (1)', 'Done']) await button(name).click()
     await button(/Велоран.*20\stablets/).click()
     await button('Create schedule').click()
     await field('Dose').fill('2')
