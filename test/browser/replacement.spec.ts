@@ -50,7 +50,7 @@ test('a scheduled pack is recalled, replaced at a pharmacy, and its schedule goe
   })
 
   await test.step('reserve a replacement and collect it', async () => {
-    await button('Replace it').click()
+    await button('Replace it').first().click()
     await button('Moscow').click()
     await expect(text('Your pack at home is from a withdrawn batch')).toBeVisible()
     await button(/Confirm reservation · 100/).click()
