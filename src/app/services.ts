@@ -12,7 +12,7 @@ import { orderWatch } from '@/features/track-orders'
 import { doubleDoseWatch } from '@/features/warn-double-dose'
 import { recallWatch, verdictWatch } from '@/features/watch-recalls'
 import { watchNetwork } from '@/shared/api'
-import { startBackgroundTurns } from '@/shared/background'
+import { startBackgroundRuns } from '@/shared/background'
 import { logFailure } from '@/shared/events'
 import { clearScratch } from '@/shared/files'
 import { startNotifications } from '@/shared/notifications'
@@ -22,7 +22,7 @@ import { closeOverlays } from '@/shared/ui'
 const scratchFiles: AccountService = { leave: () => clearScratch() }
 const overlays: AccountService = { leave: closeOverlays }
 
-/** Runs as the bundle loads: a notification or a background turn can start the app with no screen. */
+/** Runs as the bundle loads: a notification or a background run can start the app with no screen. */
 export function startServices() {
   watchNetwork()
   const reminders = startReminders()
@@ -54,7 +54,7 @@ export function startServices() {
     ],
   })
   startNotifications()
-  startBackgroundTurns(currentAccount)
+  startBackgroundRuns(currentAccount)
   // Another app may go on reading a shared export or report for a while.
   clearScratch(Date.now() - DAY_MS).catch(logFailure)
 }

@@ -1,7 +1,7 @@
 import type { Order } from '@sklyanka/core'
 import { SAMPLE_PACKS, sampleDay, SPARE_BATCH } from '../../dev/sample-data/packs'
 import { placeOrder } from '../support/pharmacies'
-import { armedNotifications, grantBackgroundTurn, notificationsOn } from './support/notifications'
+import { armedNotifications, grantBackgroundRun, notificationsOn } from './support/notifications'
 import { inWords, screenOf } from './support/packs'
 import {
   type Chain,
@@ -67,14 +67,14 @@ test('each step is told once in the background; offline the code shows until the
   const order = await seeOnce(phone, await reserve())
   const card = groupOn(page, `Order ${order.number}`)
   await chain.confirm(order.id)
-  await grantBackgroundTurn(page)
+  await grantBackgroundRun(page)
   await expect(notices).toHaveText([/confirmed.*Тверская/])
   await chain.makeReady(order.id, new Date(onDay(3, '15:00')).toISOString())
-  await grantBackgroundTurn(page)
+  await grantBackgroundRun(page)
   await notices.getByText(/: ready/).click()
   await expect(card).toHaveText(/Ready.*Held until \d+ \w+, 15:00/)
   await expect(card.getByRole('button', { name: 'Cancel order' })).toBeHidden()
-  await grantBackgroundTurn(page)
+  await grantBackgroundRun(page)
   await expect(notices).toHaveCount(0)
 
   await phone.goOffline()
@@ -95,7 +95,7 @@ test('an order placed on another phone is found in the background within half a 
   await phone.go('Home')
   await chain.prepare((await reserve()).id)
   await phone.setTime(onDay(2, '03:30'))
-  await grantBackgroundTurn(page)
+  await grantBackgroundRun(page)
   await expect(screenOf(page).button(/is ready to collect/)).toBeVisible()
 })
 

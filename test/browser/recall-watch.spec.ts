@@ -1,6 +1,6 @@
 import { batchCodeOf } from '../../dev/barcodes'
 import { SAMPLE_PACKS, sampleDay } from '../../dev/sample-data/packs'
-import { grantBackgroundTurn, notificationsOn } from './support/notifications'
+import { grantBackgroundRun, notificationsOn } from './support/notifications'
 import { importLetter, importSamplePacks, putInCabinet, screenOf } from './support/packs'
 import { expect, test } from './support/test'
 
@@ -20,10 +20,10 @@ test('a recall is told once, outlasts failures, and goes when its import is undo
   const notices = notificationsOn(page)
   await putInCabinet(phone, bottle)
   await putInCabinet(phone, approved)
-  await grantBackgroundTurn(page)
+  await grantBackgroundRun(page)
 
   const importId = await importLetter(backend, approved)
-  await grantBackgroundTurn(page)
+  await grantBackgroundRun(page)
   await expect(notices).toHaveText([/Batch recalled.*Велоран.*Ask your doctor or pharmacist/])
   await notices.getByText('Batch recalled').click()
   await expect(text('Last checked')).toBeVisible()
@@ -32,12 +32,12 @@ test('a recall is told once, outlasts failures, and goes when its import is undo
 
   await page.route('**/api/checks', route => route.fulfill({ status: 503 }))
   await phone.restart()
-  await grantBackgroundTurn(page)
+  await grantBackgroundRun(page)
   await expect(text(`Велоран, batch ${approved.batch}`)).toBeVisible()
   await phone.go('Cabinet')
   await expect(button(/Use by/)).toHaveText([/Велоран.*Recalled/, /Бронхолея/])
   await page.unrouteAll()
-  await grantBackgroundTurn(page)
+  await grantBackgroundRun(page)
   await expect(notices).toHaveCount(0)
 
   await backend.cli('import', 'undo', importId)
@@ -88,7 +88,7 @@ test('an earlier check of a pack at home shows its recall, even offline', async 
   await expect(banner('Approved')).toBeVisible()
   await phone.go('Home')
   await importLetter(backend, approved)
-  await grantBackgroundTurn(page)
+  await grantBackgroundRun(page)
 
   await phone.goOffline()
   await phone.go('RecentChecks')

@@ -1,17 +1,17 @@
 /** The native half of react-native-background-fetch, for the life of one process. */
 export function createFakeBackgroundFetch(os: 'android' | 'ios') {
-  const turns = { running: undefined as string | undefined, finished: [] as string[], timesConfigured: 0 }
+  const runs = { running: undefined as string | undefined, finished: [] as string[], timesConfigured: 0 }
   const native = {
     async configure() {
-      turns.timesConfigured += 1
+      runs.timesConfigured += 1
       // On Android this ends and cancels the job that is running, which takes away its wake lock and its network.
-      if (os === 'android') turns.running = undefined
+      if (os === 'android') runs.running = undefined
       return 2
     },
     finish(taskId: string) {
-      if (turns.running === taskId) turns.finished.push(taskId)
-      turns.running = undefined
+      if (runs.running === taskId) runs.finished.push(taskId)
+      runs.running = undefined
     },
   }
-  return { turns, native }
+  return { runs, native }
 }

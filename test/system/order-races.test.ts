@@ -31,9 +31,9 @@ describe.skipIf(!findPostgresBinaries())('orders through two server processes on
     await cluster.remove()
   })
 
-  const through = (turn: number, token: string) => createHttpClient(processes[turn % 2]!.url, () => token)
-  const asBuyer = (turn: number) => through(turn, buyers[turn]!.accessToken)
-  const reserve = (turn: number, lines: RequestedLine[]) => asBuyer(turn).post('/orders', { id: randomUUID(), lines })
+  const through = (nth: number, token: string) => createHttpClient(processes[nth % 2]!.url, () => token)
+  const asBuyer = (nth: number) => through(nth, buyers[nth]!.accessToken)
+  const reserve = (nth: number, lines: RequestedLine[]) => asBuyer(nth).post('/orders', { id: randomUUID(), lines })
 
   /** One order for each buyer, taken this many steps from pending. */
   async function ordersAfter(steps: number) {
@@ -41,15 +41,15 @@ describe.skipIf(!findPostgresBinaries())('orders through two server processes on
     const orders = await Promise.all(buyers.map(buyer => placeOrder(buyer, shop.line)))
     for (let taken = 0; taken < steps; taken++) await advanceOrders(shop.partner)
     const lines = [{ ...shop.line, batch: 'B1', expiry: '2099-01-31' }]
-    const step = (turn: number, { id, pickupCode }: Order, state: string) =>
-      through(turn, shop.partner.key).post(`/partner/orders/${id}/state`, { state, pickupCode, lines })
+    const step = (nth: number, { id, pickupCode }: Order, state: string) =>
+      through(nth, shop.partner.key).post(`/partner/orders/${id}/state`, { state, pickupCode, lines })
     return { ...shop, orders, step }
   }
 
   it('sells the last pack to one of 50 buyers', async () => {
     for (let round = 0; round < 3; round++) {
       const { line, offerOf, partner } = await openPharmacy(referee, { inStock: 1 })
-      const replies = await Promise.all(buyers.map((_buyer, turn) => reserve(turn, [line])))
+      const replies = await Promise.all(buyers.map((_buyer, nth) => reserve(nth, [line])))
       expect(tally(replies)).toEqual({ ok: 1, '409 quote_changed': 49 })
       expect(await partner.orders()).toHaveLength(1)
       expect(await offerOf()).toMatchObject({ inStock: 0 })
@@ -60,12 +60,12 @@ describe.skipIf(!findPostgresBinaries())('orders through two server processes on
     const shops = [await openPharmacy(referee, { inStock: 20 }), await openPharmacy(referee, { inStock: 30 })] as const
     const lines = shops.map(shop => shop.line)
     const { partner, pharmacy, line } = shops[1]
-    const feeds = range(6).map(turn =>
-      through(turn, partner.key).put(`/partner/pharmacies/${pharmacy.id}/offers`, {
+    const feeds = range(6).map(nth =>
+      through(nth, partner.key).put(`/partner/pharmacies/${pharmacy.id}/offers`, {
         items: [{ gtin: SAMPLE_PACKS.approved.gtin, price: line.price, inStock: 31 }],
       }),
     )
-    const baskets = buyers.map((_buyer, turn) => reserve(turn, turn % 4 < 2 ? lines : lines.toReversed()))
+    const baskets = buyers.map((_buyer, nth) => reserve(nth, nth % 4 < 2 ? lines : lines.toReversed()))
 
     expect(tally(await Promise.all([...baskets, ...feeds]))).toEqual({ ok: 26, '409 quote_changed': 30 })
     expect(await Promise.all(shops.map(shop => shop.offerOf()))).toMatchObject([{ inStock: 0 }, { inStock: 11 }])
@@ -73,7 +73,7 @@ describe.skipIf(!findPostgresBinaries())('orders through two server processes on
 
   it('makes one order of a request that reaches both', async () => {
     const { line, partner } = await openPharmacy(referee)
-    const send = (turn: number) => through(turn, buyers[0]!.accessToken).post('/orders', { id: 'same', lines: [line] })
+    const send = (nth: number) => through(nth, buyers[0]!.accessToken).post('/orders', { id: 'same', lines: [line] })
     expect(tally(await Promise.all(range(10).map(send)))).toEqual({ ok: 10 })
     expect(await partner.orders()).toHaveLength(1)
   })
@@ -81,13 +81,13 @@ describe.skipIf(!findPostgresBinaries())('orders through two server processes on
   it('lets exactly one of cancel and ready win', async () => {
     const { orders, step, partner, offerOf } = await ordersAfter(1)
     const winners = new Map<string, string>()
-    for (const [turn, order] of orders.entries()) {
+    for (const [nth, order] of orders.entries()) {
       const cancel = async () => {
         // A cancel is the shorter request, so some start late.
-        for (let waits = turn % 3; waits > 0; waits--) await asBuyer(turn).get('/health')
-        return asBuyer(turn).delete(`/orders/${order.id}`)
+        for (let waits = nth % 3; waits > 0; waits--) await asBuyer(nth).get('/health')
+        return asBuyer(nth).delete(`/orders/${order.id}`)
       }
-      const replies = await Promise.all([step(turn + 1, order, 'ready'), cancel()])
+      const replies = await Promise.all([step(nth + 1, order, 'ready'), cancel()])
       expect(tally(replies)).toEqual({ ok: 1, '409 wrong_step': 1 })
       winners.set(order.id, replies[0].status === 200 ? 'ready' : 'cancelled')
     }
@@ -97,7 +97,7 @@ describe.skipIf(!findPostgresBinaries())('orders through two server processes on
 
   it('adds the packs once when "collected" is sent twice', async () => {
     const { orders, step, offerOf } = await ordersAfter(2)
-    const replies = await Promise.all(orders.flatMap(order => [0, 1].map(turn => step(turn, order, 'collected'))))
+    const replies = await Promise.all(orders.flatMap(order => [0, 1].map(nth => step(nth, order, 'collected'))))
     expect(tally(replies)).toEqual({ ok: 100 })
     for (const buyer of buyers) expect((await buyer.get('/cabinet')).body.items).toMatchObject([{ remaining: 20 }])
     expect(await offerOf()).toMatchObject({ inStock: 50 })
@@ -112,8 +112,8 @@ describe.skipIf(!findPostgresBinaries())('orders through two server processes on
 
   it('deletes accounts while their orders are being collected', async () => {
     const { orders, step, partner, offerOf } = await ordersAfter(2)
-    const races = orders.map((order, turn) =>
-      Promise.all([step(turn + 1, order, 'collected'), asBuyer(turn).delete('/me')]),
+    const races = orders.map((order, nth) =>
+      Promise.all([step(nth + 1, order, 'collected'), asBuyer(nth).delete('/me')]),
     )
     for (const [collection, deletion] of await Promise.all(races)) {
       expect(`${collection.status} ${deletion.status}`).toMatch(/^(200|409) 204$/)

@@ -13,8 +13,8 @@ const pack = ({ product }, left, change = {}) => ({
 function supplyAmong(...packs) {
   const items = packs.map((item, index) => ({ ...item, id: String(index) }))
   const stock = new Map(items.map(item => [item.id, item.left]))
-  const shelf = { items, stock, today: '2027-01-07', isWithdrawn: item => item.batch === 'BAD' }
-  const { usable, trouble } = homeSupplyOf(approved.product, shelf)
+  const cabinetState = { items, stock, today: '2027-01-07', isWithdrawn: item => item.batch === 'BAD' }
+  const { usable, trouble } = homeSupplyOf(approved.product, cabinetState)
   return { usable: usable.map(({ item, amount, isSame }) => [item.productName, amount, isSame]), trouble }
 }
 

@@ -15,7 +15,7 @@ import {
   medicineOfProduct,
   placeIdOf,
   sortCabinet,
-  standingOf,
+  itemStateOf,
   supplyStateOf,
 } from '.'
 
@@ -112,23 +112,23 @@ it('takes the same medicine to mean the same name, strength and form', () => {
 })
 
 describe('the list', () => {
-  const standings = [
-    standingOf(itemWith({ id: 'fine', customName: 'Ёж' }), 10, today),
-    standingOf(itemWith({ id: 'soon', customName: 'жук', expiry: '2027-01-17' }), 2, today),
-    standingOf(itemWith({ id: 'past', customName: 'Аист', expiry: '2026-12-31' }), 5, today),
-    standingOf(itemWith({ id: 'empty', customName: 'Як', expiry: '2030-01-01' }), 0, today),
+  const itemStates = [
+    itemStateOf(itemWith({ id: 'fine', customName: 'Ёж' }), 10, today),
+    itemStateOf(itemWith({ id: 'soon', customName: 'жук', expiry: '2027-01-17' }), 2, today),
+    itemStateOf(itemWith({ id: 'past', customName: 'Аист', expiry: '2026-12-31' }), 5, today),
+    itemStateOf(itemWith({ id: 'empty', customName: 'Як', expiry: '2030-01-01' }), 0, today),
   ]
-  const idsOf = (list: typeof standings) => list.map(({ item }) => item.id).join(' ')
+  const idsOf = (list: typeof itemStates) => list.map(({ item }) => item.id).join(' ')
 
   it('filters, counting expired apart from expiring', () => {
-    const found = CABINET_FILTERS.map(filter => idsOf(standings.filter(one => matchesCabinetFilter(one, filter))))
+    const found = CABINET_FILTERS.map(filter => idsOf(itemStates.filter(one => matchesCabinetFilter(one, filter))))
     expect(found).toEqual(['fine soon past empty', 'soon', 'past', 'soon empty'])
   })
 
   it('sorts', () => {
-    expect(idsOf(sortCabinet(standings, 'name'))).toBe('past fine soon empty')
-    expect(idsOf(sortCabinet(standings, 'expiry'))).toBe('past soon empty fine')
-    expect(idsOf(sortCabinet(standings, 'remaining'))).toBe('empty soon past fine')
+    expect(idsOf(sortCabinet(itemStates, 'name'))).toBe('past fine soon empty')
+    expect(idsOf(sortCabinet(itemStates, 'expiry'))).toBe('past soon empty fine')
+    expect(idsOf(sortCabinet(itemStates, 'remaining'))).toBe('empty soon past fine')
   })
 
   it('finds every word, without case or ё', () => {
@@ -150,7 +150,7 @@ it('sorts 25 before 100, in a name or in a strength', () => {
     { customName: 'Эутирокс 25' },
   ]
   const sorted = sortCabinet(
-    items.map(item => standingOf(itemWith(item), 1, today)),
+    items.map(item => itemStateOf(itemWith(item), 1, today)),
     'name',
   )
   expect(sorted.map(({ item }) => item)).toMatchObject(items.reverse())

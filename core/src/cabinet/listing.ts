@@ -15,7 +15,7 @@ export type CabinetSort = (typeof CABINET_SORTS)[number]
 export const MAIN_PLACE_ID = 'main'
 
 /** An item as it stands today. */
-export interface ItemStanding {
+export interface ItemState {
   item: CabinetItem
   remaining: number
   lastDay: Day | undefined
@@ -23,7 +23,7 @@ export interface ItemStanding {
   supply: SupplyState
 }
 
-export const standingOf = (item: CabinetItem, remaining: number, today: Day, warnDays?: number): ItemStanding => ({
+export const itemStateOf = (item: CabinetItem, remaining: number, today: Day, warnDays?: number): ItemState => ({
   item,
   remaining,
   lastDay: effectiveExpiry(item),
@@ -35,7 +35,7 @@ export const standingOf = (item: CabinetItem, remaining: number, today: Day, war
 export const placeIdOf = (item: Pick<CabinetItem, 'placeId'>, places: readonly Pick<Place, 'id'>[]): string =>
   places.find(place => place.id === item.placeId)?.id ?? MAIN_PLACE_ID
 
-export function matchesCabinetFilter({ expiry, supply }: ItemStanding, filter: CabinetFilter): boolean {
+export function matchesCabinetFilter({ expiry, supply }: ItemState, filter: CabinetFilter): boolean {
   if (filter === 'all') return true
   return filter === 'low' ? supply !== 'enough' : expiry === filter
 }
@@ -52,24 +52,24 @@ export const matchesCabinetSearch = (item: CabinetItem, query: string): boolean 
   namesPurpose(query, item.purposes)
 
 const ascending = <Key extends string | number>(one: Key, other: Key) => Number(one > other) - Number(one < other)
-const shareLeft = ({ item, remaining }: ItemStanding) => remaining / (item.packQty || item.counted || 1)
+const shareLeft = ({ item, remaining }: ItemState) => remaining / (item.packQty || item.counted || 1)
 
 /** Numbers are padded, so that 25 comes before 100. */
-const nameOrderOf = ({ item }: ItemStanding) =>
+const nameOrderOf = ({ item }: ItemState) =>
   plainWording(`${itemName(item)} ${item.strength ?? ''}`).replace(
     /(\d+)(\.\d+)?/g,
     (_, whole: string, part = '') => whole.padStart(9, '0') + part,
   )
 
-const orders: Record<CabinetSort, (one: ItemStanding, other: ItemStanding) => number> = {
+const orders: Record<CabinetSort, (one: ItemState, other: ItemState) => number> = {
   name: (one, other) => ascending(nameOrderOf(one), nameOrderOf(other)),
   expiry: (one, other) => ascending(one.lastDay ?? '9999', other.lastDay ?? '9999'),
   remaining: (one, other) => ascending(shareLeft(one), shareLeft(other)),
   recent: (one, other) => ascending(other.item.updatedAt, one.item.updatedAt),
 }
 
-export const sortCabinet = <Standing extends ItemStanding>(
-  standings: readonly Standing[],
+export const sortCabinet = <FullItemState extends ItemState>(
+  itemStates: readonly FullItemState[],
   sort: CabinetSort,
-): Standing[] =>
-  [...standings].sort((one, other) => orders[sort](one, other) || orders.name(one, other) || orders.expiry(one, other))
+): FullItemState[] =>
+  [...itemStates].sort((one, other) => orders[sort](one, other) || orders.name(one, other) || orders.expiry(one, other))

@@ -4,7 +4,7 @@ import type { TimelineEntry } from '../schedules'
 import type { ClockTime } from '../time'
 import { type CalendarUnit, chartUnitOf, type DayPeriod, splitPeriod } from './period'
 
-/** Scheduled doses by status. Doses taken as needed were never owed, so they stand apart. */
+/** Scheduled doses by status. Doses taken as needed have no plan to keep to, so they are counted separately. */
 export interface DoseTally extends Record<Dose['status'], number> {
   asNeeded: number
   /** Taken, skipped and missed together. A pending dose counts neither for nor against. */

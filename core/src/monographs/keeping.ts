@@ -18,7 +18,7 @@ export const recentlyViewed = (saved: readonly SavedMonograph[]): SavedMonograph
     ['desc'],
   )
 
-/** Those worth their room: the cabinet's medicines first, then the latest viewed. */
+/** The entries to keep offline: the cabinet's medicines first, then the latest viewed. */
 export function monographsToKeep(
   saved: readonly SavedMonograph[],
   idsAtHome: ReadonlySet<string>,

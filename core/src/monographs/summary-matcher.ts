@@ -8,7 +8,7 @@ import { amountsKeyOf, figureOrderOf, haveOneForm } from './presentations'
 import type { ProductSummary } from './read-summary'
 import type { Subject } from './subjects'
 
-/** A catalogue that gives only a broad form can vouch for plain tablets and capsules alone. */
+/** Where a catalogue gives only a broad form, only plain tablets and capsules are matched. */
 const hasForm = (product: ListedProduct, { form }: Subject) =>
   product.formName
     ? haveOneForm(product.formName, form)

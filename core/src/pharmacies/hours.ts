@@ -6,7 +6,7 @@ export type { OpeningSpan }
 /** Seven days from Monday, each with its spans in order. A day off has none. */
 export type OpeningWeek = OpeningSpan[][]
 
-/** A clause with no days speaks for every day that the others leave out. */
+/** A clause with no days applies to every day that the others leave out. */
 interface Clause {
   days: number[]
   spans: OpeningSpan[]

@@ -15,10 +15,15 @@ const line = (fields: Partial<Purchase>): Purchase => ({
 function suggest(fields: Partial<CabinetItem>[], plans: Partial<Schedule>[] = [], list: Purchase[] = []) {
   const items = fields.map(sampleItem)
   const stock = new Map(items.map(item => [item.id, item.counted]))
-  const shelf = { items, stock, today: '2027-01-07', isWithdrawn: (item: CabinetItem) => item.batch === 'recalled' }
+  const cabinetState = {
+    items,
+    stock,
+    today: '2027-01-07',
+    isWithdrawn: (item: CabinetItem) => item.batch === 'recalled',
+  }
   const suggestions = suggestPurchases(
     { items, schedules: plans.map(sampleSchedule), doses: [] },
-    shelf,
+    cabinetState,
     momentAt('2027-01-07 07:00'),
     list,
   )

@@ -3,7 +3,7 @@ import { packsCovered, type ProductsById } from '../basket'
 import { isLowStock, isSameMedicine, plainWording } from '../cabinet'
 import type { OrderLine } from '../orders'
 import { type CabinetItem, MAX_PURCHASE_PACKS, type Purchase } from '../records'
-import { findShortages, type Shelf, sparePacksOf } from '../safety'
+import { findShortages, type CabinetState, sparePacksOf } from '../safety'
 import type { DoseSources } from '../schedules'
 import { withEdit } from '../sync'
 import { type Day, DAY_MS, type Moment, toInstant } from '../time'
@@ -20,24 +20,29 @@ export interface PurchaseSuggestion {
   runsOutOn?: Day
 }
 
-function lowOnStock(shelf: Shelf): PurchaseSuggestion[] {
-  const leftOf = (item: CabinetItem) => shelf.stock.get(item.id) ?? item.counted
-  return shelf.items
+function lowOnStock(cabinetState: CabinetState): PurchaseSuggestion[] {
+  const leftOf = (item: CabinetItem) => cabinetState.stock.get(item.id) ?? item.counted
+  return cabinetState.items
     .filter(item => isLowStock(item, leftOf(item)))
-    .map(item => ({ item, packs: 1, available: sumBy([item, ...sparePacksOf(item, shelf)], leftOf) }))
+    .map(item => ({ item, packs: 1, available: sumBy([item, ...sparePacksOf(item, cabinetState)], leftOf) }))
     .filter(({ item, available }) => isLowStock(item, available))
 }
 
 /** Each medicine that is running out or low and is not on the list yet, the most urgent first. */
-export function suggestPurchases(sources: DoseSources, shelf: Shelf, moment: Moment, list: readonly Purchase[]) {
+export function suggestPurchases(
+  sources: DoseSources,
+  cabinetState: CabinetState,
+  moment: Moment,
+  list: readonly Purchase[],
+) {
   const current = list.filter(line => !line.bought || moment.now - Date.parse(line.updatedAt) < TIME_TO_UNPACK_MS)
-  const listed = shelf.items.filter(item =>
+  const listed = cabinetState.items.filter(item =>
     current.some(({ itemId, productId }) => itemId === item.id || (productId && productId === item.productId)),
   )
   const suggestions: PurchaseSuggestion[] = []
   for (const { item, packs, available, runsOutOn } of [
-    ...findShortages(sources, shelf, moment),
-    ...lowOnStock(shelf),
+    ...findShortages(sources, cabinetState, moment),
+    ...lowOnStock(cabinetState),
   ]) {
     if (listed.some(other => other === item || isSameMedicine(other, item))) continue
     const same = suggestions.find(other => isSameMedicine(other.item, item))

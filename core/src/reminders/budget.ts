@@ -10,7 +10,7 @@ export interface ReminderBudget {
 export const KEPT_FOR_SNOOZES = 4
 export const KEPT_FOR_NOTICES = 4
 
-/** iOS keeps the 64 requests added last, and drops the others without a word. */
+/** iOS keeps the 64 requests added last, and silently drops the others. */
 export const IOS_REMINDER_BUDGET: ReminderBudget = {
   total: 64,
   first: 64 - KEPT_FOR_SNOOZES - KEPT_FOR_NOTICES,

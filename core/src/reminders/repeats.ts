@@ -98,7 +98,7 @@ function repeatsFor(repeated: readonly Repeatable[], moment: Moment): DoseRemind
   return [...repeats.values()]
 }
 
-/** A repeat has no end of its own, so the last dose of a course is followed by word that it was the last. */
+/** A repeat has no end of its own, so the last dose of a course is followed by a notice that the course is over. */
 function courseEndsFor(repeated: readonly Repeatable[], zone: string): PlannedNotice[] {
   const ends = repeated.flatMap(({ schedule }) => {
     const end = courseEndOf(schedule)

@@ -5,7 +5,7 @@ import { recentRounds } from './rounds'
 import { type ReminderSubject, roundOf } from './subject'
 import { type DoseReminder, type DoseRound, roundIdOf } from './triggers'
 
-/** Android drops a new notification, without a word, once an app has two dozen on show. */
+/** Android silently drops a new notification once an app has two dozen on show. */
 const MOST_ON_SHOW = 10
 
 export interface ArmedReminder extends ReminderSubject {

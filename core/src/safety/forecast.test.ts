@@ -12,12 +12,12 @@ import type { CabinetItem, Schedule } from '../records'
 import { type DoseSources, takenDose, timelineOn } from '../schedules'
 import { addDays, dayAt, laterDay, type Moment, toInstant } from '../time'
 import { expiryDuringCourse, forecastRunOutDays } from './forecast'
-import { findShortages, type Shelf, sparePacksOf } from './spare-pack'
+import { findShortages, type CabinetState, sparePacksOf } from './spare-pack'
 
 const noon = momentAt('2027-01-07 12:00')
 const pack = sampleItem({ packQty: 10, strength: '5 mg', form: 'tablet' })
 
-const shelfOf = (items: CabinetItem[]): Shelf => ({
+const cabinetStateOf = (items: CabinetItem[]): CabinetState => ({
   items,
   stock: new Map(items.map(item => [item.id, item.counted])),
   today: '2027-01-07',
@@ -83,7 +83,7 @@ describe('the day an item runs out', () => {
 describe('a shortage', () => {
   const shortagesOf = (counted: number, fields: Partial<Schedule> = {}, others: CabinetItem[] = []) => {
     const items = [{ ...pack, counted }, ...others]
-    return findShortages({ schedules: [sampleSchedule(fields)], items, doses: [] }, shelfOf(items), noon)
+    return findShortages({ schedules: [sampleSchedule(fields)], items, doses: [] }, cabinetStateOf(items), noon)
   }
 
   it('shows a week ahead, with the packs for a month', () => {
@@ -101,9 +101,9 @@ describe('a shortage', () => {
       { runsOutOn: '2027-01-11', expiresOn: '2027-01-09' },
     ])
     const items = [{ ...pack, counted: 30, expiry: '2027-01-09' }]
-    expect(findShortages({ schedules: [sampleSchedule()], items, doses: [] }, shelfOf(items), noon)).toMatchObject([
-      { runsOutOn: '2027-01-10', expiresOn: '2027-01-09' },
-    ])
+    expect(
+      findShortages({ schedules: [sampleSchedule()], items, doses: [] }, cabinetStateOf(items), noon),
+    ).toMatchObject([{ runsOutOn: '2027-01-10', expiresOn: '2027-01-09' }])
   })
 
   it('counts a spare pack at home', () => {
@@ -124,8 +124,8 @@ it('offers only sound packs of the same medicine, strength, form and unit as spa
     { id: 'other form', form: 'capsule' },
     { id: 'other unit', unit: 'g' },
   ]
-  const shelf = shelfOf([pack, ...others.map(fields => ({ ...pack, ...fields }))])
-  expect(sparePacksOf(pack, shelf).map(({ id }) => id)).toEqual(['sooner', 'later', 'at the dacha'])
+  const cabinetState = cabinetStateOf([pack, ...others.map(fields => ({ ...pack, ...fields }))])
+  expect(sparePacksOf(pack, cabinetState).map(({ id }) => id)).toEqual(['sooner', 'later', 'at the dacha'])
 })
 
 it('tells whether a pack expires before the course ends, or before it is used up', () => {

@@ -43,8 +43,8 @@ function nearestTo(schedule: ScheduleDraft, targets: ClockTime[], times: ClockTi
 /** Each new time with the old one that it replaces. They keep their order round the clock, and move least. */
 function pairTimes(schedule: ScheduleDraft, removed: ClockTime[], added: ClockTime[]): Map<ClockTime, ClockTime> {
   const [replaced, replacing] = [nearestTo(schedule, added, removed), nearestTo(schedule, removed, added)]
-  const pairings = range(replaced.length).map(turn =>
-    replacing.map((time, position) => [time, replaced[(position + turn) % replaced.length]!] as const),
+  const pairings = range(replaced.length).map(offset =>
+    replacing.map((time, position) => [time, replaced[(position + offset) % replaced.length]!] as const),
   )
   return new Map(minBy(pairings, pairs => sumBy(pairs, pair => minutesMoved(schedule, ...pair))))
 }

@@ -24,7 +24,7 @@ export interface TimelineEntry extends DosePlace {
   dose: DoseDraft
 }
 
-/** False for a dose that was taken early and undone: it stands only while its schedule still asks for it. */
+/** False for a dose that was taken early and undone: it is listed only while its schedule still asks for it. */
 export const isKeptAsDue = (dose: Dose): boolean =>
   !dose.actedAt || dose.actedAt >= dose.dueAt || Boolean(dose.keptAsDue)
 

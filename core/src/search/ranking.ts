@@ -119,7 +119,7 @@ export class NameRanking {
             for (const match of this.candidates(reading, attempt))
               if (mayCount(match)) shortlist.offer(withDetails(match))
     }
-    // Under an exact match, a guess would pass for one too.
+    // Approximate matches are hidden once there is an exact one, since they would look exact too.
     const mayGuess = shortlist.matches[0]?.isApproximate
     return shortlist.matches.filter(({ cost, isApproximate }) => cost < worthShowing() && (mayGuess || !isApproximate))
   }

@@ -83,7 +83,7 @@ function beats(one: Group, other: Group): boolean {
   return one.stamp === other.stamp ? contentOf(one) > contentOf(other) : one.stamp > other.stamp
 }
 
-/** Gives `held` itself where that stands. */
+/** Gives the `held` object itself if the merge changes nothing. */
 export function mergeGroup(kind: RecordKind, name: string, held: Group, arrived: Group): Group {
   const winner = beats(arrived, held) ? arrived : held
   const values = rulesOf(kind).groups?.[name]?.join?.(held.values, arrived.values)

@@ -30,7 +30,7 @@ export const mostSevereRuling = (rulings: Ruling[]): Ruling | undefined =>
   greatest(rulings, (a, b) => bySeverity(a, b) || byDate(a, b))
 
 /**
- * The latest row speaks for a batch. Rows that meet only once look-alike letters are folded, or through a base GTIN,
+ * The latest row decides a verdict. Rows that meet only once look-alike letters are folded, or through a base GTIN,
  * may be different batches, so among those the most severe wins.
  */
 export function registryRulingOf(rows: RegistryRow[]): Ruling | undefined {

@@ -25,7 +25,7 @@ export class WarningListBuilder {
   private readonly placesByText = new Map<string, number>()
   private readonly places = new Map<ReadLetter, number>()
 
-  /** Add a barcode after its base: one that is no cause for warning is still listed if its base would speak for it. */
+  /** Add a barcode after its base: one that is no cause for warning is still listed if its base is listed. */
   add(gtin: string, { medicines, rows, twinRows }: BarcodeEvidence) {
     const mayWarn = rows.length > 0 || twinRows || medicines.some(({ matches }) => matches.some(isListed))
     if (!mayWarn && !this.barcodes[baseGtin(gtin)]) return

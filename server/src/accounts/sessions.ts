@@ -27,7 +27,7 @@ const reasonForEnd = async (db: Database, { userId }: Login, otherwise: () => Ap
 const wasLost = async (db: Database, { userId }: Login) =>
   !(await findUser(db, userId)) && !(await wasDeleted(db, userId))
 
-/** Throws `account_deleted` or `unauthorized` unless the login still stands. */
+/** Throws `account_deleted` or `unauthorized` if the login has ended. */
 export async function requireLiveSession(db: Database, login: Login) {
   const [row] = await selectLiveness(db, { sessionId: login.sessionId })
   if (!row?.live) throw await reasonForEnd(db, login, unauthorized)

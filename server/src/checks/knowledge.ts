@@ -28,7 +28,7 @@ const currentProducts = cachedUntilImport('products', async (_db, { context }) =
 
 type RowsByBarcode = Record<string, RegistryRow[]>
 
-/** A pack picked from a list may have been given its twin's barcode, and must still hear of a withdrawal under its own. */
+/** A pack picked from a list may have been given its twin's barcode, and must still show a withdrawal under its own. */
 async function rowsOfTwins(withdrawnRows: RowsByBarcode, catalogue: Catalogue, namesakes: Namesakes) {
   const twinsOf = (product: Product) =>
     namesakes
@@ -66,7 +66,7 @@ export type Knowledge = Awaited<ReturnType<typeof currentKnowledge>>
 /** Changes whenever a verdict could. */
 export const verdictsVersion = async (context: Context) => (await currentKnowledge(context)).version
 
-/** The base barcode's registry rows speak for a pack only where no product has the pack's own. */
+/** The base barcode's registry rows apply to a pack only where no product has the pack's own. */
 export const barcodesSpeakingFor = (gtin: string, catalogue: Catalogue) =>
   baseGtin(gtin) === gtin || catalogue.under(gtin).length > 0 ? [gtin] : [baseGtin(gtin), gtin]
 

@@ -14,7 +14,7 @@ import type { Importer } from './importer'
 import { datasets } from './tables'
 
 const POLL_MS = 150
-/** How long a reading of the revisions is relied on. A command waits this long, so none outlives it. */
+/** How long a reading of the revisions is relied on. A command waits this long, so every server then sees its import. */
 const TRUSTED_MS = 300
 const FIRST_GRACE_MS = 400
 const EXTENDED_GRACE_MS = 1000
@@ -57,10 +57,10 @@ function recentReading(context: Context): Reading {
 export const newestDateOf = async (db: Database, kind: string) =>
   (await selectStates(db)).find(state => state.kind === kind)?.asOf ?? undefined
 
-export async function markChanged(tx: Transaction, { kind, ledger }: Importer) {
+export async function markChanged(tx: Transaction, { kind, appendOnly }: Importer) {
   const state = {
     revision: randomUUID(),
-    asOf: ledger ? sql`(select max(${ledger.day}) from ${ledger.table})` : null,
+    asOf: appendOnly ? sql`(select max(${appendOnly.day}) from ${appendOnly.table})` : null,
   }
   await tx
     .insert(datasets)

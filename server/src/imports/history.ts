@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit'
 import type { Terminal } from '../cli'
 import type { Context } from '../context'
-import { findKeepers, type Keeper } from './ledger'
+import { findKeepers, type Keeper } from './append-only'
 import { imports } from './tables'
 
 const keepersOf = (id: number, keepers: Keeper[]) =>

@@ -1,7 +1,7 @@
 import type { Day } from '@sklyanka/core'
 import type { Context } from '../context'
 import type { Transaction } from '../database'
-import type { Ledger } from './ledger'
+import type { AppendOnlyTable } from './append-only'
 import type { ImportReport } from './report'
 import type { Source } from './source'
 
@@ -27,7 +27,7 @@ export interface Importer {
   /** Further options by their flags, such as `{'--partner <name>': 'their owner'}`. */
   options?: Record<string, string>
   /** Where its rows go, if an import of this kind can be undone. */
-  ledger?: Ledger
+  appendOnly?: AppendOnlyTable
   /** A skipped row may be a recall, so the command stores the rest and exits with 2. */
   needsEveryRow?: boolean
   /** Stores the file and counts `report.stored`. Throws `UnreadableFile` to refuse it. */

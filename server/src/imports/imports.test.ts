@@ -74,7 +74,7 @@ it('lets the latest date win, whichever file came last, and goes back on undo', 
   expect(await undo({ id: 9999 })).toMatchObject({ exitCode: 1 })
 })
 
-it('stores a repeated row once, and keeps it while any standing import holds it', async () => {
+it('stores a repeated row once, and keeps it while any import that holds it is not undone', async () => {
   const before = await server.db.$count(registryRows)
   const first = await operator.importText('registry', recallsOf('R1', 'R2', 'R3'))
   const second = await operator.importText('registry', recallsOf('R3', 'R4', 'R1'))

@@ -5,7 +5,7 @@ import type { Context } from '../context'
 import { inTransaction, type Transaction } from '../database'
 import { markChanged, waitUntilServed } from './datasets'
 import type { Importer, ImportJob } from './importer'
-import { withdrawFromLedger } from './ledger'
+import { withdrawRows } from './append-only'
 import { imports } from './tables'
 
 /** Imports and undos run one at a time, across processes too. */
@@ -61,11 +61,11 @@ export async function undoImport(context: Context, importers: Importer[], id: nu
     if (!entry) throw new CommandError(`There is no import ${id}. "import list" shows them all.`)
     if (entry.undoneAt) throw new CommandError(`Import ${id} is undone already.`)
     const importer = importers.find(it => it.kind === entry.kind)
-    if (!importer?.ledger)
+    if (!importer?.appendOnly)
       throw new CommandError(`An import of ${entry.kind} cannot be undone. Import a corrected file.`)
 
     await tx.update(imports).set({ undoneAt: context.now() }).where(eq(imports.id, id))
-    const count = await withdrawFromLedger(tx, importer.ledger)
+    const count = await withdrawRows(tx, importer.appendOnly)
     await markChanged(tx, importer)
     return { kind: entry.kind, removed: count }
   })

@@ -11,7 +11,7 @@ export const imports = pgTable('imports', {
   undoneAt: timestamp({ withTimezone: true }),
 })
 
-/** The columns by which a ledger's row is traced to its import. A foreign key would halve the speed of a bulk load. */
+/** The columns by which an imported row is traced to its import. A foreign key would halve the speed of a bulk load. */
 export const provenanceColumns = () => ({ importId: integer().notNull(), position: integer().notNull() })
 
 /** Runs of an earlier import's rows that a later file held too. */

@@ -16,7 +16,7 @@ import { perContext, type Context } from '../context'
 import { ApiError, defineRoute, guest } from '../http'
 import { limitedParser } from '../http/read-request'
 import { ImportReport, MEBIBYTE, UnreadableFile } from '../imports'
-import { inTurns, partnerKey } from '../partners'
+import { inChunks, partnerKey } from '../partners'
 import { requireOwnPharmacy } from '../pharmacies/queries'
 import { aboutProduct, requireProduct } from '../products'
 import { lowestPricesOf, offerSourceOf } from './available'
@@ -24,22 +24,22 @@ import { searchOffers, variantsOf } from './medicines'
 import { readFeed, type Feed } from './read-feed'
 import { storeFeed } from './store-feed'
 
-const BYTES_PER_TURN = 4096
+const BYTES_PER_CHUNK = 4096
 const CHARSET_HINT = 'Name its encoding in Content-Type, such as text/csv; charset=windows-1251.'
 const readBytes = limitedParser('raw', 32 * MEBIBYTE)
 
 // One feed at a time, so that a chain which sends hundreds at once slows other requests no more than one does.
-const feedTurnOf = perContext(() => new Mutex())
+const feedLockOf = perContext(() => new Mutex())
 
 async function uploadedTable(request: Request, response: Response): Promise<Feed> {
   await readBytes(request, response)
   const encoding = new MIMEType(request.headers['content-type'] ?? '').params.get('charset') ?? undefined
-  return { bytes: inTurns<Buffer>(request.body, BYTES_PER_TURN), encoding, encodingHint: CHARSET_HINT }
+  return { bytes: inChunks<Buffer>(request.body, BYTES_PER_CHUNK), encoding, encodingHint: CHARSET_HINT }
 }
 
 async function replaceOffers(context: Context, pharmacyId: number, feed: Feed) {
   const report = new ImportReport()
-  await feedTurnOf(context).acquire()
+  await feedLockOf(context).acquire()
   try {
     const isLatest = await storeFeed(context, pharmacyId, await readFeed(context, feed, report))
     if (!isLatest) report.warn('This feed was overtaken by a newer one, or the offers were withdrawn meanwhile')
@@ -48,7 +48,7 @@ async function replaceOffers(context: Context, pharmacyId: number, feed: Feed) {
     if (!(error instanceof UnreadableFile)) throw error
     throw new ApiError(400, 'unreadable_feed', `${error.message} Nothing was changed.`)
   } finally {
-    feedTurnOf(context).release()
+    feedLockOf(context).release()
   }
 }
 

@@ -3,7 +3,7 @@ import { and, eq, isNotNull, sql } from 'drizzle-orm'
 import { invariant, isEqual } from 'es-toolkit'
 import type { Context } from '../context'
 import { preparedSql, type Database } from '../database'
-import { inTurns } from '../partners'
+import { inChunks } from '../partners'
 import { partners } from '../partners/tables'
 import { pharmacies } from '../pharmacies/tables'
 import { offerFeeds } from './tables'
@@ -71,11 +71,11 @@ export async function storeFeed({ db, now }: Context, pharmacyId: number, onSale
     .returning({ serial: offerFeeds.serial })
   invariant(feed, 'An upsert returns its row')
 
-  for await (const changes of inTurns(await changesTo(db, pharmacyId, onSale))) {
+  for await (const changes of inChunks(await changesTo(db, pharmacyId, onSale))) {
     await applyChanges(db, { pharmacyId, serial: feed.serial, changes: JSON.stringify(changes) })
   }
 
-  // The key may have been revoked, or the pharmacy removed, while this feed waited for its turn.
+  // The key may have been revoked, or the pharmacy removed, while this feed waited for the lock.
   const isStillWanted = and(eq(offerFeeds.serial, feed.serial), pharmacies.listed, isNotNull(partners.keyHash))
   const finished = await db
     .update(offerFeeds)

@@ -2,14 +2,14 @@ import { setImmediate as afterPendingRequests } from 'node:timers/promises'
 import type { z } from 'zod'
 import { BadRow, type ImportReport } from '../imports'
 
-const ROWS_PER_TURN = 100
-const ITEMS_READ_PER_TURN = 25
+const ROWS_PER_CHUNK = 100
+const ITEMS_READ_PER_CHUNK = 25
 const PROBLEMS_SHOWN = 3
 
 /** Gives a long list in slices, and lets other requests be served between them. */
-export async function* inTurns<Items extends { length: number; slice(from: number, to: number): Items }>(
+export async function* inChunks<Items extends { length: number; slice(from: number, to: number): Items }>(
   items: Items,
-  size = ROWS_PER_TURN,
+  size = ROWS_PER_CHUNK,
 ) {
   for (let from = 0; from < items.length; from += size) {
     await afterPendingRequests()
@@ -23,7 +23,7 @@ export async function* readItems<Value>(
   read: (item: unknown, line: number) => Value,
   report: ImportReport,
 ) {
-  for await (const slice of inTurns(items, ITEMS_READ_PER_TURN)) {
+  for await (const slice of inChunks(items, ITEMS_READ_PER_CHUNK)) {
     yield slice.flatMap(item => {
       try {
         return [read(item, ++report.read)]

@@ -1,7 +1,7 @@
 import type { CityOutline } from '@sklyanka/core'
 import { union } from '@turf/union'
 import { sumBy } from 'es-toolkit'
-import { inTurns } from '../partners'
+import { inChunks } from '../partners'
 
 type Polygons = CityOutline['coordinates']
 
@@ -28,7 +28,7 @@ async function unite(areas: Polygons[]): Promise<Polygons> {
   if (areas.length <= 1) return areas[0] ?? []
   if (areas.length > AREAS_AT_ONCE) {
     const groups: Polygons[] = []
-    for await (const group of inTurns(areas, AREAS_AT_ONCE)) groups.push(await unite(group))
+    for await (const group of inChunks(areas, AREAS_AT_ONCE)) groups.push(await unite(group))
     return unite(groups)
   }
   const whole = union({ type: 'FeatureCollection', features: areas.map(toFeature) })?.geometry

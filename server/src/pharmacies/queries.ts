@@ -3,7 +3,7 @@ import { and, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm'
 import { isEqual, mapValues, omit } from 'es-toolkit'
 import type { Database, Transaction } from '../database'
 import { notFound } from '../http'
-import { inTurns } from '../partners'
+import { inChunks } from '../partners'
 import type { CheckedPharmacy } from './feed'
 import { beginMapChange } from './map-cache'
 import { pharmacies } from './tables'
@@ -58,7 +58,7 @@ export async function adoptPharmacies(tx: Transaction, partnerId: number, entrie
     const row = ownerless.get(code)
     return row?.address === address && !owned.has(code) ? row.id : []
   })
-  for await (const some of inTurns(ids))
+  for await (const some of inChunks(ids))
     await tx.update(pharmacies).set({ partnerId }).where(inArray(pharmacies.id, some))
 }
 
@@ -70,7 +70,7 @@ export async function storePharmacies(tx: Transaction, partnerId: number | null,
     .map(entry => ({ ...entry, id: byCode.get(entry.code)?.id, partnerId, listed: true }))
     .filter(row => !isEqual(row, byCode.get(row.code)))
 
-  for await (const rows of inTurns(changed)) {
+  for await (const rows of inChunks(changed)) {
     const stored = await tx
       .insert(pharmacies)
       .values(rows)

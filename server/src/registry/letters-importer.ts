@@ -96,16 +96,16 @@ const letterLayouts = (read: (cells: Cells, line: number) => string[]) => [
   }),
 ]
 
-const ledger = { table: letters, day: letters.date }
+const appendOnly = { table: letters, day: letters.date }
 
 export const lettersImporter: Importer = {
   kind: 'letters',
   summary: "add the regulator's withdrawal, suspension and permission letters",
-  ledger,
+  appendOnly,
   needsEveryRow: true,
   async run(job) {
     const corrections = createCorrectionWatch()
-    await appendTable(job, ledger, dates =>
+    await appendTable(job, appendOnly, dates =>
       letterLayouts((cells, line) => {
         const letter = letterOf(cells, dates)
         warnIfUnread(letter, line, job.report)

@@ -52,12 +52,12 @@ function registryLayouts(report: ImportReport, dates: DateCells) {
   ]
 }
 
-const ledger = { table: registryRows, day: registryRows.statusDate }
+const appendOnly = { table: registryRows, day: registryRows.statusDate }
 
 export const registryImporter: Importer = {
   kind: 'registry',
   summary: 'add approved, suspended and recalled batches',
-  ledger,
+  appendOnly,
   needsEveryRow: true,
-  run: job => appendTable(job, ledger, dates => registryLayouts(job.report, dates)),
+  run: job => appendTable(job, appendOnly, dates => registryLayouts(job.report, dates)),
 }

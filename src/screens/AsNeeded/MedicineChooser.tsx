@@ -1,7 +1,7 @@
 import { matchesCabinetSearch, sortCabinet } from '@sklyanka/core'
 import { sortBy } from 'es-toolkit'
 import { useMemo, useState } from 'react'
-import { ItemCard, useStandings } from '@/entities/cabinet-item'
+import { ItemCard, useItemStates } from '@/entities/cabinet-item'
 import { WhenLoaded } from '@/entities/household'
 import { NoSchedules } from '@/entities/schedule'
 import { useT } from '@/shared/i18n'
@@ -17,18 +17,18 @@ interface MedicineChooserProps {
 /** The cabinet, with what was lately taken as needed on top and empty packs last. */
 export function MedicineChooser({ onChoose }: MedicineChooserProps) {
   const t = useT()
-  const standings = useStandings()
+  const itemStates = useItemStates()
   const doses = useRecentDoses()
   const [query, setQuery] = useState('')
 
   const items = useMemo(() => {
     const asNeeded = doses.filter(dose => !dose.scheduleId && dose.status === 'taken')
     const recency = new Map(asNeeded.map((dose, index) => [dose.itemId, index]))
-    return sortBy(sortCabinet(standings, 'name'), [
+    return sortBy(sortCabinet(itemStates, 'name'), [
       ({ supply }) => Number(supply === 'out'),
       ({ item }) => -(recency.get(item.id) ?? -1),
     ]).map(({ item }) => item)
-  }, [standings, doses])
+  }, [itemStates, doses])
 
   return (
     <ListScreen

@@ -1,15 +1,15 @@
 import { ATC_GROUPS, type CabinetItem, withdrawalOf } from '@sklyanka/core'
 import { compact, groupBy, partition } from 'es-toolkit'
-import { useStandings } from '@/entities/cabinet-item'
+import { useItemStates } from '@/entities/cabinet-item'
 import { useProductGroups } from '@/entities/product-group'
 import { useCabinetSort } from '@/features/browse-cabinet'
 import { useT } from '@/shared/i18n'
 
-/** In the usual order, packs stand under their ATC groups, below any withdrawn ones. A title is kept by its group's first pack. */
+/** In the usual order, packs are listed by ATC group, below any withdrawn ones. `titles` has each group's first pack. */
 export function useGrouping(items: CabinetItem[], query: string) {
   const t = useT()
   const { sort } = useCabinetSort()
-  const all = useStandings()
+  const all = useItemStates()
   const groups = useProductGroups(compact(all.map(({ item }) => item.productId)))
   const groupOf = ({ productId = '' }: CabinetItem) => groups[productId]?.group ?? 'none'
   const titles = new Map<CabinetItem | undefined, string>()

@@ -1,6 +1,6 @@
 import { type CabinetItem, itemName, photosOf } from '@sklyanka/core'
 import type { ComponentProps } from 'react'
-import { describeMedicine, ItemBadges, MedicineImage, purposeInWords, useStandingOf } from '@/entities/cabinet-item'
+import { describeMedicine, ItemBadges, MedicineImage, purposeInWords, useItemStateOf } from '@/entities/cabinet-item'
 import { ForEditors } from '@/entities/household'
 import { LimitRows } from '@/entities/limit'
 import { ItemSchedules } from '@/features/manage-schedule'
@@ -19,7 +19,7 @@ interface ItemOverviewProps extends Pick<ComponentProps<typeof WatchStatus>, 'on
 export function ItemOverview({ item, onAdd }: ItemOverviewProps) {
   const t = useT()
   const isLargeText = useLargeText()
-  const standing = useStandingOf()(item)
+  const itemState = useItemStateOf()(item)
   return (
     <>
       <Row gap='md'>
@@ -32,11 +32,11 @@ export function ItemOverview({ item, onAdd }: ItemOverviewProps) {
             {describeMedicine(item)}
           </Text>
           {item.purposes?.length ? <Text variant='small'>{item.purposes.map(purposeInWords).join(' · ')}</Text> : null}
-          <ItemBadges standing={{ ...standing, known: undefined }} />
+          <ItemBadges itemState={{ ...itemState, known: undefined }} />
         </Stack>
       </Row>
       <WatchStatus item={item} onAdd={onAdd} />
-      <StockCard standing={standing} />
+      <StockCard itemState={itemState} />
       <ForEditors>
         <TakeNowButton item={item} />
       </ForEditors>

@@ -1,4 +1,4 @@
-import { shareLeft, type Standing, supplyTones } from '@/entities/cabinet-item'
+import { shareLeft, type FullItemState, supplyTones } from '@/entities/cabinet-item'
 import { dayInWords } from '@/entities/dose'
 import { useRunOutDays } from '@/entities/schedule'
 import { useToday } from '@/shared/clock'
@@ -6,22 +6,22 @@ import { useFormat, useT } from '@/shared/i18n'
 import { Card, Icon, ProgressRing, Row, Stack, Text, useLargeText } from '@/shared/ui'
 
 interface StockCardProps {
-  standing: Standing
+  itemState: FullItemState
 }
 
-export function StockCard({ standing }: StockCardProps) {
+export function StockCard({ itemState }: StockCardProps) {
   const t = useT()
   const format = useFormat()
   const today = useToday()
   const isLargeText = useLargeText()
-  const { item, remaining, lastDay, expiry, supply } = standing
+  const { item, remaining, lastDay, expiry, supply } = itemState
   const runsOutOn = useRunOutDays().get(item.id)
   const tone = supplyTones[supply]
   return (
     <Card>
       <Row gap='md'>
         {!isLargeText && (
-          <ProgressRing label={t('cabinet.item.stock')} value={shareLeft(standing)} tone={tone}>
+          <ProgressRing label={t('cabinet.item.stock')} value={shareLeft(itemState)} tone={tone}>
             <Icon name='package-variant' tone={tone} />
           </ProgressRing>
         )}

@@ -1,6 +1,6 @@
 import { type CabinetItem, HOUR_MS, isAnswered, packTroubleOf, timelineOn } from '@sklyanka/core'
 import { useDoseSources } from '@/entities/dose'
-import { useShelf } from '@/entities/schedule'
+import { useCabinetState } from '@/entities/schedule'
 import { currentMoment, useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
@@ -15,7 +15,7 @@ export function TakeNowButton({ item }: TakeNowButtonProps) {
   const t = useT()
   const today = useToday()
   const sources = useDoseSources()
-  if (packTroubleOf(item, useShelf())) return null
+  if (packTroubleOf(item, useCabinetState())) return null
 
   // Logged as an extra dose, a scheduled one would stay open and could be taken again.
   function handlePress() {

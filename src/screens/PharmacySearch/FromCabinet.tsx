@@ -1,6 +1,6 @@
 import { itemName } from '@sklyanka/core'
 import { sortBy, uniqBy } from 'es-toolkit'
-import { describeMedicine, formIcons, useStandings } from '@/entities/cabinet-item'
+import { describeMedicine, formIcons, useItemStates } from '@/entities/cabinet-item'
 import { useT } from '@/shared/i18n'
 import { EmptyState, MenuRow, SectionTitle, Stack } from '@/shared/ui'
 
@@ -13,7 +13,7 @@ interface FromCabinetProps {
 /** Until something is typed: what the person has bought before, with what is running low first. */
 export function FromCabinet({ onPick }: FromCabinetProps) {
   const t = useT()
-  const known = sortBy(useStandings(), [({ supply }) => supply === 'enough', ({ item }) => itemName(item)]).flatMap(
+  const known = sortBy(useItemStates(), [({ supply }) => supply === 'enough', ({ item }) => itemName(item)]).flatMap(
     ({ item }) => (item.productId ? { item, productId: item.productId } : []),
   )
   if (known.length === 0)

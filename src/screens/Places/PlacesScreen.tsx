@@ -1,6 +1,6 @@
 import { MAIN_PLACE_ID } from '@sklyanka/core'
 import { useState } from 'react'
-import { useStandings } from '@/entities/cabinet-item'
+import { useItemStates } from '@/entities/cabinet-item'
 import { type PlaceFacts, usePlaces } from '@/entities/place'
 import { PlaceCard, PlaceSheet, suggestPlace } from '@/features/manage-places'
 import { useT } from '@/shared/i18n'
@@ -11,7 +11,7 @@ export function PlacesScreen() {
   const t = useT()
   const canEdit = useCanEdit()
   const places = usePlaces()
-  const standings = useStandings()
+  const itemStates = useItemStates()
   const [edited, setEdited] = useState<PlaceFacts>()
 
   return (
@@ -32,7 +32,7 @@ export function PlacesScreen() {
         <PlaceCard
           key={place.id}
           place={place}
-          standings={standings}
+          itemStates={itemStates}
           onEdit={place.id === MAIN_PLACE_ID || !canEdit ? undefined : () => setEdited(place)}
         />
       ))}

@@ -1,7 +1,7 @@
 import { effectiveExpiry, packsForDose, type TimelineEntry, warningOf } from '@sklyanka/core'
 import { compact, uniq } from 'es-toolkit'
 import { dateInWords } from '@/entities/dose'
-import { useShelf } from '@/entities/schedule'
+import { useCabinetState } from '@/entities/schedule'
 import { useVerdictOf } from '@/entities/verdict'
 import { useT } from '@/shared/i18n'
 import { useRecords } from '@/shared/records'
@@ -11,7 +11,7 @@ export function useDangersOf() {
   const t = useT()
   const verdictOf = useVerdictOf()
   const schedules = useRecords('schedules')
-  const cabinet = useShelf()
+  const cabinet = useCabinetState()
   const { items, today } = cabinet
 
   return ({ dose, day }: TimelineEntry): string[] => {

@@ -7,7 +7,7 @@ export { useHasLasted } from './useHasLasted'
 
 export const currentMoment = (): Moment => ({ now: Date.now(), zone: phoneTimeZone() })
 
-/** False in a process that a notification or a background turn has started, until `onForeground` fires. */
+/** False in a process that a notification or a background run has started, until `onForeground` fires. */
 export const isAppInSight = () => AppState.currentState !== 'background' && AppState.currentState !== 'inactive'
 
 export function onForeground(listener: () => unknown) {

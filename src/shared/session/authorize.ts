@@ -36,7 +36,7 @@ const lapse = () => useSession.save({ lapsed: true })
 
 async function renewTokens(userId: string, staleHeader: unknown) {
   const [keychainFailure, tokens] = await attemptAsync(() => readTokens(userId))
-  // The 401 then stands, so the Sync screen offers a sign-in, which replaces an item that can no longer be decrypted.
+  // The request then fails with 401, so the Sync screen offers a sign-in, which replaces an item that can no longer be decrypted.
   if (keychainFailure) return
   if (!tokens) return lapse()
   if (bearer(tokens) !== staleHeader) return

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@sklyanka/core'
 import { AppState } from 'react-native'
 import { onReconnect } from '../api'
-import { onBackgroundTurn } from '../background'
+import { onBackgroundRun } from '../background'
 import { isAppInSight, onForeground } from '../clock'
 import type { HouseholdService, SyncEnding } from '../records'
 import { loginRenewed } from './state'
@@ -14,7 +14,7 @@ const AFTER_FAILURE = { firstMs: 2000, longestMs: 5 * MINUTE_MS }
 const pause = ({ firstMs, longestMs }: typeof WHILE_IDLE, repeats: number) =>
   Math.min(longestMs, firstMs * 2 ** repeats) * (0.75 + Math.random() / 4)
 
-/** Syncs on opening the app and while it is open, on signing in or reconnecting, after each write and in background turns. */
+/** Syncs on opening the app and while it is open, on signing in or reconnecting, after each write and in background runs. */
 export const autoSync: HouseholdService = {
   start(household) {
     const sync = () => household.syncNow()
@@ -37,7 +37,7 @@ export const autoSync: HouseholdService = {
     return [
       household.onSyncEnded(planNext),
       household.onLocalWrite(sync),
-      ...[loginRenewed.listen, onForeground, onReconnect, onBackgroundTurn].map(on => on(sync)),
+      ...[loginRenewed.listen, onForeground, onReconnect, onBackgroundRun].map(on => on(sync)),
       () => clearTimeout(timer),
     ]
   },

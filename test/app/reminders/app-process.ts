@@ -30,7 +30,7 @@ export interface Screens {
 }
 
 /** Starts the app's reminder services afresh, as the phone does: no screen, no token and no network. */
-export function startAppProcess(phone: FakePhone, screens: Screens, startedByTurn?: string) {
+export function startAppProcess(phone: FakePhone, screens: Screens, startedByRun?: string) {
   const nativeEvents = new EventEmitter()
   const headlessTasks = new Map<string, () => (data: object) => Promise<void>>()
   const addListener = (name: string, listener: () => void) => {
@@ -38,8 +38,8 @@ export function startAppProcess(phone: FakePhone, screens: Screens, startedByTur
     return { remove: () => nativeEvents.off(name, listener) }
   }
   const AppState = { currentState: 'background', addEventListener: addListener }
-  const { turns, native: backgroundFetch } = createFakeBackgroundFetch(phone.os)
-  turns.running = startedByTurn
+  const { runs, native: backgroundFetch } = createFakeBackgroundFetch(phone.os)
+  runs.running = startedByRun
 
   let callsLeft = Infinity
   const notifee = mapValues(phone.native as Record<string, unknown>, (member, name) =>
@@ -101,7 +101,7 @@ export function startAppProcess(phone: FakePhone, screens: Screens, startedByTur
     household: [reminders.household],
   })
   modules.startNotifications()
-  modules.startBackgroundTurns(modules.currentAccount)
+  modules.startBackgroundRuns(modules.currentAccount)
 
   return {
     ...modules,
@@ -109,7 +109,7 @@ export function startAppProcess(phone: FakePhone, screens: Screens, startedByTur
     get household() {
       return ownHousehold!
     },
-    turns,
+    runs,
     runTask: ({ name, data }: { name: string; data: object }) => headlessTasks.get(name)?.()(data),
     /** No call to Notifee after this many reaches the phone, or returns. */
     diesAfter: (calls: number) => void (callsLeft = calls),
@@ -123,9 +123,9 @@ export function startAppProcess(phone: FakePhone, screens: Screens, startedByTur
       else if (phone.os === 'ios') nativeEvents.emit(`${NOTIFEE_EVENT}-background`, event)
       else await headlessTasks.get(NOTIFEE_EVENT)!()(event)
     },
-    startTurn(turn: { taskId: string; timeout: boolean }) {
-      if (phone.os === 'ios') nativeEvents.emit('fetch', turn)
-      else void headlessTasks.get('BackgroundFetch')!()(turn)
+    startRun(run: { taskId: string; timeout: boolean }) {
+      if (phone.os === 'ios') nativeEvents.emit('fetch', run)
+      else void headlessTasks.get('BackgroundFetch')!()(run)
     },
   }
 }

@@ -88,7 +88,7 @@ describe.each(PHONES)('on %s', (_, Model) => {
     await owner.waitsUntil('08:00')
     await owner.presses('Taken')
     owner.phone.zone = 'Asia/Vladivostok'
-    await owner.getsBackgroundTurn()
+    await owner.getsBackgroundRun()
     await owner.waitsUntil('2027-01-08 08:00')
     expect(owner.reminders.map(({ body }) => body.split(' · ')[1])).toEqual([
       undefined,
@@ -113,7 +113,7 @@ it('iOS rings again when notifications are switched back on, with the app still 
   await owner.schedules()
   await owner.closesApp()
   owner.phone.allowsNotifications = false
-  await owner.getsBackgroundTurn()
+  await owner.getsBackgroundRun()
   await owner.closesApp()
   owner.phone.allowsNotifications = true
   await owner.waitsUntil('08:00')

@@ -84,13 +84,13 @@ it.each(PHONES)('%s stays within its cap for any schedules, and says so before o
   )
 })
 
-it('iOS goes on past its one-shots when it grants a background turn now and then', async () => {
+it('iOS goes on past its one-shots when it grants a background run now and then', async () => {
   const owner = await Owner.of(FakeIphone)
   await owner.schedules({ times: ['08:00', '14:00', '20:00'], pattern: 'cycle', cycle: { daysOn: 21, daysOff: 7 } })
   for (const fortnight of range(1, 7)) {
     await owner.closesApp()
     await owner.waitsUntil(`${addDays('2027-01-07', fortnight * 14)} 03:00`)
-    await owner.getsBackgroundTurn()
+    await owner.getsBackgroundRun()
   }
   expect(owner.reminders).toHaveLength(3 * 21 * 3)
   expect(owner.notices).toEqual([])
@@ -142,7 +142,7 @@ describe('Android', () => {
     expect(owner.reminderTimes).toEqual(['2027-01-07 08:03'])
   })
 
-  it.each(['opensApp', 'getsBackgroundTurn'] as const)(
+  it.each(['opensApp', 'getsBackgroundRun'] as const)(
     'sets the alarms that a force stop removed, though they are still listed, when the owner %s',
     async wakesApp => {
       const owner = await Owner.of(FakeAndroid)
@@ -165,14 +165,14 @@ describe('Android', () => {
     expect(owner.reminders).toHaveLength(365)
   })
 
-  it('lets a background turn that has started the app run to its end, and asks for turns once opened', async () => {
+  it('lets a background run that has started the app run to its end, and asks for turns once opened', async () => {
     const owner = await Owner.of(FakeAndroid)
     await owner.closesApp()
-    await owner.getsBackgroundTurn()
-    expect(owner.app.turns).toMatchObject({ finished: ['turn'], timesConfigured: 0 })
+    await owner.getsBackgroundRun()
+    expect(owner.app.runs).toMatchObject({ finished: ['run'], timesConfigured: 0 })
     await owner.opensApp()
     await owner.opensApp()
-    expect(owner.app.turns.timesConfigured).toBe(1)
+    expect(owner.app.runs.timesConfigured).toBe(1)
   })
 
   it('keeps room on show for reminders, however many notices pile up', async () => {

@@ -47,14 +47,14 @@ describe.each(PHONES)('on %s', (_, Model) => {
       ])
     })
 
-    it('opens with a recall that a background turn has found', async () => {
+    it('opens with a recall that a background run has found', async () => {
       await owner.schedules({}, PACK)
       await owner.closesApp()
-      owner.app.onBackgroundTurn(() =>
+      owner.app.onBackgroundRun(() =>
         owner.app.rememberVerdicts(owner.app.household.account, [RECALL], toInstant(Date.now())),
       )
-      await owner.getsBackgroundTurn()
-      expect(owner.app.turns.finished).toEqual(['turn'])
+      await owner.getsBackgroundRun()
+      expect(owner.app.runs.finished).toEqual(['run'])
       await owner.waitsUntil('08:00')
       expect(firstLines()).toEqual(['Batch recalled: Testolin. Ask your doctor or pharmacist.'])
     })
@@ -153,13 +153,13 @@ describe.each(PHONES)('on %s', (_, Model) => {
     expect(owner.app.household.getStock().get('pack')).toBe(19)
   })
 
-  it('a background turn that runs out of time is finished at once', async () => {
+  it('a background run that runs out of time is finished at once', async () => {
     await owner.closesApp()
-    owner.app.onBackgroundTurn(() => new Promise(() => {}))
-    await owner.getsBackgroundTurn()
-    expect(owner.app.turns.finished).toEqual([])
-    await owner.getsBackgroundTurn({ timeout: true })
-    expect(owner.app.turns.finished).toEqual(['turn'])
+    owner.app.onBackgroundRun(() => new Promise(() => {}))
+    await owner.getsBackgroundRun()
+    expect(owner.app.runs.finished).toEqual([])
+    await owner.getsBackgroundRun({ timeout: true })
+    expect(owner.app.runs.finished).toEqual(['run'])
   })
 
   describe('a failure', () => {
@@ -170,11 +170,11 @@ describe.each(PHONES)('on %s', (_, Model) => {
       owner.phone.isDiskFull = true
       await owner.schedules()
       await owner.closesApp()
-      await owner.getsBackgroundTurn()
-      await owner.getsBackgroundTurn()
+      await owner.getsBackgroundRun()
+      await owner.getsBackgroundRun()
       expect(owner.notices).toMatchObject([{ title: 'Reminders could not be set' }])
       owner.phone.isDiskFull = false
-      await owner.getsBackgroundTurn()
+      await owner.getsBackgroundRun()
       await owner.waitsUntil('08:00')
       expect(owner.phone.onShow).toMatchObject([{ buttons: ['Taken', 'Snooze 10 min'] }])
     })

@@ -115,10 +115,10 @@ export class Owner<Phone extends FakePhone> implements Screens {
     if (opensApp) await this.opensApp()
   }
 
-  async getsBackgroundTurn({ timeout = false } = {}) {
-    if (this.running) this.running.turns.running = 'turn'
-    else this.startProcess('turn')
-    this.app.startTurn({ taskId: 'turn', timeout })
+  async getsBackgroundRun({ timeout = false } = {}) {
+    if (this.running) this.running.runs.running = 'run'
+    else this.startProcess('run')
+    this.app.startRun({ taskId: 'run', timeout })
     await this.settle()
   }
 
@@ -150,9 +150,9 @@ export class Owner<Phone extends FakePhone> implements Screens {
     await this.settle()
   }
 
-  private startProcess(turn?: string) {
+  private startProcess(run?: string) {
     if (this.phone instanceof FakeAndroid) this.phone.startProcess()
-    return (this.running = startAppProcess(this.phone, this, turn))
+    return (this.running = startAppProcess(this.phone, this, run))
   }
 
   private instantOf(time: string | number) {

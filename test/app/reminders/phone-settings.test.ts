@@ -32,7 +32,7 @@ describe.each(PHONES)('medicine names on %s', (_, Model) => {
     await owner.does(app => app.chooseMedicineNames('hidden'))
     expect(JSON.stringify([...owner.phone.pending.values()])).not.toContain('Testolin')
     const armed = owner.phone.triggersCreated
-    await owner.getsBackgroundTurn()
+    await owner.getsBackgroundRun()
     expect(owner.phone.triggersCreated).toBe(armed)
 
     await owner.does(app => app.chooseMedicineNames('shown'))

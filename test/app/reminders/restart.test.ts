@@ -16,7 +16,7 @@ describe('on Android, a reminder that rang at 09:00', () => {
 
   it('rings once more after a restart, and can then be taken', async () => {
     await owner.keepsPhoneOffUntil('09:05')
-    await owner.getsBackgroundTurn()
+    await owner.getsBackgroundRun()
     expect(owner.reminderTimes).toEqual(['2027-01-07 09:00', '2027-01-07 09:05'])
     expect(owner.phone.onShow).toMatchObject([NOT_MARKED])
     await owner.presses('Taken')
@@ -42,7 +42,7 @@ describe('on Android, a reminder that rang at 09:00', () => {
     owner.phone.allowsAutostart = false
     await owner.keepsPhoneOffUntil('09:05')
     expect(owner.phone.onShow).toEqual([])
-    await owner.getsBackgroundTurn()
+    await owner.getsBackgroundRun()
     expect(owner.phone.onShow).toMatchObject([NOT_MARKED])
   })
 

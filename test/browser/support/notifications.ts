@@ -26,7 +26,7 @@ export const setPhoneSettings = (page: Page, settings: PreviewPhoneSettings) =>
     document.dispatchEvent(new Event('visibilitychange'))
   }, JSON.stringify(settings))
 
-export const grantBackgroundTurn = (page: Page) => page.evaluate('backgroundTurn()')
+export const grantBackgroundRun = (page: Page) => page.evaluate('backgroundRun()')
 
 /** Lets the app arm the reminder for this instant, and then moves the clock there. */
 export async function waitForReminder(phone: Phone, instant: string) {

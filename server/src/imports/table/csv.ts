@@ -85,7 +85,7 @@ export async function* readCsv<Value>(source: Source, layouts: Layout<Value>[]):
   function lineEndsWithin(cell: string) {
     if (!cell.includes('\n') && !cell.includes('\r')) return 0
     const lines = cell.split(LINE_END)
-    // A stray quote runs on to the next one, and the rows between would be lost without a word.
+    // A stray quote runs on to the next one, and the rows between would be silently lost.
     // The parser leaves the opening quote in a cell that did not end at its closing one.
     if (cell.startsWith('"') && cell.includes(delimiter)) throw unclosedQuote(line)
     return lines.length - 1

@@ -9,16 +9,16 @@ import { useT } from '@/shared/i18n'
 import { useRecord } from '@/shared/records'
 import { useTheme } from '@/shared/theme'
 import { Badge, Row } from '@/shared/ui'
-import type { Standing } from '../model/useStandings'
+import type { FullItemState } from '../model/useItemStates'
 
 interface ItemBadgesProps {
-  standing: Standing
+  itemState: FullItemState
   /** For a row of a list: slim, and with no icons. */
   brief?: boolean
 }
 
 /** What needs the person's attention, most urgent first, and the cabinet unless it is the main one. */
-export function ItemBadges({ standing: { item, known, expiry, lastDay, supply }, brief }: ItemBadgesProps) {
+export function ItemBadges({ itemState: { item, known, expiry, lastDay, supply }, brief }: ItemBadgesProps) {
   const t = useT()
   const today = useToday()
   const { tints } = useTheme()

@@ -5,7 +5,7 @@ import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { CompactRow, ProgressBar, Row, Text } from '@/shared/ui'
 import { describeStrength } from '../model/describe'
-import { shareLeft, supplyTones, useStandingOf } from '../model/useStandings'
+import { shareLeft, supplyTones, useItemStateOf } from '../model/useItemStates'
 import { ItemBadges } from './ItemBadges'
 import { MedicineImage } from './MedicineImage'
 
@@ -23,8 +23,8 @@ export function ItemCard({ item, runsOutOn, onPress }: ItemCardProps) {
   const t = useT()
   const format = useFormat()
   const today = useToday()
-  const standing = useStandingOf()(item)
-  const { remaining, lastDay, expiry, supply } = standing
+  const itemState = useItemStateOf()(item)
+  const { remaining, lastDay, expiry, supply } = itemState
   const daysCovered = daysBetween(today, runsOutOn ?? today)
   const stock = [
     format.amount(remaining, item.unit),
@@ -36,7 +36,7 @@ export function ItemCard({ item, runsOutOn, onPress }: ItemCardProps) {
       leading={<MedicineImage medicine={item} photo={photosOf('cabinet', item)[0]} size={IMAGE_SIZE} />}
       title={itemName(item)}
       suffix={describeStrength(item)}
-      badges={<ItemBadges brief standing={standing} />}
+      badges={<ItemBadges brief itemState={itemState} />}
       onPress={onPress}
     >
       <Row wrap gap='none' align='flex-start' justify='space-between' style={styles.facts}>
@@ -46,7 +46,7 @@ export function ItemCard({ item, runsOutOn, onPress }: ItemCardProps) {
             <ProgressBar
               thin
               label={t('cabinet.item.remaining')}
-              value={shareLeft(standing)}
+              value={shareLeft(itemState)}
               tone={supplyTones[supply]}
             />
           </View>

@@ -6,18 +6,18 @@ import { useRecords } from '@/shared/records'
 import { SelectField, type SelectFieldProps } from '@/shared/ui'
 import { describeStrength } from '../model/describe'
 import { formIcons } from '../model/form-icons'
-import { useStandings } from '../model/useStandings'
+import { useItemStates } from '../model/useItemStates'
 
 /** Picks one of the cabinet's items by its id. */
 export function ItemField(props: Omit<SelectFieldProps<string>, 'options'>) {
   const t = useT()
   const format = useFormat()
-  const standings = useStandings()
+  const itemStates = useItemStates()
   const places = useRecords('places')
 
   const options = useMemo(
     () =>
-      sortCabinet(standings, 'name').map(({ item, remaining, lastDay, expiry, known, placeId }) => {
+      sortCabinet(itemStates, 'name').map(({ item, remaining, lastDay, expiry, known, placeId }) => {
         const withdrawal = withdrawalOf(known)
         const useBy = lastDay && t('cabinet.card.until', { day: format.day(lastDay, 'dd.MM.yyyy') })
         const facts = [
@@ -33,7 +33,7 @@ export function ItemField(props: Omit<SelectFieldProps<string>, 'options'>) {
           icon: formIcons[item.form ?? 'other'],
         }
       }),
-    [format, places, standings, t],
+    [format, places, itemStates, t],
   )
 
   return <SelectField options={options} {...props} />

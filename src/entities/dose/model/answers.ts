@@ -10,7 +10,7 @@ import {
   packsForDose,
   packsOf,
   remainingStock,
-  type Shelf,
+  type CabinetState,
   skippedDose,
   takenDose,
   toInstant,
@@ -43,10 +43,10 @@ async function answerDoses(household: Household, ids: readonly string[], answer:
 }
 
 /** The cabinet comes from the caller, since it needs the verdicts. */
-type ShelfOf = (household: Household) => Shelf
+type CabinetStateOf = (household: Household) => CabinetState
 
 /** Takes doses one after another, each from the packs that those before it have left. */
-function takerFor(household: Household, shelfOf: ShelfOf) {
+function takerFor(household: Household, cabinetStateOf: CabinetStateOf) {
   let left: Map<string, number> | undefined
   return (dose: DoseDraft, actedAt: string, correction?: DoseCorrection): DoseDraft => {
     const stock = (left ??= new Map(household.getStock()))
@@ -69,7 +69,7 @@ function takerFor(household: Household, shelfOf: ShelfOf) {
     const itemId = packInUse && dose.secondItemId === packInUse ? packInUse : dose.itemId
     const drawn = {
       ...taken,
-      ...packsForDose({ ...taken, itemId }, household.getRecords('schedules'), { ...shelfOf(household), stock }),
+      ...packsForDose({ ...taken, itemId }, household.getRecords('schedules'), { ...cabinetStateOf(household), stock }),
     }
     count(drawn, 1)
     return drawn
@@ -77,8 +77,13 @@ function takerFor(household: Household, shelfOf: ShelfOf) {
 }
 
 /** As taken now or, with `onTime`, when each was due. */
-export function recordTaken(household: Household, ids: readonly string[], shelfOf: ShelfOf, onTime = false) {
-  const take = takerFor(household, shelfOf)
+export function recordTaken(
+  household: Household,
+  ids: readonly string[],
+  cabinetStateOf: CabinetStateOf,
+  onTime = false,
+) {
+  const take = takerFor(household, cabinetStateOf)
   return answerDoses(
     household,
     ids,
@@ -94,8 +99,13 @@ export const undoDoses = (household: Household, ids: readonly string[]) =>
   answerDoses(household, ids, (dose, actedAt) => isAnswered(dose) && undoneDose(dose, actedAt))
 
 /** Records a dose as taken with its real amount or time, whatever its status was. */
-export function recordCorrection(household: Household, id: string, correction: DoseCorrection, shelfOf: ShelfOf) {
-  const take = takerFor(household, shelfOf)
+export function recordCorrection(
+  household: Household,
+  id: string,
+  correction: DoseCorrection,
+  cabinetStateOf: CabinetStateOf,
+) {
+  const take = takerFor(household, cabinetStateOf)
   return answerDoses(household, [id], (dose, actedAt) => take(dose, actedAt, correction))
 }
 

@@ -25,7 +25,7 @@ export const isForPerson = ({ personId }: { personId?: string }, choice: PersonC
   choice === EVERYONE || choice === (personId ?? OWNER)
 
 /**
- * State for a `PersonFilter`, which lets go of a person who is deleted. With nobody else in the household there is no
+ * State for a `PersonFilter`, which is reset when its person is deleted. With nobody else in the household there is no
  * filter, and the choice is `whenAlone`: pass `OWNER` where records are added up, so that a former member's stay out.
  */
 export function usePersonChoice(whenAlone: PersonChoice = EVERYONE) {

@@ -1,6 +1,6 @@
 import { PHOTO_KINDS } from '@sklyanka/core'
 import { isEqual } from 'es-toolkit'
-import { afterBackgroundTurn } from '@/shared/background'
+import { afterBackgroundRun } from '@/shared/background'
 import type { HouseholdService } from '@/shared/records'
 import { erasePhotos, handOverPhotos } from './folder'
 import { doubtServerPhotos, photosOfUnsentRecords, syncPhotos } from './sync'
@@ -31,7 +31,7 @@ export const photoSync: HouseholdService = {
       household.onRecordsChange(kinds => PHOTO_KINDS.some(kind => kinds.includes(kind)) && followRecords()),
       household.view.subscribe(({ unsent }, previous) => unsent !== previous.unsent && followUnsent()),
       household.onSynced(() => (latestRound = tidyPhotos(household).then(() => syncPhotos(household)))),
-      afterBackgroundTurn(() => latestRound),
+      afterBackgroundRun(() => latestRound),
     ]
   },
   erase: erasePhotos,

@@ -16,7 +16,7 @@ import { t } from '@/shared/i18n'
 import { type Household, type RecordChange, useRecords } from '@/shared/records'
 import { choose } from '@/shared/ui'
 
-/** More than this at once would go unread; the rest wait on Today for their turn. */
+/** More than this at once would go unread; Today shows the rest as these are acknowledged. */
 export const OVERLAPS_AT_ONCE = 2
 
 export function overlapInWords({ pair: [one, other], ingredients }: IngredientOverlap): string {

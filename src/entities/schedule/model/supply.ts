@@ -4,7 +4,7 @@ import {
   dayAt,
   effectiveExpiry,
   forecastRunOutDays,
-  type Shelf,
+  type CabinetState,
   withdrawalOf,
 } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
@@ -23,7 +23,7 @@ export function useRunOutDays(): ReadonlyMap<string, Day> {
   return useMemo(() => forecastRunOutDays(sources, stock, moment), [sources, stock, moment])
 }
 
-export function useShelf(): Shelf {
+export function useCabinetState(): CabinetState {
   const items = useRecords('cabinet')
   const stock = useStock()
   const today = useToday()
@@ -34,7 +34,7 @@ export function useShelf(): Shelf {
   )
 }
 
-export function getShelf(household: Household): Shelf {
+export function getCabinetState(household: Household): CabinetState {
   const { now, zone } = household.moment()
   return {
     items: household.getRecords('cabinet'),

@@ -29,7 +29,7 @@ export async function replyToLetters(
     ? questionIds.map(id => ({ kind: 'acknowledgements', save: { id: `${id}_${newId()}` } }))
     : former.map(({ id }) => ({ kind: 'acknowledgements', delete: id }))
   if (changes.length > 0) await household.commitChanges(changes)
-  // From here the household's record speaks for a "yes", so that another phone can take it back too.
+  // A "yes" is now kept only in the household's record, so that another phone can take it back too.
   if (isTheirs)
     await changeItemVerdict(account, pack, known => ({ ...known, replies: omit(known.replies ?? {}, questionIds) }))
 }

@@ -8,7 +8,7 @@ import {
 } from '@sklyanka/core'
 import { sortBy } from 'es-toolkit'
 import { useMemo } from 'react'
-import { type Standing, useStandings } from '@/entities/cabinet-item'
+import { type FullItemState, useItemStates } from '@/entities/cabinet-item'
 import { createPersistedStore } from '@/shared/storage'
 
 export interface CabinetView {
@@ -20,18 +20,18 @@ export interface CabinetView {
 
 export const useCabinetSort = createPersistedStore<{ sort: CabinetSort }>('cabinet-sort', { sort: 'name' })
 
-const rankToBrowse = ({ known }: Standing) => Number(!withdrawalOf(known))
-const rankToTake = ({ known, expiry }: Standing) => Number(!!withdrawalOf(known) || expiry === 'expired')
+const rankToBrowse = ({ known }: FullItemState) => Number(!withdrawalOf(known))
+const rankToTake = ({ known, expiry }: FullItemState) => Number(!!withdrawalOf(known) || expiry === 'expired')
 
 /** Withdrawn packs come first. A search is for something to take, so there they come last, with the expired. */
 export function useCabinetList({ filter, query, placeId }: CabinetView) {
-  const standings = useStandings()
+  const itemStates = useItemStates()
   const { sort } = useCabinetSort()
   const rank = query.trim() ? rankToTake : rankToBrowse
-  const sorted = useMemo(() => sortBy(sortCabinet(standings, sort), [rank]), [rank, sort, standings])
+  const sorted = useMemo(() => sortBy(sortCabinet(itemStates, sort), [rank]), [rank, sort, itemStates])
   const items = sorted
-    .filter(standing => (!placeId || standing.placeId === placeId) && matchesCabinetFilter(standing, filter))
+    .filter(itemState => (!placeId || itemState.placeId === placeId) && matchesCabinetFilter(itemState, filter))
     .map(({ item }) => item)
     .filter(item => matchesCabinetSearch(item, query))
-  return { items, isCabinetEmpty: standings.length === 0 }
+  return { items, isCabinetEmpty: itemStates.length === 0 }
 }

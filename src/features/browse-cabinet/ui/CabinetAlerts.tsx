@@ -1,6 +1,6 @@
 import { itemName, matchesCabinetFilter } from '@sklyanka/core'
 import { uniq } from 'es-toolkit'
-import { useStandings } from '@/entities/cabinet-item'
+import { useItemStates } from '@/entities/cabinet-item'
 import { shorten, useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
 import { useUser } from '@/shared/session'
@@ -16,12 +16,14 @@ const LONGEST_HINT = 60
 /** A row each for the expired, the expiring and the low, leading to that filter. Draws nothing when all is well. */
 export function CabinetAlerts() {
   const t = useT()
-  const standings = useStandings()
+  const itemStates = useItemStates()
   const days = useUser()?.expiryWarnDays
 
   const alerts = ALERTS.map(alert => ({
     ...alert,
-    names: standings.filter(standing => matchesCabinetFilter(standing, alert.filter)).map(({ item }) => itemName(item)),
+    names: itemStates
+      .filter(itemState => matchesCabinetFilter(itemState, alert.filter))
+      .map(({ item }) => itemName(item)),
   })).filter(({ names }) => names.length > 0)
   if (alerts.length === 0) return null
 

@@ -2,7 +2,7 @@ import { toInstant } from '@sklyanka/core'
 import { changeCheck, getCheck, getChecks, handOverChecks } from '@/entities/pack-check'
 import { fetchVerdict, fetchVerdicts, getServerVersion, rememberVerdicts, warnFromList } from '@/entities/verdict'
 import { apiErrorOf, onReconnect } from '@/shared/api'
-import { onBackgroundTurn } from '@/shared/background'
+import { onBackgroundRun } from '@/shared/background'
 import { onForeground } from '@/shared/clock'
 import { logFailure } from '@/shared/events'
 import { type Account, type AccountService, perAccount } from '@/shared/session'
@@ -63,7 +63,7 @@ export const pendingChecks: AccountService = {
     const answer = () => answerPendingChecks(account)
     void answer()
     return [
-      ...[onReconnect, onForeground, onBackgroundTurn].map(on => on(answer)),
+      ...[onReconnect, onForeground, onBackgroundRun].map(on => on(answer)),
       () => clearTimeout(askingOf(account).retryTimer),
     ]
   },

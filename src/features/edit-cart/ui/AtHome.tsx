@@ -1,7 +1,7 @@
 import { homeSupplyOf, type Product } from '@sklyanka/core'
 import { useMemo } from 'react'
 import { briefName, doseTitle } from '@/entities/dose'
-import { useShelf } from '@/entities/schedule'
+import { useCabinetState } from '@/entities/schedule'
 import { useFormat, useT } from '@/shared/i18n'
 import { FactLine } from '@/shared/ui'
 
@@ -12,8 +12,8 @@ interface AtHomeProps {
 export function AtHome({ product }: AtHomeProps) {
   const t = useT()
   const format = useFormat()
-  const shelf = useShelf()
-  const { usable, trouble } = useMemo(() => homeSupplyOf(product, shelf), [product, shelf])
+  const cabinetState = useCabinetState()
+  const { usable, trouble } = useMemo(() => homeSupplyOf(product, cabinetState), [product, cabinetState])
   return (
     <>
       {usable.map(({ item, amount, isSame }) => (

@@ -1,7 +1,7 @@
 import { type CabinetItem, indexDoses, itemName, nextSlotOf, sparePacksOf } from '@sklyanka/core'
 import { rememberCountingOf } from '@/entities/cabinet-item'
 import { briefName } from '@/entities/dose'
-import { getShelf, moveSchedules, spareInWords } from '@/entities/schedule'
+import { getCabinetState, moveSchedules, spareInWords } from '@/entities/schedule'
 import { t } from '@/shared/i18n'
 import { type Household, removeRecord, restoreRecord } from '@/shared/records'
 import { choose, confirm, showToast, trySaving } from '@/shared/ui'
@@ -13,7 +13,7 @@ function successionOf(household: Household, item: CabinetItem) {
   const schedules = household
     .getRecords('schedules')
     .filter(one => one.itemId === item.id && nextSlotOf(one, index, moment))
-  const [spare] = schedules.length > 0 ? sparePacksOf(item, getShelf(household)) : []
+  const [spare] = schedules.length > 0 ? sparePacksOf(item, getCabinetState(household)) : []
   return { schedules, spare }
 }
 

@@ -50,7 +50,7 @@ export async function signOut(account: Account): Promise<void> {
     destructive,
   })
   if (!agreed) return
-  // A dose may have been marked from a notification while the question stood.
+  // A dose may have been marked from a notification while the question was open.
   if (!destructive && describeLosses(account).length > 0) return signOut(account)
   if (await trySaving(endLogin)) navigate('Home')
 }

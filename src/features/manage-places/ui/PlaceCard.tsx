@@ -1,6 +1,6 @@
 import { withdrawalOf } from '@sklyanka/core'
 import { StyleSheet } from 'react-native'
-import type { Standing } from '@/entities/cabinet-item'
+import type { FullItemState } from '@/entities/cabinet-item'
 import { useIsLoaded } from '@/entities/household'
 import { type PlaceFacts, placeIcons } from '@/entities/place'
 import { useT } from '@/shared/i18n'
@@ -8,22 +8,22 @@ import { navigate } from '@/shared/navigation'
 import { useTheme } from '@/shared/theme'
 import { Card, Icon, IconButton, IconCircle, Stack, Text, Touchable, useLargeText } from '@/shared/ui'
 
-const needsAttention = ({ known, expiry, supply }: Standing) =>
+const needsAttention = ({ known, expiry, supply }: FullItemState) =>
   !!withdrawalOf(known) || expiry === 'expired' || expiry === 'expiring' || supply !== 'enough'
 
 interface PlaceCardProps {
   place: PlaceFacts
   /** The items of every cabinet. */
-  standings: readonly Standing[]
+  itemStates: readonly FullItemState[]
   onEdit?: () => void
 }
 
-export function PlaceCard({ place, standings, onEdit }: PlaceCardProps) {
+export function PlaceCard({ place, itemStates, onEdit }: PlaceCardProps) {
   const t = useT()
   const { tints } = useTheme()
   const isLargeText = useLargeText()
   const isLoaded = useIsLoaded()
-  const kept = standings.filter(({ placeId }) => placeId === place.id)
+  const kept = itemStates.filter(({ placeId }) => placeId === place.id)
   const troubled = kept.filter(needsAttention).length
 
   return (

@@ -1,4 +1,4 @@
-import { useStandings } from '@/entities/cabinet-item'
+import { useItemStates } from '@/entities/cabinet-item'
 import { usePlaces } from '@/entities/place'
 import { useT } from '@/shared/i18n'
 import { useAppNavigation } from '@/shared/navigation'
@@ -12,7 +12,7 @@ export function PlaceCards() {
   const navigation = useAppNavigation()
   const canEdit = useCanEdit()
   const places = usePlaces()
-  const standings = useStandings()
+  const itemStates = useItemStates()
   if (places.length < 2) return null
 
   return (
@@ -22,7 +22,7 @@ export function PlaceCards() {
         action={canEdit ? { label: t('common.edit'), onPress: () => navigation.navigate('Places') } : undefined}
       />
       {places.map(place => (
-        <PlaceCard key={place.id} place={place} standings={standings} />
+        <PlaceCard key={place.id} place={place} itemStates={itemStates} />
       ))}
     </Stack>
   )

@@ -18,7 +18,7 @@ import { union } from 'es-toolkit'
 import { type ComponentType, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { MedicineLabel } from '@/entities/cabinet-item'
-import { useShelf } from '@/entities/schedule'
+import { useCabinetState } from '@/entities/schedule'
 import { useFormat, useT } from '@/shared/i18n'
 import { Card, Chip, FormTextField, Row, SelectField, Text } from '@/shared/ui'
 import { useScheduleFields } from '../model/form-schema'
@@ -40,7 +40,7 @@ const doseUnitOf = (medicine: NewMedicineValues) =>
 export function NewMedicineFields({ Suggestions, onPickPack }: NewMedicineFieldsProps) {
   const t = useT()
   const format = useFormat()
-  const shelf = useShelf()
+  const cabinetState = useCabinetState()
   const { control, fill } = useScheduleFields()
   const [medicine, unit] = useWatch({ control, name: ['newMedicine', 'unit'] })
   const [query, setQuery] = useState('')
@@ -48,11 +48,11 @@ export function NewMedicineFields({ Suggestions, onPickPack }: NewMedicineFields
   if (!medicine) return null
 
   const typedName = plainWording(query.trim())
-  const atHome = shelf.items.filter(
+  const atHome = cabinetState.items.filter(
     item =>
       typedName.length >= SHORTEST_QUERY &&
       plainWording(itemName(item)).startsWith(typedName) &&
-      !packTroubleOf(item, shelf),
+      !packTroubleOf(item, cabinetState),
   )
 
   /** A count that came from the catalogue is of no use in another unit. */
@@ -109,7 +109,7 @@ export function NewMedicineFields({ Suggestions, onPickPack }: NewMedicineFields
         <Card key={item.id} onPress={() => onPickPack(item)}>
           <MedicineLabel brief medicine={item}>
             <Text variant='label' tone='green'>
-              {t('schedule.quick.atHome', { amount: format.amount(shelf.stock.get(item.id) ?? 0, item.unit) })}
+              {t('schedule.quick.atHome', { amount: format.amount(cabinetState.stock.get(item.id) ?? 0, item.unit) })}
             </Text>
           </MedicineLabel>
         </Card>

@@ -1,6 +1,6 @@
 import { packChangeFor } from '@sklyanka/core'
 import { briefName, useDoseIndex } from '@/entities/dose'
-import { moveSchedules, spareInWords, useShelf } from '@/entities/schedule'
+import { moveSchedules, spareInWords, useCabinetState } from '@/entities/schedule'
 import { useMoment } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import { useCanEdit, useHousehold, useRecords } from '@/shared/records'
@@ -16,12 +16,12 @@ export function SparePackOffers({ itemId }: SparePackOffersProps) {
   const t = useT()
   const household = useHousehold()
   const schedules = useRecords('schedules')
-  const [index, shelf, moment] = [useDoseIndex(), useShelf(), useMoment()]
+  const [index, cabinetState, moment] = [useDoseIndex(), useCabinetState(), useMoment()]
   const ids = new Set(itemId ? [itemId] : schedules.flatMap(one => (one.state === 'active' ? one.itemId : [])))
   if (!useCanEdit()) return null
 
-  return shelf.items.map(item => {
-    const change = ids.has(item.id) && packChangeFor(item, schedules, index, shelf, moment)
+  return cabinetState.items.map(item => {
+    const change = ids.has(item.id) && packChangeFor(item, schedules, index, cabinetState, moment)
     if (!change) return null
 
     const handleMove = async () => {

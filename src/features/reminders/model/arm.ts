@@ -4,7 +4,7 @@ import { notifier, type PendingNotification, visibleText } from '@/shared/notifi
 import type { Composed } from './compose'
 
 const AT_ONCE = 20
-/** Deliveries wake the app to vouch for the next ones, so a short background turn need go no further. */
+/** A background run is short, so it checks only this many alarms. Each delivery wakes the app to check the next. */
 export const VOUCHED_IN_BACKGROUND = 20
 
 /** Notifee's list on Android outlives the alarms, which a force stop removes. */

@@ -1,7 +1,7 @@
 import { debounce } from 'es-toolkit'
 import { AppState } from 'react-native'
 import { onVerdictsChange } from '@/entities/verdict'
-import { afterBackgroundTurn, onBackgroundTurn, onSystemChange } from '@/shared/background'
+import { afterBackgroundRun, onBackgroundRun, onSystemChange } from '@/shared/background'
 import { onZoneChange } from '@/shared/clock'
 import { onLanguageChange } from '@/shared/i18n'
 import {
@@ -52,9 +52,9 @@ export function startReminders() {
   onTimedNoticesChange(reconcileReminders)
   onSystemChange(followSystemChange)
 
-  // Once at the start, as the network may use up the turn, and again for what a sync or a recall check has brought.
-  onBackgroundTurn(reconcileReminders)
-  afterBackgroundTurn(reconcileReminders)
+  // Once at the start, as the network may use up the run, and again for what a sync or a recall check has brought.
+  onBackgroundRun(reconcileReminders)
+  afterBackgroundRun(reconcileReminders)
 
   afterDrawing()
 
@@ -74,7 +74,7 @@ export function startReminders() {
         }),
         household.view.subscribe((view, previous) => view.membership !== previous.membership && handleChange()),
         ringingChoicesOf(household).subscribe(handleChange),
-        afterBackgroundTurn(() => watchStock(household)),
+        afterBackgroundRun(() => watchStock(household)),
       ]
     },
   }

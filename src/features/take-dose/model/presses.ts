@@ -20,7 +20,7 @@ import {
 } from '@/entities/dose'
 import { breachesInWords } from '@/entities/limit'
 import { giverInWords } from '@/entities/person'
-import { getShelf } from '@/entities/schedule'
+import { getCabinetState } from '@/entities/schedule'
 import { shorten, t } from '@/shared/i18n'
 import type { Household } from '@/shared/records'
 import { choose, confirm, showToast, trySaving } from '@/shared/ui'
@@ -39,12 +39,12 @@ function noteAnswer() {
 }
 
 export const correctDose = (household: Household, id: string, correction: DoseCorrection) =>
-  recordCorrection(household, id, correction, getShelf)
+  recordCorrection(household, id, correction, getCabinetState)
 
 /** With one Undo for exactly those that it changed. */
 export const takeWithUndo = (household: Household, ids: readonly string[], onTime = false) =>
   trySaving(async () => {
-    const taken = (await recordTaken(household, ids, getShelf, onTime)).map(({ id }) => id)
+    const taken = (await recordTaken(household, ids, getCabinetState, onTime)).map(({ id }) => id)
     if (taken.length > 0)
       showToast(t('today.takenCount', { count: taken.length }), { onUndo: () => undoDoses(household, taken) })
   })
@@ -106,7 +106,7 @@ export async function askAndTake(household: Household, shown: readonly TimelineE
   if (when === 'now' && !(await agreesToShortGap(household, doses, today))) return
   const ids = doses.map(({ id }) => id)
   if (ids.length > 1) await takeWithUndo(household, ids, when === 'onTime')
-  else await trySaving(() => recordTaken(household, ids, getShelf, when === 'onTime'))
+  else await trySaving(() => recordTaken(household, ids, getCabinetState, when === 'onTime'))
 }
 
 /** The same questions, for a dose that is recorded with its own amount and no time. Undefined if the person backs out. */

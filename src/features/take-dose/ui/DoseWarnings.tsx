@@ -9,7 +9,7 @@ import {
 } from '@sklyanka/core'
 import { upperFirst } from 'es-toolkit'
 import { StyleSheet } from 'react-native'
-import { useShelf } from '@/entities/schedule'
+import { useCabinetState } from '@/entities/schedule'
 import { useItemVerdict } from '@/entities/verdict'
 import { useFormat, useT } from '@/shared/i18n'
 import { useRecords } from '@/shared/records'
@@ -27,9 +27,9 @@ interface DoseWarningsProps {
 function useSpareUse(dose: DoseDraft, day: string) {
   const t = useT()
   const format = useFormat()
-  const [schedules, shelf] = [useRecords('schedules'), useShelf()]
-  if (day > shelf.today) return undefined
-  const { itemId, secondItemId, secondAmount = 0 } = packsForDose(dose, schedules, shelf)
+  const [schedules, cabinetState] = [useRecords('schedules'), useCabinetState()]
+  if (day > cabinetState.today) return undefined
+  const { itemId, secondItemId, secondAmount = 0 } = packsForDose(dose, schedules, cabinetState)
   const fromOwn =
     (itemId === dose.itemId ? dose.amount - secondAmount : 0) + (secondItemId === dose.itemId ? secondAmount : 0)
   return fromOwn < dose.amount

@@ -5,7 +5,7 @@ import { AppState } from 'react-native'
 import { cartOf } from '@/entities/cart'
 import { onOrdersReceived, ordersOf, refreshOrders } from '@/entities/order'
 import { onReconnect } from '@/shared/api'
-import { onBackgroundTurn } from '@/shared/background'
+import { onBackgroundRun } from '@/shared/background'
 import { isAppInSight, onForeground } from '@/shared/clock'
 import { oneAtATime } from '@/shared/events'
 import { type Account, type AccountService, onUserChange, useAccount } from '@/shared/session'
@@ -50,7 +50,7 @@ export const orderWatch: AccountService = {
     askWhileOpen()
     if (isAppInSight()) void refresh()
     return [
-      ...[onUserChange, onForeground, onReconnect, onBackgroundTurn].map(on => on(refresh)),
+      ...[onUserChange, onForeground, onReconnect, onBackgroundRun].map(on => on(refresh)),
       onOrdersReceived(account, tell),
       ordersOf(account).subscribe(askWhileOpen),
       () => stopAsking?.(),

@@ -2,7 +2,7 @@ import { DAY_MS, type Dose, intakesOf } from '@sklyanka/core'
 import { compact, isEqual, sortBy } from 'es-toolkit'
 import { doseTitle } from '@/entities/dose'
 import { memberLabel, personLabel } from '@/entities/person'
-import { afterBackgroundTurn } from '@/shared/background'
+import { afterBackgroundRun } from '@/shared/background'
 import { oneAtATime } from '@/shared/events'
 import { format, t } from '@/shared/i18n'
 import { showNotice } from '@/shared/notifications'
@@ -48,6 +48,6 @@ async function tellGivers(household: Household) {
 export const doubleDoseWatch: HouseholdService = {
   start(household) {
     const tell = oneAtATime(() => tellGivers(household))
-    return [household.onSyncEnded(tell), afterBackgroundTurn(tell)]
+    return [household.onSyncEnded(tell), afterBackgroundRun(tell)]
   },
 }

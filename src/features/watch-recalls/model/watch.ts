@@ -13,7 +13,7 @@ import {
   warnFromList,
 } from '@/entities/verdict'
 import { onReconnect } from '@/shared/api'
-import { afterBackgroundTurn, onBackgroundTurn } from '@/shared/background'
+import { afterBackgroundRun, onBackgroundRun } from '@/shared/background'
 import { onForeground } from '@/shared/clock'
 import { logFailure, oneAtATime } from '@/shared/events'
 import type { HouseholdService } from '@/shared/records'
@@ -21,7 +21,7 @@ import { type Account, type AccountService, perAccount } from '@/shared/session'
 import { tellNews } from './tell-news'
 import { watchedPacksOf } from './watched-packs'
 
-/** How often a phone that hears of no version through sync, such as a guest's, asks for it. */
+/** How often a phone that does not sync, such as a guest's, asks for the version of the server's data. */
 const ASKING_INTERVAL_MS = 60 * MINUTE_MS
 
 /** Those with no answer under the server's present data. A pending check asks for its own. */
@@ -81,7 +81,7 @@ export const verdictWatch: AccountService = {
   start(account) {
     const { tell, askIfDue } = watchOf(account)
     void (account.isGuest ? askIfDue() : tell())
-    const occasions = account.isGuest ? [onForeground, onReconnect, onBackgroundTurn] : []
+    const occasions = account.isGuest ? [onForeground, onReconnect, onBackgroundRun] : []
     return [onVerdictsChange(account, tell), ...occasions.map(on => on(askIfDue))]
   },
 }
@@ -103,7 +103,7 @@ export const recallWatch: HouseholdService = {
         kinds => void (kinds.some(kind => kind === 'cabinet' || kind === 'acknowledgements') && refresh()),
       ),
       onForeground(askIfCutOff),
-      afterBackgroundTurn(() => askIfCutOff() ?? afterSync),
+      afterBackgroundRun(() => askIfCutOff() ?? afterSync),
     ]
   },
   erase: ({ account }) => forgetUnusedVerdicts(account),

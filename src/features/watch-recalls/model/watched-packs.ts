@@ -4,7 +4,7 @@ import { getChecks, type PackCheck } from '@/entities/pack-check'
 import { getItemVerdict } from '@/entities/verdict'
 import type { Account } from '@/shared/session'
 
-/** One pack for each batch that is at home or among the recent checks. Of those that share one, the worst off speaks. */
+/** One pack for each batch that is at home or among the recent checks. Of several, it keeps the worst verdict. */
 export function watchedPacksOf(account: Account): (CabinetItem | PackCheck)[] {
   const items = account.households
     .flatMap(household => household.getRecords('cabinet'))

@@ -2,7 +2,7 @@ import { canReserveIn, findShortages, type Shortage } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
 import { useDeferredValue, useMemo, useState } from 'react'
 import { briefName, dateInWords, dayInWords, useDoseSources } from '@/entities/dose'
-import { useShelf } from '@/entities/schedule'
+import { useCabinetState } from '@/entities/schedule'
 import { useMoment } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
@@ -17,9 +17,9 @@ export function RunningOutAlerts() {
   const city = useUser()?.city
   // The forecast can wait a moment; the tick that the person has just pressed cannot.
   const sources = useDeferredValue(useDoseSources())
-  const shelf = useDeferredValue(useShelf())
+  const cabinetState = useDeferredValue(useCabinetState())
   const moment = useMoment()
-  const shortages = useMemo(() => findShortages(sources, shelf, moment), [sources, shelf, moment])
+  const shortages = useMemo(() => findShortages(sources, cabinetState, moment), [sources, cabinetState, moment])
   const [limit, setLimit] = useState(SHOWN_AT_FIRST)
 
   function wayToRestock({ item, packs }: Shortage): Action {
@@ -38,8 +38,8 @@ export function RunningOutAlerts() {
       {shortages.slice(0, limit).map(shortage => {
         const { item, runsOutOn, expiresOn, available, packs, through } = shortage
         const facts = [
-          expiresOn && t('safety.shortage.expiry', { day: dateInWords(expiresOn, shelf.today) }),
-          item.packQty && t('safety.shortage.packs', { count: packs, day: dateInWords(through, shelf.today) }),
+          expiresOn && t('safety.shortage.expiry', { day: dateInWords(expiresOn, cabinetState.today) }),
+          item.packQty && t('safety.shortage.packs', { count: packs, day: dateInWords(through, cabinetState.today) }),
         ]
         return (
           <AlertCard
@@ -48,7 +48,7 @@ export function RunningOutAlerts() {
             icon='package-variant'
             title={t(available ? 'safety.shortage.title' : 'safety.shortage.emptyTitle', {
               name: briefName(item),
-              day: dayInWords(runsOutOn, shelf.today),
+              day: dayInWords(runsOutOn, cabinetState.today),
             })}
             message={compact(facts).join(' ') || undefined}
             actions={[wayToRestock(shortage)]}

@@ -1,40 +1,40 @@
 import { type FindRecord, FIRST_CURSOR, readCursor, RECORD_FORMAT, upgradeRecord } from '@sklyanka/core'
-import type { Ledger } from './ledger'
+import type { EntryStore } from './entry-store'
 import type { Entry, RecordStorage } from './types'
 
 const FORMAT_KEY = 'format'
 
 /** A kill can interrupt it, so it is safe to run again. */
-async function upgradeFromFormatOne(ledger: Ledger) {
+async function upgradeFromFormatOne(entryStore: EntryStore) {
   const findAccepted: FindRecord = (kind, id) => {
-    const entry = ledger.entryInMemory(kind, id)
+    const entry = entryStore.entryInMemory(kind, id)
     return entry?.unsent?.accepted ?? entry?.record
   }
-  await ledger.writeEach(await ledger.everything(), async ({ kind, record, unsent }) => {
-    const upgraded = upgradeRecord(kind, record, ledger.findParent)
+  await entryStore.writeEach(await entryStore.everything(), async ({ kind, record, unsent }) => {
+    const upgraded = upgradeRecord(kind, record, entryStore.findParent)
     const accepted = unsent?.accepted && upgradeRecord(kind, unsent.accepted, findAccepted)
     const entry: Entry = { kind, record: upgraded, unsent: unsent && { ...unsent, accepted } }
-    if (kind !== 'doses' || upgraded !== record) await ledger.put(entry)
+    if (kind !== 'doses' || upgraded !== record) await entryStore.put(entry)
   })
 
-  const { epoch, cursors } = ledger.state
+  const { epoch, cursors } = entryStore.state
   if (!epoch || !cursors) return
   const revisionAt = (cursor = FIRST_CURSOR) => readCursor(cursor).revision
   const seen = Math.max(0, ...Object.values(cursors).map(revisionAt))
   const position = { epoch, seen, fetched: 0, history: revisionAt(cursors.doses) }
-  ledger.updateState({ position, epoch: undefined, cursors: undefined })
+  entryStore.updateState({ position, epoch: undefined, cursors: undefined })
 }
 
-export async function upgradeFormat(ledger: Ledger, storage: RecordStorage) {
+export async function upgradeFormat(entryStore: EntryStore, storage: RecordStorage) {
   const text = (await storage.getMany([FORMAT_KEY]))[FORMAT_KEY] ?? undefined
   const format = text === undefined ? undefined : Number(text) || 1
   if (format === RECORD_FORMAT) return
   if (format && format > RECORD_FORMAT)
     throw new Error(`The records are in format ${format}, which needs a newer release of the app`)
   if (format) {
-    await ledger.open()
-    await upgradeFromFormatOne(ledger)
-    await ledger.commit()
+    await entryStore.open()
+    await upgradeFromFormatOne(entryStore)
+    await entryStore.commit()
   }
   await storage.setMany({ [FORMAT_KEY]: String(RECORD_FORMAT) })
 }

@@ -23,7 +23,7 @@ import {
   withoutAttribution,
 } from '@sklyanka/core'
 import { omit, omitBy, pick } from 'es-toolkit'
-import type { Ledger } from './ledger'
+import type { EntryStore } from './entry-store'
 import { intakeTimesOf, issueStamp } from './stamps'
 import type { RecordChange, RecordDraft } from './types'
 
@@ -44,11 +44,15 @@ const checkKeepingNewerFields = (kind: RecordKind, fields: object, held: RecordO
 })
 
 /** Merges a version made or imported on this phone, and marks the result unsent. False if it changed nothing. */
-export async function mergeOwnVersion(ledger: Ledger, kind: RecordKind, version: StoredRecord) {
-  const held = await ledger.get(kind, version.id)
-  const record = followParents(kind, mergeVersions(kind, held?.record, version), ledger.findParent)
+export async function mergeOwnVersion(entryStore: EntryStore, kind: RecordKind, version: StoredRecord) {
+  const held = await entryStore.get(kind, version.id)
+  const record = followParents(kind, mergeVersions(kind, held?.record, version), entryStore.findParent)
   if (held && isSameRecord(held.record, record)) return false
-  await ledger.put({ kind, record, unsent: held?.unsent ?? { since: toInstant(ledger.now()), accepted: held?.record } })
+  await entryStore.put({
+    kind,
+    record,
+    unsent: held?.unsent ?? { since: toInstant(entryStore.now()), accepted: held?.record },
+  })
   return true
 }
 
@@ -60,13 +64,13 @@ function attributionOf(draft: RecordDraft<'doses'>, held: Dose | undefined) {
   return signed && pick(signed, ['actedBy', 'alsoTaken'])
 }
 
-function savedDose(ledger: Ledger, draft: RecordDraft<'doses'>, held: Dose | undefined, commitStamp: string) {
+function savedDose(entryStore: EntryStore, draft: RecordDraft<'doses'>, held: Dose | undefined, commitStamp: string) {
   // Years of missed doses in one commit would otherwise carry the stamps into the future.
-  const stamp = held || draft.actedAt || draft.status === 'taken' ? issueStamp(ledger, held) : commitStamp
+  const stamp = held || draft.actedAt || draft.status === 'taken' ? issueStamp(entryStore, held) : commitStamp
   const fields = {
     ...withoutAttribution(draft),
     ...attributionOf(draft, held),
-    ...intakeTimesOf(ledger, draft, held, stamp),
+    ...intakeTimesOf(entryStore, draft, held, stamp),
     updatedAt: stamp,
   }
   const dose = checkKeepingNewerFields('doses', fields, held, stamp)
@@ -78,9 +82,14 @@ function savedDose(ledger: Ledger, draft: RecordDraft<'doses'>, held: Dose | und
   return isSameUndo ? { ...dose, updatedAt: stampAfter(held.updatedAt) } : dose
 }
 
-function newRecord(ledger: Ledger, kind: RecordKind, draft: Partial<RecordOf<'cabinet'>>, held: RecordOf | undefined) {
+function newRecord(
+  entryStore: EntryStore,
+  kind: RecordKind,
+  draft: Partial<RecordOf<'cabinet'>>,
+  held: RecordOf | undefined,
+) {
   if (!held) {
-    const stamp = issueStamp(ledger)
+    const stamp = issueStamp(entryStore)
     return checkRecord(kind, { ...draft, updatedAt: stamp, stamps: undefined }, stamp)
   }
   const repeated = { ...held, ...omit(draft, ['updatedAt', 'countedAt', 'stamps']) }
@@ -88,28 +97,33 @@ function newRecord(ledger: Ledger, kind: RecordKind, draft: Partial<RecordOf<'ca
   throw new InvalidRecordError(`This record of ${kind} exists, so only an edit can change it`)
 }
 
-function editedRecord(ledger: Ledger, kind: RecordKind, { edit, set }: RecordEdit, held = edit) {
-  const stamp = issueStamp(ledger, held)
+function editedRecord(entryStore: EntryStore, kind: RecordKind, { edit, set }: RecordEdit, held = edit) {
+  const stamp = issueStamp(entryStore, held)
   const isRecount = 'counted' in set && !set.countedAt
   const version = withEdit(kind, held, { edit, set: isRecount ? { ...set, countedAt: stamp } : set }, stamp)
   return checkKeepingNewerFields(kind, version, held, stamp)
 }
 
-function versionAfter(ledger: Ledger, change: RecordChange, held: StoredRecord | undefined, commitStamp: string) {
+function versionAfter(
+  entryStore: EntryStore,
+  change: RecordChange,
+  held: StoredRecord | undefined,
+  commitStamp: string,
+) {
   const { kind } = change
   if ('delete' in change) {
     if (held && isTombstone(held)) return held
     if (!held || !isRemovableKind(kind))
       return checkRecord(kind, { id: change.delete, deletedAt: commitStamp }, commitStamp)
     const set = removalOf(held as RecordOf<RemovableKind>, removedAtOf(held) ?? commitStamp)
-    return editedRecord(ledger, kind, { edit: held, set })
+    return editedRecord(entryStore, kind, { edit: held, set })
   }
 
   if (held && isTombstone(held)) throw new DeletedRecordError(`This record of ${kind} was deleted for good`)
-  if ('restore' in change) return held && editedRecord(ledger, kind, { edit: held, set: NOT_REMOVED })
-  if ('edit' in change) return editedRecord(ledger, kind, change, held)
-  if (change.kind === 'doses') return savedDose(ledger, change.save, asLive('doses', kind, held), commitStamp)
-  return newRecord(ledger, kind, change.save, held)
+  if ('restore' in change) return held && editedRecord(entryStore, kind, { edit: held, set: NOT_REMOVED })
+  if ('edit' in change) return editedRecord(entryStore, kind, change, held)
+  if (change.kind === 'doses') return savedDose(entryStore, change.save, asLive('doses', kind, held), commitStamp)
+  return newRecord(entryStore, kind, change.save, held)
 }
 
 function idOf(change: RecordChange) {
@@ -119,14 +133,14 @@ function idOf(change: RecordChange) {
 }
 
 /** Gives each record as it now stands. Those that one commit deletes share their `removedAt`, and come back together. */
-export async function applyChanges(ledger: Ledger, changes: readonly RecordChange[]): Promise<StoredRecord[]> {
-  const commitStamp = issueStamp(ledger)
+export async function applyChanges(entryStore: EntryStore, changes: readonly RecordChange[]): Promise<StoredRecord[]> {
+  const commitStamp = issueStamp(entryStore)
   const records: StoredRecord[] = []
-  await ledger.writeEach(changes, async change => {
-    const current = async () => (await ledger.get(change.kind, idOf(change)))?.record
-    const version = versionAfter(ledger, change, await current(), commitStamp)
+  await entryStore.writeEach(changes, async change => {
+    const current = async () => (await entryStore.get(change.kind, idOf(change)))?.record
+    const version = versionAfter(entryStore, change, await current(), commitStamp)
     if (!version) return
-    await mergeOwnVersion(ledger, change.kind, version)
+    await mergeOwnVersion(entryStore, change.kind, version)
     records.push((await current()) ?? version)
   })
   return records

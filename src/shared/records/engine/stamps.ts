@@ -9,18 +9,18 @@ import {
   toInstant,
   withTimesMoved,
 } from '@sklyanka/core'
-import type { Ledger } from './ledger'
+import type { EntryStore } from './entry-store'
 import type { RecordDraft } from './types'
 
 export const SLOWEST_CLOCK_READING_MS = 30_000
 const NOTICEABLE_ERROR_MS = 5 * MINUTE_MS
 
 /** The server's time as far as the phone knows it, and always later than any stamp that it has issued or seen. */
-export function issueStamp(ledger: Ledger, replaced?: { updatedAt: string; countedAt?: string }): string {
-  const { clockOffset, lastStamp } = ledger.state
+export function issueStamp(entryStore: EntryStore, replaced?: { updatedAt: string; countedAt?: string }): string {
+  const { clockOffset, lastStamp } = entryStore.state
   const earlier = [replaced?.updatedAt, replaced?.countedAt].map(stamp => (stamp ? Date.parse(stamp) : 0))
-  const time = Math.max(ledger.now() + clockOffset, Math.max(lastStamp, ...earlier) + 1)
-  ledger.updateState({ lastStamp: time })
+  const time = Math.max(entryStore.now() + clockOffset, Math.max(lastStamp, ...earlier) + 1)
+  entryStore.updateState({ lastStamp: time })
   return toInstant(time)
 }
 
@@ -38,13 +38,18 @@ export const byPhoneClock = (dose: Dose, offset: number): Dose =>
     : dose
 
 /** When a dose that is being saved was taken, and where that puts it among the counts. */
-export function intakeTimesOf(ledger: Ledger, draft: RecordDraft<'doses'>, held: Dose | undefined, stamp: string) {
+export function intakeTimesOf(
+  entryStore: EntryStore,
+  draft: RecordDraft<'doses'>,
+  held: Dose | undefined,
+  stamp: string,
+) {
   if (draft.status !== 'taken') return { takenAt: undefined, countsAt: undefined }
-  const { clockOffset, isServerBehind } = ledger.state
+  const { clockOffset, isServerBehind } = entryStore.state
   const heldAt = held && stockTimeOf({ ...held, countsAt: undefined })
   const takenAt = draft.takenAt ? byServerClock(draft.takenAt, clockOffset) : heldAt
   if (takenAt) return { takenAt, countsAt: takenAt === heldAt ? held?.countsAt : undefined }
-  const clock = toInstant(ledger.now() + clockOffset)
+  const clock = toInstant(entryStore.now() + clockOffset)
   return isServerBehind && clock < stamp ? { takenAt: clock, countsAt: stamp } : { takenAt: stamp, countsAt: undefined }
 }
 
@@ -67,7 +72,7 @@ function offsetFrom({ askedAt, serverTime, answeredAt }: ClockReading, believed:
 
 interface Correction {
   serverTime: number
-  /** Times up to this one stand. */
+  /** Times up to this one are left as they are. */
   present: number
   /** No time is moved to before this one. */
   floor: number
@@ -105,11 +110,11 @@ function withTakenAtCorrected(dose: Dose, { serverTime, shift }: Correction): Do
  * Learns the server's clock, and corrects what is unsent. `latestStamp` is the latest time in the server's records:
  * after its clock steps back, stamps go on from there, so a dose still follows the count before it.
  */
-export async function alignClock(ledger: Ledger, reading: ClockReading, latestStamp: number) {
+export async function alignClock(entryStore: EntryStore, reading: ClockReading, latestStamp: number) {
   const { serverTime } = reading
-  const { clockOffset: believed, confirmedTime, lastStamp } = ledger.state
+  const { clockOffset: believed, confirmedTime, lastStamp } = entryStore.state
   if (!isTrustworthy(reading))
-    return ledger.updateState({
+    return entryStore.updateState({
       confirmedTime: Math.max(confirmedTime, latestStamp),
       lastStamp: Math.max(lastStamp, latestStamp),
     })
@@ -119,16 +124,16 @@ export async function alignClock(ledger: Ledger, reading: ClockReading, latestSt
   const floor = hasSteppedBack ? latestStamp : confirmedTime
   const present = Math.max(serverTime, latestStamp, floor)
   const correction = { serverTime, present, floor, shift: clockOffset - believed }
-  const unsentRecords = () => ledger.unsent().map(({ record }) => record)
+  const unsentRecords = () => entryStore.unsent().map(({ record }) => record)
   const corrections = planCorrections(unsentRecords(), correction)
-  await ledger.writeEach(corrections.size > 0 ? ledger.unsent() : [], async entry => {
+  await entryStore.writeEach(corrections.size > 0 ? entryStore.unsent() : [], async entry => {
     const moved = withTimesMoved(entry.record, time => corrections.get(time) ?? time)
     if (moved === entry.record) return
-    await ledger.put({ ...entry, record: 'dueAt' in moved ? withTakenAtCorrected(moved, correction) : moved })
+    await entryStore.put({ ...entry, record: 'dueAt' in moved ? withTakenAtCorrected(moved, correction) : moved })
   })
 
   const latest = Math.max(present, corrections.size > 0 ? latestTimeOf(unsentRecords()) : 0)
   const isServerBehind = latestStamp > serverTime + CLOCK_TOLERANCE_MS || undefined
-  if (noticeableOffset(clockOffset) !== noticeableOffset(believed)) ledger.stale.add('doses')
-  ledger.updateState({ clockOffset, confirmedTime: latest, lastStamp: latest, isServerBehind })
+  if (noticeableOffset(clockOffset) !== noticeableOffset(believed)) entryStore.stale.add('doses')
+  entryStore.updateState({ clockOffset, confirmedTime: latest, lastStamp: latest, isServerBehind })
 }

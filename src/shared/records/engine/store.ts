@@ -10,7 +10,7 @@ import {
 import { Mutex } from 'es-toolkit'
 import { upgradeFormat } from './format'
 import { refusalPages } from './layout'
-import { Ledger } from './ledger'
+import { EntryStore } from './entry-store'
 import { applyChanges, checkRecord, mergeOwnVersion } from './local-changes'
 import { UnreadablePageError } from './pages'
 import { repair } from './repair'
@@ -27,13 +27,13 @@ export interface StoreOptions {
 /** One household's records on this phone. Work runs one piece at a time, and the view shows only what has reached the disk. */
 export class RecordStore {
   view = EMPTY_VIEW
-  private readonly ledger: Ledger
+  private readonly entryStore: EntryStore
   private readonly lock = new Mutex()
   private phase: 'new' | 'open' | 'closed' = 'new'
   private clock = { clockOffset: 0, lastStamp: 0 }
 
   constructor(private readonly options: StoreOptions) {
-    this.ledger = new Ledger(options.storage, options.now)
+    this.entryStore = new EntryStore(options.storage, options.now)
   }
 
   /** Any other call opens the store too. After a failure it can be tried again. */
@@ -54,7 +54,7 @@ export class RecordStore {
   }
 
   commit(changes: readonly RecordChange[]): Promise<StoredRecord[]> {
-    return this.transact(ledger => applyChanges(ledger, changes))
+    return this.transact(entryStore => applyChanges(entryStore, changes))
   }
 
   /** Keeps the records' own stamps, so a repeat changes nothing. One invalid record rejects them all. */
@@ -63,10 +63,10 @@ export class RecordStore {
     const versions = RECORD_KINDS.flatMap(kind =>
       (records[kind] ?? []).map(record => ({ kind, record: checkRecord(kind, withoutAttribution(record), stamp) })),
     )
-    return this.transact(async ledger => {
+    return this.transact(async entryStore => {
       const changed = mapRecordKinds(() => 0)
-      await ledger.writeEach(versions, async ({ kind, record }) => {
-        if (await mergeOwnVersion(ledger, kind, record)) changed[kind]++
+      await entryStore.writeEach(versions, async ({ kind, record }) => {
+        if (await mergeOwnVersion(entryStore, kind, record)) changed[kind]++
       })
       return changed
     })
@@ -74,9 +74,9 @@ export class RecordStore {
 
   /** `from` and `to` are milliseconds since the epoch, both included. */
   loadDays(from: number, to: number) {
-    return this.transact(async ledger => {
-      const { doses, readings } = await ledger.days.between(toInstant(from), toInstant(to))
-      return { doses: listDoses(ledger, doses), readings }
+    return this.transact(async entryStore => {
+      const { doses, readings } = await entryStore.days.between(toInstant(from), toInstant(to))
+      return { doses: listDoses(entryStore, doses), readings }
     })
   }
 
@@ -85,8 +85,8 @@ export class RecordStore {
   }
 
   readAll(): Promise<RecordSet> {
-    return this.transact(async ledger => {
-      const entries = await ledger.everything()
+    return this.transact(async entryStore => {
+      const entries = await entryStore.everything()
       return mapRecordKinds(kind =>
         entries.filter(entry => entry.kind === kind).map(({ record }) => record),
       ) as RecordSet
@@ -101,36 +101,36 @@ export class RecordStore {
   }
 
   dismissRepair() {
-    return this.transact(ledger => ledger.updateState({ repairedAt: undefined }))
+    return this.transact(entryStore => entryStore.updateState({ repairedAt: undefined }))
   }
 
   /** `work` runs a second time if it meets an unreadable page, once that is repaired. */
-  async transact<Result>(work: (ledger: Ledger) => Result | Promise<Result>): Promise<Result> {
+  async transact<Result>(work: (entryStore: EntryStore) => Result | Promise<Result>): Promise<Result> {
     await this.lock.acquire()
     try {
       if (this.phase === 'closed') throw new Error('The records are closed')
       return await this.run(work).catch(async (error: unknown) => {
         if (!(error instanceof UnreadablePageError)) throw error
-        this.ledger.pages.rollBack()
-        await repair(this.ledger, this.options.storage)
+        this.entryStore.pages.rollBack()
+        await repair(this.entryStore, this.options.storage)
         return this.run(work)
       })
     } finally {
-      this.ledger.pages.rollBack()
+      this.entryStore.pages.rollBack()
       this.lock.release()
     }
   }
 
-  private async run<Result>(work: (ledger: Ledger) => Result | Promise<Result>) {
-    const { ledger } = this
-    if (this.phase === 'new') await upgradeFormat(ledger, this.options.storage)
+  private async run<Result>(work: (entryStore: EntryStore) => Result | Promise<Result>) {
+    const { entryStore } = this
+    if (this.phase === 'new') await upgradeFormat(entryStore, this.options.storage)
     this.phase = 'open'
-    await ledger.open()
-    const result = await work(ledger)
-    await ledger.commit()
-    ledger.days.releaseOld()
-    this.clock = ledger.state
-    const view = refreshView(this.view, ledger)
+    await entryStore.open()
+    const result = await work(entryStore)
+    await entryStore.commit()
+    entryStore.days.releaseOld()
+    this.clock = entryStore.state
+    const view = refreshView(this.view, entryStore)
     if (view !== this.view) {
       this.view = view
       this.options.onView?.(view)

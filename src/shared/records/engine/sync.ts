@@ -11,7 +11,7 @@ import {
   type User,
 } from '@sklyanka/core'
 import { noop } from 'es-toolkit'
-import type { Ledger } from './ledger'
+import type { EntryStore } from './entry-store'
 import { askServer, LinkError, type Transport } from './server-link'
 import { startOver, takeMembership, takeReplies } from './server-news'
 import { alignClock } from './stamps'
@@ -27,8 +27,8 @@ const MAX_POSTPONEMENTS = 3
 export type SettingsExchange = () => { unsent?: ProfileChange; phone?: PhoneReport; take(user: User): Promise<void> }
 
 /** Parents first, so that no child overtakes one. */
-function nextBatch(ledger: Ledger, tried: WeakSet<StoredRecord>): KindedRecord[] {
-  const waiting = ledger.unsent().filter(({ record }) => !tried.has(record))
+function nextBatch(entryStore: EntryStore, tried: WeakSet<StoredRecord>): KindedRecord[] {
+  const waiting = entryStore.unsent().filter(({ record }) => !tried.has(record))
   const batch: KindedRecord[] = []
   let characters = 0
   for (const entry of RECORD_KINDS.flatMap(kind => waiting.filter(other => other.kind === kind))) {
@@ -49,10 +49,10 @@ export function createSync(store: RecordStore, transport: Transport, now: () => 
     const askedAt = now()
     const reply = await askServer(transport, { position, changes: listsByKind(batch), settings: unsent, phone })
     const reading = { askedAt, serverTime: Date.parse(reply.serverTime), answeredAt: now() }
-    await store.transact(async ledger => {
-      takeMembership(ledger, reply)
-      if (reply.postponed === 'restored') await startOver(ledger, reply.position)
-      await alignClock(ledger, reading, reply.latestStamp)
+    await store.transact(async entryStore => {
+      takeMembership(entryStore, reply)
+      if (reply.postponed === 'restored') await startOver(entryStore, reply.position)
+      await alignClock(entryStore, reading, reply.latestStamp)
     })
     await take?.(reply.user)
     return reply
@@ -67,7 +67,7 @@ export function createSync(store: RecordStore, transport: Transport, now: () => 
     const taken =
       reply.postponed === 'restored'
         ? { heldBack: [], hasEverything: false }
-        : await store.transact(ledger => takeReplies(ledger, replies, batch, from))
+        : await store.transact(entryStore => takeReplies(entryStore, replies, batch, from))
     return { ...taken, reply, isPostponed: replies.some(({ postponed }) => postponed) }
   }
 
@@ -85,7 +85,7 @@ export function createSync(store: RecordStore, transport: Transport, now: () => 
     let postponements = 0
     let last: Awaited<ReturnType<typeof exchange>> | undefined
     for (;;) {
-      const batch = await store.transact(ledger => nextBatch(ledger, tried))
+      const batch = await store.transact(entryStore => nextBatch(entryStore, tried))
       if (batch.length === 0 && last?.hasEverything) break
       last = await (batch.length > 0 ? exchange(batch).catch(error => fetchDespite(error, batch)) : exchange(batch))
       obstacles.push(...last.heldBack)

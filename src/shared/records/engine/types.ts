@@ -47,7 +47,7 @@ export interface RefusedChange extends Omit<UnsentChange, 'since'>, Omit<Refused
 export interface SyncState {
   /** The server's clock less the phone's, in milliseconds. */
   clockOffset: number
-  /** The latest stamp issued or seen, and the latest time that the server has vouched for. */
+  /** The latest stamp issued or seen, and the latest time that the server has confirmed. */
   lastStamp: number
   confirmedTime: number
   /** The server's clock has stepped back, and has not yet caught up with the stamps in its records. */

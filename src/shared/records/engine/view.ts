@@ -15,7 +15,7 @@ import {
 } from '@sklyanka/core'
 import { liveDoses } from './day-archive'
 import { recordPages, refusalPages } from './layout'
-import type { Ledger } from './ledger'
+import type { EntryStore } from './entry-store'
 import { byPhoneClock } from './stamps'
 import type { RefusedChange, UnsentChange } from './types'
 
@@ -51,28 +51,28 @@ export const EMPTY_VIEW: RecordsView = {
 
 const compareText = (one: string, other: string) => (one < other ? -1 : Number(one > other))
 
-export const listDoses = ({ state }: Ledger, doses: readonly Dose[]) =>
+export const listDoses = ({ state }: EntryStore, doses: readonly Dose[]) =>
   doses
     .map(dose => byPhoneClock(dose, state.clockOffset))
     .sort((one, other) => compareText(one.dueAt, other.dueAt) || compareText(one.id, other.id))
 
-function listRecords(ledger: Ledger, kind: RecordKind) {
-  const entries = ledger.entriesOf(kind)
-  if (kind === 'doses') return listDoses(ledger, liveDoses(entries))
+function listRecords(entryStore: EntryStore, kind: RecordKind) {
+  const entries = entryStore.entriesOf(kind)
+  if (kind === 'doses') return listDoses(entryStore, liveDoses(entries))
   const records = entries.map(entry => entry.record).filter(isListed)
   return records.sort((one, other) => compareText(one.id, other.id))
 }
 
-function listRemoved(ledger: Ledger) {
-  const entries = ledger.pages.rowsOf(recordPages.all).filter(({ record }) => removedAtOf(record))
+function listRemoved(entryStore: EntryStore) {
+  const entries = entryStore.pages.rowsOf(recordPages.all).filter(({ record }) => removedAtOf(record))
   const removed = entries.map(({ kind, record }) => ({ kind, record }) as RemovedRecord)
   return removed.sort((one, other) => compareText(other.record.removedAt, one.record.removedAt))
 }
 
-function listStock(ledger: Ledger) {
+function listStock(entryStore: EntryStore) {
   const stock = new Map<string, number>()
-  const missingUse = new Map(ledger.state.missingUse?.map(total => [total.id, total]))
-  for (const { kind, record, taken = [] } of ledger.entriesOf('cabinet')) {
+  const missingUse = new Map(entryStore.state.missingUse?.map(total => [total.id, total]))
+  for (const { kind, record, taken = [] } of entryStore.entriesOf('cabinet')) {
     const item = asLive('cabinet', kind, record)
     if (!item || !isListed(item)) continue
     const missing = missingUse.get(item.id)
@@ -84,31 +84,31 @@ function listStock(ledger: Ledger) {
   return stock
 }
 
-const listUnsent = (ledger: Ledger): UnsentChange[] =>
-  ledger
+const listUnsent = (entryStore: EntryStore): UnsentChange[] =>
+  entryStore
     .unsent()
     .map(({ kind, record, unsent }) => ({ kind, record, previous: unsent?.accepted, since: unsent?.since ?? '' }))
     .sort((one, other) => compareText(one.since, other.since))
 
-const listRefused = (ledger: Ledger) =>
-  ledger.pages.rowsOf(refusalPages.all).sort((one, other) => compareText(other.refusedAt, one.refusedAt))
+const listRefused = (entryStore: EntryStore) =>
+  entryStore.pages.rowsOf(refusalPages.all).sort((one, other) => compareText(other.refusedAt, one.refusedAt))
 
-export function refreshView(view: RecordsView, ledger: Ledger): RecordsView {
-  const { stale } = ledger
-  const { lastSyncedAt, repairedAt, position, missingUse, membership, hasCompany = false } = ledger.state
+export function refreshView(view: RecordsView, entryStore: EntryStore): RecordsView {
+  const { stale } = entryStore
+  const { lastSyncedAt, repairedAt, position, missingUse, membership, hasCompany = false } = entryStore.state
   const lacksHistory = position?.history !== undefined || !!missingUse
   const progress = { lastSyncedAt, repairedAt, membership, hasCompany, lacksHistory }
   if (stale.size === 0 && Object.entries(progress).every(([part, value]) => Reflect.get(view, part) === value))
     return view
 
-  const listOf = (kind: RecordKind) => (stale.has(kind) ? listRecords(ledger, kind) : view.records[kind])
+  const listOf = (kind: RecordKind) => (stale.has(kind) ? listRecords(entryStore, kind) : view.records[kind])
   const records = RECORD_KINDS.some(kind => stale.has(kind)) ? mapRecordKinds(listOf) : view.records
   const fresh = {
     records: records as RecordsView['records'],
-    removed: REMOVABLE_KINDS.some(kind => stale.has(kind)) ? listRemoved(ledger) : view.removed,
-    stock: stale.has('stock') || stale.has('cabinet') ? listStock(ledger) : view.stock,
-    unsent: stale.has('unsent') ? listUnsent(ledger) : view.unsent,
-    refused: stale.has('refused') ? listRefused(ledger) : view.refused,
+    removed: REMOVABLE_KINDS.some(kind => stale.has(kind)) ? listRemoved(entryStore) : view.removed,
+    stock: stale.has('stock') || stale.has('cabinet') ? listStock(entryStore) : view.stock,
+    unsent: stale.has('unsent') ? listUnsent(entryStore) : view.unsent,
+    refused: stale.has('refused') ? listRefused(entryStore) : view.refused,
     ...progress,
   }
   stale.clear()

@@ -19,7 +19,7 @@ export const simple = {
   },
   soon: 'Скоро приём',
   unmarked: 'Нет отметки',
-  nothingNow: 'Пока ничего не нужно',
+  nothingNow: 'Пока нет приёмов',
   recorded: 'Записано',
   planned: 'По расписанию: {{amount}}',
   takenAnyway: 'Всё равно принято',

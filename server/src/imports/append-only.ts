@@ -8,7 +8,7 @@ import { importRepeats, imports } from './tables'
  * A table that imports only add to. A row is stored once, however many files hold it, and stays until every one of
  * those imports is undone.
  */
-export interface Ledger {
+export interface AppendOnlyTable {
   /** Begins with `provenanceColumns`. */
   table: PgTable
   /** What a row is dated by. */
@@ -28,9 +28,9 @@ async function* numbered(importId: number, batches: AsyncIterable<CopyValue[][]>
 }
 
 /** Rows hold the values of the table's own columns, in its order. Gives how many there were, repeats included. */
-export async function appendToLedger(
+export async function appendRows(
   tx: Transaction,
-  { table }: Ledger,
+  { table }: AppendOnlyTable,
   importId: number,
   batches: AsyncIterable<CopyValue[][]>,
 ) {
@@ -67,7 +67,7 @@ function dropRepeats(tx: Transaction, table: PgTable, importId: number) {
 }
 
 /** Removes the rows that only undone imports hold, and gives their number. */
-export async function withdrawFromLedger(tx: Transaction, { table }: Ledger) {
+export async function withdrawRows(tx: Transaction, { table }: AppendOnlyTable) {
   await planForWholeTables(tx)
   const { rows } = await tx.execute<{ count: number }>(sql`
     with undone as (select id from ${imports} where undone_at is not null),
@@ -83,7 +83,7 @@ export async function withdrawFromLedger(tx: Transaction, { table }: Ledger) {
   return rows[0]?.count ?? 0
 }
 
-/** So many `rows` of an undone import are still in force, because the standing import `id` holds them too. */
+/** So many `rows` of an undone import are still in force, because the import `id` holds them too. */
 export type Keeper = { undoneId: number; id: number; fileName: string; rows: number }
 
 export async function findKeepers(db: Database): Promise<Keeper[]> {
@@ -94,13 +94,13 @@ export async function findKeepers(db: Database): Promise<Keeper[]> {
       union all
       select id, id, '{(,)}' from ${imports}
     )
-    select undone.id as "undoneId", standing.id, standing.file_name as "fileName", sum(upper(run) - lower(run))::int as rows
+    select undone.id as "undoneId", keeper.id, keeper.file_name as "fileName", sum(upper(run) - lower(run))::int as rows
     from ${imports} undone
     join held theirs on theirs.import_id = undone.id
     join held kept using (source_import_id)
-    join ${imports} standing on standing.id = kept.import_id,
+    join ${imports} keeper on keeper.id = kept.import_id,
     unnest(theirs.positions * kept.positions) run
-    where undone.undone_at is not null and standing.undone_at is null
+    where undone.undone_at is not null and keeper.undone_at is null
     group by 1, 2, 3 order by 1, 2`)
   return rows
 }

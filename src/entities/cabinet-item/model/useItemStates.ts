@@ -1,11 +1,11 @@
-import { type CabinetItem, type ItemStanding, type KnownVerdict, placeIdOf, standingOf } from '@sklyanka/core'
+import { type CabinetItem, type ItemState, type KnownVerdict, placeIdOf, itemStateOf } from '@sklyanka/core'
 import { useCallback, useDeferredValue, useMemo } from 'react'
 import { useVerdictOf } from '@/entities/verdict'
 import { useToday } from '@/shared/clock'
 import { useRecords, useStock } from '@/shared/records'
 import { useUser } from '@/shared/session'
 
-export interface Standing extends ItemStanding {
+export interface FullItemState extends ItemState {
   placeId: string
   known: KnownVerdict | undefined
 }
@@ -13,17 +13,18 @@ export interface Standing extends ItemStanding {
 export const supplyTones = { enough: 'green', low: 'amber', out: 'red' } as const
 
 /** Of a full pack, or of the last count where that was more. */
-export const shareLeft = ({ item, remaining }: Standing) => remaining / (Math.max(item.packQty ?? 0, item.counted) || 1)
+export const shareLeft = ({ item, remaining }: FullItemState) =>
+  remaining / (Math.max(item.packQty ?? 0, item.counted) || 1)
 
-export function useStandingOf() {
+export function useItemStateOf() {
   const stock = useStock()
   const today = useToday()
   const places = useRecords('places')
   const verdictOf = useVerdictOf()
   const warnDays = useUser()?.expiryWarnDays
   return useCallback(
-    (item: CabinetItem): Standing => ({
-      ...standingOf(item, stock.get(item.id) ?? item.counted, today, warnDays),
+    (item: CabinetItem): FullItemState => ({
+      ...itemStateOf(item, stock.get(item.id) ?? item.counted, today, warnDays),
       placeId: placeIdOf(item, places),
       known: verdictOf(item),
     }),
@@ -32,9 +33,9 @@ export function useStandingOf() {
 }
 
 /** Every item, with its stock, expiry, place and verdict as they are today. */
-export function useStandings(): Standing[] {
+export function useItemStates(): FullItemState[] {
   const items = useRecords('cabinet')
   // Home stays mounted behind Today, and must not hold up a tick there.
-  const toStanding = useDeferredValue(useStandingOf())
-  return useMemo(() => items.map(toStanding), [items, toStanding])
+  const toItemState = useDeferredValue(useItemStateOf())
+  return useMemo(() => items.map(toItemState), [items, toItemState])
 }

@@ -29,7 +29,7 @@ const MAX_PAGES_BEFORE_WRITING = MAX_KEYS_PER_CALL - STARTUP_PAGES.length - 3
 export type Stale = RecordKind | 'stock' | 'unsent' | 'refused'
 
 /** Entries by kind and id. It keeps each item's running total of doses true, in the same write as what changed it. */
-export class Ledger {
+export class EntryStore {
   readonly pages: Pages
   readonly days: DayArchive
   readonly stale = new Set<Stale>()
