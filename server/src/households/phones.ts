@@ -54,8 +54,8 @@ const storeReport = ({ db, now }: Context, access: PhoneAccess, report: PhoneRep
     // Of a member's phones, the one that has moved is with them.
     const zone = before.stored?.zone !== report.zone && knownZone(report.zone)
     if (zone) await tx.update(members).set({ zone }).where(isMember(householdId, userId))
-    if (isNews(report, before) && (hasCompany(before) || before.rosterRevision > 0))
-      await noteRosterChange(tx, householdId)
+    // Changes are announced only once the roster's revision has risen, so the first company raises it.
+    if (before.rosterRevision > 0 ? isNews(report, before) : hasCompany(before)) await noteRosterChange(tx, householdId)
   })
 
 /** Stores what a syncing phone says of itself, and gives what the reply tells it of its households. */

@@ -1,7 +1,9 @@
+import { DAY_MS } from '@sklyanka/core'
 import { sql } from 'drizzle-orm'
 import { joinHousehold } from '../../../test/support/households'
 import { sampleItem } from '../../../test/support/schedule-samples'
 import { startServerOn, startTestServer, type TestServer } from '../../../test/support/server'
+import { phones } from '../households/tables'
 import { waitersOf } from './waiters'
 
 const isPostgres = process.env.TEST_DATABASE === 'postgres'
@@ -11,9 +13,7 @@ beforeEach(async () => void (server = await startTestServer()))
 afterEach(() => server.stop())
 
 /** Resolves once the member's request is waiting on the server. */
-async function waitingMember() {
-  const [owner, member] = [await server.signIn(), await server.signIn()]
-  const { id } = await joinHousehold(owner, owner.user.id, member)
+async function startWaiting(member) {
   const before = (await member.get('/changes')).body
 
   const waiters = waitersOf(server.context)
@@ -26,8 +26,26 @@ async function waitingMember() {
   })
   const reply = member.get('/changes', { query: { since: before.cursor } }).then(({ body }) => body)
   await parked
-  return { owner, member, id, before, reply }
+  return { before, reply }
 }
+
+async function waitingMember() {
+  const [owner, member] = [await server.signIn(), await server.signIn()]
+  const { id } = await joinHousehold(owner, owner.user.id, member)
+  return { owner, member, id, ...(await startWaiting(member)) }
+}
+
+it('wakes a phone that had lain unused when the second one signed in', async () => {
+  const phone = { zone: 'Europe/Moscow', ringsFor: [''] }
+  const first = await server.signIn()
+  await first.post('/sync', { phone })
+  await server.db.update(phones).set({ seenAt: new Date(Date.now() - 4 * DAY_MS) })
+  const second = await server.signIn(first.user.authId)
+  for (const client of [second, first]) await client.post('/sync', { phone })
+  const { before, reply } = await startWaiting(first)
+  await second.put('/cabinet', { items: [sampleItem()] })
+  expect((await reply).cursor).not.toBe(before.cursor)
+})
 
 it("ends the wait at another member's write, made through any process", async () => {
   const { owner, member, id, reply } = await waitingMember()
