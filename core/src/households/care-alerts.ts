@@ -1,5 +1,5 @@
 import { uniqBy } from 'es-toolkit'
-import { type DoseSources, isAnswered, timelineBetween } from '../schedules'
+import { type DoseSources, isAnswered, timelineBetween, versionsOf } from '../schedules'
 import { addDays, type ClockTime, clockTimeAt, DAY_MS, dayAt, instantOf, MINUTE_MS, type Moment } from '../time'
 import { personKeyOf } from './members'
 import type { CareAlert } from './schema'
@@ -29,12 +29,13 @@ export function judgeDoses(
   moment: Moment,
 ): DoseJudgement {
   const { now, zone } = moment
-  const schedules = sources.schedules.filter(one => personKeyOf(one) === personId && one.state === 'active')
+  const isTheirs = (holder: { personId?: string }) => personKeyOf(holder) === personId
+  const schedules = sources.schedules.filter(one => one.state === 'active' && versionsOf(one).some(isTheirs))
   const doses = sources.doses.filter(dose => schedules.some(({ id }) => id === dose.scheduleId))
   const today = dayAt(now, zone)
   const entries = timelineBetween({ schedules, doses, items: [] }, addDays(today, -1), addDays(today, 1), moment)
   const open = uniqBy(
-    entries.filter(({ dose }) => !isAnswered(dose)),
+    entries.filter(({ dose }) => !isAnswered(dose) && isTheirs(dose)),
     ({ day, time }) => day + time,
   ).map(({ day, time }) => ({ at: instantOf(day, time, zone), time }))
 
