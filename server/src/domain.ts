@@ -19,4 +19,6 @@ export interface Domain {
   commands?(program: Command, run: RunTask): void
   /** Runs in the deleting transaction, before the user's rows go by cascade. */
   beforeAccountDeletion?(tx: Transaction, userId: string, context: Context): Promise<void>
+  /** Gets the hashes on the deletion list that the database has lost, before their accounts are deleted again. */
+  deleteAgain?(context: Context, idHashes: string[]): Promise<void>
 }

@@ -161,8 +161,14 @@ describeContract('households', backend => {
     expect(outcomeOf(await anna.delete(`${own}/members/${anna.user.id}`))).toBe('409 own_household')
   })
 
-  it.each(['founder', 'member'])("erases a deleted %s's own records, and leaves the stock as it stood", async who => {
-    const { anna, boris, personId, at, put, list } = await family()
+  it.each([
+    ['founder', 'is in it'],
+    ['member', 'is in it'],
+    ['founder', 'has left'],
+    ['member', 'has left'],
+    ['member', 'was removed'],
+  ])('erases the records of a deleted %s who %s, and leaves the stock as it stood', async (who, state) => {
+    const { anna, boris, personId, at, put, list, memberPath } = await family()
     await put(anna, 'schedules', sampleSchedule({ id: 'his', personId }))
     await put(boris, 'doses', doseTakenAt(1))
     await put(anna, 'doses', doseTakenAt(2, { scheduleId: 'his', amount: 3 }))
@@ -172,6 +178,10 @@ describeContract('households', backend => {
     }
 
     const [leaving, staying] = who === 'founder' ? [anna, boris] : [boris, anna]
+    if (state !== 'is in it') {
+      if (who === 'founder') await anna.put(memberPath(boris), { role: 'owner' })
+      await (state === 'has left' ? leaving : staying).delete(memberPath(leaving))
+    }
     await leaving.delete('/me')
     const [plan, dose, paper] = who === 'founder' ? ['his', 'dose-2', 'his'] : ['plan', 'dose-1', 'hers']
     expect(await list(staying, 'schedules')).toMatchObject([{ id: plan }])
@@ -183,6 +193,26 @@ describeContract('households', backend => {
     expect(body.membership).toMatchObject({ role: 'owner', members: [{ userId: staying.user.id }] })
     const traces = `"${leaving.user.id}"|${who === 'founder' ? 'Anna' : 'Boris'}`
     expect(JSON.stringify([body, await list(staying, 'doses')])).not.toMatch(new RegExp(traces))
+  })
+
+  it("keeps a former member's person whom another login has been since", async () => {
+    const { anna, boris, id, personId, put, list, memberPath } = await family()
+    await put(boris, 'doses', doseTakenAt(1, { personId }))
+    await boris.delete(memberPath(boris))
+    const newLogin = await backend.signIn()
+    await joinHousehold(anna, id, newLogin, { personId })
+    await newLogin.delete(memberPath(newLogin))
+    await boris.delete('/me')
+    expect(await list(anna, 'people')).toMatchObject([{ id: personId }])
+    expect((await list(anna, 'doses')).map(({ actedBy }) => actedBy)).toEqual([undefined])
+  })
+
+  it('erases each person that a deleted account has been', async () => {
+    const { anna, boris, id, list, memberPath } = await family()
+    await boris.delete(memberPath(boris))
+    await joinHousehold(anna, id, boris)
+    await boris.delete('/me')
+    expect(await list(anna, 'people')).toEqual([])
   })
 
   it('erases a household that is left with viewers only', async () => {

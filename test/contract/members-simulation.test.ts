@@ -4,7 +4,7 @@ import { describeContract } from './backends'
 
 const EVENTS = [
   ...['joining', 'leaving', 'removal', 'deletion of owner', 'deletion of editor', 'dose given twice'],
-  ...['write of viewer', 'write of a former member', 'dropped reply', 'repeated write'],
+  ...['deletion of a former member', 'write of viewer', 'write of a former member', 'dropped reply', 'repeated write'],
 ]
 
 describeContract('simulated histories of several accounts', backend => {

@@ -45,7 +45,7 @@ export async function runMembersHistory(seed: number, backend: Backend, tally: T
       network,
       phone,
       role: undefined as Role | undefined,
-      personId: '',
+      personIds: [] as string[],
       isDeleted: false,
     }
     return account
@@ -58,7 +58,7 @@ export async function runMembersHistory(seed: number, backend: Backend, tally: T
   const householdId = (await accounts[0].client.post('/households', {})).body.id
   const pathOf = ({ client }: Account) => `/households/${householdId}/members/${client.user.id}`
   const put = (kind: string, item: object) => owner().client.put(`/${kind}?household=${householdId}`, { items: [item] })
-  accounts[0].role = 'owner'
+  Object.assign(accounts[0], { role: 'owner', personIds: [''] })
   await put('cabinet', sampleItem({ counted: COUNTED }))
   await put('schedules', sampleSchedule())
 
@@ -86,7 +86,7 @@ export async function runMembersHistory(seed: number, backend: Backend, tally: T
   async function join(account: Account) {
     const role = random.chance(0.8) ? 'editor' : 'viewer'
     const { personId } = await joinHousehold(owner().client, householdId, account.client, { role })
-    Object.assign(account, { role, personId })
+    Object.assign(account, { role, personIds: [...account.personIds, personId] })
     await put('schedules', sampleSchedule({ id: `plan-${random.between(0, 1e9)}`, personId }))
     note('joining')
   }
@@ -94,9 +94,9 @@ export async function runMembersHistory(seed: number, backend: Backend, tally: T
   async function deleteAccount(account: Account) {
     const { records } = await readServer(owner())
     for (const record of [...records.schedules, ...records.doses].filter(isListed))
-      if ((record.personId ?? '') === account.personId) erasedIds.add(record.id)
-    erasedIds.add(account.personId)
-    note(`deletion of ${account.role}`)
+      if (account.personIds.includes(record.personId ?? '')) erasedIds.add(record.id)
+    for (const personId of account.personIds) erasedIds.add(personId)
+    note(`deletion of ${account.role ?? 'a former member'}`)
     await account.client.delete('/me')
     Object.assign(account, { role: undefined, isDeleted: true })
     for (const editor of accounts.filter(canEdit))
@@ -121,6 +121,7 @@ export async function runMembersHistory(seed: number, backend: Backend, tally: T
     const account = random.pick(accounts.filter(({ isDeleted }) => !isDeleted))
     const roll = random.fraction()
     if (!account.role && roll < 0.4) await join(account)
+    else if (!account.role && account.personIds.length > 0 && roll < 0.5) await deleteAccount(account)
     else if (roll < 0.12) await changeMembership(account)
     else if (roll < 0.15) account.phone.kill()
     else await giveDose(account, Math.floor(step / 20))

@@ -42,7 +42,7 @@ export async function runCli(args: string[], environment: Environment, signal = 
 }
 
 /** Starts the real server in this process, on a loopback port and on the database that the settings name. */
-export async function startServerOn(environment: Environment) {
+export async function startServerOn(environment: Environment, standsAt?: string) {
   const settings = readSettings({
     PORT: '0',
     DATA_DIR: SCRATCH_DATA_DIR,
@@ -51,6 +51,7 @@ export async function startServerOn(environment: Environment) {
     ...environment,
   })
   const clock = createClock()
+  if (standsAt) clock.set(standsAt)
   const logLines: string[] = []
   const log = createLog(settings, { write: line => logLines.push(line) })
   const { url, metricsUrl, context, stop } = await startServer({ settings, log, now: clock.now })

@@ -1,18 +1,15 @@
 import { execFile } from 'node:child_process'
-import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises'
+import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
-import { drizzle } from 'drizzle-orm/node-postgres'
-import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import { range } from 'es-toolkit'
 import { createScratchDatabase, findPostgresBinaries, startPostgres } from '../../dev/postgres'
-import journal from '../../server/migrations/meta/_journal.json'
-import { migrationsFolder } from '../../server/src/package-files'
 import { createMemoryStorage } from '../fakes/memory-storage'
 import formatOne from '../fixtures/server-format-1.json'
 import { phoneOf } from '../support/real-phone'
 import { doseTakenAt } from '../support/record-samples'
+import { fillReleasedDatabase } from '../support/released-database'
 import { sampleItem, sampleSchedule } from '../support/schedule-samples'
 import { startServerOn } from '../support/server'
 
@@ -74,12 +71,7 @@ describe.skipIf(!binaries)('on PostgreSQL', () => {
 
   it('a database and two phones of format 1 open whole, and merge what each had not sent', async () => {
     const { url } = await createScratchDatabase(cluster.url)
-    const firstOnly = join(folder, 'migrations')
-    await cp(migrationsFolder, firstOnly, { recursive: true })
-    await writeFile(join(firstOnly, 'meta/_journal.json'), JSON.stringify({ entries: journal.entries.slice(0, 1) }))
-    const db = drizzle(url)
-    await migrate(db, { migrationsFolder: firstOnly })
-    await db.$client.query(formatOne.database.join('\n')).finally(() => db.$client.end())
+    await fillReleasedDatabase({ DATABASE_URL: url, DATA_DIR: folder }, formatOne.database)
 
     const server = await serveFrom(url)
     server.clock.set('2027-01-07T10:00:00Z')

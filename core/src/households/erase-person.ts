@@ -1,27 +1,34 @@
+import { MOSCOW_ZONE } from '../pharmacies/open-now'
+import type { Dose } from '../records'
+import { placeOfDose, versionAt } from '../schedules'
 import { remainingStock, usedSinceCount } from '../stock'
 import { asLive, isTombstone, type KindedRecord, RECORD_SCHEMAS, stampAfter, withEdit, withoutMember } from '../sync'
-import { FOUNDER, personKeyOf } from './members'
-import type { Member } from './schema'
+import { personKeyOf } from './members'
 
 /**
- * The write that takes a deleted account out of a household that stays. Its person goes, with every record that can
- * belong to one. Stock stays as it stood, and the doses that it gave to others name no giver.
+ * The write that takes a deleted account out of a household that stays. Each person that it has been goes, with their
+ * records. Stock stays as it stood, and the doses that it gave to others name no giver.
  */
 export function erasureOf(
-  { userId, personId }: Pick<Member, 'userId' | 'personId'>,
+  { userId, personIds }: { userId: string; personIds: readonly string[] },
   stored: readonly KindedRecord[],
   now: string,
 ): KindedRecord[] {
   const schedules = new Map(
     stored.flatMap(({ kind, record }) => asLive('schedules', kind, record) ?? []).map(one => [one.id, one]),
   )
+  // Another client may leave a dose's person to its schedule, which may have passed to someone else since.
+  function takerOf(dose: Dose) {
+    const schedule = schedules.get(dose.scheduleId ?? '')
+    if (dose.personId || !schedule) return personKeyOf(dose)
+    return personKeyOf(versionAt(schedule, placeOfDose(dose, schedule.effectiveZone ?? MOSCOW_ZONE)))
+  }
   function isTheirs({ kind, record }: KindedRecord) {
     if (isTombstone(record)) return false
-    if (kind === 'people') return record.id === personId
-    // Another client may leave a dose's person to its schedule.
+    if (kind === 'people') return personIds.includes(record.id)
     const dose = asLive('doses', kind, record)
-    if (dose) return (dose.personId ?? schedules.get(dose.scheduleId ?? '')?.personId ?? FOUNDER) === personId
-    return 'personId' in RECORD_SCHEMAS[kind].shape && personKeyOf(record as { personId?: string }) === personId
+    if (dose) return personIds.includes(takerOf(dose))
+    return 'personId' in RECORD_SCHEMAS[kind].shape && personIds.includes(personKeyOf(record as { personId?: string }))
   }
 
   const theirDoses = stored.filter(isTheirs).flatMap(({ kind, record }) => asLive('doses', kind, record) ?? [])

@@ -6,7 +6,7 @@ import type { Domain } from '../domain'
 import { forgetAddress } from './codes'
 import { addToDeletionList, deletionListSize, readDeletionList } from './deletion-list'
 import { deletedAccounts, users } from './tables'
-import { deleteUser, idHashOf } from './users'
+import { deleteUser, hasIdHashIn, idHashOf, rowsOfHashes } from './users'
 
 export type DeleteAccount = (context: Context, userId: string) => Promise<void>
 
@@ -29,16 +29,13 @@ export const createAccountDeleter =
     )
   }
 
-/** `idHashOf` in SQL. */
-const idHashSql = sql`translate(encode(sha256(convert_to(${users.id}::text, 'UTF8')), 'base64'), '+/=', '-_')`
-
 const lastComparedOf = perContext(() => ({ fingerprint: '' }))
 
 /**
- * Deletes again the accounts that a restore or a failover has brought back, and adds to this machine's list those that
+ * Deletes again what a restore or a failover has brought back, and adds to this machine's list what
  * other machines have deleted.
  */
-export async function keepDeletions(context: Context, deleteAccount: DeleteAccount) {
+export async function keepDeletions(context: Context, domains: Domain[]) {
   const { db, settings, log } = context
   const [table] = await db.select({ sum: sql`sum(hashtext(${deletedAccounts.idHash}))` }).from(deletedAccounts)
   const fingerprint = `${table?.sum} ${deletionListSize(settings)}`
@@ -48,15 +45,12 @@ export async function keepDeletions(context: Context, deleteAccount: DeleteAccou
   const stored = (await db.select().from(deletedAccounts)).map(({ idHash }) => idHash)
   const forgotten = difference(listed, stored)
   if (forgotten.length > 0) {
-    const hashes = sql`select json_array_elements_text(${JSON.stringify(forgotten)}::text::json)`
+    for (const domain of domains) await domain.deleteAgain?.(context, forgotten)
     const findReturned = (tx: Transaction) =>
-      tx
-        .select({ id: users.id })
-        .from(users)
-        .where(sql`${idHashSql} in (${hashes})`)
+      tx.select({ id: users.id }).from(users).where(hasIdHashIn(users.id, forgotten))
     const returned = await inTransaction(db, findReturned, { long: true })
-    for (const { id } of returned) await deleteAccount(context, id)
-    await db.execute(sql`insert into ${deletedAccounts} ${hashes} on conflict do nothing`)
+    for (const { id } of returned) await createAccountDeleter(domains)(context, id)
+    await db.execute(sql`insert into ${deletedAccounts} ${rowsOfHashes(forgotten)} on conflict do nothing`)
     if (returned.length > 0) log.warn({ accounts: returned.length }, 'deleted again after a restore')
   }
   await addToDeletionList(settings, difference(stored, listed))

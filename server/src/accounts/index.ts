@@ -15,7 +15,7 @@ export { changeProfile, findUser } from './users'
 /** `domains` are those that hear of an account's deletion. */
 export function createAccountsDomain(domains: Domain[]): Domain {
   const deleteAccount = createAccountDeleter(domains)
-  const deleteAgain = (context: Context) => keepDeletions(context, deleteAccount)
+  const deleteAgain = (context: Context) => keepDeletions(context, domains)
   return {
     routes: [...signInRoutes, ...createProfileRoutes(deleteAccount)],
     pages: createDeletionPages(deleteAccount),

@@ -33,7 +33,7 @@ export const sessions = pgTable(
   table => [index('sessions_user').on(table.userId)],
 )
 
-/** A hash of each deleted account's random id: all that tells such an account from one that a restore has lost. */
+/** A hash of the id of each deleted account, membership and invitation. It tells such an account from a lost one. */
 export const deletedAccounts = pgTable('deleted_accounts', { idHash: text().primaryKey() })
 
 export const signInCodes = pgTable(

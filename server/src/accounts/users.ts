@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto'
 import { DEFAULT_EXPIRY_WARN_DAYS, type ProfileRequest, type User } from '@sklyanka/core'
-import { and, eq, isNull, lt, or } from 'drizzle-orm'
+import { and, eq, isNull, lt, or, sql, type SQLWrapper } from 'drizzle-orm'
 import { invariant } from 'es-toolkit'
 import type { Database, Transaction } from '../database'
 import { households, members } from '../households/tables'
@@ -54,14 +54,25 @@ export async function recordConsent(db: Database, userId: string, version: numbe
   return findUser(db, userId)
 }
 
-export const idHashOf = (userId: string) => hash('sha256', userId, 'base64url')
+export const idHashOf = (id: string) => hash('sha256', id, 'base64url')
+
+export const rowsOfHashes = (idHashes: string[]) =>
+  sql`select json_array_elements_text(${JSON.stringify(idHashes)}::text::json)`
+
+/** Works out `idHashOf` in SQL. */
+export const hasIdHashIn = (id: SQLWrapper, idHashes: string[]) =>
+  sql`translate(encode(sha256(convert_to(${id}::text, 'UTF8')), 'base64'), '+/=', '-_') in (${rowsOfHashes(idHashes)})`
+
+/** Gives the hashes, which go on the deletion list once the transaction has committed. */
+export async function noteDeleted(tx: Transaction, rows: { id: string }[]) {
+  const noted = rows.map(({ id }) => ({ idHash: idHashOf(id) }))
+  if (noted.length > 0) await tx.insert(deletedAccounts).values(noted).onConflictDoNothing()
+  return noted.map(({ idHash }) => idHash)
+}
 
 export async function deleteUser(tx: Transaction, userId: string) {
   await tx.delete(users).where(eq(users.id, userId))
-  await tx
-    .insert(deletedAccounts)
-    .values({ idHash: idHashOf(userId) })
-    .onConflictDoNothing()
+  await noteDeleted(tx, [{ id: userId }])
 }
 
 export const wasDeleted = async (db: Database, userId: string) =>

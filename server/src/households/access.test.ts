@@ -104,7 +104,7 @@ describe('every route', () => {
     for (const caller of CALLERS) {
       const isMember = CALLERS.indexOf(caller) >= CALLERS.indexOf('viewer')
       // What a member's deletion changes is in the contract, and the owner's login is what reads the household here.
-      if (endsLogin && isMember && (pattern === 'DELETE /me' || caller === 'owner')) continue
+      if (pattern === 'DELETE /me' ? caller !== 'stranger' : endsLogin && caller === 'owner') continue
       const { saw, changed } = await call(route, cast, caller)
       expect({ caller, saw, changed }).toEqual({
         caller,

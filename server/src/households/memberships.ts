@@ -4,14 +4,15 @@ import {
   findMember,
   FOUNDER,
   MAX_HOUSEHOLDS,
+  type Member,
   type NewHousehold,
   type Role,
   type Roster,
 } from '@sklyanka/core'
-import { eq } from 'drizzle-orm'
+import { and, eq, isNull, type SQL } from 'drizzle-orm'
 import { accountDeleted, type Login } from '../accounts'
 import { users } from '../accounts/tables'
-import { idHashOf } from '../accounts/users'
+import { idHashOf, noteDeleted } from '../accounts/users'
 import type { Context } from '../context'
 import { inTransaction, type Transaction } from '../database'
 import { ApiError, notFound } from '../http'
@@ -20,7 +21,7 @@ import { keyedHash } from '../keyed-hash'
 import { accessOf, isDepartureOf, isMember } from './access'
 import { announceMembership } from './changes'
 import { membershipIn, readRoster } from './roster'
-import { departures, households, members } from './tables'
+import { departures, formerMembers, households, members } from './tables'
 
 /** An account's row is always locked before any household's. */
 export async function lockAccount(tx: Transaction, userId: string) {
@@ -31,11 +32,15 @@ export async function lockAccount(tx: Transaction, userId: string) {
 
 /** The account must be locked. */
 export async function addMember(tx: Transaction, member: typeof members.$inferInsert) {
-  const { householdId, userId } = member
+  const { householdId, userId, personId = FOUNDER } = member
   if ((await tx.$count(members, eq(members.userId, userId))) >= MAX_HOUSEHOLDS)
     throw new ApiError(409, 'too_many_households', `An account can be in at most ${MAX_HOUSEHOLDS} households.`)
   await tx.insert(members).values(member)
   await tx.delete(departures).where(isDepartureOf(householdId, userId))
+  await tx
+    .update(formerMembers)
+    .set({ personId: null })
+    .where(and(eq(formerMembers.householdId, householdId), eq(formerMembers.personId, personId)))
   await announceMembership(tx, userId)
 }
 
@@ -69,10 +74,17 @@ function requireOtherThanOwner(roster: Roster, userId: string) {
   throw new ApiError(409, 'owner_stays', 'The owner must first hand the household over, or delete it.')
 }
 
+/** Only unused ones, since a used one's hash stands for its member. Gives hashes for the deletion list. */
+export async function endInvitations(tx: Transaction, householdId: string, which?: SQL) {
+  const isEnding = and(eq(invitations.householdId, householdId), isNull(invitations.acceptedBy), which)
+  return noteDeleted(tx, await tx.delete(invitations).where(isEnding).returning({ id: invitations.codeHash }))
+}
+
 /** The former owner knows the codes of the open invitations, so those end. */
 export async function handOver(tx: Transaction, householdId: string, ownerId: string) {
   await tx.update(households).set({ ownerId }).where(eq(households.id, householdId))
-  await tx.delete(invitations).where(eq(invitations.householdId, householdId))
+  await tx.update(members).set({ canEdit: true }).where(isMember(householdId, ownerId))
+  await endInvitations(tx, householdId)
 }
 
 export async function changeRole(tx: Transaction, roster: Roster, userId: string, role: Role) {
@@ -94,19 +106,24 @@ export async function noteDeparture(tx: Transaction, householdId: string, userId
     .onConflictDoNothing()
 }
 
-/** Their person and records stay, as those of someone with no login. */
-export async function removeMember(tx: Transaction, roster: Roster, userId: string, cause: Departure) {
-  const { personId } = requireOtherThanOwner(roster, userId)
+/** Their person and records stay, as those of someone with no login. Gives hashes for the deletion list. */
+export async function endMembership(tx: Transaction, roster: Roster, { userId, personId }: Member, cause: Departure) {
   const { id, founderName = null } = roster
   if (personId === FOUNDER) await tx.update(households).set({ founderName }).where(eq(households.id, id))
-  await tx.delete(members).where(isMember(id, userId))
+  await tx.insert(formerMembers).values({ householdId: id, userId, personId })
   await noteDeparture(tx, id, userId, cause)
+  return noteDeleted(tx, await tx.delete(members).where(isMember(id, userId)).returning({ id: members.key }))
 }
 
-export async function eraseHousehold(tx: Transaction, roster: Roster, ownerId: string) {
+export const removeMember = (tx: Transaction, roster: Roster, userId: string, cause: Departure) =>
+  endMembership(tx, roster, requireOtherThanOwner(roster, userId), cause)
+
+export async function eraseHousehold(tx: Transaction, roster: Roster) {
   requireNotOwn(roster)
-  if (roster.members.length > 1)
+  const [owner, ...others] = roster.members
+  if (!owner || others.length > 0)
     throw new ApiError(409, 'has_members', 'Remove the other members first, or hand the household over and leave.')
+  const ended = await endMembership(tx, roster, owner, 'left')
   await tx.delete(households).where(eq(households.id, roster.id))
-  await noteDeparture(tx, roster.id, ownerId, 'left')
+  return ended
 }

@@ -1,6 +1,7 @@
 import { findMember, type Membership, type Roster } from '@sklyanka/core'
 import { sql } from 'drizzle-orm'
 import { invariant } from 'es-toolkit'
+import { addToDeletionList } from '../accounts/deletion-list'
 import { users } from '../accounts/tables'
 import { careAlerts } from '../care-alerts/tables'
 import type { Context } from '../context'
@@ -64,3 +65,16 @@ export const changeRoster = <Result>(
     await noteRosterChange(tx, roster.id)
     return change(tx, roster)
   })
+
+/** A change that no restore may undo. `end` gives the hashes of what it has ended. */
+export async function endAccess(
+  context: Context,
+  access: HouseholdAccess,
+  end: (tx: Transaction, roster: Roster) => Promise<string[]>,
+) {
+  const idHashes = await changeRoster(context, access, end)
+  // Access has ended whatever happens here, and `keepDeletions` completes the list.
+  await addToDeletionList(context.settings, idHashes).catch(err =>
+    context.log.error({ err }, 'listing a removal failed'),
+  )
+}

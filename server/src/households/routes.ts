@@ -5,7 +5,7 @@ import { signedIn, signedInByToken } from '../accounts'
 import { defineRoute } from '../http'
 import { accessOf, householdParamsSchema } from './access'
 import { changeRole, eraseHousehold, makeHousehold, removeMember } from './memberships'
-import { changeRoster, listMemberships } from './roster'
+import { changeRoster, endAccess, listMemberships } from './roster'
 import { households } from './tables'
 
 const oneHousehold = { path: '/households/:id', access: signedInByToken, params: householdParamsSchema }
@@ -51,9 +51,7 @@ export const householdRoutes = [
     summary: 'Erase a household with its records and photos. For an owner who is its only member',
     refusals: { 409: '`has_members` or `own_household`' },
     handle: ({ context, caller, params }) =>
-      changeRoster(context, accessOf(caller, { household: params.id }, 'owner'), (tx, roster) =>
-        eraseHousehold(tx, roster, caller.userId),
-      ),
+      endAccess(context, accessOf(caller, { household: params.id }, 'owner'), eraseHousehold),
   }),
   defineRoute({
     ...oneMember,
@@ -73,7 +71,7 @@ export const householdRoutes = [
     refusals: { 409: '`owner_stays` or `own_household`' },
     handle({ context, caller, params: { id, userId } }) {
       const isLeaving = userId === caller.userId
-      return changeRoster(context, accessOf(caller, { household: id }, isLeaving ? 'viewer' : 'owner'), (tx, roster) =>
+      return endAccess(context, accessOf(caller, { household: id }, isLeaving ? 'viewer' : 'owner'), (tx, roster) =>
         removeMember(tx, roster, userId, isLeaving ? 'left' : 'removed'),
       )
     },

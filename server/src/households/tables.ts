@@ -1,5 +1,5 @@
 import { type Departure, FOUNDER, RECORD_FORMAT } from '@sklyanka/core'
-import { isNotNull } from 'drizzle-orm'
+import { isNotNull, sql } from 'drizzle-orm'
 import {
   type AnyPgColumn,
   bigint,
@@ -58,6 +58,10 @@ export const householdColumn = () =>
 export const members = pgTable(
   'members',
   {
+    /** New at each joining. It is the `codeHash` of the invitation, if any, so one line of the deletion list ends both. */
+    key: text()
+      .notNull()
+      .default(sql`gen_random_uuid()`),
     householdId: householdColumn(),
     userId: ownerColumn().notNull(),
     personId: text().notNull().default(FOUNDER),
@@ -71,6 +75,19 @@ export const members = pgTable(
     unique('members_person').on(table.householdId, table.personId),
     index('members_user').on(table.userId),
   ],
+)
+
+/** Where deleting an account has still to erase it. */
+export const formerMembers = pgTable(
+  'former_members',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    householdId: householdColumn(),
+    userId: ownerColumn().notNull(),
+    /** Null once a later member has been this person. */
+    personId: text(),
+  },
+  table => [index('former_members_household').on(table.householdId), index('former_members_user').on(table.userId)],
 )
 
 /** With `memberKey`, for a table whose rows go with the membership. */

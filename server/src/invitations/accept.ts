@@ -77,6 +77,7 @@ export async function acceptInvitation(context: Context, invitee: Invitee, { cod
     if (invitation.acceptedBy === null) {
       const { roster, people, personId } = await readInviting(tx, invitation, userId, now)
       await addMember(tx, {
+        key: invitation.codeHash,
         householdId,
         userId,
         canEdit: invitation.role === 'editor',

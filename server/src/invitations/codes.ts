@@ -12,10 +12,11 @@ import {
   readInvitationCode,
   type Roster,
 } from '@sklyanka/core'
-import { and, eq, gt, isNull, lte } from 'drizzle-orm'
+import { and, eq, gt, lte } from 'drizzle-orm'
 import type { Context } from '../context'
 import type { Database } from '../database'
-import { changeRoster, type HouseholdAccess } from '../households'
+import { changeRoster, endAccess, type HouseholdAccess } from '../households'
+import { endInvitations } from '../households/memberships'
 import { ApiError } from '../http'
 import { keyedHash } from '../keyed-hash'
 import { defineQuota } from '../quotas'
@@ -31,8 +32,6 @@ const networkTries = defineQuota({ name: 'invitation tries by network', limit: (
 const hashOf = ({ secret }: Context, code: string) => keyedHash(secret, 'invitation', code)
 const newCode = () =>
   Array.from({ length: INVITATION_CODE_GROUPS * INVITATION_GROUP_LENGTH }, () => randomInt(10)).join('')
-const isUnusedIn = (householdId: string) =>
-  and(eq(invitations.householdId, householdId), isNull(invitations.acceptedBy))
 
 export const invalidInvitation = () =>
   new ApiError(400, 'invalid_invitation', 'The invitation is wrong, used or expired. Ask for a new one.')
@@ -52,7 +51,7 @@ export const invite = (context: Context, access: HouseholdAccess, { role, person
       const person = personId ? await findRecord(tx, access, 'people', personId) : undefined
       if (loginOf(roster, personId) || (personId && !(person && isListed(person))))
         throw new ApiError(409, 'person_unavailable', 'This person is not in the household, or has a login already.')
-      await tx.delete(invitations).where(and(isUnusedIn(roster.id), eq(invitations.personId, personId)))
+      await endInvitations(tx, roster.id, eq(invitations.personId, personId))
     }
     const [code, expiresAt] = [newCode(), new Date(context.now().getTime() + INVITATION_LIFE_MS)]
     await tx
@@ -61,9 +60,8 @@ export const invite = (context: Context, access: HouseholdAccess, { role, person
     return { code, expiresAt: expiresAt.toISOString() }
   })
 
-export async function withdrawInvitations(context: Context, access: HouseholdAccess) {
-  await changeRoster(context, access, async (tx, { id }) => tx.delete(invitations).where(isUnusedIn(id)))
-}
+export const withdrawInvitations = (context: Context, access: HouseholdAccess) =>
+  endAccess(context, access, (tx, { id }) => endInvitations(tx, id))
 
 /** `acceptedBy` also finds one that the same request has used. */
 export async function findInvitation(db: Database, context: Context, typed: string, acceptedBy?: string) {

@@ -53,6 +53,7 @@ export function fakeHouseholds(
   function depart(household: FakeHousehold, userId: string, cause: Departure) {
     const [member] = remove(household.members, ({ user }) => user.id === userId)
     if (member?.personId === FOUNDER) household.founderName = member.user.displayName
+    if (member) household.formerMembers.push(member)
     household.departures.set(userId, cause)
   }
 
@@ -77,15 +78,18 @@ export function fakeHouseholds(
   }
 
   accounts.onDeletion(user => {
-    for (const household of memberships.of(user)) {
-      const { role, personId } = describe(household, user)
-      depart(household, user.id, 'left')
+    for (const household of all.values()) {
+      const role = household.members.find(member => member.user === user)?.role
+      if (role) depart(household, user.id, 'left')
+      const theirs = household.formerMembers.filter(member => member.user === user)
+      if (theirs.length === 0) continue
+      const personIds = theirs.flatMap(({ personId }) => personId ?? [])
       household.rosterRevision++
-      if (personId === FOUNDER) household.founderName = undefined
+      if (personIds.includes(FOUNDER)) household.founderName = undefined
       const heir = household.members.find(member => member.role !== 'viewer')
       if (role === 'owner') household.invitations = []
       if (heir && role === 'owner') heir.role = 'owner'
-      if (heir) records.erase(household.id, { userId: user.id, personId })
+      if (heir) records.erase(household.id, { userId: user.id, personIds })
       else for (const viewer of [...household.members]) depart(household, viewer.user.id, 'erased')
     }
   })
@@ -150,6 +154,7 @@ export function fakeHouseholds(
         const { role, personId = `person-${++serial}` } = invitation
         const person = { id: personId, name, tint: 'blue' }
         if (invitation.personId === undefined) records.write(household.id, 'people', [person])
+        for (const former of household.formerMembers) if (former.personId === personId) former.personId = undefined
         household.members.push({ user, role, personId, alerts: [], phones: new Map() })
         household.departures.delete(user.id)
         household.rosterRevision++

@@ -30,6 +30,7 @@ export interface FakeHousehold {
   rosterRevision: number
   members: FakeMember[]
   invitations: (InvitationRequest & { code: string; expiresAt: number; acceptedBy?: string })[]
+  formerMembers: { user: User; personId?: string }[]
   departures: Map<string, Departure>
 }
 
@@ -42,7 +43,15 @@ export function fakeMemberships(accounts: FakeAccounts, now: () => number) {
   function found(id: string, user: User, name?: string, personId = FOUNDER) {
     const owner: FakeMember = { user, role: 'owner', personId, alerts: [], phones: new Map() }
     if (!all.has(id))
-      all.set(id, { id, name, rosterRevision: 0, members: [owner], invitations: [], departures: new Map() })
+      all.set(id, {
+        id,
+        name,
+        rosterRevision: 0,
+        members: [owner],
+        formerMembers: [],
+        invitations: [],
+        departures: new Map(),
+      })
     return all.get(id)!
   }
 

@@ -89,7 +89,7 @@ export const sharing = {
     theySee:
       'Its members, present and future, will see all that is recorded about you there: schedules, doses, diary and prescriptions. They also see your time zone, and whose reminders ring on your phone.',
     private: 'Your own records, orders and sign-in address stay private.',
-    leaving: 'You can leave at any time. What is recorded about you there stays unless it is deleted.',
+    leaving: 'You can leave at any time. What is recorded about you there stays until it or your account is deleted.',
     accept: 'Agree and join',
   },
   bring: {
@@ -115,13 +115,13 @@ export const sharing = {
     title: 'Remove',
     question: 'Remove {{name}}?',
     consequence:
-      'Their access ends at once, and the household and its reminders leave their phone when it next connects. Their schedules and doses stay here.',
+      'Their access ends at once, and the household and its reminders leave their phone when it next connects. Their schedules and doses stay here until they delete their account.',
   },
   leave: {
     title: 'Leave the household',
     question: 'Leave “{{name}}”?',
     consequence:
-      'Its records and reminders will be cleared from your phones. What is recorded about you stays there. To return you need a new invitation.',
+      'Its records and reminders will be cleared from your phones. What is recorded about you stays there until you delete your account. To return you need a new invitation.',
     handOverFirst: 'To leave, first make another member the owner.',
   },
   erase: {
