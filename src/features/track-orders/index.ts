@@ -1,3 +1,3 @@
 export * from './model/watch'
 export * from './ui/OrderAction'
-export { OrderAlerts, OrderAlerts as ReadyOrderAlerts } from './ui/OrderAlerts'
+export * from './ui/OrderAlerts'

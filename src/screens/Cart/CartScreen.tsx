@@ -10,18 +10,19 @@ import { CartContent } from './CartContent'
 
 export function CartScreen({ navigation, route }: ScreenProps<'Cart'>) {
   const account = useAccount()
-  const add = route.params?.add
+  const { add, only24h } = route.params ?? {}
   useLayoutEffect(() => {
     if (!add) return
-    navigation.setParams({ add: undefined })
+    navigation.setParams({ add: undefined, only24h: undefined })
     void trySaving(async () => {
       const didFit = await addToCart(
         account,
         add.map(({ packs, ...line }) => ({ ...line, qty: packs })),
+        only24h,
       )
       if (!didFit) showToast(t('orders.cart.full', { number: MAX_ORDER_LINES }), { kind: 'error' })
     })
-  }, [account, add, navigation])
+  }, [account, add, only24h, navigation])
 
   return (
     <CityGate>

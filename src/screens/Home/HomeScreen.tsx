@@ -9,7 +9,7 @@ import { RecentMedicines } from '@/features/repeat-dose'
 import { KeptEditAlerts } from '@/features/restore-deleted'
 import { DepartureAlerts, LostHouseholdAlert } from '@/features/share-household'
 import { SyncNotice } from '@/features/sync-status'
-import { ReadyOrderAlerts } from '@/features/track-orders'
+import { OrderAlerts } from '@/features/track-orders'
 import { DoubleDoseAlerts } from '@/features/warn-double-dose'
 import { UnconfirmedAlerts, Watchers } from '@/features/watch-person'
 import { RecallAlerts, RecallsElsewhere } from '@/features/watch-recalls'
@@ -68,7 +68,7 @@ export function HomeScreen() {
           <DisclaimerBanner />
 
           {/* Errands */}
-          <ReadyOrderAlerts />
+          <OrderAlerts />
           <RunningOutAlerts />
           <RenewalAlerts />
 

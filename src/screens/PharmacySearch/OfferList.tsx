@@ -2,14 +2,12 @@ import { allowsAnyMaker, listOffers, type NearbyOffer, OFFER_SORTS, type OfferSo
 import { useQuery } from '@tanstack/react-query'
 import { minBy, uniqBy } from 'es-toolkit'
 import { useMemo, useState } from 'react'
-import { cartOf } from '@/entities/cart'
 import { useWhereabouts } from '@/entities/city'
 import { LoadState, OfferCard, offersQuery, PackLabel, PharmacySheet, useSellers } from '@/entities/pharmacy'
 import { LandmarkSheet, PlaceFilters } from '@/features/choose-origin'
 import { useOnline } from '@/shared/api'
 import { useFormat, useT } from '@/shared/i18n'
 import { useAppNavigation } from '@/shared/navigation'
-import { useAccount } from '@/shared/session'
 import { Button, Disclaimer, EmptyState, ListScreen, Segments, Text, useSheet } from '@/shared/ui'
 import { usePackFilters } from './usePackFilters'
 
@@ -24,7 +22,6 @@ export function OfferList({ product }: OfferListProps) {
   const t = useT()
   const format = useFormat()
   const navigation = useAppNavigation()
-  const account = useAccount()
   const isOnline = useOnline()
   const originSheet = useSheet()
   const { origin } = useWhereabouts()
@@ -54,9 +51,7 @@ export function OfferList({ product }: OfferListProps) {
 
   function addToCart(row: NearbyOffer, wish: { pharmacyId?: string; anyMaker?: boolean }) {
     setOpenedKey(undefined)
-    // The cart's filter, if left from last time, could hide the pharmacy that was just chosen.
-    if (wish.pharmacyId) cartOf(account).setState({ only24h })
-    navigation.navigate('Cart', { add: [{ productId: row.product.id, packs: 1, ...wish }] }, { pop: true })
+    navigation.navigate('Cart', { add: [{ productId: row.product.id, packs: 1, ...wish }], only24h }, { pop: true })
   }
 
   // Someone who has asked what is near or open means the pharmacy at the top of the list.

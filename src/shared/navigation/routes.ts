@@ -71,11 +71,13 @@ export type Routes = {
 
   // Buying
   Pharmacies: undefined
-  /** The offers of `twinIds`, the same pack under other barcodes, are listed with the product's. */
-  PharmacySearch: { productId?: string; twinIds?: string[]; query?: string } | undefined
+  /** With `productId`, the offers of that pack's medicine from every maker. */
+  PharmacySearch: { productId?: string; query?: string } | undefined
   Purchases: undefined
-  /** Makes sure that the cart holds these packs. `pharmacyId` says where to take them from. */
-  Cart: { add?: { productId: string; packs: number; pharmacyId?: string }[] } | undefined
+  /** Makes sure that the cart holds these packs. `pharmacyId` says where to take them from, and `only24h` how it was found. */
+  Cart:
+    | { add?: { productId: string; packs: number; pharmacyId?: string; anyMaker?: boolean }[]; only24h?: boolean }
+    | undefined
   Orders: undefined
 
   // The account

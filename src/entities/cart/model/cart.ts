@@ -43,14 +43,15 @@ export interface Addition extends CartLine {
 }
 
 /** Resolves to false if the cart had no room for some of them. */
-export async function addToCart(account: Account, additions: readonly Addition[]) {
+export async function addToCart(account: Account, additions: readonly Addition[], only24h = false) {
   const ids = additions.map(line => line.productId)
   const picked = additions.flatMap(({ productId, pharmacyId }) =>
     pharmacyId ? [[productId, pharmacyId] as const] : [],
   )
   await cartOf(account).save(cart => ({
     ...withLines({ ...cart, picks: { ...cart.picks, ...Object.fromEntries(picked) } }, cartWith(cart.lines, additions)),
-    ...(picked.length > 0 && { usesPicks: true }),
+    // A filter left on from last time must not hide the pharmacy that was just chosen.
+    ...(picked.length > 0 && { usesPicks: true, only24h }),
   }))
   return ids.every(id =>
     cartOf(account)
