@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit'
 import type { CabinetItem, Dose, Person, Schedule } from '../records'
+import { packsOfLink } from '../safety'
 import { isListed, isTombstone, mapRecordKinds, RECORD_SCHEMAS, type RecordKind, type RecordOf } from '../sync'
 import type { RecordLists } from '../transfer'
 import { FOUNDER, personKeyOf } from './members'
@@ -60,11 +61,12 @@ export function recordsToMove(own: RecordLists, move: Move): RecordLists {
     .filter(({ scheduleId, itemId }) => (scheduleId ? schedules.some(({ id }) => id === scheduleId) : moves(itemId)))
     .map(offOtherPacks)
   const prescriptions = listed('prescriptions').filter(({ id }) => prescriptionIds.includes(id))
+  const limits = listed('limits').filter(({ medicine }) => packsOfLink(medicine, cabinet).length > 0)
 
-  const namedIds = uniq([...schedules, ...doses, ...prescriptions].map(personKeyOf))
+  const namedIds = uniq([...schedules, ...doses, ...limits, ...prescriptions].map(personKeyOf))
   const named = listed('people').filter(({ id }) => namedIds.includes(id))
   const namesakeOf = ({ name }: Person) => peopleThere.find(other => other.name.toLowerCase() === name.toLowerCase())
   const keys = new Map([[FOUNDER, me], ...named.map(person => [person.id, namesakeOf(person)?.id] as const)])
   const people = named.filter(person => !namesakeOf(person))
-  return withPeopleMapped({ people, cabinet, schedules, doses, prescriptions }, key => keys.get(key) ?? key)
+  return withPeopleMapped({ people, cabinet, schedules, doses, limits, prescriptions }, key => keys.get(key) ?? key)
 }

@@ -1,6 +1,8 @@
 import fc from 'fast-check'
 import { CEFECON, given, nightMoment, NUROFEN, PANADOL, sampleLimit } from '../../../test/support/fever-samples'
+import { recordsToMove } from '../households'
 import { linkTo } from '../safety'
+import { mapRecordKinds } from '../sync'
 import { MINUTE_MS, toInstant } from '../time'
 import { dosesToWatch, likelyTakerOf, usualAmountOf } from './as-needed'
 import { limitFormSchema, limitFormValuesOf, limitFromForm } from './limit-form'
@@ -40,6 +42,15 @@ describe('a limit', () => {
 
   it('judges a dose that is entered late against the later ones', () => {
     expect(breachesOf(limits, fourDoses, at('07 05:00')).map(({ kind }) => kind)).toEqual(['interval', 'count'])
+  })
+
+  it('goes with its medicine to a shared household', () => {
+    const own = { ...mapRecordKinds(() => []), cabinet: night.items, limits }
+    const move = { prescriptionIds: [], stock: new Map(), countedAt: '', me: 'me', peopleThere: [] }
+    expect([PANADOL, NUROFEN].map(({ id }) => recordsToMove(own, { ...move, itemIds: [id] }).limits)).toEqual([
+      limits,
+      [],
+    ])
   })
 
   it('is the stricter of two', () => {

@@ -16,6 +16,8 @@ export const diaryScenes: Scenes = {
   'diary-reminders-empty': { chapter: 'newcomer', screen: 'ReadingReminders' },
   'diary-reminders': { screen: 'ReadingReminders' },
   'diary-reminder': { screen: 'ReadingReminderEdit', params: { reminderId: 'pressure' } },
+  'statistics-year': { screen: 'History', steps: ['history.views.statistics', 'history.period.year'] },
+  'typed-ingredient': { screen: 'ItemEdit', steps: [{ type: 'вело', into: 'limits.ingredient.label' }] },
 
   limit: { screen: 'LimitEdit', params: { limitId: 'painkiller' } },
   'limit-errors': { screen: 'LimitEdit', params: { itemId: 'syrup' }, steps: ['common.save'] },

@@ -1,14 +1,12 @@
 import {
   canChangeDose,
-  clockTimeAt,
   type Day,
-  dayAt,
   faceOf,
   fullStrengthOf,
+  intakePlaceFrom,
   isAnswered,
   personKeyOf,
   supplyStateOf,
-  takenAtOf,
   type TimelineEntry,
 } from '@sklyanka/core'
 import { isEqual } from 'es-toolkit'
@@ -73,13 +71,9 @@ function PlainDoseRow({ entry, showsTime, today, state, canChange, remaining = 0
 
   const name = doseTitle(dose)
   const dueWhen = day === today ? time : whenInWords(entry, today)
-  const [takenAt, { zone }] = [
-    Date.parse(takenAtOf(dose)),
-    household.momentOf(dose.scheduleId ? dose.personId : household.me),
-  ]
-  const taken = { day: dayAt(takenAt, zone), time: clockTimeAt(takenAt, zone) }
+  const taken = intakePlaceFrom(entry)
   const isElsewhere = !!dose.scheduleId && household.zones.has(personKeyOf(dose))
-  const takenWhen = taken.day === day ? t('today.atTime', taken) : whenInWords(taken, today)
+  const takenWhen = taken.day === day ? t('today.atTime', { time: taken.time }) : whenInWords(taken, today)
   const labelOf = (action: string) => t('today.actionOn', { action, name, when: dueWhen })
   const advice = dose.scheduleId ? isOpen && adviceInWords(schedule) : t('today.asNeeded.tag')
 
