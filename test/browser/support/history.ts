@@ -15,11 +15,9 @@ function storedDoses(): DoseDraft[] {
   const answered = timelineBetween(sources, '2026-12-28', '2027-01-06', momentAt('2027-01-07 09:00')).map(
     ({ day, time, dose }) => {
       if (`${day} ${time}` === '2027-01-05 20:00') return skippedDose(dose, dose.dueAt)
-      return takenDose(
-        dose,
-        dose.dueAt,
-        `${day} ${time}` === '2027-01-02 20:00' ? { takenAt: instantOf('03 00:20') } : {},
-      )
+      return takenDose(dose, dose.dueAt, {
+        takenAt: `${day} ${time}` === '2027-01-02 20:00' ? instantOf('03 00:20') : dose.dueAt,
+      })
     },
   )
   const takenAt = instantOf('05 13:10')
