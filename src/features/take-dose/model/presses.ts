@@ -116,8 +116,12 @@ export async function askAboutTime(household: Household, entry: TimelineEntry, t
   return when && (await agreesToShortGap(household, [entry.dose], today)) ? {} : undefined
 }
 
-export function skipWithUndo(household: Household, dose: DoseDraft) {
+/** It syncs first, since a later Skip would replace a Taken that this phone has not heard of. */
+export async function skipWithUndo(household: Household, dose: DoseDraft) {
   noteAnswer()
+  await household.syncBriefly()
+  const giver = giverInWords(household, household.getRecord('doses', dose.id) ?? dose)
+  if (giver) showToast(giver, { kind: 'info' })
   return trySaving(async () => {
     if ((await skipDoses(household, [dose.id])).length > 0)
       showToast(t('today.skipped', { name: nameOf(dose) }), { onUndo: () => undoDoses(household, [dose.id]) })
