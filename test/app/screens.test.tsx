@@ -14,6 +14,7 @@ jest.mock('react-native-camera-kit/src/specs/NativeCameraKitModule', () => ({}))
 
 const { cabinet, prescriptions, schedules } = SAMPLE_RECORDS
 const PARAMS = {
+  LimitEdit: { limitId: SAMPLE_RECORDS.limits.id },
   CareAlert: { personId: 'unknown' },
   CheckResult: { checkId: 'unknown' },
   ItemEdit: { itemId: cabinet.id },

@@ -95,6 +95,7 @@ test('a guest sees what each locked screen gives, and gets the screen after sign
   await button('Get a code').click()
   await field('Code').waitFor()
   await field('Code').fill(backend.inbox.codeFor(TEST_LOGIN))
+  await button('I agree').click()
   await expect(text('Your cabinet is empty')).toBeVisible()
 })
 
