@@ -265,3 +265,18 @@ test('signing out counts the photos that it could not send, sends those it can, 
   await expect.poll(() => filesOn(phone)).toEqual([])
   expect(await photosOnServer(backend)).toHaveLength(2)
 })
+
+test('a transparent PNG is saved on white', async ({ phone, page, backend }) => {
+  const background = { r: 0, g: 0, b: 0, alpha: 0 }
+  await phone.go('PrescriptionEdit')
+  await addFromGallery(page, [
+    sharp({ create: { width: 300, height: 400, channels: 4, background } })
+      .png()
+      .toBuffer(),
+  ])
+  await page.getByLabel('Title').fill('Scan')
+  await button(page, 'Save').click()
+  await expect.poll(() => photosOnServer(backend)).toHaveLength(1)
+  const [photo] = await photosOnServer(backend)
+  expect((await sharp(photo.bytes).stats()).channels.map(({ min }) => min)).toEqual([255, 255, 255])
+})

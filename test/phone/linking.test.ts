@@ -107,6 +107,13 @@ describe('patches', () => {
     expect(read('node_modules/react-native-fs/RNFSManager.m')).not.toContain('(NSInteger *)')
   })
 
+  it('have the image resizer draw on white', () => {
+    const resizer = 'node_modules/@bam.tech/react-native-image-resizer'
+    const java = read(`${resizer}/android/src/main/java/com/reactnativeimageresizer/ImageResizer.java`)
+    expect(java).toContain('eraseColor(Color.WHITE)')
+    expect(read(`${resizer}/ios/ImageResizer.mm`)).toContain('[[UIColor whiteColor] setFill]')
+  })
+
   it('free the image resizer of AssetsLibrary and of pods that no longer exist', () => {
     const resizer = 'node_modules/@bam.tech/react-native-image-resizer'
     expect(read(`${resizer}/react-native-image-resizer.podspec`)).not.toMatch(/AssetsLibrary|React-Codegen|RCT-Folly/)
