@@ -226,3 +226,13 @@ it('moving a schedule takes the waiting doses to the new pack, and leaves those 
   diary.apply(moveScheduleTo('fresh'))
   expect(diary.everyDose().map(dose => dose.itemId)).toEqual(['fresh', 'fresh', 'pack', 'fresh', 'fresh'])
 })
+
+it.each(['07 13:30', '07 15:00', '12 07:00'])(
+  'a pause counts the evening dose that was taken ahead of the afternoon one, when resumed at %s',
+  resumedAt => {
+    const diary = new Diary({ times: ['08:00', '14:00', '20:00'], length: { kind: 'days', count: 3 } })
+    diary.at('07 13:00').answer('07 20:00').apply(pauseSchedule)
+    expect(diary.shows()).toEqual(['08:00 missed', '20:00 taken'])
+    expect(diary.at(resumedAt).apply(resumeSchedule).everyDose()).toHaveLength(9)
+  },
+)

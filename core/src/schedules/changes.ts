@@ -1,12 +1,12 @@
 import type { CabinetItem, Dose, Schedule } from '../records'
 import { stampAfter, withEdit } from '../sync'
-import { clockTimeAt, dayAt, MINUTE_MS, type Moment, toInstant } from '../time'
+import { clockTimeAt, DAY_MS, dayAt, MINUTE_MS, type Moment, toInstant } from '../time'
 import { wordingOf } from './answers'
 import { courseEndOf } from './course'
 import { formerTimesAfterEdit } from './former-times'
 import { dosesOvertakenBy } from './moved-doses'
 import type { ScheduleDraft } from './pattern'
-import { dueSlotsOf, indexDoses, isSlotOpen, placeOfDose, slotsFrom, slotsOn } from './slots'
+import { type DoseLookup, dueSlotsOf, indexDoses, isSlotOpen, placeOfDose, slotsFrom, slotsOn } from './slots'
 import { changedFrom, comingMinute, hasSamePart, wallTimeAfter, wallTimeOf, withEarlierPart } from './versions'
 
 /** What a person chooses in the editor. An item of another medicine must come with a new `medicineChangedAt`. */
@@ -118,16 +118,32 @@ export const rewordSchedule = (
   moment: Moment,
 ): ScheduleDraft => keepingWording(changedFrom(schedule, { ...schedule, ...amounts }, moment), item, moment)
 
-/** The stop comes after the doses that were answered ahead of their time, so that they count towards the course. */
-function stopSchedule({ schedule, doses }: ScheduleContext, state: 'paused' | 'ended', { now, zone }: Moment) {
-  const index = indexDoses(doses, zone)
-  let stopsAt = now
-  for (const slot of slotsFrom(schedule, now, zone)) {
-    if (isSlotOpen(schedule, slot, index)) break
-    stopsAt = slot.at + 1
+/** In no zone can a dose be answered further ahead. */
+const ANSWERED_AHEAD_MS = 2 * DAY_MS
+
+/** A schedule stopped at this moment still runs for the doses answered ahead of time, so that they count towards it. */
+export function countingEarlyAnswers<Draft extends ScheduleDraft>(
+  running: ScheduleDraft,
+  stopped: Draft,
+  index: DoseLookup,
+  { now, zone }: Moment,
+): Draft {
+  let [draft, followsOpenDose] = [stopped, false]
+  const stateUntil = (state: Schedule['state'], until: string) =>
+    withEarlierPart(draft, { part: 'state', was: { state }, until }, now)
+  for (const slot of slotsFrom(running, now, zone)) {
+    if (slot.at > now + ANSWERED_AHEAD_MS) break
+    const isOpen = isSlotOpen(running, slot, index)
+    if (!isOpen && followsOpenDose) draft = stateUntil(stopped.state, wallTimeOf(slot))
+    if (!isOpen) draft = stateUntil('active', wallTimeAfter(wallTimeOf(slot), MINUTE_MS))
+    followsOpenDose = isOpen
   }
-  const stopped = { ...withStopSinceEnd(schedule, schedule, { now, zone }), state }
-  return changedFrom<ScheduleDraft>(schedule, stopped, { now: stopsAt, zone })
+  return draft
+}
+
+function stopSchedule({ schedule, doses }: ScheduleContext, state: 'paused' | 'ended', moment: Moment) {
+  const stopped = changedFrom(schedule, { ...withStopSinceEnd(schedule, schedule, moment), state }, moment)
+  return countingEarlyAnswers<ScheduleDraft>(schedule, stopped, indexDoses(doses, moment.zone), moment)
 }
 
 export const pauseSchedule: ScheduleRule = (context, moment) => stopSchedule(context, 'paused', moment)

@@ -124,6 +124,7 @@ export const isAnswered = (dose: Pick<Dose, 'status'> | undefined): boolean =>
 
 /** Stored doses by the id of the slot that each one fills. */
 export type DoseIndex = ReadonlyMap<string, Dose>
+export type DoseLookup = Pick<DoseIndex, 'get'>
 
 /** Another client may give a dose any id, so such a dose finds its slot by its schedule and time. */
 export function indexDoses(doses: Iterable<Dose>, zone: string): DoseIndex {
@@ -142,11 +143,11 @@ export function indexDoses(doses: Iterable<Dose>, zone: string): DoseIndex {
   return index
 }
 
-const isTakenAtOtherTime = (schedule: ScheduleDraft, slot: DoseSlot, index: DoseIndex): boolean =>
+const isTakenAtOtherTime = (schedule: ScheduleDraft, slot: DoseSlot, index: DoseLookup): boolean =>
   samePlacesOf(schedule, slot).some(({ day, time }) => index.get(doseIdOf(schedule.id, day, time))?.status === 'taken')
 
 /** True while the person has still to take or skip this slot. */
-export const isSlotOpen = (schedule: ScheduleDraft, slot: DoseSlot, index: DoseIndex): boolean =>
+export const isSlotOpen = (schedule: ScheduleDraft, slot: DoseSlot, index: DoseLookup): boolean =>
   !isAnswered(index.get(slot.id)) && !isTakenAtOtherTime(schedule, slot, index)
 
 /** The slots from `from` on that still need an answer: what reminders, courses and forecasts count. */

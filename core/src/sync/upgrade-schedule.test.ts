@@ -7,8 +7,12 @@ import { indexDoses, pauseSchedule, startSchedule, summariseCourse, timelineBetw
 import { DAY_MS, toInstant } from '../time'
 import { asServedByKind, isSameRecord, mergeVersions, readRecord, upgradeRecord } from '.'
 
-const upgraded = (record, held = record) =>
-  upgradeRecord('schedules', record, kind => (kind === 'schedules' ? held : sampleItem()))
+const upgraded = (record, held = record, doses = []) =>
+  upgradeRecord(
+    'schedules',
+    record,
+    (kind, id) => ({ schedules: held, cabinet: sampleItem(), doses: doses.find(dose => dose.id === id) })[kind],
+  )
 
 describe('a schedule stored in format 1', () => {
   // Each line is a random schedule lived through the rules of 424dcd7, with a digest of the doses that they gave it.
@@ -19,7 +23,7 @@ describe('a schedule stored in format 1', () => {
 
   it('gives the same doses, with the same ids', () => {
     for (const { schedule, doses, moment, count, sha1 } of stored) {
-      const sources = { schedules: [upgraded(schedule)], doses, items: [] }
+      const sources = { schedules: [upgraded(schedule, schedule, doses)], doses, items: [] }
       const list = timelineBetween(sources, '2027-03-01', '2027-05-31', moment).map(
         ({ dose }) => `${dose.id} ${dose.dueAt} ${dose.amount} ${dose.status}`,
       )
@@ -28,16 +32,33 @@ describe('a schedule stored in format 1', () => {
   })
 
   it('keeps the doses that it had left when it was paused', () => {
-    const paused = stored.filter(({ left, doses }) => left && !doses.some(dose => dose.actedAt < dose.dueAt))
+    const paused = stored.filter(({ left }) => left)
     expect(paused.length).toBeGreaterThan(20)
     for (const { schedule, doses, moment, left } of paused) {
       const later = { ...moment, now: moment.now + 5 * DAY_MS }
-      expect(summariseCourse(upgraded(schedule), indexDoses(doses, moment.zone), later).rest?.doses).toBe(left)
+      expect(
+        summariseCourse(upgraded(schedule, schedule, doses), indexDoses(doses, moment.zone), later).rest?.doses,
+      ).toBe(left)
     }
   })
 
+  it.each(['14:00', '20:00'])('gains no dose where the %s one was taken just before a pause at 13:00', time => {
+    const times = ['08:00', '14:00', '20:00']
+    const { schedule, doses, moment } = new Diary({ times }).at('08 13:00').answer(`08 ${time}`)
+    const paused = {
+      ...schedule,
+      state: 'paused',
+      endDate: '2027-01-09',
+      endTime: '20:00',
+      effectiveFrom: toInstant(moment.now),
+    }
+    const record = upgraded(paused, paused, doses)
+    expect(summariseCourse(record, new Map(), momentAt('2027-03-01 07:00')).rest.doses).toBe(4)
+    expect(isSameRecord(upgraded(record, record, doses), record)).toBe(true)
+  })
+
   it('becomes a valid record with no dated terms, which a second upgrade leaves alone', () => {
-    for (const record of stored.map(({ schedule }) => upgraded(schedule))) {
+    for (const record of stored.map(({ schedule, doses }) => upgraded(schedule, schedule, doses))) {
       expect([record.steps, record.endTime]).toEqual([undefined, undefined])
       expect(readRecord('schedules', record, '')).toEqual({ record })
       expect(isSameRecord(upgraded(record), record)).toBe(true)

@@ -2,7 +2,9 @@ import { isEqual, isUndefined, omitBy, pick } from 'es-toolkit'
 import { isSameMedicine } from '../cabinet/identity'
 import { MOSCOW_ZONE } from '../pharmacies/open-now'
 import { type CabinetItem, joinEarlierParts, type Schedule, scheduledAmountsOf } from '../records'
+import { countingEarlyAnswers } from '../schedules/changes'
 import { withoutDatedTerms } from '../schedules/dated-terms'
+import type { DoseLookup } from '../schedules/slots'
 import { changedFrom } from '../schedules/versions'
 import { clockTimeAt, dayAt, type Moment } from '../time'
 import { isSameRecord, mergeVersions } from './merge'
@@ -65,9 +67,17 @@ function replacing(held: Schedule, sent: Schedule, itemOf: FindItem): Schedule {
 }
 
 /** `held` is the version that it replaces, which for a stored record of format 1 is the record itself. */
-export function upgradeSchedule(sent: Schedule, held: Schedule | undefined, itemOf: FindItem): Schedule {
+export function upgradeSchedule(
+  sent: Schedule,
+  held: Schedule | undefined,
+  itemOf: FindItem,
+  doses: DoseLookup,
+): Schedule {
   if (sent.stamps) return withoutDatedTerms(sent, held ?? sent)
   const isReplacement = held && !isSameRecord(held, sent)
-  if (isReplacement) return replacing(upgradeSchedule(held, undefined, itemOf), sent, itemOf)
-  return withUnit(withoutDatedTerms(withCountedStart(sent)), undefined, itemOf)
+  if (isReplacement) return replacing(upgradeSchedule(held, undefined, itemOf, doses), sent, itemOf)
+  const upgraded = withUnit(withoutDatedTerms(withCountedStart(sent)), undefined, itemOf)
+  const pausedAt = sent.state === 'paused' && upgraded.earlier !== sent.earlier && upgraded.effectiveFrom
+  if (!pausedAt) return upgraded
+  return countingEarlyAnswers({ ...upgraded, state: 'active' }, upgraded, doses, momentOf(pausedAt, upgraded))
 }

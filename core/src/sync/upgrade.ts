@@ -19,7 +19,10 @@ const takenAtOf = ({ takenAt, actedAt }: Dose) => takenAt ?? actedAt
 const withUnit = <Fields>(record: Fields, unit: string | undefined) => (unit ? { ...record, unit } : record)
 
 const UPGRADES: { [Kind in RecordKind]?: Upgrade<Kind> } = {
-  schedules: (schedule, earlier, find) => upgradeSchedule(schedule, earlier, id => itemOf(id, find)),
+  schedules: (schedule, earlier, find) =>
+    upgradeSchedule(schedule, earlier, id => itemOf(id, find), {
+      get: id => asLive('doses', 'doses', find('doses', id)),
+    }),
   doses(dose, earlier, find) {
     const keptUnit = earlier?.amount === dose.amount && earlier.itemId === dose.itemId ? earlier.unit : undefined
     const upgraded = dose.unit ? dose : withUnit(dose, keptUnit ?? itemOf(dose.itemId, find)?.unit)

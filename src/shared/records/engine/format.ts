@@ -1,4 +1,11 @@
-import { type FindRecord, FIRST_CURSOR, readCursor, RECORD_FORMAT, upgradeRecord } from '@sklyanka/core'
+import {
+  type FindRecord,
+  FIRST_CURSOR,
+  readCursor,
+  RECORD_FORMAT,
+  type RecordKind,
+  upgradeRecord,
+} from '@sklyanka/core'
 import type { EntryStore } from './entry-store'
 import type { Entry, RecordStorage } from './types'
 
@@ -6,12 +13,18 @@ const FORMAT_KEY = 'format'
 
 /** A kill can interrupt it, so it is safe to run again. */
 async function upgradeFromFormatOne(entryStore: EntryStore) {
+  const entries = await entryStore.everything()
+  // A paused course looks for the doses of the day of its pause, which may be too old to be in memory.
+  const doses = new Map(entries.filter(({ kind }) => kind === 'doses').map(entry => [entry.record.id, entry]))
+  const entryOf = (kind: RecordKind, id: string) =>
+    kind === 'doses' ? doses.get(id) : entryStore.entryInMemory(kind, id)
+  const find: FindRecord = (kind, id) => entryOf(kind, id)?.record
   const findAccepted: FindRecord = (kind, id) => {
-    const entry = entryStore.entryInMemory(kind, id)
+    const entry = entryOf(kind, id)
     return entry?.unsent?.accepted ?? entry?.record
   }
-  await entryStore.writeEach(await entryStore.everything(), async ({ kind, record, unsent }) => {
-    const upgraded = upgradeRecord(kind, record, entryStore.findParent)
+  await entryStore.writeEach(entries, async ({ kind, record, unsent }) => {
+    const upgraded = upgradeRecord(kind, record, find)
     const accepted = unsent?.accepted && upgradeRecord(kind, unsent.accepted, findAccepted)
     const entry: Entry = { kind, record: upgraded, unsent: unsent && { ...unsent, accepted } }
     if (kind !== 'doses' || upgraded !== record) await entryStore.put(entry)
