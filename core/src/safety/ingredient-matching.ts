@@ -1,4 +1,4 @@
-import { isSubset, memoize, uniqBy } from 'es-toolkit'
+import { intersection, isSubset, memoize, uniqBy } from 'es-toolkit'
 import { describerOf, isUnit } from '../search/describers'
 import { soundKeyOf } from '../search/scripts'
 import {
@@ -75,6 +75,16 @@ function sharedByName({ inn = '', name = '' }: NamedMedicine, other: NamedMedici
   return named.length === 0 && isSameBrand && other.inn ? theirs : named
 }
 
+const JOINING_WORD = /\s(?:и|с|со|and|with)\s|[/&]/i
+
+/** A typed «парацетамол и кофеин» is two substances. So that «корневища и корни» is none, a part must be the other's whole. */
+function sharedByPart(one: NamedMedicine, other: NamedMedicine): ActiveIngredient[] {
+  const parts = activeIngredientsOf(one)
+    .filter(({ name }) => JOINING_WORD.test(name))
+    .flatMap(({ name }) => name.split(JOINING_WORD).flatMap(part => splitIngredients(part)))
+  return activeIngredientsOf(other).filter(theirs => parts.some(part => isSameSubstance(part, theirs)))
+}
+
 export function sharedIngredients(one: NamedMedicine, other: NamedMedicine): ActiveIngredient[] {
   const theirs = activeIngredientsOf(other)
   const listed = activeIngredientsOf(one).flatMap(ours => {
@@ -82,7 +92,8 @@ export function sharedIngredients(one: NamedMedicine, other: NamedMedicine): Act
     // The shorter name is the one without a salt.
     return same ? [same.name.length < ours.name.length ? same : ours] : []
   })
-  return uniqBy([...listed, ...sharedByName(one, other), ...sharedByName(other, one)], ({ key }) => key)
+  const typed = [sharedByName, sharedByPart].flatMap(sharedBy => [...sharedBy(one, other), ...sharedBy(other, one)])
+  return uniqBy([...listed, ...typed], ({ key }) => key)
 }
 
 /** Two medicines that share an ingredient have one of these in common. */
@@ -91,3 +102,24 @@ export const matchKeysOf = (medicine: NamedMedicine): Set<string> =>
     ...activeIngredientsOf(medicine).flatMap(({ key, name }) => [key, ...soundsOf(name)]),
     ...soundsOf(medicine.name ?? ''),
   ])
+
+const SHORTEST_WORD_WITH_A_SLIP = 7
+
+/** Two words that differ by one wrong, missing or swapped letter have one of these in common. */
+const slipsOf = (word: string) =>
+  word.length < SHORTEST_WORD_WITH_A_SLIP
+    ? [word]
+    : [word, ...Array.from(word, (_, at) => word.slice(0, at) + word.slice(at + 1))]
+
+const namesOf = (medicine: NamedMedicine) =>
+  [medicine, ...activeIngredientsOf(medicine)].map(({ name = '' }) => soundsOf(name))
+
+function nearlyNames(one: NamedMedicine, other: NamedMedicine) {
+  const words = namesOf(one).flat().flatMap(slipsOf)
+  const isAmongWords = (sound: string) => intersection(slipsOf(sound), words).length > 0
+  return namesOf(other).some(sounds => sounds.some(sound => sound.length > 2) && sounds.every(isAmongWords))
+}
+
+/** Too close to be called different: a misspelt substance, two with no comma, or a brand typed as the ingredient. */
+export const mayShareIngredients = (one: NamedMedicine, other: NamedMedicine): boolean =>
+  nearlyNames(one, other) || nearlyNames(other, one)

@@ -41,6 +41,26 @@ it.each([
   expect(listsFor(typed(name), [given(item, '10 11:00')])[list]).toHaveLength(1)
 })
 
+it.each([
+  ['Парацетамол и кофеин', 'alike'],
+  ['ибупрофен/парацетамол', 'alike'],
+  ['caffeine and paracetamol', 'alike'],
+  ['парацетамол с кофеином', 'alike'],
+  ['ибупрофен парацетамол', 'uncompared'],
+  ['парацетмол', 'uncompared'],
+  ['Панадол', 'uncompared'],
+  ['Ибупрофен и кофеин', 'different'],
+])('an ingredient typed as «%s» is %s to Панадол, either way round', (inn, list) => {
+  const item = { ...typed('Порошок'), inn }
+  expect(listsFor(PANADOL, [given(item, '10 11:00')])[list]).toHaveLength(1)
+  expect(listsFor(item, [given(PANADOL, '10 11:00')])[list]).toHaveLength(1)
+})
+
+it('does not call a dose different once its item’s ingredient has been corrected to this one', () => {
+  const dose = given({ ...typed('Калпол'), inn: 'Ибупрофен' }, '10 11:00')
+  expect(listsFor(PANADOL, [dose], [{ ...typed('Калпол'), inn: 'Парацетамол' }]).uncompared).toHaveLength(1)
+})
+
 it('gives a past dose the ingredient that its item has been given since', () => {
   const cabinet = [{ ...typed('Калпол'), inn: 'paracetamol' }]
   expect(listsFor(PANADOL, [given(typed('Калпол'), '10 11:00')], cabinet).alike).toHaveLength(1)

@@ -2,7 +2,7 @@ import { orderBy, uniqBy } from 'es-toolkit'
 import type { CabinetItem, Dose, MedicineLink } from '../records'
 import { type DoseSources, takenAtOf, timelineBetween, type TimelineEntry } from '../schedules'
 import { DAY_MS, dayAt, MINUTE_MS, type Moment } from '../time'
-import { sharedIngredients } from './ingredient-matching'
+import { mayShareIngredients, sharedIngredients } from './ingredient-matching'
 import { splitIngredients } from './ingredients'
 
 /** A link or a dose. */
@@ -25,6 +25,13 @@ export const isAlike = (one: LoggedMedicine, other: LoggedMedicine, items: reado
   (!!one.itemId && one.itemId === other.itemId) ||
   sharedIngredients(withKnownIngredients(one, items), withKnownIngredients(other, items)).length > 0
 
+/** The dose's item counts too, since its ingredients may have been corrected since. */
+function isSurelyDifferent(medicine: LoggedMedicine, dose: Dose, items: readonly CabinetItem[]) {
+  if (lacksIngredients(medicine, items) || lacksIngredients(dose, items)) return false
+  const known = withKnownIngredients(medicine, items)
+  return ![dose, { itemId: dose.itemId }].some(one => mayShareIngredients(known, withKnownIngredients(one, items)))
+}
+
 /** Latest first. */
 export const takenAfter = (doses: readonly Dose[], time: number): Dose[] =>
   orderBy(
@@ -37,7 +44,7 @@ export const takenAfter = (doses: readonly Dose[], time: number): Dose[] =>
 export interface RecentIntake {
   /** Theirs, from this pack or with a substance of it. */
   alike: Dose[]
-  /** Theirs, where the ingredients of either medicine are not known. */
+  /** Theirs, where the ingredients of either medicine are not known, or are too close to tell apart. */
   uncompared: Dose[]
   /** Theirs, with other ingredients. */
   different: Dose[]
@@ -54,9 +61,8 @@ export function recentIntakeOf(
   const intake: RecentIntake = { alike: [], uncompared: [], different: [], ofOthers: [] }
   for (const dose of takenAfter(doses, now - DAY_MS)) {
     const isTheirs = dose.personId === personId
-    const isUnknown = lacksIngredients(medicine, items) || lacksIngredients(dose, items)
     if (isAlike(medicine, dose, items)) intake[isTheirs ? 'alike' : 'ofOthers'].push(dose)
-    else if (isTheirs) intake[isUnknown ? 'uncompared' : 'different'].push(dose)
+    else if (isTheirs) intake[isSurelyDifferent(medicine, dose, items) ? 'different' : 'uncompared'].push(dose)
   }
   return intake
 }
