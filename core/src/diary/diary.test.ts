@@ -148,3 +148,9 @@ describe('the diary', () => {
     ).toEqual(['08 21:00', '15 06:30'].map(time => nightMoment(time).now))
   })
 })
+
+it('a reading made before breakfast does not silence the reminder for an hour after it', () => {
+  const reminder = { id: 'sugar', personId: 'child', type: 'glucose', times: ['08:00', '09:00'], weekdays: [5] }
+  const [first] = readingNotices([reminder], [measured(5, '08 08:05', { type: 'glucose' })], nightMoment('08 08:06'))
+  expect(first.at).toBe(nightMoment('08 09:00').now)
+})

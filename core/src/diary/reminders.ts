@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit'
+import { range, sortBy } from 'es-toolkit'
 import type { Reading, ReadingReminder } from '../records'
 import type { PlannedNotice } from '../reminders'
 import { addDays, dayAt, HOUR_MS, instantOf, type Moment, weekdayOf } from '../time'
@@ -6,28 +6,38 @@ import { addDays, dayAt, HOUR_MS, instantOf, type Moment, weekdayOf } from '../t
 const DAYS_AHEAD = 30
 const MEASURED_ALREADY_MS = HOUR_MS
 
-/** A month of notices, of which the plan arms those that fit. One is left out if that reading was made just before it. */
+/**
+ * A month of notices, of which the plan arms those that fit. A reading stands in for the first one within an hour of it,
+ * and for no later one.
+ */
 export function readingNotices(
   reminders: readonly ReadingReminder[],
   readings: readonly Reading[],
   { now, zone }: Moment,
 ): PlannedNotice[] {
-  return reminders.flatMap(reminder => {
-    const { id, personId, type, times, weekdays } = reminder
-    const made = readings
-      .filter(one => one.personId === personId && one.type === type)
-      .map(one => Date.parse(one.measuredAt))
-    return range(DAYS_AHEAD)
-      .map(count => addDays(dayAt(now, zone), count))
-      .filter(day => weekdays.includes(weekdayOf(day)))
-      .flatMap(day =>
-        times.map((time): PlannedNotice => ({
-          id: `reading/${id}/${day}/${time}`,
-          kind: 'reading',
+  const noticesOn = (daysAhead: number) => {
+    const day = addDays(dayAt(now, zone), daysAhead)
+    return reminders
+      .filter(({ weekdays }) => weekdays.includes(weekdayOf(day)))
+      .flatMap(reminder =>
+        reminder.times.map(time => ({
+          id: `reading/${reminder.id}/${day}/${time}`,
+          kind: 'reading' as const,
           at: instantOf(day, time, zone),
           reminder,
         })),
       )
-      .filter(({ at }) => !made.some(time => Math.abs(at - time) <= MEASURED_ALREADY_MS))
-  })
+  }
+  const near = sortBy([-1, 0, 1].flatMap(noticesOn), ['at'])
+  const answeredBy = ({ personId, type, measuredAt }: Reading) =>
+    near.find(
+      ({ at, reminder }) =>
+        reminder.personId === personId &&
+        reminder.type === type &&
+        Math.abs(at - Date.parse(measuredAt)) <= MEASURED_ALREADY_MS,
+    )?.id
+  const answered = new Set(readings.map(answeredBy))
+  return range(DAYS_AHEAD)
+    .flatMap(noticesOn)
+    .filter(({ id }) => !answered.has(id))
 }
