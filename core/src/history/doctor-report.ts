@@ -75,11 +75,14 @@ export function doctorReportOf(
   )
   const current = sources.schedules
     .filter(schedule => schedule.personId === personId && schedulePhaseOn(schedule, today) !== 'finished')
-    .map(schedule => ({
-      schedule,
-      item: items.find(({ id }) => id === schedule.itemId),
-      since: presentDosesSince(schedule, periodsOf.get(schedule.id)?.at(-1), today, zone),
-    }))
+    .map(schedule => {
+      const item = items.find(({ id }) => id === schedule.itemId)
+      return {
+        schedule,
+        item,
+        since: presentDosesSince(schedule, item, periodsOf.get(schedule.id)?.at(-1), today, zone),
+      }
+    })
   const isAsNow = (id: string | undefined, [only, another]: DosePeriod[]) =>
     !another && current.some(({ schedule, since }) => schedule.id === id && since <= only!.first)
 

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit'
 import { given, measured, nightMoment, PANADOL } from '../../../test/support/fever-samples'
 import { editing, MOSCOW, sampleItem, sampleSchedule, stampedDose } from '../../../test/support/schedule-samples'
-import { takenDose, timelineBetween } from '../schedules'
+import { pauseSchedule, resumeSchedule, rewordSchedule, takenDose, timelineBetween } from '../schedules'
 import { toInstant } from '../time'
 import { doctorReportOf } from './doctor-report'
 import { intakePlaceFrom } from './intake-place'
@@ -55,6 +55,35 @@ describe('1 tablet from the 11th, and 2 from the 18th', () => {
       dosePeriods: [],
       schedules: [{ since: '2027-01-11' }],
     })
+  })
+
+  it('dates a strength that was changed on the item from that day, and a new name from the start', () => {
+    const item = sampleItem({ strength: '5 mg' })
+    const schedules = [rewordSchedule({ schedule: before, item, doses: [] }, {}, changedAt)]
+    const reportWith = change => reportOf({ schedules, items: [{ ...item, ...change }] })
+    expect(reportWith({ strength: '20 mg' }).schedules).toMatchObject([{ since: '2027-01-18' }])
+    expect(reportWith({ customName: 'Mine' })).toMatchObject({ dosePeriods: [], schedules: [{ since: '2027-01-11' }] })
+  })
+
+  it('does not give the days of one medicine to the next', () => {
+    const move = editing({ itemId: 'other', medicineChangedAt: toInstant(changedAt.now) })
+    const schedules = [move({ schedule: before, item: items[0], doses: [] }, changedAt)]
+    const report = reportOf({ schedules, items: [items[0], sampleItem({ id: 'other', customName: 'Probazol' })] })
+    expect(periodsIn(report)).toEqual(['11–17: 1', '18–24: 1'])
+  })
+
+  it('dates a schedule from the day on which it became this person’s', () => {
+    const schedules = [editing({ personId: 'child' })({ schedule: before, doses: [] }, changedAt)]
+    expect(reportOf({ schedules }, { personId: 'child' }).schedules).toMatchObject([{ since: '2027-01-18' }])
+  })
+
+  it.each([
+    ['20 07:00', ['11–14: 1', '20–24: 1']],
+    ['14 13:00', []],
+  ])('shows a pause until %s if it left out a dose', (until, periods) => {
+    const paused = pauseSchedule({ schedule: before, doses: [] }, nightMoment('14 12:00'))
+    const schedules = [resumeSchedule({ schedule: paused }, nightMoment(until))]
+    expect(periodsIn(reportOf({ schedules }))).toEqual(periods)
   })
 
   it('keeps the doses of a course that has finished', () => {
