@@ -1,3 +1,5 @@
+import { given, sampleLimit } from '../support/fever-samples'
+import { sampleItem } from '../support/schedule-samples'
 import { doseCard, editFromToday, openToday, pressButton, remainingOf, summaryOn } from './support/doses'
 import { expect, test } from './support/test'
 
@@ -211,4 +213,34 @@ test('the quick set-up takes a strength from the catalogue with no maker, and co
   await expect(doseCard(phone, 'Глюкобаз')).toBeVisible()
   const [{ unit, counted, gtin, manufacturer }] = await phone.call('getRecords', 'cabinet')
   expect([unit, counted, gtin, manufacturer]).toEqual(['unit', 1500, undefined, undefined])
+})
+
+test('another strength typed over a scheduled item shows before and after, and asks', async ({ phone, page }) => {
+  await openToday(phone, { at: '07 07:00', items: [{ strength: '5 mg' }], schedules: [{ dose: 2 }] })
+  await phone.go('ItemEdit', { itemId: 'pack' })
+  await page.getByRole('textbox', { name: 'Strength' }).fill('20 mg')
+  await pressButton(phone, 'Save')
+  await expect(page.getByRole('alertdialog')).toContainText(/Before:.*5\smg.*2\stablets.*After:.*20\smg.*2\stablets/s)
+  await answer(page, 'Keep editing')
+  await expect(page.getByRole('alertdialog')).toHaveCount(0)
+  expect(await phone.call('getRecords', 'cabinet')).toMatchObject([{ strength: '5 mg' }])
+
+  await pressButton(phone, 'Save')
+  await answer(page, 'Save')
+  await expect(doseCard(phone, 'Testolin 20 mg, today')).toContainText('2 tablets')
+})
+
+test("a reminder's list asks before a dose that goes past a limit", async ({ phone, page }) => {
+  await openToday(phone, { at: '07 08:01', schedules: [{}] })
+  await phone.call('commitChanges', [
+    {
+      kind: 'limits',
+      save: sampleLimit({ personId: undefined, medicine: { itemId: 'pack', name: 'Testolin' }, mostDoses: 1 }),
+    },
+    { kind: 'doses', save: given(sampleItem(), '06 12:00', { id: 'earlier', personId: undefined }) },
+  ])
+  await phone.go('Today', { confirmDoseIds: ['plan_2027-01-07T08:00'] })
+  await pressButton(phone, 'Record 1 dose')
+  await answer(page, 'Record it anyway')
+  await expect(doseCard(phone, 'today at 08:00')).toContainText('Taken at')
 })

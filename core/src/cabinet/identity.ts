@@ -55,3 +55,11 @@ export function isSameMedicine(one: CountedMedicine, other: CountedMedicine): bo
     !hidesItsVolume(other)
   )
 }
+
+/** True of an edit that makes an item another strength, substance or product. Filling in a blank or renaming does not. */
+export function becomesOtherMedicine(before: MedicineFacts, after: MedicineFacts): boolean {
+  if (before.strength && !isSameWording(before.strength, after.strength)) return true
+  if (before.inn && !isSameWording(before.inn, after.inn)) return true
+  const isLinkedAnew = !!after.productId && after.productId !== before.productId
+  return isLinkedAnew && !isSameMedicine({ ...before, strength: undefined }, { ...after, strength: undefined })
+}

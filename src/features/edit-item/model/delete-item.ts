@@ -1,18 +1,15 @@
-import { type CabinetItem, indexDoses, itemName, nextSlotOf, sparePacksOf } from '@sklyanka/core'
+import { type CabinetItem, itemName, sparePacksOf } from '@sklyanka/core'
 import { rememberCountingOf } from '@/entities/cabinet-item'
 import { briefName } from '@/entities/dose'
 import { getCabinetState, moveSchedules, spareInWords } from '@/entities/schedule'
 import { t } from '@/shared/i18n'
 import { type Household, removeRecord, restoreRecord } from '@/shared/records'
 import { choose, confirm, showToast, trySaving } from '@/shared/ui'
+import { unfinishedSchedulesOf } from './treatment-question'
 
 /** The item's schedules that have doses left, and a pack that they could go on with. */
 function successionOf(household: Household, item: CabinetItem) {
-  const moment = household.moment()
-  const index = indexDoses(household.getRecentDoses(), moment.zone)
-  const schedules = household
-    .getRecords('schedules')
-    .filter(one => one.itemId === item.id && nextSlotOf(one, index, moment))
+  const schedules = unfinishedSchedulesOf(household, item.id)
   const [spare] = schedules.length > 0 ? sparePacksOf(item, getCabinetState(household)) : []
   return { schedules, spare }
 }

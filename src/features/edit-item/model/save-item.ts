@@ -37,6 +37,13 @@ export async function shareTags(household: Household, before: ItemFormValues, af
 /** A change of the item's unit asks for these schedules' amounts. Any other keeps the unit that it has. */
 export const isInUnit = (schedule: Schedule, unit: string) => isSameUnit(schedule.unit ?? unit, unit)
 
+/** Empty where the schedule keeps its own. */
+export function amountsAfterEdit(schedule: Schedule, before: ItemFormValues, after: ItemFormValues) {
+  const isAsked = !isSameUnit(before.unit, after.unit) && isInUnit(schedule, before.unit)
+  const restated = isAsked && restatedAmountsOf(schedule, after.doses)
+  return restated ? { ...restated, unit: after.unit } : {}
+}
+
 /** `shown` is the item as the form showed it, in the values `before`. */
 export async function changeItem(
   household: Household,
@@ -46,16 +53,15 @@ export async function changeItem(
 ) {
   await restoreRecord(household, 'cabinet', shown.id)
   const hasNewUnit = !isSameUnit(before.unit, after.unit)
-  function amountsOf(schedule: Schedule) {
-    const restated = hasNewUnit && isInUnit(schedule, before.unit) && restatedAmountsOf(schedule, after.doses)
-    return restated ? { ...restated, unit: after.unit } : {}
-  }
-
   const rewordsDoses = hasNewUnit || before.name !== after.name || before.strength !== after.strength
   const schedules = household.getRecords('schedules').filter(({ itemId }) => rewordsDoses && itemId === shown.id)
   await household.commitChanges([
     ...(await changesForEach(schedules, schedule =>
-      changesBy(household, (context, moment) => rewordSchedule(context, amountsOf(context.schedule), moment), schedule),
+      changesBy(
+        household,
+        (context, moment) => rewordSchedule(context, amountsAfterEdit(context.schedule, before, after), moment),
+        schedule,
+      ),
     )),
     ...itemEditsFromForm(shown, before, after).map(edit => ({ kind: 'cabinet' as const, ...edit })),
   ])

@@ -21,6 +21,7 @@ import { askNotificationPermission } from '@/shared/notifications'
 import { type Household, newId, orIfDeleted, useHousehold, useRecords, useStock } from '@/shared/records'
 import { trySaving, useEditForm } from '@/shared/ui'
 import { addItem, changeItem, isInUnit, shareTags } from './save-item'
+import { agreesToTreatmentChange } from './treatment-question'
 
 export function formValuesOfProduct(household: Household, product: Product, rest: Partial<CabinetItem> = {}) {
   const packs = [...household.getRecords('cabinet'), ...getFormerPacks(household)]
@@ -90,6 +91,7 @@ export function useItemForm(item: CabinetItem | undefined, { pack, placeId }: Ro
 
   const saveThen = (onSaved: (id: string, values: ItemFormValues) => void) =>
     form.handleSubmit(async after => {
+      if (!(await agreesToTreatmentChange(household, id, before, after))) return
       let savedId = id
       if (!(await trySaving(async () => (savedId = await write(after))))) return
       await trySaving(() => shareTags(household, before, after))

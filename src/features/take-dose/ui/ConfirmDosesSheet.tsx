@@ -8,7 +8,7 @@ import { currentMoment, useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { useHousehold, useStock } from '@/shared/records'
 import { Button, Checkbox, FactLine, Sheet, Stack, Text } from '@/shared/ui'
-import { takeWithUndo } from '../model/presses'
+import { agreesToShortGap, takeWithUndo } from '../model/presses'
 import { DoseWarnings } from './DoseWarnings'
 
 interface ConfirmDosesSheetProps {
@@ -33,6 +33,8 @@ export function ConfirmDosesSheet({ doseIds, onClose }: ConfirmDosesSheetProps) 
   const handleConfirm = async () => {
     // The sheet stays, so that word of a dose which is already given is not covered by the next toast.
     if ((await checkWithOthers(household, ticked)).length < ticked.length) return
+    const doses = entries.map(({ dose }) => dose).filter(({ id }) => ticked.includes(id))
+    if (!(await agreesToShortGap(household, doses, today))) return
     if (await takeWithUndo(household, ticked)) onClose()
   }
 

@@ -126,6 +126,7 @@ export const schedule = {
     medicine: 'Medicine and dose',
     dailyAmount: 'Daily amount',
     lastDay: 'Last day',
+    ofItem: 'If the amount should change too, change it in the schedule.',
     retypeDose: 'This is another medicine or strength. Enter the dose again.',
   },
   passed: {
