@@ -1,12 +1,13 @@
 import type { CabinetItem, Dose, Schedule } from '../records'
 import { stampAfter, withEdit } from '../sync'
-import { clockTimeAt, DAY_MS, dayAt, MINUTE_MS, type Moment, toInstant } from '../time'
+import { clockTimeAt, dayAt, MINUTE_MS, type Moment, toInstant } from '../time'
 import { wordingOf } from './answers'
 import { courseEndOf } from './course'
+import { countingEarlyAnswers } from './early-answers'
 import { formerTimesAfterEdit } from './former-times'
 import { dosesOvertakenBy } from './moved-doses'
 import type { ScheduleDraft } from './pattern'
-import { type DoseLookup, dueSlotsOf, indexDoses, isSlotOpen, placeOfDose, slotsFrom, slotsOn } from './slots'
+import { dueSlotsOf, indexDoses, placeOfDose, slotsOn } from './slots'
 import { changedFrom, comingMinute, hasSamePart, wallTimeAfter, wallTimeOf, withEarlierPart } from './versions'
 
 /** What a person chooses in the editor. An item of another medicine must come with a new `medicineChangedAt`. */
@@ -117,29 +118,6 @@ export const rewordSchedule = (
   amounts: Partial<SchedulePlan>,
   moment: Moment,
 ): ScheduleDraft => keepingWording(changedFrom(schedule, { ...schedule, ...amounts }, moment), item, moment)
-
-/** In no zone can a dose be answered further ahead. */
-const ANSWERED_AHEAD_MS = 2 * DAY_MS
-
-/** A schedule stopped at this moment still runs for the doses answered ahead of time, so that they count towards it. */
-export function countingEarlyAnswers<Draft extends ScheduleDraft>(
-  running: ScheduleDraft,
-  stopped: Draft,
-  index: DoseLookup,
-  { now, zone }: Moment,
-): Draft {
-  let [draft, followsOpenDose] = [stopped, false]
-  const stateUntil = (state: Schedule['state'], until: string) =>
-    withEarlierPart(draft, { part: 'state', was: { state }, until }, now)
-  for (const slot of slotsFrom(running, now, zone)) {
-    if (slot.at > now + ANSWERED_AHEAD_MS) break
-    const isOpen = isSlotOpen(running, slot, index)
-    if (!isOpen && followsOpenDose) draft = stateUntil(stopped.state, wallTimeOf(slot))
-    if (!isOpen) draft = stateUntil('active', wallTimeAfter(wallTimeOf(slot), MINUTE_MS))
-    followsOpenDose = isOpen
-  }
-  return draft
-}
 
 function stopSchedule({ schedule, doses }: ScheduleContext, state: 'paused' | 'ended', moment: Moment) {
   const stopped = changedFrom(schedule, { ...withStopSinceEnd(schedule, schedule, moment), state }, moment)
