@@ -1,6 +1,6 @@
 import { given, sampleLimit } from '../support/fever-samples'
 import { sampleItem } from '../support/schedule-samples'
-import { doseCard, editFromToday, openToday, pressButton, remainingOf, summaryOn } from './support/doses'
+import { doseCard, editFromToday, openToday, pickOnWheels, pressButton, remainingOf, summaryOn } from './support/doses'
 import { expect, test } from './support/test'
 
 const TAPER = { dose: 4, phases: [{ days: 3 }, { dose: 3, days: 3 }, { dose: 2, days: 3 }] }
@@ -230,8 +230,8 @@ test('another strength typed over a scheduled item shows before and after, and a
   await expect(doseCard(phone, 'Testolin 20 mg, today')).toContainText('2 tablets')
 })
 
-test("a reminder's list asks before a dose that goes past a limit", async ({ phone, page }) => {
-  await openToday(phone, { at: '07 08:01', schedules: [{}] })
+async function openAtTheLimit(phone, at: string) {
+  await openToday(phone, { at, schedules: [{}] })
   await phone.call('commitChanges', [
     {
       kind: 'limits',
@@ -239,8 +239,28 @@ test("a reminder's list asks before a dose that goes past a limit", async ({ pho
     },
     { kind: 'doses', save: given(sampleItem(), '06 12:00', { id: 'earlier', personId: undefined }) },
   ])
+}
+
+test("a reminder's list asks before a dose that goes past a limit", async ({ phone, page }) => {
+  await openAtTheLimit(phone, '07 08:01')
   await phone.go('Today', { confirmDoseIds: ['plan_2027-01-07T08:00'] })
   await pressButton(phone, 'Record 1 dose')
   await answer(page, 'Record it anyway')
   await expect(doseCard(phone, 'today at 08:00')).toContainText('Taken at')
+})
+
+test('a dose entered late asks if it went past a limit, on time or at another', async ({ phone, page }) => {
+  await openAtTheLimit(phone, '07 11:00')
+  const dose = doseCard(phone, 'today at 08:00')
+  await dose.take()
+  await answer(page, 'On time')
+  await expect(page.getByRole('button', { name: 'Record it anyway' })).toBeVisible()
+  await answer(page, 'Cancel')
+  await expect(page.getByRole('alertdialog')).toHaveCount(0)
+
+  await dose.open()
+  await pickOnWheels(phone, /^Time taken/, '09:30')
+  await pressButton(phone, 'Taken')
+  await answer(page, 'Record it anyway')
+  await expect(dose).toContainText('Taken at 09:30')
 })

@@ -60,7 +60,17 @@ function askWhen(missed: TimelineEntry, today: string, offersOtherTime: boolean)
   })
 }
 
-export async function agreesToShortGap(household: Household, doses: readonly DoseDraft[], today: string) {
+async function agreesDespite(breaches: readonly string[], facts: readonly (string | false | undefined)[] = []) {
+  const warnings = uniq(compact([...breaches, ...facts]))
+  if (warnings.length === 0) return true
+  return confirm({
+    title: t(breaches.length > 0 ? 'limits.breach.title' : 'safety.close.title'),
+    message: [...warnings, t('safety.askIfUnsure')].join('\n\n'),
+    confirmLabel: t('today.takeAnyway'),
+  })
+}
+
+export function agreesToShortGap(household: Household, doses: readonly DoseDraft[], today: string) {
   const [sources, { now }] = [household.getDoseSources(), household.moment()]
   const breaches = doses.flatMap(dose => breachesInWords(household, dose, dose.personId, now))
   const facts = doses.map(dose => {
@@ -71,14 +81,14 @@ export async function agreesToShortGap(household: Household, doses: readonly Dos
     // A pending dose shows this in its row.
     return dose.status === 'missed' && sameIngredientWarning(dose, sources, now)
   })
-  const warnings = uniq(compact([...breaches, ...facts]))
-  if (warnings.length === 0) return true
-  return confirm({
-    title: t(breaches.length > 0 ? 'limits.breach.title' : 'safety.close.title'),
-    message: [...warnings, t('safety.askIfUnsure')].join('\n\n'),
-    confirmLabel: t('today.takeAnyway'),
-  })
+  return agreesDespite(breaches, facts)
 }
+
+/** For a dose that is recorded after it was taken. Only a limit is still worth a question. */
+export const agreesToLateEntry = (household: Household, doses: readonly DoseDraft[], takenAt?: string) =>
+  agreesDespite(
+    doses.flatMap(dose => breachesInWords(household, dose, dose.personId, Date.parse(takenAt ?? dose.dueAt))),
+  )
 
 /**
  * The Taken of any screen, for doses of one time. It asks when a missed dose was taken, and warns of one that follows
@@ -103,7 +113,8 @@ export async function askAndTake(household: Household, shown: readonly TimelineE
   if (when === 'other') return onOtherTime?.()
 
   const doses = entries.map(({ dose }) => dose)
-  if (when === 'now' && !(await agreesToShortGap(household, doses, today))) return
+  if (!(await (when === 'now' ? agreesToShortGap(household, doses, today) : agreesToLateEntry(household, doses))))
+    return
   const ids = doses.map(({ id }) => id)
   if (ids.length > 1) await takeWithUndo(household, ids, when === 'onTime')
   else await trySaving(() => recordTaken(household, ids, getCabinetState, when === 'onTime'))
@@ -112,7 +123,8 @@ export async function askAndTake(household: Household, shown: readonly TimelineE
 /** The same questions, for a dose that is recorded with its own amount and no time. Undefined if the person backs out. */
 export async function askAboutTime(household: Household, entry: TimelineEntry, today: string) {
   const when = entry.dose.status === 'missed' ? await askWhen(entry, today, false) : 'now'
-  if (when === 'onTime') return { takenAt: entry.dose.dueAt }
+  if (when === 'onTime')
+    return (await agreesToLateEntry(household, [entry.dose])) ? { takenAt: entry.dose.dueAt } : undefined
   return when && (await agreesToShortGap(household, [entry.dose], today)) ? {} : undefined
 }
 

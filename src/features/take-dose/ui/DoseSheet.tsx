@@ -6,7 +6,7 @@ import { navigate } from '@/shared/navigation'
 import { useCanEdit, useHousehold, useRecord, useStock } from '@/shared/records'
 import { Button, MenuRow, Sheet, showToast, Stack, Text, trySaving } from '@/shared/ui'
 import { useIntakeForm } from '../model/intake-form'
-import { askAboutTime, correctDose, skipWithUndo, withdrawAnswer } from '../model/presses'
+import { agreesToLateEntry, askAboutTime, correctDose, skipWithUndo, withdrawAnswer } from '../model/presses'
 import { IntakeFields } from './IntakeFields'
 import { StockLine } from './StockLine'
 
@@ -38,6 +38,8 @@ function DoseDetails({ entry, onClose }: DoseSheetProps) {
 
   const handleSave = handleSubmit(correction =>
     trySaving(async () => {
+      const isLateEntry = dose.status !== 'taken' && correction.takenAt
+      if (isLateEntry && !(await agreesToLateEntry(household, [dose], correction.takenAt))) return
       const hasTime = dose.status === 'taken' || correction.takenAt
       const time = hasTime ? {} : await askAboutTime(household, entry, today)
       if (!time) return
