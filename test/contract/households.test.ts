@@ -124,6 +124,21 @@ describeContract('households', backend => {
     expect(await list(anna, 'cabinet')).toMatchObject([{ remaining: 18 }])
   })
 
+  it('keeps a given dose against the Skip of a member who had not heard of it, but not of one who had', async () => {
+    const { anna, boris, put, list } = await family()
+    const taken = doseTakenAt(1)
+    const skippedAt = (minute: number) => ({ status: 'skipped', takenAt: undefined, updatedAt: minutesLater(minute) })
+    await put(boris, 'doses', taken)
+    const [kept] = (await put(anna, 'doses', { ...taken, ...skippedAt(2) })).body.items
+    expect(kept).toMatchObject({ status: 'taken', actedBy: boris.user.id })
+    expect((await put(anna, 'doses', { ...taken, ...skippedAt(2) })).body.items).toEqual([kept])
+    expect(await list(anna, 'cabinet')).toMatchObject([{ remaining: 18 }])
+
+    await put(anna, 'doses', { ...kept, ...skippedAt(3) })
+    expect(await list(boris, 'doses')).toMatchObject([{ status: 'skipped', actedBy: anna.user.id }])
+    expect(await list(anna, 'cabinet')).toMatchObject([{ remaining: 20 }])
+  })
+
   it("refuses a viewer's changes one by one, and still gives the news", async () => {
     const { boris, at } = await family('viewer')
     const { body } = await boris.post(at('/sync'), { changes: { doses: [doseTakenAt(1)] } })

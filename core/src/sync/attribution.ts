@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit'
 import { type Dose, MAX_OTHER_INTAKES } from '../records'
-import { isSameRecord } from './merge'
+import { isSameRecord, stampAfter } from './merge'
 
 // Who answered a dose. The server alone says so. A client echoes `actedBy` to show which intake it had seen.
 
@@ -18,8 +18,18 @@ export function intakesOf(dose: Omit<Dose, 'updatedAt'> | undefined): NonNullabl
 
 const isAnswer = ({ status, actedAt }: Dose) => status === 'taken' || status === 'skipped' || !!actedAt
 
+/** A member skips a dose without having heard that another gave it. */
+function skipsUnseenIntake(stored: Dose, sent: Dose, senderId: string) {
+  const givers = intakesOf(stored).map(({ by }) => by)
+  return sent.status === 'skipped' && !sent.actedBy && givers.some(giver => giver !== senderId)
+}
+
 /** `winner` is whichever of the stored and the sent version the merge chose. */
 export function attributeDose(winner: Dose, stored: Dose | undefined, sent: Dose, senderId: string): Dose {
+  // The medicine was given, and a dose shown as skipped invites a second one. The stamp beats the skip on every phone.
+  if (stored && skipsUnseenIntake(stored, sent, senderId))
+    return stored.updatedAt > sent.updatedAt ? stored : { ...stored, updatedAt: stampAfter(sent.updatedAt) }
+
   const bare = withoutAttribution(sent)
   const known = sent.status === 'taken' ? intakesOf(stored) : []
   const isSeparateMark = !sent.actedBy && known.length > 0
