@@ -1,6 +1,6 @@
 import { careAlertSchema, findMember, isListed, MAX_CARE_ALERTS, MINUTE_MS, readAddress } from '@sklyanka/core'
 import { eq } from 'drizzle-orm'
-import { findUser, signedInByToken } from '../accounts'
+import { findUser, signedIn } from '../accounts'
 import type { Context } from '../context'
 import type { Database } from '../database'
 import { senderTo } from '../delivery'
@@ -11,7 +11,7 @@ import { findRecord } from '../records'
 import { isAlert } from './queries'
 import { careAlerts } from './tables'
 
-const ofHousehold = { path: '/households/:id/alerts', access: signedInByToken, params: householdParamsSchema }
+const ofHousehold = { path: '/households/:id/alerts', access: signedIn, params: householdParamsSchema }
 
 async function requireReachable(db: Database, context: Context, userId: string) {
   const address = readAddress((await findUser(db, userId))?.authId ?? '')

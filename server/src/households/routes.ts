@@ -1,17 +1,17 @@
 import { householdChangeSchema, membershipSchema, newHouseholdSchema, roleSchema } from '@sklyanka/core'
 import { eq } from 'drizzle-orm'
 import { z } from 'zod'
-import { signedIn, signedInByToken } from '../accounts'
+import { signedIn } from '../accounts'
 import { defineRoute } from '../http'
 import { accessOf, householdParamsSchema } from './access'
 import { changeRole, eraseHousehold, makeHousehold, removeMember } from './memberships'
 import { changeRoster, endAccess, listMemberships } from './roster'
 import { households } from './tables'
 
-const oneHousehold = { path: '/households/:id', access: signedInByToken, params: householdParamsSchema }
+const oneHousehold = { path: '/households/:id', access: signedIn, params: householdParamsSchema }
 const oneMember = {
   path: '/households/:id/members/:userId',
-  access: signedInByToken,
+  access: signedIn,
   params: householdParamsSchema.extend({ userId: z.string() }),
 }
 

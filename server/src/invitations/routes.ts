@@ -7,14 +7,14 @@ import {
   membershipSchema,
 } from '@sklyanka/core'
 import type { Request } from 'express'
-import { type Login, signedIn, signedInByToken } from '../accounts'
+import { type Login, signedIn } from '../accounts'
 import { accessOf, householdParamsSchema } from '../households'
 import { defineRoute } from '../http'
 import { languageOf, networkOf } from '../http/read-request'
 import { acceptInvitation, type Invitee, previewInvitation } from './accept'
 import { invite, withdrawInvitations } from './codes'
 
-const ofHousehold = { path: '/households/:id/invitations', access: signedInByToken, params: householdParamsSchema }
+const ofHousehold = { path: '/households/:id/invitations', access: signedIn, params: householdParamsSchema }
 
 const refusals = {
   400: '`invalid_invitation`, alike for a wrong, used or expired code',

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto'
 import { type Changes, changesSchema, LONGEST_WAIT_MS } from '@sklyanka/core'
 import { sql } from 'drizzle-orm'
 import { z } from 'zod'
-import { type Login, requireLiveSession, sessionIsLive, signedInByToken } from '../accounts'
+import { type Login, requireLiveSession, sessionIsLive, signedIn } from '../accounts'
 import { type Database, preparedSql } from '../database'
 import { versionOf } from '../households'
 import { households, members } from '../households/tables'
@@ -26,7 +26,7 @@ export const changesRoute = defineRoute({
   method: 'get',
   path: '/changes',
   summary: `The version of each of the caller's households. With the last cursor as \`since\`, waits up to ${LONGEST_WAIT_MS / 1000} s for one to change`,
-  access: signedInByToken,
+  access: signedIn,
   query: z.object({ since: z.string().max(64).optional() }),
   reply: changesSchema,
   async handle({ context, caller, query, response }) {

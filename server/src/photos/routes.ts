@@ -1,6 +1,6 @@
 import { PHOTO_KINDS, type PhotoKind, photoListSchema, photoRefSchema, recordIdSchema } from '@sklyanka/core'
 import { z } from 'zod'
-import { signedInByToken } from '../accounts'
+import { signedIn } from '../accounts'
 import { accessOf, householdQuerySchema } from '../households'
 import { defineRoute, limitWrites } from '../http'
 import { deletePhoto, listPhotos, readPhoto, requireRecord, storePhoto } from './queries'
@@ -9,7 +9,7 @@ import { redrawPhoto } from './redraw'
 
 const recordParams = z.object({ id: recordIdSchema })
 const photoParams = recordParams.extend({ photoId: recordIdSchema })
-const inHousehold = { access: signedInByToken, query: householdQuerySchema }
+const inHousehold = { access: signedIn, query: householdQuerySchema }
 const noRecord = 'The record is not stored yet, or was deleted'
 
 function routesOf(kind: PhotoKind) {
