@@ -155,7 +155,7 @@ test('an opened pack is split off, expires sooner and moves to another cabinet',
   await cards.click()
   await button(/^Opened on/).click()
   await button('Done').click()
-  await field('CabinetState life after opening, days').fill('28')
+  await field('Shelf life after opening, days').fill('28')
   await expect(text('will be listed apart')).toBeVisible()
   await button('Save').click()
   await expect(cards).toHaveText([/Expires in 2\d days.*Opened.*100\sml/, /200\sml/])
