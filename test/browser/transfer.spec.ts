@@ -64,8 +64,9 @@ test('export, delete the account, sign up and import gives the same cabinet, sto
   const owner = await backend.signIn(TEST_LOGIN)
   await expect.poll(async () => (await owner.get('/photos')).body.items).toHaveLength(2)
   await secondPhone.signIn()
+  const doses = before.doses.map(dose => ({ ...dose, actedBy: owner.user.id }))
   for (const each of [phone, secondPhone]) {
-    expect(await recordsOn(each)).toEqual(before)
+    expect(await recordsOn(each)).toEqual({ ...before, doses })
     expect(await each.call('getUser')).toMatchObject({ expiryWarnDays: 7, city: 'kazan' })
     await each.go('Cabinet')
     await expect(button(each.page, /Testolin.*16.tablets/)).toBeVisible()

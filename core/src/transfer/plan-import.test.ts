@@ -28,6 +28,15 @@ it('deletes nothing, and finds nothing to do a second time', () => {
   )
 })
 
+it.each([
+  ['a', 'b'],
+  ['b', 'a'],
+])('finds nothing new in a dose that login %s has signed since login %s exported it', (present, former) => {
+  const signedBy = (actedBy: string) =>
+    listsOf({ cabinet: [item], schedules: [schedule], doses: [doseTakenAt(1, { actedBy })] })
+  expect(planImport(signedBy(present), signedBy(former), NOW).records).toEqual(listsOf())
+})
+
 it('keeps later edits, takes earlier ones over, and leaves deleted records and their photos out', () => {
   const account = listsOf({
     cabinet: [{ ...item, updatedAt: minutesLater(9) }],

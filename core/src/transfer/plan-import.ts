@@ -12,6 +12,7 @@ import {
   type RecordKind,
   type StoredRecord,
   upgradeRecord,
+  withoutAttribution,
 } from '../sync'
 
 export type RecordLists = { [Kind in RecordKind]: StoredRecord<Kind>[] }
@@ -44,7 +45,8 @@ function outcomeOf(
   find: FindRecord,
 ): ImportOutcome {
   if (held && !isListed(held)) return 'staysDeleted'
-  if (held && isSameRecord(held, merged)) return 'unchanged'
+  // The server signs an imported dose with this login, so the file's signature is no news.
+  if (held && isSameRecord(withoutAttribution(held), withoutAttribution(merged))) return 'unchanged'
   if (parentsOf(kind, merged).some(parent => !find(parent.kind, parent.id))) return 'lacksParent'
   return held ? 'updated' : 'added'
 }
