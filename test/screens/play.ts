@@ -25,7 +25,8 @@ async function watchForMotion(maySpin: boolean) {
   const { document, MutationObserver, requestAnimationFrame } = globalThis
   const QUIET_MS = 300
   // A button spins for as long as the question that it asked is open.
-  const front = [...document.querySelectorAll('[role=dialog]')].findLast(dialog => dialog.checkVisibility()) ?? document
+  const front =
+    [...document.querySelectorAll('[role$=dialog]')].findLast(dialog => dialog.checkVisibility()) ?? document
   const spinners = [...front.querySelectorAll('[role=progressbar][aria-valuemax="1"]')]
   const isMapDrawing = !!document.querySelector('.maplibregl-map') && !globalThis.previewMap?.loaded()
   let hasMoved = !maySpin && (isMapDrawing || spinners.some(spinner => spinner.checkVisibility()))

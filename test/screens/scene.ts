@@ -21,7 +21,8 @@ export type Chapter = (typeof CHAPTERS)[number]
 export type Label = string | RegExp
 
 /** A label alone presses the control that has it. */
-export type Step = Label | { type: string; into: Label } | { go: string } | { file: string; through: Label }
+export type Step =
+  Label | { type: string; into: Label } | { answer: string } | { go: string } | { file: string; through: Label }
 
 export interface Scene {
   /** `household` if absent. */

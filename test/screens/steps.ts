@@ -21,6 +21,11 @@ async function find(phone: Phone, label: Label, roles: typeof PRESSED | typeof T
 export async function takeStep(phone: Phone, step: Step) {
   if (typeof step === 'string' || step instanceof RegExp) await (await find(phone, step, PRESSED)).click()
   else if ('go' in step) await phone.go(step.go)
+  else if ('answer' in step)
+    await phone.page
+      .getByRole('alertdialog')
+      .getByRole('button', { name: await patternOf(phone, step.answer) })
+      .click()
   else if ('file' in step) {
     const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), takeStep(phone, step.through)])
     await chooser.setFiles(step.file)

@@ -17,7 +17,8 @@ export const treatmentScenes: Scenes = {
   'today-long': { chapter: 'longNames', screen: 'Today', steps: [/^Двоюродная/] },
   'as-needed-choice': { screen: 'AsNeeded' },
   'as-needed': { screen: 'AsNeeded', params: { itemId: 'painkiller' } },
-  'schedule-passages': { screen: 'ScheduleEditor', params: { itemId: 'painkiller' }, steps: ['common.save'] },
+  'schedule-same-substance': { ...newSchedule, steps: ['common.save'] },
+  'schedule-passages': { ...newSchedule, steps: ['common.save', { answer: 'common.save' }] },
   'as-needed-long': { chapter: 'longNames', screen: 'AsNeeded', params: { itemId: 'long' } },
 
   'schedules-empty': { chapter: 'newcomer', screen: 'Schedules' },
