@@ -39,7 +39,7 @@ async function killDuringImport(number: number, folder: string, settings: Settin
   return { gtin, isAcknowledged: exitCode === 0 }
 }
 
-/** Reads the folder without the server, and has PostgreSQL's own checker compare every index with its table. */
+/** Reads the folder without the server, and has PostgreSQL's own checker compare every B-tree with its table. */
 async function inspectFolder(dataDir: string, struck: StruckImport[], findings: Findings) {
   const db = await PGlite.create(liveFolderOf(dataDir), { extensions: { amcheck } })
   try {
@@ -54,7 +54,8 @@ async function inspectFolder(dataDir: string, struck: StruckImport[], findings: 
     }
     await db.exec('create extension amcheck')
     const { rows } = await db.query(
-      `select bt_index_check(oid, true) from pg_class where relkind = 'i' and relnamespace = 'public'::regnamespace`,
+      `select bt_index_check(oid, true) from pg_class
+        where relam = (select oid from pg_am where amname = 'btree') and relnamespace = 'public'::regnamespace`,
     )
     findings.count('sound indexes', rows.length)
   } finally {
