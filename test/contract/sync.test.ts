@@ -28,6 +28,13 @@ describeContract('sync', backend => {
       expect(await sync()).toMatchObject({ news: current, user: { expiryWarnDays: 7 } })
     })
 
+    it("gives the phone that deletes an item another phone's schedule which that ends", async () => {
+      const { position } = await sync({ changes: { cabinet: [sampleItem()] } })
+      await put('schedules', sampleSchedule())
+      const { answers } = await sync({ position, changes: { cabinet: [{ id: 'pack', deletedAt: minutesLater(1) }] } })
+      expect(answers.schedules).toMatchObject([{ id: 'plan', state: 'ended' }])
+    })
+
     it('stores what it does not refuse, and takes no more than a page', async () => {
       const cabinet = [sampleItem(), sampleItem({ id: 'bad', counted: -1 })]
       expect(await sync({ changes: { cabinet, schedules: [sampleSchedule({ itemId: 'bad' })] } })).toMatchObject({

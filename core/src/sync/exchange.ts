@@ -1,9 +1,11 @@
+import { unionBy } from 'es-toolkit'
 import { z } from 'zod'
 import { profileRequestSchema, userSchema } from '../accounts/schema'
 import { membershipSchema, phoneReportSchema } from '../households/schema'
 import { DAY_MS, instantSchema, toInstant } from '../time'
 import type { KindedRecord } from './accept'
 import { isTombstone, RECORD_KINDS, rulesOf, type StoredRecord } from './kinds'
+import { recordKey } from './parents'
 import { MAX_RECORDS_PER_REQUEST, recordWriteSchema, refusedRecordSchema, servedRecordSchema } from './wire'
 
 // `POST /sync`: one request sends and fetches every kind of record, and the settings.
@@ -64,7 +66,7 @@ export const syncReplySchema = z.object({
     .enum(['restored', 'clock_ahead'])
     .optional()
     .describe('Why no change was stored: send everything again, or correct the stamps and send the changes again'),
-  answers: listsSchema.describe('Each change as it is now stored'),
+  answers: listsSchema.describe('Each change as it is now stored, and any other record that it changed'),
   refused: z.array(refusedRecordSchema.extend({ kind: z.string() })).optional(),
   news: listsSchema.describe('What others changed'),
   more: z.boolean().optional().describe('The news goes on, and may name parents that come later'),
@@ -76,6 +78,10 @@ export const syncReplySchema = z.object({
   verdictsVersion: z.string().optional().describe('Changes with the data that verdicts come from'),
 })
 export type SyncReplyBody = z.infer<typeof syncReplySchema>
+
+/** The news leaves out a request's own write, so its answers must hold the schedules that it ended too. */
+export const answersTo = ({ answers, changes }: Record<'answers' | 'changes', KindedRecord[]>): KindedRecord[] =>
+  unionBy(answers, changes, ({ kind, record }) => recordKey(kind, record.id))
 
 /** Undefined for none, which keeps an idle sync small. */
 export function listsByKind(records: readonly KindedRecord[]) {

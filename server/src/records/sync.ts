@@ -1,4 +1,5 @@
 import {
+  answersTo,
   asViewersWrite,
   historyEndAt,
   isAheadOfClock,
@@ -85,7 +86,7 @@ export async function syncRecords(
     serverTime: now().toISOString(),
     latestStamp,
     postponed: isAhead ? 'clock_ahead' : undefined,
-    answers: listsByKind(written?.answers ?? []),
+    answers: written && listsByKind(answersTo(written)),
     refused: refused.length > 0 ? refused : undefined,
   }
 }

@@ -1,4 +1,5 @@
 import {
+  answersTo,
   asLive,
   asMembersWrite,
   asServedByKind,
@@ -83,7 +84,7 @@ export function fakeRecords(memberships: FakeMemberships, now: () => number, ver
       throw new FakeRefusal(422, 'records_refused', { refused: refused.map(({ kind, ...refusal }) => refusal) })
     for (const change of changes) storeRow(holdings, change, ++serial)
     holdings.latestStamp = latestStamp
-    return { refused, answers: answers.map(answer => serve(holdings, answer)) }
+    return { refused, changes, answers: answers.map(answer => serve(holdings, answer)) }
   }
 
   function write(householdId: string, kind: RecordKind, items: readonly { id: string }[], call?: FakeCall) {
@@ -136,8 +137,8 @@ export function fakeRecords(memberships: FakeMemberships, now: () => number, ver
     const [checked, head] = [signWrite(call, readWrite(changes)), headOf(holdings)]
     if (isAheadOfClock(checked, { now: now(), latestStamp: holdings.latestStamp }))
       return reply({ ...newsFor(holdings, position ?? start, head), postponed: 'clock_ahead' })
-    const { answers, refused } = store(holdings, checked, true)
-    const outcome = { answers: listsByKind(answers), refused: refused.length > 0 ? refused : undefined }
+    const { refused, ...written } = store(holdings, checked, true)
+    const outcome = { answers: listsByKind(answersTo(written)), refused: refused.length > 0 ? refused : undefined }
     return reply({ ...newsFor(holdings, position ?? start, head), ...outcome })
   }
 
