@@ -13,9 +13,9 @@ import { mapValues, pick } from 'es-toolkit'
 import type { Random } from '../../dev/sample-data/random'
 import { addItem, changeItem } from '../../src/features/edit-item/model/save-item'
 import { addPrescription, changePrescription } from '../../src/features/edit-prescription/model/save-prescription'
-import { ruleOfEdit } from '../../src/features/manage-schedule/model/save-schedule'
+import { changesOfEdit } from '../../src/features/manage-schedule/model/save-schedule'
 import { addLines, changeLines } from '../../src/features/plan-purchases/model/save-lines'
-import { changesBy, type Household, saveFields } from '../../src/shared/records'
+import { type Household, saveFields } from '../../src/shared/records'
 import type { Entry } from './oracle'
 import { AMOUNTS, factsOf, type Fields, type Records, SPAN, TIMING } from './subjects'
 import type { Typist } from './typing'
@@ -120,9 +120,9 @@ const scheduleForm: Form = (_, shown) => scene => {
 
   const stored = household.getRecord('schedules', shown.id)
   if (!stored || stored.state === 'ended') return undefined
-  const rule = ruleOfEdit(household, { shown, before: planOf(shown), after: planOf(meant) })
+  const edit = { shown, before: planOf(shown), after: planOf(meant) }
   return {
-    save: async () => household.commitChanges(await changesBy(household, rule, stored)),
+    save: async () => household.commitChanges(await changesOfEdit(household, edit, stored)),
     entries(saved) {
       const { medicineChangedAt } = saved.schedules.find(({ id }) => id === shown.id)!
       const isOtherMedicine = medicineChangedAt !== stored.medicineChangedAt

@@ -4,6 +4,9 @@ import { startFakeServer } from '../simulation/fake-server'
 import { runHistories } from '../simulation/history'
 import { knownFieldsOf } from '../simulation/subjects'
 
+/** A value typed again in a stale editor, and a schedule ended by a phone that did not hold it. */
+const ONCE_FAILING = [2564, 3244]
+
 const EVENTS = [
   'clock change',
   'deletion for good',
@@ -32,7 +35,7 @@ it('brings three phones to agree with what people typed in every field, through 
   const fields = RECORD_KINDS.flatMap(kind =>
     fieldsOf(kind).flatMap(field => (field === 'stamps' && !rulesOf(kind).groups ? [] : `${kind}.${field}`)),
   )
-  const tally = await runHistories(range(140), startFakeServer)
+  const tally = await runHistories([...range(140), ...ONCE_FAILING], startFakeServer)
   // The last takes two accounts, which the simulation of members has.
   expect(difference([...EVENTS, ...fields], Object.keys(tally))).toEqual([...NEVER_STORED, 'doses.alsoTaken'])
 })

@@ -20,12 +20,12 @@ import {
 } from '@sklyanka/core'
 import { defaultPersonOf } from '@/entities/person'
 import { t } from '@/shared/i18n'
-import { changesBy, type Household, newId, type RecordChange } from '@/shared/records'
+import { type Household, newId, type RecordChange } from '@/shared/records'
 import { showToast } from '@/shared/ui'
 import { type ScheduleEntry, scheduleFormSchema } from './form-schema'
 import { formValuesOf, positionOf, type ScheduleFormValues } from './form-values'
 import { askAboutEffects, askAboutToday, askWhose, typedResultsOf } from './questions'
-import { ruleOfEdit } from './save-schedule'
+import { changesOfEdit, ruleOfEdit } from './save-schedule'
 
 /** What the editor opened on. `shown` is absent for a new schedule. */
 export interface OpenedForm {
@@ -73,10 +73,8 @@ export function isPackBlocked(household: Household, { shown }: OpenedForm, pack:
 function editOf(household: Household, { shown, values }: OpenedForm, after: SchedulePlan) {
   const stored = household.getRecord('schedules', shown?.id)
   if (!stored || !shown) return undefined
-  return {
-    stored,
-    rule: ruleOfEdit(household, { shown, before: scheduleFormSchema.safeParse(values).data?.plan, after }),
-  }
+  const edit = { shown, before: scheduleFormSchema.safeParse(values).data?.plan, after }
+  return { stored, rule: ruleOfEdit(household, edit), changes: () => changesOfEdit(household, edit, stored) }
 }
 
 /** The schedule as saving now would leave it. */
@@ -137,7 +135,7 @@ export async function prepareSave(household: Household, opened: OpenedForm, valu
   const plan = { ...entry.plan, ...whose }
   const edit = editOf(household, opened, plan)
   const prepared: PreparedSave | undefined = edit
-    ? { draft: draftOf(household, opened, plan), changes: () => changesBy(household, edit.rule, edit.stored) }
+    ? { draft: draftOf(household, opened, plan), changes: edit.changes }
     : await prepareNew(household, opened.newId, plan, item)
   if (!prepared) return undefined
   if (!nextSlotOf(prepared.draft, recentDoseIndex(household), household.momentOf(plan.personId)))

@@ -9,7 +9,8 @@ import {
   type ScheduleRule,
   stampAfter,
 } from '@sklyanka/core'
-import type { Household } from '@/shared/records'
+import { isEqual, pick, pickBy } from 'es-toolkit'
+import { changesBy, type Household, type RecordChange } from '@/shared/records'
 
 export interface ScheduleEdit {
   /** The schedule that the editor opened on, and the plan that its untouched fields read as, if they were valid. */
@@ -41,4 +42,20 @@ export function ruleOfEdit(household: Household, edit: ScheduleEdit): ScheduleRu
   const isPackEmpty = !household.getStock().get(shown.itemId)
   return (context, moment) =>
     editSchedule({ ...context, isPackEmpty }, planAfterChanges(context.schedule, shown, changed), moment)
+}
+
+/** A typed value is written even if a sync has brought the same one, since it must also beat edits that are yet to come. */
+export async function changesOfEdit(
+  household: Household,
+  edit: ScheduleEdit,
+  stored: Schedule,
+): Promise<RecordChange[]> {
+  const changes = await changesBy(household, ruleOfEdit(household, edit), stored)
+  return changes.map(change => {
+    if (change.kind !== 'schedules' || !('edit' in change)) return change
+    const same = pickBy(typedFieldsOf(edit), (value, field) => isEqual(value, change.edit[field]))
+    const asShown = changedFields(change.edit, edit.shown)
+    const fields = Object.keys(same) as (keyof SchedulePlan)[]
+    return { ...change, edit: { ...change.edit, ...pick(asShown, fields) }, set: { ...same, ...change.set } }
+  })
 }
