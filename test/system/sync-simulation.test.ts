@@ -4,8 +4,8 @@ import { startFakeServer } from '../simulation/fake-server'
 import { runHistories } from '../simulation/history'
 import { knownFieldsOf } from '../simulation/subjects'
 
-/** A value typed again in a stale editor, and a schedule ended by a phone that did not hold it. */
-const ONCE_FAILING = [2564, 3244]
+/** A value typed in a stale editor; a schedule ended by a phone that lacked it; a pack opened in two units. */
+const ONCE_FAILING = [2564, 3244, 6534]
 
 const EVENTS = [
   'clock change',

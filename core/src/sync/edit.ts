@@ -35,6 +35,9 @@ export function withEdit<Kind extends RecordKind>(
   if (changed.length === 0) return held
 
   const result = toGroups(kind, held)
+  // Sealed packs that another phone set aside may lack the figures of the unit that this edit counts them in.
+  for (const [name, group] of before.groups)
+    if (reshaping?.isKept?.(name) && !result.groups.has(name)) result.groups.set(name, group)
   for (const name of changed) {
     const stored = groupIn(result, name)
     const group = mergeGroup(kind, name, stored, { ...groupIn(after, name), stamp: Date.parse(stamp) })
