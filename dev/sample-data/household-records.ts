@@ -20,10 +20,9 @@ import { diaryRecords } from './diary-records'
 import { SAMPLE_PACKS, type SamplePack, SPARE_BATCH } from './packs'
 import { seededRandom } from './random'
 
-const { approved, bottle, caution, expiring, recalled, secondBrand, suspended, unknownBatch } = SAMPLE_PACKS
-
-/** Two people's invented medicines, in two cabinets, taken for ten weeks a little less than faithfully. */
-export function householdRecords(moment: Moment) {
+/** Two people's medicines, in two cabinets, taken for ten weeks a little less than faithfully. */
+export function householdRecords(moment: Moment, packs = SAMPLE_PACKS) {
+  const { approved, bottle, caution, expiring, recalled, secondBrand, suspended, unknownBatch } = packs
   const random = seededRandom(1)
   const today = dayAt(moment.now, moment.zone)
   const day = (fromToday: number) => addDays(today, fromToday)
@@ -94,19 +93,19 @@ export function householdRecords(moment: Moment) {
     ...diary,
     prescriptions: [
       {
-        ...prescription('heart', 'Кардовель, от давления', 'Кардиолог', 55, 60),
+        ...prescription('heart', `${recalled.product.tradeName}, от давления`, 'Кардиолог', 55, 60),
         personId: 'mother',
         medicines: medicinesOf('heart'),
         photoPaths: ['heart-front', 'heart-back'],
         note: 'По одной таблетке вечером. На приём взять дневник давления.',
       },
       {
-        ...prescription('sugar', 'Глюкорель', 'Эндокринолог', 72, 365),
+        ...prescription('sugar', caution.product.tradeName, 'Эндокринолог', 72, 365),
         personId: 'mother',
         medicines: medicinesOf('sugar'),
       },
       prescription('cough', 'От кашля', 'Терапевт', 3, 60),
-      prescription('stomach', 'Гастровен', 'Гастроэнтеролог', 71, 60),
+      prescription('stomach', suspended.product.tradeName, 'Гастроэнтеролог', 71, 60),
     ],
     purchases: [
       {

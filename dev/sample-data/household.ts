@@ -13,9 +13,14 @@ interface Account {
 }
 
 /** Gives an account the sample household, through the public API. The partner's pharmacies must be stocked. */
-export async function settleHousehold({ serverUrl, accessToken }: Account, partner: PartnerClient, moment: Moment) {
+export async function settleHousehold(
+  { serverUrl, accessToken }: Account,
+  partner: PartnerClient,
+  moment: Moment,
+  packs = SAMPLE_PACKS,
+) {
   const api = axios.create({ baseURL: serverUrl, proxy: false, headers: { Authorization: `Bearer ${accessToken}` } })
-  const records = householdRecords(moment)
+  const records = householdRecords(moment, packs)
   await api.put('/me', { city: MOSCOW })
   for (const [kind, items] of Object.entries(records)) await api.put(`/${kind}`, { items })
 
@@ -39,8 +44,8 @@ export async function settleHousehold({ serverUrl, accessToken }: Account, partn
     await partner.makeReady(order.id)
     return order
   }
-  await api.delete(`/orders/${(await reserve(SAMPLE_PACKS.bottle)).id}`)
-  await handOverAll(partner, await prepare(await reserve(SAMPLE_PACKS.combination)))
-  await prepare(await reserve(SAMPLE_PACKS.expiring))
-  await reserve(SAMPLE_PACKS.caution)
+  await api.delete(`/orders/${(await reserve(packs.bottle)).id}`)
+  await handOverAll(partner, await prepare(await reserve(packs.combination)))
+  await prepare(await reserve(packs.expiring))
+  await reserve(packs.caution)
 }

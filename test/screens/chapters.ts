@@ -1,21 +1,19 @@
-import { dirname } from 'node:path'
 import { seedPharmacies } from '../../dev/partner-simulator'
-import { writeSampleGroups } from '../../dev/sample-data/groups'
 import { settleHousehold } from '../../dev/sample-data/household'
-import { csvText, PRODUCT_HEADER, productRow } from '../../dev/sample-data/import-files'
-import { writeSampleMonographs } from '../../dev/sample-data/monographs'
-import { SAMPLE_PACKS, sampleDay, sampleProduct } from '../../dev/sample-data/packs'
+import { sampleDay } from '../../dev/sample-data/packs'
 import type { Backend } from '../browser/support/backend'
 import { putInCabinet } from '../browser/support/packs'
 import { type Phone, TEST_LOGIN } from '../browser/support/phone'
-import { addPartner, importSampleProducts } from '../support/pharmacies'
+import { addPartner } from '../support/pharmacies'
 import { sampleItem, sampleSchedule } from '../support/schedule-samples'
+import { CATALOGUE } from './catalogue'
 import type { Look } from './looks'
 import type { Chapter } from './scene'
 import { sharingOpenings } from './sharing-chapters'
 import { takeStep } from './steps'
 import { addTroubledOrders } from './troubled-orders'
 
+const { packs } = CATALOGUE
 const PHARMACIES = 6
 const LONG_NAME =
   'Вакцина для профилактики вымышленного недомогания комбинированная инактивированная адсорбированная жидкая, ' +
@@ -40,15 +38,16 @@ export const openings = (phone: Phone, backend: Backend, look: Look): Record<Cha
   },
 
   async guest() {
-    const products = await importSampleProducts(backend)
-    const folder = dirname(await backend.writeFile('monographs.csv', ''))
-    await backend.cli('import', 'monographs', await writeSampleMonographs(folder, products))
-    await backend.cli('import', 'groups', await writeSampleGroups(folder, products))
+    await CATALOGUE.load?.(backend)
     const partner = await addPartner(backend)
-    await seedPharmacies(partner, undefined, PHARMACIES)
+    await seedPharmacies(
+      partner,
+      Object.values(packs).map(({ product }) => product),
+      PHARMACIES,
+    )
     const { accessToken } = await backend.signIn(TEST_LOGIN)
     const moment = { now: backend.clock.now().getTime(), zone: 'Europe/Moscow' }
-    await settleHousehold({ serverUrl: backend.url, accessToken }, partner, moment)
+    await settleHousehold({ serverUrl: backend.url, accessToken }, partner, moment, packs)
     await phone.call('setRemindersSetUp', true)
     await phone.call('finishFirstRun')
     await phone.page.getByRole('tablist').waitFor()
@@ -79,15 +78,7 @@ export const openings = (phone: Phone, backend: Backend, look: Look): Record<Cha
   },
 
   async troubles() {
-    const { approved, recalled, suspended, expired } = SAMPLE_PACKS
-    const otherPacks = [{ strength: '400 мг' }, { packQty: 50 }].map((change, index) =>
-      productRow(sampleProduct(900 + index, { ...approved.product, ...change })),
-    )
-    await backend.cli(
-      'import',
-      'products',
-      await backend.writeFile('packs.csv', csvText([[...PRODUCT_HEADER], ...otherPacks])),
-    )
+    const { recalled, suspended, expired } = packs
     await putInCabinet(phone, recalled, { id: 'heart', counted: 5, lowStockAt: 7 })
     await putInCabinet(phone, suspended, { counted: 0 })
     await putInCabinet(phone, expired)
@@ -114,7 +105,7 @@ export const openings = (phone: Phone, backend: Backend, look: Look): Record<Cha
     const save = (kind: string, draft: object) => phone.call('saveRecord', kind, { ...draft, id })
     await save('people', { name: 'Двоюродная прабабушка по маминой линии из Петрозаводска', tint: 'pink' })
     await save('places', { name: 'Дорожная аптечка в багажнике старой машины на даче', kind: 'car', tint: 'brown' })
-    await putInCabinet(phone, SAMPLE_PACKS.bottle, { id, customName: LONG_NAME, placeId: id, counted: 3 })
+    await putInCabinet(phone, packs.bottle, { id, customName: LONG_NAME, placeId: id, counted: 3 })
     await save('schedules', sampleSchedule({ itemId: id, personId: id, times: ['13:00'], startDate: sampleDay(-2) }))
     await save('prescriptions', { title: LONG_NAME, personId: id, issuedOn: sampleDay(0), photoPaths: ['elsewhere'] })
     await save('purchases', { name: LONG_NAME, packs: 99, bought: false })

@@ -1,12 +1,14 @@
-// [SCENES=pattern] npm run screens [-- --grep look]
+// [SCENES=pattern] [CATALOGUE=real] npm run screens [-- --grep look]
 import { mkdir, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import type { Page } from '@playwright/test'
 import { test } from '../browser/support/test'
+import { CATALOGUE_NAME } from './catalogue'
 import { type Picture, TALLEST_PICTURE, writeContactSheets } from './contact-sheets'
 import { findFlaws } from './flaws'
 import { type Look, LOOKS } from './looks'
 import { browserOptionsOf, playScenes, stillness } from './play'
+import { startBackendOnRealFiles } from './real-database'
 import { CHOSEN_SCENES } from './scenes'
 
 /** How much the screen has below its fold. A sheet or a dialog is drawn as the phone shows it. */
@@ -29,11 +31,20 @@ async function draw(page: Page, { viewport }: Look, path: string) {
   return unrolled
 }
 
+if (CATALOGUE_NAME === 'real')
+  test.use({
+    async backend({ backend: empty }, provide) {
+      const backend = await startBackendOnRealFiles(`${empty.environment.DATA_DIR}-real`)
+      await provide(backend)
+      await backend.stop()
+    },
+  })
+
 for (const [lookName, look] of Object.entries(LOOKS))
   test.describe(() => {
     test.use(browserOptionsOf(look))
     test(lookName, async ({ phone, backend, page }) => {
-      const folder = join('.cache/screens', lookName)
+      const folder = join('.cache/screens', CATALOGUE_NAME, lookName)
       const pictures: Picture[] = []
       await rm(folder, { recursive: true, force: true })
       await mkdir(folder, { recursive: true })

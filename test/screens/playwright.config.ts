@@ -5,6 +5,9 @@ export default defineConfig({
   ...browserTests,
   testDir: '.',
   outputDir: '../../.cache/screens-results',
-  globalSetup: '../browser/support/global-setup.ts',
+  globalSetup: [
+    '../browser/support/global-setup.ts',
+    ...(process.env.CATALOGUE === 'real' ? ['./real-database.ts'] : []),
+  ],
   timeout: 0,
 })

@@ -8,6 +8,7 @@ import { SECOND_LOGIN, showHousehold } from '../browser/support/family'
 import { type Phone, TEST_LOGIN } from '../browser/support/phone'
 import { joinHousehold } from '../support/households'
 import { sampleItem, sampleSchedule } from '../support/schedule-samples'
+import { CATALOGUE } from './catalogue'
 import { INVITATION_CODE } from './scenes/sharing'
 
 /** The sample household's mother gets a login and joins it. Then the tester joins hers. */
@@ -24,7 +25,12 @@ export function sharingOpenings(phone: Phone, backend: Backend) {
 
       const plan = { id: 'drops', itemId: 'painkiller', personId: 'mother', times: ['11:00', '12:00'] }
       await anna.put('/schedules', { items: [sampleSchedule({ ...plan, startDate: sampleDay(0) })] })
-      const dose = { ...plan, id: doseIdOf(plan.id, sampleDay(0), '11:00'), scheduleId: plan.id, name: 'Велоран' }
+      const dose = {
+        ...plan,
+        id: doseIdOf(plan.id, sampleDay(0), '11:00'),
+        scheduleId: plan.id,
+        name: CATALOGUE.packs.approved.product.tradeName,
+      }
       const items = [{ ...dose, dueAt: `${sampleDay(0)}T11:00:00+03:00`, status: 'taken', amount: 1 }]
       for (const client of [anna, mother]) await client.put(`/doses?household=${id}`, { items })
 

@@ -1,20 +1,19 @@
 import { handOverAll, INVENTED_PHARMACIES } from '../../dev/partner-simulator'
 import type { Backend } from '../browser/support/backend'
 import { type Phone, TEST_LOGIN } from '../browser/support/phone'
-import { GENERICS, importGenerics } from '../support/generics'
 import { addPartner, placeOrder } from '../support/pharmacies'
+import { CATALOGUE } from './catalogue'
 
-const { twenty, ten, brand, smallSyringes } = GENERICS
+const { twenty, ten, brand, smallSyringes } = CATALOGUE.generics
 const priceOf = ({ packQty }: typeof ten) => (packQty === ten.packQty ? 14 : 2 * packQty)
 
 /** A medicine of several makers, with an order that is open, one collected in part and one rejected. */
 export async function addTroubledOrders(phone: Phone, backend: Backend) {
-  await importGenerics(backend)
   const [partner, buyer] = [await addPartner(backend), await backend.signIn(TEST_LOGIN)]
   const pharmacyId = (await partner.sendPharmacies(INVENTED_PHARMACIES.slice(-1))).items[0]!.id
   await partner.sendOffers(
     pharmacyId,
-    Object.values(GENERICS).map(pack => ({ gtin: pack.gtin, price: priceOf(pack), inStock: 9 })),
+    Object.values(CATALOGUE.generics).map(pack => ({ gtin: pack.gtin, price: priceOf(pack), inStock: 9 })),
   )
   const order = (pack: typeof ten, qty: number) =>
     placeOrder(buyer, { pharmacyId, productId: pack.id, price: priceOf(pack), qty })

@@ -1,10 +1,10 @@
-import { SAMPLE_PACKS } from '../../../dev/sample-data/packs'
-import { GENERICS } from '../../support/generics'
+import { CATALOGUE } from '../catalogue'
 import type { Scenes } from '../scene'
 
-const { approved, bottle } = SAMPLE_PACKS
+const { approved, bottle } = CATALOGUE.packs
+const { twenty } = CATALOGUE.generics
 const offers = { screen: 'PharmacySearch', params: { productId: approved.product.id } }
-const paracetamol = { screen: 'PharmacySearch', params: { productId: GENERICS.twenty.id } }
+const paracetamol = { screen: 'PharmacySearch', params: { productId: twenty.id } }
 const cart = {
   screen: 'Cart',
   params: { add: [approved, bottle].map(({ product }) => ({ productId: product.id, packs: 1 })) },
@@ -45,7 +45,7 @@ export const buyingScenes: Scenes = {
   'cart-any-maker': {
     chapter: 'troubles',
     screen: 'Cart',
-    params: { add: [{ productId: GENERICS.twenty.id, packs: 2, anyMaker: true }] },
+    params: { add: [{ productId: twenty.id, packs: 2, anyMaker: true }] },
   },
   'cart-offline': { ...cart, network: 'offline' },
 

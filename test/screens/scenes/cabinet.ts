@@ -1,9 +1,11 @@
-import { SAMPLE_PACKS, UNKNOWN_BARCODE, UNLISTED_PRODUCT } from '../../../dev/sample-data/packs'
+import { UNKNOWN_BARCODE } from '../../../dev/sample-data/packs'
+import { CATALOGUE, firstLettersOf, labelOf } from '../catalogue'
 import type { Scenes } from '../scene'
 
-const { approved, bottle, caution, expired, recalled, suspended, twoProducts, unknownBatch } = SAMPLE_PACKS
-const typeName = { type: 'вело', into: 'cabinet.item.name' }
-const search = { screen: 'Reference', params: { query: 'велопрофен' } }
+const { packs, batches } = CATALOGUE
+const { approved, bottle, caution, expired, recalled, suspended, twoProducts, unknownBatch } = packs
+const typeName = { type: firstLettersOf(approved.product.tradeName), into: 'cabinet.item.name' }
+const search = { screen: 'Reference', params: { query: approved.product.inn.toLowerCase() } }
 
 export const cabinetScenes: Scenes = {
   scanner: { screen: 'Scanner' },
@@ -20,14 +22,14 @@ export const cabinetScenes: Scenes = {
   'check-correction': { screen: 'CheckResult', check: unknownBatch, steps: ['scan.result.correctBatch'] },
   'check-expired': { screen: 'CheckResult', check: expired },
   'check-letter': { screen: 'CheckResult', check: caution },
-  'check-fakes': { screen: 'CheckResult', check: { ...approved, batch: 'F5150' } },
-  'check-letter-recall': { screen: 'CheckResult', check: { ...approved, batch: 'L7070' } },
-  'check-similar-batch': { screen: 'CheckResult', check: { ...recalled, batch: 'AI234' } },
+  'check-fakes': { screen: 'CheckResult', check: batches.faked },
+  'check-letter-recall': { screen: 'CheckResult', check: batches.recalledByLetter },
+  'check-similar-batch': { screen: 'CheckResult', check: batches.mistyped },
   'check-unknown-barcode': { screen: 'CheckResult', check: { gtin: UNKNOWN_BARCODE, batch: 'L7070' } },
-  'check-no-recall': { screen: 'CheckResult', check: { gtin: UNLISTED_PRODUCT.gtin, batch: '010126' } },
+  'check-no-recall': { screen: 'CheckResult', check: batches.unlisted },
   'check-two-medicines': { screen: 'CheckResult', check: twoProducts },
   'check-loading': { screen: 'CheckResult', check: bottle, network: 'silent' },
-  'check-offline': { screen: 'CheckResult', check: SAMPLE_PACKS.combination, network: 'offline' },
+  'check-offline': { screen: 'CheckResult', check: packs.combination, network: 'offline' },
   checks: { screen: 'RecentChecks' },
 
   'cabinet-guest': { chapter: 'guest', screen: 'Cabinet' },
@@ -53,7 +55,12 @@ export const cabinetScenes: Scenes = {
   'reference-loading': { chapter: 'guest', ...search, network: 'silent' },
   'reference-error': { chapter: 'guest', ...search, network: 'failing' },
   'reference-found': search,
-  'reference-packs': { chapter: 'troubles', ...search, steps: [/^Велоран/] },
+  'reference-packs': {
+    chapter: 'troubles',
+    screen: 'Reference',
+    params: { query: approved.product.tradeName },
+    steps: [labelOf(approved)],
+  },
   'reference-nothing': { screen: 'Reference', params: { query: 'щщщщ' } },
   'reference-offline': { ...search, network: 'offline' },
   monograph: { screen: 'Monograph', params: { productId: approved.product.id } },

@@ -1,3 +1,4 @@
+import { CATALOGUE, firstLettersOf } from '../catalogue'
 import type { Scenes } from '../scene'
 
 export const diaryScenes: Scenes = {
@@ -17,7 +18,10 @@ export const diaryScenes: Scenes = {
   'diary-reminders': { screen: 'ReadingReminders' },
   'diary-reminder': { screen: 'ReadingReminderEdit', params: { reminderId: 'pressure' } },
   'statistics-year': { screen: 'History', steps: ['history.views.statistics', 'history.period.year'] },
-  'typed-ingredient': { screen: 'ItemEdit', steps: [{ type: 'вело', into: 'limits.ingredient.label' }] },
+  'typed-ingredient': {
+    screen: 'ItemEdit',
+    steps: [{ type: firstLettersOf(CATALOGUE.packs.approved.product.inn), into: 'limits.ingredient.label' }],
+  },
 
   limit: { screen: 'LimitEdit', params: { limitId: 'painkiller' } },
   'limit-errors': { screen: 'LimitEdit', params: { itemId: 'syrup' }, steps: ['common.save'] },

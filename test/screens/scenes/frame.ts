@@ -1,3 +1,4 @@
+import { CATALOGUE, firstLettersOf } from '../catalogue'
 import type { Scenes } from '../scene'
 
 const askForCode = (address: string) => [{ type: address, into: 'account.email.label' }, 'account.getCode']
@@ -24,7 +25,10 @@ export const frameScenes: Scenes = {
   'home-guest': { chapter: 'guest', screen: 'Home' },
   home: { screen: 'Home' },
   'home-create': { screen: 'Home', steps: ['home.create.title'] },
-  'home-search': { screen: 'Home', steps: [{ type: 'вел', into: 'home.search.label' }] },
+  'home-search': {
+    screen: 'Home',
+    steps: [{ type: firstLettersOf(CATALOGUE.packs.approved.product.tradeName), into: 'home.search.label' }],
+  },
   'home-troubles': { chapter: 'troubles', screen: 'Home' },
   'home-long': { chapter: 'longNames', screen: 'Home' },
 

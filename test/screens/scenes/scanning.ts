@@ -1,7 +1,8 @@
-import { SAMPLE_PACKS, SPARE_BATCH } from '../../../dev/sample-data/packs'
+import { SPARE_BATCH } from '../../../dev/sample-data/packs'
+import { CATALOGUE } from '../catalogue'
 import type { Scenes } from '../scene'
 
-const { approved, expired, recalled, twoProducts } = SAMPLE_PACKS
+const { approved, expired, recalled, twoProducts } = CATALOGUE.packs
 const adding = { screen: 'Scanner', params: { intent: 'add' } }
 const atHome = { ...recalled, batch: SPARE_BATCH }
 const samePack = ['scan.same.same', 'scan.sheet.save']
@@ -12,7 +13,7 @@ export const scanningScenes: Scenes = {
   'scan-typing': { screen: 'Scanner', flap: recalled, firstFlap: true, steps: ['scan.consent.refuse'] },
   'scan-read': { ...adding, flap: { ...approved, batch: '010325' } },
   'scan-recalled': { screen: 'Scanner', flap: { ...recalled, expiry: expired.expiry } },
-  'scan-near-batch': { ...adding, flap: { ...recalled, batch: 'A1284' }, steps: ['scan.sheet.save'] },
+  'scan-near-batch': { ...adding, flap: CATALOGUE.batches.misread, steps: ['scan.sheet.save'] },
   'scan-unread': { ...adding, flap: { ...twoProducts, batch: 'Д110010424' } },
   'scan-aiming': { ...adding, flap: approved, network: 'failing', steps: ['scan.print.aim'] },
   'scan-offline': { ...adding, flap: twoProducts, network: 'offline', steps: ['scan.sheet.save'] },

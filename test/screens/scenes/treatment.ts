@@ -1,7 +1,9 @@
 import { doseIdOf } from '@sklyanka/core'
 import { sampleDay } from '../../../dev/sample-data/packs'
+import { CATALOGUE, firstLettersOf, labelOf } from '../catalogue'
 import type { Scenes } from '../scene'
 
+const { approved } = CATALOGUE.packs
 const newSchedule = { screen: 'ScheduleEditor', params: { itemId: 'painkiller' } }
 const photos = ['heart-front', 'heart-back'].map(id => ({ kind: 'prescriptions', recordId: 'heart', id }))
 
@@ -40,10 +42,13 @@ export const treatmentScenes: Scenes = {
   'schedule-changes': {
     screen: 'ScheduleEditor',
     params: { scheduleId: 'sugar' },
-    steps: ['schedule.form.item', /^Велоран/],
+    steps: ['schedule.form.item', labelOf(approved)],
   },
   'quick-set-up': { screen: 'QuickSetUp' },
-  'quick-set-up-names': { screen: 'QuickSetUp', steps: [{ type: 'вел', into: 'cabinet.item.name' }] },
+  'quick-set-up-names': {
+    screen: 'QuickSetUp',
+    steps: [{ type: firstLettersOf(approved.product.tradeName), into: 'cabinet.item.name' }],
+  },
   'schedule-time': { ...newSchedule, steps: ['schedule.form.changeTime'] },
 
   'history-empty': { chapter: 'newcomer', screen: 'History' },
