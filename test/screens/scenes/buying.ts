@@ -10,13 +10,7 @@ const cart = {
   params: { add: [approved, bottle].map(({ product }) => ({ productId: product.id, packs: 1 })) },
 }
 
-const entry = { screen: 'Monograph', params: { productId: bottle.product.id } }
-
 export const buyingScenes: Scenes = {
-  'monograph-table': { ...entry, steps: ['reference.entry.dosage'] },
-  'monograph-contents': { ...entry, steps: ['reference.within.open'] },
-  'monograph-search': { ...entry, steps: ['reference.within.open', { type: 'доза', into: 'reference.within.label' }] },
-
   'orders-guest': { chapter: 'guest', screen: 'Orders' },
   'city-question': { chapter: 'guest', ...offers, refused: true },
   'pharmacies-refused': { chapter: 'guest', screen: 'Pharmacies', refused: true, steps: ['pharmacy.views.list'] },

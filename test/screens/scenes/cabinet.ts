@@ -1,11 +1,10 @@
 import { UNKNOWN_BARCODE } from '../../../dev/sample-data/packs'
-import { CATALOGUE, firstLettersOf, labelOf } from '../catalogue'
+import { CATALOGUE, firstLettersOf } from '../catalogue'
 import type { Scenes } from '../scene'
 
 const { packs, batches } = CATALOGUE
 const { approved, bottle, caution, expired, recalled, suspended, twoProducts, unknownBatch } = packs
 const typeName = { type: firstLettersOf(approved.product.tradeName), into: 'cabinet.item.name' }
-const search = { screen: 'Reference', params: { query: approved.product.inn.toLowerCase() } }
 
 export const cabinetScenes: Scenes = {
   scanner: { screen: 'Scanner' },
@@ -50,26 +49,4 @@ export const cabinetScenes: Scenes = {
   'item-long': { chapter: 'longNames', screen: 'ItemEdit', params: { itemId: 'long' } },
   places: { screen: 'Places' },
   'places-add': { screen: 'Places', steps: ['cabinet.places.add'] },
-
-  'reference-empty': { chapter: 'guest', screen: 'Reference' },
-  'reference-loading': { chapter: 'guest', ...search, network: 'silent' },
-  'reference-error': { chapter: 'guest', ...search, network: 'failing' },
-  'reference-found': search,
-  'reference-packs': {
-    chapter: 'troubles',
-    screen: 'Reference',
-    params: { query: approved.product.tradeName },
-    steps: [labelOf(approved)],
-  },
-  'reference-nothing': { screen: 'Reference', params: { query: 'щщщщ' } },
-  'reference-offline': { ...search, network: 'offline' },
-  monograph: { screen: 'Monograph', params: { productId: approved.product.id } },
-  'monograph-maker': {
-    screen: 'Monograph',
-    params: { productId: approved.product.id },
-    steps: ['reference.entry.maker'],
-  },
-  'monograph-missing': { screen: 'Monograph', params: { productId: twoProducts.product.id } },
-  'monograph-offline': { screen: 'Monograph', params: { productId: expired.product.id }, network: 'offline' },
-  reference: { screen: 'Reference' },
 }

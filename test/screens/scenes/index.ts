@@ -4,6 +4,7 @@ import { buyingScenes } from './buying'
 import { cabinetScenes } from './cabinet'
 import { diaryScenes } from './diary'
 import { frameScenes } from './frame'
+import { referenceScenes } from './reference'
 import { scanningScenes } from './scanning'
 import { sharingScenes } from './sharing'
 import { treatmentScenes } from './treatment'
@@ -13,6 +14,7 @@ export const SCENES = sortBy(
   Object.entries({
     ...frameScenes,
     ...cabinetScenes,
+    ...referenceScenes,
     ...scanningScenes,
     ...treatmentScenes,
     ...diaryScenes,
