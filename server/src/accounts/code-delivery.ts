@@ -46,7 +46,7 @@ const failures = {
 
 /** Gives what sends a code to this address, or refuses if the server has no way to reach it. */
 export function codeSenderFor(context: Context, recipient: SignInAddress, language: keyof typeof wording): SendCode {
-  const send = senderTo(context, recipient)
+  const send = senderTo(context, recipient, 'codes')
   if (send === 'channel_unavailable') throw new ApiError(400, send, unavailable[recipient.kind])
   if (send === 'country_not_served') throw new ApiError(400, send, 'This server sends no SMS to that country.')
 

@@ -4,7 +4,7 @@ import { join } from 'node:path'
 import type { Settings } from '../settings'
 import { syncToDisk } from '../sync-to-disk'
 
-// The hashes of deleted accounts, memberships and invitations, one a line, in a file that no restore touches.
+// Hashes of deleted accounts, memberships and invitations and of role changes, one a line. No restore touches the file.
 const fileOf = ({ DATA_DIR }: Settings) => join(DATA_DIR, 'deleted-accounts')
 
 export const deletionListSize = (settings: Settings) => statSync(fileOf(settings), { throwIfNoEntry: false })?.size ?? 0

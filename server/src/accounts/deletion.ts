@@ -37,8 +37,10 @@ const lastComparedOf = perContext(() => ({ fingerprint: '' }))
  */
 export async function keepDeletions(context: Context, domains: Domain[]) {
   const { db, settings, log } = context
+  // The list is written after the table, so it is read before it. Otherwise a restore could repeat this fingerprint.
+  const listSize = deletionListSize(settings)
   const [table] = await db.select({ sum: sql`sum(hashtext(${deletedAccounts.idHash}))` }).from(deletedAccounts)
-  const fingerprint = `${table?.sum} ${deletionListSize(settings)}`
+  const fingerprint = `${table?.sum} ${listSize}`
   if (lastComparedOf(context).fingerprint === fingerprint) return
 
   const listed = await readDeletionList(settings)

@@ -33,7 +33,7 @@ export const sessions = pgTable(
   table => [index('sessions_user').on(table.userId)],
 )
 
-/** A hash of the id of each deleted account, membership and invitation. It tells such an account from a lost one. */
+/** The database's copy of the deletion list. It tells a deleted account from a lost one. */
 export const deletedAccounts = pgTable('deleted_accounts', { idHash: text().primaryKey() })
 
 export const signInCodes = pgTable(

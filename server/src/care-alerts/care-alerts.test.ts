@@ -2,9 +2,13 @@ import { CARE_MESSAGES_A_DAY, doseIdOf } from '@sklyanka/core'
 import { range } from 'es-toolkit'
 import { startInbox } from '../../../dev/inbox'
 import { joinHousehold } from '../../../test/support/households'
+import { outcomeOf } from '../../../test/support/http-client'
+import { startSmsGateway } from '../../../test/support/loopback'
 import { sampleItem, sampleSchedule } from '../../../test/support/schedule-samples'
 import { startTestServer } from '../../../test/support/server'
-import { claimLengthOf, sendCareAlerts } from './judge'
+import { NOTICE_LIFE_MS, sendEndingNotices } from './endings'
+import { sendCareAlerts } from './judge'
+import { claimLengthOf } from './tell-carer'
 
 let server, inbox
 beforeAll(async () => {
@@ -33,6 +37,7 @@ async function watchMother({ times = ['08:00'], zone = 'Europe/Moscow', address 
     await Promise.all(range(2).map(() => sendCareAlerts(context)))
     // A row that the server's own pass had locked is skipped.
     await sendCareAlerts(context)
+    await Promise.all(range(2).map(() => sendEndingNotices(context)))
     return messages().map(({ text }) => text.split('\n')[0])
   }
   const answer = (time: string, status: string) => {
@@ -106,4 +111,59 @@ it('shows the person who is watching, and stops when asked', async () => {
   expect(members[0]).toMatchObject({ userId: daughter.user.id, alerts: [{ personId, delayMinutes: 30 }] })
   await daughter.delete(`/households/${id}/alerts`, { query: { personId } })
   expect(await passAt('07 09:00')).toEqual([])
+})
+
+it('sends a message once more, and no oftener, if the gateway does not say that it left', async () => {
+  const gateway = await startSmsGateway()
+  gateway.answer = response => response.writeHead(504).end()
+  const { passAt } = await watchMother({ address: '+79160000001' })
+  for (const time of ['07 08:30', '07 08:40', '07 08:50']) await passAt(time, { SMS_GATEWAY_URL: gateway.url })
+  expect(JSON.stringify(gateway.requests).match(/79160000001/g)).toHaveLength(2)
+})
+
+it("is sent though sign-in codes have used up the day's SMS", async () => {
+  const { passAt } = await watchMother({ address: '+79160000002' })
+  for (const index of range(10))
+    expect(outcomeOf(await server.guest.post('/auth/code', { address: `+7917000000${index}` }))).toBe('ok')
+  expect(await passAt('07 08:30', { SMS_PER_DAY: 10 })).toHaveLength(1)
+})
+
+describe('an alert that has ended', () => {
+  // The server's own clock stands within them, so its own passes send nothing.
+  const quietHours = { from: '23:00', until: '07:00' }
+  const DELETED = 'Мама: сообщения о приёмах отключены. Этот человек удалил свой аккаунт.'
+
+  it.each(['is a member', 'has left'])('is told of once, after quiet hours, if the deleted account %s', async state => {
+    const { mother, id, passAt } = await watchMother({ quietHours })
+    if (state === 'has left') await mother.delete(`/households/${id}/members/${mother.user.id}`)
+    await mother.delete('/me')
+    expect(await passAt('07 06:59')).toEqual([])
+    expect(await passAt('07 07:00')).toEqual([DELETED])
+    expect(await passAt('07 09:00')).toEqual([DELETED])
+  })
+
+  it.each([
+    ['the household goes with its owner', ({ mother }) => mother.delete('/me'), [DELETED]],
+    ['the carer is removed', ({ mother, path }) => mother.delete(path), [expect.stringMatching(/^Мама.*нет доступа/)]],
+    ['the carer leaves', ({ daughter, path }) => daughter.delete(path), []],
+  ])("is told of unless it was the carer's own act: %s", async (_, end, told) => {
+    const { daughter, mother, id, personId, passAt } = await watchMother()
+    await daughter.delete(`/households/${id}/alerts`, { query: { personId } })
+    await mother.put('/me', { displayName: 'Мама' })
+    await joinHousehold(mother, mother.user.id, daughter, { role: 'viewer' })
+    await daughter.put(`/households/${mother.user.id}/alerts`, { personId: '', delayMinutes: 30, quietHours })
+    await end({ daughter, mother, path: `/households/${mother.user.id}/members/${daughter.user.id}` })
+    expect(await passAt('07 07:00')).toEqual(told)
+  })
+
+  it.each([
+    ['+79160000003', NOTICE_LIFE_MS - 1, [`Склянка. ${DELETED}`]],
+    ['+79160000004', NOTICE_LIFE_MS, []],
+  ])('is tried again for %s after a failure at %d ms, until its notice expires', async (address, failsAfter, told) => {
+    const { mother, passAt } = await watchMother({ address, quietHours })
+    await mother.delete('/me')
+    const failsAt = server.clock.now().getTime() + failsAfter
+    await passAt(new Date(failsAt), { SMS_GATEWAY_URL: `${inbox.pageUrl}/broken` })
+    expect(await passAt(new Date(failsAt + claimLengthOf(server.context)))).toEqual(told)
+  })
 })

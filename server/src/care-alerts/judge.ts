@@ -4,15 +4,12 @@ import {
   dayAt,
   findMember,
   judgeDoses,
-  MINUTE_MS,
   quietUntil,
-  readAddress,
   toInstant,
   zoneOfPerson,
 } from '@sklyanka/core'
 import { invariant } from 'es-toolkit'
 import type { Context } from '../context'
-import { senderTo } from '../delivery'
 import {
   type AlertProgress,
   claimDueHouseholds,
@@ -23,29 +20,16 @@ import {
   type WatchedHousehold,
 } from './queries'
 import { careAlerts } from './tables'
-import { type AlertFacts, wordAlert } from './wording'
+import { claimLengthOf, tellCarer, USUAL_ZONE } from './tell-carer'
+import { wordAlert } from './wording'
 
-/** For a member none of whose phones has said where it is. */
-const USUAL_ZONE = 'Europe/Moscow'
 /** What is left waits for the next pass, so that a server which is stopping is not held up. */
 const LONGEST_PASS_MS = 10_000
-
-/** Outlasts any delivery. After it a failed message, or one whose process died, is tried again. */
-export const claimLengthOf = ({ settings }: Context) => 2 * MINUTE_MS + 2 * settings.DELIVERY_TIMEOUT_SECONDS * 1000
-
-/** False if it is worth another try. */
-async function deliver(context: Context, { address, language }: AlertProgress, facts: AlertFacts) {
-  const recipient = readAddress(address)
-  const send = recipient && senderTo(context, recipient)
-  if (!recipient || typeof send !== 'function') return true
-  const outcome = await send(wordAlert(language, recipient.kind, facts))
-  return outcome !== 'failed' && outcome !== 'over_daily_total'
-}
 
 /** Sends what is due for one alert. Gives the time at which to look at it again. */
 async function judgeAlert(context: Context, household: WatchedHousehold, progress: AlertProgress) {
   const { roster, people } = household
-  const { userId, personId } = progress
+  const { userId, personId, address, language, wasTried } = progress
   const carer = findMember(roster, userId)
   const alert = carer?.alerts.find(one => one.personId === personId)
   invariant(carer && alert, 'The roster and the alerts are read in one statement')
@@ -70,7 +54,9 @@ async function judgeAlert(context: Context, household: WatchedHousehold, progres
     zone: clockTimeAt(now, zone) === clockTimeAt(now, carersZone) ? undefined : zone,
     isLastToday: sentCount === CARE_MESSAGES_A_DAY,
   }
-  if (sentCount <= CARE_MESSAGES_A_DAY && !(await deliver(context, progress, facts))) return retryAt
+  const message = wordAlert(language, facts)
+  if (sentCount <= CARE_MESSAGES_A_DAY && !(await tellCarer(context, address, message, wasTried))) return retryAt
+  // Only now, so that a kill can repeat the message but never lose it.
   await context.db
     .update(careAlerts)
     .set({ toldUntil: new Date(latest.at), claimedUntil: null, sentOn, sentCount })

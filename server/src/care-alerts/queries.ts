@@ -21,6 +21,8 @@ export interface AlertProgress extends AlertKey {
   toldUntil: string
   sentOn: string | null
   sentCount: number
+  /** The message that is due has had a try already. */
+  wasTried: boolean
 }
 
 export interface WatchedHousehold {
@@ -56,7 +58,8 @@ const selectWatched = preparedSql<WatchedHousehold>(
       ${listed(sql`kind = 'schedules'`)} as schedules,
       ${listed(sql`kind || '' = 'doses' and dated_at > ${placeholder('since')}`)} as doses,
       to_json(array(select json_build_object('householdId', household_id, 'userId', user_id, 'personId', person_id,
-          'address', auth_id, 'language', language, 'toldUntil', told_until, 'sentOn', sent_on, 'sentCount', sent_count)
+          'address', auth_id, 'language', language, 'toldUntil', told_until, 'sentOn', sent_on, 'sentCount', sent_count,
+          'wasTried', claimed_until is not null)
         from ${careAlerts} join ${users} on users.id = user_id where household_id = households.id)) as progress
     from ${households} where id = any(${placeholder('ids')}::text::uuid[])`,
 )

@@ -15,7 +15,7 @@ const ofHousehold = { path: '/households/:id/alerts', access: signedIn, params: 
 
 async function requireReachable(db: Database, context: Context, userId: string) {
   const address = readAddress((await findUser(db, userId))?.authId ?? '')
-  if (!address || typeof senderTo(context, address) === 'string')
+  if (!address || typeof senderTo(context, address, 'alerts') === 'string')
     throw new ApiError(409, 'channel_unavailable', 'This server cannot send messages to your sign-in address.')
 }
 

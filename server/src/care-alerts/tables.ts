@@ -1,6 +1,8 @@
 import type { CareAlert } from '@sklyanka/core'
-import { index, jsonb, pgTable, primaryKey, smallint, text, timestamp } from 'drizzle-orm/pg-core'
+import { index, jsonb, pgTable, primaryKey, smallint, text, timestamp, uuid } from 'drizzle-orm/pg-core'
+import { ownerColumn } from '../accounts/tables'
 import { memberColumns, memberKey } from '../households/tables'
+import type { EndingCause } from './wording'
 
 const instant = () => timestamp({ withTimezone: true })
 
@@ -27,3 +29,15 @@ export const careAlerts = pgTable(
     index('care_alerts_user').on(table.userId),
   ],
 )
+
+/** An alert whose member has yet to be told that it has ended. */
+export const endedAlerts = pgTable('ended_alerts', {
+  id: uuid().primaryKey().defaultRandom(),
+  userId: ownerColumn().notNull(),
+  language: text().$type<'ru' | 'en'>().notNull(),
+  cause: text().$type<EndingCause>().notNull(),
+  personName: text(),
+  dueAt: instant().notNull(),
+  expiresAt: instant().notNull(),
+  tries: smallint().notNull().default(0),
+})

@@ -33,8 +33,11 @@ function outcomeOf(error: unknown): DeliveryOutcome {
   return error instanceof DailyTotalError ? 'over_daily_total' : 'failed'
 }
 
-/** Gives what sends to this address, or why the settings allow nothing to. Every outcome is counted and logged. */
-export function senderTo(context: Context, { kind: channel, address }: SignInAddress) {
+/**
+ * Gives what sends to this address, or why the settings allow nothing to. Every outcome is counted and logged.
+ * Each purpose has a daily total of its own, or anyone could silence the carers' alerts by asking for codes.
+ */
+export function senderTo(context: Context, { kind: channel, address }: SignInAddress, purpose: 'codes' | 'alerts') {
   const courier = couriersOf(context)[channel]
   if (!courier) return 'channel_unavailable'
   if (channel === 'phone' && !context.settings.SMS_COUNTRIES.includes(countryOfPhone(address) ?? ''))
@@ -44,9 +47,9 @@ export function senderTo(context: Context, { kind: channel, address }: SignInAdd
   return async (message: Omit<Message, 'to'>) => {
     let outcome: DeliveryOutcome = 'sent'
     try {
-      await total?.spend(context)
+      await total?.spend(context, purpose)
       await courier.send({ ...message, to: address }).catch(async error => {
-        if (!(error instanceof UnconfirmedError)) await total?.refund(context)
+        if (!(error instanceof UnconfirmedError)) await total?.refund(context, purpose)
         throw error
       })
     } catch (err) {

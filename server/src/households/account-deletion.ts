@@ -1,7 +1,8 @@
 import { erasureOf, findMember, FOUNDER, MAX_RECORDS_PER_REQUEST } from '@sklyanka/core'
-import { and, eq, inArray } from 'drizzle-orm'
+import { eq, inArray } from 'drizzle-orm'
 import { chunk } from 'es-toolkit'
 import { noteDeleted } from '../accounts/users'
+import { endAlerts } from '../care-alerts/endings'
 import { careAlerts } from '../care-alerts/tables'
 import type { Context } from '../context'
 import type { Transaction } from '../database'
@@ -16,9 +17,6 @@ async function eraseAccountFrom(tx: Transaction, householdId: string, userId: st
   const erasure = erasureOf({ userId, personIds }, await listRows(tx, householdId), now.toISOString())
   for (const records of chunk(erasure, MAX_RECORDS_PER_REQUEST))
     await writeLocked(tx, serverAccessTo(householdId), { records, refused: [] }, { now, isPartial: true })
-  await tx
-    .delete(careAlerts)
-    .where(and(eq(careAlerts.householdId, householdId), inArray(careAlerts.personId, personIds)))
   if (personIds.includes(FOUNDER))
     await tx.update(households).set({ founderName: null }).where(eq(households.id, householdId))
 }
@@ -44,13 +42,15 @@ export async function leaveEveryHousehold(tx: Transaction, userId: string, conte
     const others = roster.members.filter(other => other !== member)
     if (others.length === 0) continue
     await noteRosterChange(tx, id)
+    const personIds = theirs.flatMap(one => (one.id === id ? (one.personId ?? []) : []))
+    await endAlerts(tx, roster, 'account_deleted', context.now(), inArray(careAlerts.personId, personIds))
 
     const heir = others.find(({ role }) => role !== 'viewer')
     if (!heir) {
+      await endAlerts(tx, roster, 'no_access', context.now())
       for (const viewer of others) await noteDeparture(tx, id, viewer.userId, 'erased')
       continue
     }
-    const personIds = theirs.flatMap(one => (one.id === id ? (one.personId ?? []) : []))
     await eraseAccountFrom(tx, id, userId, personIds, context.now())
     if (member?.role === 'owner') await handOver(tx, id, heir.userId)
     // In a backup the heir may be only a viewer, and the household must still outlast this account.

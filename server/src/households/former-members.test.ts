@@ -43,7 +43,9 @@ async function family(role = 'editor') {
   await anna.put(`/cabinet?household=${id}`, { items: [sampleItem()] })
   const memberPath = ({ user }) => `/households/${id}/members/${user.id}`
   const cabinetFor = async client => (await client.get(`/cabinet?household=${id}`)).body
-  return { anna, boris, id, memberPath, cabinetFor }
+  const rolesOf = (...clients) =>
+    Promise.all(clients.map(async one => (await one.get('/households')).body.items.find(it => it.id === id)?.role))
+  return { anna, boris, id, memberPath, cabinetFor, rolesOf }
 }
 
 describe('after a restore', () => {
@@ -85,6 +87,51 @@ describe('after a restore', () => {
     expect((await cabinetFor(anna)).items).toBeUndefined()
     expect((await cabinetFor(boris)).items).toHaveLength(1)
     expect((await boris.get('/households')).body.items[1].role).toBe('owner')
+  })
+
+  it('a member has the role that they were given last, however often it has changed', async () => {
+    const { anna, boris, id, memberPath, rolesOf } = await family()
+    for (const roles of [['viewer'], ['editor'], ['viewer', 'editor'], ['viewer', 'editor', 'viewer']]) {
+      const restore = await backUp()
+      for (const role of roles) await anna.put(memberPath(boris), { role })
+      await restore()
+      expect(await rolesOf(anna, boris)).toEqual(['owner', roles.at(-1)])
+    }
+    expect(outcomeOf(await boris.put(`/cabinet?household=${id}`, { items: [sampleItem()] }))).toBe('403 read_only')
+  })
+
+  it('a household that has changed hands twice is with its last owner', async () => {
+    const { anna, boris, id, memberPath, rolesOf } = await family('viewer')
+    const vera = await server.signIn()
+    await joinHousehold(anna, id, vera)
+    const restore = await backUp()
+    await anna.put(memberPath(vera), { role: 'owner' })
+    await vera.put(memberPath(boris), { role: 'owner' })
+    await boris.put(memberPath(anna), { role: 'viewer' })
+    await restore()
+    expect(await rolesOf(anna, boris, vera)).toEqual(['viewer', 'owner', 'editor'])
+  })
+
+  it('a household whose new owner joined after the backup passes to its earliest editor', async () => {
+    const { anna, boris, id, memberPath, rolesOf } = await family()
+    const vera = await server.signIn()
+    const restore = await backUp()
+    await joinHousehold(anna, id, vera)
+    await anna.put(memberPath(vera), { role: 'owner' })
+    await vera.put(memberPath(anna), { role: 'viewer' })
+    await restore()
+    expect(await rolesOf(anna, boris, vera)).toEqual(['viewer', 'owner', undefined])
+  })
+
+  it("a demoted member's invitation does not make them an editor again", async () => {
+    const { anna, id, memberPath } = await family()
+    const guest = await server.signIn()
+    const { code } = (await anna.post(`/households/${id}/invitations`, { role: 'editor' })).body
+    const restore = await backUp()
+    await guest.post('/invitations/accept', { code })
+    await anna.put(memberPath(guest), { role: 'viewer' })
+    await restore()
+    expect(outcomeOf(await guest.post('/invitations/accept', { code }))).toBe('400 invalid_invitation')
   })
 
   it('a household that was erased since is erased again', async () => {

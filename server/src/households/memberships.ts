@@ -10,9 +10,12 @@ import {
   type Roster,
 } from '@sklyanka/core'
 import { and, eq, isNull, type SQL } from 'drizzle-orm'
+import { invariant } from 'es-toolkit'
 import { accountDeleted, type Login } from '../accounts'
 import { users } from '../accounts/tables'
 import { idHashOf, noteDeleted } from '../accounts/users'
+import { endAlerts } from '../care-alerts/endings'
+import { careAlerts } from '../care-alerts/tables'
 import type { Context } from '../context'
 import { inTransaction, type Transaction } from '../database'
 import { ApiError, notFound } from '../http'
@@ -20,6 +23,7 @@ import { invitations } from '../invitations/tables'
 import { keyedHash } from '../keyed-hash'
 import { accessOf, isDepartureOf, isMember } from './access'
 import { announceMembership } from './changes'
+import { setRole } from './roles'
 import { membershipIn, readRoster } from './roster'
 import { departures, formerMembers, households, members } from './tables'
 
@@ -80,23 +84,21 @@ export async function endInvitations(tx: Transaction, householdId: string, which
   return noteDeleted(tx, await tx.delete(invitations).where(isEnding).returning({ id: invitations.codeHash }))
 }
 
-/** The former owner knows the codes of the open invitations, so those end. */
-export async function handOver(tx: Transaction, householdId: string, ownerId: string) {
-  await tx.update(households).set({ ownerId }).where(eq(households.id, householdId))
-  await tx.update(members).set({ canEdit: true }).where(isMember(householdId, ownerId))
-  await endInvitations(tx, householdId)
-}
+/** The former owner knows the codes of the open invitations, so those end. Gives hashes for the deletion list. */
+export const handOver = async (tx: Transaction, householdId: string, ownerId: string) => [
+  ...(await setRole(tx, householdId, ownerId, 'owner')),
+  ...(await endInvitations(tx, householdId)),
+]
 
+/** Gives hashes for the deletion list. */
 export async function changeRole(tx: Transaction, roster: Roster, userId: string, role: Role) {
-  if (findMember(roster, userId)?.role === role) return
+  if (findMember(roster, userId)?.role === role) return []
   requireOtherThanOwner(roster, userId)
-  await tx
-    .update(members)
-    .set({ canEdit: role !== 'viewer' })
-    .where(isMember(roster.id, userId))
-  if (role !== 'owner') return
+  if (role !== 'owner') return setRole(tx, roster.id, userId, role)
   requireNotOwn(roster)
-  await handOver(tx, roster.id, userId)
+  const former = roster.members.find(member => member.role === 'owner')
+  invariant(former, 'A household has an owner')
+  return [...(await setRole(tx, roster.id, former.userId, 'editor')), ...(await handOver(tx, roster.id, userId))]
 }
 
 export async function noteDeparture(tx: Transaction, householdId: string, userId: string, cause: Departure) {
@@ -115,8 +117,11 @@ export async function endMembership(tx: Transaction, roster: Roster, { userId, p
   return noteDeleted(tx, await tx.delete(members).where(isMember(id, userId)).returning({ id: members.key }))
 }
 
-export const removeMember = (tx: Transaction, roster: Roster, userId: string, cause: Departure) =>
-  endMembership(tx, roster, requireOtherThanOwner(roster, userId), cause)
+export async function removeMember(tx: Transaction, roster: Roster, userId: string, cause: Departure, now: Date) {
+  const member = requireOtherThanOwner(roster, userId)
+  if (cause === 'removed') await endAlerts(tx, roster, 'no_access', now, eq(careAlerts.userId, userId))
+  return endMembership(tx, roster, member, cause)
+}
 
 export async function eraseHousehold(tx: Transaction, roster: Roster) {
   requireNotOwn(roster)

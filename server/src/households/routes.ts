@@ -60,7 +60,7 @@ export const householdRoutes = [
     body: z.object({ role: roleSchema }),
     refusals: { 409: '`owner_stays` or `own_household`' },
     handle: ({ context, caller, params, body }) =>
-      changeRoster(context, accessOf(caller, { household: params.id }, 'owner'), (tx, roster) =>
+      endAccess(context, accessOf(caller, { household: params.id }, 'owner'), (tx, roster) =>
         changeRole(tx, roster, params.userId, body.role),
       ),
   }),
@@ -71,8 +71,9 @@ export const householdRoutes = [
     refusals: { 409: '`owner_stays` or `own_household`' },
     handle({ context, caller, params: { id, userId } }) {
       const isLeaving = userId === caller.userId
-      return endAccess(context, accessOf(caller, { household: id }, isLeaving ? 'viewer' : 'owner'), (tx, roster) =>
-        removeMember(tx, roster, userId, isLeaving ? 'left' : 'removed'),
+      const access = accessOf(caller, { household: id }, isLeaving ? 'viewer' : 'owner')
+      return endAccess(context, access, (tx, roster) =>
+        removeMember(tx, roster, userId, isLeaving ? 'left' : 'removed', context.now()),
       )
     },
   }),

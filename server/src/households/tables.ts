@@ -66,6 +66,8 @@ export const members = pgTable(
     userId: ownerColumn().notNull(),
     personId: text().notNull().default(FOUNDER),
     canEdit: boolean().notNull().default(true),
+    /** How many times their role has been changed. */
+    roleChanges: integer().notNull().default(0),
     zone: text(),
     /** In order of joining. */
     position: bigint({ mode: 'number' }).notNull().generatedByDefaultAsIdentity(),
