@@ -15,7 +15,7 @@ const ru = {
     channel_unavailable: 'Этот способ сейчас недоступен.',
     country_not_served: 'На номера этой страны мы не отправляем SMS.',
     too_many_requests: 'Слишком много попыток. Попробуйте позже.',
-    wrong_code: 'Код неверный или устарел.',
+    wrong_code: 'Код неверный, устарел или уже использован.',
   },
   ourFault: 'У нас сбой, и ничего не удалено. Попробуйте позже.',
 }
@@ -37,7 +37,7 @@ const en: typeof ru = {
     channel_unavailable: 'This way is not available now.',
     country_not_served: 'We do not send SMS to numbers of this country.',
     too_many_requests: 'Too many tries. Try again later.',
-    wrong_code: 'The code is wrong or has expired.',
+    wrong_code: 'The code is wrong, expired or used already.',
   },
   ourFault: 'Something failed on our side, and nothing was deleted. Try again later.',
 }

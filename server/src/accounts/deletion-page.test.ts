@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm'
 import { startInbox } from '../../../dev/inbox'
 import { outcomeOf } from '../../../test/support/http-client'
 import { startTestServer } from '../../../test/support/server'
@@ -28,6 +29,19 @@ it('deletes an account only by the code sent to its own address', async () => {
   expect(await submit({ address, code: inbox.codeFor(address) })).toMatch(/^200 .*its data are deleted/s)
   expect(outcomeOf(await phone.get('/me'))).toBe('401 account_deleted')
   expect(await submit({ address: strangers, code: inbox.codeFor(strangers) })).toContain('There is no account')
+})
+
+it('takes the same code again after the deletion has failed', async () => {
+  const address = '+79167654321'
+  await server.signIn(address)
+  const requestIdIn = page => /name="requestId" value="(.+)"/.exec(page)[1]
+  const confirm = page => submit({ address, code: inbox.codeFor(address), requestId: requestIdIn(page) })
+
+  await server.db.execute(sql`alter table deleted_accounts add constraint broken check (false) not valid`)
+  const failed = await confirm(await submit({ address }))
+  await server.db.execute(sql`alter table deleted_accounts drop constraint broken`)
+  expect(failed).toContain('nothing was deleted')
+  expect(await confirm(failed)).toContain('its data are deleted')
 })
 
 it('shows what was typed as text, beside its error', async () => {

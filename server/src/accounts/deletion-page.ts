@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { MAX_ADDRESS_LENGTH } from '@sklyanka/core'
 import type { Request, Response } from 'express'
 import { z } from 'zod'
@@ -13,27 +14,31 @@ import { findUserIdByAddress } from './users'
 
 type Texts = typeof deletionPageTexts.ru
 
-const formSchema = z.object({ address: z.string(), code: z.string().optional() })
+const formSchema = z.object({ address: z.string(), code: z.string().optional(), requestId: z.guid().optional() })
+type Form = z.infer<typeof formSchema>
+
 const parseForm = limitedParser('form', 8 * 1024)
 const textsFor = (request: Request) => deletionPageTexts[languageOf(request)]
 
 const problemLine = (problem?: string) => markup`<p id="problem" role="alert">${problem}</p>`
 const startAgainLink = (texts: Texts) => markup`<p><a href="delete-account">${texts.startAgain}</a></p>`
 
-const addressStep = (texts: Texts, address?: string, problem?: string) => markup`
+const addressStep = (texts: Texts, form?: Form, problem?: string) => markup`
   <p>${texts.consequence}</p>
   <form method="post">
     <label for="address">${texts.address}</label>
-    <input id="address" name="address" value="${address}" maxlength="${String(MAX_ADDRESS_LENGTH)}" required
+    <input id="address" name="address" value="${form?.address}" maxlength="${String(MAX_ADDRESS_LENGTH)}" required
       inputmode="email" autocomplete="username" autocapitalize="none" aria-describedby="problem">
     ${problemLine(problem)}
     <button>${texts.getCode}</button>
   </form>`
 
-const codeStep = (texts: Texts, address: string, problem?: string) => markup`
+/** With the same `requestId`, the code works again after a deletion that failed. */
+const codeStep = (texts: Texts, { address, requestId = randomUUID() }: Form, problem?: string) => markup`
   <p>${texts.codeSent(address)}</p>
   <form method="post">
     <input type="hidden" name="address" value="${address}">
+    <input type="hidden" name="requestId" value="${requestId}">
     <label for="code">${texts.code}</label>
     <input id="code" name="code" required inputmode="numeric" autocomplete="one-time-code" aria-describedby="problem">
     ${problemLine(problem)}
@@ -52,11 +57,11 @@ function show({ settings }: Context, response: Response, content: ReturnType<typ
 
 /** For someone who no longer has the app. */
 export function createDeletionPages(deleteAccount: DeleteAccount) {
-  async function takeStep(context: Context, request: Request, { address, code }: z.infer<typeof formSchema>) {
+  async function takeStep(context: Context, request: Request, { address, code, requestId }: Form) {
     const texts = textsFor(request)
-    if (code === undefined) return codeStep(texts, (await sendCodeTo(context, request, address)).address)
+    if (code === undefined) return codeStep(texts, await sendCodeTo(context, request, address))
 
-    const proven = await proveAddress(context, request, { address, code })
+    const proven = await proveAddress(context, request, { address, code, requestId })
     const userId = await findUserIdByAddress(context.db, proven)
     if (!userId) return markup`<p role="status">${texts.noAccount(proven)}</p>${startAgainLink(texts)}`
     await deleteAccount(context, userId)
@@ -83,7 +88,7 @@ export function createDeletionPages(deleteAccount: DeleteAccount) {
           if (!(err instanceof ApiError)) context.log.error({ err }, 'the deletion page failed')
           const [texts, failure] = [textsFor(request), toApiError(err)]
           response.status(failure.status)
-          return (form.code === undefined ? addressStep : codeStep)(texts, form.address, problemOf(texts, failure))
+          return (form.code === undefined ? addressStep : codeStep)(texts, form, problemOf(texts, failure))
         })
         show(context, response, content)
       },
