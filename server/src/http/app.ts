@@ -28,10 +28,12 @@ const securityHeaders = helmet({
 const jsonOf = (reply: unknown) => (reply instanceof RawJson ? reply.text : JSON.stringify(reply))
 
 function sendJson(response: Response, status: number, reply: unknown) {
+  const json = jsonOf(reply)
   response.statusCode = status
+  response.setHeader('Content-Length', Buffer.byteLength(json))
   response.setHeader('Content-Type', 'application/json; charset=utf-8')
   if (!response.hasHeader('Cache-Control')) response.setHeader('Cache-Control', 'no-store')
-  response.end(jsonOf(reply))
+  response.end(json)
 }
 
 function sendFailure(response: Response, error: unknown, route: string, { log }: Context) {
