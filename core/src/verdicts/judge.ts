@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from 'es-toolkit'
+import { groupBy, partition, sortBy } from 'es-toolkit'
 import type { Product } from '../products'
 import { batchKey, looseBatchKey } from './batch'
 import { batchesResembling, coversBatch } from './letter-batches'
@@ -76,10 +76,11 @@ function registryCautions(kind: Caution['kind'], rows: RegistryRow[], tradeName 
   ]
 }
 
-const similarInRegistry = (key: string, rowsByKey: Record<string, RegistryRow[]>, tradeName?: string) =>
-  Object.entries(rowsByKey)
-    .filter(([other]) => other !== key && looseBatchKey(other) === looseBatchKey(key))
-    .flatMap(([, rows]) => registryCautions('similar_batch', rows, tradeName))
+function similarInRegistry(key: string, otherRows: RegistryRow[], tradeName?: string) {
+  const similar = otherRows.filter(row => looseBatchKey(batchKey(row.batch)) === looseBatchKey(key))
+  const batches = Object.values(groupBy(similar, row => batchKey(row.batch)))
+  return batches.flatMap(rows => registryCautions('similar_batch', rows, tradeName))
+}
 
 const rulingOf = (quote: LetterQuote): Ruling => ({
   status: quote.outcome === 'recalled' ? 'recalled' : 'suspended',
@@ -108,25 +109,24 @@ export type BatchJudgement = Judgement & Pick<CheckResult, 'byProduct' | 'regist
 
 /** The verdict on the batch whose `batchKey` is `key`. */
 export function judgeBatch(key: string, { medicines, rows, twinRows = [] }: BarcodeEvidence): BatchJudgement {
-  const rowsByKey = groupBy(rows, row => batchKey(row.batch))
-  const ownRows = rowsByKey[key] ?? []
+  const [ownRows, otherRows] = partition(rows, row => batchKey(row.batch) === key)
   const registered = registryRulingOf(ownRows)
   const underTwins = twinRows.filter(row => batchKey(row.batch) === key)
   const findingsFor = (matches: LetterMatch[], tradeName?: string) => {
     const findings = letterFindings(key, matches)
     findings.cautions.push(
       ...similarInLetters(key, matches),
-      ...similarInRegistry(key, rowsByKey, tradeName),
+      ...similarInRegistry(key, otherRows, tradeName),
       ...registryCautions('other_barcode', underTwins, tradeName),
     )
     return findings
   }
   const each = medicines.map(({ product, matches }) => ({ id: product.id, ...findingsFor(matches, product.tradeName) }))
   return {
-    ...weighFindings(registered, each.length > 0 ? each : [findingsFor([])]),
     byProduct:
       each.length > 1 ? Object.fromEntries(each.map(it => [it.id, weighFindings(registered, [it])])) : undefined,
     registryStatus: each.some(it => it.withdrawals.length > 0) ? registered?.status : undefined,
     expiry: registryExpiryOf(ownRows),
+    ...weighFindings(registered, each.length > 0 ? each : [findingsFor([])]),
   }
 }

@@ -30,9 +30,9 @@ export async function checkPacks(context: Context, packs: ListedPack[]): Promise
     const medicines = gtin ? medicinesUnder(knowledge, gtin, key) : []
     const ownRows = lookups.flatMap(lookup => rowsOf.get(lookup) ?? [])
     const otherRows = lookups
-      .flatMap(lookup => withdrawnRows[lookup.gtin] ?? [])
+      .flatMap(lookup => withdrawnRows.get(lookup.gtin) ?? [])
       .filter(row => batchKey(row.batch) !== key)
-    const judged = judgeBatch(key, { medicines, rows: ownRows.concat(otherRows), twinRows: twinRows[gtin ?? ''] })
+    const judged = judgeBatch(key, { medicines, rows: ownRows.concat(otherRows), twinRows: twinRows.get(gtin ?? '') })
     return {
       gtin: pack.gtin,
       batch: pack.batch,

@@ -26,7 +26,7 @@ const currentProducts = cachedUntilImport('products', async (_db, { context }) =
   return { catalogue, namesakes: await namesakesIn(catalogue) }
 })
 
-type RowsByBarcode = Record<string, RegistryRow[]>
+type RowsByBarcode = Map<string, RegistryRow[]>
 
 /** A pack picked from a list may have been given its twin's barcode, and must still show a withdrawal under its own. */
 async function rowsOfTwins(withdrawnRows: RowsByBarcode, catalogue: Catalogue, namesakes: Namesakes) {
@@ -36,10 +36,10 @@ async function rowsOfTwins(withdrawnRows: RowsByBarcode, catalogue: Catalogue, n
       .filter(other => other.gtin !== product.gtin && other.packQty === product.packQty)
       .flatMap(other => catalogue.under(other.gtin))
       .filter(other => areTwins(product, other) && presentationKeyOf(product) === presentationKeyOf(other))
-  const twinRows: RowsByBarcode = {}
-  await inSlices(Object.entries(withdrawnRows), ([gtin, rows]) => {
+  const twinRows: RowsByBarcode = new Map()
+  await inSlices(withdrawnRows, ([gtin, rows]) => {
     for (const twin of catalogue.under(gtin).flatMap(twinsOf))
-      twinRows[twin.gtin] = rows.concat(twinRows[twin.gtin] ?? [])
+      twinRows.set(twin.gtin, rows.concat(twinRows.get(twin.gtin) ?? []))
   })
   return twinRows
 }
@@ -83,6 +83,6 @@ export const medicinesUnder = (
 /** Every letter and withdrawal that bears on a barcode. */
 export const warningsUnder = (knowledge: Knowledge, gtin: string): BarcodeEvidence => ({
   medicines: medicinesUnder(knowledge, gtin),
-  rows: barcodesSpeakingFor(gtin, knowledge.catalogue).flatMap(barcode => knowledge.withdrawnRows[barcode] ?? []),
-  twinRows: knowledge.twinRows[gtin],
+  rows: barcodesSpeakingFor(gtin, knowledge.catalogue).flatMap(barcode => knowledge.withdrawnRows.get(barcode) ?? []),
+  twinRows: knowledge.twinRows.get(gtin),
 })

@@ -43,7 +43,7 @@ async function countChanges({ tx, importId }: ImportJob, before: Matches, after:
   for (const gtins of chunk(barcodes, BARCODES_PER_QUERY)) {
     const rowsByGtin = await findRowsByBarcode(tx, gtins)
     for (const gtin of gtins) {
-      const rows = rowsByGtin[gtin] ?? []
+      const rows = rowsByGtin.get(gtin) ?? []
       changes += countDifferences(
         { medicines: medicinesUnder(before, gtin), rows: rows.filter(row => row.importId !== importId) },
         { medicines: medicinesUnder(after, gtin), rows },

@@ -8,7 +8,7 @@ async function buildList(knowledge: Knowledge) {
   const { catalogue, matcher, withdrawnRows, registryAsOf, version } = knowledge
   const builder = new WarningListBuilder()
   const add = (gtin: string) => builder.add(gtin, warningsUnder(knowledge, gtin))
-  await inSlices(Object.keys(withdrawnRows), add)
+  await inSlices(withdrawnRows.keys(), add)
   await inSlices(catalogue.all, ({ gtin }) => add(gtin))
   const { letters, barcodes } = builder
   const list: WarningList = { version, registryAsOf, lettersAsOf: matcher.letters.newestDate, letters, barcodes }

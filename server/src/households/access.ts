@@ -87,7 +87,7 @@ export function selectInHousehold<Row>(name: string, { columns, found, tail }: S
     const { householdId, login, leastRole } = access
     const isServer = login === 'server'
     const { userId = null, sessionId = null } = isServer ? {} : login
-    const rows = await select(db, { ...values, householdId, isServer, userId, sessionId, leastRole })
+    const rows = await select(db, { householdId, isServer, userId, sessionId, leastRole, ...values })
     if (rows.length > 0) return rows as [Row, ...Row[]]
     throw await refusalOf(db, access)
   }

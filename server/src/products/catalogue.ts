@@ -15,18 +15,19 @@ import { products } from './tables'
 
 /** Every product, as of one import. A new import gives a new object, so it can key a `WeakMap` of derived data. */
 export class Catalogue {
-  private readonly gtins: string[]
+  // Numbers are searched several times faster than texts.
+  private readonly gtins: number[]
 
   /** `all` is in the order of its ids, each of which is a barcode, a hyphen and a number. */
   constructor(readonly all: readonly ListedProduct[]) {
-    this.gtins = all.map(product => product.gtin)
+    this.gtins = all.map(product => Number(product.gtin))
   }
 
   /** The medicines under exactly this 14-digit barcode. */
   under(gtin: string): ListedProduct[] {
-    const start = sortedIndex(this.gtins, gtin)
+    const start = sortedIndex(this.gtins, Number(gtin))
     let end = start
-    while (this.gtins[end] === gtin) end++
+    while (this.all[end]?.gtin === gtin) end++
     return this.all.slice(start, end)
   }
 

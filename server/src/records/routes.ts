@@ -50,7 +50,7 @@ function routesOf(kind: RecordKind) {
         422: '`error.refused` names each record that is invalid, lacks its parent or finds the account full. Nothing was stored.',
       },
       async handle({ context, caller, query, body }) {
-        const write = { ...readWrite({ [kind]: body.items }), needsUpgrade: true }
+        const write = { needsUpgrade: true, ...readWrite({ [kind]: body.items }) }
         const { answers } = await writeRecords(context.db, accessOf(caller, query, 'editor'), write, {
           now: context.now(),
         })

@@ -36,11 +36,13 @@ export const upsertRows = sql`
 export const rowsAsJson = (rows: readonly RecordRow[]) =>
   JSON.stringify(
     rows.map(row => ({
-      ...row,
+      kind: row.kind,
       id: row.record.id,
+      revision: row.revision,
       listed: isListed(row.record),
       removed_at: removedAtOf(row.record),
       dated_at: datedAtOf(row),
+      used: row.used,
       record: toServed(row),
     })),
   )

@@ -134,9 +134,11 @@ async function tryWrite(
     })
     if (stored.length === 0) return undefined
   }
-  const serve = (answer: KindedRecord) =>
-    toServed({ ...answer, used: (rows.get(keyOf(answer)) ?? held.get(keyOf(answer)))?.used ?? null })
-  return { refused, changes, revisions, answers: answers.map(answer => ({ ...answer, record: serve(answer) })) }
+  function served({ kind, record }: KindedRecord) {
+    const key = recordKey(kind, record.id)
+    return { kind, record: toServed({ kind, record, used: (rows.get(key) ?? held.get(key))?.used ?? null }) }
+  }
+  return { refused, changes, revisions, answers: answers.map(served) }
 }
 
 /** Merges checked records into what is stored, inside the caller's transaction. */

@@ -30,7 +30,7 @@ export async function findBatchRows(db: Database, batches: { gtin: string; key: 
   const rowsOf = new Map<(typeof batches)[number], RegistryRow[]>()
   for (const row of found) {
     const asked = batches[row.place - 1]
-    if (asked) rowsOf.set(asked, row.batch === null ? [] : [...(rowsOf.get(asked) ?? []), { ...row, gtin: asked.gtin }])
+    if (asked) rowsOf.set(asked, row.batch === null ? [] : [...(rowsOf.get(asked) ?? []), { gtin: asked.gtin, ...row }])
   }
   return rowsOf
 }
@@ -39,7 +39,7 @@ async function findRows(db: Database, condition: SQL) {
   const { rows } = await db.execute<Pick<RegistryRow, keyof RegistryRow> & { importId: number }>(sql`
     select lpad(gtin::text, 14, '0') as gtin, ${rowFields}, import_id as "importId"
     from ${registryRows} where ${condition} order by import_id, position`)
-  return groupBy(rows, row => row.gtin)
+  return new Map(Object.entries(groupBy(rows, row => row.gtin)))
 }
 
 export const findRowsByBarcode = (db: Database, gtins: string[]) =>
