@@ -17,6 +17,8 @@ interface PreviewOptions {
 /** Serves the built app on loopback, with the server behind /api so that both share an origin. */
 export async function servePreview({ appFolder, serverUrl, port = 0, mapFolder, pages }: PreviewOptions) {
   const extras = express()
+  // Vite would compress the megabytes of script anew for every page load.
+  extras.use('/assets', express.static(resolve(appFolder, 'assets')))
   if (mapFolder) extras.use('/map', express.static(resolve(mapFolder)))
   if (pages) extras.use(pages)
 

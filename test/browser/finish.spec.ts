@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright'
 import type { Page } from '@playwright/test'
+import axe from 'axe-core'
 import { findFlaws } from '../screens/flaws'
 import { LOOKS } from '../screens/looks'
 import { browserOptionsOf, playScenes } from '../screens/play'
@@ -8,14 +8,13 @@ import { expect, test } from './support/test'
 
 const PATIENCE_PER_SCENE_MS = 15_000
 
-async function findBarriers(page: Page) {
-  const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] })
-  // The app has no frames, so axe needs no second page to join their results in.
-  const { violations } = await axe.setLegacyMode().analyze()
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`))
-}
+const findBarriers = (page: Page) =>
+  page.evaluate(async () => {
+    const { violations }: axe.AxeResults = await globalThis.axe.run({ resultTypes: ['violations'] })
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`))
+  })
 
 for (const lookName of ['ru-dark-320', 'en-light-320-large'] as const)
   test.describe(lookName, () => {
@@ -23,6 +22,8 @@ for (const lookName of ['ru-dark-320', 'en-light-320-large'] as const)
     test.use(browserOptionsOf(look))
     test('every scene is accessible, translated and fits the phone', async ({ phone, backend, page }) => {
       test.setTimeout(SCENES.length * PATIENCE_PER_SCENE_MS)
+      // AxeBuilder would send this megabyte to the page twice for every scene.
+      await page.addInitScript(axe.source)
       await playScenes({ phone, backend, look }, CHOSEN_SCENES, async ({ name, chapter }) => {
         // A word that is wider than its column has to break.
         const mayBreak = look.textScale > 1 || chapter === 'longNames'

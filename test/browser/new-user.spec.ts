@@ -12,6 +12,8 @@ import { expect, test } from './support/test'
 const { approved } = SAMPLE_PACKS
 const DAY = sampleDay(1)
 
+test.use({ databaseKind: 'embedded' })
+
 test('a new user reaches every part of the app by taps and typing alone', async ({ phone, page, backend, camera }) => {
   const { banner, button, field, text } = screenOf(page)
   const openTab = (name: string) => page.getByRole('tab', { name }).click()

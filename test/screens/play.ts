@@ -1,5 +1,6 @@
 import type { Page, Route } from '@playwright/test'
 import { padGtin } from '@sklyanka/core'
+import { withTimeout } from 'es-toolkit'
 import { drawFlap } from '../../dev/flaps'
 import type { Backend } from '../browser/support/backend'
 import { setPhoneSettings } from '../browser/support/notifications'
@@ -19,22 +20,32 @@ export const browserOptionsOf = ({ locale, colorScheme, viewport }: Look) => ({
 
 /** Resolves once nothing on the page has changed or spun for a moment. */
 export const stillness = (page: Page, { maySpin = false } = {}) =>
-  expect.poll(() => page.evaluate(watchForMotion, maySpin), { intervals: [0], timeout: 60_000 }).toBe(false)
+  withTimeout(() => page.evaluate(waitOutMotion, maySpin), 60_000)
 
-async function watchForMotion(maySpin: boolean) {
+async function waitOutMotion(maySpin: boolean) {
   const { document, MutationObserver, requestAnimationFrame } = globalThis
   const QUIET_MS = 300
-  // A button spins for as long as the question that it asked is open.
-  const front =
-    [...document.querySelectorAll('[role$=dialog]')].findLast(dialog => dialog.checkVisibility()) ?? document
-  const spinners = [...front.querySelectorAll('[role=progressbar][aria-valuemax="1"]')]
-  const isMapDrawing = !!document.querySelector('.maplibregl-map') && !globalThis.previewMap?.loaded()
-  let hasMoved = !maySpin && (isMapDrawing || spinners.some(spinner => spinner.checkVisibility()))
-  const observer = new MutationObserver(() => (hasMoved = true))
+  const GLANCE_MS = 50
+
+  function isSpinning() {
+    // A button spins for as long as the question that it asked is open.
+    const front =
+      [...document.querySelectorAll('[role$=dialog]')].findLast(dialog => dialog.checkVisibility()) ?? document
+    const spinners = [...front.querySelectorAll('[role=progressbar][aria-valuemax="1"]')]
+    const isMapDrawing = !!document.querySelector('.maplibregl-map') && !globalThis.previewMap?.loaded()
+    return isMapDrawing || spinners.some(spinner => spinner.checkVisibility())
+  }
+
+  // Counted, and not read off the clock, so that a page which was kept waiting does not pass for a still one.
+  let quietMs = 0
+  const observer = new MutationObserver(() => (quietMs = -GLANCE_MS))
   observer.observe(document.body, { subtree: true, childList: true, attributes: true })
-  await new Promise(resolve => setTimeout(() => requestAnimationFrame(resolve), QUIET_MS))
+  while (quietMs < QUIET_MS) {
+    await new Promise(resolve => setTimeout(resolve, GLANCE_MS))
+    quietMs = !maySpin && isSpinning() ? 0 : quietMs + GLANCE_MS
+    if (quietMs >= QUIET_MS) await new Promise(resolve => requestAnimationFrame(resolve))
+  }
   observer.disconnect()
-  return hasMoved
 }
 
 /** Gives the function that lifts them. */

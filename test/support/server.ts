@@ -90,8 +90,8 @@ export async function startServerOn(environment: Environment, standsAt?: string)
 }
 
 /** The real server on a fresh database, which `stop` removes. */
-export async function startTestServer(settings: Environment = {}) {
-  const database = await createTestDatabase()
+export async function startTestServer(settings: Environment = {}, databaseKind?: string) {
+  const database = await createTestDatabase(databaseKind)
   const server = await startServerOn({ ...database.environment, ...settings })
   return {
     ...server,

@@ -6,15 +6,14 @@ import { startTestServer } from '../../support/server'
 import { APP_FOLDER, MAP_FOLDER } from './global-setup'
 
 /** The real server on a fresh database, sending its codes over real SMTP and HTTP, and the app in front of it. */
-export async function startBackend(settings: Environment = {}) {
+export async function startBackend(settings: Environment = {}, databaseKind?: string) {
   const inbox = await startInbox()
-  const server = await startTestServer({
+  const delivery = {
     SMTP_URL: inbox.smtpUrl,
     MAIL_FROM: 'codes@sklyanka.example',
     SMS_GATEWAY_URL: inbox.smsGatewayUrl,
-    ...OPERATOR,
-    ...settings,
-  })
+  }
+  const server = await startTestServer({ ...delivery, ...OPERATOR, ...settings }, databaseKind)
   const preview = await servePreview({ appFolder: APP_FOLDER, mapFolder: MAP_FOLDER, serverUrl: server.url })
   return {
     ...server,

@@ -2,13 +2,25 @@ import { mkdirSync } from 'node:fs'
 import { resolve } from 'node:path'
 import { test as base, expect, type Page } from '@playwright/test'
 import { CHROMIUM_FLAGS, findChromium } from '../../../dev/chromium'
+import { lacksPostgres } from '../../support/postgres-setup'
 import { type Backend, startBackend } from './backend'
 import { createCamera } from './camera'
 import { createPhone, type Phone } from './phone'
 
 export { expect }
 
+const DISABLED_FEATURES = [
+  // Each new window would spend half a second on the address bar's popups.
+  ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'],
+  // Playwright's own list, which a second `--disable-features` replaces.
+  ['AimEnabled', 'AvoidCorsURLLoaderRestartOnRedirect', 'AvoidUnnecessaryBeforeUnloadCheckSync', 'LensOverlay'],
+  ['DestroyProfileOnBrowserClose', 'HttpsFirstBalancedModeAutoEnable', 'HttpsUpgrades', 'MediaRouter', 'PaintHolding'],
+  ['NetworkTimeServiceQuerying', 'OptimizationHints', 'ThirdPartyStoragePartitioning'],
+].flat()
+
 interface Fixtures {
+  /** PostgreSQL where there is one, because it makes a fresh database several times sooner. */
+  databaseKind: 'embedded' | 'postgres'
   backend: Backend
   phone: Phone
   /** Another browser, with its own storage, on the same server. */
@@ -39,12 +51,17 @@ export const test = base.extend<Fixtures, { camera: ReturnType<typeof createCame
     { scope: 'worker' },
   ],
   launchOptions: [
-    ({ camera }, provide) => provide({ executablePath: findChromium(), args: [...CHROMIUM_FLAGS, ...camera.flags] }),
+    ({ camera }, provide) =>
+      provide({
+        executablePath: findChromium(),
+        args: [...CHROMIUM_FLAGS, ...camera.flags, `--disable-features=${DISABLED_FEATURES.join()}`],
+      }),
     { scope: 'worker' },
   ],
-  async backend({ camera }, provide) {
+  databaseKind: [lacksPostgres() ? 'embedded' : 'postgres', { option: true }],
+  async backend({ camera, databaseKind }, provide) {
     camera.clear()
-    const backend = await startBackend()
+    const backend = await startBackend({}, databaseKind)
     await provide(backend)
     await backend.stop()
   },
