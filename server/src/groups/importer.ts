@@ -1,13 +1,24 @@
 import { readAtcCode, readDispensing, registrationKeysOf } from '@sklyanka/core'
 import { sql } from 'drizzle-orm'
-import { copyRows } from '../database'
-import { BadRow, defineLayout, type Importer, readTable, requiredCell, textCell } from '../imports'
+import { copyRows, type Transaction } from '../database'
+import { BadRow, defineLayout, type Importer, readAhead, readTable, requiredCell, textCell } from '../imports'
 import { registrations } from './tables'
+
+async function replaceRegistrations(tx: Transaction, batches: AsyncIterable<string[][]>) {
+  await tx.execute(sql`create temporary table staged (like ${registrations}) on commit drop`)
+  const count = await copyRows(tx, 'staged', batches)
+  // The rows have no key: one holder may register one name and form twice, for two strengths.
+  await tx.execute(sql`
+    delete from ${registrations}
+    where (name_key, form, holder) in (select name_key, form, holder from staged)`)
+  await tx.execute(sql`insert into ${registrations} select distinct * from staged`)
+  return count
+}
 
 export const groupsImporter: Importer = {
   kind: 'groups',
   summary: "add or update medicines' ATC codes and whether they need a prescription",
-  async run({ tx, source, report }) {
+  async run({ store, source, report }) {
     const layout = defineLayout({
       columns: {
         tradeName: ['tradeName', 'торговое наименование', 'торговое название'],
@@ -43,15 +54,10 @@ export const groupsImporter: Importer = {
       },
     })
 
-    await tx.execute(sql`create temporary table staged (like ${registrations}) on commit drop`)
-    for await (const rows of readTable(source, [layout], report)) {
-      await copyRows(tx, 'staged', [rows])
-      report.stored += rows.length
-    }
-    // The rows have no key: one holder may register one name and form twice, for two strengths.
-    await tx.execute(sql`
-      delete from ${registrations}
-      where (name_key, form, holder) in (select name_key, form, holder from staged)`)
-    await tx.execute(sql`insert into ${registrations} select distinct * from staged`)
+    await readAhead(readTable(source, [layout], report), batches =>
+      store(async tx => {
+        report.stored = await replaceRegistrations(tx, batches)
+      }),
+    )
   },
 }

@@ -110,14 +110,7 @@ export function cachedUntilImport<Value>(kindOrKinds: string | string[], load: L
     return entryFor(context, askedAt, await states).value
   }
 
-  async function withinImport(context: Context, tx: Transaction) {
-    const revision = revisionIn(await selectStates(tx))
-    return load(tx, { context, revision })
-  }
-
-  /** An importer passes its transaction, and gets a copy of its own. */
-  async function current(context: Context, importTx?: Transaction): Promise<Value> {
-    if (importTx) return withinImport(context, importTx)
+  async function current(context: Context): Promise<Value> {
     const reading = recentReading(context)
     const states = await reading.states
     const [entry, { loaded }] = [entryFor(context, reading.askedAt, states), cacheOf(context)]

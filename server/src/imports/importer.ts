@@ -1,14 +1,17 @@
 import type { Day } from '@sklyanka/core'
-import type { Context } from '../context'
-import type { Transaction } from '../database'
+import type { Database, Transaction } from '../database'
 import type { AppendOnlyTable } from './append-only'
 import type { ImportReport } from './report'
 import type { Source } from './source'
 
 export interface ImportJob {
-  /** The whole import is this one transaction. A dry run rolls it back. */
-  tx: Transaction
-  context: Context
+  /** For reading what is stored, outside `store`. No other import runs meanwhile. */
+  db: Database
+  /**
+   * The import's one transaction, which a dry run rolls back. On the embedded database every request waits for it, so
+   * call it last, with the file already read.
+   */
+  store(write: (tx: Transaction) => Promise<void>): Promise<void>
   importId: number
   source: Source
   fileName: string

@@ -10,7 +10,8 @@ import {
 import { SAMPLE_PACKS, sampleBarcode, sampleDay } from '../../../dev/sample-data/packs'
 import { type Operator, operatorOf } from '../../../test/support/registry-operator'
 import { startTestServer, type TestServer } from '../../../test/support/server'
-import { registryImporter } from '../registry'
+import { productsImporter } from '../products'
+import { lettersImporter, registryImporter } from '../registry'
 import { registryRows } from '../registry/tables'
 import { ImportReport } from './report'
 import { runImport } from './run-import'
@@ -29,6 +30,13 @@ const recallsOf = (...batches: string[]) => registryCsv(batches.map(batch => [gt
 const verdictsOn = (...batches: string[]) =>
   Promise.all(batches.map(async batch => (await operator.check({ gtin, batch })).verdict))
 const undo = ({ id }: { id: number }) => server.cli('import', 'undo', String(id))
+const requestOf = bytes => ({
+  source: { bytes },
+  fileName: '',
+  options: {},
+  report: new ImportReport(),
+  isDryRun: false,
+})
 
 it('stores the good rows, and reports each bad one with its line and cause', async () => {
   const report = await operator.importText(
@@ -129,13 +137,7 @@ describe('changes nothing', () => {
       yield Buffer.from(longFile)
       interruption.abort()
     }
-    const request = {
-      source: { bytes: bytes() },
-      fileName: '',
-      options: {},
-      report: new ImportReport(),
-      isDryRun: false,
-    }
+    const request = requestOf(bytes())
     await expect(runImport(server.context, registryImporter, request, interruption.signal)).rejects.toThrow('aborted')
     expect([request.report.read, await verdictsOn('N0')]).toEqual([5000, ['not_found']])
   })
@@ -180,4 +182,26 @@ it("reads the barcode registry and the regulator's open data", async () => {
     products: [{ inn: 'Туманолол', form: 'tablet', packQty: 20, unit: 'tablet' }],
   })
   expect((await operator.check({ gtin: barcode, batch: '040120' })).cautions).toMatchObject([{ kind: 'informational' }])
+})
+
+it('answers checks while a file is being read, and keeps a second import waiting', async () => {
+  const product = { ...SAMPLE_PACKS.approved.product, gtin: sampleBarcode(700), tradeName: 'Долгочит' }
+  const pack = { ...SAMPLE_PACKS.approved, gtin: product.gtin, batch: 'SLOW1', product }
+  const files = [
+    [productsImporter, csvText([[...PRODUCT_HEADER], productRow(product)])],
+    [lettersImporter, lettersCsv(pack)],
+  ]
+  const start = (importer, bytes) => runImport(server.context, importer, requestOf(bytes), new AbortController().signal)
+
+  for (const [importer, text] of files) {
+    let second
+    async function* bytes() {
+      yield Buffer.from(text)
+      second = start(importer, [Buffer.from(text)])
+      expect((await operator.check(pack)).verdict).toBe('not_found')
+    }
+    const id = await start(importer, bytes())
+    expect(await second).toBe(id + 1)
+  }
+  expect(await operator.check(pack)).toMatchObject({ verdict: 'recalled', products: [{}], letters: [{}] })
 })

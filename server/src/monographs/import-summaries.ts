@@ -6,11 +6,12 @@ import {
   inSlices,
   MEBIBYTE,
   type NamedFile,
+  readAhead,
   readWholeText,
   UnreadableFile,
 } from '../imports'
 import type { Catalogue } from '../products'
-import { storeSummary } from './store-summary'
+import { prepareSummary, storeSummary } from './store-summary'
 
 const LACKING = {
   name: 'No product has its name or registration number',
@@ -39,36 +40,38 @@ export function revisionDayOf({ today }: ImportJob, day: string | undefined) {
   return createDateCells(today).pastDay(day, 'source date')
 }
 
-/** Each file is read, matched and stored before the next is opened. A file counts as a row, and its place as the line. */
-export async function importSummaries(job: ImportJob, catalogue: Catalogue) {
-  const { tx, source, report, options } = job
+/** A file counts as a row, and its place as the line. */
+async function* readSummaries(job: ImportJob, catalogue: Catalogue) {
+  const { source, report, options } = job
   const matcher = new SummaryMatcher()
   await inSlices(catalogue.all, product => matcher.add(product))
   let unmatched = 0
 
-  async function importOne({ name, bytes }: NamedFile, place: number) {
+  async function readOne({ name, bytes }: NamedFile, place: number) {
     if (!/\.(md|txt)$/i.test(name)) throw new BadRow('Only .md and .txt files are read')
     const summary = await readSummaryFile(job, bytes)
     if (summary.subjects.length === 0)
       throw new BadRow('It has no section 1 that names a medicine and its form, so it may be a leaflet')
     const day = revisionDayOf(job, summary.revisedOn ?? options.date)
     const { products, lacking } = matcher.productsOf(summary)
-    const { isNewerKept } = await storeSummary(tx, summary, products, day)
     if (lacking) {
       unmatched++
-      throw new BadRow(LACKING[lacking])
+      report.skip(place, `${name}: ${LACKING[lacking]}`)
+    } else {
+      report.stored++
+      if (summary.missingSafetySections.length > 0)
+        report.warn(`${name} lacks these sections on safety: ${summary.missingSafetySections.join(', ')}`)
     }
-    report.stored++
-    if (isNewerKept) report.warn('A newer text was kept', place)
-    if (summary.missingSafetySections.length > 0)
-      report.warn(`${name} lacks these sections on safety: ${summary.missingSafetySections.join(', ')}`)
+    return { ...prepareSummary(summary, products, day), place }
   }
 
   for await (const file of source.files ?? [{ name: job.fileName, bytes: source.bytes }]) {
-    await importOne(file, ++report.read).catch((error: unknown) => {
+    try {
+      yield await readOne(file, ++report.read)
+    } catch (error) {
       if (!(error instanceof BadRow || error instanceof UnreadableFile)) throw error
       report.skip(report.read, `${file.name}: ${error.message.replace(/\.$/, '')}`)
-    })
+    }
   }
   if (report.stored + unmatched === 0)
     throw new UnreadableFile(`No summary could be read. ${report.skipped[0]?.reason ?? 'There are no files'}.`)
@@ -77,3 +80,11 @@ export async function importSummaries(job: ImportJob, catalogue: Catalogue) {
       `Summaries that matched no product: ${unmatched}. They are kept only to be quoted, under their own names`,
     )
 }
+
+export const importSummaries = (job: ImportJob, catalogue: Catalogue) =>
+  readAhead(readSummaries(job, catalogue), summaries =>
+    job.store(async tx => {
+      for await (const summary of summaries)
+        if ((await storeSummary(tx, summary)).isNewerKept) job.report.warn('A newer text was kept', summary.place)
+    }),
+  )

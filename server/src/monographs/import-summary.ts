@@ -4,7 +4,7 @@ import { BadRow, type ImportJob, type ImportReport, quoted, UnreadableFile } fro
 import type { Catalogue } from '../products'
 import { readSummaryFile, revisionDayOf } from './import-summaries'
 import { soleProductUnder } from './sole-product'
-import { storeSummary } from './store-summary'
+import { prepareSummary, storeSummary } from './store-summary'
 
 function checkMatch(summary: ProductSummary, product: Product, report: ImportReport) {
   const mismatch = summaryMismatchOf(summary, product)
@@ -35,13 +35,15 @@ function readOptions(job: ImportJob, summary: ProductSummary, catalogue: Catalog
 
 /** One summary, for the barcodes that the operator names. */
 export async function importSummary(job: ImportJob, catalogue: Catalogue) {
-  const { tx, report } = job
+  const { store, report } = job
   const summary = await readSummaryFile(job)
   const { products, day } = readOptions(job, summary, catalogue)
   if (summary.missingSafetySections.length > 0)
     report.warn(`The summary lacks these sections on safety: ${summary.missingSafetySections.join(', ')}`)
 
-  const { sectionCount, isNewerKept } = await storeSummary(tx, summary, products, day)
-  if (isNewerKept) report.warn('A newer text was kept for some sections')
-  report.read = report.stored = sectionCount * products.length
+  const prepared = prepareSummary(summary, products, day)
+  report.read = report.stored = prepared.row.sections.length * products.length
+  await store(async tx => {
+    if ((await storeSummary(tx, prepared)).isNewerKept) report.warn('A newer text was kept for some sections')
+  })
 }

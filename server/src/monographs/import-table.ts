@@ -7,6 +7,7 @@ import {
   gtinCell,
   type ImportJob,
   quoted,
+  readAhead,
   readTable,
   requiredCell,
 } from '../imports'
@@ -29,7 +30,7 @@ function kindCell(cell: string): SectionKind {
   return kind
 }
 
-export async function importSectionTable({ tx, source, report, today }: ImportJob, catalogue: Catalogue) {
+export async function importSectionTable({ store, source, report, today }: ImportJob, catalogue: Catalogue) {
   const dates = createDateCells(today)
   const seen = new Map<string, { line: number; digest: string }>()
 
@@ -55,9 +56,14 @@ export async function importSectionTable({ tx, source, report, today }: ImportJo
     },
   })
 
-  for await (const sections of readTable(source, [layout], report)) {
-    for (const { line } of await storeSections(tx, sections)) report.warn('A newer text of the section was kept', line)
-    report.stored += sections.length
-  }
-  dates.warnIfAmbiguous(report)
+  await readAhead(readTable(source, [layout], report), batches =>
+    store(async tx => {
+      for await (const sections of batches) {
+        for (const { line } of await storeSections(tx, sections))
+          report.warn('A newer text of the section was kept', line)
+        report.stored += sections.length
+      }
+      dates.warnIfAmbiguous(report)
+    }),
+  )
 }

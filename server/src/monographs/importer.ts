@@ -1,5 +1,5 @@
 import { type Importer, UnreadableFile } from '../imports'
-import { currentCatalogue } from '../products'
+import { loadCatalogue } from '../products'
 import { importSummaries } from './import-summaries'
 import { importSummary } from './import-summary'
 import { importSectionTable } from './import-table'
@@ -13,7 +13,7 @@ export const monographsImporter: Importer = {
     '--include-scans': 'also take summaries that were recognised from scans',
   },
   async run(job) {
-    const catalogue = await currentCatalogue(job.context, job.tx)
+    const catalogue = await loadCatalogue(job.db)
     const isMany = job.source.files !== undefined
     if (isMany && job.options.gtin !== undefined)
       throw new UnreadableFile('--gtin is for one summary, not for a folder or a ZIP.')

@@ -28,22 +28,22 @@ function idOf({ subjects, holder }: ProductSummary, products: Product[]) {
   )
 }
 
-/** Stores the text once, however many products have it. It replaces what is not newer, and says whether anything newer was kept. */
-export async function storeSummary(
-  tx: Transaction,
-  summary: ProductSummary,
-  products: Product[],
-  sourceUpdatedAt: Day,
-) {
-  const id = idOf(summary, products)
-  const row = {
+export const prepareSummary = (summary: ProductSummary, products: Product[], sourceUpdatedAt: Day) => ({
+  id: idOf(summary, products),
+  productIds: uniq(products.map(product => product.id)),
+  row: {
     subjects: summary.subjects,
     composition: compositionKeyOf(products[0]?.inn || summary.ingredients),
     routes: uniq(summary.subjects.flatMap(({ form }) => likelyRoutesOf(form))),
     sourceUpdatedAt,
     sections: sectionsOfSummary(summary),
     quotable: quotableSectionsOf(summary),
-  }
+  },
+})
+
+/** Stores the text once, however many products have it. It replaces what is not newer, and says whether anything newer was kept. */
+export async function storeSummary(tx: Transaction, { id, productIds, row }: ReturnType<typeof prepareSummary>) {
+  const { sourceUpdatedAt } = row
   const written = await tx
     .insert(summaries)
     .values({ id, ...row })
@@ -57,7 +57,7 @@ export async function storeSummary(
   // Section 4.2 covers the method of use too, so an older text on that would stand beside it and might disagree.
   const kinds = row.sections.flatMap(({ kind }) => (kind === 'dosage' ? [kind, 'usage' as const] : kind))
   let linked = 0
-  for (const ids of chunk(uniq(products.map(product => product.id)), PRODUCTS_PER_WRITE)) {
+  for (const ids of chunk(productIds, PRODUCTS_PER_WRITE)) {
     const links = await tx
       .insert(productSummaries)
       .values(ids.map(productId => ({ productId, summaryId: id })))
@@ -73,5 +73,5 @@ export async function storeSummary(
       .delete(monographSections)
       .where(and(inArray(productId, ids), inArray(kind, kinds), lte(date, sourceUpdatedAt)))
   }
-  return { sectionCount: row.sections.length, isNewerKept: written.length === 0 || linked < products.length }
+  return { isNewerKept: written.length === 0 || linked < productIds.length }
 }

@@ -69,7 +69,7 @@ function featuresOf(text: string) {
 export const districtsImporter: Importer = {
   kind: 'districts',
   summary: "replace Moscow's districts, and its outline, from GeoJSON",
-  async run({ tx, source, report }) {
+  async run({ store, source, report }) {
     const features = featuresOf(await readWholeText(source, MAX_FILE_BYTES))
     const found: ReturnType<typeof readDistrict>[] = []
     for await (const some of readItems(features, readDistrict, report)) found.push(...some)
@@ -80,10 +80,12 @@ export const districtsImporter: Importer = {
 
     // Neighbours are united first, which drops their shared borders early.
     const moscowOutline = await outlineOf(sortBy(found, ['okrug', 'lat']).map(({ area }) => area))
-    await beginMapChange(tx)
-    await tx.update(cityMap).set({ moscowOutline })
-    await tx.delete(districts)
-    await tx.insert(districts).values(found.map(({ area, ...district }) => district))
     report.stored = found.length
+    await store(async tx => {
+      await beginMapChange(tx)
+      await tx.update(cityMap).set({ moscowOutline })
+      await tx.delete(districts)
+      await tx.insert(districts).values(found.map(({ area, ...district }) => district))
+    })
   },
 }

@@ -74,14 +74,16 @@ export const pharmaciesImporter: Importer = {
   kind: 'pharmacies',
   summary: 'add or update pharmacies',
   options: { '--partner <name>': 'their owner, who can then send their offers' },
-  async run({ tx, source, options, report }) {
-    const partnerId = options.partner === undefined ? null : await partnerIdOf(tx, options.partner)
+  async run({ db, store, source, options, report }) {
+    const partnerId = options.partner === undefined ? null : await partnerIdOf(db, options.partner)
     const entries: CheckedPharmacy[] = []
     for await (const rows of readTable(source, [pharmacyLayout(report)], report)) {
       if (report.read > MAX_ROWS) throw new UnreadableFile(`The file has more than ${MAX_ROWS} rows.`)
       entries.push(...rows)
     }
-    if (partnerId) await adoptPharmacies(tx, partnerId, entries)
-    report.stored = (await storePharmacies(tx, partnerId, entries)).length
+    await store(async tx => {
+      if (partnerId) await adoptPharmacies(tx, partnerId, entries)
+      report.stored = (await storePharmacies(tx, partnerId, entries)).length
+    })
   },
 }

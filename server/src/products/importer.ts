@@ -1,9 +1,9 @@
 import { type ListedProduct, type ProductListing, settleBarcode } from '@sklyanka/core'
-import { getTableColumns, sql } from 'drizzle-orm'
+import { getTableColumns, getTableName, sql } from 'drizzle-orm'
 import { toSnakeCase } from 'drizzle-orm/casing'
 import { chunk, isEqual } from 'es-toolkit'
 import { copyRows, type Transaction } from '../database'
-import { type Importer, readTable, UnreadableFile } from '../imports'
+import { type Importer, inSlices, readTable, UnreadableFile } from '../imports'
 import { loadCatalogue } from './catalogue'
 import { productLayouts } from './layouts'
 import { products } from './tables'
@@ -17,24 +17,29 @@ const fields = Object.keys(getTableColumns(products)) as (keyof ListedProduct)[]
 const rowOf = (product: ListedProduct) =>
   fields.map(field => (field === 'aliases' ? JSON.stringify(product.aliases) : product[field]))
 
-const isUnchanged = (product: ListedProduct, stored?: ListedProduct) => stored && isEqual(rowOf(product), rowOf(stored))
+function* batchesOf(all: ListedProduct[]) {
+  for (const part of chunk(all, ROWS_PER_WRITE)) yield part.map(rowOf)
+}
 
-async function storeProducts(tx: Transaction, changed: ListedProduct[]) {
+async function updateProducts(tx: Transaction, changed: ListedProduct[]) {
   const assignments = fields
     .map(toSnakeCase)
     .filter(column => column !== 'id')
     .map(column => `${column} = excluded.${column}`)
   await tx.execute(sql`create temporary table staged (like ${products}) on commit drop`)
-  await copyRows(tx, 'staged', chunk(changed.map(rowOf), ROWS_PER_WRITE))
-  await tx.execute(
-    sql`insert into ${products} select * from staged on conflict (id) do update set ${sql.raw(assignments.join(', '))}`,
-  )
+  // In parts, since the embedded database holds up the whole process for as long as a statement runs.
+  for (const rows of batchesOf(changed)) {
+    await copyRows(tx, 'staged', [rows])
+    await tx.execute(sql`
+      with part as (delete from staged returning *)
+      insert into ${products} table part on conflict (id) do update set ${sql.raw(assignments.join(', '))}`)
+  }
 }
 
 export const productsImporter: Importer = {
   kind: 'products',
   summary: 'add or update medicines and their barcodes',
-  async run({ tx, source, report }) {
+  async run({ db, store, source, report }) {
     // A barcode's rows may lie far apart, and must be seen together to tell a second medicine from a correction.
     const listed = new Map<string, { line: number; listings: ProductListing[] }>()
     for await (const rows of readTable(source, productLayouts(report), report)) {
@@ -47,15 +52,24 @@ export const productsImporter: Importer = {
       }
     }
 
-    const catalogue = await loadCatalogue(tx)
-    const changed = [...listed].flatMap(([gtin, { line, listings }]) => {
+    const catalogue = await loadCatalogue(db)
+    const added: ListedProduct[] = []
+    const changed: ListedProduct[] = []
+    await inSlices(listed, ([gtin, { line, listings }]) => {
       const stored = catalogue.under(gtin)
       const settled = settleBarcode(listings, stored)
       if (new Set([...stored, ...settled].map(({ id }) => id)).size > 1)
         report.warn('A barcode names more than one medicine, so the app will ask which', line)
-      return settled.filter(product => !isUnchanged(product, catalogue.withId(product.id)))
+      for (const product of settled) {
+        const earlier = stored.find(({ id }) => id === product.id)
+        if (!earlier) added.push(product)
+        else if (!isEqual(rowOf(product), rowOf(earlier))) changed.push(product)
+      }
     })
-    await storeProducts(tx, changed)
     report.stored = report.read - report.skipped.length
+    await store(async tx => {
+      await copyRows(tx, getTableName(products), batchesOf(added))
+      await updateProducts(tx, changed)
+    })
   },
 }

@@ -39,11 +39,11 @@ export function createCorrectionWatch() {
     letter.contents.add(contentOf(row))
   }
 
-  async function warn({ tx, importId, report }: ImportJob) {
+  async function warn({ db, report }: ImportJob) {
     const earlier = new Map<string, { repeated: Set<string>; dropped: StoredLetter[] }>()
-    await forEachLetter(tx, row => {
+    await forEachLetter(db, row => {
       const letter = inFile.get(row.number)
-      if (!letter || row.importId === importId) return
+      if (!letter) return
       const found = earlier.get(row.number) ?? { repeated: new Set(), dropped: [] }
       earlier.set(row.number, found)
       const isRepeated = letter.contents.has(contentOf(row))
@@ -87,10 +87,9 @@ async function findRowToRetract(db: Database, target: string, batch: string | un
 }
 
 /** The row stays in the table, so that a file which still holds it does not bring it back. */
-export async function retractRow({ tx, importId }: ImportJob, target: string, batch: string | undefined) {
-  const { meant, copies } = await findRowToRetract(tx, target, batch)
-  await tx
-    .insert(letterRetractions)
-    .values(copies.map(row => ({ importId: row.importId, position: row.position, retractedBy: importId })))
+export async function retractRow({ db, store, importId }: ImportJob, target: string, batch: string | undefined) {
+  const { meant, copies } = await findRowToRetract(db, target, batch)
+  const retractions = copies.map(row => ({ importId: row.importId, position: row.position, retractedBy: importId }))
+  await store(async tx => void (await tx.insert(letterRetractions).values(retractions)))
   return meant
 }

@@ -1,15 +1,18 @@
 import { letterEffectOf, readBatchScope, type RegulatorLetter, splitTradeName } from '@sklyanka/core'
 import {
+  appendRows,
   BadRow,
+  createDateCells,
   type DateCells,
   defineLayout,
   type Importer,
   type ImportReport,
   quoted,
+  readAhead,
+  readTable,
   refuseRounded,
   textCell,
 } from '../imports'
-import { appendTable } from './append-table'
 import { createCorrectionWatch } from './corrections'
 import { letters } from './tables'
 
@@ -104,15 +107,20 @@ export const lettersImporter: Importer = {
   appendOnly,
   needsEveryRow: true,
   async run(job) {
-    const corrections = createCorrectionWatch()
-    await appendTable(job, appendOnly, dates =>
-      letterLayouts((cells, line) => {
-        const letter = letterOf(cells, dates)
-        warnIfUnread(letter, line, job.report)
-        corrections.notice(letter, line)
-        return Object.values(letter)
-      }),
-    )
-    await corrections.warn(job)
+    const { importId, source, report, today } = job
+    const [dates, corrections] = [createDateCells(today), createCorrectionWatch()]
+    const layouts = letterLayouts((cells, line) => {
+      const letter = letterOf(cells, dates)
+      warnIfUnread(letter, line, report)
+      corrections.notice(letter, line)
+      return Object.values(letter)
+    })
+    await readAhead(readTable(source, layouts, report), async batches => {
+      dates.warnIfAmbiguous(report)
+      await corrections.warn(job)
+      await job.store(async tx => {
+        report.stored = await appendRows(tx, appendOnly, importId, batches)
+      })
+    })
   },
 }

@@ -1,17 +1,19 @@
 import { BATCH_STATUSES, batchKey, MAX_BATCH_LENGTH, readBatchStatus } from '@sklyanka/core'
 import {
+  appendRows,
   BadRow,
+  createDateCells,
   type DateCells,
   defineLayout,
   gtinCell,
   type Importer,
   type ImportReport,
   quoted,
+  readTable,
   refuseRounded,
   remembered,
   textCell,
 } from '../imports'
-import { appendTable } from './append-table'
 import { registryRows } from './tables'
 
 function batchKeyCell(cell: string): string {
@@ -59,5 +61,17 @@ export const registryImporter: Importer = {
   summary: 'add approved, suspended and recalled batches',
   appendOnly,
   needsEveryRow: true,
-  run: job => appendTable(job, appendOnly, dates => registryLayouts(job.report, dates)),
+  async run({ store, importId, source, report, today }) {
+    const dates = createDateCells(today)
+    // Not read ahead: these rows take longer to index than to read, and PostgreSQL does both at once.
+    await store(async tx => {
+      report.stored = await appendRows(
+        tx,
+        appendOnly,
+        importId,
+        readTable(source, registryLayouts(report, dates), report),
+      )
+      dates.warnIfAmbiguous(report)
+    })
+  },
 }
