@@ -27,7 +27,7 @@ const FEVER = [
   [1, 37.4],
 ] as const
 
-/** An invented day of fever for the owner, and a month of the mother's blood pressure. */
+/** An invented day of fever for the founder, and a month of the mother's blood pressure. */
 export function diaryRecords(painkiller: CabinetItem, { now, zone }: Moment) {
   const random = seededRandom(3)
   const updatedAt = toInstant(now)

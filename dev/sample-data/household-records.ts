@@ -20,7 +20,7 @@ import { diaryRecords } from './diary-records'
 import { SAMPLE_PACKS, type SamplePack, SPARE_BATCH } from './packs'
 import { seededRandom } from './random'
 
-/** Two people's medicines, in two cabinets, taken for ten weeks a little less than faithfully. */
+/** Two people's medicines, in two cabinets, with ten weeks of doses of which a few were not taken. */
 export function householdRecords(moment: Moment, packs = SAMPLE_PACKS) {
   const { approved, bottle, caution, expiring, recalled, secondBrand, suspended, unknownBatch } = packs
   const random = seededRandom(1)

@@ -11,7 +11,7 @@ const STREET_KINDS = [
   /^наб(ережная)?$/,
 ]
 const HOUSE_WORD = /^(д|дом|вл|владение|домовл|домовладение)$/
-/** A number after one of these is within the house. */
+/** A number after one of these words is a part of the house, not the house number. */
 const PART_WORD = /^(к|кор|корп|корпус|с|стр|строение|кв|квартира|подъезд|этаж|оф|офис|пом)$/
 const FILLER = /^(россия|г|город|москва|пр|[а-я]{1,3}ао)$/
 /** An ordinal with its ending, a number, or a word with the tail of an abbreviation. */
@@ -49,7 +49,7 @@ export function readAddress(text: string): Address {
   }
 }
 
-/** Every pharmacy's address is compared at each letter typed. */
+/** Memoised, since every pharmacy's address is compared again at each letter typed. */
 export const readKnownAddress = memoize(readAddress)
 
 /** Without the postcode and "г. Москва", which push the street out of a short label. */

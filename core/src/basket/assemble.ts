@@ -10,7 +10,7 @@ import { compareSellers, type OfferSort, type Sellers } from './offer-list'
 import { fillsWish } from './same-medicine'
 import { packsToMatch, packsWithin } from './unit-price'
 
-/** The fourth preference, "open 24h", narrows the sellers that these choose among. */
+/** "Open 24h" is not one of these: it filters the pharmacies before any of them is applied. */
 export const BASKET_PREFERENCES = ['cheapest', 'nearest', 'single'] as const
 export type BasketPreference = (typeof BASKET_PREFERENCES)[number]
 

@@ -8,7 +8,7 @@ export interface GeoPoint {
 const EARTH_RADIUS_METRES = 6_371_009
 const RADIANS_IN_DEGREE = Math.PI / 180
 
-/** As the crow flies, in whole metres. */
+/** In a straight line, in whole metres. */
 export function metresBetween(one: GeoPoint, other: GeoPoint): number {
   const north = Math.sin(((other.lat - one.lat) * RADIANS_IN_DEGREE) / 2)
   const east = Math.sin(((other.lon - one.lon) * RADIANS_IN_DEGREE) / 2)

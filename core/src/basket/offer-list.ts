@@ -24,7 +24,7 @@ export function sellersAmong(pharmacies: readonly NearbyPharmacy[], { only24h }:
 /** Offers arrive in no order, so a full tie goes by id: a refresh that changes nothing must not move the basket. */
 const lowerIdFirst = (one: NearbyPharmacy, other: NearbyPharmacy) => byText(one.pharmacy.id, other.pharmacy.id)
 
-/** Below zero where `one` is the better pharmacy, given by how much it is dearer than `other`. */
+/** Negative where `one` is the better pharmacy. `dearerBy` is its price less that of `other`. */
 export const compareSellers: Record<
   OfferSort,
   (one: NearbyPharmacy, other: NearbyPharmacy, dearerBy: number) => number

@@ -16,7 +16,7 @@ const WAKING_HOURS = { from: '08:00', to: '20:00' }
 export const lastKnownOrderState = (order: Order, now: number): OrderState =>
   order.state === 'ready' ? orderStateAt(order, now) : order.state
 
-/** For so long Home tells of it, and a basket leaves that pharmacy out for those packs. */
+/** While this is true, Home shows the rejection and baskets leave that pharmacy out for those packs. */
 export const isLatelyRejected = ({ state, updatedAt }: Order, now: number): boolean =>
   state === 'rejected' && now - Date.parse(updatedAt) < REJECTION_COUNTS_MS
 

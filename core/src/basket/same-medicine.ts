@@ -9,7 +9,7 @@ import { nameKeyOf } from '../search/words'
 /** "Парацетамол" and "Парацетамол-УБФ" are, and "Панадол" is not. */
 const isNamedAfterIngredient = ({ tradeName, inn }: Product) => nameKeyOf(tradeName).startsWith(nameKeyOf(inn))
 
-/** An ampoule whose volume the catalogue does not give is not known to be the same even as its own namesake. */
+/** False for an ampoule with no volume in the catalogue: another pack of the same name may hold a different dose. */
 function isComparable(product: Product) {
   const facts = { ...medicineOfProduct(product), productId: undefined, unit: product.unit }
   return product.packQty > 0 && isSameMedicine(facts, facts)
@@ -32,7 +32,7 @@ export const allowsAnyMaker = (product: Product): boolean => isComparable(produc
 /** Equal for the spellings of one maker's name. */
 export const makerKeyOf = ({ manufacturer }: Product): string => makerWordsOf(manufacturer).sort().join(' ')
 
-/** Of two packs of one medicine: they differ only in their barcode. */
+/** Whether two packs of one medicine differ only in their barcode. */
 export const areTwins = (one: Product, other: Product): boolean =>
   nameKeyOf(one.tradeName) === nameKeyOf(other.tradeName) && mergeTwins([one, other]).length === 1
 

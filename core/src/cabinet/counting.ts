@@ -41,12 +41,12 @@ export const USUAL_UNITS: Record<DosageForm, UnitCode> = {
   other: 'piece',
 }
 
-/** No insulin is stronger. Heparin is, and is counted in ampoules. */
+/** The strongest insulin. Heparin, also measured in units, is stronger. */
 const MOST_INSULIN_UNITS_IN_ML = 500
 
 export function isInsulin({ name = '', inn = '', strength = '' }: { name?: string; inn?: string; strength?: string }) {
   const perMl = readAmount(unitsInMl.exec(strength.trim())?.[1] ?? '')
-  // Without the ingredient, the strength has to tell.
+  // With no ingredient given, a strength typical of insulin decides.
   const isLikeInsulin = !inn && !!perMl && perMl % 100 === 0 && perMl <= MOST_INSULIN_UNITS_IN_ML
   return isLikeInsulin || /инсулин|insulin/i.test(`${name} ${inn}`)
 }

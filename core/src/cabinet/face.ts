@@ -50,7 +50,7 @@ export interface FacedMedicine extends Partial<Record<'productName' | 'customNam
 const SHAPES_BY_WORDING: [RegExp, FaceShape][] = [
   [/драже|капсулы мягкие/, 'softgel'],
   [/capsule/, 'capsule'],
-  // Half a gram is seldom pressed into a round coated tablet.
+  // Coated tablets of 500 mg or more are usually oblong.
   [/tablet.*оболоч.* ([5-9]\d\d|1\d{3}) мг/, 'oblong'],
   [/tablet.*оболоч.* [2-4]\d\d мг/, 'oval'],
   [/tablet/, 'round'],

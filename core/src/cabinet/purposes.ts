@@ -52,7 +52,7 @@ const hasStem = (word: string, stem: string) =>
 export function namesPurpose(query: string, purposes: readonly string[] = []): boolean {
   const stems = purposes.flatMap(stemsOf)
   const words = wordsOf(query)
-  // In "боль в горле" the place says more than the pain.
+  // "Боль в горле" asks for throat medicines, so "pain" is dropped when there are other words.
   const telling = words.length > 1 ? words.filter(word => !/^(бол[ьи]|pain)$/.test(word)) : words
   return telling.length > 0 && telling.every(word => stems.some(stem => hasStem(word, stem)))
 }

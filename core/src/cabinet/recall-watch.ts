@@ -99,7 +99,7 @@ export const withNewsTold = (known: KnownVerdict): KnownVerdict => ({ ...known, 
 
 export type VerdictHeadline = PackWarning | 'approved' | 'not_found' | 'no_recall'
 
-/** What leads a result. Where the registry has no batch of a known medicine at all, that is what the letters say. */
+/** A result's headline. It is "no recall" for a known medicine with no batch in the registry and no letter against it. */
 export function headlineOf(answer: Judgement & Partial<CheckResult>): VerdictHeadline {
   const isUnknownBarcode = !!answer.gtin && answer.products?.length === 0
   const isClearOfLetters =

@@ -12,7 +12,7 @@ function mayBeSamePack(pack: PackInHand, item: CabinetItem) {
   const hasSameBarcode = !!pack.gtin && !!item.gtin && padGtin(pack.gtin) === padGtin(item.gtin)
   if (!hasSameBarcode && !isSameMedicine(pack, item)) return false
   if (pack.batch && item.batch) return batchKey(pack.batch) === batchKey(item.batch)
-  // A pharmacy may give no batch, and a month's first day for its last.
+  // A collected order may have no batch, and an expiry on the month's first day, so only the months are compared.
   return !pack.expiry || !item.expiry || pack.expiry.slice(0, 7) === item.expiry.slice(0, 7)
 }
 

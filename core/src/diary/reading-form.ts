@@ -6,9 +6,9 @@ import { placeOfReading } from './timeline'
 export type ReadingFormFault = 'figure' | 'pressure' | 'pulse' | 'empty' | 'text' | 'future'
 type Figures = Pick<Reading, 'value' | 'diastolic' | 'pulse'>
 
-/** A unit may follow. */
+/** A unit may follow the number. */
 const DECIMAL = /^(\d{1,4})(?:\s*[.,]\s*(\d{0,3}))?\s*(?:°?\s*[cс]?|кг|kg|ммоль\/л|mmol\/l)$/i
-/** A number pad may have no slash, so any mark parts the figures. A third is the pulse. */
+/** A number pad may have no slash, so any mark separates the figures. A third figure is the pulse. */
 const PRESSURE = /^(\d{1,4})\D+(\d{1,4})(?:\D+(\d{1,4}))?\D*$/
 
 function readFigure(typed: string): number | undefined {
@@ -23,7 +23,7 @@ export function readFigures(measure: Measure, typed: string): Figures | undefine
   return value && (diastolic || measure !== 'pressure') ? { value, diastolic, pulse } : undefined
 }
 
-/** Wider than anything that a living person shows. They catch slips of the finger, and say nothing about health. */
+/** Wider than any real measurement. These ranges catch typing mistakes, and say nothing about health. */
 const POSSIBLE = {
   temperature: [25, 45],
   pressure: [40, 320],

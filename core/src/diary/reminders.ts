@@ -7,8 +7,8 @@ const DAYS_AHEAD = 30
 const MEASURED_ALREADY_MS = HOUR_MS
 
 /**
- * A month of notices, of which the plan arms those that fit. A reading stands in for the first one within an hour of it,
- * and for no later one.
+ * A month of notices, of which the plan arms those that fit. A reading cancels the first notice within an hour of it,
+ * and no later one.
  */
 export function readingNotices(
   reminders: readonly ReadingReminder[],

@@ -27,8 +27,8 @@ export const diaryOf = (readings: readonly Reading[], doses: readonly DoseDraft[
   )
 
 /**
- * Whose a new entry most likely is: whoever last had one of this type. A fever passes, so for all but the measures of a
- * long illness it is whoever had such an entry or an as-needed dose in the last two days.
+ * The likeliest person for a new entry: whoever last had one of this type. Except for long-term measures such as blood
+ * pressure, only the entries and as-needed doses of the last two days count.
  */
 export function likelyDiaristOf(
   type: ReadingType | undefined,

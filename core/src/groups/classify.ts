@@ -72,7 +72,7 @@ export function classifyProduct(product: ListedProduct, rows: Registration[]): P
 
   const [status, rival] = uniq(statusesOf(own))
   const others = statusesOf(alike)
-  // Only the cautious answer is ever taken from other names.
+  // Only "prescription" is ever inferred from other trade names, since a wrong "no prescription" is the worse mistake.
   const isAlwaysPrescribed = others.length >= FEWEST_ALIKE && others.every(other => other === 'prescription')
   const isNeverFree = statusesOf(own).every(it => it === 'prescription' || it === 'hospital')
   const atc = commonCodeOf(own) ?? commonCodeOf(alike)

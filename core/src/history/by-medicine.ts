@@ -33,8 +33,8 @@ function totalsOf(taken: TimelineEntry[]): IntakeTotals {
 }
 
 /**
- * A group for each person, name, strength and unit. Doses are told apart by their own wording, so a course stays whole
- * across packs, deleted ones included. Names that one pack has had are one, unless their ingredients differ.
+ * A group for each person, name, strength and unit. Doses are grouped by their own wording, so a course stays in one
+ * group across packs, deleted ones included. A renamed pack's doses stay together, unless their ingredients differ.
  */
 export function groupByMedicine<Entry extends { dose: DoseDraft }>(entries: readonly Entry[]): Record<string, Entry[]> {
   const [folded, unitKey] = [memoize(wordingKeyOf), memoize(unitKeyOf)]

@@ -10,7 +10,7 @@ import type { DayPeriod } from './period'
 
 /** Days over which one schedule asked for the same doses. */
 export interface DosePeriod extends DayPeriod {
-  /** Its latest, for the medicine's name and unit. */
+  /** The period's latest dose, for the medicine's name and unit. */
   dose: DoseDraft
   /** `weekday` is given where the amount depends on it. */
   amounts: { time: ClockTime; weekday?: number; amount: number }[]

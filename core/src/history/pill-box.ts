@@ -7,7 +7,7 @@ import { addDays, type ClockTime, type Day, type Moment } from '../time'
 export interface PillBoxMedicine {
   key: string
   item: CabinetItem | undefined
-  /** Its first of the week, for its name and unit. */
+  /** The medicine's first dose of the week, for its name and unit. */
   dose: DoseDraft
   /** False for a syrup, an injection or anything else that cannot lie in a compartment. */
   fitsTheBox: boolean

@@ -6,8 +6,8 @@ import { asLive, isTombstone, type KindedRecord, RECORD_SCHEMAS, stampAfter, wit
 import { personKeyOf } from './members'
 
 /**
- * The write that takes a deleted account out of a household that stays. Each person that it has been goes, with their
- * records. Stock stays as it stood, and the doses that it gave to others name no giver.
+ * The write that removes a deleted account from a household that remains. Its people and their records are deleted,
+ * stock is unchanged, and the doses that it gave to others no longer name it.
  */
 export function erasureOf(
   { userId, personIds }: { userId: string; personIds: readonly string[] },

@@ -27,13 +27,13 @@ export function unremindedPeople({ members }: Roster, schedules: readonly Schedu
   return uniq(silent.filter(one => one.remind && !slotsFrom(one, now, zone).next().done).map(personKeyOf))
 }
 
-/** Someone with no login is taken to be where a phone rings for them: the asker's own, if it does. */
+/** Someone with no login takes the zone of a member whose phone rings for them, preferably the asker's. */
 export function zoneOfPerson(roster: Members, personId: string, askerId: string): string | undefined {
   const ringing = roster?.members.filter(({ zone, ringsFor }) => zone && ringsFor.includes(personId)) ?? []
   return (loginOf(roster, personId) ?? findMember({ members: ringing }, askerId) ?? ringing[0])?.zone
 }
 
-/** Green is the founder's. */
+/** Green is kept for the founder. */
 export const unusedTint = (people: readonly Pick<Person, 'tint'>[]): Tint =>
   TINTS.find(tint => tint !== 'green' && people.every(person => person.tint !== tint)) ?? 'green'
 

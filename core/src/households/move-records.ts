@@ -21,7 +21,7 @@ function withPeopleMapped(records: Partial<RecordLists>, keyOf: PersonMap): Reco
   ) as RecordLists
 }
 
-/** The household as it would be had `me` founded it, so that an export means the same in their own. */
+/** The records as they would be if `me` had founded the household, so that this member can import their export. */
 export function asFoundedBy(records: RecordLists, me: string, founder: Person): RecordLists {
   const people = [...records.people.filter(({ id }) => id !== me), founder]
   return withPeopleMapped({ ...records, people }, key => (key === me ? FOUNDER : key || founder.id))
@@ -38,7 +38,7 @@ export interface Move {
   peopleThere: readonly Person[]
 }
 
-/** What the chosen packs and prescriptions become in another household. A person there of the same name is the same. */
+/** What the chosen packs and prescriptions become in another household. People are matched there by name. */
 export function recordsToMove(own: RecordLists, move: Move): RecordLists {
   const { itemIds, prescriptionIds, stock, countedAt, me, peopleThere } = move
   const listed = <Kind extends RecordKind>(kind: Kind) => own[kind].filter(isListed) as RecordOf<Kind>[]

@@ -4,7 +4,7 @@ import type { PlannedNotice } from '../reminders'
 import { type IntakeSources, intakeTimeOf, isAlike, type LoggedMedicine, takenAfter, wholeMinuteOf } from '../safety'
 import { DAY_MS, MINUTE_MS } from '../time'
 
-// Every figure here is the person's own. The app keeps time and count against them, and proposes none.
+// The person enters every figure here. The app checks doses against them, and proposes none.
 
 export interface LimitSources extends IntakeSources {
   limits: readonly Limit[]
@@ -52,7 +52,7 @@ export function limitStatusOf(limits: readonly Limit[], sources: IntakeSources, 
 export type LimitBreach =
   { kind: 'interval'; minutes: number; nearest: Dose } | { kind: 'count'; most: number; withThis: number }
 
-/** What one more dose at that time would go past. A dose that is entered late is judged against later ones too. */
+/** The limits that one more dose at that time would break. A dose entered late is compared with later doses too. */
 export function breachesOf(limits: readonly Limit[], sources: IntakeSources, time: number): LimitBreach[] {
   const at = wholeMinuteOf(time)
   const distanceOf = (dose: Dose) => Math.abs(intakeTimeOf(dose) - at)

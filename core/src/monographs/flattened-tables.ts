@@ -2,7 +2,7 @@ import type { Block } from './blocks'
 import { type Signs, signsOf } from './table-signs'
 
 const FEWEST_BARE_CELLS = 5
-/** A cell may hold whole sentences, so the search for a table's end goes on until the evidence has fallen by this much. */
+/** A cell may hold whole sentences, so the search for a table's end goes on until the score has fallen by this much. */
 const PATIENCE = 9
 const LONGEST_LAST_CELL = 8
 

@@ -4,7 +4,10 @@ import { MIXED_TABLE_NOTICE, type Paragraph, TABLE_NOTICE } from './paragraphs'
 
 const LONGEST_SUBHEADING = 160
 const DEEPEST_SUBHEADINGS = 4
-/** Mostly lists with no marks, which look like cells. An allergen or a contraindication must never be left out for that. */
+/**
+ * Sections that are mostly unmarked lists, which look like table cells. They are never left out as tables, since that
+ * could hide an allergen or a contraindication.
+ */
 const LISTS = ['2', '2.1', '2.2', '3', '4.1', '4.3', '6.1', '6.3', '6.4', '6.5']
 /** Its tables hold no doses, and without them a medicine would seem to have no side effects. */
 const SIDE_EFFECTS = '4.8'

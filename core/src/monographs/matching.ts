@@ -8,7 +8,7 @@ import type { Subject } from './subjects'
 
 const INGREDIENT_STEM_LENGTH = 6
 
-/** 0,05% against 0,1%. "2%" against "20 мг/мл" is only another spelling. */
+/** True for 0,05% and 0,1%. False for "2%" and "20 мг/мл", which are one strength in two spellings. */
 function areOtherFigures(one: string, other: string) {
   const [ours, theirs] = [amountsKeyOf(one), amountsKeyOf(other)]
   const unitsOf = (key: string) => key.replace(/\d[\d.e+]*/g, '#')

@@ -2,7 +2,7 @@ import { isListItem } from './blocks'
 import type { MonographSection, SectionText } from './schema'
 import { SUMMARY_OUTLINE } from './summary-outline'
 
-// These stand in the text itself, so that any program which shows it shows them too.
+// These notices are put into the text itself, so that every API client shows them.
 export const TABLE_NOTICE = '[Здесь таблица. Смотрите её в листке-вкладыше.]'
 export const MIXED_TABLE_NOTICE =
   '[Ниже таблица без разметки: её столбцы могли смешаться. Сверьте с листком-вкладышем.]'

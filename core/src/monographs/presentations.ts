@@ -1,7 +1,7 @@
 import { isEqual, uniq } from 'es-toolkit'
 import { readStrengths } from '../verdicts/strengths'
 
-/** Words that registers add or drop at will. That a tablet is coated counts; what with does not, unless it is enteric. */
+/** Words that registers add or omit for one and the same form. The kind of coating is among them, unless it is enteric. */
 const IDLE_WORD =
   /^(для|и|с|со|в|примен|введен|пригот|приема|покрыт|пленоч|сахарн|дозиро|действ|высвоб|детей|тверды|мягкие|желати|спирто|лекарс)$/
 const FLAVOUR = /[[(][^\])]*[\])]?|(со вкусом|с ароматом).*/g

@@ -8,13 +8,13 @@ import { readHolder, readIngredients, readSubjects, type Subject } from './subje
 import { splitByHeadings, type SummaryFault } from './summary-headings'
 import { headingOf, SUMMARY_OUTLINE } from './summary-outline'
 
-/** Without these, what is shown of a medicine is one-sided. */
+/** A summary without these would show a medicine's uses but not its risks. */
 const SAFETY_SECTIONS = ['4.3', '4.4', '4.5', '4.6', '4.8', '4.9']
 /** Each fills a tab of its own, whose name is heading enough. */
 const UNTITLED_SECTIONS = ['2', '4.2', '4.3']
 const DATE = /\d{4}-\d\d-\d\d|\d\d?\.\d\d?\.\d{4}|\d\d? \p{L}{3,8} \d{4}/u
 
-/** What it is for comes from its own sections. A file's name and head are a collector's, and some name another medicine. */
+/** The medicine is read from the summary's own sections. File names and headers are ignored, since some are wrong. */
 export interface ProductSummary {
   subjects: Subject[]
   ingredients: string

@@ -32,7 +32,7 @@ export type SummaryFault = { error: 'no_sections' } | { error: 'repeated_section
 const beginsLike = ({ title }: OutlineEntry, words: string) =>
   words.toLowerCase().startsWith(title.slice(0, TITLE_STEM_LENGTH).toLowerCase())
 
-/** A PDF's text may leave a heading's number on the line before. That number is truer than one which a converter gave the title. */
+/** A PDF's text may leave a heading's number on the line before. It replaces any number that a converter added. */
 function rejoinNumbers(lines: Line[]) {
   for (const [place, line] of lines.entries()) {
     const [next, found] = [lines[place + 1], TRAILING_NUMBER.exec(line.text.slice(-8))]
@@ -68,7 +68,7 @@ function candidateAt(lines: Line[], place: number): Candidate[] {
   return [{ entry, place, words, weight: (isMarkedUp ? 4 : isTitleAlone ? 6 : 3) - Number(entry !== own) }]
 }
 
-/** The weightiest run of candidates that follows the outline's order. Of equals the later wins, as over a contents page. */
+/** The best-scoring run of candidates in the outline's order. The later wins a tie, which skips a table of contents. */
 function inOutlineOrder(candidates: Candidate[]): Candidate[] {
   const runs: { weight: number; headings: Candidate[] }[] = []
   for (const candidate of candidates) {

@@ -59,7 +59,7 @@ export class SummaryMatcher {
     for (const maker of product.aliases.makers) this.makers.add(maker)
   }
 
-  /** With none, `lacking` is the first thing that no product had. */
+  /** If no product matches, `lacking` names the first test that all of them failed. */
   productsOf(summary: ProductSummary): { products: ListedProduct[]; lacking?: 'name' | 'company' | 'presentation' } {
     const registered = this.under(ownNumbersIn(summary.registration))
     const found = summary.subjects.map(subject => {

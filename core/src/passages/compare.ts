@@ -57,7 +57,7 @@ function contextOf(paragraphs: Paragraph[], place: number): number[] {
 
   const lead = reach(place, -1, isInList)
   const next = paragraphs[place]?.text.endsWith(':') ? Math.min(end, reach(place + 2, 1, isInList)) : place + 1
-  // A subheading further up may be of another subject, if one between was not recognised.
+  // Only a subheading directly above is quoted: one further up may belong to another subject.
   return [heading === lead - 1 ? heading : -1, lead, ...range(place, next)].filter(at => at >= 0)
 }
 

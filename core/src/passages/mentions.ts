@@ -21,7 +21,7 @@ const OTHER_NAMES: Record<string, string> = {
 const plain = (text: string) => text.toLowerCase().replace(/ё/g, 'е')
 const stemOf = (word: string) => (word.length > 4 && !/[ае]м$/.test(word) ? word.replace(ENDING, '') : word)
 
-/** Its first telling word in any case: "варфарином" for Варфарин натрия, "зверобоя" for Зверобоя продырявленного трава. */
+/** Matches an ingredient's first distinctive word in any grammatical case: "варфарином" for Варфарин натрия. */
 const patternOf = memoize(({ key, name }: ActiveIngredient) => {
   const words = plain(name).match(/[a-zа-я]+/g) ?? []
   const isOfSubstance = (word: string) => splitIngredients(word).some(part => key.includes(part.key))

@@ -28,7 +28,7 @@ const dayPatterns = DAY_NAMES.map(names => new RegExp(`^(?:${names})$`))
 
 const WORD_END = '(?![a-zа-я])'
 const DAY = `(?:${DAY_NAMES.join('|')})${WORD_END}`
-// Doors open on round minutes, which tells a time from a date such as 08.01.
+// Opening times have round minutes, which tells them from a date such as 08.01.
 const TIME = `(\\d{1,2})(?:[:.-]([0-5][05]|59)(?::00)?)?(?!\\d)(?: ?(?:час(?:а|ов)?|ч)${WORD_END}\\.?)?`
 const SPAN = `(?:(?:с|c|from) ?)?${TIME} ?(?:-|до|по|to) ?${TIME}`
 

@@ -26,9 +26,9 @@ const SPELLINGS = [
 ]
 // After a slash or dash, a date starts only as in A1234/03.2028.
 const STARTS = '(?<![a-zа-я\\d?]|[\\d?][.,]|(?<!\\w{3})[\\d?][/-]|\\w[/-](?!\\d\\d[. ]20)|\\b\\d\\d ?[.,] ?)'
-// The r is «г.», for the year.
+// The recogniser reads the «г.» after a year as "r".
 const ENDS = '(?=[rг]?(?![a-zа-я\\d?]|[.,/-] ?\\d| \\d\\b))'
-// A pictogram is read as a character, which cannot be mistaken for a part of a whole ISO date.
+// A whole ISO date may follow any character, since a pictogram before it is read as one.
 const SPELLED_DATE = new RegExp(`(?:${FULL_YEAR}-${MONTH}-${DAY}|${STARTS}(?:${SPELLINGS.join('|')}))${ENDS}`, 'gi')
 
 const withZeros = (text: string) => text.replace(/(?<![a-np-z])o(?![a-np-z])/gi, '0')

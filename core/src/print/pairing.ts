@@ -64,7 +64,7 @@ function pairsFor(field: Field, labels: Label[], values: Value[]): Pair[] {
   return sortBy(pairs, ['cost']).slice(0, PAIRS_TRIED)
 }
 
-/** However far the coder missed the carton's labels, its values come in their order. */
+/** Values may be printed far from the carton's labels, but they keep the labels' order. */
 function costTogether(one: Pair, other: Pair) {
   if (one.value === other.value || one.label === other.label) return Infinity
   if (one.field === 'made' && other.field === 'expiry' && one.text >= other.text) return Infinity

@@ -42,7 +42,8 @@ const gapsIn = ({ line, start, end }: Span, taken: Span[]): Span[] =>
 
 function codeOf(span: Span) {
   const text = textOf(span)
-  // Five of 6,600 batches in the regulator's letters have the letter O.
+  // An O with no other letter beside it is read as zero: only five of 6,600 batches in the regulator's letters have
+  // one.
   const code = foldToLatin(text.replaceAll(' ', '')).replace(/O(?![A-NP-Z])|(?<![A-NP-Z])O/g, '0')
   const confidences = glyphsOf(span).flatMap(glyph => (glyph.text === ' ' ? [] : glyph.confidence))
   return { code, confidence: CODE_LETTERS.test(text) ? Math.min(...confidences) : 0 }

@@ -26,7 +26,7 @@ function plainStrengthOf({ strength, form }: ProductListing) {
   return ['%', 'мг/мл', 'mg/ml'].includes(unit) ? { amount, unit } : undefined
 }
 
-/** 5 mg against 10 mg. "5%" against "50 мг/мл" is only another spelling. */
+/** True for 5 mg and 10 mg. False for "5%" and "50 мг/мл", which are one strength in two spellings. */
 function plainlyDifferInStrength(one: ProductListing, other: ProductListing): boolean {
   const [a, b] = [plainStrengthOf(one), plainStrengthOf(other)]
   return a !== undefined && b !== undefined && a.unit === b.unit && a.amount !== b.amount

@@ -8,7 +8,10 @@ function inCyrillic(word: string): string {
   return word.replace(/sch|[scpt]h|[a-z]/g, l => LATIN_SOUNDS[l] ?? CYRILLIC_BY_LATIN.charAt(l.charCodeAt(0) - 97))
 }
 
-/** Foreign names are spelled by ear: Вэллком and Веллком, Хамельн and Хамелн. The lists below are in this spelling. */
+/**
+ * Foreign names are transliterated in several ways: Вэллком and Веллком. This folds them to the spelling of the lists
+ * below.
+ */
 export const byEar = (word: string) =>
   inCyrillic(word)
     .replace(/[ёэ]/g, 'е')

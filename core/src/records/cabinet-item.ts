@@ -64,7 +64,7 @@ export const cabinetItemRules: KindRules<CabinetItem> = {
     },
     product: {
       fields: ['productId', 'productName', 'manufacturer', 'formName'],
-      // Or one product could end up with the strength of another that a second phone chose.
+      // Otherwise a merge could give the product that one phone chose the strength of the product that another chose.
       confirms: ['inn', 'strength', 'form', 'gtin'],
     },
     removal: removalGroup,

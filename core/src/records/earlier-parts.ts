@@ -31,7 +31,7 @@ export const earlierPartSchema = z.discriminatedUnion('part', [
 export type EarlierPart = z.infer<typeof earlierPartSchema>
 
 const identityOf = ({ serial, part }: EarlierPart) => `${serial} ${part}`
-// PostgreSQL reorders keys, so only the characters are compared.
+// PostgreSQL reorders JSON keys, so the text's characters are sorted before it is compared.
 const contentOf = ({ was }: EarlierPart) => Array.from(JSON.stringify(was)).sort().join('')
 
 /** Keeps the changes of both phones. Where both hold one change, its earlier `until` is the corrected one. */

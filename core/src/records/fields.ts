@@ -4,7 +4,7 @@ import { instantSchema } from '../time'
 
 export const MAX_NAME_LENGTH = 500
 export const MAX_NOTE_LENGTH = 10_000
-/** Every photo that a record has had takes one. */
+/** So many because every photo that a record has ever had keeps a stamp. */
 const MAX_STAMPS = 1000
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.

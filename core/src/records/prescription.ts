@@ -20,7 +20,7 @@ export const prescriptionSchema = z.object({
   /** Photo ids, uploaded yet or not. */
   photoPaths: z.array(recordIdSchema).min(1).max(MAX_PRESCRIPTION_PHOTOS),
   extraPhotos: extraPhotosSchema,
-  /** Phones have between them removed every photo. This one went last, and stays listed until there is another. */
+  /** A prescription needs a photo. If a merge removes them all, the last one removed stays until another is added. */
   keptPhoto: recordIdSchema.optional(),
 })
 export type Prescription = z.infer<typeof prescriptionSchema>

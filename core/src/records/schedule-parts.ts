@@ -19,7 +19,7 @@ export const byTimeOfDay = <Value extends z.ZodType>(value: Value) =>
 /** The parts of a schedule that decide its doses. A change of one keeps what it was, for the days before. */
 export const SCHEDULE_PARTS = {
   pack: z.object({ itemId: recordIdSchema }),
-  /** No id means the account's owner. */
+  /** No id means the household's founder. */
   person: z.object({ personId: recordIdSchema.optional() }),
   amounts: z.object({
     dose: doseAmountSchema,

@@ -30,7 +30,7 @@ export function expiryNotices(items: readonly CabinetItem[], warnDays: number, z
   })
 }
 
-/** Both come at the hour of a dose, when the person is awake. */
+/** Warnings that the armed reminders run out. Both come at a dose's time of day, when the person is awake. */
 export const stoppingNotices = (stopsAt: number): PlannedNotice[] =>
   stopsAt === Infinity
     ? []

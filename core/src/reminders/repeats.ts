@@ -137,7 +137,7 @@ export function oneShotsOnly(
 }
 
 /**
- * A one-shot knows its date, so it is the better reminder. Schedules that outlast the one-shots are handed to repeats
+ * A one-shot trigger knows its date, so it is preferred. Schedules that outlast the one-shots are switched to repeats
  * one by one, the longest and cheapest first, and the mix that reaches furthest is kept.
  */
 export function oneShotsAndRepeats(
@@ -165,7 +165,7 @@ export function oneShotsAndRepeats(
     const grown = union(fixedIds, candidate.ids)
     if (grown.length === fixedIds.length || grown.length > slots || !outlastsBest(candidate.schedule)) continue
 
-    // Any schedule that needs no further trigger comes along.
+    // Schedules whose repeats are all among these now repeat too, at no extra cost.
     fixedIds = grown
     const repeated = candidates.filter(({ ids }) => isSubset(grown, ids))
     const repeatedTimes = new Map(repeated.map(({ schedule, times }) => [schedule.id, times]))

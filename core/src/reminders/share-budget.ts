@@ -8,7 +8,10 @@ import { type PlannedTrigger, soonestFirst } from './triggers'
 const timesADayOf = ({ schedules }: ReminderSources) =>
   uniq(schedules.filter(isReminding).flatMap(({ times }) => times)).length
 
-/** Shares go by the times of day, so that all reach about as far. What a small household leaves goes to the larger. */
+/**
+ * Divides the triggers by each household's number of dose times a day, so that all are armed about as far ahead.
+ * Triggers that a smaller household does not use go to the larger ones.
+ */
 function planEach(households: readonly ReminderSources[], budget: ReminderBudget, moment: Moment) {
   const needs = households.map((sources, index) => ({ sources, index, need: timesADayOf(sources) }))
   const left = { slots: budget.first, need: sum(needs.map(({ need }) => need)) }

@@ -18,10 +18,10 @@ const RESTOCK_DAYS = 30
 const LONGEST_COURSE_BOUGHT_WHOLE_DAYS = 90
 const MOST_PACKS = 99
 
-/** Takes what is drawn from an item, in parts, and answers whether to go on with that item. */
+/** Told of each amount drawn from an item, in parts. Returns whether to go on with that item. */
 type DrawListener = (itemId: string, day: Day, parts: number) => boolean
 
-/** Plays every dose still to come, up to `lastDay`. Only the nearest days can have answers, or need a zone. */
+/** Simulates every dose still to come, up to `lastDay`. Only the nearest days can have answers, or need a zone. */
 function playDoses(sources: DoseSources, moment: Moment, lastDay: Day, draw: DrawListener) {
   const today = dayAt(moment.now, moment.zone)
   const tomorrow = addDays(today, 1)
@@ -73,7 +73,7 @@ export interface Shortfall {
   through: Day
 }
 
-/** Plays an item's schedules on `packs`, in their order and each only until it expires. */
+/** Simulates an item's schedules drawing on `packs`, in their order and each only until it expires. */
 export function shortfallOf(
   item: CabinetItem,
   packs: readonly CabinetItem[],

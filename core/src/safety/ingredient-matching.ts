@@ -77,7 +77,10 @@ function sharedByName({ inn = '', name = '' }: NamedMedicine, other: NamedMedici
 
 const JOINING_WORD = /\s(?:и|с|со|and|with)\s|[/&]/i
 
-/** A typed «парацетамол и кофеин» is two substances. So that «корневища и корни» is none, a part must be the other's whole. */
+/**
+ * A typed «парацетамол и кофеин» is two substances. A part must equal a whole ingredient of the other medicine, so that
+ * «корневища и корни» matches nothing.
+ */
 function sharedByPart(one: NamedMedicine, other: NamedMedicine): ActiveIngredient[] {
   const parts = activeIngredientsOf(one)
     .filter(({ name }) => JOINING_WORD.test(name))

@@ -16,7 +16,7 @@ import {
 
 // What follows from a schedule's length and phases. None of it needs a zone or the stored doses.
 
-/** The first of the days from `first` on of which a test holds, given that it then holds for good. */
+/** The first day from `first` on for which `holds` is true. A binary search, so it must then stay true. */
 function firstDayWhen(holds: (day: Day) => boolean, first: Day): Day | undefined {
   if (!holds(LAST_SUPPORTED_DAY)) return undefined
   let [low, high] = [0, daysBetween(first, LAST_SUPPORTED_DAY)]

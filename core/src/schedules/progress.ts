@@ -6,7 +6,7 @@ import { patternPlacesOn, type ScheduleVersion, type VersionedPlace, versionsOn,
 
 // How far a course has come. A dose that a pause or a late start left out does not count, so the next one takes its place.
 
-/** Any number of doses a day, up to eight, divides it. */
+/** Divisible by any number of doses a day up to eight, so each dose is a whole share of its day. */
 export const WHOLE_DAY = 840
 
 export interface Progress {
@@ -27,13 +27,13 @@ const plus = (one: Progress, other: Progress): Progress => ({
 
 const shareOf = ({ version }: VersionedPlace) => WHOLE_DAY / version.times.length
 
-/** A stop that ended an earlier course says nothing about one that is said to have started since. */
+/** A stop that ended an earlier course is ignored once the start date has been moved past it. */
 function countedFrom(startDate: Day, version: ScheduleVersion): ScheduleVersion {
   const isOfEarlierCourse = version.startDate !== startDate && version.from < startDate
   return { ...version, startDate, state: isOfEarlierCourse ? 'active' : version.state }
 }
 
-/** Days on which the version changes are counted dose by dose. Those between are alike, and are multiplied. */
+/** Days on which the version changes are counted dose by dose. The days between them are counted by multiplication. */
 export class ProgressCounter {
   private readonly versions: ScheduleVersion[]
   /** The progress at the start of the day after each uneven one, latest first. */

@@ -32,7 +32,10 @@ export interface DoseSlot extends DosePlace, Pick<ScheduleDraft, 'itemId' | 'per
   wording?: MedicineWording
 }
 
-/** East of where a schedule was made, the doses that were then still ahead fall before that instant. They still count. */
+/**
+ * East of the zone where a schedule was made, its first doses fall before `effectiveFrom`. This moves that instant back
+ * by the difference between the zones, so that they still count.
+ */
 export function effectiveFromIn({ effectiveFrom, effectiveZone }: ScheduleDraft, zone: string): number {
   if (!effectiveFrom) return -Infinity
   const from = Date.parse(effectiveFrom)
@@ -50,7 +53,7 @@ function samePlacesOf(schedule: ScheduleDraft, place: DosePlace): DosePlace[] {
   )
 }
 
-/** A dose whose time is moved later before it is missed gives way at once, or it would be asked for twice. */
+/** True of a dose whose time was moved later before it was missed. It is dropped, or it would be asked for twice. */
 function wasPutOff(schedule: ScheduleDraft, dose: PlannedDose): boolean {
   const at = wallTimeOf(dose)
   const moved = versionsOf(schedule).find(
@@ -135,7 +138,7 @@ export function indexDoses(doses: Iterable<Dose>, zone: string): DoseIndex {
     const rival = index.get(slotId)
     if (rival && isAnswered(rival)) {
       if (!isAnswered(dose)) continue
-      // Both lowered the stock, so both stay in sight.
+      // Two answers for one slot have both lowered the stock, so both stay listed.
       index.set(`twin:${rival.id}`, rival)
     }
     index.set(slotId, dose)

@@ -10,7 +10,7 @@ import { placeOfWallTime } from './versions'
 // Past doses are computed from a schedule's versions. They become records only when those versions are about to go.
 
 const LONGEST_KEPT_PAST_MS = 3660 * DAY_MS
-/** The rest is room for the changes of phones that have not synced. */
+/** Leaves room under the limit for the changes of phones that have not synced. */
 const EARLIER_PARTS_RELIED_ON = MAX_EARLIER_PARTS - 50
 
 /** In no zone does the schedule compute a dose before this instant. */

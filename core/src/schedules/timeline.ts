@@ -29,8 +29,8 @@ export const isKeptAsDue = (dose: Dose): boolean =>
   !dose.actedAt || dose.actedAt >= dose.dueAt || Boolean(dose.keptAsDue)
 
 /**
- * True for an unanswered dose whose time was then moved, once it is taken at the other time. One that was still pending
- * gives way to the later time at once, or it would be asked for twice.
+ * True of an unanswered dose whose time was moved, once it is taken at the other time. A pending dose is replaced by
+ * the later time at once, or it would be asked for twice.
  */
 function hasGivenWay(dose: Dose, place: DosePlace, schedule: Schedule, index: DoseIndex, zone: string) {
   return otherPlacesOf(schedule, place).some(({ day, time }) => {

@@ -5,7 +5,7 @@ import { groupByPresentation, strengthKeyOf } from './presentation'
 import type { MedicineSummary } from './schema'
 import { byText } from './words'
 
-/** A pack of each strength and form comes before a second of any, so the first few show the whole range. */
+/** Orders the packs so that one of each strength and form comes before a second of any, and sums up their range. */
 function survey(unordered: Product[]) {
   const packs = zip(...groupByPresentation(unordered))
     .flat()

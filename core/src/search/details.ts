@@ -22,7 +22,7 @@ const numbersIn = (words: readonly string[]) => ({
   amounts: inCommonUnits(words).filter(isNumber),
 })
 
-// These remember the catalogue's wordings, which repeat, and never a query.
+// Memoised for the catalogue's wordings only. Queries are unbounded, and must not go through these.
 const wordsOfFact = memoize(searchWordsOf)
 const numbersOfStrength = memoize((strength: string) => numbersIn(wordsOfFact(strength)))
 

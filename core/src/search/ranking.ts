@@ -25,7 +25,7 @@ const ENOUGH_MATCHES = 5
 const MOST_CANDIDATES = 40
 const MOST_LATER_WORDS = 8
 
-/** Ever more forgiving tries, each for names of at least `letters`. A round is made only if those before fell short. */
+/** Ever looser searches, each for queries of at least `letters`. A stage runs only if those before found too little. */
 const ROUNDS = [
   [{ by: 'spelling', edits: 0, letters: 1 }],
   [

@@ -5,7 +5,7 @@ import { type CabinetItem, type Dose, packQtyIn, stockTimeOf } from '../records'
 type CountedItem = Pick<CabinetItem, 'id' | 'countedAt'>
 type Counting = Pick<CabinetItem, 'unit' | 'packQty' | 'otherUnits'>
 
-/** What was taken from an item, in each unit that doses were recorded in. It is converted once, so rounding never adds up. */
+/** What was taken from an item, in each unit that doses were recorded in. It is converted once, so it is rounded once. */
 export type Used = readonly { unit: string; parts: number }[]
 
 export function addUsed(used: Used, more: Used, sign: 1 | -1 = 1): Used {

@@ -32,7 +32,7 @@ export const syncPositionSchema = z.object({
 })
 export type SyncPosition = z.infer<typeof syncPositionSchema>
 
-/** Only such a client is given history. */
+/** History is sent only to a client that has fetched all the recent changes. */
 export const isCaughtUp = ({ seen, fetched }: SyncPosition): boolean => fetched > 0 && fetched === seen
 
 export const syncRequestSchema = z.object({
@@ -79,7 +79,7 @@ export const syncReplySchema = z.object({
 })
 export type SyncReplyBody = z.infer<typeof syncReplySchema>
 
-/** The news leaves out a request's own write, so its answers must hold the schedules that it ended too. */
+/** A reply's news leaves out the request's own write, so the schedules that this write ended go among its answers. */
 export const answersTo = ({ answers, changes }: Record<'answers' | 'changes', KindedRecord[]>): KindedRecord[] =>
   unionBy(answers, changes, ({ kind, record }) => recordKey(kind, record.id))
 

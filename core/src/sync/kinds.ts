@@ -42,7 +42,7 @@ export const RECORD_SCHEMAS = {
 export type RecordKind = keyof typeof RECORD_SCHEMAS
 export const RECORD_KINDS = Object.keys(RECORD_SCHEMAS) as RecordKind[]
 
-/** What an account can hold, deleted records included. Forty doses a day take over thirty years to reach it. */
+/** What a household can hold, deleted records included. Forty doses a day take over thirty years to reach it. */
 export const recordLimitOf = (kind: RecordKind) => (kind === 'doses' ? 500_000 : 100_000)
 
 export type RecordsByKind = { [Kind in RecordKind]: z.infer<(typeof RECORD_SCHEMAS)[Kind]> }

@@ -6,7 +6,7 @@ import type { StoredRecord } from './kinds'
 
 // The times that order a household's events: stamps, counts, and when a dose drew on stock.
 
-/** Honest clocks differ by this much. Correcting within it could put a count before a dose that it followed. */
+/** Correct clocks can differ by this much. Correcting a smaller error could put a count before a dose that it followed. */
 export const CLOCK_TOLERANCE_MS = 2000
 
 const INSTANT_FIELDS = ['updatedAt', 'countedAt', 'removedAt', 'deletedAt'] as const
@@ -38,7 +38,7 @@ export function withTimesMoved<Moved extends Timed>(record: Moved, move: (time: 
   return (countsAt === drewOnStockAt(moved) ? moved : { ...moved, countsAt }) as Moved
 }
 
-/** A future stamp would block every honest edit, so it becomes the present. */
+/** A future stamp would win against every later edit, so it becomes the present. */
 export function clampStamps<Clamped extends StoredRecord>(record: Clamped, present: string): Clamped {
   const limit = Date.parse(present)
   return withTimesMoved(record, time => (time > limit + CLOCK_TOLERANCE_MS ? limit : time))

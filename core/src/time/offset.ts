@@ -36,7 +36,7 @@ function offsetReader(zone: string): OffsetReader {
 
 const cachedReader = memoize((zone: string) => memoize(offsetReader(zone)))
 
-/** How far the zone's clocks are ahead of UTC, in milliseconds. Intl is slow on a phone, so it is asked once a week. */
+/** How far the zone's clocks are ahead of UTC, in milliseconds. Intl is slow on a phone, so offsets are cached by week. */
 export function offsetAt(time: number, zone: string): number {
   const read = cachedReader(zone)
   const weekStart = Math.floor(time / WEEK_MS) * WEEK_MS

@@ -12,11 +12,11 @@ export const EXPORT_MANIFEST_FILE = 'manifest.json'
 export const EXPORT_LIMITS = {
   /** The phone's file library counts bytes in 32 bits. */
   bytes: 2_000_000_000,
-  /** All that an account can hold. */
+  /** All that a household can hold. */
   records: sumBy(RECORD_KINDS, recordLimitOf),
   recordBytes: 2_000_000_000,
   jsonFileBytes: 4_000_000,
-  /** A phone may hold photos for which its account has no room. */
+  /** A phone may hold photos for which its household has no room on the server. */
   photos: 2 * MAX_PHOTOS_PER_ACCOUNT,
   recordFiles: 12_000,
 }

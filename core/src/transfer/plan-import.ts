@@ -45,7 +45,7 @@ function outcomeOf(
   find: FindRecord,
 ): ImportOutcome {
   if (held && !isListed(held)) return 'staysDeleted'
-  // The server signs an imported dose with this login, so the file's signature is no news.
+  // The server attributes an imported dose to this login, so a different `actedBy` in the file is no change.
   if (held && isSameRecord(withoutAttribution(held), withoutAttribution(merged))) return 'unchanged'
   if (parentsOf(kind, merged).some(parent => !find(parent.kind, parent.id))) return 'lacksParent'
   return held ? 'updated' : 'added'

@@ -27,7 +27,7 @@ export interface DeletedSince {
   isCopy: boolean
 }
 
-/** Derived, so that a second import finds the copy and makes no twin. */
+/** Derived from the original's id, so that a second import finds the copy and does not make another. */
 const copyIdOf = (id: string) => `restored-${digestOf(id)}`
 
 function indexOf(account: RecordLists) {

@@ -7,7 +7,7 @@ export const ownNumbersOf = ({ aliases }: ProductListing) => ownNumbersIn(aliase
 
 const hasMaker = ({ aliases }: ProductListing, maker: string) => aliases.makers.some(own => isSameMaker(own, maker))
 
-/** Whose the name is that these products share. A brand is not their ingredient's name, and is given to one maker only. */
+/** Who owns the name that these products share. A brand is not their ingredient's name, and belongs to one maker only. */
 export function ownershipOfName(namesakes: readonly ProductListing[], isMadeBy = hasMaker) {
   // One product for each set of makers and registrations: the rest are other pack sizes.
   const sources = uniqBy(namesakes, ({ aliases }) => [...aliases.makers, ...aliases.regNumbers].join()).map(

@@ -10,7 +10,7 @@ import { type Caution, cautionSchema, type CheckResult, type Judgement, type Let
 /** What is known about one barcode. It may hold more than bears on the batch in question. */
 export interface BarcodeEvidence {
   medicines: { product: Product; matches: LetterMatch[] }[]
-  /** Each batch's in the order of their import. */
+  /** The rows of each batch are in the order of their import. */
   rows: RegistryRow[]
   /** The same, for withdrawn batches of the packs that differ from this one only in their barcode. */
   twinRows?: RegistryRow[]

@@ -7,7 +7,7 @@ import { type BatchRange, isInRange, isNearlyInRange, isRange } from './batch-ra
 export interface BatchScope {
   /** As a person would read them out. */
   batches: string[]
-  /** Theirs, and those of readings that may be wrong: an extra batch number is safer than a lost one. */
+  /** The keys of `batches`, and of doubtful readings of the cell: an extra batch number is safer than a lost one. */
   keys: string[]
   ranges?: BatchRange[]
   isEveryBatch?: boolean

@@ -29,7 +29,7 @@ export const isAlarming = (outcome: LetterQuote['outcome']): boolean =>
 
 const strengthsOf = (row: RegulatorLetter) => readStrengths(descriptionOf(row))
 
-/** For letters that no product ties together. */
+/** Whether two letters are about the same medicine, where no product of the catalogue links them. */
 export const nameOneMedicine = (one: RegulatorLetter, other: RegulatorLetter): boolean =>
   tradeNameKey(one.tradeName) === tradeNameKey(other.tradeName) &&
   (one.manufacturer === other.manufacturer || isSameMaker(one.manufacturer, other.manufacturer)) &&
@@ -40,7 +40,7 @@ export function quoteOf({ row, scope }: ReadLetter, key: string, outcome: Letter
   return {
     outcome,
     tradeName: row.tradeName || row.regNumber,
-    // The remark that stands in for a smuggled pack's maker stands in for its form too.
+    // A letter about a smuggled pack has the same remark in its form's cell as in its maker's.
     form: namesNoMaker(row.form) ? undefined : withoutPackaging(row.form),
     manufacturer: namesNoMaker(row.manufacturer) ? undefined : row.manufacturer,
     batch,

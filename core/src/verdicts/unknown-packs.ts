@@ -8,7 +8,7 @@ import { mayMeanName, readMedicineName } from './medicine-names'
 import { distinctQuotes, isAlarming, nameOneMedicine, outcomeOf, quoteOf } from './quotes'
 import type { Caution, Judgement, LetterQuote, ListedPack } from './schema'
 
-/** A batch number such as "1" has been in letters for decades. */
+/** Capped, since a common batch number such as "1" is in very many letters. */
 const MAX_LETTERS_SHOWN = 50
 
 function quotesAmong(letters: FiledLetter[], key: string): LetterQuote[] {

@@ -86,7 +86,7 @@ function listedEvidence({ barcodes, letters }: WarningList, barcode: string): Ba
   return { medicines, rows: entry.rows ?? [], twinRows: entry.twinRows }
 }
 
-/** Undefined unless the list warns about this pack. It holds no approvals, so its silence is no answer. */
+/** Undefined unless the list warns about this pack. The list holds no approvals, so undefined is no all-clear. */
 export function checkInList(list: WarningList, { gtin, batch }: PackQuery): CheckResult | undefined {
   const evidence = listedEvidence(list, gtin)
   const judgement = evidence && judgeBatch(batchKey(batch), evidence)

@@ -30,7 +30,7 @@ export function Camera({ ref, initialViewState, minZoom, maxZoom, maxBounds }: C
   return null
 }
 
-/** Its source reads its props. */
+/** Draws nothing itself: its source reads its props. */
 export const Layer = () => null
 
 export function GeoJSONSource({ ref, id = '', data, children, onPress, ...options }: GeoJSONSourceProps) {

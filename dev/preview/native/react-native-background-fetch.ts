@@ -1,6 +1,6 @@
 let handleRun: ((taskId: string) => unknown) | undefined
 
-// A page has no life while closed, so `backgroundRun()` in the browser's console, or in a test, grants one.
+// A closed page cannot run, so `backgroundRun()` in the browser's console, or in a test, starts a background run.
 Object.assign(globalThis, { backgroundRun: () => handleRun?.('preview') })
 
 export default {

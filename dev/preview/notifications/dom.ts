@@ -11,7 +11,7 @@ export function element<Tag extends keyof HTMLElementTagNameMap>(
   return made
 }
 
-/** Outside the app's own root, as the phone's own furniture is. */
+/** Mounted outside the app's root, since it stands for the phone's own interface. */
 export function mount<Part extends Node>(part: Part) {
   document.body.prepend(part)
   return part

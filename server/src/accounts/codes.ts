@@ -10,7 +10,7 @@ import { signInCodes } from './tables'
 export const CODE_LIFE_MS = 10 * MINUTE_MS
 const TRIES_PER_CODE = 5
 
-// The daily quota keeps a patient guesser to a hundred tries a day at one address.
+// The daily quota limits guessing to a hundred tries a day for one address.
 const addressQuotas = [
   defineQuota({ name: 'codes lately', limit: () => 5, windowMs: CODE_LIFE_MS }),
   defineQuota({ name: 'codes a day', limit: () => 20, windowMs: DAY_MS }),
@@ -28,12 +28,12 @@ const callersTries = defineQuota({
 
 const codesOf = (secret: Buffer, address: string) => eq(signInCodes.addressHash, keyedHash(secret, 'address', address))
 
-/** Throws if the code has certainly not left. */
+/** Throws only if the code was certainly not sent. */
 export type SendCode = (code: string) => Promise<'sent' | 'unconfirmed'>
 
 /**
- * The code is stored first, since it may arrive before the service answers. Once delivered it replaces the earlier ones.
- * An unconfirmed one works beside them and counts. A failed one costs the address nothing.
+ * The code is stored first, since it may arrive before the service answers. A delivered code replaces the earlier ones.
+ * An unconfirmed one works beside them, and counts against the quota. A failed one does not count.
  */
 export async function issueCode(context: Context, address: string, network: string, send: SendCode) {
   const { db, now, secret } = context
@@ -53,7 +53,7 @@ export async function issueCode(context: Context, address: string, network: stri
 
   const outcome = await send(code).catch(async error => {
     const [unsent] = await db.delete(signInCodes).where(eq(signInCodes.id, stored.id)).returning()
-    // A code that was guessed at meanwhile stays counted, or an outage would give guesses without end.
+    // A code that was tried meanwhile still counts, or an outage would allow unlimited guesses.
     if (unsent?.tries === 0) for (const quota of addressQuotas) await quota.refund(context, address)
     throw error
   })
@@ -65,7 +65,7 @@ export async function issueCode(context: Context, address: string, network: stri
 export interface Attempt {
   address: string
   code: string
-  /** With the same one, a right code whose reply was lost can be sent again. */
+  /** A used code works again with the same `requestId`, in case the reply was lost. */
   requestId?: string
 }
 

@@ -10,7 +10,7 @@ import { deleteUser, hasIdHashIn, idHashOf, rowsOfHashes } from './users'
 
 export type DeleteAccount = (context: Context, userId: string) => Promise<void>
 
-/** `domains` are those that hear of an account's deletion. */
+/** Each of `domains` has its `beforeAccountDeletion` called. */
 export const createAccountDeleter =
   (domains: Domain[]): DeleteAccount =>
   async (context, userId) => {

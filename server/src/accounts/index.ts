@@ -12,7 +12,7 @@ export { accountDeleted, requireLiveSession, sessionIsLive } from './sessions'
 export type { Login } from './tokens'
 export { changeProfile, findUser } from './users'
 
-/** `domains` are those that hear of an account's deletion. */
+/** Each of `domains` is told of an account's deletion. */
 export function createAccountsDomain(domains: Domain[]): Domain {
   const deleteAccount = createAccountDeleter(domains)
   const deleteAgain = (context: Context) => keepDeletions(context, domains)

@@ -15,12 +15,12 @@ export const SESSION_IDLE_LIFE_MS = 180 * 24 * 3_600_000
 export const accountDeleted = () => new ApiError(401, 'account_deleted', 'This account has been deleted.')
 const invalidRefreshToken = () => new ApiError(401, 'invalid_refresh_token', 'This login has ended. Sign in again.')
 
-/** True while the login of the placeholder `sessionId` stands: not signed out, and its account not deleted. */
+/** True while the login of the placeholder `sessionId` is valid: not signed out, and its account not deleted. */
 export const sessionIsLive = sql`exists (select from ${sessions} where ${sessions.id} = ${sql.placeholder('sessionId')})`
 
 const selectLiveness = preparedSql<{ live: boolean }>('session_is_live', sql`select ${sessionIsLive} as live`)
 
-/** `account_deleted` wipes the phone, so an account that is merely absent, as after a restore, is never called so. */
+/** `account_deleted` wipes the phone, so it is never given for an account that is merely absent, as after a restore. */
 const reasonForEnd = async (db: Database, { userId }: Login, otherwise: () => ApiError) =>
   (await wasDeleted(db, userId)) ? accountDeleted() : otherwise()
 

@@ -14,7 +14,7 @@ import { endSession, openSession, refreshSession } from './sessions'
 
 const bodyLimit = 8 * 1024
 
-// The first two have quotas of their own, kept in the database.
+// Asking for a code and trying one have quotas of their own, kept in the database.
 export const signInRoutes = [
   defineRoute({
     method: 'post',

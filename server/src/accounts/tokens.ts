@@ -20,7 +20,7 @@ export async function issueTokens({ now, secret }: Context, login: Login): Promi
   const expiresAt = new Date(now().getTime() + ACCESS_TOKEN_LIFE_MS)
   return {
     accessToken: await unsigned('access', login).setExpirationTime(expiresAt).sign(secret),
-    // Its session decides how long it lasts, so that a long-silent phone still learns that its account is gone.
+    // The session expires, not the token, so that a long-unused phone still learns that its account was deleted.
     refreshToken: await unsigned('refresh', login).sign(secret),
   }
 }

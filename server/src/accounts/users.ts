@@ -45,7 +45,7 @@ export async function changeProfile(db: Database, userId: string, change: Profil
   return row && toUser(row)
 }
 
-/** A repeat, or an older text on another phone, leaves the date alone. */
+/** Agreeing again, or to an older text on another phone, does not change the date of consent. */
 export async function recordConsent(db: Database, userId: string, version: number, now: Date) {
   await db
     .update(users)

@@ -39,7 +39,7 @@ interface Claim {
   rosterRevision: number
 }
 
-/** If the process dies, they come due again at `until`. */
+/** Claims the due households until `until`, when they are due again if this process has died. */
 export const claimDueHouseholds = preparedSql<Claim>(
   'claim_due_households',
   sql`update ${households} set judge_at = ${placeholder('until')} where id = any(array(
@@ -80,7 +80,7 @@ const storeJudgeTimes = preparedSql(
       and households.id = next.id and households.revision = next.revision and roster_revision = next."rosterRevision"`,
 )
 
-/** One that has changed since its claim is due already, and one that is locked comes due when the claim ends. */
+/** Skips a household that has changed since its claim, which is due already, and a locked one, whose claim will expire. */
 export const releaseHouseholds = (db: Database, times: readonly (Claim & { at: string | null })[]) =>
   storeJudgeTimes(db, { times: JSON.stringify(times), ids: `{${times.map(({ id }) => id).join()}}` })
 

@@ -28,7 +28,7 @@ const currentProducts = cachedUntilImport('products', async (_db, { context }) =
 
 type RowsByBarcode = Map<string, RegistryRow[]>
 
-/** A pack picked from a list may have been given its twin's barcode, and must still show a withdrawal under its own. */
+/** A pack picked from a list may have the barcode of an identical pack, and must still show its own withdrawals. */
 async function rowsOfTwins(withdrawnRows: RowsByBarcode, catalogue: Catalogue, namesakes: Namesakes) {
   const twinsOf = (product: Product) =>
     namesakes

@@ -33,7 +33,7 @@ function verdictsBy(evidence: BarcodeEvidence) {
   }
 }
 
-/** A range counts as one batch, and so do all those that nothing lists by number. */
+/** A range counts as one batch, and so do all the unlisted batches together. */
 function countDifferences(before: BarcodeEvidence, after: BarcodeEvidence): number {
   const [earlier, later] = [verdictsBy(before), verdictsBy(after)]
   return union(earlier.keys, later.keys).filter(key => earlier.on(key) !== later.on(key)).length

@@ -46,7 +46,7 @@ async function runOrHandOver(task: Task, args: string[], settings: Settings, ter
     const opened = await openContextIfFree({ settings, log, now })
     if (opened) return task(opened.context, terminal).finally(opened.close)
 
-    // The server would take the path for a stream of its own, and wait on it with the database held.
+    // The server would open its own stream under such a path, and wait on it while holding the database.
     const stream = args.find(argument => OWN_STREAM.test(argument))
     if (stream) throw new CommandError(`The running server cannot reach this command's ${stream}. Name a file instead.`)
 

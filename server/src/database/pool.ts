@@ -63,7 +63,7 @@ export function openPool({ connectionString, size, deadlineMs }: PoolOptions, lo
     })
 
   function close() {
-    // A silent peer never answers a goodbye, and its socket would keep the process alive.
+    // A hung server never acknowledges the close, and its socket would keep the process alive.
     setTimeout(() => sockets.forEach(socket => socket.destroy()), GOODBYE_LIMIT_MS).unref()
     return pool.end()
   }

@@ -38,7 +38,7 @@ export const serverAccessTo = (householdId: string): HouseholdAccess => ({
 
 const { placeholder } = sql
 
-/** A placeholder that the planner cannot look at. One that lets it drop a branch has the statement planned on every call. */
+/** A placeholder whose value the planner cannot see. If the value let it drop a branch, it would plan every call anew. */
 export const unseenValue = (name: string, type: string) => sql`(select ${placeholder(name)}::${sql.raw(type)})`
 
 const hasRole = sql`(households.owner_id = ${placeholder('userId')} or exists (select from ${members}

@@ -8,7 +8,7 @@ import { households } from './tables'
 export const CHANGES_CHANNEL = 'household_changes'
 const channel = sql.raw(`'${CHANGES_CHANNEL}'`)
 
-/** Commits that notify take turns across the whole database, so a household that has only ever had one phone does not. */
+/** PostgreSQL runs commits that notify one at a time, so a household that has only ever had one phone does not notify. */
 export const announceChange = sql`case when roster_revision > 0 then pg_notify(${channel}, id::text)::text end`
 
 export const judgeAgain = sql`judge_at = case when judge_at is not null then 'epoch'::timestamptz end`

@@ -3,7 +3,7 @@ import { leaveEveryHousehold } from './account-deletion'
 import { endAccessAgain } from './after-restore'
 import { householdRoutes } from './routes'
 
-// Apart from the index, which the records import.
+// Not exported from the index: the records import that, which would make a cycle.
 export const householdsDomain: Domain = {
   routes: householdRoutes,
   beforeAccountDeletion: leaveEveryHousehold,

@@ -51,10 +51,10 @@ const storeReport = ({ db, now }: Context, access: PhoneAccess, report: PhoneRep
       .insert(phones)
       .values({ householdId, userId, sessionId, ...set })
       .onConflictDoUpdate({ target: [phones.householdId, phones.sessionId], set })
-    // Of a member's phones, the one that has moved is with them.
+    // A member's zone follows whichever of their phones has changed zone, since they carry that one.
     const zone = before.stored?.zone !== report.zone && knownZone(report.zone)
     if (zone) await tx.update(members).set({ zone }).where(isMember(householdId, userId))
-    // Changes are announced only once the roster's revision has risen, so the first company raises it.
+    // Changes are announced only once the roster's revision is above 0, so a second phone or member raises it.
     if (before.rosterRevision > 0 ? isNews(report, before) : hasCompany(before)) await noteRosterChange(tx, householdId)
   })
 

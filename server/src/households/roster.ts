@@ -14,7 +14,7 @@ import { households, members, phones } from './tables'
 const { placeholder } = sql
 const now = sql`${placeholder('now')}::timestamptz`
 
-// A phone that has been silent for two weeks may have lost the app.
+// A phone that has been silent for two weeks may no longer have the app, so it is not counted as ringing.
 const memberJson = sql`json_build_object('userId', user_id, 'personId', person_id, 'zone', zone,
   'role', case when user_id = households.owner_id then 'owner' when can_edit then 'editor' else 'viewer' end,
   'ringsFor', array(select distinct jsonb_array_elements_text(rings_for) from ${phones}

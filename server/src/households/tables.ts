@@ -54,7 +54,7 @@ export const householdColumn = () =>
     .notNull()
     .references(() => households.id, { onDelete: 'cascade' })
 
-/** The owner is one of them. */
+/** Includes the owner. */
 export const members = pgTable(
   'members',
   {
@@ -79,7 +79,7 @@ export const members = pgTable(
   ],
 )
 
-/** Where deleting an account has still to erase it. */
+/** The households that an account has left, from which it must still be erased when it is deleted. */
 export const formerMembers = pgTable(
   'former_members',
   {
@@ -121,7 +121,7 @@ export const phones = pgTable(
   ],
 )
 
-/** All that tells a membership which has ended, and is wiped from phones, from one that a restore has lost. */
+/** Ended memberships. A phone wipes a household only if it is listed here, since a restore can lose a membership too. */
 export const departures = pgTable(
   'departures',
   {

@@ -22,7 +22,7 @@ export function createAdmission(context: Context) {
     try {
       caller = await access.identify(bearerTokenOf(request), context)
     } catch (error) {
-      // Access tokens expire all the time, and a phone must hear 401 to renew one, however many share its address.
+      // A refused access token is not counted: they expire all the time, and a phone renews one only after a 401.
       if (error instanceof ApiError && access.scheme !== 'accessToken') await count(`refused ${networkOf(request)}`)
       throw error
     }

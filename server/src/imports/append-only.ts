@@ -83,7 +83,7 @@ export async function withdrawRows(tx: Transaction, { table }: AppendOnlyTable) 
   return rows[0]?.count ?? 0
 }
 
-/** So many `rows` of an undone import are still in force, because the import `id` holds them too. */
+/** The number of an undone import's `rows` that stay in force because the import `id` holds them too. */
 export type Keeper = { undoneId: number; id: number; fileName: string; rows: number }
 
 export async function findKeepers(db: Database): Promise<Keeper[]> {

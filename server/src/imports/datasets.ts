@@ -104,7 +104,7 @@ export function cachedUntilImport<Value>(kindOrKinds: string | string[], load: L
     return (cache.newest = entry)
   }
 
-  /** Waits for the load, if there is one. A cache that is built from this one must use it. */
+  /** Waits for a load that is under way. A cache that is built from this one must call this, and not `current`. */
   async function newest(context: Context): Promise<Value> {
     const { askedAt, states } = recentReading(context)
     return entryFor(context, askedAt, await states).value

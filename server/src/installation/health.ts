@@ -8,7 +8,7 @@ const MEGABYTE = 1024 * 1024
 const WRITE_PROBE_LIFE_MS = 2000
 const EMBEDDED_WAIT_MS = 50
 
-// PostgreSQL's disk may be on another machine, and an update fits into old pages. Only a new file shows that it has room.
+// PostgreSQL's disk may be on another machine, and an update can succeed on a full one. Only a new file proves room.
 const writeProbeOf = perContext(
   ({ db }) =>
     new LRUCache({

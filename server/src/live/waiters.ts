@@ -35,7 +35,7 @@ export const waitersOf = perContext(({ db }) => {
 
     return {
       end,
-      /** False if one of them is new, and so may have changed unheard. */
+      /** False if one of the ids is new, since a change to it may have been missed. */
       follow(wanted: readonly string[]) {
         const added = isOver ? [] : wanted.filter(id => !ids.has(id))
         for (const id of added) {

@@ -49,7 +49,7 @@ export async function findQuotableTexts(context: Context, query: QuotableQuery):
   const own = product && (await ownTextOf(context, product))
   if (own && coversInteractions(own)) return { inn, items: [own], isComplete: true }
 
-  // What is typed by hand with no telling form is nearly always swallowed, and a quotation names its own form.
+  // A medicine typed with no clear form is nearly always swallowed. A wrong guess shows, as a quotation names its form.
   const isUntold = !formName && (!form || form === 'other' || form === 'liquid')
   const routes = isUntold ? ['swallowed'] : likelyRoutesOf(formName, form)
   const [whole, parts] = [compositionKeyOf(inn || name), activeIngredientsOf({ inn, name }).map(({ key }) => key)]

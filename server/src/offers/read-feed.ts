@@ -47,7 +47,8 @@ export async function readFeed(context: Context, feed: Feed, report: ImportRepor
     const withdrawal = withdrawalOf(check)
     if (!withdrawal) report.stored++
     else report.skip(lot.line, `${lot.batch ? `Batch ${lot.batch}` : 'Every batch'} is ${withdrawal} by the regulator`)
-    // A withdrawn lot is kept, to go on sale if that is undone. But it would then be judged under its product's barcode.
+    // A withdrawn lot is stored, to go on sale if the withdrawal is undone. One under another barcode is dropped, since
+    // it would later be judged under its product's barcode.
     if (withdrawal && lot.gtin !== product.gtin) return
 
     const [byBatch, batch] = [lotsByProduct.get(product.id) ?? new Map<string, PacksOnSale>(), batchKey(lot.batch)]
@@ -69,7 +70,7 @@ export async function readFeed(context: Context, feed: Feed, report: ImportRepor
   }
   await checkSome()
 
-  // A broken export must not empty the shelves.
+  // A broken export must not clear the pharmacy's offers.
   const [first] = report.toJSON().skipped
   if (first && !namesAMedicine) throw new UnreadableFile(`No row can be used. Line ${first.line}: ${first.reason}.`)
   return new Map(Array.from(lotsByProduct, ([id, byBatch]) => [id, offerOf(byBatch)]))

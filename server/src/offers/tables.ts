@@ -26,7 +26,7 @@ export const offers = pgTable(
     productId: text().notNull(),
     kopecks: integer().notNull(),
     packs: integer().notNull(),
-    /** What the two figures above sum up, withdrawn lots included. Null if the feed named no batch. */
+    /** The lots behind `kopecks` and `packs`, withdrawn ones included. Null if the feed named no batch. */
     lots: jsonb().$type<StoredLot[]>(),
   },
   table => [

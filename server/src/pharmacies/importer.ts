@@ -39,7 +39,7 @@ function cityCell(cell: string) {
   return city?.code
 }
 
-/** Without an id a pharmacy is known by what and where it is, so that a repeated import makes no twins. */
+/** Without an id a pharmacy is known by its name and location, so that a repeated import adds no duplicates. */
 const codeOf = (place: object) => createHash('sha256').update(JSON.stringify(place)).digest('hex').slice(0, 16)
 
 function pharmacyLayout(report: ImportReport) {

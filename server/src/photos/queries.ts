@@ -83,7 +83,7 @@ export const storePhoto = ({ db, now }: Context, access: HouseholdAccess, photo:
       .onConflictDoNothing()
   })
 
-/** It leaves its record too, or a phone that holds it would send it again. */
+/** Also takes the photo off its record, or a phone that holds it would upload it again. */
 export const deletePhoto = ({ db, now }: Context, access: HouseholdAccess, photo: PhotoRef) =>
   inTransaction(db, async tx => {
     await lockHousehold(tx, access)

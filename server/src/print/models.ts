@@ -17,7 +17,7 @@ async function openModel(file: string) {
   }
 }
 
-/** The model is Chinese: it has wide twins of Latin characters, and thousands that no Russian pack bears. */
+/** The model is Chinese: it has full-width forms of Latin characters, and thousands that no Russian pack bears. */
 function plainFormOf(character: string) {
   const plain = character === '№' ? character : character.normalize('NFKC')
   return /^[ -~°№А-я]$/.test(plain) ? plain : '?'
@@ -30,7 +30,7 @@ export const loadModels = async () => ({
   orient: await openModel(join(dirname(files.detectionPath), 'ch_ppocr_mobile_v2.0_cls_infer.onnx')),
   /** For every 8 pixels along a line 48 high, the chance of each entry of `alphabet`. */
   recognise: await openModel(files.recognitionPath),
-  /** It begins with "nothing". */
+  /** The first entry stands for "no character". */
   alphabet: ['', ...(await readFile(files.dictionaryPath, 'utf8')).split('\n').map(plainFormOf), ' '],
 })
 

@@ -9,7 +9,7 @@ type Field = 'batch' | 'expiry'
 type Print = ReturnType<typeof readPrint>
 
 const FIELDS: Field[] = ['batch', 'expiry']
-// The recogniser's mistakes change with the view, and its right readings do not.
+// A misreading changes when the line is drawn differently, and a right reading does not.
 const FURTHER_VIEWS: View[] = [
   { stretch: 1.3, margin: { along: 0.5, across: 0.18 }, inkShare: 0.2 },
   { stretch: 1.15, margin: { along: 0.3, across: 0 }, inkShare: 0.26 },

@@ -51,7 +51,7 @@ export const selectFirstLeftOut = preparedSql<ChangedRow>(
   changedRows(DATED_KINDS, sql`${isHistory} and not ${isOwnWrite}`, sql`limit 1`),
 )
 
-/** Recent records too, since what counts as recent has moved since the news was read. */
+/** Includes recent records, since the start of "recent" has moved since the news was read. */
 export const selectHistory = preparedSql<ChangedRow>(
   'sync_history',
   changedRows(DATED_KINDS, sql`revision <= ${placeholder('upTo')}`),

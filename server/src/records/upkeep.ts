@@ -48,7 +48,7 @@ const rewriteRows = preparedSql(
   sql`with target as (select ${sql.placeholder('householdId')}::uuid as id) ${upsertRows}`,
 )
 
-/** Revisions stay, since each phone upgrades its own copy. */
+/** Revisions are not raised, since each phone upgrades its own copy and need not fetch it again. */
 async function upgradeHousehold(tx: Transaction, householdId: string) {
   const stored = await listRows(tx, householdId)
   const byKey = new Map(stored.map(({ kind, record }) => [recordKey(kind, record.id), record]))

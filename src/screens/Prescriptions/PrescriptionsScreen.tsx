@@ -14,7 +14,7 @@ import { NoPrescriptions } from './NoPrescriptions'
 
 const GAP = 12
 const NARROWEST_COLUMN = 156
-/** Fewer than this are found by eye. */
+/** A shorter list needs no search field. */
 const SEARCHABLE_FROM = 7
 
 export function PrescriptionsScreen({ navigation }: ScreenProps<'Prescriptions'>) {

@@ -16,7 +16,8 @@ export const onReconnect = (listener: () => unknown) =>
   })
 
 async function judgeProbe({ status }: Response) {
-  // NetInfo still passes on Android's own verdict, and then says nothing of a probe that agrees with the last one.
+  // Set here, since NetInfo sends no event for a probe that agrees with the last one, even after Android reported
+  // otherwise.
   onlineManager.setOnline(status === 200)
   return status === 200
 }

@@ -1,4 +1,4 @@
-// What an account and a household have in common. Either is called the owner here.
+// What accounts and households share. "Owner" here means either of them, and not a household's role.
 
 export type Stop = () => unknown
 

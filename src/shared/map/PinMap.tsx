@@ -78,7 +78,7 @@ export function PinMap({ label, pins, origin, chosen, onPinPress, onReturn }: Pi
         ref={map}
         accessibilityLabel={label}
         mapStyle={theme.isDark ? mapStyles.dark : mapStyles.light}
-        // A surface is not part of the view tree's picture, so it would not fade or slide with its screen.
+        // The default surface view is drawn outside the view tree, so it would not fade or slide with its screen.
         androidView='texture'
         attribution={false}
         logo={false}

@@ -1,4 +1,4 @@
-// The ground is quiet, and its green is pale, so that the only strong colours on the map are the pins.
+// The background is muted, and its green is pale, so that the only strong colours on the map are the pins.
 export const lightMap = {
   land: '#F4F2ED',
   industry: '#ECE9E4',

@@ -37,7 +37,7 @@ export type PendingNotification = KnownNotification & NotificationText & { at: n
 export type ShownNotification = KnownNotification & { shownAt: number }
 export type NotificationEvent = KnownNotification & { type: 'delivered' | 'dismissed' | 'opened' | ReminderAction }
 
-/** Each is true when the phone puts nothing in a reminder's way, as it is where the platform has no such setting. */
+/** Each is true if the setting lets reminders through, or if the platform has no such setting. */
 export interface NotifierPermission {
   notifications: boolean
   doseChannel: boolean

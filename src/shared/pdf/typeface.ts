@@ -21,7 +21,7 @@ export class Typeface {
       .normalize('NFC')
       .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
       .replace(/[ \p{Cc}\u2028\u2029]+/gu, ' ')
-      // Thirds are spelled out, and "1⅓" must not read as eleven of them.
+      // "⅓" is printed as "1/3", so without a space "1⅓" would become "11/3".
       .replace(/(\d)([⅓⅔])/g, '$1\u00a0$2')
       .trim()
     return Array.from(line, character => this.standInFor(character)).join('')

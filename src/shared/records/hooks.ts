@@ -16,7 +16,7 @@ export function useHousehold() {
 
 const useView = <Part>(select: (view: HouseholdView) => Part) => useStore(useHousehold().view, select)
 
-// Each follows the household's getter of the same name.
+// Each hook is the reactive form of a getter of `Household`.
 
 export const useRecords = <Kind extends ListedKind>(kind: Kind): readonly RecordOf<Kind>[] =>
   useView(view => view.records[kind])

@@ -21,7 +21,7 @@ export const wasRemovedWith = ({ kind, record }: RemovedRecord, owner: RemovedRe
 
 /**
  * Deletes a record so that it can be restored. Its schedules end, and `withBelongings` they and its prescriptions are
- * deleted too. What is kept still names the record: without a person's id it would read as the owner's.
+ * deleted too. Records that stay keep its id, since without a `personId` they would be the founder's.
  */
 export async function removeRecord(household: Household, kind: RemovableKind, id: string, withBelongings = false) {
   const belongingsOf = <Kind extends 'schedules' | 'prescriptions'>(other: Kind) =>

@@ -205,7 +205,7 @@ export class Account {
       state: this.state.folder(`households/${id}`),
       transport: transportWith(requestOptions(this.id, id)),
       settings: () => ({ ...exchangeSettings(), phone: phoneReportOf(household) }),
-      // The consent is the last step of signing in.
+      // Nothing syncs until the person has consented.
       isSignedOut: () => isLoginLapsed() || needsConsent(),
       now: () => Date.now(),
       zone: phoneTimeZone,

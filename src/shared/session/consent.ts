@@ -26,7 +26,7 @@ export const refreshConsent = async () => takeConsentFrom(await api.get('/me'))
 
 const OWN_ACCOUNT = /^\/(me|auth)\b/
 
-/** Until then nothing is sent to the account, and whatever a guest may ask is asked as a guest. */
+/** Before the consent nothing is sent to the account, and requests that are open to guests go without a token. */
 function holdUntilConsent(request: InternalAxiosRequestConfig) {
   if (!needsConsent() || OWN_ACCOUNT.test(request.url ?? '')) return request
   if (request.senderId && request.data) throw new CanceledError('The person has not given their consent')

@@ -9,7 +9,10 @@ const wasDeleted = (refreshToken: string) =>
       apiErrorOf(error)?.status === 401 ? apiErrorOf(error)?.code === 'account_deleted' : Promise.reject(error),
   )
 
-/** For an address that now opens a new account. Unless its owner deleted the former one, the server has lost it. */
+/**
+ * For an address that now signs in to a new account. The former's data moves to it, unless that one was deleted on
+ * purpose.
+ */
 export async function replaceAccount(former: Account, next: Account, formerRefreshToken: string | undefined) {
   if (!formerRefreshToken || !(await wasDeleted(formerRefreshToken))) await next.takeOver(former)
   await wipeLocalData(former.id)

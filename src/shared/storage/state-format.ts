@@ -46,7 +46,10 @@ function upgradeChecks(values: ReadonlyMap<string, Format1>) {
   return { [`${folder}/checks`]: { checks }, [`${folder}/verdicts`]: { known } }
 }
 
-/** Turns format 1 into format 2, on disk and in `values`. The old keys go last, so a kill only has it done again. */
+/**
+ * Upgrades format 1 to format 2, on disk and in `values`. The old keys are removed last, so it is repeated after a
+ * kill.
+ */
 export async function upgradeState(storage: StateStorage, values: Map<string, object>) {
   const oldKeys = [...values.keys()].filter(key => key === CHECKS_IN_FORMAT_1 || HOUSEHOLD_STATE_IN_FORMAT_1.test(key))
   if (oldKeys.length === 0) return

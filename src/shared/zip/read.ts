@@ -13,7 +13,7 @@ const END_BYTES = 22
 const MAX_COMMENT_BYTES = 0xffff
 const MAX_DIRECTORY_BYTES = 8_000_000
 const STORED = 0
-/** Deflate packs about 1000 to 1 at best, so this bounds what a lying entry can unpack before it is stopped. */
+/** Deflate packs about 1000 to 1 at best, so this bounds what an entry with a false size unpacks before it is stopped. */
 const INFLATE_STEP_BYTES = 4096
 
 export class NotZipError extends Error {}

@@ -79,7 +79,7 @@ async function locate(account: Account, { mayAsk = false, replacesChosenCity = f
   return true
 }
 
-/** For a button: it may ask for the permission, and says why if no position is found. A chosen place is left. */
+/** For a button: it may ask for the permission, and says why if it fails. A found position replaces the chosen landmark. */
 export async function locateOnRequest(account: Account, options: { replacesChosenCity?: boolean } = {}) {
   if (await locate(account, { ...options, mayAsk: true })) return chooseLandmark(undefined).catch(logFailure)
   if (usePosition.getState().status === 'failed') showToast(t('pharmacy.location.failed'), { kind: 'error' })

@@ -60,7 +60,7 @@ function takerFor(household: Household, cabinetStateOf: CabinetStateOf) {
     const taken = takenDose(dose, actedAt, correction)
     if (!dose.scheduleId || (dose.status === 'taken' && taken.amount === dose.amount)) return taken
     const countedAt = household.getRecord('cabinet', dose.itemId)?.countedAt ?? ''
-    // A dose from before the count is already out of the pack.
+    // A dose taken before the last count is already reflected in that count, so it draws on no second pack.
     if (taken.takenAt && taken.takenAt <= countedAt)
       return { ...taken, secondItemId: undefined, secondAmount: undefined }
 

@@ -14,7 +14,7 @@ const texts = () => openStorage('monographs')
 const listOf = accountState('monographs', { saved: [] as SavedMonograph[] })
 const lockOf = perAccount(() => new Mutex())
 
-/** What a person reads is as private as their cabinet. */
+/** Keys are per account, since what a person reads is as private as their cabinet. */
 const keyOf = (account: Account, productId = '') => `${account.id}/${productId}`
 
 export const productIdsAtHome = ({ households }: Account) =>
@@ -59,7 +59,7 @@ export const saveMonograph = (account: Account, monograph: Monograph, viewedAt?:
     })
   })
 
-/** With no time, they leave the recently viewed, and their texts go unless they are the cabinet's. */
+/** With no `viewedAt`, the products leave "recently viewed", and their texts are deleted unless they are in the cabinet. */
 export const setViewedAt = (account: Account, productIds: string[], viewedAt: number | undefined) =>
   withLock(account, () =>
     changeList(account, saved =>

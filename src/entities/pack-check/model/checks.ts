@@ -72,7 +72,7 @@ export const getCheck = (account: Account, id: string) => getChecks(account).fin
 const packKeysAtHome = ({ households }: Account) =>
   new Set(households.flatMap(household => household.getRecords('cabinet').map(packKey)))
 
-/** A warning that was told stays, so that a pack which comes back has its warning at once. */
+/** A verdict whose warning was notified is kept, so that the pack has its warning at once if it is added again. */
 export function forgetUnusedVerdicts(account: Account) {
   const [checked, atHome] = [new Set(getChecks(account).map(packKey)), packKeysAtHome(account)]
   return changeKnownVerdicts(account, known => {

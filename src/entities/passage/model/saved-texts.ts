@@ -17,7 +17,7 @@ import { type Account, type AccountService, accountState, perAccount } from '@/s
 import { openStorage } from '@/shared/storage'
 
 const REFRESH_AFTER_MS = 7 * DAY_MS
-/** A person is waiting to save or to take a dose. */
+/** Short, since the person is waiting to save a schedule or to take a dose. */
 const LONGEST_WAIT_MS = 4000
 
 const texts = () => openStorage('quotable-texts')

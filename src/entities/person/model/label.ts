@@ -25,7 +25,7 @@ export function memberLabel(household: Household, userId: string): string {
   return member || userId === household.account.id ? personLabel(household, member?.personId) : t('people.formerMember')
 }
 
-/** Who answered a dose. Undefined where that goes without saying. */
+/** Who answered a dose. Undefined where that is obvious. */
 export function giverInWords(household: Household, dose: Pick<Dose, 'status' | 'actedBy' | 'personId'>) {
   const { membership, account } = household
   const { status, actedBy } = dose

@@ -9,7 +9,7 @@ import { getUnsentPhotos, listedPhotos, noteWaitingPhotos, serverPhotosOf } from
 
 /** The server is asked again this often even when all seems sent, in case it has lost photos and no records. */
 const RECHECK_MS = 7 * DAY_MS
-/** From our own API these are about the login or the server, so every other photo would meet them too. */
+/** From our own API these are about the login or the server, so every other photo would fail too. */
 const ROUND_ENDING_STATUSES = [401, 408, 429, 503]
 /** This many in a row point to the connection rather than to the photos. */
 const ROUND_ENDING_FAILURES = 3
@@ -17,7 +17,7 @@ const ROUND_ENDING_FAILURES = 3
 /** When each photo's transfer last failed, by file name. */
 const failuresOf = perHousehold(() => new Map<string, number>())
 
-/** Has the next round ask what the server holds. */
+/** Makes the next pass ask the server which photos it holds. */
 export function doubtServerPhotos(household: Household) {
   const server = serverPhotosOf(household)
   if (server.getState().askedAt) server.setState({ askedAt: 0 })
@@ -90,7 +90,7 @@ const queuesOf = perHousehold(household => ({
   fetch: oneAtATime(() => fetchPhotos(household)),
 }))
 
-/** For after the records' sync. It never rejects: what is left waits for the next round. */
+/** For after the records' sync. It never rejects: what is left waits for the next pass. */
 export const syncPhotos = (household: Household) => queuesOf(household).send().then(queuesOf(household).fetch)
 
 /** Afterwards `getUnsentPhotos` is exact if the server could be reached. */

@@ -28,7 +28,7 @@ export type KnownVerdicts = Record<string, StoredVerdict>
 export const isWholeAnswer = (known: StoredVerdict | undefined): known is StoredVerdict & CheckResult =>
   !!known?.products
 
-/** An offline scan must show a known warning in full, and an answer with no product is small as it is. */
+/** Whether to store the whole answer: an offline scan must show a warning in full, and one with no product is small. */
 export const staysWhole = (answer: Judgement & Partial<CheckResult>) =>
   !!warningOf(answer) || answer.products?.length === 0
 

@@ -18,7 +18,7 @@ import { type Account, type AccountService, syncProfile } from '@/shared/session
 
 const REFUSALS = ['moscow_only', 'too_many_orders', 'too_many_packs'] as const
 
-// At most two side steps stand beside the request itself, so the person has an answer within 18 seconds.
+// With at most two side steps, the person has an answer within 18 seconds.
 const PLACING_MS = 10_000
 const SIDE_STEP_MS = 4000
 
@@ -83,7 +83,8 @@ export async function reserve(account: Account, lines: RequestedLine[]): Promise
 
     const quote = quoteChangedSchema.safeParse(isAxiosError(error) && error.response?.data).data?.error.quote
     const refusal = REFUSALS.find(code => code === answer.code)
-    // These come only after the server has looked for the id. A refusal at the door says nothing of an earlier attempt.
+    // The server gives these only after finding no order for the id. Any other error leaves an earlier attempt in
+    // doubt.
     cartOf(account).setState({ isInDoubt: quote || refusal ? false : wasInDoubt })
     if (!quote) return { kind: refusal ?? 'refused' }
     await waitBriefly(() => reviseOffers(account, quote))

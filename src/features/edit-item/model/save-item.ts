@@ -19,7 +19,7 @@ const TAGS = ['face', 'purposes'] as const
 export async function addItem(household: Household, id: string, source: CabinetItem['source'], values: ItemFormValues) {
   const { item, sealed } = itemsFromForm(values)
   const drafts = [{ ...item, id }, ...(sealed ? [{ ...sealed, id: newId() }] : [])]
-  // A product's form opens with its tags. A typed medicine is known only now.
+  // A catalogue product's form opened with its remembered tags. A typed medicine's can be looked up only now.
   const known = item.productId ? {} : rememberedTagsOf(item, household.getRecords('cabinet'))
   const tags = { face: item.face ?? known.face, purposes: item.purposes ?? known.purposes }
   await household.commitChanges(drafts.map(draft => ({ kind: 'cabinet', save: { ...draft, ...tags, source } })))
@@ -34,7 +34,7 @@ export async function shareTags(household: Household, before: ItemFormValues, af
   await household.commitChanges(packs.map(pack => ({ kind: 'cabinet', edit: pack, set })))
 }
 
-/** A change of the item's unit asks for these schedules' amounts. Any other keeps the unit that it has. */
+/** When an item's unit changes, the schedules in its former unit need new amounts. Others keep their own unit. */
 export const isInUnit = (schedule: Schedule, unit: string) => isSameUnit(schedule.unit ?? unit, unit)
 
 /** Empty where the schedule keeps its own. */

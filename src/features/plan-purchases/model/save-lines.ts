@@ -3,7 +3,7 @@ import { type Household, newId, type RecordChange } from '@/shared/records'
 
 export type Wanted = Pick<Purchase, 'name' | 'details' | 'productId' | 'itemId'> & { packs?: number }
 
-/** What is on the list already gets more packs, or is unticked, rather than a twin. */
+/** A line that is on the list already gets more packs, or is unticked, rather than being added twice. */
 function changeFor(household: Household, { packs = 1, ...wanted }: Wanted): RecordChange {
   const twin = household.getRecords('purchases').find(line => isSamePurchase(line, wanted))
   const packsBefore = twin && !twin.bought ? twin.packs : 0
@@ -17,7 +17,7 @@ export const addLines = (household: Household, wanted: readonly Wanted[]) =>
 export const changeLines = (household: Household, lines: readonly Purchase[], set: Partial<Purchase>) =>
   household.commitChanges(lines.map(line => ({ kind: 'purchases', edit: line, set })))
 
-/** Says what a typed line means. If that is on the list already, the typed line's packs go there. */
+/** Links a typed line to a catalogue product. If that is on the list already, the typed line's packs go there. */
 export function matchLine(household: Household, typed: Purchase, wanted: Wanted) {
   const twin = household.getRecords('purchases').find(line => isSamePurchase(line, wanted))
   if (!twin || twin.id === typed.id) return changeLines(household, [typed], wanted)

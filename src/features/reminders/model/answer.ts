@@ -52,7 +52,7 @@ async function act(household: Household, action: ReminderAction, subject: Remind
 export async function answerNotification({ id, type, data }: NotificationEvent) {
   const moment = currentMoment()
   const subject = readReminderSubject(data.subject, moment)
-  // Showing one is reported as its delivery even if the phone blocks it, and a pass would then show it again for ever.
+  // The phone reports a restored reminder as delivered even if it blocks it, so reconciling now would loop for ever.
   if (type === 'delivered' && subject?.kind === 'restored') return
   if (type === 'delivered') return followDelivery()
   if (!subject) return

@@ -4,10 +4,10 @@ import { notifier, type PendingNotification, visibleText } from '@/shared/notifi
 import type { Composed } from './compose'
 
 const AT_ONCE = 20
-/** A background run is short, so it checks only this many alarms. Each delivery wakes the app to check the next. */
+/** A background run is short, so it arms only this many alarms again. Each delivery wakes the app to arm the next. */
 export const VOUCHED_IN_BACKGROUND = 20
 
-/** Notifee's list on Android outlives the alarms, which a force stop removes. */
+/** On Android only these are trusted: a force stop removes the alarms, but Notifee goes on listing them. */
 const armedByThisProcess = new Set<string>()
 
 const isUpToDate = ({ when, content }: Composed, armed: PendingNotification | undefined) =>

@@ -22,7 +22,7 @@ const DAYS_REMEMBERED = 3
 
 const trayMemoryOf = householdState<TrayMemory>('reminder-tray', { closedRoundIds: [] })
 
-/** A guest's closed one too, since the test reminder goes through its plan. */
+/** Includes a guest's closed household, since the test reminder goes through its plan. */
 export const remindedHouseholds = ({ households, ownHousehold }: Account) => union([ownHousehold], households)
 
 /** Undefined if it is no longer on the phone. One that names none is about the account's own. */

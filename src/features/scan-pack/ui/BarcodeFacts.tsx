@@ -11,7 +11,7 @@ interface BarcodeFactsProps {
   hasFailed: boolean
 }
 
-/** What the barcode alone tells. It is kept low, so that the batch field under it stays above the keyboard. */
+/** What the barcode alone tells. It is kept short, so that the batch field under it stays above the keyboard. */
 export function BarcodeFacts({ lookup, hasFailed }: BarcodeFactsProps) {
   const t = useT()
   const { colors } = useTheme()

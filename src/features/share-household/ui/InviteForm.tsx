@@ -24,7 +24,7 @@ export function InviteForm({ personId }: { personId?: string }) {
   const household = useHousehold()
   const candidates = useEveryone().filter(({ id }, index) => index > 0 && !loginOf(household.membership, id))
   const [needsName] = useState(() => !personName(household, household.me))
-  // Nobody is chosen for the owner: a slip here would give one person another's doses as their own.
+  // No person is preselected, since a wrong one would give the invited member someone else's doses.
   const [invited, setInvited] = useState(candidates.length > 0 ? personId : NEWCOMER)
   const [role, setRole] = useState<InvitedRole>('editor')
   const [invitation, setInvitation] = useState<Invitation>()

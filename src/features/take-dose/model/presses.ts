@@ -78,7 +78,7 @@ export function agreesToShortGap(household: Household, doses: readonly DoseDraft
     const last = schedule && lastIntakeOf(schedule, sources.doses)
     if (last && now <= last.closeUntil)
       return `${nameOf(dose)}. ${t('safety.close.onDose', { when: whenInWords(wallClockOf(last.at), today) })}`
-    // A pending dose shows this in its row.
+    // Only for a missed dose, since a pending one already shows this warning in its row.
     return dose.status === 'missed' && sameIngredientWarning(dose, sources, now)
   })
   return agreesDespite(breaches, facts)

@@ -21,7 +21,7 @@ export const EXPORT_TYPE = 'application/zip'
 
 export const countLive = (records: RecordLists) => mapRecordKinds(kind => records[kind].filter(isListed).length)
 
-/** Either way it works offline, but not before this phone has once learnt what the account holds. */
+/** Syncs if it can. Export and import work offline, but only once this phone has fetched the whole history. */
 export async function catchUp(household: Household) {
   const isFresh = isOnline() && (await household.syncNow())
   if (!household.syncStatus.historySyncedAt) refuse('notSynced')

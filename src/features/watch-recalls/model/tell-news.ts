@@ -19,7 +19,7 @@ async function tellOfCheck(account: Account, check: PackCheck, news: PackWarning
   await showNotice({ ...notice, screen: 'CheckResult', params: { checkId: check.id } })
 }
 
-/** Tells of each change of warning once, unless the person has it before their eyes. */
+/** Notifies each change of warning once, unless the pack is on the screen. */
 export async function tellNews(account: Account) {
   for (const pack of watchedPacksOf(account)) {
     const known = getItemVerdict(account, pack)

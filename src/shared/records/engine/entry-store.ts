@@ -132,7 +132,7 @@ export class EntryStore {
     if (before?.record !== entry?.record) this.stale.add(kind)
     if (before?.unsent || entry?.unsent) this.stale.add('unsent')
     if (isKeptByDay(kind)) {
-      // One that can be restored waits among the other kinds, where it is listed whatever its day.
+      // A removed one is kept with the other kinds, so that it can be listed for restoring whatever its day.
       const removed = entry && removedAtOf(entry.record) ? entry : undefined
       await this.days.set(kind, id, removed ? undefined : entry)
       this.pages.set(recordPages.holding(id), recordKey(kind, id), removed)

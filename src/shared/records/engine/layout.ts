@@ -45,7 +45,7 @@ export function dayInId(id: string): Day | undefined {
   return parts ? dayFromParts(Number(parts[1]), Number(parts[2]), Number(parts[3])) : undefined
 }
 
-/** The id of a scheduled dose or a reading holds its day, so it needs no index. None lies over a day from its time. */
+/** The day in the record's id, which finds it with no index, or else the day of `dueAt` if that is over a day away. */
 export function dayToKeepUnder(id: string, dueAt: string): Day {
   const named = dayInId(id)
   return named && Math.abs(daysBetween(named, utcDayOf(dueAt))) <= 1 ? named : utcDayOf(dueAt)

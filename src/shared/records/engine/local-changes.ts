@@ -56,7 +56,7 @@ export async function mergeOwnVersion(entryStore: EntryStore, kind: RecordKind, 
   return true
 }
 
-/** A correction, or an answer that is put back, is of an intake that the server has signed. Any other is a new one. */
+/** A corrected or restored answer keeps the `actedBy` that the server gave it. Any other Taken is a new intake. */
 function attributionOf(draft: RecordDraft<'doses'>, held: Dose | undefined) {
   if (draft.status !== 'taken') return undefined
   const isPutBack = (draft.actedAt ?? '') < (held?.actedAt ?? '')

@@ -33,7 +33,7 @@ export function takeMembership(entryStore: EntryStore, { membership, version }: 
   entryStore.updateState({ hasCompany: version ? true : undefined })
 }
 
-/** A restored server has forgotten writes that it once accepted, and only the phones still hold them. */
+/** A restored server has lost writes that it once accepted, and only the phones still hold them. */
 export async function startOver(entryStore: EntryStore, position?: SyncPosition) {
   const since = toInstant(entryStore.now())
   const isViewer = entryStore.state.membership?.role === 'viewer'

@@ -64,7 +64,10 @@ export interface ClockReading {
 const isTrustworthy = ({ askedAt, answeredAt }: ClockReading) =>
   answeredAt >= askedAt && answeredAt - askedAt <= SLOWEST_CLOCK_READING_MS
 
-/** A slow reply is no reason to doubt a clock. One that is proved wrong errs towards the past, which is never clamped. */
+/**
+ * Keeps the known offset, or else 0, if it fits the time that the reply took. Otherwise it takes the least possible
+ * offset, since the server accepts past stamps but not future ones.
+ */
 function offsetFrom({ askedAt, serverTime, answeredAt }: ClockReading, believed: number) {
   const [least, most] = [serverTime - answeredAt, serverTime - askedAt]
   return [believed, 0].find(offset => offset >= least && offset <= most) ?? least

@@ -19,7 +19,7 @@ import type { RecordStore } from './store'
 
 /** Small enough to go out on a slow connection before the request times out, and to pass any proxy. */
 const MAX_BATCH_CHARACTERS = 100_000
-/** No more likely to time out than a request with no changes. */
+/** A batch of this size is no more likely to time out than a request with no changes. */
 const SMALL_BATCH = 10
 const MAX_POSTPONEMENTS = 3
 

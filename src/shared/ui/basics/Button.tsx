@@ -34,7 +34,7 @@ export function Button({
   const { colors, tones } = useTheme()
   const { text, fill, tint } = tones[tone]
   const isLargeText = useLargeText()
-  // Beside a large label that wraps, an icon is a stray speck.
+  // The icon is dropped under large text, where it would look tiny beside a wrapped label.
   const sign = !isLargeText && icon
   const color = variant === 'filled' ? colors.onFill : text
   const backgroundColor = { filled: fill, tinted: tint, outlined: colors.clear, text: colors.clear }[variant]

@@ -11,7 +11,7 @@ export function Coverable({ overlayId, style, ...rest }: CoverableProps) {
   const isCovered = useIsCovered(overlayId)
   return (
     <View
-      // Were it flattened while uncovered, each sheet would move the native screens to a new parent.
+      // If React Native flattened this view, opening a sheet would move the native screens to a new parent.
       collapsable={false}
       accessibilityElementsHidden={isCovered}
       importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}

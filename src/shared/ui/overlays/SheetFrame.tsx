@@ -45,7 +45,7 @@ export function SheetFrame({ title, onClose, tall, dragContent = true, children 
   useLayoutEffect(() => content.setState({ title, onClose, children }), [title, onClose, children, content])
 
   useEffect(() => {
-    // It would lie over the sheet's buttons.
+    // A toast would cover the sheet's buttons.
     hideToast()
     content.setState({ isLeaving: false })
     presented.current = modal.current
