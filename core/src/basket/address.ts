@@ -30,7 +30,7 @@ const isOwnWord = (token: string) => kindOf(token) < 0 && ![HOUSE_WORD, PART_WOR
 const isName = (token = '') => /^\D{3}/.test(token) && isOwnWord(token)
 
 /** Reads an address in any order of street and kind. The 1905 of "улица 1905 года" is no house, and nor is a flat. */
-export function readAddress(text: string): Address {
+export function readStreetAddress(text: string): Address {
   const tokens = text.toLowerCase().replace(/ё/g, 'е').replace(/\d{6}/, '').match(TOKEN) ?? []
   const firstName = tokens.findIndex(isName)
   const isNumbered = (token: string, at: number) =>
@@ -50,7 +50,7 @@ export function readAddress(text: string): Address {
 }
 
 /** Memoised, since every pharmacy's address is compared again at each letter typed. */
-export const readKnownAddress = memoize(readAddress)
+export const readKnownAddress = memoize(readStreetAddress)
 
 /** Without the postcode and "г. Москва", which push the street out of a short label. */
 export const streetAddress = (address: string): string =>

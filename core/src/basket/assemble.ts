@@ -7,7 +7,7 @@ import type { CartLine } from './cart'
 import type { ProductsById } from './coverage'
 import { type NearbyPharmacy, nearerFirst } from './distance'
 import { compareSellers, type OfferSort, type Sellers } from './offer-list'
-import { fillsWish } from './same-medicine'
+import { isAcceptablePack } from './same-medicine'
 import { packsToMatch, packsWithin } from './unit-price'
 
 /** "Open 24h" is not one of these: it filters the pharmacies before any of them is applied. */
@@ -24,7 +24,7 @@ export function offeredLine(line: CartLine, offers: readonly Offer[], products: 
   const wanted = products.find(({ id }) => id === line.productId)
   const packsNeeded = new Map([[line.productId, line.qty]])
   for (const pack of products) {
-    if (!wanted || pack === wanted || !fillsWish(pack, wanted, line.anyMaker)) continue
+    if (!wanted || pack === wanted || !isAcceptablePack(pack, wanted, line.anyMaker)) continue
     const packs = packsToMatch(line.qty, wanted, pack)
     if (packs <= MAX_PACKS_PER_LINE) packsNeeded.set(pack.id, packs)
   }

@@ -2,7 +2,7 @@ import { clamp, sumBy, uniq } from 'es-toolkit'
 import { MAX_ORDER_LINES, MAX_PACKS_PER_LINE, type OrderLine, type QuotedLine } from '../orders'
 import type { Offer } from '../pharmacies'
 import { packsCovered, type ProductsById, type WantedPacks } from './coverage'
-import { fillsWish } from './same-medicine'
+import { isAcceptablePack } from './same-medicine'
 import { packsToMatch } from './unit-price'
 
 /** A cart has one line for each product. */
@@ -34,7 +34,7 @@ export function joinLines(cart: readonly CartLine[], products: ProductsById, pic
     const wanted = products[line.productId]
     for (const other of joined.lines) {
       const pack = products[other.productId]
-      if (other === line || !wanted || !pack || !fillsWish(pack, wanted, line.anyMaker)) continue
+      if (other === line || !wanted || !pack || !isAcceptablePack(pack, wanted, line.anyMaker)) continue
       other.qty = clamp(packsToMatch(line.qty, wanted, pack), other.qty, MAX_PACKS_PER_LINE)
       const latestFirst = joined.lines.filter(one => one === line || one === other).reverse()
       const pharmacyId = latestFirst.map(one => joined.picks[one.productId]).find(Boolean)

@@ -1,6 +1,6 @@
 import { toThousandths } from '../amounts'
 import type { Product } from '../products'
-import { fillsWish } from './same-medicine'
+import { isAcceptablePack } from './same-medicine'
 
 /** A line of the cart or the shopping list. With `anyMaker`, other packs will do if they hold as much. */
 export interface WantedPacks {
@@ -35,7 +35,7 @@ export function packsCovered(
       for (const supply of supplies) {
         if (!wanted || (reach === 'barcode' && supply.pack.id !== wanted.id)) continue
         const taken = Math.min(supply.left, qty * sizeOf(wanted) - need.got)
-        if (taken === 0 || !fillsWish(supply.pack, wanted, anyMaker && reach === 'medicine')) continue
+        if (taken === 0 || !isAcceptablePack(supply.pack, wanted, anyMaker && reach === 'medicine')) continue
         supply.left -= taken
         need.got += taken
       }

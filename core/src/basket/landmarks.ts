@@ -1,7 +1,7 @@
 import { sortBy, uniqBy } from 'es-toolkit'
 import { z } from 'zod'
 import { type District, type Pharmacy, searchDistricts } from '../pharmacies'
-import { type Address, readAddress, readKnownAddress, streetAddress } from './address'
+import { type Address, readStreetAddress, readKnownAddress, streetAddress } from './address'
 
 export const metroStationSchema = z.object({ name: z.string(), lat: z.number(), lon: z.number() })
 export type MetroStation = z.infer<typeof metroStationSchema>
@@ -65,7 +65,7 @@ export function searchLandmarks({ districts, stations, pharmacies }: KnownPlaces
   const named = searchDistricts(asLandmarks, name).slice(0, MOST_OF_A_KIND)
   if (name !== query && named.length > 0) return named
 
-  const typed = readAddress(query)
+  const typed = readStreetAddress(query)
   const addresses = nearestAddresses(pharmacies, typed)
   const around = searchDistricts(districts, typed.words.join(' ') || query)
   return typed.house === undefined ? [...around, ...named, ...addresses] : [...addresses, ...around, ...named]

@@ -37,7 +37,7 @@ export const areTwins = (one: Product, other: Product): boolean =>
   nameKeyOf(one.tradeName) === nameKeyOf(other.tradeName) && mergeTwins([one, other]).length === 1
 
 /** Whether `pack` will do for someone who asked for `wanted`. */
-export function fillsWish(pack: Product, wanted: Product, anyMaker = false): boolean {
+export function isAcceptablePack(pack: Product, wanted: Product, anyMaker = false): boolean {
   if (pack.id === wanted.id) return true
   if (pack.form !== wanted.form || medicineKeyOf(pack) !== medicineKeyOf(wanted)) return false
   return (anyMaker && allowsAnyMaker(wanted)) || areTwins(pack, wanted)

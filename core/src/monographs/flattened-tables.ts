@@ -3,7 +3,7 @@ import { type Signs, signsOf } from './table-signs'
 
 const FEWEST_BARE_CELLS = 5
 /** A cell may hold whole sentences, so the search for a table's end goes on until the score has fallen by this much. */
-const PATIENCE = 9
+const MAX_SCORE_DROP = 9
 const LONGEST_LAST_CELL = 8
 
 function fragmentsFrom(blocks: Signs[], start: number) {
@@ -60,7 +60,7 @@ function evidenceAt(blocks: Signs[], place: number) {
 function endOfTable(blocks: Signs[], start: number) {
   let [end, total, best] = [start + 1, 0, 0]
   // The longer a table has gone on, the longer its cells may be.
-  for (let place = start + 1; place < blocks.length && best - total < PATIENCE + best / 5; place++) {
+  for (let place = start + 1; place < blocks.length && best - total < MAX_SCORE_DROP + best / 5; place++) {
     const [previous, block] = [blocks[place - 1] as Signs, blocks[place] as Signs]
     if (block.isCaption || (best > 0 && !previous.isOpen && beginsHeader(blocks, place))) break
     total += evidenceAt(blocks, place)

@@ -65,17 +65,17 @@ function chooseExpiry(print: Print, today: Day): Choice {
   const hasMadeDate = (value: Value) =>
     print.values.some(other => isMadeDateOf(value, other) || (!hasLabel(print, 'made') && isBatchOf(value, other)))
   // A pack made this month reads as made on the month's last day.
-  const speaksForItself = (value: Value, day: Day) =>
+  const isSurelyExpiry = (value: Value, day: Day) =>
     hasMadeDate(value) || (isSurelyDate(value) && day > addDays(today, 31))
 
   const dates = unpaired(print).filter(value => isSurelyDate(value) || hasMadeDate(value))
   const latest = maxBy(dates, value => Date.parse(value.day ?? ''))
   if (latest?.day && latest.day > (pair?.text ?? made?.text ?? '')) {
-    return !pair?.value.label && speaksForItself(latest, latest.day) ? { value: latest, text: latest.day } : undefined
+    return !pair?.value.label && isSurelyExpiry(latest, latest.day) ? { value: latest, text: latest.day } : undefined
   }
   if (!pair) return undefined
   const mayBeMadeDate = pair.text <= addDays(today, 31) && (hasLabel(print, 'made') ? !made : pair.cost > CLOSE_PAIR)
-  return speaksForItself(pair.value, pair.text) || (pair.isClear && !mayBeMadeDate) ? pair : undefined
+  return isSurelyExpiry(pair.value, pair.text) || (pair.isClear && !mayBeMadeDate) ? pair : undefined
 }
 
 /** Glare may take a few characters off a GTIN or serial, so a long code is trusted only beside both of them. */

@@ -139,7 +139,7 @@ export function indexDoses(doses: Iterable<Dose>, zone: string): DoseIndex {
     if (rival && isAnswered(rival)) {
       if (!isAnswered(dose)) continue
       // Two answers for one slot have both lowered the stock, so both stay listed.
-      index.set(`twin:${rival.id}`, rival)
+      index.set(`duplicate:${rival.id}`, rival)
     }
     index.set(slotId, dose)
   }

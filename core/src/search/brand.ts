@@ -6,7 +6,7 @@ import type { MedicineSummary } from './schema'
 import { byText } from './words'
 
 /** Orders the packs so that one of each strength and form comes before a second of any, and sums up their range. */
-function survey(unordered: Product[]) {
+function overviewOf(unordered: Product[]) {
   const packs = zip(...groupByPresentation(unordered))
     .flat()
     .filter(Boolean)
@@ -20,7 +20,7 @@ function survey(unordered: Product[]) {
 
 /** Everything sold under one trade name, whatever the strength, form, pack or maker. */
 export class Brand {
-  private surveyed?: ReturnType<typeof survey>
+  private cachedOverview?: ReturnType<typeof overviewOf>
 
   constructor(
     readonly key: string,
@@ -29,11 +29,11 @@ export class Brand {
 
   add(product: Product) {
     this.packs.push(product)
-    this.surveyed = undefined
+    this.cachedOverview = undefined
   }
 
   get overview() {
-    return (this.surveyed ??= survey(this.packs))
+    return (this.cachedOverview ??= overviewOf(this.packs))
   }
 
   bestFit(fitOf: FitOf): DetailFit {
@@ -55,5 +55,5 @@ export class Brand {
 }
 
 /** The more packs a name is sold in, the likelier it is the one wanted. */
-export const byRenown = (one: Brand, other: Brand) =>
+export const byPackCount = (one: Brand, other: Brand) =>
   other.packs.length - one.packs.length || one.key.length - other.key.length || byText(one.key, other.key)

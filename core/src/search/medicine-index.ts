@@ -1,6 +1,6 @@
 import { groupBy, union, uniq, uniqBy } from 'es-toolkit'
 import type { DosageForm, Product } from '../products'
-import { Brand, byRenown } from './brand'
+import { Brand, byPackCount } from './brand'
 import { fitterOf } from './details'
 import { NameRanking } from './ranking'
 import type { MedicineList, SearchReply } from './schema'
@@ -17,7 +17,7 @@ const MOST_PACKS = 2000
 const brandsOf = (products: Product[]) =>
   Object.entries(groupBy(products, ({ tradeName }) => nameKeyOf(tradeName)))
     .map(([key, packs]) => new Brand(key, packs))
-    .sort(byRenown)
+    .sort(byPackCount)
 
 /** Finds products by name or ingredient, and relates them to each other. */
 export class MedicineIndex<Item extends Product = Product> {

@@ -1,7 +1,7 @@
-import { type Brand, byRenown } from './brand'
+import { type Brand, byPackCount } from './brand'
 import type { FitOf } from './details'
 import { Dictionary } from './dictionary'
-import { type Reading, readingsOf } from './readings'
+import { type Interpretation, interpretationsOf } from './interpretations'
 import { soundKeyOf } from './scripts'
 import { wordEndsOf } from './word-ends'
 import { isNumber, spellingKeyOf } from './words'
@@ -26,7 +26,7 @@ const MOST_CANDIDATES = 40
 const MOST_LATER_WORDS = 8
 
 /** Ever looser searches, each for queries of at least `letters`. A stage runs only if those before found too little. */
-const ROUNDS = [
+const STAGES = [
   [{ by: 'spelling', edits: 0, letters: 1 }],
   [
     { by: 'sound', edits: 0, letters: 3 },
@@ -38,7 +38,7 @@ const ROUNDS = [
   ],
   [{ by: 'sound', edits: 2, letters: 9 }],
 ] as const
-type Try = (typeof ROUNDS)[number][number]
+type Try = (typeof STAGES)[number][number]
 
 const costOfTry = ({ by, edits }: Try) => edits * COST.edit + (by === 'sound' ? COST.sound : 0)
 
@@ -57,7 +57,7 @@ export interface Match {
   isApproximate: boolean
 }
 
-const byCost = (one: Match, other: Match) => one.cost - other.cost || byRenown(one.brand, other.brand)
+const byCost = (one: Match, other: Match) => one.cost - other.cost || byPackCount(one.brand, other.brand)
 
 /** The best few of what it is offered, once for each brand. A first letter alone matches thousands. */
 class Shortlist {
@@ -104,19 +104,19 @@ export class NameRanking {
 
   /** Best first. */
   match(query: string): Match[] {
-    const readings = readingsOf(query)
+    const interpretations = interpretationsOf(query)
     const shortlist = new Shortlist()
     const worthShowing = () => (shortlist.matches[0]?.cost ?? Infinity) + SPREAD
     // Fitting the details reads all of a name's packs, and one name has thousands.
     const mayCount = ({ brand, cost, fitOf }: Match) =>
       !fitOf || cost + COST.details < (shortlist.matches.find(rival => rival.brand === brand)?.cost ?? worthShowing())
-    for (const round of ROUNDS) {
-      const unbeatable = shortlist.matches.filter(({ cost }) => cost < costOfTry(round[0]))
+    for (const stage of STAGES) {
+      const unbeatable = shortlist.matches.filter(({ cost }) => cost < costOfTry(stage[0]))
       if (unbeatable.length >= ENOUGH_MATCHES || unbeatable.some(({ isWhole }) => isWhole)) break
-      for (const attempt of round)
-        for (const reading of readings)
+      for (const attempt of stage)
+        for (const interpretation of interpretations)
           if (costOfTry(attempt) < worthShowing())
-            for (const match of this.candidates(reading, attempt))
+            for (const match of this.candidates(interpretation, attempt))
               if (mayCount(match)) shortlist.offer(withDetails(match))
     }
     // Approximate matches are hidden once there is an exact one, since they would look exact too.
@@ -124,9 +124,9 @@ export class NameRanking {
     return shortlist.matches.filter(({ cost, isApproximate }) => cost < worthShowing() && (mayGuess || !isApproximate))
   }
 
-  private candidates({ nameKey, beginsName, fitOf, isAsTyped }: Reading, attempt: Try): Match[] {
+  private candidates({ nameKey, beginsName, fitOf, isAsTyped }: Interpretation, attempt: Try): Match[] {
     const key = attempt.by === 'sound' ? soundKeyOf(nameKey) : nameKey
-    // The costly tries are spent on the Cyrillic readings, which reach Latin names too by their sound.
+    // The costly tries are spent on the Cyrillic interpretations, which reach Latin names too by their sound.
     if (key.length < attempt.letters || (costOfTry(attempt) > COST.edit && !/[а-я]/.test(nameKey))) return []
     const shortlist = new Shortlist()
     const isCorrected = costOfTry(attempt) > 0

@@ -108,8 +108,8 @@ export function settleWrite(write: CheckedWrite, held: HeldRecords, clock: House
       added.set(kind, count)
       answered.push(recordKey(kind, record.id))
       const [winner, stored, sent] = [merged, before, version].map(one => asLive('doses', kind, one))
-      const signed = write.senderId && winner && sent ? attributeDose(winner, stored, sent, write.senderId) : merged
-      winners.set(recordKey(kind, record.id), { kind, record: signed })
+      const attributed = write.senderId && winner && sent ? attributeDose(winner, stored, sent, write.senderId) : merged
+      winners.set(recordKey(kind, record.id), { kind, record: attributed })
     }
   }
 

@@ -38,11 +38,11 @@ export function attributeDose(winner: Dose, stored: Dose | undefined, sent: Dose
     return sent.actedBy === senderId && !stored.alsoTaken ? { ...stored, actedBy: senderId } : stored
 
   const actedBy = known.find(({ by }) => by === sent.actedBy)?.by ?? senderId
-  const signed = isAnswer(sent) ? { ...bare, actedBy } : bare
-  const kept = winner === stored ? stored : signed
+  const attributed = isAnswer(sent) ? { ...bare, actedBy } : bare
+  const kept = winner === stored ? stored : attributed
   if (stored?.status !== 'taken' || sent.status !== 'taken') return kept
   if (known.length === 0) return { ...kept, actedBy }
-  const others = uniqBy([...known, ...intakesOf(signed)], ({ by }) => by).filter(({ by }) => by !== kept.actedBy)
+  const others = uniqBy([...known, ...intakesOf(attributed)], ({ by }) => by).filter(({ by }) => by !== kept.actedBy)
   return others.length > 0 ? { ...kept, alsoTaken: others.slice(0, MAX_OTHER_INTAKES) } : kept
 }
 

@@ -17,7 +17,7 @@ export function databaseFailureOf(error: unknown): DatabaseFailure | undefined {
 export const sqlStateOf = (error: unknown) => databaseFailureOf(error)?.code
 
 // Connection, read-only standby, a deadline, deadlock, exhausted resources, shutdown and disk.
-const passingStates = /^(08|25006|25P03|55P03|40|53|57|58)/
+const temporaryStates = /^(08|25006|25P03|55P03|40|53|57|58)/
 
 /** A query that failed without PostgreSQL's answer has lost its connection. */
 export const isConnectionLost = (error: unknown) =>
@@ -25,4 +25,4 @@ export const isConnectionLost = (error: unknown) =>
 
 /** Whether the same request may succeed later. */
 export const isDatabaseUnavailable = (error: unknown) =>
-  error instanceof ConnectionError || isConnectionLost(error) || passingStates.test(sqlStateOf(error) ?? '')
+  error instanceof ConnectionError || isConnectionLost(error) || temporaryStates.test(sqlStateOf(error) ?? '')

@@ -9,7 +9,7 @@ import type { Transaction } from '../database'
 import { listRows, writeLocked } from '../records'
 import { isMember, serverAccessTo } from './access'
 import { noteRosterChange } from './changes'
-import { handOver, noteDeparture } from './memberships'
+import { transferOwnership, noteDeparture } from './memberships'
 import { readRoster } from './roster'
 import { formerMembers, households, members } from './tables'
 
@@ -52,7 +52,7 @@ export async function leaveEveryHousehold(tx: Transaction, userId: string, conte
       continue
     }
     await eraseAccountFrom(tx, id, userId, personIds, context.now())
-    if (member?.role === 'owner') await handOver(tx, id, heir.userId)
+    if (member?.role === 'owner') await transferOwnership(tx, id, heir.userId)
     // In a backup the heir may be only a viewer, and the household must still outlast this account.
     await noteDeleted(tx, await tx.delete(members).where(isMember(id, userId)).returning({ id: members.key }))
   }

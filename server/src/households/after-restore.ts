@@ -7,7 +7,7 @@ import { inTransaction, type Transaction } from '../database'
 import { invitations } from '../invitations/tables'
 import { serverAccessTo } from './access'
 import { noteRosterChange } from './changes'
-import { endMembership, handOver } from './memberships'
+import { endMembership, transferOwnership } from './memberships'
 import { hasRoleChangeIn, laterRolesOf, setRole } from './roles'
 import { readRoster } from './roster'
 import { households, members } from './tables'
@@ -38,7 +38,7 @@ async function repeatChanges(tx: Transaction, householdId: string, idHashes: Rea
   if (owner) return void (await tx.update(households).set({ ownerId: owner.userId }).where(isHousehold))
   // The household was erased, or handed to someone who joined after the backup.
   const heir = staying.find(({ role }) => role === 'editor') ?? staying[0]
-  await (heir ? handOver(tx, householdId, heir.userId) : tx.delete(households).where(isHousehold))
+  await (heir ? transferOwnership(tx, householdId, heir.userId) : tx.delete(households).where(isHousehold))
 }
 
 /** Ends again the memberships, roles and invitations that a restore or a failover has brought back. */

@@ -85,7 +85,7 @@ export async function endInvitations(tx: Transaction, householdId: string, which
 }
 
 /** The former owner knows the codes of the open invitations, so those end. Gives hashes for the deletion list. */
-export const handOver = async (tx: Transaction, householdId: string, ownerId: string) => [
+export const transferOwnership = async (tx: Transaction, householdId: string, ownerId: string) => [
   ...(await setRole(tx, householdId, ownerId, 'owner')),
   ...(await endInvitations(tx, householdId)),
 ]
@@ -98,7 +98,10 @@ export async function changeRole(tx: Transaction, roster: Roster, userId: string
   requireNotOwn(roster)
   const former = roster.members.find(member => member.role === 'owner')
   invariant(former, 'A household has an owner')
-  return [...(await setRole(tx, roster.id, former.userId, 'editor')), ...(await handOver(tx, roster.id, userId))]
+  return [
+    ...(await setRole(tx, roster.id, former.userId, 'editor')),
+    ...(await transferOwnership(tx, roster.id, userId)),
+  ]
 }
 
 export async function noteDeparture(tx: Transaction, householdId: string, userId: string, cause: Departure) {

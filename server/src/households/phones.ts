@@ -32,7 +32,7 @@ const selectSharing = selectInHousehold<Sharing>('sharing', {
 const knownZone = (timeZone: string) =>
   attempt(() => new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone)[1]
 
-const hasCompany = ({ roster, hasOtherPhone }: Sharing) =>
+const hasOtherWriters = ({ roster, hasOtherPhone }: Sharing) =>
   hasOtherPhone || roster.members.length > 1 || roster.openInvitations > 0
 
 const isNews = (report: PhoneReport, { stored }: Sharing) =>
@@ -55,7 +55,8 @@ const storeReport = ({ db, now }: Context, access: PhoneAccess, report: PhoneRep
     const zone = before.stored?.zone !== report.zone && knownZone(report.zone)
     if (zone) await tx.update(members).set({ zone }).where(isMember(householdId, userId))
     // Changes are announced only once the roster's revision is above 0, so a second phone or member raises it.
-    if (before.rosterRevision > 0 ? isNews(report, before) : hasCompany(before)) await noteRosterChange(tx, householdId)
+    if (before.rosterRevision > 0 ? isNews(report, before) : hasOtherWriters(before))
+      await noteRosterChange(tx, householdId)
   })
 
 /** Stores what a syncing phone says of itself, and gives what the reply tells it of its households. */
@@ -77,7 +78,7 @@ export async function exchangeSharing(context: Context, access: PhoneAccess, rep
     replyAt: (revision: number) => ({
       membership: isPlain ? undefined : membership,
       joinedIds: joinedIds.length > 0 ? joinedIds : undefined,
-      version: hasCompany(sharing) ? versionOf(revision, rosterRevision) : undefined,
+      version: hasOtherWriters(sharing) ? versionOf(revision, rosterRevision) : undefined,
     }),
   }
 }

@@ -8,7 +8,7 @@ import type { NamedFile } from './source'
 const MAX_FILES = 100_000
 const MAX_DEPTH = 10
 /** What an operating system leaves in a folder or an archive. */
-const LITTER = /(^|\/)(\.|__MACOSX\/|Thumbs\.db$|desktop\.ini$)/
+const SYSTEM_FILE = /(^|\/)(\.|__MACOSX\/|Thumbs\.db$|desktop\.ini$)/
 
 async function* bytesOf(open: () => Promise<AsyncIterable<Uint8Array>> | AsyncIterable<Uint8Array>) {
   try {
@@ -22,7 +22,7 @@ async function* filesInFolder(root: string, within = ''): AsyncGenerator<NamedFi
   if (within.split('/').length > MAX_DEPTH) throw new UnreadableFile(`Folders are nested more than ${MAX_DEPTH} deep.`)
   for (const entry of (await readdir(join(root, within))).sort()) {
     const [name, path] = [within + entry, join(root, within, entry)]
-    const stats = LITTER.test(`${name}/`) ? undefined : await stat(path).catch(() => null)
+    const stats = SYSTEM_FILE.test(`${name}/`) ? undefined : await stat(path).catch(() => null)
     if (stats?.isDirectory()) yield* filesInFolder(root, `${name}/`)
     else if (stats === null || stats?.isFile()) yield { name, bytes: bytesOf(() => createReadStream(path)) }
   }
@@ -46,6 +46,6 @@ export async function* filesIn(path: string): AsyncGenerator<NamedFile> {
   let count = 0
   for await (const file of (await stat(path)).isDirectory() ? filesInFolder(path) : filesInZip(path)) {
     if (++count > MAX_FILES) throw new UnreadableFile(`There are more than ${MAX_FILES} files.`)
-    if (!LITTER.test(file.name)) yield file
+    if (!SYSTEM_FILE.test(file.name)) yield file
   }
 }

@@ -84,7 +84,7 @@ async function valuesOn(photo: Picture, firstReading: PageLine[], today: Day, mo
 }
 
 /** The batch and expiry printed on a pack, each with its area on the photo. */
-export async function readPhoto(photo: Picture, today: Day, models: Models) {
+export async function readPrintOnPhoto(photo: Picture, today: Day, models: Models) {
   let pages = 0
   for await (const page of pagesOn(photo, models)) {
     const values = await valuesOn(photo, page, today, models)

@@ -4,7 +4,7 @@ import { mapValues, round } from 'es-toolkit'
 import sharp from 'sharp'
 import { openPhoto } from '../photos/redraw'
 import { loadModels } from './models'
-import { readPhoto } from './read-photo'
+import { readPrintOnPhoto } from './read-photo'
 
 export interface ReaderTask {
   bytes: Buffer
@@ -25,7 +25,7 @@ async function answer({ bytes, today }: ReaderTask): Promise<ReaderAnswer> {
   if (!decoded) return 'not_an_image'
 
   const { width, height } = decoded.info
-  const { batch, expiry } = await readPhoto({ pixels: decoded.data, width, height }, today, await models)
+  const { batch, expiry } = await readPrintOnPhoto({ pixels: decoded.data, width, height }, today, await models)
   const atFullSize = ({ angle, ...lengths }: PrintArea) => ({
     ...mapValues(lengths, length => round((length * fullSize.width) / width)),
     angle: round(angle, 1) % 360,

@@ -2,7 +2,7 @@ import { type Day, earlierDay } from '@sklyanka/core'
 import { useState } from 'react'
 import { UnsyncedWarning, USUAL_PERIOD_DAYS } from '@/entities/history'
 import { WhenLoaded } from '@/entities/household'
-import { OWNER, PersonFilter, personParamOf, usePersonChoice } from '@/entities/person'
+import { FOUNDER_CHOICE, PersonFilter, personParamOf, usePersonChoice } from '@/entities/person'
 import { HistoryCalendar } from '@/features/browse-history'
 import { Statistics } from '@/features/review-adherence'
 import { DoseSheet } from '@/features/take-dose'
@@ -17,7 +17,7 @@ export function HistoryScreen() {
   const t = useT()
   const today = useToday()
   const [view, setView] = useState<(typeof VIEWS)[number]>('calendar')
-  const [person, setPerson] = usePersonChoice(OWNER)
+  const [person, setPerson] = usePersonChoice(FOUNDER_CHOICE)
   const [day, setDay] = useState<Day>()
   const [days, setDays] = useState(USUAL_PERIOD_DAYS)
   const personId = personParamOf(person)

@@ -256,8 +256,8 @@ export class Household {
   }
 
   /** Looks for what others have just done, where there are others. The sync goes on after the wait has ended. */
-  async syncBriefly(patienceMs = BRIEF_SYNC_MS) {
-    if (this.view.getState().hasCompany) await Promise.race([this.syncNow(), delay(patienceMs)])
+  async syncBriefly(longestWaitMs = BRIEF_SYNC_MS) {
+    if (this.view.getState().hasOtherWriters) await Promise.race([this.syncNow(), delay(longestWaitMs)])
   }
 
   onSyncEnded(listener: (ending: SyncEnding) => unknown) {

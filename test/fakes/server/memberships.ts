@@ -99,7 +99,7 @@ export function fakeMemberships(accounts: FakeAccounts, now: () => number) {
     const isShared = household.members.length > 1 || membership.openInvitations > 0
     const joinedIds = of(user).flatMap(({ id }) => (id === user.id ? [] : id))
     return {
-      hasCompany: isShared || reportsOf(member).some(one => one !== member.phones.get(session)),
+      hasOtherWriters: isShared || reportsOf(member).some(one => one !== member.phones.get(session)),
       membership: household.id === user.id && !isShared && member.alerts.length === 0 ? undefined : membership,
       joinedIds: joinedIds.length > 0 ? joinedIds : undefined,
     }

@@ -120,14 +120,14 @@ export function fakeRecords(memberships: FakeMemberships, now: () => number, ver
     const holdings = holdingsOf(householdOf(call))
     const { position, changes = {}, settings, phone } = parsed(syncRequestSchema, call.body)
     const { household, member } = memberships.enter(call, 'viewer')
-    const { hasCompany, ...sharing } = memberships.exchangeSharing(call, phone)
+    const { hasOtherWriters, ...sharing } = memberships.exchangeSharing(call, phone)
     const user = Object.assign(member.user, settings)
     const isRestored = position && noticeRestore(holdings, { ...position, revision: position.seen })
     const start = { epoch: epochOf(holdings), seen: 0, fetched: 0 }
     const reply = (body: object) => ({
       ...body,
       ...sharing,
-      version: hasCompany ? versionOf(household) : undefined,
+      version: hasOtherWriters ? versionOf(household) : undefined,
       serverTime: toInstant(now()),
       latestStamp: holdings.latestStamp,
       user,

@@ -1,7 +1,7 @@
 import { shorten } from '@/shared/i18n'
 import { useTheme } from '@/shared/theme'
 import { Chip, Row } from '@/shared/ui'
-import { OWNER, type PersonChoice } from '../model/choice'
+import { FOUNDER_CHOICE, type PersonChoice } from '../model/choice'
 import { useEveryone } from '../model/label'
 
 const LONGEST_NAME = 24
@@ -19,7 +19,7 @@ export function PersonChips({ label, extra, value, onChange }: PersonChipsProps)
   const choices = [
     ...(extra ? [{ ...extra, swatch: tints.slate }] : []),
     ...useEveryone().map(({ id, label: name, tint }) => ({
-      id: id || OWNER,
+      id: id || FOUNDER_CHOICE,
       name,
       swatch: tint ? tints[tint] : tones.green,
     })),

@@ -1,7 +1,7 @@
 import { useT } from '@/shared/i18n'
 import { useHousehold } from '@/shared/records'
 import { Stack, Text } from '@/shared/ui'
-import { OWNER } from '../model/choice'
+import { FOUNDER_CHOICE } from '../model/choice'
 import { personLabel, useEveryone } from '../model/label'
 import { PersonChips } from './PersonChips'
 
@@ -17,7 +17,7 @@ export function PersonField({ value, onChange }: PersonFieldProps) {
   const people = useEveryone()
   const former = people.some(({ id }) => id === (value ?? ''))
     ? undefined
-    : { id: value || OWNER, name: personLabel(household, value) }
+    : { id: value || FOUNDER_CHOICE, name: personLabel(household, value) }
   if (people.length < 2 && !former) return null
   return (
     <Stack gap='sm'>
@@ -27,8 +27,8 @@ export function PersonField({ value, onChange }: PersonFieldProps) {
       <PersonChips
         label={t('people.whose')}
         extra={former}
-        value={value || OWNER}
-        onChange={choice => onChange(choice === OWNER ? undefined : choice)}
+        value={value || FOUNDER_CHOICE}
+        onChange={choice => onChange(choice === FOUNDER_CHOICE ? undefined : choice)}
       />
     </Stack>
   )

@@ -10,9 +10,9 @@ import { getUnsentPhotos, listedPhotos, noteWaitingPhotos, serverPhotosOf } from
 /** The server is asked again this often even when all seems sent, in case it has lost photos and no records. */
 const RECHECK_MS = 7 * DAY_MS
 /** From our own API these are about the login or the server, so every other photo would fail too. */
-const ROUND_ENDING_STATUSES = [401, 408, 429, 503]
+const PASS_ENDING_STATUSES = [401, 408, 429, 503]
 /** This many in a row point to the connection rather than to the photos. */
-const ROUND_ENDING_FAILURES = 3
+const PASS_ENDING_FAILURES = 3
 
 /** When each photo's transfer last failed, by file name. */
 const failuresOf = perHousehold(() => new Map<string, number>())
@@ -38,7 +38,7 @@ async function forEachPhoto(household: Household, photos: PhotoRef[], transfer: 
     } catch (error) {
       failedAt.set(photoFileName(photo), Date.now())
       const { status = 0 } = apiErrorOf(error) ?? {}
-      if (ROUND_ENDING_STATUSES.includes(status) || ++failuresInARow === ROUND_ENDING_FAILURES) throw error
+      if (PASS_ENDING_STATUSES.includes(status) || ++failuresInARow === PASS_ENDING_FAILURES) throw error
     }
   }
 }
@@ -51,7 +51,7 @@ async function send(household: Household, photo: PhotoRef) {
   } catch (error) {
     const { status = 500, code = '' } = apiErrorOf(error) ?? {}
     // A 404 is about the record, which the next sync sends again or deletes here.
-    if (status >= 500 || status === 404 || ROUND_ENDING_STATUSES.includes(status)) throw error
+    if (status >= 500 || status === 404 || PASS_ENDING_STATUSES.includes(status)) throw error
     await server.save(({ refusals }) => ({ refusals: { ...refusals, [name]: code } }))
   }
 }

@@ -13,7 +13,7 @@ import { chunk } from 'es-toolkit'
 import { api } from '@/shared/api'
 
 /** A request goes on after this, but the person is no longer kept waiting for it. */
-export const PATIENCE_MS = 3000
+export const ANSWER_WAIT_MS = 3000
 
 // Every reply is parsed, since a captive portal answers 200 too.
 

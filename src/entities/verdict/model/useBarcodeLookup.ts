@@ -1,7 +1,7 @@
 import { lookUpInList } from '@sklyanka/core'
 import { skipToken, useQuery } from '@tanstack/react-query'
 import { useHasLasted } from '@/shared/clock'
-import { fetchBarcodeLookup, PATIENCE_MS } from '../api/registry'
+import { fetchBarcodeLookup, ANSWER_WAIT_MS } from '../api/registry'
 import { getWarningList } from './warning-list'
 
 async function lookUpOnPhone(gtin: string) {
@@ -16,7 +16,7 @@ export function useBarcodeLookup(gtin: string | undefined) {
     queryFn: gtin ? ({ signal }) => fetchBarcodeLookup(gtin, signal) : skipToken,
   })
   const listed = useQuery({ queryKey: ['listed barcode', gtin], queryFn: gtin ? () => lookUpOnPhone(gtin) : skipToken })
-  const isSlow = useHasLasted(asked.isFetching && gtin, PATIENCE_MS)
+  const isSlow = useHasLasted(asked.isFetching && gtin, ANSWER_WAIT_MS)
   const { isError } = asked
   // An earlier reply outlives a failed request, and may lack a recall that the list has had since.
   return {

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useCallback, useEffect, useState } from 'react'
 import { changeCheck, markCheckOnScreen, useCheck } from '@/entities/pack-check'
-import { PATIENCE_MS } from '@/entities/verdict'
+import { ANSWER_WAIT_MS } from '@/entities/verdict'
 import { useOnline } from '@/shared/api'
 import { useHasLasted } from '@/shared/clock'
 import { logFailure } from '@/shared/events'
@@ -25,7 +25,7 @@ export function useLiveCheck(id: string) {
   })
   // A retry in the background may have succeeded since this screen's own attempt failed.
   const hasFailed = errorUpdatedAt > (check?.answeredAt && !check.pending ? Date.parse(check.answeredAt) : 0)
-  const isSlow = useHasLasted(isFetching && id, PATIENCE_MS)
+  const isSlow = useHasLasted(isFetching && id, ANSWER_WAIT_MS)
   const isUnanswered =
     hasFailed || (isFetching && (isSlow || (retries > 0 && !isSuccess))) || (!isOnline && !!check?.pending)
   const isLeftPending = !!check?.pending && isUnanswered
@@ -45,7 +45,7 @@ export function useLiveCheck(id: string) {
   }, [isLeftPending])
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsRetrying(false), PATIENCE_MS)
+    const timer = setTimeout(() => setIsRetrying(false), ANSWER_WAIT_MS)
     return () => clearTimeout(timer)
   }, [retries])
 

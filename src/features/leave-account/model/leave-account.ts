@@ -11,11 +11,11 @@ import { type Account, deleteAccount, endLogin, getUser, isLoginLapsed, syncProf
 import { choose, confirm, showToast, trySaving } from '@/shared/ui'
 
 /** On a slow connection the person is asked, rather than kept waiting for every photo. */
-const PHOTO_PATIENCE_MS = 30_000
+const PHOTO_WAIT_MS = 30_000
 const CHECKS_NAMED = 3
 
 async function sendWhatIsLeft(household: Household) {
-  if (await household.syncNow()) await Promise.race([sendPhotosNow(household), delay(PHOTO_PATIENCE_MS)])
+  if (await household.syncNow()) await Promise.race([sendPhotosNow(household), delay(PHOTO_WAIT_MS)])
 }
 
 function describePendingChecks(account: Account) {

@@ -5,10 +5,12 @@ export type Wanted = Pick<Purchase, 'name' | 'details' | 'productId' | 'itemId'>
 
 /** A line that is on the list already gets more packs, or is unticked, rather than being added twice. */
 function changeFor(household: Household, { packs = 1, ...wanted }: Wanted): RecordChange {
-  const twin = household.getRecords('purchases').find(line => isSamePurchase(line, wanted))
-  const packsBefore = twin && !twin.bought ? twin.packs : 0
+  const existing = household.getRecords('purchases').find(line => isSamePurchase(line, wanted))
+  const packsBefore = existing && !existing.bought ? existing.packs : 0
   const set = { packs: Math.min(MAX_PURCHASE_PACKS, packsBefore + packs), bought: false }
-  return twin ? { kind: 'purchases', edit: twin, set } : { kind: 'purchases', save: { id: newId(), ...wanted, ...set } }
+  return existing
+    ? { kind: 'purchases', edit: existing, set }
+    : { kind: 'purchases', save: { id: newId(), ...wanted, ...set } }
 }
 
 export const addLines = (household: Household, wanted: readonly Wanted[]) =>
@@ -19,8 +21,8 @@ export const changeLines = (household: Household, lines: readonly Purchase[], se
 
 /** Links a typed line to a catalogue product. If that is on the list already, the typed line's packs go there. */
 export function matchLine(household: Household, typed: Purchase, wanted: Wanted) {
-  const twin = household.getRecords('purchases').find(line => isSamePurchase(line, wanted))
-  if (!twin || twin.id === typed.id) return changeLines(household, [typed], wanted)
+  const existing = household.getRecords('purchases').find(line => isSamePurchase(line, wanted))
+  if (!existing || existing.id === typed.id) return changeLines(household, [typed], wanted)
   const moved = typed.bought ? [] : [changeFor(household, { ...wanted, packs: typed.packs })]
   return household.commitChanges([...moved, { kind: 'purchases', delete: typed.id }])
 }

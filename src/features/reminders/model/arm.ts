@@ -5,7 +5,7 @@ import type { Composed } from './compose'
 
 const AT_ONCE = 20
 /** A background run is short, so it arms only this many alarms again. Each delivery wakes the app to arm the next. */
-export const VOUCHED_IN_BACKGROUND = 20
+export const REARMED_IN_BACKGROUND = 20
 
 /** On Android only these are trusted: a force stop removes the alarms, but Notifee goes on listing them. */
 const armedByThisProcess = new Set<string>()
@@ -36,7 +36,7 @@ export async function armOnly(
 
   const armed = new Map(pending.map(notification => [notification.id, notification]))
   const isDoubted = (id: string, position: number) =>
-    Platform.OS === 'android' && (isOpen || position < VOUCHED_IN_BACKGROUND) && !armedByThisProcess.has(id)
+    Platform.OS === 'android' && (isOpen || position < REARMED_IN_BACKGROUND) && !armedByThisProcess.has(id)
   const lacking = wanted.filter((one, position) => isDoubted(one.id, position) || !isUpToDate(one, armed.get(one.id)))
 
   const failures: unknown[] = []

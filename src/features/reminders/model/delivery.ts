@@ -2,13 +2,13 @@ import { currentMoment } from '@/shared/clock'
 import { logFailure } from '@/shared/events'
 import { notifier } from '@/shared/notifications'
 import { currentAccount } from '@/shared/session'
-import { VOUCHED_IN_BACKGROUND } from './arm'
+import { REARMED_IN_BACKGROUND } from './arm'
 import { reviewShown, surplusOnShow } from './on-show'
 import { isAppOpen, reconcileReminders } from './reconcile'
 import { useReminderStatus } from './status'
 
 /** Planning 400 reminders to add one wastes battery, so a process that Android keeps alive tops up in batches. */
-const DELIVERIES_PER_TOP_UP = VOUCHED_IN_BACKGROUND / 2
+const DELIVERIES_PER_TOP_UP = REARMED_IN_BACKGROUND / 2
 const SYNC_PATIENCE_MS = 10_000
 
 let deliveries = 0

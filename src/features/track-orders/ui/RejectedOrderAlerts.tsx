@@ -1,4 +1,4 @@
-import { fillsWish, isLatelyRejected, type Order } from '@sklyanka/core'
+import { isAcceptablePack, isLatelyRejected, type Order } from '@sklyanka/core'
 import { useStore } from 'zustand'
 import { explainOrder, useOrders } from '@/entities/order'
 import { useMoment } from '@/shared/clock'
@@ -12,7 +12,7 @@ const dismissedOf = accountState<{ ids: string[] }>('rejections-dismissed', { id
 
 const wasOrderedAgain = ({ number, lines }: Order, orders: readonly Order[]) => {
   const since = orders.flatMap(order => (order.number > number ? order.lines : []))
-  return lines.every(line => since.some(later => fillsWish(later.product, line.product, true)))
+  return lines.every(line => since.some(later => isAcceptablePack(later.product, line.product, true)))
 }
 
 /** Each stays until it is dismissed or its medicines are ordered again. */

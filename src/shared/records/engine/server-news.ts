@@ -30,7 +30,7 @@ import type { RefusedChange } from './types'
 
 export function takeMembership(entryStore: EntryStore, { membership, version }: SyncReplyBody) {
   if (!isEqual(entryStore.state.membership, membership)) entryStore.updateState({ membership })
-  entryStore.updateState({ hasCompany: version ? true : undefined })
+  entryStore.updateState({ hasOtherWriters: version ? true : undefined })
 }
 
 /** A restored server has lost writes that it once accepted, and only the phones still hold them. */

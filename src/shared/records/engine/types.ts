@@ -57,7 +57,7 @@ export interface SyncState {
   missingUse?: StockTotal[]
   membership?: Membership
   /** Another phone or member can write to the household. */
-  hasCompany?: boolean
+  hasOtherWriters?: boolean
   /** What format 1 had in place of `position`. */
   epoch?: string
   cursors?: { [Kind in RecordKind]?: string }

@@ -33,7 +33,7 @@ export interface RecordsView {
   lacksHistory: boolean
   repairedAt: string | undefined
   membership: Membership | undefined
-  hasCompany: boolean
+  hasOtherWriters: boolean
 }
 
 export const EMPTY_VIEW: RecordsView = {
@@ -46,7 +46,7 @@ export const EMPTY_VIEW: RecordsView = {
   lacksHistory: false,
   repairedAt: undefined,
   membership: undefined,
-  hasCompany: false,
+  hasOtherWriters: false,
 }
 
 const compareText = (one: string, other: string) => (one < other ? -1 : Number(one > other))
@@ -95,9 +95,9 @@ const listRefused = (entryStore: EntryStore) =>
 
 export function refreshView(view: RecordsView, entryStore: EntryStore): RecordsView {
   const { stale } = entryStore
-  const { lastSyncedAt, repairedAt, position, missingUse, membership, hasCompany = false } = entryStore.state
+  const { lastSyncedAt, repairedAt, position, missingUse, membership, hasOtherWriters = false } = entryStore.state
   const lacksHistory = position?.history !== undefined || !!missingUse
-  const progress = { lastSyncedAt, repairedAt, membership, hasCompany, lacksHistory }
+  const progress = { lastSyncedAt, repairedAt, membership, hasOtherWriters, lacksHistory }
   if (stale.size === 0 && Object.entries(progress).every(([part, value]) => Reflect.get(view, part) === value))
     return view
 

@@ -8,7 +8,7 @@ import { isNumber, searchWordsOf, spellingKeyOf } from './words'
 const CUTS_OF_A_KIND = 3
 
 /** One way to understand a query: a name, then details such as a strength, a form or a maker. */
-export interface Reading {
+export interface Interpretation {
   nameKey: string
   beginsName: (wordEnds: number) => boolean
   fitOf?: FitOf
@@ -33,12 +33,12 @@ const leadOf = (words: string[]) =>
       !(isUnit(word) && isNumber(words[place - 1])),
   )
 
-function readingOf(name: string[], details: string[], isAsTyped: boolean): Reading {
+function interpretationOf(name: string[], details: string[], isAsTyped: boolean): Interpretation {
   const beginsName = beginningTestOf(name, details.length > 0)
   return { nameKey: spellingKeyOf(name), beginsName, fitOf: fitterOf(details), isAsTyped }
 }
 
-export function readingsOf(query: string): Reading[] {
+export function interpretationsOf(query: string): Interpretation[] {
   const typed = searchWordsOf(query)
   const wordings = uniqBy([typed, typed.map(inCyrillic), searchWordsOf(inOtherLayout(query))], words => words.join(' '))
   return wordings.flatMap(words => {
@@ -49,7 +49,7 @@ export function readingsOf(query: string): Reading[] {
         .map(length => start + length)
         .filter(end => end > lead)
         .map(end =>
-          readingOf(words.slice(start, end), [...words.slice(end), ...words.slice(0, start)], words === typed),
+          interpretationOf(words.slice(start, end), [...words.slice(end), ...words.slice(0, start)], words === typed),
         ),
     )
   })
