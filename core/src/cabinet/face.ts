@@ -2,8 +2,8 @@ import { z } from 'zod'
 import { unitCodeOf } from '../amounts'
 import type { DosageForm } from '../products/schema'
 
-export const PILL_SHAPES = ['round', 'oval', 'oblong', 'capsule', 'softgel', 'heart', 'triangle', 'diamond'] as const
-export const PACK_SHAPES = [
+const PILL_SHAPES = ['round', 'oval', 'oblong', 'capsule', 'softgel', 'heart', 'triangle', 'diamond'] as const
+const PACK_SHAPES = [
   'bottle',
   'dropper',
   'spray',

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
-import { type CheckResult, type Verdict, verdictSchema, withdrawalOf } from '../verdicts'
-import { hasStaleSources, headlineOf, type KnownVerdict, learnVerdict, packKey, verdictNews, withNewsTold } from '.'
+import { type CheckResult, type Verdict, verdictSchema, warningOf, withdrawalOf } from '../verdicts'
+import { hasStaleSources, headlineOf, type KnownVerdict, learnVerdict, packKey, verdictNews } from '.'
 
 const answerOf = (verdict: Verdict): CheckResult => ({ gtin: '', batch: '', verdict, products: [], cautions: [] })
 
@@ -8,7 +8,7 @@ function follow(verdicts: Verdict[]) {
   let known: KnownVerdict | undefined
   const news = verdicts.flatMap(verdict => {
     const learnt = learnVerdict(known, answerOf(verdict), '2027-01-07T09:00:00.000Z')
-    known = withNewsTold(learnt)
+    known = { ...learnt, told: warningOf(learnt) }
     return verdictNews(learnt) ?? []
   })
   return { news, known }

@@ -95,8 +95,6 @@ export function verdictNews(known: KnownVerdict): PackWarning | 'lifted' | undef
   return warning === known.told ? undefined : (warning ?? 'lifted')
 }
 
-export const withNewsTold = (known: KnownVerdict): KnownVerdict => ({ ...known, told: warningOf(known) })
-
 export type VerdictHeadline = PackWarning | 'approved' | 'not_found' | 'no_recall'
 
 /** A result's headline. It is "no recall" for a known medicine with no batch in the registry and no letter against it. */

@@ -4,14 +4,13 @@ export const MOST_GROUPS_ASKED = 100
 
 /** The top level of the ATC classification: the first letter of a code. */
 export const ATC_GROUPS = ['A', 'B', 'C', 'D', 'G', 'H', 'J', 'L', 'M', 'N', 'P', 'R', 'S', 'V'] as const
-export type AtcGroup = (typeof ATC_GROUPS)[number]
 
 /** `varies`: it depends on something that the catalogue does not give, such as the pack. */
-export const dispensingSchema = z.enum(['prescription', 'hospital', 'over_the_counter', 'varies'])
+const dispensingSchema = z.enum(['prescription', 'hospital', 'over_the_counter', 'varies'])
 export type Dispensing = z.infer<typeof dispensingSchema>
 
 /** What the register of medicines says of a product. What it does not say is left out. */
-export const productGroupSchema = z.object({
+const productGroupSchema = z.object({
   productId: z.string(),
   atc: z.string().optional(),
   group: z.enum(ATC_GROUPS).optional(),

@@ -36,7 +36,7 @@ export const phoneReportSchema = z.object({
 })
 export type PhoneReport = z.infer<typeof phoneReportSchema>
 
-export const memberSchema = z.object({
+const memberSchema = z.object({
   userId: z.string(),
   role: roleSchema,
   personId: personKeySchema,
@@ -59,7 +59,7 @@ export const membershipSchema = z.object({
 export type Membership = z.infer<typeof membershipSchema>
 export type Roster = Omit<Membership, 'role' | 'personId'>
 
-export const departureSchema = z.enum(['left', 'removed', 'erased'])
+const departureSchema = z.enum(['left', 'removed', 'erased'])
 export type Departure = z.infer<typeof departureSchema>
 
 /** With no `departure`, the server knows of no such membership, as after a restore from an older backup. */

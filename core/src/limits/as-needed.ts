@@ -17,7 +17,7 @@ const asNeededIn = (doses: readonly Dose[]) =>
 
 export const lastAsNeededDose = (doses: readonly Dose[]): Dose | undefined => asNeededIn(doses)[0]
 
-/** The limit that was entered for this very medicine. Of two that phones made apart, the later. */
+/** The limit that was entered for this very medicine. If two phones each made one, the later wins. */
 export const ownLimitOf = (
   item: CabinetItem,
   personId: string | undefined,

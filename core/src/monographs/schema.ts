@@ -13,7 +13,7 @@ export const sectionTextSchema = z.object({
 })
 export type SectionText = z.infer<typeof sectionTextSchema>
 
-export const monographSectionSchema = sectionTextSchema.extend({
+const monographSectionSchema = sectionTextSchema.extend({
   productId: z.string(),
   kind: z.enum(SECTION_KINDS),
   sourceUpdatedAt: daySchema,

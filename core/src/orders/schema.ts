@@ -12,7 +12,7 @@ export const PICKUP_CODE_LENGTH = 6
 export const orderStateSchema = z.enum(ORDER_STATES)
 const packsSchema = z.int().min(1).max(MAX_PACKS_PER_LINE)
 
-export const requestedLineSchema = z.object({
+const requestedLineSchema = z.object({
   pharmacyId: recordIdSchema,
   productId: recordIdSchema,
   qty: packsSchema,
@@ -36,7 +36,7 @@ export const orderRequestSchema = z.object({
 export type OrderRequest = z.infer<typeof orderRequestSchema>
 
 /** What a requested line would get now. It has no price if the offer is gone. */
-export const quotedLineSchema = requestedLineSchema.extend({ price: z.number().optional(), inStock: z.int() })
+const quotedLineSchema = requestedLineSchema.extend({ price: z.number().optional(), inStock: z.int() })
 export type QuotedLine = z.infer<typeof quotedLineSchema>
 
 /** The 409 reply to `POST /orders`. It quotes every requested line, in order; nothing was reserved. */
@@ -72,7 +72,7 @@ const orderFields = {
   updatedAt: z.string(),
 }
 
-export const orderLineSchema = z.object({ ...lineFields, product: productSchema })
+const orderLineSchema = z.object({ ...lineFields, product: productSchema })
 export type OrderLine = z.infer<typeof orderLineSchema>
 
 export const orderSchema = z.object({
@@ -96,7 +96,7 @@ export const partnerOrderSchema = z.object({
 })
 export type PartnerOrder = z.infer<typeof partnerOrderSchema>
 
-export const collectedLineSchema = z.object({
+const collectedLineSchema = z.object({
   productId: recordIdSchema,
   qty: packsSchema,
   batch: textSchema(100).trim().min(1),

@@ -4,8 +4,8 @@ export const OPEN_ORDER_STATES = ['pending', 'confirmed', 'ready'] as const
 export const ORDER_STATES = [...OPEN_ORDER_STATES, 'collected', 'cancelled', 'expired', 'rejected'] as const
 export type OrderState = (typeof ORDER_STATES)[number]
 
-export const ORDER_ANSWER_TIME_MS = 24 * HOUR_MS
-export const ORDER_READYING_TIME_MS = 72 * HOUR_MS
+const ORDER_ANSWER_TIME_MS = 24 * HOUR_MS
+const ORDER_READYING_TIME_MS = 72 * HOUR_MS
 export const DEFAULT_ORDER_HOLD_MS = 48 * HOUR_MS
 export const MAX_ORDER_HOLD_DAYS = 30
 

@@ -10,14 +10,14 @@ export type QuotedSection = (typeof QUOTED_SECTIONS)[number]
 export const LONGEST_QUERIED_FACT = 2000
 export const MOST_MEDICINES_ASKED = 20
 
-export const quotableSectionSchema = sectionTextSchema.extend({
+const quotableSectionSchema = sectionTextSchema.extend({
   number: z.enum(QUOTED_SECTIONS),
   /** The words of its left-out tables, in alphabetical order: enough to say that a table names something. */
   tableWords: z.string().optional(),
 })
 export type QuotableSection = z.infer<typeof quotableSectionSchema>
 
-export const quotableTextSchema = z.object({
+const quotableTextSchema = z.object({
   /** Whose instruction it is. */
   name: z.string(),
   form: z.string(),
@@ -39,7 +39,7 @@ export type QuotableTexts = z.infer<typeof quotableTextsSchema>
 
 const factSchema = z.string().max(LONGEST_QUERIED_FACT).optional()
 
-export const quotableQuerySchema = z.object({
+const quotableQuerySchema = z.object({
   productId: factSchema,
   name: factSchema.describe('With inn, form and formName, describes a medicine that is not in the catalogue'),
   inn: factSchema,

@@ -33,7 +33,7 @@ export const offerSchema = z.object({
 })
 export type Offer = z.infer<typeof offerSchema>
 
-export const OFFER_SCOPES = ['barcode', 'pack', 'medicine'] as const
+const OFFER_SCOPES = ['barcode', 'pack', 'medicine'] as const
 export type OfferScope = (typeof OFFER_SCOPES)[number]
 
 export const offersQuerySchema = z.object({
@@ -79,7 +79,7 @@ export const districtSchema = z.object({
 export type District = z.infer<typeof districtSchema>
 
 /** A GeoJSON MultiPolygon: longitude comes first. */
-export const cityOutlineSchema = z.object({
+const cityOutlineSchema = z.object({
   type: z.literal('MultiPolygon'),
   coordinates: z.array(z.array(z.array(z.array(z.number())))),
 })

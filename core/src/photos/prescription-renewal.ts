@@ -8,7 +8,7 @@ import { digestOf } from '../schedules/digest'
 import { inUnitOf } from '../stock'
 import { addDays, type Day, dayAt, daysBetween, instantOf, laterDay, type Moment } from '../time'
 
-export const RENEWAL_WARNING_DAYS = 7
+const RENEWAL_WARNING_DAYS = 7
 /** Time to see the doctor, or to buy more while the prescription still holds. */
 const SHORTAGE_WARNING_DAYS = 14
 /** Stock that runs out within this of a prescription's end brings its warning forward. */

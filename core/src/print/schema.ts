@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { daySchema } from '../time'
 
 /** A rectangle on a photo, in pixels: its middle, its size along and across the text, and the text's direction. */
-export const printAreaSchema = z.object({
+const printAreaSchema = z.object({
   x: z.number(),
   y: z.number(),
   width: z.number(),

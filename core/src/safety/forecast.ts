@@ -12,7 +12,7 @@ import {
 import { inUnitOf } from '../stock'
 import { addDays, type Day, dayAt, laterDay, type Moment } from '../time'
 
-export const FORECAST_DAYS = 730
+const FORECAST_DAYS = 730
 export const RUNNING_OUT_DAYS = 7
 const RESTOCK_DAYS = 30
 const LONGEST_COURSE_BOUGHT_WHOLE_DAYS = 90

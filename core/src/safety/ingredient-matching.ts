@@ -45,7 +45,7 @@ function soundOfWord(word: string): string {
 const SALT_SOUNDS = new Set(SALT_WORDS.map(soundOfWord))
 
 /** The words that name a substance or a brand, spelt alike for both alphabets. */
-export const soundsOf = memoize((name: string): readonly string[] => {
+const soundsOf = memoize((name: string): readonly string[] => {
   const words =
     name
       .toLowerCase()

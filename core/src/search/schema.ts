@@ -16,7 +16,7 @@ export const analoguesQuerySchema = z.object({
 })
 
 /** One trade name, standing for all of its strengths, forms, packs and makers. */
-export const medicineSummarySchema = z.object({
+const medicineSummarySchema = z.object({
   /** The pack that best fits what was asked. */
   product: productSchema,
   packCount: z.int(),

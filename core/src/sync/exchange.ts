@@ -24,7 +24,7 @@ export function datedAtOf({ kind, record }: KindedRecord): string | undefined {
 
 const revisionSchema = z.int().min(0)
 
-export const syncPositionSchema = z.object({
+const syncPositionSchema = z.object({
   epoch: z.string().max(64),
   seen: revisionSchema.describe('The latest revision that the client has heard of. A restored server lacks it'),
   fetched: revisionSchema.describe('The client has every record up to this revision, history apart'),
@@ -51,7 +51,7 @@ export type SyncRequestBody = z.infer<typeof syncRequestSchema>
 
 const listsSchema = z.record(z.string(), z.array(servedRecordSchema)).optional()
 
-export const stockTotalSchema = z.object({
+const stockTotalSchema = z.object({
   id: z.string(),
   countedAt: z.string(),
   used: z.array(z.object({ unit: z.string(), parts: z.number() })),

@@ -39,4 +39,3 @@ export const syncHeadSchema = z.object({
   epoch: z.string(),
   cursors: z.record(z.string(), cursorSchema),
 })
-export type SyncHead = z.infer<typeof syncHeadSchema>

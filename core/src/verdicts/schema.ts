@@ -39,7 +39,7 @@ const withdrawalSchema = verdictSchema.extract(['recalled', 'suspended'])
 export type Withdrawal = z.infer<typeof withdrawalSchema>
 
 /** A row of a regulator's letter, as a person is shown it. */
-export const letterQuoteSchema = z.object({
+const letterQuoteSchema = z.object({
   /** What the letter means for the medicine that it names. `lifted` is a permission, or a suspension that one has ended. */
   outcome: z.enum(['recalled', 'suspended', 'counterfeit', 'substandard', 'informational', 'lifted']).optional(),
   tradeName: z.string(),
@@ -59,21 +59,21 @@ export const letterQuoteSchema = z.object({
 })
 export type LetterQuote = z.infer<typeof letterQuoteSchema>
 
+/** These lead a pack's screen, and are notified like a recall. */
+export const SERIOUS_CAUTIONS = [
+  'counterfeit',
+  'substandard',
+  'other_barcode',
+  'similar_batch',
+  'other_strength',
+  'similar_name',
+  'unknown_product',
+] as const
+
 /** What changes no verdict, but the person should see. */
 export const cautionSchema = letterQuoteSchema.extend({
   // The gravest come first.
-  kind: z.enum([
-    'counterfeit',
-    'substandard',
-    'other_barcode',
-    'similar_batch',
-    'other_strength',
-    'similar_name',
-    'unknown_product',
-    'other_form',
-    'other_maker',
-    'informational',
-  ]),
+  kind: z.enum([...SERIOUS_CAUTIONS, 'other_form', 'other_maker', 'informational']),
   /** The batch was withdrawn by a registry row, so there is no letter to quote. */
   inRegistry: z.boolean().optional(),
 })

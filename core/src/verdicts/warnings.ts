@@ -1,16 +1,14 @@
 import { isAlarming } from './quotes'
-import type { Caution, CheckResult, Judgement, Verdict, Withdrawal } from './schema'
+import {
+  type Caution,
+  type CheckResult,
+  type Judgement,
+  SERIOUS_CAUTIONS,
+  type Verdict,
+  type Withdrawal,
+} from './schema'
 
-const SERIOUS_KINDS = [
-  'counterfeit',
-  'substandard',
-  'other_barcode',
-  'similar_batch',
-  'other_strength',
-  'similar_name',
-  'unknown_product',
-] as const
-export type SeriousCaution = (typeof SERIOUS_KINDS)[number]
+export type SeriousCaution = (typeof SERIOUS_CAUTIONS)[number]
 
 /** What a person must be told about a pack, and what keeps anything green off its screen. */
 export type PackWarning = Withdrawal | SeriousCaution
@@ -19,7 +17,7 @@ export const withdrawalOf = (answer?: { verdict: Verdict }): Withdrawal | undefi
   answer?.verdict === 'recalled' || answer?.verdict === 'suspended' ? answer.verdict : undefined
 
 export const isSerious = (caution: Caution): caution is Caution & { kind: SeriousCaution } =>
-  SERIOUS_KINDS.some(kind => kind === caution.kind) && isAlarming(caution.outcome)
+  SERIOUS_CAUTIONS.some(kind => kind === caution.kind) && isAlarming(caution.outcome)
 
 /** The withdrawal or else the gravest serious caution. */
 export const warningOf = (answer?: Pick<Judgement, 'verdict' | 'cautions'>): PackWarning | undefined =>

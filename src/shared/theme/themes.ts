@@ -1,8 +1,6 @@
 import { darkPalette } from './dark'
 import { lightPalette } from './light'
-import { radius } from './radius'
-import { sizes } from './sizes'
-import { spacing } from './spacing'
+import { radius, sizes, spacing } from './sizes'
 import { typography } from './typography'
 
 const scales = { spacing, radius, sizes, typography }

@@ -1,11 +1,9 @@
 import { DAY_MS, MONOGRAPH_LIMITS } from '@sklyanka/core'
 import { once, pick } from 'es-toolkit'
 import { loadProductGroups } from '@/entities/product-group'
-import { apiErrorOf, isOnline, onReconnect } from '@/shared/api'
-import { onForeground } from '@/shared/clock'
-import { oneAtATime } from '@/shared/events'
+import { apiErrorOf, isOnline } from '@/shared/api'
 import type { HouseholdService } from '@/shared/records'
-import { type Account, accountState, perAccount } from '@/shared/session'
+import { type Account, accountState, refreshWithCabinet } from '@/shared/session'
 import { fetchMonograph } from '../api/fetch-monograph'
 import { dropUnusedMonographs, getSavedMonographs, productIdsAtHome, saveMonograph } from './saved'
 
@@ -34,18 +32,8 @@ async function saveMissing(account: Account) {
   }
 }
 
-const saverOf = perAccount(account => oneAtATime(() => saveMissing(account)))
-
 /** Keeps the texts of the cabinet's medicines on the phone, for when they are needed with no connection. */
 export const cabinetMonographs: HouseholdService = {
-  start(household) {
-    const save = saverOf(household.account)
-    void save()
-    return [
-      household.onRecordsChange(kinds => void (kinds.includes('cabinet') && save())),
-      onReconnect(save),
-      onForeground(save),
-    ]
-  },
+  start: refreshWithCabinet(saveMissing),
   erase: ({ account }) => dropUnusedMonographs(account),
 }

@@ -9,11 +9,10 @@ import {
   quotableTextsSchema,
 } from '@sklyanka/core'
 import { chunk, difference, noop, pick, uniqBy } from 'es-toolkit'
-import { api, isOnline, onReconnect } from '@/shared/api'
-import { onForeground } from '@/shared/clock'
-import { logFailure, oneAtATime } from '@/shared/events'
+import { api, isOnline } from '@/shared/api'
+import { logFailure } from '@/shared/events'
 import type { HouseholdService } from '@/shared/records'
-import { type Account, type AccountService, accountState, perAccount } from '@/shared/session'
+import { type Account, type AccountService, accountState, refreshWithCabinet } from '@/shared/session'
 import { openStorage } from '@/shared/storage'
 
 const REFRESH_AFTER_MS = 7 * DAY_MS
@@ -78,26 +77,16 @@ async function keepOnly(account: Account, medicines: MedicineFacts[]) {
   await texts().removeMany(unused)
 }
 
-const saverOf = perAccount(account =>
-  oneAtATime(async () => {
-    const wanted = olderThan(account, REFRESH_AFTER_MS, medicinesAtHome(account).slice(0, MONOGRAPH_LIMITS.atHome))
-    if (wanted.length === 0) return
-    await fetchAndSave(account, wanted).catch(noop)
-    if (account.isOpen) await keepOnly(account, medicinesAtHome(account))
-  }),
-)
+async function saveMissing(account: Account) {
+  const wanted = olderThan(account, REFRESH_AFTER_MS, medicinesAtHome(account).slice(0, MONOGRAPH_LIMITS.atHome))
+  if (wanted.length === 0) return
+  await fetchAndSave(account, wanted).catch(noop)
+  if (account.isOpen) await keepOnly(account, medicinesAtHome(account))
+}
 
 /** Keeps what the cabinet's instructions say of other medicines, since a dose may be taken with no connection. */
 export const cabinetQuotableTexts: HouseholdService = {
-  start(household) {
-    const save = saverOf(household.account)
-    void save()
-    return [
-      household.onRecordsChange(kinds => void (kinds.includes('cabinet') && save())),
-      onReconnect(save),
-      onForeground(save),
-    ]
-  },
+  start: refreshWithCabinet(saveMissing),
   erase: ({ account }) => keepOnly(account, medicinesAtHome(account)),
 }
 

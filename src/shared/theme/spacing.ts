@@ -1,1 +1,0 @@
-export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48, gutter: 16 } as const
