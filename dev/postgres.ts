@@ -2,11 +2,12 @@ import { execFile, execFileSync } from 'node:child_process'
 import { once } from 'node:events'
 import { existsSync, readdirSync } from 'node:fs'
 import { appendFile, chown, mkdtemp, rm } from 'node:fs/promises'
-import { createServer, type AddressInfo } from 'node:net'
+import { createServer } from 'node:net'
 import { tmpdir } from 'node:os'
 import { delimiter, join } from 'node:path'
-import { randomUUID } from 'node:crypto'
+import { randomInt, randomUUID } from 'node:crypto'
 import { promisify } from 'node:util'
+import { retry } from 'es-toolkit'
 import pg from 'pg'
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql'
@@ -24,13 +25,15 @@ export function findPostgresBinaries() {
   )
 }
 
-export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1')
-  await once(probe, 'listening')
-  const { port } = probe.address() as AddressInfo
-  await once(probe.close(), 'close')
-  return port
-}
+/** It lies below the ports that the system hands out, so no other program is given it before the caller listens. */
+export const freePort = () =>
+  retry(async () => {
+    const port = randomInt(11_000, 32_768)
+    const probe = createServer().listen(port, '127.0.0.1')
+    await once(probe, 'listening')
+    await once(probe.close(), 'close')
+    return port
+  }, 20)
 
 /** PostgreSQL refuses to run as root. */
 function unprivilegedOwner() {

@@ -25,7 +25,10 @@ export interface SamplePack {
   reason?: string
 }
 
-export const sampleDay = (daysFromToday: number): Day => addDays(dayAt(Date.now(), 'Europe/Moscow'), daysFromToday)
+// Read once, so that samples made before and after midnight agree.
+const TODAY = dayAt(Date.now(), 'Europe/Moscow')
+
+export const sampleDay = (daysFromToday: number): Day => addDays(TODAY, daysFromToday)
 
 /** GS1 keeps the prefix 952 for demonstrations, so no real medicine has one of these. */
 export const sampleBarcode = (number: number) => withCheckDigit(`952${String(number).padStart(9, '0')}`)

@@ -76,4 +76,4 @@ it('starts as on a phone and draws every screen, for a guest and with records', 
   await ownHousehold.commitChanges(RECORD_KINDS.map(kind => ({ kind, save: SAMPLE_RECORDS[kind] })))
   const signedInScreens = Object.keys(stackScreens).filter(name => name !== 'SignIn')
   for (const name of ['Home', 'Today', 'Cabinet', 'More', ...signedInScreens]) await visit(name)
-}, 600_000)
+})

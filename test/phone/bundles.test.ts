@@ -1,4 +1,5 @@
 import { existsSync, statSync } from 'node:fs'
+import { availableParallelism } from 'node:os'
 import { join, relative } from 'node:path'
 import { inProject, read, root, run, runNode, scratchFolder } from './project'
 
@@ -27,7 +28,7 @@ it.for(['android', 'ios'])(
       dev: false,
       minify: false,
       'entry-file': 'index.js',
-      'max-workers': 2,
+      'max-workers': Math.ceil(availableParallelism() / 2),
       'bundle-output': bundle,
       'sourcemap-output': `${bundle}.map`,
       'assets-dest': folder,

@@ -9,5 +9,6 @@ export default defineConfig({
     '../browser/support/global-setup.ts',
     ...(process.env.CATALOGUE === 'real' ? ['./real-database.ts'] : []),
   ],
+  projects: undefined,
   timeout: 0,
 })

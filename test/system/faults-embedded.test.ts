@@ -1,7 +1,7 @@
 import { runEmbeddedFaults } from '../faults/embedded-faults'
 import { runOversize } from '../faults/oversize'
 
-describe('on the embedded database', { timeout: 600_000 }, () => {
+describe('on the embedded database', () => {
   it('the server reopens whole after kills during writes and during an import', async () => {
     expect((await runEmbeddedFaults({ faults: 2 })).violations).toEqual([])
   })

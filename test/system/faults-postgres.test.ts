@@ -2,7 +2,7 @@ import { findPostgresBinaries, startPostgres } from '../../dev/postgres'
 import { runBadRequests } from '../faults/bad-requests'
 import { runPostgresFaults } from '../faults/postgres-faults'
 
-describe.skipIf(!findPostgresBinaries())('on PostgreSQL', { timeout: 600_000 }, () => {
+describe.skipIf(!findPostgresBinaries())('on PostgreSQL', () => {
   it('two servers lose and double nothing through a database crash and a kill', async () => {
     const { violations, counts } = await runPostgresFaults({ faults: 2 })
     expect(violations).toEqual([])

@@ -31,7 +31,7 @@ const wordsOf = (text: string) =>
     .replace(/\p{Cf}/gu, '')
     .match(/[а-яёa-z]+|\d+/gi) ?? []
 
-describe.skipIf(lacksSharedFile(SUMMARIES))("the EAEU register's summaries", { timeout: 180_000 }, () => {
+describe.skipIf(lacksSharedFile(SUMMARIES))("the EAEU register's summaries", () => {
   it('are read, 99 in 100, with all their sections on dosing and safety', () => {
     const whole = readable().filter(
       ({ summary }) => summary.parts.has('4.2') && summary.missingSafetySections.length === 0,

@@ -45,7 +45,7 @@ describe.skipIf(Object.values(FILES).some(lacksSharedFile))('on the whole regist
     server = await startTestServer()
     report = await operatorOf(server).importFile('letters', sharedFile(FILES.letters))
     await operatorOf(server).importFile('products', sharedFile(FILES.products))
-  }, 300_000)
+  })
   afterAll(() => server.stop())
 
   it('reports the cells that name no batch, and no others', () =>
@@ -146,5 +146,5 @@ describe.skipIf(Object.values(FILES).some(lacksSharedFile))('on the whole regist
         .filter(answer => warned(answer) !== warned(checkInList(list, answer)))
         .map(it => `${it.gtin} ${it.batch}`),
     ).toEqual([])
-  }, 300_000)
+  })
 })

@@ -16,7 +16,7 @@ describe.skipIf(Object.values(FILES).some(lacksSharedFile))('the real registry, 
     server = await startTestServer()
     for (const [kind, file] of Object.entries(FILES)) await operatorOf(server).importFile(kind, sharedFile(file))
     return () => server.stop()
-  }, 400_000)
+  })
 
   const get = async (path: string, query = {}) => (await server.guest.get(path, { query })).body
   const find = async (q: string) => (await get('/products', { q })).items[0]

@@ -55,7 +55,7 @@ for (const { file, encoding, strengths } of CATALOGUES)
       ))
         rows.push(...batch.map(row => row.listing))
       products = Object.values(groupBy(rows, row => row.gtin)).flatMap(listings => settleBarcode(listings, []))
-    }, 120_000)
+    })
 
     it.each(Object.entries({ SHOUTED, MARKUP, DECIMAL_POINT }))('has no text with %s', (_, flaw) => {
       const texts = products.flatMap(it => [

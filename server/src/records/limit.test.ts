@@ -1,11 +1,10 @@
 import { range } from 'es-toolkit'
+import * as kinds from '../../../core/src/sync/kinds'
 import { doseTakenAt, minutesLater } from '../../../test/support/record-samples'
 import { sampleItem, sampleSchedule } from '../../../test/support/schedule-samples'
 import { type SignedInClient, startTestServer, type TestServer } from '../../../test/support/server'
 import { addCabinetItems } from '.'
 import { inTransaction } from '../database'
-
-vi.mock('../../../core/src/sync/kinds', async original => ({ ...(await original<object>()), recordLimitOf: () => 5 }))
 
 let server: TestServer
 let client: SignedInClient
@@ -18,6 +17,7 @@ const items = (...ids: string[]) => ids.map(id => sampleItem({ id }))
 const put = async (path: string, records: object[]) => (await client.put(path, { items: records })).body
 
 beforeEach(async () => {
+  vi.spyOn(kinds, 'recordLimitOf').mockReturnValue(5)
   client = await server.signIn()
   await put('/cabinet', items('pack', 'b', 'c', 'd'))
   await put('/schedules', [sampleSchedule()])

@@ -1,8 +1,8 @@
 import { createServer } from 'node:net'
 import { SMTPServer } from 'smtp-server'
-import { listenForTest } from '../../../test/support/loopback'
-import { RecipientRefusedError, UnconfirmedError } from './courier'
-import { createSmtpCourier } from './smtp'
+import { listenForTest } from '../support/loopback'
+import { RecipientRefusedError, UnconfirmedError } from '../../server/src/delivery/courier'
+import { createSmtpCourier } from '../../server/src/delivery/smtp'
 
 // Whichever machine the address names, the real nodemailer connects to loopback.
 vi.mock('nodemailer', async importOriginal => {
