@@ -6,6 +6,7 @@ import {
   type Product,
   SECTION_KINDS,
   type Subject,
+  withSafeTables,
 } from '@sklyanka/core'
 import { desc, eq, sql } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
@@ -46,7 +47,8 @@ export async function findOwnTexts(context: Context, product: Product) {
 /** For each tab, the newer of the summary's text and a table's. */
 export async function findMonographSections(context: Context, product: Product): Promise<MonographSection[]> {
   const { summaryId, imported } = await findOwnTexts(context, product)
-  if (!summaryId) return imported
+  const plain = withSafeTables(imported, product.tradeName)
+  if (!summaryId) return plain
   const rows = await context.db
     .select({ sections: summaries.sections, sourceUpdatedAt: summaries.sourceUpdatedAt })
     .from(summaries)
@@ -54,7 +56,7 @@ export async function findMonographSections(context: Context, product: Product):
   const summarised = rows.flatMap(({ sections, sourceUpdatedAt }) =>
     sections.map(section => ({ ...section, productId: product.id, sourceUpdatedAt })),
   )
-  const all = [...imported, ...summarised]
+  const all = [...plain, ...summarised]
   return SECTION_KINDS.flatMap(
     kind =>
       maxBy(

@@ -1,4 +1,4 @@
-import type { MonographSection, Product } from '@sklyanka/core'
+import { MIXED_TABLE_NOTICE, type MonographSection, type Product, TABLE_NOTICE } from '@sklyanka/core'
 import { type CsvRow, csvText } from '../../../dev/sample-data/import-files'
 import { MONOGRAPH_HEADER } from '../../../dev/sample-data/monographs'
 import { SAMPLE_PACKS, sampleProduct, SECOND_UNDER_BARCODE, UNKNOWN_BARCODE } from '../../../dev/sample-data/packs'
@@ -75,6 +75,39 @@ describe('a table of sections', () => {
       'A newer text of the section was kept (line 2)',
     ])
     expect(await sectionsOf(tablets)).toMatchObject([{ text: 'Corrected' }])
+  })
+})
+
+describe('a flattened table in a plain section', () => {
+  const TABLE = 'Таблица 1. Дозы\nВозраст Доза 1–3 года 5 мл 3–6 лет 7 мл 6–12 лет 10 мл'
+  const DOSAGE = `Принимают внутрь.\n${TABLE}\n\nСпособ применения\nПо 1\uf02d2 раза в сутки, запивая водой.`
+  const INSTRUCTIONS = `4.5. Взаимодействие с другими лекарственными препаратами\n\nТаблица 2. Дозы\nВарфарин 5 мг 10 мг ↑ ↓`
+  const dosageShown = async () => (await sectionsOf(tablets)).find(({ kind }) => kind === 'dosage').text
+  const storeAsReleaseOne = () =>
+    server.db.insert(monographSections).values(
+      Object.entries({ dosage: DOSAGE, instructions: INSTRUCTIONS }).map(([kind, text]) => ({
+        productId: tablets.id,
+        kind,
+        text,
+        sourceUpdatedAt: '2025-01-01',
+      })),
+    )
+
+  it('is neither shown nor quoted from a summary that release 1.0.0 stored', async () => {
+    await storeAsReleaseOne()
+    expect(await dosageShown()).toBe(
+      `Принимают внутрь.\n\n${TABLE_NOTICE}\n\nСпособ применения\n\nПо 1–2 раза в сутки, запивая водой.`,
+    )
+    const { body } = await server.guest.post('/interaction-texts', { items: [{ productId: tablets.id }] })
+    expect(body.items[0].items[0].sections).toMatchObject([
+      { number: '4.5', text: TABLE_NOTICE, tableWords: expect.stringContaining('варфарин') },
+    ])
+  })
+
+  it('stays under a warning in a dosage that the operator wrote', async () => {
+    await storeAsReleaseOne()
+    await importRows([[tablets.gtin, 'dosage', TABLE, '2025-02-01']])
+    expect(await dosageShown()).toBe(`${MIXED_TABLE_NOTICE}\n\n${TABLE}`)
   })
 })
 
