@@ -2,7 +2,7 @@ export { ANDROID_REMINDER_BUDGET, IOS_REMINDER_BUDGET, type ReminderBudget } fro
 export { stockCrossings } from './low-stock'
 export { expiryNotices } from './notices'
 export * from './plan'
-export { readReminderSubject, type ReminderSubject, unansweredDosesOf, writeReminderSubject } from './subject'
+export { dosesOfReminder, readReminderSubject, type ReminderSubject, writeReminderSubject } from './subject'
 export { type ArmedReminder, tidyReminders, type TrayMemory } from './tidy'
 export { type DoseReminder, type PlannedNotice, type PlannedTrigger, type RemindedDose, roundIdOf } from './triggers'
 export { planForHouseholds } from './share-budget'

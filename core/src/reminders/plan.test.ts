@@ -199,9 +199,14 @@ describe('repeats on iOS', () => {
     expect(uniq(later.triggers.map(({ kind }) => kind))).toEqual(['first'])
   })
 
-  it('stay when one of the medicines that share them was taken early', () => {
+  it('give way while one of the medicines that share them is taken early, and then come back', () => {
     const schedules = [sampleSchedule(), sampleSchedule({ id: 'other' })]
-    expect(plan({ schedules, doses: [taken('plan')] }, IOS).triggers).toMatchObject([{ kind: 'repeat' }])
+    expect(plan({ schedules, doses: [taken('plan')] }, IOS).triggers.slice(0, 2)).toMatchObject([
+      { day: '2027-01-07', doses: [{ scheduleId: 'other' }] },
+      { day: '2027-01-08', doses: [{ scheduleId: 'plan' }, { scheduleId: 'other' }] },
+    ])
+    const later = plan({ schedules, doses: [taken('plan')] }, IOS, momentAt('2027-01-07 08:01'))
+    expect(later.triggers).toMatchObject([{ kind: 'repeat', doses: [{}, {}] }])
   })
 
   it('keep 02:30 when armed on the eve of the night that skips it', () => {

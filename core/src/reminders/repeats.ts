@@ -54,15 +54,14 @@ function sampleDelivery(time: ClockTime, weekday: RepeatDay, { now, zone }: Mome
 }
 
 /** A repeat cannot wait for a start date, pass over an answered round or warn of a short gap. */
-function repeatableTimes(schedule: Schedule, all: readonly Schedule[], index: DoseIndex, moment: Moment) {
+function repeatableTimes(schedule: Schedule, index: DoseIndex, moment: Moment) {
   const weekdays = repeatDaysOf(schedule)
   const closeUntil = lastIntakeOf(schedule, [...index.values()])?.closeUntil ?? -Infinity
   const isWanted = (time: ClockTime, weekday: RepeatDay) => {
     const day = repeatDeliveryDay(time, weekday, moment, 1)
-    const slotsOf = (one: Schedule) => slotsOn(one, day, moment.zone).filter(slot => slot.time === time)
-    const isOpenIn = (one: Schedule) => slotsOf(one).some(slot => isSlotOpen(one, slot, index))
-    if (instantOf(day, time, moment.zone) <= closeUntil && isOpenIn(schedule)) return false
-    return isOpenIn(schedule) || (slotsOf(schedule).length > 0 && all.some(isOpenIn))
+    return slotsOn(schedule, day, moment.zone).some(
+      slot => slot.time === time && slot.at > closeUntil && isSlotOpen(schedule, slot, index),
+    )
   }
   return weekdays.length === 0
     ? []
@@ -153,7 +152,7 @@ export function oneShotsAndRepeats(
 
   const candidates = orderBy(
     schedules.flatMap(schedule => {
-      const times = repeatableTimes(schedule, schedules, index, moment)
+      const times = repeatableTimes(schedule, index, moment)
       return times.length > 0 && outlastsBest(schedule)
         ? { schedule, times, ids: triggerIdsOf({ schedule, times }) }
         : []

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit'
 import { z } from 'zod'
 import {
   canChangeDose,
@@ -72,16 +73,22 @@ export function readReminderSubject(text: string | undefined, moment: Moment): R
   }
 }
 
-/** The doses that a press on this reminder answers. Another phone may have moved their time since it was armed. */
-export function unansweredDosesOf(subject: ReminderSubject, sources: DoseSources, moment: Moment): TimelineEntry[] {
+/**
+ * A reminder's doses: those that a press answers, and those already taken. Another phone may have moved their time
+ * since it was armed.
+ */
+export function dosesOfReminder(subject: ReminderSubject, sources: DoseSources, moment: Moment) {
   const around = timelineBetween(sources, addDays(subject.day, -1), addDays(subject.day, 1), moment)
-  const waiting = around.filter(({ dose }) => !isAnswered(dose) && canChangeDose(dose, moment))
-  return subject.scheduleIds.flatMap(scheduleId => {
+  const entries = subject.scheduleIds.flatMap((scheduleId): TimelineEntry | [] => {
     const schedule = sources.schedules.find(({ id }) => id === scheduleId)
-    return [subject, ...(schedule ? otherPlacesOf(schedule, subject) : [])]
-      .flatMap(place => waiting.filter(entry => entry.dose.scheduleId === scheduleId && isSamePlace(entry, place)))
-      .slice(0, 1)
+    const own = [subject, ...(schedule ? otherPlacesOf(schedule, subject) : [])].flatMap(place =>
+      around.filter(entry => entry.dose.scheduleId === scheduleId && isSamePlace(entry, place)),
+    )
+    const waiting = own.find(({ dose }) => !isAnswered(dose) && canChangeDose(dose, moment))
+    return waiting ?? own.find(({ dose }) => dose.status === 'taken') ?? []
   })
+  const [taken, waiting] = partition(entries, ({ dose }) => dose.status === 'taken')
+  return { taken, waiting }
 }
 
 /** The part of `rounds` that a reminder is about. Undefined when it has nothing left to remind of. */

@@ -27,6 +27,7 @@ const [reactNative, ui, navigation] = ['react-native', '@/shared/ui', '@/shared/
 export interface Screens {
   visits: [screen: string, params?: object][]
   toasts: string[]
+  questions: { title: string; message: string; answer: (isYes: boolean) => void }[]
 }
 
 /** Starts the app's reminder services afresh, as the phone does: no screen, no token and no network. */
@@ -74,7 +75,11 @@ export function startAppProcess(phone: FakePhone, screens: Screens, startedByRun
     getTimeZone: () => phone.zone,
     findBestLanguageTag: () => ({ languageTag: 'en' }),
   }))
-  jest.doMock('@/shared/ui', () => ({ ...ui, showToast: (message: string) => screens.toasts.push(message) }))
+  jest.doMock('@/shared/ui', () => ({
+    ...ui,
+    showToast: (message: string) => screens.toasts.push(message),
+    confirm: question => new Promise(answer => screens.questions.push({ ...question, answer })),
+  }))
   jest.doMock('@/shared/navigation', () => ({
     ...navigation,
     navigate: (screen: string, params?: object) => screens.visits.push(params ? [screen, params] : [screen]),

@@ -32,6 +32,42 @@ describe.each(PHONES)('on %s', (_, Model) => {
     },
   )
 
+  it.each([
+    ['shown', { mostDoses: undefined }, '7 January, 16:00'],
+    ['hidden', { intervalMinutes: undefined, mostDoses: 1 }, '8 January, 12:00'],
+  ])('a reminder with names %s says until when its dose would go past %j', async (names, limit, end) => {
+    await owner.does(app => app.chooseMedicineNames(names))
+    await owner.schedules({ personId: CHILD.id, times: ['13:30'] }, CEFECON)
+    await saves('doses', given(PANADOL, '07 12:00'))
+    await saves('limits', sampleLimit(limit))
+    await owner.closesApp()
+    await owner.waitsUntil('13:30')
+    expect(owner.reminders[0].body).toContain(`By the limits that you entered, not before ${end}`)
+  })
+
+  it.each([
+    [false, 'taken'],
+    [true, 'pending'],
+  ])('Taken records a dose past a limit, says so, and can take it back: %s', async (takesBack, status) => {
+    const dose = () => owner.app.household.getRecord('doses', 'plan_2027-01-07T13:30')
+    await saves('limits', sampleLimit())
+    await owner.schedules({ personId: CHILD.id, times: ['13:30'] }, CEFECON)
+    await owner.closesApp()
+    await owner.waitsUntil('13:40')
+    await saves('doses', given(PANADOL, '07 13:35'))
+    await owner.closesApp()
+    await owner.presses('Taken', { arrivals: 2 })
+    expect(dose().status).toBe('taken')
+    expect(owner.questions).toMatchObject([{ message: expect.stringMatching(/interval is 4 h.*Панадол/) }])
+    await owner.does(() => owner.questions.pop().answer(takesBack))
+    expect(dose().status).toBe(status)
+
+    await owner.closesApp()
+    await owner.waitsUntil('2027-01-08 13:30')
+    await owner.presses('Taken')
+    expect([owner.reminders.at(-1).body.includes('limits'), owner.questions]).toEqual([false, []])
+  })
+
   it('the end of a wait is told once, by the latest dose', async () => {
     await saves('limits', sampleLimit({ remind: true }))
     await saves('doses', given(PANADOL, '07 11:00'))

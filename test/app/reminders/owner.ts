@@ -27,6 +27,7 @@ const SIGN_IN_REPLY = {
 export class Owner<Phone extends FakePhone> implements Screens {
   visits: Screens['visits'] = []
   toasts: string[] = []
+  questions: Screens['questions'] = []
   readonly phone: Phone
   private running: AppProcess | undefined
 

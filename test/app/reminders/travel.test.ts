@@ -14,6 +14,11 @@ async function traveller<Phone extends FakePhone>(Model: new () => Phone, zone: 
   return owner
 }
 
+async function addsSecondMedicine(owner: Owner<FakePhone>) {
+  await owner.schedules({ id: 'second', times: ['20:00'] }, { id: 'second', customName: 'Second' })
+  await owner.closesApp()
+}
+
 const takenIds = (owner: Owner<FakePhone>) =>
   owner.app.household.getRecentDoses().flatMap(({ id, status }) => (status === 'taken' ? id : []))
 
@@ -57,17 +62,75 @@ it('Android rings on landing for a dose whose time the flight has just skipped',
   expect(owner.reminderTimes.slice(1)).toEqual(['2027-01-07 10:00'])
 })
 
+describe.each(PHONES)('on %s, once the app has run after a flight west,', (_, Model) => {
+  let owner: Owner<FakePhone>
+  async function bodiesRungInMoscow() {
+    await owner.closesApp()
+    await owner.waitsUntil('2027-01-07 23:00')
+    const rungBefore = owner.reminders.length
+    await owner.travelsTo(MOSCOW)
+    await owner.getsBackgroundRun()
+    await owner.closesApp()
+    await owner.waitsUntil('2027-01-07 23:00')
+    return owner.reminders.slice(rungBefore).map(({ body }) => body)
+  }
+  async function takesOneDose() {
+    await owner.waitsUntil('2027-01-07 20:00')
+    await owner.opensApp()
+    await owner.does(app => app.takeDoses(app.household, ['plan_2027-01-07T20:00']))
+  }
+  beforeEach(async () => void (owner = await traveller<FakePhone>(Model, VLADIVOSTOK, '20:00')))
+
+  it('a taken dose does not ring again, and the next day’s rings', async () => {
+    await takesOneDose()
+    expect(await bodiesRungInMoscow()).toEqual([])
+    await owner.waitsUntil('2027-01-08 23:00')
+    expect(owner.reminderTimes.at(-1)).toBe('2027-01-08 20:00')
+  })
+
+  it('a taken dose is left out of the reminder of one that shares its time', async () => {
+    await addsSecondMedicine(owner)
+    await takesOneDose()
+    const [body, ...more] = await bodiesRungInMoscow()
+    expect([body.match(/^.*(?= — )/gm), more]).toEqual([[expect.stringContaining('Second')], []])
+  })
+
+  it('an unmarked dose rings again, and says that it may have been taken', async () => {
+    expect(await bodiesRungInMoscow()).toEqual([expect.stringContaining('already took the dose of 7 January')])
+    await owner.presses('Taken')
+    await owner.closesApp()
+    await owner.waitsUntil('2027-01-08 20:00')
+    expect(owner.reminders.at(-1).body).not.toContain('time zone')
+  })
+})
+
 describe('Taken on an iOS repeat', () => {
-  it('records no second dose when a flight west brings its time round again', async () => {
+  it.each([
+    [MOSCOW, '2027-01-07 20:00'],
+    ['America/Los_Angeles', '2027-01-08 03:00'],
+  ])('that rang again in %s records no second dose, and says when the first was taken', async (zone, pressedAt) => {
     const owner = await traveller(FakeIphone, VLADIVOSTOK, '20:00')
     await owner.waitsUntil('2027-01-07 20:00')
     await owner.presses('Taken')
     await owner.closesApp()
+    await owner.travelsTo(zone)
+    await owner.waitsUntil(pressedAt)
+    await owner.presses('Taken')
+    expect(takenIds(owner)).toEqual(['plan_2027-01-07T20:00'])
+    expect(owner.toasts).toEqual([expect.stringMatching(/Already taken: .*(today at 13:00|yesterday at 02:00)/)])
+  })
+
+  it('for two medicines, one of them taken, says so and has the other confirmed', async () => {
+    const owner = await traveller(FakeIphone, VLADIVOSTOK, '20:00')
+    await addsSecondMedicine(owner)
+    await owner.waitsUntil('2027-01-07 20:00')
+    await owner.does(app => app.takeDoses(app.household, ['plan_2027-01-07T20:00']))
+    await owner.closesApp()
     await owner.travelsTo(MOSCOW)
     await owner.waitsUntil('2027-01-07 20:00')
     await owner.presses('Taken')
-    expect(takenIds(owner)).toEqual(['plan_2027-01-07T20:00'])
-    expect(owner.toasts.at(-1)).toContain('already marked')
+    expect(owner.toasts).toEqual([expect.stringContaining('Already taken')])
+    expect(owner.visits.at(-1)).toEqual(['Today', { confirmDoseIds: ['second_2027-01-07T20:00'] }])
   })
 
   it.each([

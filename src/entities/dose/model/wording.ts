@@ -5,6 +5,7 @@ import {
   dayAt,
   daysBetween,
   type Dose,
+  type DoseDraft,
   fullStrengthOf,
   itemName,
   type MedicineFacts,
@@ -47,4 +48,4 @@ export const plannedInWords = ({ dose, ...place }: TimelineEntry): string =>
   `${shorten(doseTitle({ name: dose.name }), BRIEF_NAME_LENGTH)}, ${whenInWords(place, wallClockOf(currentMoment().now).day)}`
 
 /** The same, for the time at which a dose was taken. */
-export const intakeInWords = (dose: Dose): string => plannedInWords({ ...wallClockOf(takenAtOf(dose)), dose })
+export const intakeInWords = (dose: DoseDraft): string => plannedInWords({ ...wallClockOf(takenAtOf(dose)), dose })

@@ -1,13 +1,15 @@
 import {
+  dosesOfReminder,
   type Moment,
   readReminderSubject,
   type ReminderSubject,
   roundIdOf,
   SNOOZE_MS,
   type TimelineEntry,
-  unansweredDosesOf,
 } from '@sklyanka/core'
-import { checkWithOthers } from '@/entities/person'
+import { intakeInWords, undoDoses } from '@/entities/dose'
+import { breachesInWords } from '@/entities/limit'
+import { checkWithOthers, labelForPerson } from '@/entities/person'
 import { takeDoses } from '@/entities/schedule'
 import { currentMoment } from '@/shared/clock'
 import { logFailure } from '@/shared/events'
@@ -16,30 +18,60 @@ import { navigate } from '@/shared/navigation'
 import { type NotificationEvent, notifier, type ReminderAction } from '@/shared/notifications'
 import type { Household } from '@/shared/records'
 import { currentAccount, switchHousehold } from '@/shared/session'
-import { showToast } from '@/shared/ui'
+import { confirm, showToast, trySaving } from '@/shared/ui'
 import { followDelivery } from './delivery'
 import { closeRounds, householdOf } from './on-show'
 import { armSnoozes, reconcileReminders } from './reconcile'
 import { useReminderStatus } from './status'
 
-async function snooze(household: Household, entries: TimelineEntry[], at: number) {
+async function snooze(household: Household, entries: TimelineEntry[], at: number, saysWhen: boolean) {
   await armSnoozes(
     household,
     entries.map(({ day, time, dose }) => ({ kind: 'snooze', day, time, scheduleIds: [dose.scheduleId!], at })),
   )
-  if (!useReminderStatus.getState().failed) showToast(t('reminders.snoozed', { time: format.time(at) }))
+  if (saysWhen && !useReminderStatus.getState().failed) showToast(t('reminders.snoozed', { time: format.time(at) }))
+}
+
+function takenInWords(household: Household, taken: readonly TimelineEntry[]) {
+  const doses = taken.map(({ dose }) => labelForPerson(household, dose.personId, intakeInWords(dose))).join('; ')
+  return doses ? [t('reminders.alreadyTaken', { doses })] : []
+}
+
+async function offerToTakeBack(household: Household, doseId: string, breaches: readonly string[]) {
+  const takesBack = await confirm({
+    title: t('limits.breach.title'),
+    message: [...breaches, t('reminders.pastLimit'), t('safety.askIfUnsure')].join('\n\n'),
+    confirmLabel: t('simple.undo.confirm'),
+    cancelLabel: t('simple.undo.keep'),
+  })
+  if (takesBack) await trySaving(() => undoDoses(household, [doseId]))
+}
+
+/** A dose past a limit is recorded before the question: it may be swallowed already, and the phone put away. */
+async function takeLoneDose(household: Household, { dose }: TimelineEntry) {
+  const ids = await checkWithOthers(household, [dose.id])
+  const breaches = breachesInWords(household, dose, dose.personId, household.moment().now)
+  const recorded = await takeDoses(household, ids)
+  if (recorded.length > 0 && breaches.length > 0) void offerToTakeBack(household, dose.id, breaches)
 }
 
 /** Resolves to the doses that the person has still to confirm: one press cannot say which of several were taken. */
 async function act(household: Household, action: ReminderAction, subject: ReminderSubject, moment: Moment) {
   try {
-    const entries = unansweredDosesOf(subject, household.getDoseSources(), moment)
-    const doseIds = entries.map(({ dose }) => dose.id)
-    if (subject.isDayInDoubt) showToast(t('reminders.dayInDoubt'), { kind: 'info' })
-    else if (doseIds.length === 0) showToast(t('reminders.nothingWaiting'), { kind: 'info' })
-    else if (action === 'snooze') await snooze(household, entries, moment.now + SNOOZE_MS)
+    const { taken, waiting } = dosesOfReminder(subject, household.getDoseSources(), moment)
+    const doseIds = waiting.map(({ dose }) => dose.id)
+    if (subject.isDayInDoubt) {
+      showToast([t('reminders.dayInDoubt'), ...takenInWords(household, taken)].join(' '), { kind: 'error' })
+      return undefined
+    }
+    if (taken.length > 0)
+      showToast([...takenInWords(household, taken), t('reminders.notAgain')].join(' '), { kind: 'error' })
+    else if (waiting.length === 0) showToast(t('reminders.nothingWaiting'), { kind: 'info' })
+
+    if (waiting.length === 0) return undefined
+    if (action === 'snooze') await snooze(household, waiting, moment.now + SNOOZE_MS, taken.length === 0)
     else if (!household.canEdit) showToast(t('sync.refused.read_only'), { kind: 'error' })
-    else if (doseIds.length === 1) await takeDoses(household, await checkWithOthers(household, doseIds))
+    else if (waiting.length === 1 && taken.length === 0) await takeLoneDose(household, waiting[0]!)
     else return doseIds
   } catch (error) {
     logFailure(error)

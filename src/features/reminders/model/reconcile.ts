@@ -46,6 +46,7 @@ import {
 } from './on-show'
 import { peopleRungFor, ringingSourcesOf } from './ringing'
 import { useReminderStatus } from './status'
+import { rememberZone } from './zone-change'
 
 const FAILURE_NOTICE_ID = 'reminders-failed'
 
@@ -124,6 +125,7 @@ async function reconcile() {
   const today = dayAt(moment.now, moment.zone)
   const isOpen = isAppOpen()
   if (isOpen && useLastOpened.getState().day !== today) useLastOpened.setState({ day: today })
+  rememberZone(moment)
 
   const addedSnoozes = newSnoozes.length
   const awaiting = awaitingSafety.splice(0)

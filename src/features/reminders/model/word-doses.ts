@@ -9,17 +9,21 @@ import {
   itemName,
   lastDayOf,
   lastIntakeOf,
+  limitsOn,
+  limitStatusOf,
   linkTo,
   type RemindedDose,
   takenAtOf,
   withdrawalOf,
 } from '@sklyanka/core'
 import { compact, memoize, uniq } from 'es-toolkit'
+import { getLimitSources } from '@/entities/limit'
 import { needsPersonLabel, personLabel } from '@/entities/person'
 import { getItemVerdict } from '@/entities/verdict'
 import { format, t } from '@/shared/i18n'
 import type { NotificationWording } from '@/shared/notifications'
 import type { Household } from '@/shared/records'
+import { comesTwice } from './zone-change'
 
 // A notification shows only its first lines, and a long name must not push an amount out of sight.
 const LONGEST_NAME = 60
@@ -58,6 +62,8 @@ interface Cautions {
   previousAt: number | undefined
   /** Taken as needed within the day before, with a substance of this dose. */
   alike: Dose | undefined
+  /** When the person's own limits allow this dose, if that is after the reminder. */
+  notBefore: number | undefined
 }
 
 /** Gives the dose's line, and what must still be said where its medicine is not named. */
@@ -65,7 +71,7 @@ function doseLine(
   household: Household,
   dose: RemindedDose,
   { kind }: DoseReminder,
-  { isExpired, previousAt, alike }: Cautions,
+  { isExpired, previousAt, alike, notBefore }: Cautions,
 ) {
   const schedule = household.getRecord('schedules', dose.scheduleId)
   const endDate = schedule && lastDayOf(schedule)
@@ -78,6 +84,7 @@ function doseLine(
     schedule?.note && shortened(schedule.note),
   ])
   const warnings = compact([
+    notBefore && t('reminders.dose.notBefore', { when: format.dateTime(notBefore) }),
     item && household.getStock().get(item.id) === 0 && t('reminders.stock.out'),
     isExpired && t('reminders.dose.expired'),
     previousAt && t('safety.close.reminder', { when: format.dateTime(previousAt) }),
@@ -119,11 +126,18 @@ export function createDoseWording(household: Household) {
       )
     )
   })
+  const endOfWaitBy = memoize((scheduleId: string) => {
+    const { personId } = household.getRecord('schedules', scheduleId)!
+    const [item, sources] = [itemOf(household, { scheduleId }), getLimitSources(household)]
+    return item && limitStatusOf(limitsOn(linkTo(item), personId, sources), sources, household.moment().now).notBefore
+  })
 
   function cautionsOf(dose: RemindedDose, { kind, day, at }: DoseReminder): Cautions {
     const last = kind === 'repeat' ? undefined : lastIntakeBy(dose.scheduleId)
     const alike = asNeededBy(dose.scheduleId)
+    const endOfWait = endOfWaitBy(dose.scheduleId)
     return {
+      notBefore: endOfWait && at < endOfWait ? endOfWait : undefined,
       alike: alike && isWithinADayOf(alike, at) ? alike : undefined,
       isExpired: day > lastGoodDayOf(itemOf(household, dose)),
       previousAt: last && at <= last.closeUntil ? last.at : undefined,
@@ -135,22 +149,27 @@ export function createDoseWording(household: Household) {
     const title = t(`reminders.dose.${kind}`, { time: kind === 'restored' ? format.dateTime(at) : time })
     const recalls = compact(doses.map(dose => recallLine(household, dose)))
     const due = doses.map(dose => doseLine(household, dose, reminder, cautionsOf(dose, reminder)))
-    const bodyOf = (lines: string[]) =>
-      uniq(kind === 'repeat' ? [...lines, t('reminders.dose.mayBeMarked')] : lines).join('\n')
+    const twice = comesTwice(reminder) && t('reminders.dose.comesTwice', { day: format.day(reminder.day, 'd MMMM') })
+    const bodyOf = (lines: (string | false)[]) =>
+      uniq(compact([...lines, kind === 'repeat' && t('reminders.dose.mayBeMarked')])).join('\n')
     const warnings = [...recalls, ...due].flatMap(worded => worded.warnings)
     return {
       title,
-      body: bodyOf([...recalls.map(({ line }) => line), asLines(due.map(({ line }) => line).sort())]),
-      withoutNames: { title, body: bodyOf([...warnings, t('reminders.withoutNames.doses')]) },
+      body: bodyOf([...recalls.map(({ line }) => line), twice, asLines(due.map(({ line }) => line).sort())]),
+      withoutNames: { title, body: bodyOf([...warnings, twice, t('reminders.withoutNames.doses')]) },
     }
   }
 
   function keyOf(reminder: DoseReminder) {
     const doses = reminder.doses.map(dose => {
-      const { isExpired, previousAt, alike } = cautionsOf(dose, reminder)
-      return `${dose.scheduleId}/${dose.itemId}/${dose.amount}/${dose.unit}/${isExpired}/${previousAt}/${alike?.id}`
+      const { isExpired, previousAt, alike, notBefore } = cautionsOf(dose, reminder)
+      return [dose.scheduleId, dose.itemId, dose.amount, dose.unit, isExpired, previousAt, alike?.id, notBefore].join(
+        '/',
+      )
     })
-    return reminder.kind + (reminder.kind === 'restored' ? reminder.id : reminder.time) + doses.join()
+    return (
+      reminder.kind + (reminder.kind === 'restored' ? reminder.id : reminder.time) + comesTwice(reminder) + doses.join()
+    )
   }
   return memoize(word, { getCacheKey: keyOf })
 }
