@@ -43,12 +43,17 @@ const drawsOnStock = (dose: Dose, item: CabinetItem) =>
 
 function plainRemaining(item: CabinetItem, doses: Dose[]) {
   let left = item.counted
+  function subtract(amount: number, unit?: string) {
+    const inPack = item.otherUnits?.find(other => other.unit === unit)?.packQty
+    if (unit === item.unit) left -= amount
+    else if (inPack && item.packQty) left -= (amount / inPack) * item.packQty
+  }
+  for (const { itemId, amount, unit } of item.setAside ?? [])
+    if (!item.countedWithout?.includes(itemId)) subtract(amount, unit)
   for (const dose of doses.filter(each => drawsOnStock(each, item))) {
     const { itemId, secondItemId, amount, secondAmount = 0, unit } = dose
     const share = (itemId === item.id ? amount - secondAmount : 0) + (secondItemId === item.id ? secondAmount : 0)
-    const inPack = item.otherUnits?.find(other => other.unit === unit)?.packQty
-    if (unit === item.unit) left -= share
-    else if (inPack && item.packQty) left -= (share / inPack) * item.packQty
+    subtract(share, unit)
   }
   return Math.max(0, left)
 }

@@ -43,7 +43,7 @@ const JUDGED_APART = 'photoId photoPaths extraPhotos keptPhoto packQty lowStockA
 const WORKED_OUT = [
   ...'id updatedAt stamps removedAs countedAt dueAt takenAt countsAt keptAsDue actedBy alsoTaken'.split(' '),
   ...'doseByTimeAsTyped formerTimes keptTimes effectiveFrom effectiveZone stoppedWith'.split(' '),
-  ...'startTime earlier steps endTime utcOffset'.split(' '),
+  ...'startTime earlier steps endTime utcOffset setAside countedWithout'.split(' '),
 ]
 
 export const knownFieldsOf = (kind: RecordKind) => [

@@ -1,6 +1,6 @@
 import { fromParts, isSameUnit, readAmount, toParts } from '../amounts'
 import { readGtin } from '../products'
-import { type CabinetItem, mapAmounts, type ScheduleAmounts, scheduledAmountsOf } from '../records'
+import { type CabinetItem, mapAmounts, MAX_SET_ASIDE, type ScheduleAmounts, scheduledAmountsOf } from '../records'
 import { digestOf } from '../schedules/digest'
 import { changedFields, NOT_REMOVED, type RecordEdit, stampOfGroup } from '../sync'
 import { doseFieldOf, type ItemFormValues, itemFormValuesOf, readTypedExpiry } from './item-form'
@@ -10,7 +10,13 @@ import { defaultLowStockAt } from './supply'
 export type TypedItem = Omit<CabinetItem, 'id' | 'updatedAt' | 'source' | 'countedAt'>
 
 /** Sealed packs keep their printed expiry, so they become an item of their own. Schedules draw on the opened one. */
-const SEALED = { openedOn: undefined, photoId: undefined, extraPhotos: undefined }
+const SEALED = {
+  openedOn: undefined,
+  photoId: undefined,
+  extraPhotos: undefined,
+  setAside: undefined,
+  countedWithout: undefined,
+}
 
 const given = (text: string) => text.trim() || undefined
 
@@ -90,9 +96,12 @@ export function itemEditsFromForm(
   const keptCount = set.counted === undefined && { countedAt: item.countedAt }
   const inOpened = keptCount ? fromParts(toParts(item.counted) - toParts(split.sealed)) : split.opened
   const sealed = { ...set, ...keptCount, ...SEALED, ...NOT_REMOVED, counted: split.sealed }
+  const itemId = sealedIdOf(item)
+  const setAside = [...(item.setAside ?? []), { itemId, amount: split.sealed, unit }].slice(-MAX_SET_ASIDE)
+  const countedWithout = [...(item.countedWithout ?? []), itemId].slice(-MAX_SET_ASIDE)
   return [
-    { edit: item, set: { ...set, ...keptCount, counted: inOpened } },
-    { edit: { ...item, id: sealedIdOf(item) }, set: sealed },
+    { edit: item, set: { ...set, ...keptCount, counted: inOpened, setAside, countedWithout } },
+    { edit: { ...item, id: itemId }, set: sealed },
   ]
 }
 

@@ -1,7 +1,7 @@
 import { MOSCOW_ZONE } from '../pharmacies/open-now'
 import type { Dose } from '../records'
 import { placeOfDose, versionAt } from '../schedules'
-import { remainingStock, usedSinceCount } from '../stock'
+import { remainingStock, usedSinceCount, withoutSealedPacks } from '../stock'
 import { asLive, isTombstone, type KindedRecord, RECORD_SCHEMAS, stampAfter, withEdit, withoutMember } from '../sync'
 import { personKeyOf } from './members'
 
@@ -43,6 +43,7 @@ export function erasureOf(
     const item = asLive('cabinet', kind, record)
     const counted = item && remainingStock(item, usedSinceCount(item, theirDoses))
     if (!item || counted === item.counted) return []
-    return { kind, record: withEdit('cabinet', item, { edit: item, set: { counted } }, stampAfter(item.updatedAt)) }
+    const set = { counted, ...withoutSealedPacks(item) }
+    return { kind, record: withEdit('cabinet', item, { edit: item, set }, stampAfter(item.updatedAt)) }
   })
 }

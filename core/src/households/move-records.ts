@@ -44,7 +44,7 @@ export function recordsToMove(own: RecordLists, move: Move): RecordLists {
   const listed = <Kind extends RecordKind>(kind: Kind) => own[kind].filter(isListed) as RecordOf<Kind>[]
   const moves = (itemId?: string) => itemIds.includes(itemId ?? '')
 
-  const recounted = ({ stamps, placeId, ...item }: CabinetItem) => ({
+  const recounted = ({ stamps, placeId, setAside, countedWithout, ...item }: CabinetItem) => ({
     ...item,
     counted: stock.get(item.id) ?? 0,
     countedAt,

@@ -10,6 +10,7 @@ import { extraPhotosSchema, photoValues, takePhotos } from './photo-list'
 import type { KindRules } from './rules'
 
 export const MAX_INGREDIENTS_LENGTH = 2000
+export const MAX_SET_ASIDE = 20
 
 const unitSchema = textSchema(50).min(1)
 
@@ -35,6 +36,13 @@ export const cabinetItemSchema = z.object({
   /** What the person last counted, and when. What remains is derived from this and the doses taken since. */
   counted: quantitySchema,
   countedAt: instantSchema,
+  /** Sealed packs that became items of their own when one pack was opened, oldest first. */
+  setAside: z
+    .array(z.object({ itemId: recordIdSchema, amount: quantitySchema, unit: unitSchema }))
+    .max(MAX_SET_ASIDE)
+    .optional(),
+  /** The ids of those that the count leaves out. One made on a phone that had not heard of them still includes them. */
+  countedWithout: z.array(recordIdSchema).max(MAX_SET_ASIDE).optional(),
   lowStockAt: quantitySchema,
   /** The figures that the person gave while the item was counted in other units. A dose in one converts by its `packQty`. */
   otherUnits: z
@@ -58,7 +66,7 @@ export const itemPhotoIds = ({ photoId, extraPhotos = [] }: Partial<CabinetItem>
 export const cabinetItemRules: KindRules<CabinetItem> = {
   groups: {
     count: {
-      fields: ['unit', 'counted', 'countedAt'],
+      fields: ['unit', 'counted', 'countedAt', 'countedWithout'],
       // Of two counts made at one instant, the lower is the safer to believe.
       rank: ({ counted, countedAt }) => countedAt + String(toParts(2 * MAX_QUANTITY - counted)),
     },

@@ -4,6 +4,7 @@ import { type CabinetItem, type Dose, packQtyIn, stockTimeOf } from '../records'
 
 type CountedItem = Pick<CabinetItem, 'id' | 'countedAt'>
 type Counting = Pick<CabinetItem, 'unit' | 'packQty' | 'otherUnits'>
+type Count = Pick<CabinetItem, 'counted' | 'setAside' | 'countedWithout'>
 
 /** What was taken from an item, in each unit that doses were recorded in. It is converted once, so it is rounded once. */
 export type Used = readonly { unit: string; parts: number }[]
@@ -47,10 +48,18 @@ export function inUnitOf(item: Counting, amount: number, unit: string | undefine
 }
 
 /** `used` is the total of `usedSinceCount`. What cannot be converted is not subtracted. */
-export function remainingStock(item: Counting & Pick<CabinetItem, 'counted'>, used: Used): number {
-  const taken = Math.round(sumBy(used, ({ unit, parts }) => inUnitOf(item, parts, unit) ?? 0))
-  return fromParts(Math.max(0, toParts(item.counted) - taken))
+export function remainingStock(item: Counting & Count, used: Used): number {
+  const sealedInCount = (item.setAside ?? [])
+    .filter(({ itemId }) => !item.countedWithout?.includes(itemId))
+    .map(({ unit, amount }) => ({ unit, parts: toParts(amount) }))
+  const gone = Math.round(sumBy([...used, ...sealedInCount], ({ unit, parts }) => inUnitOf(item, parts, unit) ?? 0))
+  return fromParts(Math.max(0, toParts(item.counted) - gone))
 }
+
+/** Goes with a new count of this version of an item, which leaves out every pack that the version has set aside. */
+export const withoutSealedPacks = ({ setAside }: Pick<Count, 'setAside'>): Pick<Count, 'countedWithout'> => ({
+  countedWithout: setAside?.map(({ itemId }) => itemId),
+})
 
 /** The API serves an item with its `remaining`, which is derived and so no part of the record. */
 export const withoutRemaining = <Served extends object>({ remaining, ...record }: Served & { remaining?: unknown }) =>

@@ -1,4 +1,4 @@
-import { isNil, omitBy } from 'es-toolkit'
+import { isNil, omit, omitBy } from 'es-toolkit'
 import type { z } from 'zod'
 import { OTHER_GROUPS } from './groups'
 import { RECORD_SCHEMAS, type RecordKind, type RecordOf, rulesOf, type StoredRecord } from './kinds'
@@ -13,7 +13,8 @@ function fillIn(kind: RecordKind, sent: object, now: string) {
   const fields = omitBy(sent as Record<string, unknown>, isNil)
   fields.updatedAt ??= fields.deletedAt ?? fields.actedAt ?? now
   if (kind === 'cabinet') {
-    if (fields.counted === undefined) return { ...fields, counted: fields.remaining, countedAt: fields.updatedAt }
+    if (fields.counted === undefined)
+      return { ...omit(fields, ['setAside']), counted: fields.remaining, countedAt: fields.updatedAt }
     fields.countedAt ??= fields.updatedAt
   }
   return fields

@@ -76,7 +76,11 @@ export function copiesOf(chosen: readonly DeletedSince[], account: RecordLists, 
       const paused = schedule?.state === 'active' && pauseSchedule({ schedule, doses: [] }, moment)
       const fields = {
         ...mapValues((paused || record) as Record<string, unknown>, follow),
-        ...(item && { counted: remainingStock(item, usedSinceCount(item, doses)), countedAt: undefined }),
+        ...(item && {
+          counted: remainingStock(item, usedSinceCount(item, doses)),
+          countedAt: undefined,
+          setAside: undefined,
+        }),
         ...(schedule && takingEffect(moment)),
         id,
       }

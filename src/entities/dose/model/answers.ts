@@ -54,7 +54,7 @@ function takerFor(household: Household, cabinetStateOf: CabinetStateOf) {
       const record = { ...counted, updatedAt: actedAt }
       for (const item of packsOf(record).flatMap(id => household.getRecord('cabinet', id) ?? [])) {
         const used = addUsed([], usedSinceCount(item, [record]), sign)
-        stock.set(item.id, remainingStock({ ...item, counted: stock.get(item.id) ?? 0 }, used))
+        stock.set(item.id, remainingStock({ ...item, counted: stock.get(item.id) ?? 0, setAside: undefined }, used))
       }
     }
     const taken = takenDose(dose, actedAt, correction)

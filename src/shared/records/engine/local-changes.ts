@@ -21,6 +21,7 @@ import {
   toInstant,
   withEdit,
   withoutAttribution,
+  withoutSealedPacks,
 } from '@sklyanka/core'
 import { omit, omitBy, pick } from 'es-toolkit'
 import type { EntryStore } from './entry-store'
@@ -100,7 +101,8 @@ function newRecord(
 function editedRecord(entryStore: EntryStore, kind: RecordKind, { edit, set }: RecordEdit, held = edit) {
   const stamp = issueStamp(entryStore, held)
   const isRecount = 'counted' in set && !set.countedAt
-  const version = withEdit(kind, held, { edit, set: isRecount ? { ...set, countedAt: stamp } : set }, stamp)
+  const recount = isRecount && { countedAt: stamp, ...withoutSealedPacks({ ...edit, ...set }) }
+  const version = withEdit(kind, held, { edit, set: { ...set, ...recount } }, stamp)
   return checkKeepingNewerFields(kind, version, held, stamp)
 }
 

@@ -1,4 +1,4 @@
-import { DAY_MS, toInstant } from '@sklyanka/core'
+import { DAY_MS, itemEditsFromForm, itemFormValuesOf, toInstant } from '@sklyanka/core'
 import { range } from 'es-toolkit'
 import { sampleItem, sampleSchedule } from '../../../../test/support/schedule-samples'
 import { createTestAccount, doseOnDay, type TestAccount, type TestPhone } from '../../../../test/support/test-phone'
@@ -96,6 +96,63 @@ describe('the count', () => {
     phone.skew = -60 * DAY_MS
     await phone.mark(-60)
     expect([phone.stock(), phone.store.view.records.doses.length]).toEqual([16, 2])
+  })
+})
+
+describe('sealed packs that one phone sets aside while another counts the whole item', () => {
+  let other: TestPhone
+  const fillsIn = (one: TestPhone, typed: object) => {
+    const before = itemFormValuesOf(one.item(), one.stock())
+    const edits = itemEditsFromForm(one.item(), before, { ...before, ...typed })
+    return one.commit(...edits.map(edit => ({ kind: 'cabinet' as const, ...edit })))
+  }
+  const opens = (one: TestPhone) => fillsIn(one, { openedOn: '2027-01-07' })
+
+  /** The opened item and then the sealed ones, on which both phones and the server agree. */
+  async function agreedStock() {
+    for (const one of [phone, other, phone]) await one.sync()
+    const { items } = (await account.direct({ method: 'GET', url: '/cabinet' })).body
+    const served = new Map(items.map(({ id, remaining }) => [id, remaining]))
+    expect([phone.store.view.stock, other.store.view.stock]).toEqual([served, served])
+    return phone.store.view.records.cabinet.map(({ id }) => served.get(id))
+  }
+
+  beforeEach(async () => {
+    other = account.newPhone()
+    await phone.addPack(45)
+    await phone.editItem({ packQty: 15, lowStockAt: 3 })
+    await agreedStock()
+  })
+
+  it.each([
+    [{ remaining: '40' }, 10],
+    [{ remaining: '400', unit: 'drop', packQty: '150' }, 100],
+    [{ remaining: '40', openedOn: '2027-01-07' }, 10],
+  ])('count once after %j', async (typed, left) => {
+    await opens(phone)
+    await fillsIn(other, typed)
+    expect(await agreedStock()).toEqual([left, 30])
+  })
+
+  it('count once if the count came first, and through later doses, counts and openings', async () => {
+    await fillsIn(other, { remaining: '72' })
+    await opens(phone)
+    await phone.mark(0)
+    expect(await agreedStock()).toEqual([40, 30])
+    await fillsIn(phone, { openedOn: '' })
+    await opens(phone)
+    expect(await agreedStock()).toEqual([10, 30, 30])
+    await fillsIn(other, { remaining: '7' })
+    expect(await agreedStock()).toEqual([7, 30, 30])
+  })
+
+  it('are not taken off again when a client writes back what remains', async () => {
+    await opens(phone)
+    await fillsIn(other, { remaining: '40' })
+    await agreedStock()
+    const item = { ...phone.item(), counted: undefined, updatedAt: undefined, remaining: 9 }
+    await account.direct({ method: 'PUT', url: '/cabinet', body: { items: [item] } })
+    expect(await agreedStock()).toEqual([9, 30])
   })
 })
 
