@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm'
 import { range } from 'es-toolkit'
 import { startTestServer } from '../../../test/support/server'
-import { cachedUntilImport, waitUntilServed } from './datasets'
+import { inTransaction } from '../database'
+import { cachedUntilImport, markChanged, waitUntilServed } from './datasets'
 import { datasets } from './tables'
 
 it('serves the old data during a shared load, and the new once the command may return', async ({ onTestFinished }) => {
@@ -14,17 +15,20 @@ it('serves the old data during a shared load, and the new once the command may r
   loads[0]('old')
   await first
 
-  await db
-    .insert(datasets)
-    .values({ kind: 'samples', revision: crypto.randomUUID(), graceUntil: sql`now() + '1 hour'` })
-  // The running job would shorten this grace to its own second, which a slow machine could outlast.
-  await db.execute(sql`create rule keep as on update to datasets do instead nothing`)
+  await inTransaction(db, async tx => {
+    await markChanged(tx, { kind: 'samples' })
+    // As if the commit had taken two seconds.
+    await tx.update(datasets).set({ graceUntil: sql`grace_until - interval '2 seconds'` })
+  })
   await expect.poll(() => loads, { timeout: 60_000 }).toHaveLength(2)
   expect(await Promise.all(range(8).map(() => current(context)))).toEqual(Array(8).fill('old'))
 
-  await db.execute(sql`drop rule keep on datasets`)
-  await db.update(datasets).set({ graceUntil: null })
-  const afterCommand = waitUntilServed(context, 'samples').then(() => current(context))
+  const committedAt = Date.now()
+  const afterCommand = waitUntilServed(context, 'samples', 6000).then(() => current(context))
   loads[1]('new')
   expect([await afterCommand, loads.length]).toEqual(['new', 2])
+
+  // A longer import gives the servers longer to notice it.
+  const [{ graceUntil }] = await db.select().from(datasets)
+  expect(graceUntil.getTime()).toBeGreaterThanOrEqual(committedAt + 1500)
 })

@@ -3,9 +3,9 @@
 // has run out. After that a process that is behind makes its requests wait, so none can show the old data.
 import { randomUUID } from 'node:crypto'
 import { setTimeout as sleep } from 'node:timers/promises'
-import type { Day } from '@sklyanka/core'
-import { and, eq, gt, sql } from 'drizzle-orm'
-import { noop } from 'es-toolkit'
+import { type Day, MINUTE_MS } from '@sklyanka/core'
+import { and, eq, gt, type SQL, sql } from 'drizzle-orm'
+import { clamp, noop } from 'es-toolkit'
 import { type Context, perContext } from '../context'
 import { type Database, preparedSql, type Transaction } from '../database'
 import { isDatabaseUnavailable } from '../database/failures'
@@ -16,12 +16,24 @@ import { datasets } from './tables'
 const POLL_MS = 150
 /** How long a reading of the revisions is relied on. A command waits this long, so every server then sees its import. */
 const TRUSTED_MS = 300
+/** Set within the transaction, and cut down once that has committed, so that a slow commit does not use the grace up. */
+const COMMIT_GRACE_MS = MINUTE_MS
 const FIRST_GRACE_MS = 400
 const EXTENDED_GRACE_MS = 1000
+/** Those two grow with the work, up to this: if a hiccup lets the grace lapse, requests wait for the whole load. */
+const LONGEST_GRACE_MS = 3000
 const QUICK_LOAD_MS = 50
 
 const fromNow = (ms: number) => sql`clock_timestamp() + ${`${ms} ms`}::interval`
 const isInGrace = gt(datasets.graceUntil, sql`clock_timestamp()`)
+
+/** It does not wait for the disk, which is busiest just after an import. */
+const setGrace = (db: Database, graceUntil: SQL, which?: SQL) =>
+  db
+    .update(datasets)
+    .set({ graceUntil })
+    .where(and(isInGrace, which))
+    .returning({ commit: sql`set_config('synchronous_commit', 'off', true)` })
 
 interface DatasetState {
   kind: string
@@ -57,20 +69,13 @@ function recentReading(context: Context): Reading {
 export const newestDateOf = async (db: Database, kind: string) =>
   (await selectStates(db)).find(state => state.kind === kind)?.asOf ?? undefined
 
-export async function markChanged(tx: Transaction, { kind, appendOnly }: Importer) {
-  const state = {
-    revision: randomUUID(),
-    asOf: appendOnly ? sql`(select max(${appendOnly.day}) from ${appendOnly.table})` : null,
-  }
+export async function markChanged(tx: Transaction, { kind, appendOnly }: Pick<Importer, 'kind' | 'appendOnly'>) {
+  const state = { revision: randomUUID(), graceUntil: fromNow(COMMIT_GRACE_MS) }
+  const asOf = appendOnly ? sql`(select max(${appendOnly.day}) from ${appendOnly.table})` : null
   await tx
     .insert(datasets)
-    .values({ kind, ...state })
-    .onConflictDoUpdate({ target: datasets.kind, set: { revision: state.revision, asOf: sql`excluded.as_of` } })
-  // Last of all, since finding the newest date may take as long as the grace lasts.
-  await tx
-    .update(datasets)
-    .set({ graceUntil: fromNow(FIRST_GRACE_MS) })
-    .where(eq(datasets.kind, kind))
+    .values({ kind, asOf, ...state })
+    .onConflictDoUpdate({ target: datasets.kind, set: { ...state, asOf: sql`excluded.as_of` } })
 }
 
 type Load<Value> = (db: Database, facts: { context: Context; revision: string }) => Promise<Value>
@@ -134,14 +139,13 @@ export const followImportsJob: Job = {
   name: 'follow imports',
   everyMs: POLL_MS,
   async run(context) {
+    const startedAt = performance.now()
     const reloaded = reloadCaches(context).then(() => true)
     reloaded.catch(noop)
     try {
       for (let pause = QUICK_LOAD_MS; !(await Promise.race([reloaded, sleep(pause)])); pause = POLL_MS) {
-        await context.db
-          .update(datasets)
-          .set({ graceUntil: fromNow(EXTENDED_GRACE_MS) })
-          .where(isInGrace)
+        const graceMs = clamp(performance.now() - startedAt, EXTENDED_GRACE_MS, LONGEST_GRACE_MS)
+        await setGrace(context.db, sql`greatest(grace_until, ${fromNow(graceMs)})`)
         await readAnew(context).states
       }
     } catch (error) {
@@ -152,16 +156,13 @@ export const followImportsJob: Job = {
 }
 
 /** Resolves once no serving process can answer from the data as it was before the import of this kind. */
-export async function waitUntilServed(context: Context, kind: string) {
+export async function waitUntilServed(context: Context, kind: string, importMs = 0) {
   // The embedded database has no process but this one.
   if (context.embedded) return reloadCaches(context)
+  const isKind = eq(datasets.kind, kind)
+  await setGrace(context.db, fromNow(clamp(importMs / 4, FIRST_GRACE_MS, LONGEST_GRACE_MS)), isKind)
   await sleep(TRUSTED_MS)
   // The lock waits out an extension that is being written.
-  const inGrace = () =>
-    context.db
-      .select()
-      .from(datasets)
-      .where(and(eq(datasets.kind, kind), isInGrace))
-      .for('share')
+  const inGrace = () => context.db.select().from(datasets).where(and(isKind, isInGrace)).for('share')
   while ((await inGrace()).length > 0) await sleep(QUICK_LOAD_MS)
 }

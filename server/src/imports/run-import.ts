@@ -35,6 +35,7 @@ type ImportRequest = Pick<ImportJob, 'source' | 'fileName' | 'options' | 'report
 /** Gives the import's id once every serving process shows it, or undefined after a dry run. */
 export async function runImport(context: Context, importer: Importer, request: ImportRequest, signal: AbortSignal) {
   const { fileName, report, isDryRun } = request
+  const startedAt = performance.now()
 
   async function enter(tx: Transaction, id: number) {
     const counts = { read: report.read, stored: report.stored, skipped: report.skipped.length }
@@ -56,7 +57,7 @@ export async function runImport(context: Context, importer: Importer, request: I
     return importId
   })
   if (isDryRun) return undefined
-  await waitUntilServed(context, importer.kind)
+  await waitUntilServed(context, importer.kind, performance.now() - startedAt)
   return id
 }
 
