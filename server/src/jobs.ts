@@ -27,6 +27,8 @@ export function startJobs(jobs: Job[], context: Context) {
     return run
   }
 
+  // Prometheus sees a first failure as an increase only if it has seen the zero.
+  for (const { name } of jobs) metricsOf(context).failedJobs.inc({ name }, 0)
   const timers = jobs.map(job => setInterval(runUnlessRunning, job.everyMs, job))
 
   return async function stopJobs() {

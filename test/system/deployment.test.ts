@@ -108,6 +108,7 @@ describe.skipIf(!findPostgresBinaries())('the shipped files and documented comma
     }
     const before = await startServerOn(env)
     const [leaving, staying] = [await before.signIn(), await before.signIn()]
+    await writeFile(FILE, 'an earlier dump', { mode: 0o644 })
     await documented('pg_dump', env)
     await leaving.delete('/me').finally(before.stop)
     expect((await stat(FILE)).mode.toString(8)).toMatch(/600$/)

@@ -23,6 +23,7 @@ it("gives requests, failed deliveries and the datasets' ages, on their own port 
   expect(text.split('\n')).toEqual(
     expect.arrayContaining([
       'sklyanka_healthy 1',
+      'sklyanka_failed_jobs_total{name="vacuum"} 0',
       'sklyanka_dataset_age_seconds{kind="registry"} 86400',
       'sklyanka_dataset_newest_row_age_seconds{kind="registry"} 172800',
       'sklyanka_deliveries_total{channel="phone",outcome="failed"} 1',
