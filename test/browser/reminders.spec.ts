@@ -119,6 +119,7 @@ test('the first reminder brings the question of names and the maker’s guide, o
   await expect(page.getByRole('dialog')).toHaveCount(0)
 
   await pressButton(phone, 'Taken')
+  await expect.poll(() => phone.call('remainingOf', 'pack')).toBeLessThan(20)
   await phone.go('ReminderSettings')
   await page.getByRole('switch', { name: 'Medicine names' }).click()
   await expect.poll(async () => (await armedNotifications(page))[0]?.text).toContain('Testolin')
