@@ -10,7 +10,6 @@ export const cabinet = {
     recent: 'Recently changed',
   },
   add: {
-    title: 'Add a medicine',
     scan: 'Scan a pack',
     scanHint: 'Checks the batch and fills in the rest',
     manual: 'Add manually',

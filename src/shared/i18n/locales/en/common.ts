@@ -1,7 +1,6 @@
 export const common = {
   appName: 'Sklyanka',
   add: 'Add',
-  all: 'All',
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',

@@ -141,7 +141,6 @@ export const schedule = {
   quick: {
     title: 'New treatment',
     start: 'Add a treatment',
-    hint: 'A medicine and its schedule at once, with no barcode',
     forSomeoneElse: 'It is for a relative',
     atHome: 'In your cabinet: {{amount}}',
     otherMedicine: 'Choose another medicine',

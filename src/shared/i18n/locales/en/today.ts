@@ -45,12 +45,9 @@ export const today = {
   asNeeded: {
     title: 'As-needed dose',
     tag: 'As needed',
-    hint: 'Record a dose outside a schedule',
     search: 'Search the cabinet',
     record: 'Record dose',
     recorded: 'Recorded: {{name}}, {{amount}}',
-    recent: 'The same ingredient in the last 24 hours',
-    noneRecent: 'No dose of this ingredient is recorded in the last 24 hours',
     unknownIngredient: 'This medicine’s ingredients are not known, so only its name was compared.',
     synced: 'Last sync {{when}}. Doses recorded on other phones since then are not shown.',
     neverSynced: 'This phone has not synced yet. Doses recorded on other phones are not shown.',

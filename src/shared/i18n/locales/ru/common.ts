@@ -1,7 +1,6 @@
 export const common = {
   appName: 'Склянка',
   add: 'Добавить',
-  all: 'Все',
   back: 'Назад',
   cancel: 'Отмена',
   clear: 'Очистить',

@@ -153,7 +153,6 @@ export const schedule = {
   quick: {
     title: 'Новое назначение',
     start: 'Добавить назначение',
-    hint: 'Лекарство и расписание сразу, без штрихкода',
     forSomeoneElse: 'Это для близкого',
     atHome: 'Есть в аптечке: {{amount}}',
     otherMedicine: 'Выбрать другое лекарство',
