@@ -17,7 +17,7 @@ describe('a job', () => {
     expect(log.error).toHaveBeenCalledTimes(3)
   })
 
-  it('never overlaps itself, and has its last turn after the one under way', async () => {
+  it('never overlaps itself, and has its last run after the one under way', async () => {
     const run = vi.fn(() => new Promise(resolve => setTimeout(resolve, 5000)))
     const stop = startJobs([{ name: 'flush', everyMs: 1000, runsOnStop: true, run }], context)
     await vi.advanceTimersByTimeAsync(4000)

@@ -75,12 +75,12 @@ async function pester(server: Server, count: number, seed: number) {
     findings.require(await isReached(route), `${patternOf(route)} accepts nothing: add what it needs to gatherCast`)
     findings.count('routes')
   }
-  const turns = allRoutes.flatMap(route => flawsOf(route).map(flaw => ({ route, flaw })))
+  const cases = allRoutes.flatMap(route => flawsOf(route).map(flaw => ({ route, flaw })))
   // A flaw may leave a request valid, such as an odd text in a note. Only those that are refused count.
   for (let sent = 0; findings.countOf('bad requests') < count; sent++) {
     const route = allRoutes[sent]
-    const turn = route ? { route, flaw: random.pick(flawsOf(route)) } : random.pick(turns)
-    const status = await send(turn.route, turn.flaw)
+    const picked = route ? { route, flaw: random.pick(flawsOf(route)) } : random.pick(cases)
+    const status = await send(picked.route, picked.flaw)
     findings.count(`answered ${status}`)
     if (status >= 400) findings.count('bad requests')
   }

@@ -73,8 +73,8 @@ export async function runEmbeddedFaults(size: RunSize) {
       ...size,
       settings,
       servers: 1,
-      async strike(turn, stage) {
-        if (turn % 2) return void struck.push(await killDuringImport(struck.length, folder, settings, stage))
+      async strike(faultIndex, stage) {
+        if (faultIndex % 2) return void struck.push(await killDuringImport(struck.length, folder, settings, stage))
         await stage.replaceServer()
         stage.findings.count('kills during writes')
       },

@@ -27,7 +27,7 @@ export interface Stage extends Pick<Network, 'findings' | 'random'> {
 interface LoadPlan extends RunSize {
   settings: Settings
   servers: number
-  strike(turn: number, stage: Stage): Promise<void>
+  strike(faultIndex: number, stage: Stage): Promise<void>
 }
 
 const gatherActors = (settings: Settings, network: Network) =>
@@ -84,9 +84,9 @@ export async function runUnderLoad({ settings, servers, faults, program, strike 
 
   try {
     await Promise.all(range(servers).map(addServer))
-    for (const turn of range(faults)) {
+    for (const faultIndex of range(faults)) {
       await letWritesThrough()
-      await strike(turn, { findings, random, replaceServer })
+      await strike(faultIndex, { findings, random, replaceServer })
     }
     await letWritesThrough()
     isLoading = false

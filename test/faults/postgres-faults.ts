@@ -8,8 +8,8 @@ export async function runPostgresFaults(size: RunSize) {
     ...size,
     settings: { DATABASE_URL: cluster.url },
     servers: 2,
-    async strike(turn, { findings, replaceServer }) {
-      const crashesDatabase = turn % 2 === 0
+    async strike(faultIndex, { findings, replaceServer }) {
+      const crashesDatabase = faultIndex % 2 === 0
       await (crashesDatabase ? cluster.restart('immediate') : replaceServer())
       findings.count(crashesDatabase ? 'database crashes' : 'servers killed')
     },

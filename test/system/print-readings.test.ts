@@ -24,7 +24,7 @@ afterAll(() => server.stop())
 const send = (photo: Buffer | string) => server.guest.post('/print-readings', printForm(photo))
 const read = async (photo: Buffer) => (await send(photo)).body
 
-it('reads hard photos at all four turns', async () => {
+it('reads hard photos at all four rotations', async () => {
   const marks = []
   for (const number of range(12)) {
     const sample = await drawSampleFlap(TUNING_FLAPS, number)

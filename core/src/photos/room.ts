@@ -5,7 +5,7 @@ import type { PhotoKind, PhotoRef } from './refs'
 /** In pixels, for the longer side of a stored photo. */
 export const MAX_PHOTO_SIDE = 1600
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024
-export const MAX_PHOTOS_PER_ACCOUNT = 2000
+export const MAX_PHOTOS_PER_HOUSEHOLD = 2000
 export const MAX_PHOTOS_PER_RECORD: Record<PhotoKind, number> = { prescriptions: MAX_PRESCRIPTION_PHOTOS, cabinet: 1 }
 
 interface PhotoHoldings {
@@ -19,5 +19,5 @@ interface PhotoHoldings {
 export function lackOfRoomFor({ kind, id }: PhotoRef, { listed, stored, inAccount }: PhotoHoldings) {
   if (stored.includes(id)) return undefined
   if (!listed.includes(id) && union(listed, stored).length >= MAX_PHOTOS_PER_RECORD[kind]) return 'too_many_photos'
-  return inAccount >= MAX_PHOTOS_PER_ACCOUNT ? 'account_full' : undefined
+  return inAccount >= MAX_PHOTOS_PER_HOUSEHOLD ? 'account_full' : undefined
 }

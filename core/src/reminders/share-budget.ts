@@ -14,12 +14,12 @@ const timesADayOf = ({ schedules }: ReminderSources) =>
  */
 function planEach(households: readonly ReminderSources[], budget: ReminderBudget, moment: Moment) {
   const needs = households.map((sources, index) => ({ sources, index, need: timesADayOf(sources) }))
-  const left = { slots: budget.first, need: sum(needs.map(({ need }) => need)) }
+  const left = { room: budget.first, need: sum(needs.map(({ need }) => need)) }
   const plans: ReminderPlan[] = []
   for (const { sources, index, need } of sortBy(needs, ['need'])) {
-    const first = need === 0 ? left.slots : Math.ceil((left.slots * need) / left.need)
+    const first = need === 0 ? left.room : Math.ceil((left.room * need) / left.need)
     const plan = (plans[index] = planReminders(sources, { ...budget, first }, moment))
-    left.slots -= plan.triggers.filter(isOfKind('first', 'repeat', 'courseEnd')).length
+    left.room -= plan.triggers.filter(isOfKind('first', 'repeat', 'courseEnd')).length
     left.need -= need
   }
   return plans

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit'
 import { z } from 'zod'
 import { profileChangeSchema } from '../accounts/schema'
-import { MAX_PHOTOS_PER_ACCOUNT, photoRefSchema } from '../photos'
+import { MAX_PHOTOS_PER_HOUSEHOLD, photoRefSchema } from '../photos'
 import { RECORD_FORMAT, RECORD_KINDS, recordLimitOf } from '../sync'
 import { instantSchema } from '../time'
 
@@ -17,7 +17,7 @@ export const EXPORT_LIMITS = {
   recordBytes: 2_000_000_000,
   jsonFileBytes: 4_000_000,
   /** A phone may hold photos for which its household has no room on the server. */
-  photos: 2 * MAX_PHOTOS_PER_ACCOUNT,
+  photos: 2 * MAX_PHOTOS_PER_HOUSEHOLD,
   recordFiles: 12_000,
 }
 

@@ -10,7 +10,7 @@ import {
 } from '@sklyanka/core'
 import type { Context } from '../context'
 import { findBatchRows } from '../registry'
-import { barcodesSpeakingFor, currentKnowledge, medicinesUnder, warningsUnder } from './knowledge'
+import { registryBarcodesOf, currentKnowledge, medicinesUnder, warningsUnder } from './knowledge'
 
 /** The verdicts on many packs, in order, at the cost of one query. Call it outside a transaction. */
 export async function checkPacks(context: Context, packs: ListedPack[]): Promise<CheckResult[]> {
@@ -18,7 +18,7 @@ export async function checkPacks(context: Context, packs: ListedPack[]): Promise
   const { catalogue, matcher, withdrawnRows, twinRows, registryAsOf } = knowledge
   const cases = packs.map(pack => {
     const [gtin, key] = [readGtin(pack.gtin), batchKey(pack.batch)]
-    const lookups = gtin ? barcodesSpeakingFor(gtin, catalogue).map(barcode => ({ gtin: barcode, key })) : []
+    const lookups = gtin ? registryBarcodesOf(gtin, catalogue).map(barcode => ({ gtin: barcode, key })) : []
     return { pack, gtin, key, lookups }
   })
   const rowsOf = await findBatchRows(

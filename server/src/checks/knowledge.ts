@@ -67,7 +67,7 @@ export type Knowledge = Awaited<ReturnType<typeof currentKnowledge>>
 export const verdictsVersion = async (context: Context) => (await currentKnowledge(context)).version
 
 /** The base barcode's registry rows apply to a pack only where no product has the pack's own. */
-export const barcodesSpeakingFor = (gtin: string, catalogue: Catalogue) =>
+export const registryBarcodesOf = (gtin: string, catalogue: Catalogue) =>
   baseGtin(gtin) === gtin || catalogue.under(gtin).length > 0 ? [gtin] : [baseGtin(gtin), gtin]
 
 /** With a key, only the letters that may bear on that batch. */
@@ -83,6 +83,6 @@ export const medicinesUnder = (
 /** Every letter and withdrawal that bears on a barcode. */
 export const warningsUnder = (knowledge: Knowledge, gtin: string): BarcodeEvidence => ({
   medicines: medicinesUnder(knowledge, gtin),
-  rows: barcodesSpeakingFor(gtin, knowledge.catalogue).flatMap(barcode => knowledge.withdrawnRows.get(barcode) ?? []),
+  rows: registryBarcodesOf(gtin, knowledge.catalogue).flatMap(barcode => knowledge.withdrawnRows.get(barcode) ?? []),
   twinRows: knowledge.twinRows.get(gtin),
 })

@@ -10,7 +10,7 @@ import { bufferedStandardOutput, createLog } from '../log'
 import { FOLDER_RETRY_MS, openContextIfFree } from '../open-context'
 import { startServer } from '../server'
 import { readSettings, type Environment, type Settings } from '../settings'
-import { handOver } from './control-socket'
+import { runInServer } from './control-socket'
 import { addDomainCommands, createProgram, runProgram } from './program'
 import type { Task, Terminal } from './terminal'
 
@@ -40,7 +40,7 @@ async function serve(settings: Settings) {
 }
 
 /** Does the task here if the database can be opened, and otherwise has the server that holds it do so. */
-async function runOrHandOver(task: Task, args: string[], settings: Settings, terminal: Terminal) {
+async function runHereOrInServer(task: Task, args: string[], settings: Settings, terminal: Terminal) {
   const log = createLog(settings, { write: line => terminal.warn(line.trimEnd()) })
   for (;;) {
     const opened = await openContextIfFree({ settings, log, now })
@@ -50,7 +50,7 @@ async function runOrHandOver(task: Task, args: string[], settings: Settings, ter
     const stream = args.find(argument => OWN_STREAM.test(argument))
     if (stream) throw new CommandError(`The running server cannot reach this command's ${stream}. Name a file instead.`)
 
-    const exitCode = await handOver(settings.DATA_DIR, args, terminal)
+    const exitCode = await runInServer(settings.DATA_DIR, args, terminal)
     if (exitCode === 0) return
     if (exitCode) throw new CommanderError(exitCode, 'sklyanka.handedOver', 'The server has reported the failure')
 
@@ -67,7 +67,7 @@ export function runCommandLine(args: string[], environment: Environment, termina
     .command('serve')
     .description('migrate the database, then serve until SIGTERM')
     .action(() => serve(settings()))
-  addDomainCommands(program, task => runOrHandOver(task, args, settings(), terminal))
+  addDomainCommands(program, task => runHereOrInServer(task, args, settings(), terminal))
   program
     .command('restore <file>')
     .description('replace the embedded database with a backup, while the server is stopped')

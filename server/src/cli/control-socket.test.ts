@@ -2,7 +2,7 @@ import { once } from 'node:events'
 import { mkdir, mkdtemp, rm, stat } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { acceptCommands, handOver } from './control-socket'
+import { acceptCommands, runInServer } from './control-socket'
 
 let root: string
 let dataDir: string
@@ -21,7 +21,7 @@ function createTerminal() {
 
 describe('a command handed over in a folder too deep for a socket address', () => {
   it('finds no server when none runs', async () => {
-    expect(await handOver(dataDir, ['backup'], createTerminal())).toBeUndefined()
+    expect(await runInServer(dataDir, ['backup'], createTerminal())).toBeUndefined()
   })
 
   it('brings back output, progress and the exit code, through a socket that only the owner can open', async () => {
@@ -32,7 +32,7 @@ describe('a command handed over in a folder too deep for a socket address', () =
       return 3
     })
     const terminal = createTerminal()
-    expect(await handOver(dataDir, ['import', 'a b.csv'], terminal)).toBe(3)
+    expect(await runInServer(dataDir, ['import', 'a b.csv'], terminal)).toBe(3)
     expect(terminal.progress).toHaveBeenCalledWith('half')
     expect(terminal.print).toHaveBeenCalledWith('import|a b.csv\nin /imports')
     expect(terminal.warn).toHaveBeenCalledWith('ё'.repeat(1_000_000))
@@ -49,7 +49,7 @@ describe('a command handed over in a folder too deep for a socket address', () =
     })
     const terminal = createTerminal()
     terminal.progress.mockImplementation(() => (event === 'its caller dies' ? terminal.caller.abort() : stop()))
-    expect(await handOver(dataDir, ['import'], terminal).catch(() => 1)).toBe(1)
+    expect(await runInServer(dataDir, ['import'], terminal).catch(() => 1)).toBe(1)
     await vi.waitFor(() => expect(aborted).toHaveBeenCalled(), { timeout: 60_000 })
     await stop()
   })

@@ -78,7 +78,7 @@ export async function acceptCommands(dataDir: string, execute: Execute) {
 }
 
 /** Has the serving process run a command. Gives its exit code, or nothing if no server listens. */
-export async function handOver(dataDir: string, args: string[], terminal: Terminal) {
+export async function runInServer(dataDir: string, args: string[], terminal: Terminal) {
   const socket = await withSocketPath(dataDir, async path => {
     const connection = createConnection({ path, signal: terminal.signal })
     await once(connection, 'connect')

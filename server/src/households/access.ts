@@ -39,12 +39,12 @@ export const serverAccessTo = (householdId: string): HouseholdAccess => ({
 const { placeholder } = sql
 
 /** A placeholder whose value the planner cannot see. If the value let it drop a branch, it would plan every call anew. */
-export const unseenValue = (name: string, type: string) => sql`(select ${placeholder(name)}::${sql.raw(type)})`
+export const hiddenFromPlanner = (name: string, type: string) => sql`(select ${placeholder(name)}::${sql.raw(type)})`
 
 const hasRole = sql`(households.owner_id = ${placeholder('userId')} or exists (select from ${members}
   where household_id = households.id and user_id = ${placeholder('userId')}
-    and case ${unseenValue('leastRole', 'text')} when 'viewer' then true when 'editor' then can_edit else false end))`
-const isAllowed = sql`(${unseenValue('isServer', 'boolean')} or (${hasRole} and ${sessionIsLive}))`
+    and case ${hiddenFromPlanner('leastRole', 'text')} when 'viewer' then true when 'editor' then can_edit else false end))`
+const isAllowed = sql`(${hiddenFromPlanner('isServer', 'boolean')} or (${hasRole} and ${sessionIsLive}))`
 
 export const isMember = (householdId: string, userId: string) =>
   and(eq(members.householdId, householdId), eq(members.userId, userId))

@@ -1,6 +1,6 @@
 import { once } from 'node:events'
 import { type IncomingMessage, request } from 'node:http'
-import { DAY_MS, isStoredPhoto, MAX_PHOTO_BYTES, MAX_PHOTOS_PER_ACCOUNT } from '@sklyanka/core'
+import { DAY_MS, isStoredPhoto, MAX_PHOTO_BYTES, MAX_PHOTOS_PER_HOUSEHOLD } from '@sklyanka/core'
 import { range } from 'es-toolkit'
 import sharp from 'sharp'
 import { outcomeOf } from '../../../test/support/http-client'
@@ -157,7 +157,7 @@ describe('an upload is refused', () => {
 
   it('in a full account', async () => {
     const row = { householdId: phone.user.id, kind: 'cabinet', id: 'photo', jpeg: Buffer.of(0) } as const
-    await server.db.insert(photos).values(range(MAX_PHOTOS_PER_ACCOUNT).map(n => ({ ...row, recordId: `${n}` })))
+    await server.db.insert(photos).values(range(MAX_PHOTOS_PER_HOUSEHOLD).map(n => ({ ...row, recordId: `${n}` })))
     expect(await upload(await smallJpeg())).toBe('409 account_full')
   })
 })

@@ -2,7 +2,7 @@ import {
   DAY_MS,
   isTombstone,
   lackOfRoomFor,
-  MAX_PHOTOS_PER_ACCOUNT,
+  MAX_PHOTOS_PER_HOUSEHOLD,
   MAX_PHOTOS_PER_RECORD,
   type PhotoOwner,
   type PhotoRef,
@@ -50,7 +50,7 @@ export async function requireRecord(db: Database, access: HouseholdAccess, { kin
 async function countAfterMakingRoom(tx: Transaction, householdId: string) {
   const isOfHousehold = eq(photos.householdId, householdId)
   const count = await tx.$count(photos, isOfHousehold)
-  if (count < MAX_PHOTOS_PER_ACCOUNT) return count
+  if (count < MAX_PHOTOS_PER_HOUSEHOLD) return count
   await tx.delete(photos).where(and(isOfHousehold, not(isShown)))
   return tx.$count(photos, isOfHousehold)
 }
@@ -72,7 +72,7 @@ export const storePhoto = ({ db, now }: Context, access: HouseholdAccess, photo:
     if (lack) {
       const limit =
         lack === 'account_full'
-          ? `an account is ${MAX_PHOTOS_PER_ACCOUNT}`
+          ? `an account is ${MAX_PHOTOS_PER_HOUSEHOLD}`
           : `this record is ${MAX_PHOTOS_PER_RECORD[kind]}`
       throw new ApiError(409, lack, `There is no room for another photo: the limit for ${limit}.`)
     }

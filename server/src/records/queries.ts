@@ -15,7 +15,7 @@ import {
 import { and, eq, sql } from 'drizzle-orm'
 import { uniqBy } from 'es-toolkit'
 import type { Database } from '../database'
-import { type HouseholdAccess, selectInHousehold, unseenValue } from '../households'
+import { type HouseholdAccess, selectInHousehold, hiddenFromPlanner } from '../households'
 import { RawJson } from '../http'
 import { type CursorCheck, cursorCheck, noticeRestore } from './revisions'
 import type { RecordRow } from './rows'
@@ -26,15 +26,15 @@ const { placeholder } = sql
 /** Hidden from the planner, which expects an average household's few rows and would sort a long history for every page. */
 export const pageAndOneMore = sql`limit (select ${sql.raw(String(MAX_RECORDS_PER_REQUEST + 1))})`
 
-const ofKind = sql`${records} where household_id = households.id and kind = ${unseenValue('kind', 'text')}`
+const ofKind = sql`${records} where household_id = households.id and kind = ${hiddenFromPlanner('kind', 'text')}`
 
 // A listing of live records still reads the kind's last row, so that its cursor is the latest.
 const selectPage = selectInHousehold<CursorCheck & { revision: number | null; listed: boolean; text: string }>(
   'page_of_records',
   {
     columns: sql`${cursorCheck}, found.*`,
-    found: sql`select revision, listed, record::text as text from ${ofKind} and revision > ${unseenValue('after', 'bigint')}
-      and (listed or ${unseenValue('withDeleted', 'boolean')} or revision = (select revision from ${ofKind} order by revision desc limit 1))
+    found: sql`select revision, listed, record::text as text from ${ofKind} and revision > ${hiddenFromPlanner('after', 'bigint')}
+      and (listed or ${hiddenFromPlanner('withDeleted', 'boolean')} or revision = (select revision from ${ofKind} order by revision desc limit 1))
       order by revision ${pageAndOneMore}`,
     tail: sql`order by found.revision`,
   },

@@ -3,7 +3,7 @@ import { type Cursor, DAY_MS, toInstant } from '@sklyanka/core'
 import { and, eq, lt, sql } from 'drizzle-orm'
 import type { Context } from '../context'
 import { type Database, inTransaction } from '../database'
-import { unseenValue } from '../households'
+import { hiddenFromPlanner } from '../households'
 import { households } from '../households/tables'
 import { installation } from '../installation/tables'
 import { kindList } from './rows'
@@ -24,7 +24,7 @@ export interface CursorCheck {
 }
 
 const epoch = sql`(select epoch from ${installation}) || households.epoch`
-const seen = unseenValue('seen', 'bigint')
+const seen = hiddenFromPlanner('seen', 'bigint')
 
 /** The columns of `CursorCheck` for `selectInHousehold`, about the revision in the placeholder `seen`. */
 export const cursorCheck = sql`${epoch} as epoch, (${seen} in (0, households.revision)

@@ -165,7 +165,7 @@ describe('Android', () => {
     expect(owner.reminders).toHaveLength(365)
   })
 
-  it('lets a background run that has started the app run to its end, and asks for turns once opened', async () => {
+  it('lets a background run that has started the app run to its end, and asks for runs once opened', async () => {
     const owner = await Owner.of(FakeAndroid)
     await owner.closesApp()
     await owner.getsBackgroundRun()

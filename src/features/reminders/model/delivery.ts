@@ -9,7 +9,7 @@ import { useReminderStatus } from './status'
 
 /** Planning 400 reminders to add one wastes battery, so a process that Android keeps alive tops up in batches. */
 const DELIVERIES_PER_TOP_UP = REARMED_IN_BACKGROUND / 2
-const SYNC_PATIENCE_MS = 10_000
+const SYNC_WAIT_MS = 10_000
 
 let deliveries = 0
 
@@ -29,7 +29,7 @@ async function topUp() {
 async function learnOfAnswers() {
   const { households } = await currentAccount()
   const known = households.map(({ view }) => view.getState().records)
-  await Promise.all(households.map(household => household.syncBriefly(SYNC_PATIENCE_MS)))
+  await Promise.all(households.map(household => household.syncBriefly(SYNC_WAIT_MS)))
   if (households.some(({ view }) => !known.includes(view.getState().records))) await reconcileReminders()
 }
 

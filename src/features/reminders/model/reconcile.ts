@@ -94,7 +94,7 @@ const sourcesOf = (household: Household, { permission, soon, timed, moment }: Pa
 })
 
 /** What one household wants armed, shown at once and taken down. */
-function wishesOf(household: Household, plan: ReminderPlan, pass: Pass) {
+function updateFor(household: Household, plan: ReminderPlan, pass: Pass) {
   const { permission, pending, soon, shown, timed, moment, isAfterRestart } = pass
   const compose = createComposer(household, { zone: moment.zone, exact: permission.exactAlarms, timed })
   const undelivered = plan.justDue
@@ -135,30 +135,30 @@ async function reconcile() {
   const households = remindedHouseholds(account)
   const budget = Platform.OS === 'ios' ? IOS_REMINDER_BUDGET : ANDROID_REMINDER_BUDGET
   const sources = households.map(household => sourcesOf(household, pass))
-  const wishes = planForHouseholds(sources, budget, moment).map((plan, index) =>
-    wishesOf(households[index]!, plan, pass),
+  const updates = planForHouseholds(sources, budget, moment).map((plan, index) =>
+    updateFor(households[index]!, plan, pass),
   )
 
-  const wanted = wishes.flatMap(one => one.wanted).sort((one, other) => one.when.at - other.when.at)
+  const wanted = updates.flatMap(one => one.wanted).sort((one, other) => one.when.at - other.when.at)
   useReminderStatus.setState({
     permission,
     wasAsked,
-    hasReminders: wishes.some(
+    hasReminders: updates.some(
       one => one.hasReminders || one.triggers.some(({ kind }) => kind === 'reading' || kind === 'waitEnded'),
     ),
     nextReminder: wanted.find(({ actions }) => actions.length > 0)?.content,
-    stopsAt: Math.min(...wishes.map(one => one.stopsAt)),
+    stopsAt: Math.min(...updates.map(one => one.stopsAt)),
     plannedInZone: moment.zone,
   })
   if (isOpen && !wasAsked && wanted.length > 0) askNotificationPermission().catch(logFailure)
-  for (const { household, hasReminders, lateRoundIds } of wishes) {
+  for (const { household, hasReminders, lateRoundIds } of updates) {
     reportRinging(household, canRing(permission) ? peopleRungFor(household) : [])
     if (hasReminders) startRememberingTray(household, moment.now)
     if (lateRoundIds.length > 0) await closeRounds(household, lateRoundIds, moment)
   }
 
-  await notifier.dismiss(...wishes.flatMap(one => one.withdrawn), ...surplusOnShow(account, shown))
-  for (const { id, actions, content } of wishes.flatMap(one => one.toShow))
+  await notifier.dismiss(...updates.flatMap(one => one.withdrawn), ...surplusOnShow(account, shown))
+  for (const { id, actions, content } of updates.flatMap(one => one.toShow))
     await notifier.show(id, actions, content).catch(logFailure)
   await armOnly(wanted, pending, {
     isOpen,
@@ -168,7 +168,7 @@ async function reconcile() {
   newSnoozes.splice(0, addedSnoozes)
   if (timed.some(({ at }) => at <= moment.now)) await forgetTimedNotices(moment.now)
   if (shown.some(({ id }) => id === FAILURE_NOTICE_ID)) await notifier.dismiss(FAILURE_NOTICE_ID)
-  if (wishes.some(({ lateRoundIds }) => lateRoundIds.length > 0)) await tell('late', 'reminders-late')
+  if (updates.some(({ lateRoundIds }) => lateRoundIds.length > 0)) await tell('late', 'reminders-late')
 }
 
 const tell = (news: 'late' | 'failed', id: string) =>

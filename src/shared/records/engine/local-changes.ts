@@ -61,8 +61,8 @@ export async function mergeOwnVersion(entryStore: EntryStore, kind: RecordKind, 
 function attributionOf(draft: RecordDraft<'doses'>, held: Dose | undefined) {
   if (draft.status !== 'taken') return undefined
   const isPutBack = (draft.actedAt ?? '') < (held?.actedAt ?? '')
-  const signed = held?.status === 'taken' ? held : isPutBack && draft
-  return signed && pick(signed, ['actedBy', 'alsoTaken'])
+  const attributed = held?.status === 'taken' ? held : isPutBack && draft
+  return attributed && pick(attributed, ['actedBy', 'alsoTaken'])
 }
 
 function savedDose(entryStore: EntryStore, draft: RecordDraft<'doses'>, held: Dose | undefined, commitStamp: string) {
