@@ -1,11 +1,11 @@
-import { type InvitationPreview, MAX_HOUSEHOLD_NAME_LENGTH } from '@sklyanka/core'
+import { type InvitationPreview } from '@sklyanka/core'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
-import { openIn, useHouseholdAction } from '@/entities/household'
+import { openIn, useHouseholdAction, YourNameField } from '@/entities/household'
 import { useT } from '@/shared/i18n'
 import { newId } from '@/shared/records'
 import { useAccount, useUser } from '@/shared/session'
-import { Button, Card, FactLine, FormScreen, FormTextField, KeyValueRow, Stack } from '@/shared/ui'
+import { Button, Card, FactLine, FormScreen, KeyValueRow, Stack } from '@/shared/ui'
 import { canBringInto } from '../model/bring'
 import { acceptInvitation } from '../model/join'
 
@@ -37,17 +37,7 @@ export function Acceptance({ invitation }: { invitation: InvitationPreview & { c
           <KeyValueRow label={t('sharing.join.role')} value={t(`sharing.roles.${role}.title`)} />
         </Stack>
       </Card>
-      {!personName && (
-        <FormTextField
-          control={control}
-          name='name'
-          rules={{ validate: typed => !!typed.trim() || t('common.required') }}
-          label={t('sharing.yourName')}
-          hint={t('sharing.yourNameHint')}
-          autoCapitalize='words'
-          maxLength={MAX_HOUSEHOLD_NAME_LENGTH}
-        />
-      )}
+      {!personName && <YourNameField control={control} />}
       <FactLine icon='account-group-outline' text={t(`sharing.join.youSee.${role}`)} />
       <FactLine icon='eye-outline' text={t('sharing.join.theySee')} />
       <FactLine icon='lock-outline' text={t('sharing.join.private')} />

@@ -1,18 +1,12 @@
-import {
-  type Invitation,
-  type InvitedRole,
-  invitedRoleSchema,
-  loginOf,
-  MAX_HOUSEHOLD_NAME_LENGTH,
-} from '@sklyanka/core'
+import { type Invitation, type InvitedRole, invitedRoleSchema, loginOf } from '@sklyanka/core'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
-import { useHouseholdAction } from '@/entities/household'
+import { useHouseholdAction, YourNameField } from '@/entities/household'
 import { personName, useEveryone } from '@/entities/person'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
 import { useHousehold } from '@/shared/records'
-import { AlertCard, Button, ChoiceCards, FormScreen, FormTextField, SectionTitle, showToast } from '@/shared/ui'
+import { AlertCard, Button, ChoiceCards, FormScreen, SectionTitle, showToast } from '@/shared/ui'
 import { invite, renameFounder } from '../model/changes'
 import { InvitationCode } from './InvitationCode'
 
@@ -53,17 +47,7 @@ export function InviteForm({ personId }: { personId?: string }) {
           household.isOwn ? [{ label: t('sharing.make.title'), onPress: () => navigate('NewHousehold') }] : undefined
         }
       />
-      {needsName && (
-        <FormTextField
-          control={control}
-          name='name'
-          rules={{ validate: typed => !!typed.trim() || t('common.required') }}
-          label={t('sharing.yourName')}
-          hint={t('sharing.yourNameHint')}
-          autoCapitalize='words'
-          maxLength={MAX_HOUSEHOLD_NAME_LENGTH}
-        />
-      )}
+      {needsName && <YourNameField control={control} />}
       {candidates.length > 0 && (
         <>
           <SectionTitle title={t('sharing.invite.who')} />
