@@ -15,7 +15,10 @@ const scheduleFor = (itemId: string, dose: number) => ({
   state: 'active',
 })
 
-test.beforeEach(({ phone }) => phone.signIn())
+test.beforeEach(async ({ phone }) => {
+  await phone.setTime(`${sampleDay(0)}T12:00:00+03:00`)
+  await phone.signIn()
+})
 
 test('an empty cabinet asks for a scan, and takes a medicine typed offline', async ({ phone, page }) => {
   const { button, field, text } = screenOf(page)
@@ -85,7 +88,7 @@ test('a dose taken while the form is open is not undone by saving it', async ({ 
   await phone.go('Cabinet')
   await button(/Велоран/).click()
   await field('Name').fill('For headaches')
-  const now = new Date().toISOString()
+  const now = await page.evaluate(() => new Date().toISOString())
   await phone.call('saveRecord', 'doses', { id: 'dose', itemId, dueAt: now, actedAt: now, status: 'taken', amount: 2 })
   await expect(field('Remaining quantity')).toHaveValue('18')
 
