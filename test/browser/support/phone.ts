@@ -7,6 +7,7 @@ export const TEST_LOGIN = 'tester@example.com'
 /** One phone with the app on it. Shortcuts here set a scene; what a test is about, it does through the screen. */
 export function createPhone(page: Page, backend: Backend) {
   const context = page.context()
+  let hasOwnClock = false
   const started = () => page.getByRole('main').getByRole('heading').first().waitFor()
   const isAppFile = (url: URL) => !url.pathname.startsWith('/api/')
 
@@ -21,15 +22,17 @@ export function createPhone(page: Page, backend: Backend) {
     await page.getByRole('tablist', { includeHidden: true }).first().waitFor({ state: 'attached' })
   }
 
+  async function restart() {
+    await page.reload()
+    await started()
+  }
+
   return {
     page,
     call,
     open,
     go: (screen: string, params?: object) => call('navigate', screen, params),
-    async restart() {
-      await page.reload()
-      await started()
-    },
+    restart,
     /** As someone who has given their consent before. Opens the app if it is not open yet. */
     async signIn(address = TEST_LOGIN) {
       if (page.url() === 'about:blank') await open()
@@ -46,8 +49,11 @@ export function createPhone(page: Page, backend: Backend) {
     /** Sets the phone's and the server's clocks, which then run on. Later calls jump forward and fire due timers. */
     async setTime(instant: string) {
       backend.clock.advance(Date.parse(instant) - backend.clock.now().getTime())
-      if (page.url() === 'about:blank') return page.clock.install({ time: new Date(instant) })
-      await page.clock.fastForward(Date.parse(instant) - (await page.evaluate(() => Date.now())))
+      if (hasOwnClock) return page.clock.fastForward(Date.parse(instant) - (await page.evaluate(() => Date.now())))
+      hasOwnClock = true
+      await page.clock.install({ time: new Date(instant) })
+      // An open app has set its timers by the real clock.
+      if (page.url() !== 'about:blank') await restart()
     },
     returnToApp: () => page.evaluate(() => globalThis.document.dispatchEvent(new Event('visibilitychange'))),
   }
