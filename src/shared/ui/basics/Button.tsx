@@ -32,11 +32,13 @@ export function Button({
   ...rest
 }: ButtonProps) {
   const { colors, tones } = useTheme()
-  const { text, fill, tint } = tones[tone]
+  // A grey button is drawn in the text's colour, or it would look disabled.
+  const inInk = tone === 'grey' && { text: colors.text, fill: colors.text, onFill: colors.background }
+  const { text, fill, tint, onFill } = { ...tones[tone], onFill: colors.onFill, ...inInk }
   const isLargeText = useLargeText()
   // The icon is dropped under large text, where it would look tiny beside a wrapped label.
   const sign = !isLargeText && icon
-  const color = variant === 'filled' ? colors.onFill : text
+  const color = variant === 'filled' ? onFill : text
   const backgroundColor = { filled: fill, tinted: tint, outlined: colors.clear, text: colors.clear }[variant]
   const borderColor = variant === 'outlined' ? text : backgroundColor
   return (

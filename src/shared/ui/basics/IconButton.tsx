@@ -26,7 +26,7 @@ export function IconButton({
   const { text, fill, tint } = tones[tone ?? 'green']
   const [color, backgroundColor] = {
     plain: [tone ? text : colors.text, colors.clear],
-    tinted: [text, tint],
+    tinted: [tone === 'grey' ? colors.text : text, tint],
     filled: [colors.onFill, fill],
     overlay: [colors.onFill, colors.scrim],
   }[variant]

@@ -12,7 +12,7 @@ interface CompactRowProps extends ViewProps {
   /** A `FaceTile`. Under large text it goes above the words. */
   leading?: ReactNode
   title: string
-  /** Follows the title in a quieter colour: a strength. */
+  /** Follows the title in a quieter colour, or drops under it whole: a strength. */
   suffix?: string
   /** Beside the title, or under it where they do not fit. */
   badges?: ReactNode
@@ -44,11 +44,16 @@ export function CompactRow({
         <Touchable onPress={() => onPress()} style={[styles.opener, !isStacked && styles.line]}>
           {leading}
           <View style={!isStacked && styles.words}>
-            <View style={styles.heading}>
+            <View style={[styles.heading, isStacked && styles.largeHeading]}>
               <Text variant='strong' numberOfLines={3}>
                 {title}
-                {suffix ? <Text tone='secondary'>{` ${shorten(suffix, LONGEST_SUFFIX)}`}</Text> : null}
               </Text>
+              {suffix ? (
+                <Text variant='small' tone='secondary'>
+                  {shorten(suffix, LONGEST_SUFFIX)}
+                </Text>
+              ) : null}
+              <View style={styles.beforeBadges} />
               {badges}
             </View>
             {children}
@@ -69,9 +74,10 @@ const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    columnGap: spacing.xs,
   },
+  largeHeading: { columnGap: spacing.sm },
+  beforeBadges: { flexGrow: 1 },
   words: { flex: 1 },
   cornered: { position: 'absolute', top: spacing.sm, right: 0 },
   footer: { gap: spacing.sm, paddingBottom: 10 },
