@@ -23,12 +23,28 @@ const punctuated = (text: string) =>
     .replace(/(\+ ?)\[([^[\]]*)\]/g, '$1$2')
     .replace(/\[/g, '(')
     .replace(/\]/g, ')')
-    .replace(/(^|[\s(])"([А-ЯЁа-яё\d][^"]*)"/g, '$1«$2»')
+    // Nested names share one closing mark: «Фирма «Ясень».
+    .replace(/(?<=^|[\s(])"(?=[А-ЯЁа-яё\d].*")/g, '«')
+    .replace(/"(?<=«[^"]*[^\s"]")/g, '»')
+    .replace(/`с/gi, '’с')
     .replace(/(?<=[а-яё]{2}|Ко|(?:^|[\s(,])г)\.(?=[А-ЯЁа-яё])/g, '. ')
     .replace(/(?<=[а-яё])\*+$/, '')
 
 /** For a trade name, a maker or a country. */
 export const readableName = memoize((name: string): string => punctuated(inNameCase(punctuated(name))))
+
+const LEGAL_FORM =
+  /^(?:(?:(?:(?:от|за)крыт|(?:не)?публичн|акционерн|федеральн|областн|государственн|бюджетн|каз[её]нн|унитарн)ое )+(?:общество|предприятие|учреждение(?: здравоохранения)?)|(?:общество|товарищество) с ограниченной ответственностью) ?/i
+const WITH_SHORT_NAME = /^([^()]+") ?\(([А-Я]{2,5} [^()]*"([^"()]+)") ?\)/
+const initialsOf = (words: string) =>
+  words.replace(/ с /i, ' ').replace(/(\S)\S* ?/g, (_, first) => first.toUpperCase())
+
+/** Letters give a maker's full legal name and then its short one. The short one is shown, unless it is only initials. */
+export function readableMaker(maker: string): string {
+  const [, full = maker, short, ownName = ''] = WITH_SHORT_NAME.exec(maker) ?? []
+  const isInitials = /^[А-Я]{2,5}$/.test(ownName) && !full.includes(ownName)
+  return readableName(short && !isInitials ? short : full.replace(LEGAL_FORM, form => `${initialsOf(form)} `))
+}
 
 export const readableIngredients = memoize((inn: string): string => punctuated(inSentenceCase(punctuated(inn))))
 

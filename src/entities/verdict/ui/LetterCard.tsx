@@ -1,4 +1,11 @@
-import type { Caution, LetterQuote } from '@sklyanka/core'
+import {
+  type Caution,
+  type LetterQuote,
+  readableForm,
+  readableMaker,
+  readableName,
+  readableStrength,
+} from '@sklyanka/core'
 import { upperFirst } from 'es-toolkit'
 import type { ReactNode } from 'react'
 import { Linking } from 'react-native'
@@ -39,9 +46,9 @@ export function LetterCard({ quote, tone, note, children }: LetterCardProps) {
         {note ? <Text variant='strong'>{note}</Text> : null}
         {reason ? <Text>{upperFirst(reason)}.</Text> : null}
         <Divider />
-        <KeyValueRow label={t('recall.letter.medicine')} value={quote.tradeName} />
-        <KeyValueRow label={t('recall.letter.form')} value={quote.form} />
-        <KeyValueRow label={t('recall.letter.maker')} value={quote.manufacturer} />
+        <KeyValueRow label={t('recall.letter.medicine')} value={readableName(quote.tradeName)} />
+        <KeyValueRow label={t('recall.letter.form')} value={readableStrength(readableForm(quote.form ?? ''))} />
+        <KeyValueRow label={t('recall.letter.maker')} value={readableMaker(quote.manufacturer ?? '')} />
         <KeyValueRow label={t('recall.letter.batch')} value={quote.batches ?? quote.batch} />
         <KeyValueRow
           label={t('recall.letter.decision')}
