@@ -78,6 +78,7 @@ test('filters, searches and sorts', async ({ phone, page }) => {
   await button('Sort').click()
   await choice('Soonest to expire').click()
   await expect(cards).toHaveText([/Ринолея/, /Дермавель/, /Велоран/, /Бронхолея/])
+  await button('Search the cabinet').click()
   await page.getByRole('searchbox').fill('ТЕМБРОК')
   await expect(cards).toHaveText([/Бронхолея/])
 })

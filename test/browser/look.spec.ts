@@ -196,6 +196,19 @@ test('a face and purposes hold for every pack of a medicine, and find it offline
   await expect(rows).toHaveCount(3)
 })
 
+test('the cabinet’s search opens from the header, and closing it lists everything again', async ({ phone, page }) => {
+  const { button } = screenOf(page)
+  await phone.signIn()
+  for (const pack of [approved, bottle]) await putInCabinet(phone, pack)
+  await phone.go('Cabinet')
+  await button('Search the cabinet').click()
+  await expect(page.getByRole('searchbox', { name: 'Search the cabinet' })).toBeFocused()
+  await page.keyboard.insertText('бронх')
+  await expect(button(/Use by/)).toHaveText([/Бронхолея/])
+  await button('Search the cabinet').click()
+  await expect(button(/Use by/)).toHaveCount(2)
+})
+
 test('a saved item opens on its overview, and an expired one is not offered for taking', async ({ phone, page }) => {
   const { button, text } = screenOf(page)
   await phone.signIn()

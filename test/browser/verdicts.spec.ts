@@ -31,6 +31,28 @@ test('an approved batch that fakes have copied is amber, with nothing green', as
   expect(colours.filter(colour => GREENS.test(colour))).toEqual([])
 })
 
+test('a letter is worded as a pack would print it', async ({ phone, page, backend }) => {
+  const manufacturer = 'Акционерное общество "ЯСЕНЬФАРМ" (АО "ЯСЕНЬФАРМ")'
+  const product = { ...approved.product, tradeName: 'ВЕЛОРАН', formName: 'таблетки 0.2 г', manufacturer }
+  await importLetter(backend, { ...approved, product })
+  await phone.open()
+  await openCheck(phone, { ...approved, gtin: UNKNOWN_BARCODE })
+  for (const words of [/^Велоран$/, /^таблетки 0,2\sг$/, /^АО\s«Ясеньфарм»$/])
+    await expect(screenOf(page).text(words)).toBeVisible()
+})
+
+test('an expired pack has no badge of approval, in the recent checks or the cabinet', async ({ phone, page }) => {
+  const { banner, button, text } = screenOf(page)
+  await phone.signIn()
+  await openCheck(phone, expired)
+  await expect(banner('Expired')).toBeVisible()
+  await phone.go('RecentChecks')
+  await expect(button(/Ринолея.*Expired/)).not.toContainText('Approved')
+  await phone.go('ItemEdit', { itemId: await putInCabinet(phone, expired) })
+  await expect(text('It is checked again')).toBeVisible()
+  await expect(text('Approved')).toBeHidden()
+})
+
 test('the verdict is that of the medicine which the person picks', async ({ phone, page, backend }) => {
   const { banner, choice } = screenOf(page)
   await importLetter(backend, { ...twoProducts, product: SECOND_UNDER_BARCODE })

@@ -1,5 +1,6 @@
 export * from './model/useAddActions'
 export * from './model/useCabinetList'
+export * from './ui/CabinetActions'
 export * from './ui/CabinetAlerts'
 export * from './ui/CabinetControls'
 export * from './ui/NoItems'

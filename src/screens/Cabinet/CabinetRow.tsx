@@ -6,12 +6,19 @@ import { useAppNavigation } from '@/shared/navigation'
 interface CabinetRowProps {
   item: CabinetItem
   runsOutOn: Day | undefined
+  /** The next group's title takes the place of its rule. */
+  endsGroup: boolean
 }
 
-function PlainCabinetRow({ item, runsOutOn }: CabinetRowProps) {
+function PlainCabinetRow({ item, runsOutOn, endsGroup }: CabinetRowProps) {
   const navigation = useAppNavigation()
   return (
-    <ItemCard item={item} runsOutOn={runsOutOn} onPress={() => navigation.navigate('ItemEdit', { itemId: item.id })} />
+    <ItemCard
+      item={item}
+      runsOutOn={runsOutOn}
+      unruled={endsGroup}
+      onPress={() => navigation.navigate('ItemEdit', { itemId: item.id })}
+    />
   )
 }
 

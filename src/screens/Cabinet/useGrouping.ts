@@ -20,7 +20,7 @@ export function useGrouping(items: CabinetItem[], query: string) {
   const byGroup: Partial<Record<string, CabinetItem[]>> = groupBy(others, groupOf)
   for (const group of [...ATC_GROUPS, 'none'] as const) {
     const packs = byGroup[group] ?? []
-    titles.set(packs[0], t(`reference.groups.${group}`))
+    if (packs[0]) titles.set(packs[0], t(`reference.groups.${group}`))
     rows.push(...packs)
   }
   return { rows, titles }

@@ -1,4 +1,4 @@
-import { shareLeft, type FullItemState, supplyTones } from '@/entities/cabinet-item'
+import { shareLeft, type FullItemState, stockToneOf } from '@/entities/cabinet-item'
 import { dayInWords } from '@/entities/dose'
 import { useRunOutDays } from '@/entities/schedule'
 import { useToday } from '@/shared/clock'
@@ -14,9 +14,10 @@ export function StockCard({ itemState }: StockCardProps) {
   const format = useFormat()
   const today = useToday()
   const isLargeText = useLargeText()
-  const { item, remaining, lastDay, expiry, supply } = itemState
+  const { item, remaining, lastDay, expiry } = itemState
   const runsOutOn = useRunOutDays().get(item.id)
-  const tone = supplyTones[supply]
+  const until = expiry === 'expired' ? 'scan.result.expiredOn' : 'cabinet.card.until'
+  const tone = stockToneOf(itemState)
   return (
     <Card>
       <Row gap='md'>
@@ -31,7 +32,7 @@ export function StockCard({ itemState }: StockCardProps) {
             <Text variant='small'>{t('safety.runsOut', { day: dayInWords(runsOutOn, today) })}</Text>
           ) : null}
           <Text variant='small' tone={expiry === 'expired' ? 'red' : 'secondary'}>
-            {lastDay ? t('cabinet.card.until', { day: format.day(lastDay, 'dd.MM.yyyy') }) : t('cabinet.card.noExpiry')}
+            {lastDay ? t(until, { day: format.day(lastDay, 'dd.MM.yyyy') }) : t('cabinet.card.noExpiry')}
           </Text>
         </Stack>
       </Row>

@@ -5,6 +5,7 @@ import { refreshVerdicts } from '@/features/watch-recalls'
 import { useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
 import { useAccount } from '@/shared/session'
+import { spacing } from '@/shared/theme'
 import { Button, confirm, Disclaimer, EmptyState, ListScreen, Stack, trySaving } from '@/shared/ui'
 
 export function RecentChecksScreen({ navigation }: ScreenProps<'RecentChecks'>) {
@@ -28,12 +29,14 @@ export function RecentChecksScreen({ navigation }: ScreenProps<'RecentChecks'>) 
 
   return (
     <ListScreen
+      gap={0}
       data={checks}
       keyExtractor={check => check.id}
       renderItem={({ item }) => (
         <CheckCard check={item} onPress={() => navigation.navigate('CheckResult', { checkId: item.id })} />
       )}
       ListFooterComponent={checks.length ? ending : null}
+      ListFooterComponentStyle={{ marginTop: spacing.md }}
       empty={
         <EmptyState
           picture='scan'

@@ -1,6 +1,7 @@
 import { hasStaleSources } from '@sklyanka/core'
 import { keyBy, sortBy } from 'es-toolkit'
 import { useEffect } from 'react'
+import { StyleSheet } from 'react-native'
 import { type PackOutcome, usePackOutcomeOf } from '@/features/scan-pack'
 import { useToday } from '@/shared/clock'
 import { logFailure } from '@/shared/events'
@@ -8,6 +9,7 @@ import { useT } from '@/shared/i18n'
 import { navigate, type ScreenProps } from '@/shared/navigation'
 import { askNotificationPermission } from '@/shared/notifications'
 import { useRecords } from '@/shared/records'
+import { spacing } from '@/shared/theme'
 import { AlertCard, Button, Disclaimer, ListScreen, SectionTitle, Stack, StatTiles } from '@/shared/ui'
 import { ScannedPackRow } from './ScannedPackRow'
 
@@ -83,21 +85,26 @@ export function ScanSummaryScreen({ navigation, route }: ScreenProps<'ScanSummar
       keyExtractor={row => row.item.id}
       renderItem={({ item: row, index }) => (
         <>
-          {row.group !== rows[index - 1]?.group && <SectionTitle title={t(`scan.summary.groups.${row.group}`)} />}
+          {row.group !== rows[index - 1]?.group && (
+            <Stack style={styles.apart}>
+              <SectionTitle title={t(`scan.summary.groups.${row.group}`)} />
+            </Stack>
+          )}
           <ScannedPackRow outcome={row} onPress={() => navigation.navigate('ItemEdit', { itemId: row.item.id })} />
         </>
       )}
+      ListFooterComponent={<Disclaimer />}
+      ListFooterComponentStyle={styles.apart}
       footer={
-        <>
-          <Button
-            size='large'
-            tone={withdrawn || expired ? 'grey' : 'green'}
-            label={t('common.done')}
-            onPress={handleDone}
-          />
-          <Disclaimer />
-        </>
+        <Button
+          size='large'
+          tone={withdrawn || expired ? 'grey' : 'green'}
+          label={t('common.done')}
+          onPress={handleDone}
+        />
       }
     />
   )
 }
+
+const styles = StyleSheet.create({ apart: { marginTop: spacing.md } })

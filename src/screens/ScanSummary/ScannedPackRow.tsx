@@ -1,4 +1,4 @@
-import { itemName } from '@sklyanka/core'
+import { effectiveExpiry, itemName } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
 import { describeStrength, MedicineImage } from '@/entities/cabinet-item'
 import { OutcomeBadges, type PackOutcome } from '@/features/scan-pack'
@@ -14,11 +14,10 @@ export function ScannedPackRow({ outcome, onPress }: ScannedPackRowProps) {
   const t = useT()
   const format = useFormat()
   const { item } = outcome
+  const lastDay = effectiveExpiry(item)
   const facts = compact([
     item.batch && t('scan.recent.batch', { batch: item.batch }),
-    item.expiry
-      ? t('cabinet.card.untilBrief', { day: format.day(item.expiry, 'dd.MM.yyyy') })
-      : t('cabinet.card.noExpiry'),
+    lastDay ? t('cabinet.card.untilBrief', { day: format.day(lastDay, 'dd.MM.yyyy') }) : t('cabinet.card.noExpiry'),
   ])
   return (
     <CompactRow

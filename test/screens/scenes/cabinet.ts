@@ -1,5 +1,5 @@
 import { UNKNOWN_BARCODE } from '../../../dev/sample-data/packs'
-import { CATALOGUE, firstLettersOf } from '../catalogue'
+import { CATALOGUE, firstLettersOf, labelOf } from '../catalogue'
 import type { Scenes } from '../scene'
 
 const { packs, batches } = CATALOGUE
@@ -35,7 +35,8 @@ export const cabinetScenes: Scenes = {
   'cabinet-empty': { chapter: 'newcomer', screen: 'Cabinet' },
   cabinet: { screen: 'Cabinet' },
   'cabinet-none-expired': { screen: 'Cabinet', params: { filter: 'expired' } },
-  'cabinet-troubles': { chapter: 'troubles', screen: 'Cabinet', params: { query: 'A12' } },
+  'cabinet-troubles': { chapter: 'troubles', screen: 'Cabinet' },
+  'cabinet-search': { chapter: 'troubles', screen: 'Cabinet', params: { query: recalled.batch } },
   'cabinet-long': { chapter: 'longNames', screen: 'Cabinet', params: { placeId: 'long' } },
   item: { screen: 'ItemEdit', params: { itemId: 'syrup' } },
   'item-errors': { screen: 'ItemEdit', steps: ['common.save'] },
@@ -45,6 +46,12 @@ export const cabinetScenes: Scenes = {
   'item-face': { screen: 'ItemEdit', params: { itemId: 'heart' }, steps: ['face.title'] },
   'item-purposes': { screen: 'ItemEdit', params: { itemId: 'painkiller' }, steps: ['purposes.title'] },
   'item-delete': { screen: 'ItemEdit', params: { itemId: 'syrup' }, steps: ['cabinet.item.delete'] },
+  'item-medicine-change': {
+    screen: 'ItemEdit',
+    params: { itemId: 'heart' },
+    steps: ['cabinet.item.unlink', { type: '20 мг', into: 'cabinet.item.strength' }, 'common.save'],
+  },
+  'item-expired': { chapter: 'troubles', screen: 'Cabinet', params: { filter: 'expired' }, steps: [labelOf(expired)] },
   'item-recalled': { chapter: 'troubles', screen: 'ItemEdit', params: { itemId: 'heart' } },
   'item-long': { chapter: 'longNames', screen: 'ItemEdit', params: { itemId: 'long' } },
   places: { screen: 'Places' },

@@ -1,4 +1,4 @@
-import { type CabinetItem, type ItemState, type KnownVerdict, placeIdOf, itemStateOf } from '@sklyanka/core'
+import { type CabinetItem, type ItemState, type KnownVerdict, placeIdOf, itemStateOf, warningOf } from '@sklyanka/core'
 import { useCallback, useDeferredValue, useMemo } from 'react'
 import { useVerdictOf } from '@/entities/verdict'
 import { useToday } from '@/shared/clock'
@@ -10,7 +10,9 @@ export interface FullItemState extends ItemState {
   known: KnownVerdict | undefined
 }
 
-export const supplyTones = { enough: 'green', low: 'amber', out: 'red' } as const
+/** A full stock is not green in a pack that is expired or has a warning. */
+export const stockToneOf = ({ supply, expiry, known }: FullItemState) =>
+  (({ enough: expiry === 'expired' || warningOf(known) ? 'grey' : 'green', low: 'amber', out: 'red' }) as const)[supply]
 
 /** Of a full pack, or of the last count where that was more. */
 export const shareLeft = ({ item, remaining }: FullItemState) =>

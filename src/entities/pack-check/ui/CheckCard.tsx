@@ -1,37 +1,42 @@
 import { headlineOf, printedGtin, warningOf } from '@sklyanka/core'
-import { VerdictBadge, verdictLooks } from '@/entities/verdict'
+import { describeStrength, MedicineImage } from '@/entities/cabinet-item'
+import { VerdictBadge } from '@/entities/verdict'
 import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
-import { Badge, Card, Icon, Row, RowLabel } from '@/shared/ui'
-import { isPackExpired, nameOfCheck, type PackCheck } from '../model/checks'
+import { Badge, CompactRow, Row, Stack, Text } from '@/shared/ui'
+import { isPackExpired, nameOfCheck, type PackCheck, productOfCheck } from '../model/checks'
 
 interface CheckCardProps {
   check: PackCheck
   onPress: () => void
 }
 
+/** A ruled row: its list needs no gap. */
 export function CheckCard({ check, onPress }: CheckCardProps) {
   const t = useT()
   const format = useFormat()
   const isExpired = isPackExpired(check, useToday())
   const verdict = check.answer ? headlineOf(check.answer) : 'pending'
-  const warning = warningOf(check.answer)
+  const product = productOfCheck(check)
   return (
-    <Card tone={warning && verdictLooks[warning].tone} onPress={onPress}>
-      <Row>
-        <RowLabel
-          title={nameOfCheck(check) || printedGtin(check.gtin)}
-          hint={`${t('scan.recent.batch', { batch: check.batch })} · ${format.dateTime(check.answeredAt ?? check.askedAt)}`}
-        />
-        <Icon name='chevron-right' tone='secondary' />
-      </Row>
-      <Row wrap gap='xs'>
-        {isExpired && <Badge tone='red' icon='calendar-remove' label={t('cabinet.card.expired')} />}
-        <VerdictBadge verdict={verdict} />
-        {!warning && !!check.answer?.cautions.length && (
-          <Badge tone='blue' variant='tinted' icon='email-outline' label={t('recall.cautionBadge')} />
-        )}
-      </Row>
-    </Card>
+    <CompactRow
+      leading={<MedicineImage medicine={product ?? { form: 'other' }} size={44} />}
+      title={nameOfCheck(check) || printedGtin(check.gtin)}
+      suffix={product && describeStrength(product)}
+      onPress={onPress}
+    >
+      <Stack gap='xs'>
+        <Text variant='small' tone='secondary'>
+          {`${t('scan.recent.batch', { batch: check.batch })} · ${format.dateTime(check.answeredAt ?? check.askedAt)}`}
+        </Text>
+        <Row wrap gap='xs'>
+          <VerdictBadge verdict={verdict} isExpired={isExpired} />
+          {isExpired && <Badge tone='red' icon='calendar-remove' label={t('cabinet.card.expired')} />}
+          {!warningOf(check.answer) && !!check.answer?.cautions.length && (
+            <Badge tone='blue' variant='tinted' icon='email-outline' label={t('recall.cautionBadge')} />
+          )}
+        </Row>
+      </Stack>
+    </CompactRow>
   )
 }

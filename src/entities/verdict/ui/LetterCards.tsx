@@ -43,6 +43,7 @@ export function LetterCards({ pack, known }: LetterCardsProps) {
     isQuestion(caution) || isAboutAnother(caution) ? idOf(caution) : caution,
   )
   const shown = cautions.filter((caution, place) => showsAll || place < SHOWN_AT_FIRST || isQuestion(caution))
+  const needsNote = ({ kind }: Caution) => kind !== 'informational' && kind !== headlineOf(known)
 
   return (
     <>
@@ -54,7 +55,7 @@ export function LetterCards({ pack, known }: LetterCardsProps) {
           key={JSON.stringify(caution)}
           quote={caution}
           tone={isSerious(caution) ? 'amber' : 'grey'}
-          note={caution.kind === headlineOf(known) ? undefined : t(`recall.titles.${caution.kind}`)}
+          note={needsNote(caution) ? t(`recall.titles.${caution.kind}`) : undefined}
         >
           {isQuestion(caution) && (
             <Stack gap='sm'>

@@ -21,10 +21,13 @@ export const verdictLooks: Record<VerdictHeadline | 'pending', { tone: Tone; ico
 
 interface VerdictBadgeProps {
   verdict: VerdictHeadline | 'pending'
+  /** An expired pack gets no reassuring badge. */
+  isExpired?: boolean
 }
 
-export function VerdictBadge({ verdict }: VerdictBadgeProps) {
+export function VerdictBadge({ verdict, isExpired }: VerdictBadgeProps) {
   const t = useT()
+  if (isExpired && (verdict === 'approved' || verdict === 'no_recall')) return null
   return (
     <Badge
       label={t(`recall.verdicts.${verdict}`)}

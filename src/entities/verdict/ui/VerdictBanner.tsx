@@ -75,7 +75,8 @@ export function AnswerBanner({ answer, minor }: AnswerBannerProps) {
   }
   if (headline === 'approved' || headline === 'not_found' || headline === 'no_recall') {
     const text = t(`recall.summary.${answer.cautions.length > 0 ? 'cautioned' : headline}`)
-    return <VerdictBanner {...look} text={text} minor={minor} calm={minor || headline === 'no_recall'} />
+    if (minor) return <VerdictBanner {...look} minor calm tone='grey' text={text} />
+    return <VerdictBanner {...look} text={text} calm={headline === 'no_recall'} />
   }
   return (
     <VerdictBanner

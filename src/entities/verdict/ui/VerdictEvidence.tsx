@@ -41,7 +41,7 @@ function registrationFact({ gtin, products }: CheckResult, product: Product | un
   return {
     tone: 'green',
     title: t(product.isRegistered ? 'recall.evidence.registered' : 'recall.evidence.catalogued'),
-    hint: product.regNumber,
+    hint: product.regNumber && t('recall.evidence.regNumber', { number: product.regNumber }),
   }
 }
 
@@ -70,7 +70,7 @@ function registryFact(answer: CheckResult, wordDay: WordDay): Fact {
   return {
     tone: verdictLooks[status].tone,
     title: t(`recall.evidence.registry.${status}`),
-    hint: compact([lack, asOf]).join(' '),
+    hint: compact([lack, asOf]).join('\n'),
   }
 }
 

@@ -1,26 +1,26 @@
-import { CABINET_FILTERS, CABINET_SORTS } from '@sklyanka/core'
+import { CABINET_FILTERS } from '@sklyanka/core'
 import { useRef } from 'react'
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native'
 import { purposeInWords, usePurposesInUse } from '@/entities/cabinet-item'
 import { placeIcons, usePlaces } from '@/entities/place'
 import { useT } from '@/shared/i18n'
 import { spacing, useTheme } from '@/shared/theme'
-import { Chip, IconButton, OptionSheet, Row, SearchField, Segments, Stack, useSheet } from '@/shared/ui'
-import { type CabinetView, useCabinetSort } from '../model/useCabinetList'
+import { Chip, Row, SearchField, Segments, Stack } from '@/shared/ui'
+import type { CabinetView } from '../model/useCabinetList'
 
 interface CabinetControlsProps {
   view: CabinetView
+  isSearching: boolean
   onType: (query: string) => void
   onChange: (change: Partial<CabinetView>) => void
 }
 
-export function CabinetControls({ view, onType, onChange }: CabinetControlsProps) {
+/** The search and its chips open on request, which leaves room for seven packs and their groups' titles. */
+export function CabinetControls({ view, isSearching, onType, onChange }: CabinetControlsProps) {
   const t = useT()
   const { tints } = useTheme()
   const places = usePlaces()
   const purposes = usePurposesInUse()
-  const { sort } = useCabinetSort()
-  const sortSheet = useSheet()
   const strip = useRef<ScrollView>(null)
   const reveal = ({ nativeEvent }: LayoutChangeEvent) =>
     strip.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - 2 * spacing.xxl), animated: false })
@@ -28,19 +28,16 @@ export function CabinetControls({ view, onType, onChange }: CabinetControlsProps
 
   return (
     <Stack gap='sm'>
-      <Row>
-        <Stack grow>
-          <SearchField label={t('cabinet.search')} value={view.query} onChangeText={onType} />
-        </Stack>
-        <IconButton icon='sort' variant='tinted' size={50} label={t('cabinet.sort.title')} onPress={sortSheet.open} />
-      </Row>
+      {isSearching && (
+        <SearchField autoFocus={!view.query} label={t('cabinet.search')} value={view.query} onChangeText={onType} />
+      )}
       <Segments
         label={t('cabinet.title')}
         options={CABINET_FILTERS.map(value => ({ value, label: t(`cabinet.filters.${value}`) }))}
         value={view.filter}
         onChange={filter => onChange({ filter })}
       />
-      {(places.length > 1 || purposes.length > 0) && (
+      {(isSearching || !!view.placeId) && (places.length > 1 || purposes.length > 0) && (
         <ScrollView
           ref={strip}
           horizontal
@@ -71,13 +68,6 @@ export function CabinetControls({ view, onType, onChange }: CabinetControlsProps
           ))}
         </ScrollView>
       )}
-      <OptionSheet
-        title={t('cabinet.sort.title')}
-        options={CABINET_SORTS.map(value => ({ value, label: t(`cabinet.sort.${value}`) }))}
-        value={sort}
-        onChange={chosen => useCabinetSort.setState({ sort: chosen })}
-        {...sortSheet.props}
-      />
     </Stack>
   )
 }

@@ -8,7 +8,7 @@ import {
   readableIngredients,
   type Schedule,
 } from '@sklyanka/core'
-import { describeMedicine } from '@/entities/cabinet-item'
+import { describeMedicine, spaceOutParts } from '@/entities/cabinet-item'
 import { joinFacts } from '@/entities/dose'
 import { labelForPerson } from '@/entities/person'
 import { dosesInWords } from '@/entities/schedule'
@@ -38,7 +38,8 @@ export async function agreesToTreatmentChange(
 
   const { now, zone } = household.moment()
   function treatmentOf(values: ItemFormValues, schedule: Schedule) {
-    const ingredients = before.inn !== after.inn && shorten(readableIngredients(values.inn), LONGEST_WORDING)
+    const ingredients =
+      before.inn !== after.inn && shorten(spaceOutParts(readableIngredients(values.inn)), LONGEST_WORDING)
     const medicine = joinFacts(shorten(values.name, LONGEST_WORDING), describeMedicine(values), ingredients)
     return `${medicine} — ${dosesInWords(schedule, values.unit, dayAt(now, zone)).join('; ')}`
   }

@@ -17,12 +17,15 @@ export function FaceField({ form: { control }, fill }: ItemEditor) {
         <RowLabel title={t('face.title')} hint={t('face.hint')} />
         <Icon name='chevron-right' tone='secondary' />
       </Card>
-      <Sheet title={t('face.title')} {...sheet.props}>
+      <Sheet
+        title={t('face.title')}
+        footer={<Button size='large' label={t('common.done')} onPress={sheet.close} />}
+        {...sheet.props}
+      >
         <Stack align='center'>
           <FaceTile {...face} size={96} />
         </Stack>
         <FacePicker value={face} onChange={chosen => fill({ face: chosen })} />
-        <Button size='large' label={t('common.done')} onPress={sheet.props.onClose} />
       </Sheet>
     </>
   )

@@ -21,7 +21,10 @@ export function PackFields({ form: { control }, before }: ItemEditor) {
     daysAfterOpening: parseInt(values.daysAfterOpening, 10),
   })
   const split = splitOnOpening(before, values)
-  const wordLastDay = (day: string) => t('cabinet.card.until', { day: format.day(day) })
+  const wordLastDay = (day: string) =>
+    t(day < today ? 'scan.result.expiredOn' : 'cabinet.card.until', { day: format.day(day) })
+  const wordExpiry = (day: string) =>
+    day === lastDay ? wordLastDay(day) : t('cabinet.item.sealedUntil', { day: format.day(day) })
 
   return (
     <>
@@ -30,7 +33,7 @@ export function PackFields({ form: { control }, before }: ItemEditor) {
         control={control}
         name='expiry'
         label={t('cabinet.item.expiry')}
-        hint={expiry ? wordLastDay(expiry) : t('cabinet.item.expiryHint')}
+        hint={expiry ? wordExpiry(expiry) : t('cabinet.item.expiryHint')}
         inputMode='decimal'
         maxLength={20}
       />

@@ -1,4 +1,4 @@
-import { doseFieldOf, isSameUnit, UNIT_CODES, unitCodeOf } from '@sklyanka/core'
+import { doseFieldOf, isSameUnit, readAmount, UNIT_CODES, unitCodeOf } from '@sklyanka/core'
 import { uniq } from 'es-toolkit'
 import { useWatch } from 'react-hook-form'
 import { useFormat, useT } from '@/shared/i18n'
@@ -12,7 +12,7 @@ export function StockFields(editor: ItemEditor) {
   const t = useT()
   const format = useFormat()
   const { form, before, scheduledAmounts } = editor
-  const unit = useWatch({ control: form.control, name: 'unit' })
+  const [unit, lowStockAt] = useWatch({ control: form.control, name: ['unit', 'lowStockAt'] })
   const { packQtyIs, changeUnit, followPackQty, keepRemaining, keepLowStock } = useAmounts(editor)
   const units = uniq([...UNIT_CODES, ...[before.unit, unit].map(codeOrWording)])
   const amount = { control: form.control, inputMode: 'decimal', maxLength: 12 } as const
@@ -47,6 +47,7 @@ export function StockFields(editor: ItemEditor) {
         {...amount}
         name='lowStockAt'
         label={t('cabinet.item.lowStockAt')}
+        suffix={isPaired && lowStockAt ? format.unit(unit, readAmount(lowStockAt)) : undefined}
         hint={t('cabinet.item.lowStockHint')}
         onChangeText={keepLowStock}
       />

@@ -5,13 +5,12 @@ import type { PackOutcome } from '../model/usePackOutcome'
 
 export function OutcomeBadges({ outcome: { verdict, isExpired } }: { outcome: PackOutcome }) {
   const t = useT()
-  const wouldReassure = verdict === 'approved' || verdict === 'no_recall'
   return (
     <Row wrap gap='xs'>
       {verdict === 'noBatch' ? (
         <Badge tone='grey' variant='tinted' icon='help-circle' label={t('scan.summary.noBatch')} />
       ) : (
-        !(isExpired && wouldReassure) && <VerdictBadge verdict={verdict} />
+        <VerdictBadge verdict={verdict} isExpired={isExpired} />
       )}
       {isExpired && <Badge tone='red' icon='calendar-remove' label={t('cabinet.card.expired')} />}
     </Row>

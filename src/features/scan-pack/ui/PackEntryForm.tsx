@@ -22,14 +22,18 @@ export function PackEntryForm({ notice, onCheck }: PackEntryFormProps) {
   const isByName = way === 'name'
   const { control, handleSubmit, setFocus, formState } = useForm({
     defaultValues: { barcode: '', name: '', batch: '' },
+    // The library would focus fields in the order they appeared in, which puts the name after the batch.
+    shouldFocusError: false,
   })
   const barcode = useWatch({ control, name: 'barcode' })
   const gtin = (!isByName && readGtin(barcode)) || ''
   const wholeGtin = isByName ? undefined : finishedGtin(barcode, formState.touchedFields.barcode)
   const { data: lookup, isUnanswered } = useBarcodeLookup(wholeGtin)
   const isUnknown = lookup?.items.length === 0
-  const handleCheck = handleSubmit(({ batch, name }) =>
-    onCheck({ gtin, batch: batch.trim(), customName: ((isByName || isUnknown) && name.trim()) || undefined }),
+  const handleCheck = handleSubmit(
+    ({ batch, name }) =>
+      onCheck({ gtin, batch: batch.trim(), customName: ((isByName || isUnknown) && name.trim()) || undefined }),
+    errors => setFocus(errors[way] ? way : 'batch'),
   )
 
   const nameField = (

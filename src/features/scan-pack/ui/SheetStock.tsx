@@ -34,7 +34,7 @@ export function SheetStock({ draft, cabinet, placeId = MAIN_PLACE_ID, onPlaceCha
       {atHome && (
         <Question
           label={t('scan.same.question')}
-          hint={compact([wordPackAtHome(atHome), itsPlace && t('recall.keptIn', { places: itsPlace.name })]).join(' ')}
+          hint={compact([wordPackAtHome(atHome), itsPlace && t('recall.keptIn', { places: itsPlace.name })]).join('\n')}
           error={faults?.sameness}
           options={(['same', 'another'] as const).map(value => ({ value, label: t(`scan.same.${value}`) }))}
           value={isSame === undefined ? undefined : isSame ? 'same' : 'another'}

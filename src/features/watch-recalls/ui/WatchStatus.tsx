@@ -1,5 +1,6 @@
-import { type CabinetItem, headlineOf, warningOf } from '@sklyanka/core'
+import { type CabinetItem, expiryStateOf, headlineOf, warningOf } from '@sklyanka/core'
 import { LetterCards, RecallWarning, useItemVerdict, VerdictBadge } from '@/entities/verdict'
+import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { AlertCard, Row, Stack, Text } from '@/shared/ui'
 import { LiftedWarning } from './LiftedWarning'
@@ -16,6 +17,7 @@ export function WatchStatus({ item, onAdd }: WatchStatusProps) {
   const format = useFormat()
   const known = useItemVerdict(item)
   const hasWarning = !!warningOf(known)
+  const isExpired = expiryStateOf(item, useToday()) === 'expired'
 
   return (
     <Stack gap='sm'>
@@ -24,7 +26,7 @@ export function WatchStatus({ item, onAdd }: WatchStatusProps) {
       {known && <LetterCards pack={item} known={known} />}
       {item.batch || hasWarning ? (
         <Row wrap>
-          {known && !hasWarning && <VerdictBadge verdict={headlineOf(known)} />}
+          {known && !hasWarning && <VerdictBadge verdict={headlineOf(known)} isExpired={isExpired} />}
           <Text variant='small' tone='secondary'>
             {known ? t('recall.watch.watched', { when: format.dateTime(known.checkedAt) }) : t('recall.watch.waiting')}
           </Text>

@@ -75,6 +75,7 @@ export const cabinet = {
     batch: 'Batch',
     expiry: 'Expiry',
     expiryHint: 'As on the pack: 05.2028 or 31.05.2028',
+    sealedUntil: 'Unopened, it keeps until {{day}}',
     openedOn: 'Opened on',
     daysAfterOpening: 'Shelf life after opening, days',
     daysHint: 'Drops, syrups and insulin often have one: see the leaflet',

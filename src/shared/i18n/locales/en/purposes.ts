@@ -1,6 +1,6 @@
 export const purposes = {
   title: 'What it is for',
-  hint: 'Then a search for “throat”, say, finds it',
+  hint: 'Find it later by a word such as “throat”',
   own: 'Something else',
   invalid: 'At most {{most}}, with no unusual characters',
   names: {
