@@ -1,10 +1,5 @@
 import { byText } from './words'
 
-export interface Entry<Value> {
-  key: string
-  value: Value
-}
-
 /** `isWhole` says that the text is near the whole key, and not only near its beginning. */
 type OnMatch<Value> = (value: Value, isWhole: boolean) => void
 
@@ -63,26 +58,27 @@ function sharedLength(one: string, other: string, most: number) {
 /** Sorted keys, walked as a trie: neighbours share the work on their common beginning, and hopeless ones are skipped. */
 export class Dictionary<Value> {
   // Apart from their values, since a look-up reads many keys and few values.
-  private keys: string[] = []
-  private values: Value[] = []
+  private readonly keys: string[] = []
+  private readonly values: Value[] = []
+  /** By their first two letters, so that no one sort takes long. */
+  private readonly unsorted = new Map<string, { key: string; value: Value }[]>()
 
-  add(entries: readonly Entry<Value>[]) {
-    const [keys, values]: [string[], Value[]] = [[], []]
-    let place = 0
-    const keepUpTo = (end: number) => {
-      for (; place < end; place++) {
-        keys.push(this.keys[place] as string)
-        values.push(this.values[place] as Value)
+  add(key: string, value: Value) {
+    const group = this.unsorted.get(key.slice(0, 2)) ?? []
+    this.unsorted.set(key.slice(0, 2), group)
+    group.push({ key, value })
+  }
+
+  /** Run it to its end once, after the last `add`. */
+  *sort() {
+    for (const [, group] of [...this.unsorted].sort(([one], [other]) => byText(one, other))) {
+      for (const { key, value } of group.sort((one, other) => byText(one.key, other.key))) {
+        this.keys.push(key)
+        this.values.push(value)
       }
+      yield
     }
-    for (const { key, value } of [...entries].sort((a, b) => byText(a.key, b.key))) {
-      keepUpTo(this.endOfRun(place, other => other <= key))
-      keys.push(key)
-      values.push(value)
-    }
-    keepUpTo(this.keys.length)
-    this.keys = keys
-    this.values = values
+    this.unsorted.clear()
   }
 
   /** Reports every key that is, or begins with, `text` give or take so many edits. */

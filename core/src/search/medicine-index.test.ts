@@ -1,4 +1,4 @@
-import { chunk, range, uniq } from 'es-toolkit'
+import { range, uniq } from 'es-toolkit'
 import fc from 'fast-check'
 import { inventProducts } from '../../../dev/sample-data/invented-products'
 import { seededRandom } from '../../../dev/sample-data/random'
@@ -12,7 +12,7 @@ const product = (tradeName: string, inn = '', strength = '200 мг', formName = 
   ...listingOf({ tradeName, inn, strength, formName, form: readDosageForm(formName) }),
   id: String(++made),
 })
-const indexOf = (...products: Product[]) => new MedicineIndex().add(products)
+const indexOf = (...products: Product[]) => MedicineIndex.of(products)
 const namesFound = (index: MedicineIndex, query: string) =>
   index.search(query).medicines.map(found => found.product.tradeName)
 
@@ -124,8 +124,8 @@ describe('search in an invented catalogue', () => {
     )
   })
 
-  it('gives the same medicines however the catalogue was ordered and split', () => {
-    const other = chunk([...products].reverse(), 300).reduce((grown, part) => grown.add(part), new MedicineIndex())
+  it('gives the same medicines however the catalogue was ordered', () => {
+    const other = MedicineIndex.of([...products].reverse())
     fc.assert(
       fc.property(anyProduct, fc.integer({ min: 1, max: 12 }), ({ inn }, letters) => {
         expect(namesFound(other, inn.slice(0, letters))).toEqual(namesFound(index, inn.slice(0, letters)))

@@ -29,16 +29,21 @@ export class MedicineIndex<Item extends Product = Product> {
   /** It keeps the items that it is given, with no copy of its own. `shown` makes of one what a reply gives. */
   constructor(private readonly shown: (item: Item) => Product = item => item) {}
 
-  /** A large catalogue can be added in parts, with other work done between them. */
-  add(products: readonly Item[]): this {
-    const names: Parameters<NameRanking['add']>[0] = []
+  static of(products: readonly Product[]) {
+    const index = new MedicineIndex()
+    Array.from(index.build(products))
+    return index
+  }
+
+  /** Run it to its end once. It yields after each small step, so that a server can answer requests in between. */
+  *build(products: readonly Item[]) {
     for (const product of products) {
       const words = searchWordsOf(product.tradeName)
       let brand = this.brands.get(words.join(''))
       if (!brand) {
         brand = new Brand(words.join(''))
         this.brands.set(brand.key, brand)
-        names.push({ words, brands: [brand] })
+        this.names.add(words, [brand])
       }
       let ingredient = this.byIngredientWording.get(product.inn)
       if (!ingredient) {
@@ -46,14 +51,14 @@ export class MedicineIndex<Item extends Product = Product> {
         ingredient = { brands: [], alike: this.byComposition.get(composition) ?? [] }
         this.byIngredientWording.set(product.inn, ingredient)
         if (composition) this.byComposition.set(composition, ingredient.alike)
-        names.push({ words: searchWordsOf(product.inn), brands: ingredient.brands, isIngredient: true })
+        this.names.add(searchWordsOf(product.inn), ingredient.brands, { isIngredient: true })
       }
       brand.add(product)
       if (product.inn && !ingredient.brands.includes(brand)) ingredient.brands.push(brand)
       ingredient.alike.push(product)
+      yield
     }
-    this.names.add(names)
-    return this
+    yield* this.names.sort()
   }
 
   search(query: string): SearchReply {

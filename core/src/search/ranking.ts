@@ -89,17 +89,20 @@ export class NameRanking {
   private readonly dictionaries = { spelling: new Dictionary<Term>(), sound: new Dictionary<Term>() }
 
   /** A name is found from any of its words on: "Панадол" finds "Детский Панадол". */
-  add(names: { words: string[]; brands: Iterable<Brand>; isIngredient?: boolean }[]) {
-    const entries = names.flatMap(({ words, brands, isIngredient }) =>
-      words.slice(0, MOST_LATER_WORDS + 1).flatMap((word, start) => {
-        if (start > 0 && (isNumber(word) || word.length < 3)) return []
-        const cost = (isIngredient ? COST.ingredient : 0) + (start > 0 ? COST.laterWord : 0)
-        const rest = words.slice(start)
-        return { key: spellingKeyOf(rest), value: { brands, cost, wordEnds: wordEndsOf(rest) } }
-      }),
-    )
-    this.dictionaries.spelling.add(entries)
-    this.dictionaries.sound.add(entries.map(({ key, value }) => ({ key: soundKeyOf(key), value })))
+  add(words: string[], brands: Iterable<Brand>, { isIngredient = false } = {}) {
+    for (const [start, word] of words.slice(0, MOST_LATER_WORDS + 1).entries()) {
+      if (start > 0 && (isNumber(word) || word.length < 3)) continue
+      const cost = (isIngredient ? COST.ingredient : 0) + (start > 0 ? COST.laterWord : 0)
+      const rest = words.slice(start)
+      const [key, term] = [spellingKeyOf(rest), { brands, cost, wordEnds: wordEndsOf(rest) }]
+      this.dictionaries.spelling.add(key, term)
+      this.dictionaries.sound.add(soundKeyOf(key), term)
+    }
+  }
+
+  *sort() {
+    yield* this.dictionaries.spelling.sort()
+    yield* this.dictionaries.sound.sort()
   }
 
   /** Best first. */

@@ -28,7 +28,7 @@ const load = once(() => {
     /(\p{L}.*){6}/u.test(tradeName),
   )
   const wanted = Array.from({ length: NAMES_TRIED }, () => names.splice(random.between(0, names.length - 1), 1)).flat()
-  return { index: new MedicineIndex().add(products), wanted }
+  return { index: MedicineIndex.of(products), wanted }
 })
 
 const namesFound = (query: string) =>

@@ -72,7 +72,9 @@ export class LetterIndex {
   private readonly byBatch: ByBatch = new Map()
   private readonly byName = new Map<MedicineName, ByBatch>()
   private readonly byRegNumber = new Map<string, ByBatch>()
-  private readonly namesByWord = new Map<string, MedicineName[]>()
+  /** Under their keys and their first stems. */
+  private readonly namesByLead = new Map<string, MedicineName[]>()
+  private readonly namesByLaterStem = new Map<string, MedicineName[]>()
   private readonly nameOf = memoize(readMedicineName)
   private readonly effectOf = memoize(letterEffectOf)
   private readonly regNumbersOf = memoize(regNumberKeys)
@@ -102,7 +104,10 @@ export class LetterIndex {
       return byBatch
     }
 
-    if (!this.byName.has(name)) for (const word of wordsOf(name)) append(this.namesByWord, word, name)
+    if (!this.byName.has(name)) {
+      for (const word of leadsOf(name)) append(this.namesByLead, word, name)
+      for (const stem of laterStemsOf(name)) append(this.namesByLaterStem, stem, name)
+    }
     fileIn(this.byBatch)
     this.byName.set(name, fileIn(this.byName.get(name)))
     for (const number of this.regNumbersOf(row.regNumber))
@@ -122,7 +127,13 @@ export class LetterIndex {
 
   /** The names in letters that are this one or similar to it. */
   namesLike(name: MedicineName): MedicineName[] {
-    const sharingWord = uniq(wordsOf(name).flatMap(word => this.namesByWord.get(word) ?? []))
+    // One of two similar names holds the other's first stem, so those that share only a "форте" need no comparing.
+    const sharingWord = uniq([
+      ...leadsOf(name)
+        .concat(laterStemsOf(name))
+        .flatMap(word => this.namesByLead.get(word) ?? []),
+      ...leadsOf(name).flatMap(word => this.namesByLaterStem.get(word) ?? []),
+    ])
     return sharingWord.filter(other => areOneName(name, other) || areSimilarNames(name, other))
   }
 
@@ -143,4 +154,6 @@ export class LetterIndex {
 
 const wordingOf = ({ tradeName, manufacturer, form }: RegulatorLetter) => tradeName + manufacturer + form
 
-const wordsOf = ({ keys, bareKeys, stems }: MedicineName) => uniq(keys.concat(bareKeys, ...stems))
+const leadsOf = ({ keys, bareKeys, stems }: MedicineName) =>
+  uniq(keys.concat(bareKeys, ...stems.map(all => all.slice(0, 1))))
+const laterStemsOf = ({ stems }: MedicineName) => uniq(stems.flatMap(all => all.slice(1)))

@@ -16,7 +16,7 @@ import { defineRoute, guest } from '../http'
 import { recordCheck } from './check-log'
 import { checkPacks } from './check-packs'
 import { currentKnowledge, verdictsVersion } from './knowledge'
-import { currentWarningList } from './warning-list'
+import { warningListOf } from './warning-list'
 
 export const checkRoutes = [
   defineRoute({
@@ -71,6 +71,11 @@ export const checkRoutes = [
     access: guest,
     cacheable: true,
     reply: warningListSchema,
-    handle: ({ context }) => currentWarningList(context),
+    async handle({ context, response }) {
+      const knowledge = await currentKnowledge(context)
+      // Express would hash the whole list for every request.
+      response.set('ETag', `W/"${knowledge.version}"`)
+      return warningListOf(knowledge)
+    },
   }),
 ]

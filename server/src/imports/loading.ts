@@ -2,7 +2,8 @@ import { setImmediate as yieldToRequests } from 'node:timers/promises'
 import { memoize } from 'es-toolkit'
 
 const SLICE_MS = 8
-const ROWS_PER_PAGE = 1000
+/** A page is parsed in one go, which takes ten times longer while the garbage collector is marking. */
+const ROWS_PER_PAGE = 250
 
 /** Long work that lets requests in every few milliseconds. */
 export async function inSlices<Item>(items: Iterable<Item>, each: (item: Item) => void) {

@@ -51,19 +51,30 @@ function createProductReader() {
   const aliasesOf = memoize((aliases: ProductAliases) => mapValues(aliases, texts => listOf(texts)), {
     getCacheKey: aliases => JSON.stringify(aliases),
   })
-  return (row: ProductRow): ListedProduct => ({
-    id: row.id,
-    gtin: row.gtin,
-    // Release 1.0 stored the texts as their publishers wrote them.
-    ...readableTextsOf({ ...row, formName: row.formName || undefined }),
-    form: pooled(row.form) as DosageForm,
-    packQty: row.packQty,
-    unit: pooled(row.unit),
-    container: row.container ? pooled(row.container) : undefined,
-    regNumber: row.regNumber ? pooled(row.regNumber) : undefined,
-    isRegistered: row.isRegistered ?? undefined,
-    aliases: aliasesOf(row.aliases),
-  })
+  // Release 1.0 stored the texts as their publishers wrote them.
+  return (row: ProductRow): ListedProduct => {
+    const { tradeName, inn, formName, strength, manufacturer, country } = readableTextsOf({
+      ...row,
+      formName: row.formName || undefined,
+    })
+    return {
+      id: row.id,
+      gtin: row.gtin,
+      tradeName,
+      inn,
+      formName,
+      strength,
+      manufacturer,
+      country,
+      form: pooled(row.form) as DosageForm,
+      packQty: row.packQty,
+      unit: pooled(row.unit),
+      container: row.container ? pooled(row.container) : undefined,
+      regNumber: row.regNumber ? pooled(row.regNumber) : undefined,
+      isRegistered: row.isRegistered ?? undefined,
+      aliases: aliasesOf(row.aliases),
+    }
+  }
 }
 
 export async function loadCatalogue(db: Database): Promise<Catalogue> {

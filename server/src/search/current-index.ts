@@ -1,20 +1,16 @@
 import { MedicineIndex } from '@sklyanka/core'
-import { chunk } from 'es-toolkit'
+import { noop } from 'es-toolkit'
 import { LRUCache } from 'lru-cache'
 import type { Context } from '../context'
 import { RawJson } from '../http'
 import { cachedUntilImport, inSlices, MEBIBYTE } from '../imports'
 import { currentCatalogue, publicProduct } from '../products'
 
-// Adding a part copies the sorted names, so many small parts would take long, and one large part would hold requests up.
-const MOST_PARTS = 300
-const SMALLEST_PART = 500
-
 /** Follows the latest import, whichever process made it. The old index serves until the new one is built. */
 const currentSearch = cachedUntilImport('products', async (_, { context }) => {
   const { all } = await currentCatalogue.newest(context)
   const index = new MedicineIndex(publicProduct)
-  await inSlices(chunk(all, Math.max(SMALLEST_PART, Math.ceil(all.length / MOST_PARTS))), part => index.add(part))
+  await inSlices(index.build(all), noop)
   // Everyone types the same first letters, and those match the most names.
   const replies = new LRUCache<string, Buffer>({
     max: 1000,

@@ -19,7 +19,7 @@ import { type FakeCall, type FakeRoutes, parsed } from './frame'
 export function fakeReference(checks: FakeChecks) {
   const sections: MonographSection[] = []
   const groups: ProductGroup[] = []
-  const index = () => new MedicineIndex().add(checks.products)
+  const index = () => MedicineIndex.of(checks.products)
   const productOf = (call: FakeCall) => checks.routes['GET /products/:id']?.(call) as Product
   const sectionsOf = ({ id }: Product) => sections.filter(({ productId }) => productId === id)
   const textsOf = (product: Product) =>

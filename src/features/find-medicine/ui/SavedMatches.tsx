@@ -13,7 +13,7 @@ interface SavedMatchesProps {
 export function SavedMatches({ query, onOpen }: SavedMatchesProps) {
   const t = useT()
   const saved = useSavedMonographs()
-  const index = useMemo(() => new MedicineIndex().add(saved.map(entry => entry.product)), [saved])
+  const index = useMemo(() => MedicineIndex.of(saved.map(entry => entry.product)), [saved])
   const { items, isApproximate } = index.search(query)
   const title = t(isApproximate ? 'reference.start.savedAlike' : 'reference.start.saved')
   return <SavedEntries title={title} products={items} onOpen={onOpen} />
