@@ -50,7 +50,9 @@ test('a scheduled pack is recalled, replaced at a pharmacy, and its schedule goe
   })
 
   await test.step('reserve a replacement and collect it', async () => {
-    await button('Replace it').first().click()
+    await expect(page.getByRole('region', { name: 'What to take now' })).toContainText(/recalled/i)
+    await expect(button('Replace it')).toHaveCount(1)
+    await button('Replace it').click()
     await button('Moscow').click()
     await expect(text('Your pack at home is from a withdrawn batch')).toBeVisible()
     await button(/Confirm reservation · 100/).click()

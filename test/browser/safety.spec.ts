@@ -84,6 +84,23 @@ test('a week before a pack runs out, offers to reserve enough', async ({ backend
   await expect(page.getByRole('group', { name: product.tradeName }).getByText('3', { exact: true })).toBeVisible()
 })
 
+test('Home gives one card to a medicine whose stock and prescription both end', async ({ phone, page }) => {
+  await openToday(phone, { at: '07 07:00', items: [{ counted: 6 }], schedules: [{}] })
+  await phone.call('saveRecord', 'prescriptions', {
+    id: 'paper',
+    title: 'Heart',
+    issuedOn: '2026-11-13',
+    validUntil: '2027-01-12',
+    photoPaths: ['a'],
+    medicines: [{ itemId: 'pack', name: 'Testolin' }],
+  })
+  await phone.go('Home')
+  await expect(page.getByText('A prescription ends on 12 January')).toBeVisible()
+  await expect(page.getByText('no later prescription is saved')).toHaveCount(0)
+  await pressButton(phone, 'Open the prescription')
+  await expect(page.getByText('Heart', { exact: true }).last()).toBeVisible()
+})
+
 test('one tap moves a schedule from an empty pack, with the dose that is waiting', async ({ phone, page }) => {
   await openToday(phone, { at: '07 08:05', items: [{ counted: 0 }, { id: 'spare', counted: 30 }], schedules: [{}] })
   const dose = doseCard(phone, 'Testolin, today')

@@ -1,4 +1,4 @@
-import { doseIdOf } from '@sklyanka/core'
+import { doseIdOf, medicineOfProduct } from '@sklyanka/core'
 import { eq } from 'drizzle-orm'
 import { sampleDay } from '../../dev/sample-data/packs'
 import { invitations } from '../../server/src/invitations/tables'
@@ -42,7 +42,9 @@ export function sharingOpenings(phone: Phone, backend: Backend) {
 
     async member() {
       const [anna, mother] = await signInBoth()
-      await mother.put('/cabinet', { items: [sampleItem({ customName: 'Кардиовел' })] })
+      const { product, batch, expiry } = CATALOGUE.packs.approved
+      const pack = sampleItem({ customName: undefined, ...medicineOfProduct(product), batch, expiry })
+      await mother.put('/cabinet', { items: [pack] })
       await mother.put('/schedules', {
         items: [sampleSchedule({ times: ['08:00', '13:00'], startDate: sampleDay(0) })],
       })

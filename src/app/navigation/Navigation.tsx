@@ -2,10 +2,19 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native'
 import { useMemo } from 'react'
 import { ReminderSetup } from '@/features/reminders'
+import { useSimpleMode } from '@/features/simple-mode'
 import { navigationRef, resumeNavigation } from '@/shared/navigation'
 import { useTheme } from '@/shared/theme'
-import { Coverable, UiHosts } from '@/shared/ui'
+import { Coverable, LargeTypeContext, UiHosts } from '@/shared/ui'
 import { RootStack } from './RootStack'
+
+function ToastsAndDialogs() {
+  return (
+    <LargeTypeContext value={!!useSimpleMode()}>
+      <UiHosts />
+    </LargeTypeContext>
+  )
+}
 
 export function Navigation() {
   const { colors, tones, isDark } = useTheme()
@@ -32,7 +41,7 @@ export function Navigation() {
         </Coverable>
         <ReminderSetup />
       </BottomSheetModalProvider>
-      <UiHosts />
+      <ToastsAndDialogs />
     </NavigationContainer>
   )
 }

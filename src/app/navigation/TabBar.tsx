@@ -24,14 +24,16 @@ const Tab = createBottomTabNavigator<TabRoutes>()
 const BAR_HEIGHT = 58
 const ROOM_BESIDE_CENTRE = 30
 
-const iconPair =
-  (chosen: IconName, idle: IconName): BottomTabNavigationOptions['tabBarIcon'] =>
-  ({ focused, color }) => <Icon name={focused ? chosen : idle} color={color} size={26} />
+const ICONS: Record<keyof TabRoutes, { chosen: IconName; idle: IconName }> = {
+  Home: { chosen: 'home-variant', idle: 'home-variant-outline' },
+  Today: { chosen: 'calendar-check', idle: 'calendar-check-outline' },
+  Cabinet: { chosen: 'briefcase-plus', idle: 'first-aid-kit' },
+  More: { chosen: 'dots-horizontal-circle', idle: 'dots-horizontal-circle-outline' },
+}
 
-const homeIcon = iconPair('home-variant', 'home-variant-outline')
-const todayIcon = iconPair('calendar-check', 'calendar-check-outline')
-const cabinetIcon = iconPair('briefcase-plus', 'first-aid-kit')
-const moreIcon = iconPair('dots-horizontal-circle', 'dots-horizontal-circle-outline')
+const iconOf =
+  (tab: keyof TabRoutes): BottomTabNavigationOptions['tabBarIcon'] =>
+  ({ focused, color }) => <Icon name={ICONS[tab][focused ? 'chosen' : 'idle']} color={color} size={26} />
 
 const brand = () => (
   <Row>
@@ -69,7 +71,8 @@ export function TabBar() {
   return (
     <Tab.Navigator
       tabBar={barWithCreateButton}
-      screenOptions={{
+      screenOptions={({ route }) => ({
+        tabBarIcon: iconOf(route.name),
         headerTitleStyle: typography.heading,
         headerTitleAllowFontScaling: false,
         tabBarAllowFontScaling: false,
@@ -77,34 +80,22 @@ export function TabBar() {
         tabBarLabelStyle: typography.caption,
         tabBarInactiveTintColor: colors.secondary,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
-      }}
+      })}
     >
-      <Tab.Screen
-        name='Home'
-        component={HomeScreen}
-        options={{ title: t('home.tabs.home'), headerTitle: brand, tabBarIcon: homeIcon }}
-      />
+      <Tab.Screen name='Home' component={HomeScreen} options={{ title: t('home.tabs.home'), headerTitle: brand }} />
       <Tab.Screen
         name='Today'
         component={TodayScreen}
         layout={behindSignIn('doses')}
-        options={{
-          title: t('home.tabs.today'),
-          tabBarIcon: todayIcon,
-          tabBarItemStyle: { marginRight: room },
-        }}
+        options={{ title: t('home.tabs.today'), tabBarItemStyle: { marginRight: room } }}
       />
       <Tab.Screen
         name='Cabinet'
         component={CabinetScreen}
         layout={behindSignIn('cabinet')}
-        options={{
-          title: t('cabinet.title'),
-          tabBarIcon: cabinetIcon,
-          tabBarItemStyle: { marginLeft: room },
-        }}
+        options={{ title: t('cabinet.title'), tabBarItemStyle: { marginLeft: room } }}
       />
-      <Tab.Screen name='More' component={MoreScreen} options={{ title: t('home.tabs.more'), tabBarIcon: moreIcon }} />
+      <Tab.Screen name='More' component={MoreScreen} options={{ title: t('home.tabs.more') }} />
     </Tab.Navigator>
   )
 }

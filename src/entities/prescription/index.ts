@@ -1,4 +1,4 @@
 export * from './model/renewals'
 export { PrescriptionCard } from './ui/PrescriptionCard'
-export { RenewalAlerts } from './ui/RenewalAlerts'
+export { RenewalAlerts, useRenewals } from './ui/RenewalAlerts'
 export { ValidityBadge } from './ui/ValidityBadge'

@@ -1,7 +1,7 @@
 import { useNavigationState } from '@react-navigation/native'
 import { useState } from 'react'
 import { InEachHousehold } from '@/entities/household'
-import { RenewalAlerts } from '@/entities/prescription'
+import { OffersReplacementContext } from '@/entities/verdict'
 import { CabinetAlerts } from '@/features/browse-cabinet'
 import { PlaceCards } from '@/features/manage-places'
 import { UnremindedAlerts } from '@/features/reminders'
@@ -13,7 +13,6 @@ import { OrderAlerts } from '@/features/track-orders'
 import { DoubleDoseAlerts } from '@/features/warn-double-dose'
 import { UnconfirmedAlerts, Watchers } from '@/features/watch-person'
 import { RecallAlerts, RecallsElsewhere } from '@/features/watch-recalls'
-import { RunningOutAlerts } from '@/features/watch-supply'
 import { useT } from '@/shared/i18n'
 import { Screen, SearchField } from '@/shared/ui'
 import { DiaryShortcuts } from './DiaryShortcuts'
@@ -23,6 +22,7 @@ import { NothingExpiring } from './NothingExpiring'
 import { NowCard } from './NowCard'
 import { ScanTile } from './ScanTile'
 import { SearchResults } from './SearchResults'
+import { SupplyErrands } from './SupplyErrands'
 
 export function HomeScreen() {
   const t = useT()
@@ -45,7 +45,7 @@ export function HomeScreen() {
           </InEachHousehold>
 
           {/* What to take now */}
-          {isChosenTab && <NowCard />}
+          <OffersReplacementContext value={false}>{isChosenTab && <NowCard />}</OffersReplacementContext>
           <InEachHousehold>
             <UnconfirmedAlerts />
           </InEachHousehold>
@@ -69,8 +69,7 @@ export function HomeScreen() {
 
           {/* Errands */}
           <OrderAlerts />
-          <RunningOutAlerts />
-          <RenewalAlerts />
+          <SupplyErrands />
 
           {/* The household */}
           <KeptEditAlerts />

@@ -1,5 +1,6 @@
+import { StyleSheet } from 'react-native'
 import type { PictureName } from '@/shared/drawings'
-import type { Tone } from '@/shared/theme'
+import { spacing, type Tone } from '@/shared/theme'
 import { Picture, Stack, Text, useAnnouncement } from '@/shared/ui'
 
 interface HeadlineProps {
@@ -13,7 +14,7 @@ interface HeadlineProps {
 export function Headline({ title, hint, tone, picture, announce }: HeadlineProps) {
   useAnnouncement(announce ? title : undefined)
   return (
-    <Stack gap='xs' align={picture && 'center'}>
+    <Stack gap='xs' style={picture && styles.pictured}>
       {picture && <Picture name={picture} width={200} />}
       <Text role='heading' variant='poster' tone={tone} centered={!!picture}>
         {title}
@@ -22,3 +23,7 @@ export function Headline({ title, hint, tone, picture, announce }: HeadlineProps
     </Stack>
   )
 }
+
+const styles = StyleSheet.create({
+  pictured: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.md },
+})

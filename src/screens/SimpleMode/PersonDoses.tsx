@@ -1,5 +1,5 @@
 import { dosesNow, dosesToOffer, firstRoundOf, isAnswered, personKeyOf, type TimelineEntry } from '@sklyanka/core'
-import { delay, partition, upperFirst } from 'es-toolkit'
+import { delay, partition, sortBy, upperFirst } from 'es-toolkit'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { summariseDay, useDoseSources, whenInWords } from '@/entities/dose'
@@ -88,9 +88,10 @@ export function PersonDoses({ personId }: PersonDosesProps) {
 
   if (step === 'recorded')
     return (
-      <Stack grow justify='center'>
+      <>
         <Headline announce tone='green' picture='allTaken' title={t('simple.recorded')} />
-      </Stack>
+        <Stack grow />
+      </>
     )
 
   const isSaving = step === 'saving'
@@ -112,7 +113,7 @@ export function PersonDoses({ personId }: PersonDosesProps) {
             {t('today.nextDose', { when: whenInWords(upcoming[0], today) })}
           </Text>
         )}
-        {[...round, ...upcoming].map(entry => (
+        {[...round, ...sortBy(upcoming, [entry => dangersOf(entry).length === 0])].map(entry => (
           <LargeDose key={entry.dose.id} entry={entry} dangers={dangersOf(entry)} isLater={!first} />
         ))}
       </Stack>

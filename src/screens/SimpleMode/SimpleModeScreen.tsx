@@ -5,7 +5,7 @@ import { ConfirmDosesSheet } from '@/features/take-dose'
 import { DoubleDoseAlerts } from '@/features/warn-double-dose'
 import { navigate } from '@/shared/navigation'
 import { type Household, HouseholdContext, useHousehold } from '@/shared/records'
-import { Disclaimer, Screen } from '@/shared/ui'
+import { Disclaimer, LargeTypeContext, Screen } from '@/shared/ui'
 import { PersonDoses } from './PersonDoses'
 import { TopLine } from './TopLine'
 
@@ -25,11 +25,13 @@ export function SimpleModeScreen({ household, personId, confirmDoseIds = [] }: S
     <>
       <HouseholdContext value={household}>
         <Screen headerless top={<TopLine personId={personId} />}>
-          <DoubleDoseAlerts />
-          <ReminderBanner />
-          <WhenLoaded>
-            <PersonDoses personId={personId} />
-          </WhenLoaded>
+          <LargeTypeContext value>
+            <DoubleDoseAlerts />
+            <ReminderBanner />
+            <WhenLoaded>
+              <PersonDoses personId={personId} />
+            </WhenLoaded>
+          </LargeTypeContext>
           <Disclaimer />
         </Screen>
       </HouseholdContext>

@@ -24,7 +24,7 @@ export const frameScenes: Scenes = {
 
   'home-guest': { chapter: 'guest', screen: 'Home' },
   home: { screen: 'Home' },
-  'home-create': { screen: 'Home', steps: ['home.create.title'] },
+  'home-create': { screen: 'Home', steps: [/^(Добавить|Add new)$/] },
   'home-search': {
     screen: 'Home',
     steps: [{ type: firstLettersOf(CATALOGUE.packs.approved.product.tradeName), into: 'home.search.label' }],
@@ -45,6 +45,11 @@ export const frameScenes: Scenes = {
   'simple-due': simpleMode(/^(Я|Me)$/),
   'simple-recall': { chapter: 'troubles', ...simpleMode(/^Мама/) },
   'simple-long': { chapter: 'longNames', ...simpleMode(/^Двоюродная/) },
+  'simple-undo': {
+    chapter: 'member',
+    screen: 'Settings',
+    steps: [...simpleMode(/^Валентина/).steps, 'today.take', 'simple.undo.label'],
+  },
   'settings-theme': { screen: 'Settings', steps: ['settings.theme'] },
   'settings-city': { screen: 'Settings', steps: ['pharmacy.city.title'] },
   'settings-delete': { screen: 'Settings', steps: ['settings.deleteAccount.title'] },

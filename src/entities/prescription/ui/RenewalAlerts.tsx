@@ -1,4 +1,4 @@
-import { renewalsDue } from '@sklyanka/core'
+import { type Renewal, renewalsDue } from '@sklyanka/core'
 import { useDeferredValue, useMemo } from 'react'
 import { useDoseSources } from '@/entities/dose'
 import { labelForPerson } from '@/entities/person'
@@ -9,18 +9,22 @@ import { useCanEdit, useHousehold, useRecords, useStock } from '@/shared/records
 import { AlertCard, trySaving } from '@/shared/ui'
 import { renewalInWords } from '../model/renewals'
 
-/** A card for each prescription that is ending with no successor, until it is closed on any phone. */
-export function RenewalAlerts() {
-  const t = useT()
-  const household = useHousehold()
-  const canEdit = useCanEdit()
-  const [today, moment] = [useToday(), useMoment()]
+/** The prescriptions that are ending with no successor, until their card is closed on any phone. */
+export function useRenewals() {
+  const moment = useMoment()
   const [sources, stock] = [useDeferredValue(useDoseSources()), useDeferredValue(useStock())]
   const [prescriptions, acknowledgements] = [useRecords('prescriptions'), useRecords('acknowledgements')]
-  const renewals = useMemo(
+  return useMemo(
     () => renewalsDue({ ...sources, stock, prescriptions, acknowledgements }, moment),
     [sources, stock, prescriptions, acknowledgements, moment],
   )
+}
+
+export function RenewalAlerts({ renewals }: { renewals: Renewal[] }) {
+  const t = useT()
+  const household = useHousehold()
+  const canEdit = useCanEdit()
+  const today = useToday()
 
   return renewals.map(renewal => {
     const { id, prescription } = renewal

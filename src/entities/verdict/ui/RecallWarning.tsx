@@ -1,5 +1,6 @@
 import { type CabinetItem, canReserveIn, itemName, warningOf, withdrawalOf } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
+import { createContext, useContext } from 'react'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
 import { useUser } from '@/shared/session'
@@ -8,6 +9,9 @@ import { useItemVerdict } from '../model/known-verdicts'
 import { namePack } from '../model/word-news'
 import { wordWarning } from '../model/word-reason'
 import { verdictLooks } from './VerdictBadge'
+
+/** False where the screen has already listed its recalls, so that a replacement is offered once. */
+export const OffersReplacementContext = createContext(true)
 
 interface RecallWarningProps {
   item: CabinetItem | undefined
@@ -21,6 +25,7 @@ interface RecallWarningProps {
 export function RecallWarning({ item, standalone, places }: RecallWarningProps) {
   const t = useT()
   const city = useUser()?.city
+  const offersReplacement = useContext(OffersReplacementContext)
   const known = useItemVerdict(item)
   const withdrawal = withdrawalOf(known)
   const warning = warningOf(known)
@@ -33,7 +38,7 @@ export function RecallWarning({ item, standalone, places }: RecallWarningProps) 
   // With no city yet, the cart asks for it.
   const mayReserve = !city || canReserveIn(city)
   const actions = compact([
-    !!withdrawal && mayReserve && { label: t('recall.replace'), onPress: handleReplace },
+    !!withdrawal && offersReplacement && mayReserve && { label: t('recall.replace'), onPress: handleReplace },
     standalone && { label: t('recall.details'), onPress: () => navigate('ItemEdit', { itemId: item.id }) },
   ])
 

@@ -21,7 +21,8 @@ export function HouseholdBar({ onSwitched }: HouseholdBarProps) {
   const isViewer = useMembership()?.role === 'viewer'
   if (households.length < 2) return null
 
-  const name = householdLabel(shown) + (isViewer ? ` · ${t('sharing.viewOnly.title')}` : '')
+  // The role goes first, since a long name is cut off.
+  const name = (isViewer ? `${t('sharing.viewOnly.title')} · ` : '') + householdLabel(shown)
   return (
     <>
       <Touchable aria-label={t('sharing.switch', { name })} onPress={sheet.open} style={styles.bar}>

@@ -20,6 +20,8 @@ export function SyncSummary() {
     if (areRecordsSent) await sendPhotosNow(household)
     const finished = areRecordsSent && getUnsentPhotos(household).length === 0
     setAsked(false)
+    // The summary reports a refusal, and "up to date" would contradict it.
+    if (finished && household.syncStatus.refused.length > 0) return
     showToast(t(finished ? 'sync.synced' : 'sync.notSynced'), { kind: finished ? 'success' : 'error' })
   }
 

@@ -26,7 +26,7 @@ export function wordDoubleDose(household: Household, dose: Dose) {
   const bodyWith = (medicine?: string) =>
     t('sharing.twice.body', {
       dose: compact([personLabel(household, dose.personId), medicine]).join(': '),
-      marks: marks.join(', '),
+      marks: marks.join('\n'),
     })
   return { title, body: bodyWith(doseTitle(dose)), withoutNames: { title, body: bodyWith() } }
 }

@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit'
 import { useDeferredValue, useMemo, useState } from 'react'
 import { briefName, dateInWords, dayInWords, useDoseSources } from '@/entities/dose'
 import { useCabinetState } from '@/entities/schedule'
-import { useMoment } from '@/shared/clock'
+import { useMoment, useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
 import { useUser } from '@/shared/session'
@@ -11,16 +11,31 @@ import { type Action, AlertCard, Button } from '@/shared/ui'
 
 const SHOWN_AT_FIRST = 2
 
-/** A card for each scheduled item that runs out or expires within a week, with the way to get enough of it. */
-export function RunningOutAlerts() {
-  const t = useT()
-  const city = useUser()?.city
+/** The scheduled items that run out or expire within a week. */
+export function useShortages() {
   // The forecast can wait a moment; the tick that the person has just pressed cannot.
   const sources = useDeferredValue(useDoseSources())
   const cabinetState = useDeferredValue(useCabinetState())
   const moment = useMoment()
-  const shortages = useMemo(() => findShortages(sources, cabinetState, moment), [sources, cabinetState, moment])
+  return useMemo(() => findShortages(sources, cabinetState, moment), [sources, cabinetState, moment])
+}
+
+export function RunningOutAlerts() {
+  return <ShortageCards shortages={useShortages()} />
+}
+
+interface ShortageCardsProps {
+  /** A `note` is a further errand for the same medicine. Its card is never folded away. */
+  shortages: (Shortage & { note?: { text: string; action: Action } })[]
+}
+
+/** A card for each shortage, with the way to get enough. */
+export function ShortageCards({ shortages }: ShortageCardsProps) {
+  const t = useT()
+  const city = useUser()?.city
+  const today = useToday()
   const [limit, setLimit] = useState(SHOWN_AT_FIRST)
+  const shown = shortages.filter(({ note }, index) => index < limit || note)
 
   function wayToRestock({ item, packs }: Shortage): Action {
     const { productId } = item
@@ -35,11 +50,11 @@ export function RunningOutAlerts() {
 
   return (
     <>
-      {shortages.slice(0, limit).map(shortage => {
-        const { item, runsOutOn, expiresOn, available, packs, through } = shortage
+      {shown.map(shortage => {
+        const { item, runsOutOn, expiresOn, available, packs, through, note } = shortage
         const facts = [
-          expiresOn && t('safety.shortage.expiry', { day: dateInWords(expiresOn, cabinetState.today) }),
-          item.packQty && t('safety.shortage.packs', { count: packs, day: dateInWords(through, cabinetState.today) }),
+          expiresOn && t('safety.shortage.expiry', { day: dateInWords(expiresOn, today) }),
+          item.packQty && t('safety.shortage.packs', { count: packs, day: dateInWords(through, today) }),
         ]
         return (
           <AlertCard
@@ -48,18 +63,18 @@ export function RunningOutAlerts() {
             icon='package-variant'
             title={t(available ? 'safety.shortage.title' : 'safety.shortage.emptyTitle', {
               name: briefName(item),
-              day: dayInWords(runsOutOn, cabinetState.today),
+              day: dayInWords(runsOutOn, today),
             })}
-            message={compact(facts).join(' ') || undefined}
-            actions={[wayToRestock(shortage)]}
+            message={compact([compact(facts).join(' '), note?.text]).join('\n')}
+            actions={compact([wayToRestock(shortage), note?.action])}
           />
         )
       })}
-      {shortages.length > limit && (
+      {shortages.length > shown.length && (
         <Button
           variant='text'
           tone='amber'
-          label={t('safety.shortage.more', { number: shortages.length - limit })}
+          label={t('safety.shortage.more', { number: shortages.length - shown.length })}
           onPress={() => setLimit(Infinity)}
         />
       )}

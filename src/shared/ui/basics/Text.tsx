@@ -1,7 +1,8 @@
+import { createContext, useContext } from 'react'
 import { PixelRatio, Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native'
 import { currentLanguage } from '@/shared/i18n'
 import { typography, type TextVariant } from '@/shared/theme'
-import { typesetRussian } from './typeset'
+import { bindUnits, typesetRussian } from './typeset'
 import { useInk, type Ink } from './useInk'
 
 // Titles start large; at the full scale one Russian word would be wider than a small phone.
@@ -13,6 +14,17 @@ const scaleLimits: Partial<Record<TextVariant, number>> = {
   heading: 1.8,
 }
 
+const largerVariants: Partial<Record<TextVariant, TextVariant>> = {
+  heading: 'title',
+  strong: 'large',
+  body: 'large',
+  label: 'large',
+  small: 'large',
+}
+
+/** Under it, dialogs, cards and buttons take the simple mode's type sizes. */
+export const LargeTypeContext = createContext(false)
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant
   tone?: Ink
@@ -21,17 +33,18 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', tone = 'text', centered, style, children, ...rest }: TextProps) {
   const color = useInk(tone)
-  // Enlarged, a long word may not fit a line, let alone two bound together.
+  const larger = useContext(LargeTypeContext) && largerVariants[variant]
+  const font = larger ? { ...typography[larger], fontWeight: typography[variant].fontWeight } : typography[variant]
   const isEnlarged = PixelRatio.getFontScale() > 1.2
-  const isTypeset = typeof children === 'string' && !isEnlarged && currentLanguage() === 'ru'
+  const typeset = isEnlarged || larger ? bindUnits : typesetRussian
   return (
     <NativeText
       android_hyphenationFrequency={isEnlarged ? 'normal' : 'none'}
-      maxFontSizeMultiplier={scaleLimits[variant]}
-      style={[styles.text, typography[variant], { color }, centered && styles.centered, style]}
+      style={[styles.text, font, { color }, centered && styles.centered, style]}
       {...rest}
+      maxFontSizeMultiplier={larger ? scaleLimits[larger] : (rest.maxFontSizeMultiplier ?? scaleLimits[variant])}
     >
-      {isTypeset ? typesetRussian(children) : children}
+      {typeof children === 'string' && currentLanguage() === 'ru' ? typeset(children) : children}
     </NativeText>
   )
 }

@@ -1,4 +1,4 @@
-import { typesetRussian } from './typeset'
+import { bindUnits, typesetRussian } from './typeset'
 
 it.each([
   'В~аптечке и~на~даче нет лекарств',
@@ -8,4 +8,9 @@ it.each([
   'Ваш город~— Казань',
 ])('binds the marked spaces of "%s" and no others', marked => {
   expect(typesetRussian(marked.replaceAll('~', ' '))).toBe(marked.replaceAll('~', '\u00a0'))
+})
+
+it('binds only a number and its unit in enlarged text', () => {
+  const marked = 'Сироп 15~мг/5~мл и 2 горчичника на 3 года'
+  expect(bindUnits(marked.replaceAll('~', ' '))).toBe(marked.replaceAll('~', '\u00a0'))
 })

@@ -1,7 +1,11 @@
-const BOUND_TO_NEXT = /(?<=(?:^|[\s«(])(?:[авикосу№]|до|за|из|на|не|но|об|от|по|[зоп]?ао|ооо)) /gi
+const BOUND_TO_NEXT = /(?<=(?:^|[\s«(])(?:[авикосу№]|до|за|из|на|не|но|об|от|по|со|[зоп]?ао|ооо)) /gi
 const BEFORE_ITS_WORD = /(?<=\d) (?=[а-я°])/g
 const WITHIN_A_DATE = /(?<=\d\s[а-я]+,?) (?=\d{4}|\d\d:)/g
 const BEFORE_A_MARK = / (?=[—·])/g
+const BEFORE_ITS_UNIT = /(?<=\d) (?=(?:мкг|мг|мл|г|МЕ|ЕД)(?![а-яё]))/g
+
+/** For enlarged text, where two words bound together may not fit a line. */
+export const bindUnits = (text: string) => text.replace(BEFORE_ITS_UNIT, '\u00a0')
 
 /** A Russian line never ends on a short preposition, a bare number or half a date, nor starts with a dash. */
 export const typesetRussian = (text: string) =>

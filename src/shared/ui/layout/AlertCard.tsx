@@ -54,7 +54,7 @@ export function AlertCard({
       {!isLargeText && <Icon name={icon ?? toneIcons[tone]} tone={tone} size={22} />}
       <Stack grow gap='xs'>
         {title ? (
-          <Text variant='strong' tone={tone === 'grey' ? 'text' : tone}>
+          <Text variant='strong' tone={tone === 'grey' ? 'text' : tone} maxFontSizeMultiplier={1.8}>
             {title}
           </Text>
         ) : null}
@@ -80,7 +80,7 @@ export function AlertCard({
     return (
       <Touchable onPress={() => onPress()} style={cardStyle}>
         {content}
-        <View style={styles.chevron}>
+        <View style={[styles.chevron, isLargeText && styles.tight]}>
           <Icon name='chevron-right' tone={tone} size={22} />
         </View>
       </Touchable>
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, padding: spacing.md, borderRadius: radius.card },
   actions: { marginTop: spacing.sm },
   chevron: { alignSelf: 'center', marginRight: -spacing.xs },
+  tight: { marginLeft: -12, marginRight: -12 },
   dismiss: { margin: -11 },
   inCorner: { position: 'absolute', top: 0, right: 0 },
   underCorner: { paddingTop: spacing.xl },

@@ -37,7 +37,7 @@ export function MenuRow({
   const rowStyle = [styles.row, ruled && styles.ruled]
   const content = (
     <>
-      <View style={styles.line}>
+      <View style={[styles.line, isLargeText && styles.tight]}>
         {icon && !isLargeText && <IconCircle icon={icon} tone={tone} />}
         <RowLabel title={title} hint={hint} tone={tone === 'red' ? tone : 'text'} />
         {trailing && !isLargeText ? <View style={styles.beside}>{trailing}</View> : null}
@@ -58,5 +58,6 @@ const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
   row: { justifyContent: 'center', gap: spacing.sm, minHeight: sizes.largeButton, paddingVertical: 10 },
   ruled: { borderBottomWidth: 1, borderColor: colors.border },
   line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  tight: { gap: 0, marginRight: -6 },
   beside: { maxWidth: '45%' },
 }))

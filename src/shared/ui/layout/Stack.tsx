@@ -11,7 +11,8 @@ interface StackProps extends ViewProps {
 
 export function Stack({ gap = 'md', align, justify, grow, style, ...rest }: StackProps) {
   const layout = { gap: gap === 'none' ? 0 : spacing[gap], alignItems: align, justifyContent: justify }
-  return <View style={[layout, grow && styles.grow, style]} {...rest} />
+  // Unflattened, a browser would let `gap` override the `rowGap` or `columnGap` of `style`.
+  return <View style={StyleSheet.flatten([layout, grow && styles.grow, style])} {...rest} />
 }
 
 interface RowProps extends StackProps {

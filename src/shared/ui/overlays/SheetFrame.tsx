@@ -106,7 +106,7 @@ export function SheetTitle({ title, onClose }: Omit<SheetBaseProps, 'visible'>) 
   const t = useT()
   return (
     <Row justify='space-between'>
-      <Text role='heading' variant='heading' numberOfLines={4}>
+      <Text role='heading' variant='heading' numberOfLines={4} style={styles.title}>
         {title}
       </Text>
       <IconButton icon='close' tone='grey' label={t('common.close')} onPress={() => onClose()} style={styles.close} />
@@ -121,5 +121,6 @@ export function useSheetPadding(): ViewStyle {
 const styles = StyleSheet.create({
   // A second tap while the sheet slides out must not repeat its action.
   leaving: { pointerEvents: 'none' },
+  title: { paddingVertical: spacing.sm },
   close: { alignSelf: 'flex-start', marginRight: -10 },
 })

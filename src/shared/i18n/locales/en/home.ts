@@ -32,6 +32,7 @@ export const home = {
     pharmaciesHint: 'Map and prices',
   },
   nothingExpiring: 'Nothing expires within {{days}} days',
+  openPrescription: 'Open the prescription',
   search: {
     label: 'Find a medicine',
     inReference: 'Look up in the reference',

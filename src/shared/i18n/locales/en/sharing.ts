@@ -185,7 +185,7 @@ export const sharing = {
   },
   twice: {
     title: 'A dose may have been given twice',
-    body: '{{dose}}. Marked separately: {{marks}}. Check with each other. If it was given twice, ask a doctor or pharmacist.',
+    body: '{{dose}}. Marked separately:\n{{marks}}\nCheck with each other. If it was given twice, ask a doctor or pharmacist.',
     already: 'Already marked: {{name}}, {{time}}. Do not give it again.',
   },
   refusals: {

@@ -38,6 +38,7 @@ export const home = {
     pharmaciesHint: 'Карта и цены',
   },
   nothingExpiring: 'В ближайшие {{days}} дней сроки годности не истекают',
+  openPrescription: 'Открыть рецепт',
   search: {
     label: 'Найти лекарство',
     inReference: 'Искать в справочнике',

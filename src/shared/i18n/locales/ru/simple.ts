@@ -19,7 +19,7 @@ export const simple = {
   },
   soon: 'Скоро приём',
   unmarked: 'Нет отметки',
-  nothingNow: 'Пока нет приёмов',
+  nothingNow: 'Сейчас приёмов\u00a0нет',
   recorded: 'Записано',
   planned: 'По расписанию: {{amount}}',
   takenAnyway: 'Всё равно принято',
