@@ -27,7 +27,6 @@ export function PlacesScreen() {
         )
       }
     >
-      <Text tone='secondary'>{t('cabinet.places.hint')}</Text>
       {places.map(place => (
         <PlaceCard
           key={place.id}
@@ -36,6 +35,7 @@ export function PlacesScreen() {
           onEdit={place.id === MAIN_PLACE_ID || !canEdit ? undefined : () => setEdited(place)}
         />
       ))}
+      <Text tone='secondary'>{t('cabinet.places.hint')}</Text>
       {edited && <PlaceSheet place={edited} onClose={() => setEdited(undefined)} />}
     </Screen>
   )

@@ -11,7 +11,7 @@ import type { ReactNode } from 'react'
 import { Linking } from 'react-native'
 import { useFormat, useT } from '@/shared/i18n'
 import type { Tone } from '@/shared/theme'
-import { Button, Card, Divider, KeyValueRow, Row, RowLabel, showToast, Stack, Text } from '@/shared/ui'
+import { Button, Card, Divider, KeyValueRow, showToast, Stack, Text } from '@/shared/ui'
 import { wordLetterReason, wordRegistryReason } from '../model/word-reason'
 
 interface LetterCardProps {
@@ -36,15 +36,16 @@ export function LetterCard({ quote, tone, note, children }: LetterCardProps) {
   return (
     <Card tone={tone === 'grey' ? undefined : tone}>
       <Stack gap='sm'>
-        <Row>
-          <RowLabel
-            tone={tone === 'grey' ? undefined : tone}
-            title={t(inRegistry ? 'recall.letter.registryRow' : 'recall.letter.title')}
-            hint={number ? t('recall.letter.numbered', { number, day }) : day}
-          />
-        </Row>
+        <Stack gap='none'>
+          <Text variant='strong' tone={tone === 'grey' ? 'text' : tone} maxFontSizeMultiplier={1.8}>
+            {t(inRegistry ? 'recall.letter.registryRow' : 'recall.letter.title')}
+          </Text>
+          <Text variant='small' tone='secondary'>
+            {number ? t('recall.letter.numbered', { number, day }) : day}
+          </Text>
+        </Stack>
         {note ? <Text variant='strong'>{note}</Text> : null}
-        {reason ? <Text>{upperFirst(reason)}.</Text> : null}
+        {reason ? <Text>{`${upperFirst(reason)}.`}</Text> : null}
         <Divider />
         <KeyValueRow label={t('recall.letter.medicine')} value={readableName(quote.tradeName)} />
         <KeyValueRow label={t('recall.letter.form')} value={readableStrength(readableForm(quote.form ?? ''))} />

@@ -48,7 +48,7 @@ export function TextField({
         />
       </View>
       {suffix ? (
-        <Text tone='secondary' numberOfLines={1} style={styles.suffix}>
+        <Text tone='secondary' numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.suffix}>
           {suffix}
         </Text>
       ) : null}

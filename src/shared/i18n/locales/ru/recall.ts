@@ -120,7 +120,7 @@ export const recall = {
   },
   evidence: {
     title: 'Что мы проверили',
-    registered: 'Лекарство зарегистрировано в России',
+    registered: 'Есть регистрация в России',
     catalogued: 'Есть в каталоге лекарств',
     regNumber: 'Рег. номер {{number}}',
     lapsed: 'Регистрация больше не действует',
