@@ -172,11 +172,11 @@ test('a blood pressure is noted, corrected, deleted and brought back, offline', 
   await field(phone, 'Pulse').fill('72')
   await pickOnWheels(phone, /^Time/, '07:15')
   await pressButton(phone, 'Save')
-  await pressButton(phone, /07:15.*pulse 72/)
+  await pressButton(phone, /07:15.*pulse\s72/)
   await pressButton(phone, 'Delete')
   await expect(shown(phone, 'Me: no entries for these days')).toBeVisible()
   await pressButton(phone, 'Undo')
-  await expect(shown(phone, /120\/80\smmHg · pulse 72/)).toBeVisible()
+  await expect(shown(phone, /120\/80\smmHg · pulse\s72/)).toBeVisible()
 })
 
 test('a relative’s pill box is ticked off and printed, and the report is theirs too', async ({ phone, page }) => {

@@ -121,7 +121,7 @@ test('an owner switches to a household, hands it over and leaves', async ({ back
   await pressButton(phone, /Switch household$/)
   await phone.page.getByRole('radio', { name: 'Dacha' }).click()
   await expect(phone.page.getByRole('button', { name: 'Dacha. Switch household' })).toBeVisible()
-  await expect(phone.page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible()
+  await expect(phone.page.getByRole('heading', { name: /^Today, / })).toBeVisible()
   await expect(doseCard(phone, DOSE)).toBeHidden()
 
   await phone.go('Sharing')

@@ -1,5 +1,8 @@
+import { householdRecords } from '../../dev/sample-data/household-records'
+import { momentAt } from '../support/schedule-samples'
 import { doseCard, inJanuary, openToday, pickOnWheels, pressButton, remainingOf } from './support/doses'
 import { notificationsOn, waitForReminder } from './support/notifications'
+import { TEST_LOGIN } from './support/phone'
 import { expect, test } from './support/test'
 
 const MORNING = 'Testolin, today at 08:00'
@@ -22,7 +25,7 @@ test('acceptance: a dose lowers the stock, and undo restores it', async ({ phone
   await phone.restart()
   await phone.go('Today')
   await dose.open()
-  await expect(phone.page.getByRole('dialog')).toContainText('18 left')
+  await expect(phone.page.getByRole('dialog')).toContainText('Left: 18 tablets')
 
   await pressButton(phone, 'Remove the mark')
   await expect(phone.page.getByText('Pending')).toBeVisible()
@@ -53,9 +56,9 @@ test('acceptance: a dose due at 08:00 shows as missed at 10:01, and can be answe
 
 test("moves on at midnight, where a late dose stays yesterday's", async ({ phone, page }) => {
   await openToday(phone, { at: '07 23:50', schedules: [{ times: ['23:00'] }] })
-  await expect(page.getByRole('heading', { name: 'Thursday, 7 January' })).toBeVisible()
+  await expect(page.getByRole('heading', { name: 'Today, 7 January' })).toBeVisible()
   await phone.setTime(inJanuary('08 00:20'))
-  await expect(page.getByRole('heading', { name: 'Friday, 8 January' })).toBeVisible()
+  await expect(page.getByRole('heading', { name: 'Today, 8 January' })).toBeVisible()
 
   const lastNight = doseCard(phone, 'Testolin, yesterday at 23:00')
   await lastNight.take()
@@ -75,7 +78,7 @@ test('left at 22:00 on a later day of the strip, it shows the new day when resum
   // A suspended app's timers do not fire.
   await page.clock.setSystemTime(inJanuary('08 07:00'))
   await phone.returnToApp()
-  await expect(page.getByRole('heading', { name: 'Friday, 8 January' })).toBeVisible()
+  await expect(page.getByRole('heading', { name: 'Today, 8 January' })).toBeVisible()
   await expect(doseCard(phone, MORNING)).toBeVisible()
 })
 
@@ -93,12 +96,12 @@ test('takes all at one time but a skipped one, down to low stock and none', asyn
   await skipped.skip()
   await expect(skipped).toContainText('Skipped')
   await pressButton(phone, 'Take all at 08:00')
-  await expect(doseCard(phone, MORNING)).toContainText('Low stock · 3 left')
+  await expect(doseCard(phone, MORNING)).toContainText(/Low stockLeft: 3\stablets/)
   await expect(emptied).toContainText(/Out of stock.*Taken/)
   await expect(skipped).toContainText('Skipped')
 
   await page.getByRole('status').getByRole('button', { name: 'Undo' }).click()
-  await expect(emptied).toContainText(/ 1 left.*Due now/)
+  await expect(emptied).toContainText(/Left: 1\stablet.*Due now/)
 })
 
 test('gives a dose its real amount and time', async ({ phone, page }) => {
@@ -133,7 +136,10 @@ test("confirms a reminder's doses from a ticked list", async ({ phone, page }) =
 })
 
 test('keeps a due dose within reach when earlier ones fill the screen', async ({ phone }) => {
-  await openToday(phone, { at: '07 20:05', schedules: [{ times: ['08:00', '12:00', '16:00', '20:00'] }] })
+  await openToday(phone, {
+    at: '07 20:05',
+    schedules: [{ times: ['05:00', '08:00', '11:00', '14:00', '17:00', '20:00'] }],
+  })
   await pressButton(phone, 'Time to take: 1 dose')
   await pressButton(phone, 'Record 1 dose')
   await expect(doseCard(phone, 'today at 20:00')).toContainText('Taken at 20:0')
@@ -228,6 +234,32 @@ test('shows at least six of a household’s eleven doses at 390×844', async ({ 
   await doseCard(phone, 'Эутирокс').take()
   await expect(page.getByRole('progressbar', { name: '1 of 11 taken' })).toBeVisible()
   await expect(doseCard(phone, 'today at').nth(5)).toBeInViewport({ ratio: 1 })
+})
+
+test.describe('in Russian at 390×844,', () => {
+  test.use({ locale: 'ru-RU', viewport: { width: 390, height: 844 } })
+
+  test('six doses at five times fit under the people and a limit’s card', async ({ phone, page, backend }) => {
+    await phone.setTime(inJanuary('07 13:05'))
+    const account = await backend.signIn(TEST_LOGIN)
+    const { people, places, cabinet, schedules, doses, limits } = householdRecords(momentAt('2027-01-07 13:05'))
+    for (const [kind, items] of Object.entries({ people, places, cabinet, schedules, doses, limits }))
+      await account.put(`/${kind}`, { items })
+    await phone.signIn()
+    await phone.call('syncNow')
+    await phone.go('Today')
+    const card = page.getByRole('group', { name: 'Недавние приёмы' })
+    await expect(card).toContainText('Следующий не раньше 16:05 · 2 из 3 за 24 ч')
+    await expect(card).toBeInViewport({ ratio: 1 })
+    await expect(doseCard(phone, 'сегодня в').nth(5)).toBeInViewport({ ratio: 1 })
+  })
+})
+
+test('a dose’s sheet repeats the warnings that it covers, and says whose dose it is', async ({ phone, page }) => {
+  await openToday(phone, { at: '07 08:05', items: [{ expiry: '2027-01-06' }], schedules: [{ personId: 'child' }] })
+  await phone.call('saveRecord', 'people', { id: 'child', name: 'Child', tint: 'blue' })
+  await doseCard(phone, MORNING).open()
+  await expect(page.getByRole('dialog')).toContainText(/Child.*expired/i)
 })
 
 test('invites a guest to sign in', async ({ phone, page }) => {

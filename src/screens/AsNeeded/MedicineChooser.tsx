@@ -6,6 +6,7 @@ import { WhenLoaded } from '@/entities/household'
 import { NoSchedules } from '@/entities/schedule'
 import { useT } from '@/shared/i18n'
 import { useRecentDoses } from '@/shared/records'
+import { spacing } from '@/shared/theme'
 import { Disclaimer, EmptyState, ListScreen, SearchField } from '@/shared/ui'
 
 const SEARCH_FROM_ITEMS = 6
@@ -42,6 +43,7 @@ export function MedicineChooser({ onChoose }: MedicineChooserProps) {
       gap={0}
       renderItem={({ item }) => <ItemCard item={item} onPress={() => onChoose(item.id)} />}
       ListFooterComponent={items.length > 0 ? <Disclaimer /> : null}
+      ListFooterComponentStyle={{ paddingTop: spacing.md }}
       empty={
         items.length > 0 ? (
           <WhenLoaded>

@@ -4,7 +4,7 @@ import { useEffect, useLayoutEffect, useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { dayInWords } from '@/entities/dose'
 import { periodInWords, periodOptions, useHistory } from '@/entities/history'
-import { WhenLoaded } from '@/entities/household'
+import { useIsLoaded, WhenLoaded } from '@/entities/household'
 import { PersonField, personLabel } from '@/entities/person'
 import { DiaryCharts, DiaryRow } from '@/features/browse-diary'
 import { likelyPersonFor } from '@/features/keep-diary'
@@ -64,6 +64,7 @@ export function DiaryScreen({ route: { params }, navigation }: ScreenProps<'Diar
   const t = useT()
   const household = useHousehold()
   const canEdit = useCanEdit()
+  const isLoaded = useIsLoaded()
   const today = useToday()
   const [chosen, setChosen] = useState(params?.personId)
   const [days, setDays] = useState(7)
@@ -138,7 +139,7 @@ export function DiaryScreen({ route: { params }, navigation }: ScreenProps<'Diar
               />
             </Row>
           </Stack>
-          <SyncGap />
+          {(isLoaded || diary.length > 0) && <SyncGap />}
           <DiaryCharts diary={diary} />
         </>
       }

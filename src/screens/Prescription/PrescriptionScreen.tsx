@@ -6,7 +6,7 @@ import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
 import { useCanEdit, useHousehold, useRecord } from '@/shared/records'
-import { Button, Card, EmptyState, IconButton, KeyValueRow, Row, Screen, Stack, Text } from '@/shared/ui'
+import { Button, Card, Disclaimer, EmptyState, IconButton, KeyValueRow, Row, Screen, Stack, Text } from '@/shared/ui'
 import { PrescribedMedicines } from './PrescribedMedicines'
 import { PrescriptionPages } from './PrescriptionPages'
 
@@ -88,6 +88,7 @@ export function PrescriptionScreen({ navigation, route: { params } }: ScreenProp
           onPress={() => navigation.navigate('PrescriptionEdit', { renewedId: prescription.id })}
         />
       )}
+      {medicines.length > 0 && <Disclaimer />}
     </Screen>
   )
 }

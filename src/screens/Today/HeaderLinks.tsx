@@ -7,11 +7,11 @@ import { IconButton, Row } from '@/shared/ui'
 export function HeaderLinks() {
   const t = useT()
   return (
-    <Row gap='xs' style={styles.links}>
+    <Row gap='none' style={styles.links}>
       <IconButton icon='chart-box-outline' label={t('more.History.title')} onPress={() => navigate('History')} />
       <IconButton icon='calendar-clock-outline' label={t('schedule.title')} onPress={() => navigate('Schedules')} />
     </Row>
   )
 }
 
-const styles = StyleSheet.create({ links: { paddingRight: spacing.sm } })
+const styles = StyleSheet.create({ links: { marginHorizontal: -spacing.sm } })

@@ -1,7 +1,7 @@
 import { changeableEarlierDoses, type Day, type TimelineEntry, timelineOn } from '@sklyanka/core'
 import { upperFirst } from 'es-toolkit'
 import { useMemo, useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { dayInWords, useDoseSources } from '@/entities/dose'
 import { NotLoadedAlert, useIsLoaded } from '@/entities/household'
 import { EVERYONE, isForPerson, PersonFilter, usePersonChoice } from '@/entities/person'
@@ -37,6 +37,7 @@ interface TimelineProps {
 export function Timeline({ today, visit }: TimelineProps) {
   const t = useT()
   const moment = useMoment()
+  const screen = useWindowDimensions()
   const sources = useDoseSources()
   const isLoaded = useIsLoaded()
   const [day, setDay] = useChosenDay(today)
@@ -67,17 +68,22 @@ export function Timeline({ today, visit }: TimelineProps) {
   }
 
   const rows = timelineRows(ofDay, earlier, moment)
-  const dueIds = useCanEdit() ? dueBelowTheFold(rows, moment) : []
+  const dueIds = useCanEdit() ? dueBelowTheFold(rows, moment, screen) : []
   const isAllTaken = isLoaded && day === today && ofDay.length > 0 && ofDay.every(({ dose }) => dose.status === 'taken')
 
   return (
     <ListScreen
-      top={<DayStrip today={today} person={person} value={day} onChange={setDay} />}
+      headerless
+      top={
+        <>
+          <DayOverview day={day} today={today} entries={ofDay} />
+          <DayStrip today={today} person={person} value={day} onChange={setDay} />
+        </>
+      }
       header={
         <Stack gap='sm'>
           {rows.length > 0 && <NotLoadedAlert />}
           <ReminderBanner />
-          <DayOverview day={day} today={today} entries={ofDay} />
           <PersonFilter value={person} onChange={setPerson} />
           <OverlapAlerts person={person} />
           <SparePackOffers />

@@ -2,16 +2,17 @@ import { useLayoutEffect } from 'react'
 import { ConfirmDosesSheet } from '@/features/take-dose'
 import { useToday } from '@/shared/clock'
 import type { TabProps } from '@/shared/navigation'
-import { HeaderLinks } from './HeaderLinks'
 import { Timeline } from './Timeline'
-
-const headerRight = () => <HeaderLinks />
 
 export function TodayScreen({ route, navigation }: TabProps<'Today'>) {
   const today = useToday()
   const confirmDoseIds = route.params?.confirmDoseIds
 
-  useLayoutEffect(() => navigation.setOptions({ headerRight }), [navigation])
+  // The day's overview takes the header's place. A guest has no overview, and keeps the header.
+  useLayoutEffect(() => {
+    navigation.setOptions({ headerShown: false })
+    return () => navigation.setOptions({ headerShown: true })
+  }, [navigation])
 
   return (
     <>

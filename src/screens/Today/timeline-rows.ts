@@ -1,7 +1,10 @@
 import { type Day, LAST_NIGHT_MS, type Moment, type TimelineEntry } from '@sklyanka/core'
 import { groupBy, partition } from 'es-toolkit'
+import type { ScaledSize } from 'react-native'
 
-const ROWS_ABOVE_THE_FOLD = 6
+/** Roughly: the system's bars, the header, the week, the filter, a limit's card and the tabs. */
+const HEIGHT_ROUND_THE_DOSES = 380
+const DOSE_WITH_HEADING_HEIGHT = 85
 
 export type TimelineRow = { key: string } & (
   { kind: 'day'; day: Day } | { kind: 'time'; entries: TimelineEntry[] } | { kind: 'dose'; entry: TimelineEntry }
@@ -27,10 +30,12 @@ export function timelineRows(ofDay: TimelineEntry[], earlier: TimelineEntry[], m
 }
 
 /** The doses that are due now, once the day's earlier ones have pushed them all off the screen. */
-export function dueBelowTheFold(rows: TimelineRow[], { now }: Moment): string[] {
-  const dueIdOf = (row: TimelineRow) => {
-    const dose = row.kind === 'dose' ? row.entry.dose : undefined
-    return dose?.status === 'pending' && Date.parse(dose.dueAt) <= now ? dose.id : []
-  }
-  return rows.slice(0, ROWS_ABOVE_THE_FOLD).flatMap(dueIdOf).length > 0 ? [] : rows.flatMap(dueIdOf)
+export function dueBelowTheFold(rows: TimelineRow[], { now }: Moment, { height, fontScale }: ScaledSize): string[] {
+  const doses = rows.flatMap(row => (row.kind === 'dose' ? row.entry.dose : []))
+  const due = doses.filter(dose => dose.status === 'pending' && Date.parse(dose.dueAt) <= now)
+  const inSight = doses.slice(
+    0,
+    Math.max(1, (height - HEIGHT_ROUND_THE_DOSES) / (DOSE_WITH_HEADING_HEIGHT * fontScale)),
+  )
+  return due.some(dose => inSight.includes(dose)) ? [] : due.map(({ id }) => id)
 }

@@ -3,7 +3,8 @@ import { sampleDay } from '../../../dev/sample-data/packs'
 import { CATALOGUE, firstLettersOf, labelOf } from '../catalogue'
 import type { Scenes } from '../scene'
 
-const { approved } = CATALOGUE.packs
+const { approved, recalled } = CATALOGUE.packs
+const A_PICTURE = 'android/app/src/main/res/drawable-xhdpi/bootsplash_logo.png'
 const newSchedule = { screen: 'ScheduleEditor', params: { itemId: 'painkiller' } }
 const photos = ['heart-front', 'heart-back'].map(id => ({ kind: 'prescriptions', recordId: 'heart', id }))
 
@@ -16,6 +17,7 @@ export const treatmentScenes: Scenes = {
   'today-yesterday': { screen: 'Today', steps: [new RegExp(`, ${Number(sampleDay(-1).slice(8))} `)] },
   'today-confirm': { screen: 'Today', params: { confirmDoseIds: [doseIdOf('syrup', sampleDay(0), '13:00')] } },
   'today-troubles': { chapter: 'troubles', screen: 'Today' },
+  'today-dose-recalled': { chapter: 'troubles', screen: 'Today', steps: [/^Мама$/, labelOf(recalled)] },
   'today-long': { chapter: 'longNames', screen: 'Today', steps: [/^Двоюродная/] },
   'as-needed-choice': { screen: 'AsNeeded' },
   'as-needed': { screen: 'AsNeeded', params: { itemId: 'painkiller' } },
@@ -66,5 +68,12 @@ export const treatmentScenes: Scenes = {
   'prescription-errors': { screen: 'PrescriptionEdit', steps: ['common.save'] },
   'photo-camera': { screen: 'PrescriptionEdit', params: { source: 'camera' } },
   'photo-refused': { screen: 'PrescriptionEdit', params: { source: 'camera' }, refused: true },
+  'photo-unsent': {
+    chapter: 'longNames',
+    screen: 'PrescriptionEdit',
+    params: { prescriptionId: 'cough' },
+    network: 'offline',
+    steps: ['photos.add', { file: A_PICTURE, through: 'photos.choose' }, 'common.save', { go: 'SyncStatus' }],
+  },
   photo: { screen: 'PhotoViewer', params: { photos, index: 0 } },
 }

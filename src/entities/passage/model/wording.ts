@@ -1,8 +1,11 @@
 import type { InstructionComparison, Passage } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
-import { format, t } from '@/shared/i18n'
+import { format, shorten, t } from '@/shared/i18n'
 
-export const pairOf = ({ medicine, other }: Passage) => t('reference.passages.pair', { medicine, other })
+const LONGEST_NAME = 60
+
+export const pairOf = ({ medicine, other }: Passage) =>
+  t('reference.passages.pair', { medicine: shorten(medicine, LONGEST_NAME), other: shorten(other, LONGEST_NAME) })
 
 /** Whose instruction it is, its section and its date. */
 export function sourceOf({ source, section }: Passage) {

@@ -1,8 +1,9 @@
-import { lastDayOf } from '@sklyanka/core'
+import { lastDayOf, warningOf } from '@sklyanka/core'
 import { StyleSheet } from 'react-native'
 import { MedicineLabel } from '@/entities/cabinet-item'
 import { dateInWords, joinFacts, whenInWords } from '@/entities/dose'
 import { PersonTag } from '@/entities/person'
+import { useItemVerdict, VerdictBadge } from '@/entities/verdict'
 import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
@@ -20,6 +21,7 @@ export function ScheduleCard({ course }: ScheduleCardProps) {
   const t = useT()
   const today = useToday()
   const { schedule, item, status, next, rest, runsOutOn } = course
+  const warning = warningOf(useItemVerdict(item))
   // A counted course has no last day while it is paused.
   const lastDay = lastDayOf(schedule)
   const length = lastDay
@@ -53,6 +55,7 @@ export function ScheduleCard({ course }: ScheduleCardProps) {
         </Stack>
         <Row wrap gap='xs' style={styles.part}>
           <PersonTag personId={schedule.personId} />
+          {warning && <VerdictBadge verdict={warning} />}
           {status !== 'running' && (
             <Badge
               variant='tinted'

@@ -116,6 +116,6 @@ const styles = StyleSheet.create({
     marginTop: HEADROOM - LABEL_HEIGHT / 2,
   },
   level: { lineHeight: LABEL_HEIGHT },
-  ticks: { marginLeft: AXIS_WIDTH },
+  ticks: { marginLeft: AXIS_WIDTH, marginTop: -spacing.xs, marginBottom: spacing.sm },
   face: { width: AXIS_WIDTH },
 })

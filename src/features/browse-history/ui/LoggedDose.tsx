@@ -1,5 +1,5 @@
 import type { TimelineEntry } from '@sklyanka/core'
-import { doseTitle, joinFacts } from '@/entities/dose'
+import { DoseFace, doseTitle, joinFacts } from '@/entities/dose'
 import { outcomeInWords } from '@/entities/history'
 import { GivenBy, isUnconfirmed, PersonTag } from '@/entities/person'
 import { useFormat, useT } from '@/shared/i18n'
@@ -26,9 +26,10 @@ export function LoggedDose({ entry, namesPerson, onPress }: LoggedDoseProps) {
   const { icon, tone } = LOOKS[dose.status]
   return (
     <Touchable onPress={onPress} style={[styles.dose, !isStacked && styles.inRow]}>
-      <Text variant='strong' style={styles.time}>
+      <Text variant='label' tone='secondary' style={styles.time}>
         {time}
       </Text>
+      {!isStacked && <DoseFace dose={dose} />}
       <Stack grow={!isStacked} gap='xs'>
         <Text variant='strong' numberOfLines={3}>
           {doseTitle(dose)}
@@ -52,8 +53,8 @@ export function LoggedDose({ entry, namesPerson, onPress }: LoggedDoseProps) {
 }
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
-  dose: { paddingVertical: 12, borderTopWidth: 1, borderColor: colors.border },
-  inRow: { flexDirection: 'row', gap: spacing.md },
+  dose: { paddingVertical: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
+  inRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   time: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   outcome: { maxWidth: '100%' },
 }))

@@ -14,12 +14,11 @@ import { navigate } from '@/shared/navigation'
 import { householdState, useHousehold } from '@/shared/records'
 import {
   Button,
-  Chip,
   Disclaimer,
   EmptyState,
-  Row,
   Screen,
   SectionTitle,
+  Segments,
   showToast,
   Stack,
   Text,
@@ -85,19 +84,17 @@ export function PillBoxWeek() {
         <Text variant='label' tone='secondary'>
           {t('pillBox.firstDay')}
         </Text>
-        <Row wrap role='radiogroup' aria-label={t('pillBox.firstDay')}>
-          {uniq([0, 1, 8 - weekdayOf(today)]).map(count => (
-            <Chip
-              key={count}
-              role='radio'
-              label={upperFirst(
-                count > 1 ? format.day(addDays(today, count), 'EEEE') : dayInWords(addDays(today, count), today),
-              )}
-              selected={count === daysAhead}
-              onPress={() => setDaysAhead(count)}
-            />
-          ))}
-        </Row>
+        <Segments
+          label={t('pillBox.firstDay')}
+          options={uniq([0, 1, 8 - weekdayOf(today)]).map(count => ({
+            value: count,
+            label: upperFirst(
+              count > 1 ? format.day(addDays(today, count), 'EEEE') : dayInWords(addDays(today, count), today),
+            ),
+          }))}
+          value={daysAhead}
+          onChange={setDaysAhead}
+        />
       </Stack>
       {box.medicines.length === 0 ? (
         <WhenLoaded>

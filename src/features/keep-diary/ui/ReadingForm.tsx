@@ -15,7 +15,7 @@ import { figuresInWords, TypeChips } from '@/entities/reading'
 import { useFormat, useT } from '@/shared/i18n'
 import type { Routes } from '@/shared/navigation'
 import { newId, removeRecord, restoreRecord, saveFields, useHousehold } from '@/shared/records'
-import { Button, confirm, FormScreen, showToast, trySaving, useDiscardGuard } from '@/shared/ui'
+import { Button, choose, FormScreen, showToast, trySaving, useDiscardGuard } from '@/shared/ui'
 import { likelyPersonFor } from '../model/likely-person'
 import { ClockFields, CommentField, ResultFields } from './ReadingFields'
 
@@ -64,8 +64,8 @@ export function ReadingForm({
     const fields = readingFromForm(values, household.moment(), reading)
     const figures = figuresInWords(fields)
     const question = { title: t('diary.mistyped.title', { figures }), message: t('diary.mistyped.message') }
-    const answers = { confirmLabel: t('diary.mistyped.keep'), cancelLabel: t('diary.mistyped.correct') }
-    if (looksMistyped(fields) && !(await confirm({ ...question, ...answers }))) return
+    const choices = (['correct', 'keep'] as const).map(value => ({ value, label: t(`diary.mistyped.${value}`) }))
+    if (looksMistyped(fields) && (await choose({ ...question, choices })) !== 'keep') return
     // The day in its id lets the store find a reading without an index.
     const id = reading?.id ?? `${fields.measuredAt.slice(0, 10)}_${ownId}`
     if (!(await trySaving(() => saveFields(household, 'readings', reading, { ...fields, id })))) return

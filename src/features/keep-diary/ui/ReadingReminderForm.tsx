@@ -82,9 +82,7 @@ export function ReadingReminderForm({ reminder, personId }: ReadingReminderFormP
             onRemove={times.length > 1 ? () => change({ times: xor(times, [time]) }) : undefined}
           />
         ))}
-        {times.length < MAX_READING_TIMES && (
-          <Chip icon='plus' tone='grey' label={t('common.add')} onPress={() => editTime()} />
-        )}
+        {times.length < MAX_READING_TIMES && <Chip icon='plus' label={t('common.add')} onPress={() => editTime()} />}
       </Row>
       <TimeSheet
         title={t('diary.form.time')}

@@ -22,7 +22,7 @@ import { useRepeat } from '../model/useRepeat'
 
 const OUT_OF_DATE_AFTER_MS = 15 * MINUTE_MS
 
-function RecentMedicine({ dose }: { dose: Dose }) {
+function RecentMedicine({ dose, isBrief }: { dose: Dose; isBrief?: boolean }) {
   const t = useT()
   const format = useFormat()
   const household = useHousehold()
@@ -37,10 +37,11 @@ function RecentMedicine({ dose }: { dose: Dose }) {
 
   return (
     <CompactRow
-      leading={<DoseFace dose={dose} />}
+      leading={!isBrief && <DoseFace dose={dose} />}
       title={name}
       badges={<PersonTag personId={personId} />}
       trailing={
+        !isBrief &&
         repeat && (
           <IconButton
             variant='tinted'
@@ -52,9 +53,14 @@ function RecentMedicine({ dose }: { dose: Dose }) {
       }
       onPress={() => navigate('Diary', { personId: personKeyOf(dose) })}
     >
-      <Text variant='small' tone='secondary'>
-        {joinFacts(upperFirst(whenInWords(wallClockOf(takenAtOf(dose)), today)), format.amount(dose.amount, dose.unit))}
-      </Text>
+      {!(isBrief && statusText) && (
+        <Text variant='small' tone='secondary'>
+          {joinFacts(
+            upperFirst(whenInWords(wallClockOf(takenAtOf(dose)), today)),
+            format.amount(dose.amount, dose.unit),
+          )}
+        </Text>
+      )}
       {statusText ? (
         <Text variant='label' tone={status.notBefore ? 'amber' : 'text'}>
           {statusText}
@@ -71,7 +77,7 @@ function RecentMedicine({ dose }: { dose: Dose }) {
 
 interface RecentMedicinesProps {
   person?: PersonChoice
-  /** For a screen that lists the doses themselves. */
+  /** For a screen that lists the doses themselves: each medicine gets its limit's line alone. */
   onlyWithLimits?: boolean
 }
 
@@ -91,7 +97,7 @@ export function RecentMedicines({ person = EVERYONE, onlyWithLimits }: RecentMed
     <Stack role='group' aria-label={t('limits.lately')} gap='xs'>
       <RowGroup>
         {doses.map(dose => (
-          <RecentMedicine key={dose.id} dose={dose} />
+          <RecentMedicine key={dose.id} dose={dose} isBrief={onlyWithLimits} />
         ))}
       </RowGroup>
       {isOutOfDate ? (

@@ -16,6 +16,7 @@ import { useT } from '@/shared/i18n'
 import { EmptyState, ErrorState, LoadingState, Segments, Stack, Text } from '@/shared/ui'
 import { AdherenceRow } from './AdherenceRow'
 import { AsNeededRow } from './AsNeededRow'
+import { BesideFace } from './BesideFace'
 import { Overview } from './Overview'
 import { Panel } from './Panel'
 import { TrendPanel } from './TrendPanel'
@@ -70,12 +71,9 @@ const Panels = memo(function PlainPanels({ household, person, period }: PanelsPr
             {medicines
               .filter(({ tally }) => tally.settled > 0)
               .map(medicine => (
-                <AdherenceRow
-                  key={medicine.key}
-                  name={doseTitle(medicine)}
-                  tally={medicine.tally}
-                  tag={tagOf(medicine.personId)}
-                />
+                <BesideFace key={medicine.key} medicine={medicine}>
+                  <AdherenceRow name={doseTitle(medicine)} tally={medicine.tally} tag={tagOf(medicine.personId)} />
+                </BesideFace>
               ))}
           </Panel>
           <Panel title={t('history.stats.byPartOfDay')}>
@@ -90,7 +88,9 @@ const Panels = memo(function PlainPanels({ household, person, period }: PanelsPr
           {medicines
             .filter(({ tally }) => tally.asNeeded > 0)
             .map(medicine => (
-              <AsNeededRow key={medicine.key} medicine={medicine} tag={tagOf(medicine.personId)} />
+              <BesideFace key={medicine.key} medicine={medicine}>
+                <AsNeededRow medicine={medicine} tag={tagOf(medicine.personId)} />
+              </BesideFace>
             ))}
         </Panel>
       )}

@@ -18,7 +18,8 @@ import { adviceInWords } from '@/entities/schedule'
 import { useMoment, useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { useCanEdit, useHousehold, useRecord, useStock } from '@/shared/records'
-import { CompactRow, Divider, FaceTile, IconButton, Row, Text, TickRing, useLargeText, useSheet } from '@/shared/ui'
+import { spacing } from '@/shared/theme'
+import { CompactRow, Divider, FaceTile, IconButton, Text, TickRing, useLargeText, useSheet } from '@/shared/ui'
 import { type DoseState, doseStateOf, STATE_TONES } from '../model/dose-state'
 import { askAndTake, skipWithUndo, useJustAnswered, withdrawAnswer } from '../model/presses'
 import { DoseSheet } from './DoseSheet'
@@ -74,6 +75,7 @@ function PlainDoseRow({ entry, showsTime, today, state, canChange, remaining = 0
   const taken = intakePlaceFrom(entry)
   const isElsewhere = !!dose.scheduleId && household.zones.has(personKeyOf(dose))
   const takenWhen = taken.day === day ? t('today.atTime', { time: taken.time }) : whenInWords(taken, today)
+  const isListedAtItsIntake = !dose.scheduleId && state === 'taken' && taken.day === day && taken.time === time
   const labelOf = (action: string) => t('today.actionOn', { action, name, when: dueWhen })
   const advice = dose.scheduleId ? isOpen && adviceInWords(schedule) : t('today.asNeeded.tag')
 
@@ -99,7 +101,7 @@ function PlainDoseRow({ entry, showsTime, today, state, canChange, remaining = 0
         onPress={sheet.open}
         style={styles.row}
       >
-        <Row wrap style={styles.facts}>
+        <View style={styles.facts}>
           <Text variant='small' numberOfLines={3}>
             {joinFacts(
               showsTime && dueWhen,
@@ -109,9 +111,9 @@ function PlainDoseRow({ entry, showsTime, today, state, canChange, remaining = 0
             )}
           </Text>
           {item && day >= today && supplyStateOf(item, remaining) !== 'enough' && (
-            <StockLine item={item} remaining={remaining} doseUnit={dose.unit} />
+            <StockLine item={item} remaining={remaining} />
           )}
-          {state !== 'pending' && (
+          {state !== 'pending' && !isListedAtItsIntake && (
             <Text aria-live='polite' variant='label' tone={STATE_TONES[state]}>
               {isUnconfirmed(household, dose)
                 ? t('sharing.care.status')
@@ -119,7 +121,7 @@ function PlainDoseRow({ entry, showsTime, today, state, canChange, remaining = 0
             </Text>
           )}
           {!isOpen && <GivenBy dose={dose} />}
-        </Row>
+        </View>
       </CompactRow>
       {isOpen && <DoseWarnings entry={entry} item={item} />}
       <Divider />
@@ -147,7 +149,7 @@ function SecondAnswer({ entry: { dose }, label }: { entry: TimelineEntry; label:
 
 const styles = StyleSheet.create({
   row: { borderBottomWidth: 0 },
-  facts: { rowGap: 0 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   buttons: { flexDirection: 'row', alignItems: 'center', marginLeft: -12, marginRight: -6 },
   stacked: { flexDirection: 'column-reverse', marginLeft: -6 },
   undimmed: { opacity: 1 },

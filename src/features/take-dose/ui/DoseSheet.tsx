@@ -1,12 +1,15 @@
 import { canChangeDose, isAnswered, takenAtOf, type TimelineEntry } from '@sklyanka/core'
-import { doseTitle, whenInWords } from '@/entities/dose'
+import { useEffect } from 'react'
+import { DoseFace, doseTitle, whenInWords } from '@/entities/dose'
+import { PersonTag } from '@/entities/person'
 import { useMoment, useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
-import { navigate } from '@/shared/navigation'
+import { navigate, useAppNavigation } from '@/shared/navigation'
 import { useCanEdit, useHousehold, useRecord, useStock } from '@/shared/records'
-import { Button, MenuRow, Sheet, showToast, Stack, Text, trySaving } from '@/shared/ui'
+import { Button, MenuRow, Row, Sheet, showToast, Stack, Text, trySaving } from '@/shared/ui'
 import { useIntakeForm } from '../model/intake-form'
 import { agreesToLateEntry, askAboutTime, correctDose, skipWithUndo, withdrawAnswer } from '../model/presses'
+import { DoseWarnings } from './DoseWarnings'
 import { IntakeFields } from './IntakeFields'
 import { StockLine } from './StockLine'
 
@@ -17,6 +20,9 @@ interface DoseSheetProps {
 
 /** Gives a dose its real amount and time, and leads to its schedule and its pack. */
 export function DoseSheet(props: DoseSheetProps) {
+  const navigation = useAppNavigation()
+  // Its links, and a warning's button, open other screens.
+  useEffect(() => navigation.addListener('blur', props.onClose), [navigation, props.onClose])
   return (
     <Sheet visible title={doseTitle(props.entry.dose)} onClose={props.onClose}>
       <DoseDetails {...props} />
@@ -56,10 +62,17 @@ function DoseDetails({ entry, onClose }: DoseSheetProps) {
 
   return (
     <>
-      <Text tone='secondary'>
-        {dose.scheduleId ? t('today.intake.planned', { when: whenInWords(entry, today) }) : t('today.asNeeded.tag')}
-      </Text>
-      {item && <StockLine item={item} remaining={remaining} doseUnit={dose.unit} />}
+      <Row gap='md'>
+        <DoseFace dose={dose} size={48} />
+        <Stack grow gap='none'>
+          <Text variant='small'>
+            {dose.scheduleId ? t('today.intake.planned', { when: whenInWords(entry, today) }) : t('today.asNeeded.tag')}
+          </Text>
+          {item && <StockLine item={item} remaining={remaining} />}
+          <PersonTag personId={dose.personId} />
+        </Stack>
+      </Row>
+      {!isAnswered(dose) && <DoseWarnings entry={entry} item={item} />}
       {canChange && (
         <>
           <IntakeFields

@@ -55,7 +55,7 @@ export function RecentIntake({ item, personId, intake, isSynced }: RecentIntakeP
 
   const renderDose = (dose: Dose) => (
     <Stack key={dose.id} gap='none'>
-      <Text variant='strong'>
+      <Text variant='label'>
         {upperFirst(
           joinFacts(
             dose.personId !== personId && nameOf(dose.personId),

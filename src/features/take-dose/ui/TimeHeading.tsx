@@ -4,7 +4,7 @@ import { useMoment } from '@/shared/clock'
 import { playHaptic } from '@/shared/haptics'
 import { useT } from '@/shared/i18n'
 import { useCanEdit, useHousehold } from '@/shared/records'
-import { sizes, spacing } from '@/shared/theme'
+import { sizes } from '@/shared/theme'
 import { Button, Row, Text } from '@/shared/ui'
 import { doseStateOf } from '../model/dose-state'
 import { askAndTake } from '../model/presses'
@@ -54,6 +54,6 @@ export function TimeHeading({ entries }: TimeHeadingProps) {
 }
 
 const styles = StyleSheet.create({
-  alone: { paddingTop: spacing.xs },
+  alone: { paddingTop: 6, marginBottom: -6 },
   withButton: { minHeight: sizes.target, alignContent: 'center' },
 })

@@ -7,7 +7,7 @@ export const diary = {
   latest: 'Latest: {{figures}}',
   saved: 'Noted: {{what}}',
   deleted: 'Entry deleted',
-  pulseOf: 'pulse {{pulse}}',
+  pulseOf: 'pulse\u00a0{{pulse}}',
   syncedAt: 'Last sync: {{when}}. Entries made since on other phones are not shown.',
   stillLoading: 'Not every entry has reached this phone yet.',
   types: {

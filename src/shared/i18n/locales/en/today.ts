@@ -26,7 +26,7 @@ export const today = {
   tooLate: 'This dose can no longer be changed',
   editSchedule: 'Edit schedule',
   openItem: 'Open in the cabinet',
-  left: '{{amount}} left',
+  left: 'left: {{amount}}',
   otherUnit: 'the dose is in another unit and is not subtracted',
   supply: { low: 'Low stock', out: 'Out of stock' },
   intake: {

@@ -7,7 +7,7 @@ export const diary = {
   latest: 'Последнее: {{figures}}',
   saved: 'Записано: {{what}}',
   deleted: 'Запись удалена',
-  pulseOf: 'пульс {{pulse}}',
+  pulseOf: 'пульс\u00a0{{pulse}}',
   syncedAt: 'Последняя синхронизация: {{when}}. Более поздние записи с других телефонов не показаны.',
   stillLoading: 'На этот телефон загружены ещё не все записи.',
   types: {

@@ -34,7 +34,7 @@ export const today = {
   tooLate: 'Этот приём уже нельзя изменить',
   editSchedule: 'Изменить расписание',
   openItem: 'Открыть в аптечке',
-  left: 'остаток {{amount}}',
+  left: 'остаток: {{amount}}',
   otherUnit: 'доза в других единицах и не вычитается',
   supply: { low: 'Заканчивается', out: 'Закончилось' },
   intake: {
