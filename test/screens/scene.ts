@@ -1,5 +1,6 @@
 import type { PreviewPhoneSettings } from '../../dev/preview/notifications/phone-settings'
 import type { SamplePack } from '../../dev/sample-data/packs'
+import type { Phone } from '../browser/support/phone'
 
 /** One phone's life, in order: each chapter builds on those before it. */
 export const CHAPTERS = [
@@ -22,7 +23,12 @@ export type Label = string | RegExp
 
 /** A label alone presses the control that has it. */
 export type Step =
-  Label | { type: string; into: Label } | { answer: string } | { go: string } | { file: string; through: Label }
+  | Label
+  | { type: string; into: Label }
+  | { answer: string }
+  | { go: string }
+  | { file: string; through: Label }
+  | ((phone: Phone) => Promise<unknown>)
 
 export interface Scene {
   /** `household` if absent. */

@@ -20,6 +20,7 @@ async function find(phone: Phone, label: Label, roles: typeof PRESSED | typeof T
 
 export async function takeStep(phone: Phone, step: Step) {
   if (typeof step === 'string' || step instanceof RegExp) await (await find(phone, step, PRESSED)).click()
+  else if (typeof step === 'function') await step(phone)
   else if ('go' in step) await phone.go(step.go)
   else if ('answer' in step)
     await phone.page

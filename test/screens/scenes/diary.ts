@@ -1,5 +1,6 @@
 import { CATALOGUE, firstLettersOf } from '../catalogue'
 import type { Scenes } from '../scene'
+import { takePastTheLimit } from '../treatment-steps'
 
 export const diaryScenes: Scenes = {
   'diary-not-loaded': { chapter: 'notLoaded', screen: 'Diary' },
@@ -27,6 +28,7 @@ export const diaryScenes: Scenes = {
   'limit-errors': { screen: 'LimitEdit', params: { itemId: 'syrup' }, steps: ['common.save'] },
   'limit-long': { chapter: 'longNames', screen: 'LimitEdit', params: { itemId: 'long' } },
   'limit-passed': { screen: 'AsNeeded', params: { itemId: 'spare-painkiller' }, steps: ['today.asNeeded.record'] },
+  'limit-passed-by-reminder': { chapter: 'longNames', screen: 'Today', steps: [takePastTheLimit] },
 
   'pill-box-empty': { chapter: 'newcomer', screen: 'PillBox' },
   'pill-box': { screen: 'PillBox' },

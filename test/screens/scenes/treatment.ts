@@ -1,11 +1,20 @@
 import { doseIdOf } from '@sklyanka/core'
 import { sampleDay } from '../../../dev/sample-data/packs'
 import { CATALOGUE, firstLettersOf, labelOf } from '../catalogue'
+import { stillness } from '../play'
 import type { Scenes } from '../scene'
+import { movePhoneClock } from '../treatment-steps'
 
 const { approved, recalled } = CATALOGUE.packs
 const A_PICTURE = 'android/app/src/main/res/drawable-xhdpi/bootsplash_logo.png'
 const newSchedule = { screen: 'ScheduleEditor', params: { itemId: 'painkiller' } }
+const editedOffline = {
+  chapter: 'longNames',
+  screen: 'PrescriptionEdit',
+  params: { prescriptionId: 'cough' },
+  network: 'offline',
+} as const
+const addingPhoto = ['photos.add', { file: A_PICTURE, through: 'photos.choose' }, 'common.save']
 const photos = ['heart-front', 'heart-back'].map(id => ({ kind: 'prescriptions', recordId: 'heart', id }))
 
 export const treatmentScenes: Scenes = {
@@ -68,12 +77,18 @@ export const treatmentScenes: Scenes = {
   'prescription-errors': { screen: 'PrescriptionEdit', steps: ['common.save'] },
   'photo-camera': { screen: 'PrescriptionEdit', params: { source: 'camera' } },
   'photo-refused': { screen: 'PrescriptionEdit', params: { source: 'camera' }, refused: true },
-  'photo-unsent': {
-    chapter: 'longNames',
-    screen: 'PrescriptionEdit',
-    params: { prescriptionId: 'cough' },
-    network: 'offline',
-    steps: ['photos.add', { file: A_PICTURE, through: 'photos.choose' }, 'common.save', { go: 'SyncStatus' }],
+  'photo-unsent': { ...editedOffline, steps: [...addingPhoto, { go: 'SyncStatus' }] },
+  'photo-unsent-for-days': {
+    ...editedOffline,
+    steps: [
+      movePhoneClock(-2),
+      ...addingPhoto,
+      { go: 'SyncStatus' },
+      'sync.syncNow',
+      phone => stillness(phone.page),
+      movePhoneClock(2),
+      { go: 'Home' },
+    ],
   },
   photo: { screen: 'PhotoViewer', params: { photos, index: 0 } },
 }
