@@ -4,6 +4,7 @@ import { INVENTED_PHARMACIES } from '../../dev/partner-simulator'
 import { SAMPLE_PACKS } from '../../dev/sample-data/packs'
 import { issueCode } from '../../server/src/accounts/codes'
 import type { Route } from '../../server/src/http'
+import { quotaCounters } from '../../server/src/quotas/tables'
 import type { Environment } from '../../server/src/settings'
 import { joinHousehold } from '../support/households'
 import { openPharmacy, placeOrder, signInBuyer } from '../support/pharmacies'
@@ -49,6 +50,8 @@ export async function gatherCast(server: Server) {
     return 'sent'
   })
 
+  // The wrong codes of earlier bad requests may have used up this network's tries.
+  await server.db.delete(quotaCounters)
   const relative = await server.signIn()
   await joinHousehold(buyer, buyer.user.id, relative)
   const further = (await buyer.post('/households', {})).body
