@@ -1,5 +1,5 @@
 export { CHUNK_LENGTH, copyRows, type CopyValue } from './copy'
 export { sqlStateOf } from './failures'
-export { preparedSql, runStatement } from './prepared'
+export { hiddenFromPlanner, preparedSql, runStatement } from './prepared'
 export { inTransaction } from './transaction'
 export type { Database, DatabasePool, Statement, Transaction } from './types'

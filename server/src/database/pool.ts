@@ -13,10 +13,12 @@ pg.types.setTypeParser(INT8, Number)
 const timesAsText = new pg.TypeOverrides()
 for (const type of [DATE, TIMESTAMP, TIMESTAMPTZ, INTERVAL]) timesAsText.setTypeParser(type, String)
 
-// By default PostgreSQL would keep the connections of a server whose machine has vanished for two hours.
 const SESSION_SETTINGS = [
   'TimeZone=UTC',
   'DateStyle=ISO',
+  // A plan made for any values overrates its cost, and would be compiled anew on every call.
+  'jit=off',
+  // By default PostgreSQL would keep the connections of a server whose machine has vanished for two hours.
   'tcp_keepalives_idle=10',
   'tcp_keepalives_interval=5',
   'tcp_keepalives_count=4',

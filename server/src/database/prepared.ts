@@ -1,4 +1,4 @@
-import { DrizzleQueryError, fillPlaceholders, type SQLWrapper } from 'drizzle-orm'
+import { DrizzleQueryError, fillPlaceholders, sql, type SQLWrapper } from 'drizzle-orm'
 import { dialect } from './dialect'
 import type { Database, Statement } from './types'
 
@@ -20,3 +20,7 @@ export function preparedSql<Row>(name: string, statement: SQLWrapper) {
     return rows as Row[]
   }
 }
+
+/** A placeholder whose value the planner cannot see. If the value let it drop a branch, it would plan every call anew. */
+export const hiddenFromPlanner = (name: string, type: string) =>
+  sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`

@@ -3,7 +3,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 import { type Login, requireLiveSession, sessionIsLive } from '../accounts'
 import { idHashOf } from '../accounts/users'
-import { type Database, preparedSql } from '../database'
+import { type Database, hiddenFromPlanner, preparedSql } from '../database'
 import { ApiError } from '../http'
 import { departures, households, members } from './tables'
 
@@ -37,9 +37,6 @@ export const serverAccessTo = (householdId: string): HouseholdAccess => ({
 })
 
 const { placeholder } = sql
-
-/** A placeholder whose value the planner cannot see. If the value let it drop a branch, it would plan every call anew. */
-export const hiddenFromPlanner = (name: string, type: string) => sql`(select ${placeholder(name)}::${sql.raw(type)})`
 
 const hasRole = sql`(households.owner_id = ${placeholder('userId')} or exists (select from ${members}
   where household_id = households.id and user_id = ${placeholder('userId')}

@@ -1,8 +1,8 @@
-import { fromKopecks, MOSCOW, type Offer, OFFER_LIFETIME_MS } from '@sklyanka/core'
+import { fromKopecks, MOSCOW, type Offer, OFFER_LIFETIME_MS, toInstant } from '@sklyanka/core'
 import { sql, type SQL } from 'drizzle-orm'
 import { uniq } from 'es-toolkit'
 import type { Context } from '../context'
-import { type Database, preparedSql } from '../database'
+import { type Database, hiddenFromPlanner, preparedSql } from '../database'
 import { currentWithdrawals, type StoredOffer, type Withdrawals } from './withdrawals'
 
 /** Its `packs` are less the reserved ones, and can be below zero. */
@@ -12,26 +12,26 @@ interface OfferRow extends StoredOffer {
   updatedAt: string
 }
 
-const now = sql`${sql.placeholder('now')}::timestamptz`
-const productIds = sql`${sql.placeholder('productIds')}::text[]`
+const productIds = sql`${hiddenFromPlanner('productIds', 'text[]')}::text[]`
+const doubtfulIds = sql`${hiddenFromPlanner('doubtful', 'text[]')}::text[]`
 
 // The index has every column but the lots, so the table itself is read only for a doubtful product.
 const liveOffersOf = (productId: SQL, condition = sql`true`) => sql`
   select o.pharmacy_id::text as "pharmacyId", o.product_id as "productId", o.kopecks,
     o.packs - coalesce(held.packs, 0) as packs,
     to_char(f.fed_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "updatedAt",
-    case when o.product_id = any(${sql.placeholder('doubtful')}::text[])
+    case when o.product_id = any(${doubtfulIds})
       then (select lots from offers where pharmacy_id = o.pharmacy_id and product_id = o.product_id)
     end as lots
   from offers o
   join offer_feeds f using (pharmacy_id)
   left join (
     select pharmacy_id, product_id, sum(packs)::int as packs from reservations
-    where product_id = ${productId} and until > ${now}
+    where product_id = ${productId} and until > ${hiddenFromPlanner('now', 'timestamptz')}
     group by product_id, pharmacy_id
   ) held using (pharmacy_id, product_id)
   where o.product_id = ${productId} and ${condition}
-    and f.fed_at > ${now} - interval '${sql.raw(String(OFFER_LIFETIME_MS))} ms'`
+    and f.fed_at > ${hiddenFromPlanner('fedSince', 'timestamptz')}`
 
 const selectOffers = preparedSql<OfferRow>('offers_of_products', liveOffersOf(sql`any(${productIds})`))
 
@@ -43,7 +43,7 @@ const selectCheapest = preparedSql<OfferRow>(
   sql`
     select cheapest.* from unnest(${productIds}) as wanted (id), lateral (
       select * from (${liveOffersOf(sql`wanted.id`, isInMoscow)}) live where packs > 0 order by kopecks
-      limit case when wanted.id <> all(${sql.placeholder('doubtful')}::text[]) then 1 end
+      limit case when wanted.id <> all(${doubtfulIds}) then 1 end
     ) cheapest`,
 )
 
@@ -76,7 +76,8 @@ async function readOffers(
   const doubtful = withdrawals.doubtfulAmong(wanted.productIds)
   const isDoubtful = new Set(doubtful)
   const offers: Offer[] = []
-  for (const row of await select(db, { ...wanted, doubtful, now: at.toISOString() })) {
+  const fedSince = toInstant(at.getTime() - OFFER_LIFETIME_MS)
+  for (const row of await select(db, { doubtful, now: at.toISOString(), fedSince, ...wanted })) {
     const { pharmacyId, productId, updatedAt } = row
     const onSale = isDoubtful.has(productId) ? withdrawals.onSale(productId, row) : row
     if (!onSale) continue

@@ -41,9 +41,9 @@ export class Withdrawals {
 
   /** An offer less its withdrawn lots. Undefined if it has no other. */
   onSale(productId: string, offer: StoredOffer): PacksOnSale | undefined {
-    const [withdrawn, sound] = partition(offer.lots ?? [{ ...offer, batch: '' }], ({ batch }) =>
-      this.verdicts.memo(`${productId} ${batch}`, { context: [productId, batch] }),
-    )
+    const isWithdrawn = (batch: string) => this.verdicts.memo(`${productId} ${batch}`, { context: [productId, batch] })
+    if (!offer.lots) return isWithdrawn('') ? undefined : offer
+    const [withdrawn, sound] = partition(offer.lots, lot => isWithdrawn(lot.batch))
     if (sound.length === 0) return undefined
     const { kopecks } = sound.reduce<PacksOnSale>(addLots, { packs: 0, kopecks: 0 })
     return { kopecks, packs: offer.packs - sumBy(withdrawn, lot => lot.packs) }
