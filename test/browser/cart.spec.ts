@@ -135,7 +135,7 @@ test('a refused reservation is not announced as made by a cart further down the 
   // The sheet that follows fresh offers would hide a toast, so they never come.
   await page.route(/\/api\/offers\?/, () => {})
   await Promise.all([page.waitForRequest(/\/api\/offers\?/), reserve.click()])
-  await expect(groupOn(page, 'Proposed basket')).toContainText(/Велоран 200 мг, 20\stablets1 × 110/)
+  await expect(groupOn(page, 'Proposed basket')).toContainText(/Велоран 200 мг, 20\stablets110\s₽1\spack/)
   expect(await page.getByText('Your reservation did go through').count()).toBe(0)
 })
 

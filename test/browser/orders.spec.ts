@@ -164,7 +164,7 @@ test('the list says what is in an order, and keeps what the pharmacy left out', 
   await chain.prepare(order.id)
   await chain.sell({ ...order, lines: [{ productId: product.id, qty: 1 }] }, order.pickupCode)
   await button('My orders').click()
-  await expect(groupOn(page, `Order ${order.number}`)).toHaveText(/1 × 120.*Not handed over.*Велоран.*2\spacks/)
+  await expect(groupOn(page, `Order ${order.number}`)).toHaveText(/120.*1\spack.*Not handed over.*Велоран.*2\spacks/)
   await phone.go('Purchases')
   await expect(line).toHaveText(/Велоран2\spacks$/)
 

@@ -33,7 +33,7 @@ test('a guest searches in the wrong layout, picks a pack and reads every tab', a
   await search('dtkfhfy')
   await expect(text('No exact match')).toBeVisible()
   await expect(text('Consult your doctor')).toBeInViewport()
-  await button(/Велоран.*4\soptions/).click()
+  await button(/^Велоран.*400/).click()
   await page.getByRole('dialog').getByRole('button', { name: '200 мг' }).click()
   await page
     .getByRole('dialog')
@@ -61,7 +61,7 @@ test('forms under one name say their ingredients where those differ', async ({ p
   await loadReference(backend, [{ ...bottle.product, tradeName: 'Велоран' }], [approved.product])
   await phone.go('Reference')
   await search('велоран')
-  await button(/Велоран.*options/).click()
+  await button(/^Велоран.*liquid/).click()
   await expect(page.getByRole('dialog')).toContainText(new RegExp(`${approved.product.inn}.*${bottle.product.inn}`))
 })
 
@@ -75,7 +75,7 @@ test('a missing section says so, and another strength borrows no text', async ({
   await expect(text('400 мг · таблетки')).toBeVisible()
   await expect(panel).toContainText('This section is not in the reference')
   await referenceOf(page)
-    .group('Another medicine has instructions')
+    .group('Another pack has instructions')
     .getByRole('button', { name: /200\sмг/ })
     .click()
   await expect(panel).toContainText('Велоран показан')
@@ -195,9 +195,9 @@ test("a guest's entry survives signing in, and opens while the connection hangs 
 
   await page.unroute('**/products?q=*')
   await search('велоран')
-  await expect(button(/Велоран.*options/)).toBeVisible()
+  await expect(button(/^Велоран.*200.*400/)).toBeVisible()
   await phone.goOffline()
-  await button(/Велоран.*options/).click()
+  await button(/^Велоран.*200.*400/).click()
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /Велоран/ })

@@ -65,7 +65,7 @@ function realCatalogue() {
       expiring: pack('expiring', /,Бепантен плюс,/),
       caution: pack('caution', /,Диабеталонг,.*,30 мг,/, '570825'),
       twoProducts: pack('twoProducts', /,Оциллококцинум,/),
-      bottle: pack('bottle', /,Лазолван,.*СИРОП/),
+      bottle: pack('bottle', /,Лазолван,.*СИРОП,3 мг.*ЛП-/),
       secondBrand: pack('secondBrand', /,Ибупрофен-Хемофарм,.*ОБОЛОЧКОЙ/),
       combination: pack('combination', /,ТераФлю от гриппа и простуды,/),
     },

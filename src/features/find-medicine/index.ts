@@ -1,5 +1,7 @@
+export { describePresentation } from './model/describe-range'
 export * from './ui/Alternative'
 export * from './ui/Analogues'
+export * from './ui/FacedRow'
 export * from './ui/IngredientSuggestions'
 export * from './ui/LoadFailure'
 export * from './ui/MedicineSearch'

@@ -104,9 +104,13 @@ export function CartContent() {
       </Screen>
       <LandmarkSheet {...originSheet.props} />
       {changed && shown && (
-        <ChangedQuoteSheet {...changed} products={{ ...products, ...shown.products }} onClose={dismissChange}>
+        <ChangedQuoteSheet
+          {...changed}
+          products={{ ...products, ...shown.products }}
+          footer={reserveButton}
+          onClose={dismissChange}
+        >
           <ProposedBasket {...shown} />
-          {reserveButton}
         </ChangedQuoteSheet>
       )}
     </>

@@ -1,5 +1,5 @@
-import { medicineOfProduct, type Product } from '@sklyanka/core'
-import { MedicineLabel, spaceOutParts } from '@/entities/cabinet-item'
+import type { Product } from '@sklyanka/core'
+import { MedicineLabel, spaceOutParts, useFacedMedicine } from '@/entities/cabinet-item'
 import { joinFacts } from '@/entities/dose'
 import { DispensingBadge, useProductGroup } from '@/entities/product-group'
 import { AddToListChip, useMayReserve } from '@/features/plan-purchases'
@@ -20,7 +20,7 @@ export function MonographHead({ product, savedAt }: MonographHeadProps) {
   const { atc, group } = useProductGroup(product.id) ?? {}
   return (
     <>
-      <MedicineLabel medicine={medicineOfProduct(product)}>
+      <MedicineLabel medicine={useFacedMedicine(product)}>
         <Text variant='small' tone='secondary'>
           {joinFacts(spaceOutParts(product.inn), format.amount(product.packQty, product.unit))}
         </Text>

@@ -37,7 +37,13 @@ export function MonographScreen({ navigation, route: { params } }: ScreenProps<'
         monograph={monograph}
         head={<MonographHead product={product} savedAt={savedAt} />}
       >
-        {alternative && <Alternative product={alternative} onOpen={handleOpen} />}
+        {alternative && (
+          <Alternative
+            product={alternative}
+            isNamesake={alternative.tradeName === product.tradeName}
+            onOpen={handleOpen}
+          />
+        )}
         <Analogues product={product} onOpen={handleOpen} />
       </MonographPages>
     </Screen>

@@ -1,8 +1,9 @@
-import { itemName } from '@sklyanka/core'
+import { faceOf, itemName } from '@sklyanka/core'
 import { sortBy, uniqBy } from 'es-toolkit'
-import { describeMedicine, formIcons, useItemStates } from '@/entities/cabinet-item'
+import { describeMedicine, useItemStates } from '@/entities/cabinet-item'
+import { FacedRow } from '@/features/find-medicine'
 import { useT } from '@/shared/i18n'
-import { EmptyState, MenuRow, SectionTitle, Stack } from '@/shared/ui'
+import { EmptyState, SectionTitle, Stack } from '@/shared/ui'
 
 const MOST_SHOWN = 8
 
@@ -24,11 +25,11 @@ export function FromCabinet({ onPick }: FromCabinetProps) {
       {uniqBy(known, pack => pack.productId)
         .slice(0, MOST_SHOWN)
         .map(({ item, productId }) => (
-          <MenuRow
+          <FacedRow
             key={productId}
-            icon={formIcons[item.form ?? 'other']}
-            title={itemName(item)}
-            hint={describeMedicine(item)}
+            face={faceOf(item)}
+            name={itemName(item)}
+            details={describeMedicine(item)}
             onPress={() => onPick(productId)}
           />
         ))}

@@ -1,48 +1,54 @@
-import { compositionKeyOf, type Product, type Variant } from '@sklyanka/core'
+import type { Product } from '@sklyanka/core'
 import { useQuery } from '@tanstack/react-query'
-import { sortBy, uniqBy } from 'es-toolkit'
-import { describeMedicine, formIcons } from '@/entities/cabinet-item'
-import { joinFacts } from '@/entities/dose'
-import { LoadState, packInWords, variantsQuery } from '@/entities/pharmacy'
-import { useFormat, useT } from '@/shared/i18n'
+import { useEffect, useState } from 'react'
+import { formIcons } from '@/entities/cabinet-item'
+import { LoadState, variantsQuery } from '@/entities/pharmacy'
+import { useT } from '@/shared/i18n'
 import { MenuRow, Sheet, Stack, Text } from '@/shared/ui'
+import { describeVariants } from './describe-variants'
+
+/** A sheet that opened at once would only flash where there is nothing to ask. */
+const OPENING_DELAY_MS = 300
 
 interface VariantSheetProps {
   /** The pack that best fits what was typed. */
   product: Product
+  /** It must unmount the sheet. */
   onPick: (productId: string) => void
   onClose: () => void
 }
 
-/** Asks for the strength and form. Those that can be reserved come first. */
+/** Asks for the strength and form, unless the medicine has only one. */
 export function VariantSheet({ product: asked, onPick, onClose }: VariantSheetProps) {
   const t = useT()
-  const format = useFormat()
   const query = useQuery(variantsQuery(asked.id))
-  const variants = sortBy(query.data ?? [], [variant => Number(variant.lowestPrice === undefined)])
-  const ingredientsVary = uniqBy(variants, ({ product }) => compositionKeyOf(product.inn)).length > 1
+  const rows = query.data && describeVariants(query.data)
+  const onlyId = rows?.length === 1 ? rows[0]?.product.id : undefined
+  const [isSlow, setSlow] = useState(false)
 
-  const renderVariant = ({ product, packCount, lowestPrice }: Variant) => (
-    <MenuRow
-      key={product.id}
-      icon={formIcons[product.form]}
-      tone={lowestPrice ? 'green' : 'grey'}
-      title={describeMedicine(product) || format.form(product.form)}
-      hint={joinFacts(
-        lowestPrice ? t('pharmacy.search.from', { price: format.money(lowestPrice) }) : t('pharmacy.offer.soldOut'),
-        ingredientsVary && product.inn,
-        packCount === 1 && packInWords(product),
-      )}
-      onPress={() => onPick(product.id)}
-    />
-  )
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), OPENING_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [])
+  useEffect(() => {
+    if (onlyId) onPick(onlyId)
+  }, [onlyId, onPick])
 
   return (
-    <Sheet visible title={asked.tradeName} onClose={onClose}>
-      {query.data ? (
+    <Sheet visible={rows ? !onlyId : isSlow} title={asked.tradeName} onClose={onClose}>
+      {rows ? (
         <Stack gap='none'>
           <Text tone='secondary'>{t('reference.pick.presentation')}</Text>
-          {variants.map(renderVariant)}
+          {rows.map(({ product, lowestPrice, title, hint }) => (
+            <MenuRow
+              key={product.id}
+              icon={formIcons[product.form]}
+              tone={lowestPrice ? 'green' : 'grey'}
+              title={title}
+              hint={hint}
+              onPress={() => onPick(product.id)}
+            />
+          ))}
         </Stack>
       ) : (
         <LoadState queries={[query]} />

@@ -1,10 +1,11 @@
 import { makerKeyOf, type Product } from '@sklyanka/core'
 import { sortBy, uniqBy } from 'es-toolkit'
 import { useMemo, useState } from 'react'
-import { useFormat, useT } from '@/shared/i18n'
-import { Chip, type Option, OptionSheet, Row, useSheet } from '@/shared/ui'
+import { shorten, useFormat, useT } from '@/shared/i18n'
+import { Chip, type Option, OptionSheet, Stack, useSheet } from '@/shared/ui'
 
 const ANY = '*'
+const LONGEST_LABEL = 24
 
 const sizeOf = ({ packQty }: Product) => String(packQty)
 
@@ -23,10 +24,14 @@ function PackFilter({ kind, options, value, onChange }: PackFilterProps) {
   const title = t(`pharmacy.filters.${kind}.title`)
   const chosen = options.find(option => option.value === value)
   return (
-    <>
-      <Chip icon={chosen && 'check'} label={chosen?.label ?? title} onPress={sheet.open} />
+    <Stack gap='none'>
+      <Chip
+        icon={chosen ? 'check' : 'chevron-down'}
+        label={chosen ? shorten(chosen.label, LONGEST_LABEL) : title}
+        onPress={sheet.open}
+      />
       <OptionSheet title={title} options={all} value={value} onChange={onChange} {...sheet.props} />
-    </>
+    </Stack>
   )
 }
 
@@ -40,7 +45,7 @@ export function usePackFilters(packs: readonly Product[] | undefined) {
   )
 
   const filters = packs && packs.length > 1 && (
-    <Row wrap>
+    <>
       <PackFilter
         kind='maker'
         options={sortBy(packs, [makerKeyOf]).flatMap(pack =>
@@ -58,7 +63,7 @@ export function usePackFilters(packs: readonly Product[] | undefined) {
         value={size}
         onChange={next => setFilters({ maker, size: next })}
       />
-    </Row>
+    </>
   )
   return {
     chosen,

@@ -5,6 +5,12 @@ const { approved, bottle } = CATALOGUE.packs
 const { twenty } = CATALOGUE.generics
 const offers = { screen: 'PharmacySearch', params: { productId: approved.product.id } }
 const paracetamol = { screen: 'PharmacySearch', params: { productId: twenty.id } }
+const typed = {
+  chapter: 'troubles' as const,
+  screen: 'PharmacySearch',
+  params: { query: 'парацетамол' },
+  steps: [/^Парацетамол(?!-)/],
+}
 const cart = {
   screen: 'Cart',
   params: { add: [approved, bottle].map(({ product }) => ({ productId: product.id, packs: 1 })) },
@@ -22,25 +28,22 @@ export const buyingScenes: Scenes = {
   offers,
   'offers-pharmacy': { ...offers, steps: [/Тверская/] },
   'offers-origin': { ...offers, steps: ['pharmacy.origin.nearMe'] },
-  'offers-variants': {
-    chapter: 'troubles',
-    screen: 'PharmacySearch',
-    params: { query: 'парацетамол' },
-    steps: [/^Парацетамол(?!-)/],
-  },
+  'offers-variants': typed,
   'offers-makers': { chapter: 'troubles', ...paracetamol },
+  'offers-other-packs': { chapter: 'troubles', ...paracetamol, steps: [/Зеленоград/] },
   'offers-maker-filter': { chapter: 'troubles', ...paracetamol, steps: ['pharmacy.filters.maker.title'] },
   'offers-error': { ...offers, network: 'failing' },
 
   'cart-empty': { screen: 'Cart' },
   cart,
-  'cart-cheaper': { ...cart, steps: ['orders.cheaper.from'] },
   'cart-changed': { ...cart, spoiled: { price: 299 }, steps: ['orders.basket.reserve'] },
-  'cart-any-maker': {
+  'cart-cheaper': {
     chapter: 'troubles',
     screen: 'Cart',
-    params: { add: [{ productId: twenty.id, packs: 2, anyMaker: true }] },
+    params: { add: [{ productId: twenty.id, packs: 1 }] },
+    steps: ['orders.cheaper.from'],
   },
+  'cart-any-maker': { ...typed, steps: [...typed.steps, /^500\sмг\s· таблетки.*₽/, 'pharmacy.offers.add'] },
   'cart-offline': { ...cart, network: 'offline' },
 
   'orders-empty': { chapter: 'newcomer', screen: 'Orders' },

@@ -1,9 +1,10 @@
-import { fullStrengthOf, type Order, type OrderState, type Product, readableName } from '@sklyanka/core'
+import { type Order, type OrderState, type Product, readableName } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
+import { describeStrength } from '@/entities/cabinet-item'
 import { format, t } from '@/shared/i18n'
 
 export const productTitle = ({ tradeName, packQty, unit, ...product }: Product) =>
-  `${compact([readableName(tradeName), fullStrengthOf(product)]).join(' ')}, ${format.amount(packQty, unit)}`
+  `${compact([readableName(tradeName), describeStrength(product)]).join(' ')}, ${format.amount(packQty, unit)}`
 
 /** What a state means for the person, and what to do about it. */
 export function explainOrder(order: Order, state: OrderState = order.state): string {

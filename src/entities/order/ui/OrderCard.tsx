@@ -44,7 +44,7 @@ export function OrderCard({ order, state, children }: OrderCardProps) {
           <Badge {...looks[state]} label={t(`orders.states.${state}`)} />
         </Row>
         {isOpen ? <PickupCode order={order} /> : <Text variant='small'>{explainOrder(order, state)}</Text>}
-        <PharmacyLink pharmacy={order.pharmacy} />
+        <PharmacyLink brief={!isOpen} pharmacy={order.pharmacy} />
         {isOpen && <OrderDestination order={order} />}
         <Divider />
         <Stack gap='sm'>
@@ -57,7 +57,9 @@ export function OrderCard({ order, state, children }: OrderCardProps) {
               remark={joinFacts(product.manufacturer, batch && t('orders.batch', { batch }))}
             />
           ))}
-          <KeyValueRow label={t(isOpen ? 'orders.toPay' : 'orders.total')} value={format.money(order.total)} />
+          {(isOpen || order.lines.length > 1) && (
+            <KeyValueRow label={t(isOpen ? 'orders.toPay' : 'orders.total')} value={format.money(order.total)} />
+          )}
         </Stack>
         {order.leftOut && (
           <AlertCard tone='amber' title={t('orders.leftOut')}>

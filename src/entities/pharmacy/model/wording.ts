@@ -5,8 +5,10 @@ import {
   type Offer,
   type OpeningSpan,
   type OpeningWeek,
+  type Pharmacy,
   pricePerUnit,
   type Product,
+  streetAddress,
   unitCodeOf,
 } from '@sklyanka/core'
 import { upperFirst } from 'es-toolkit'
@@ -22,8 +24,29 @@ export function distanceInWords(metres: number): string {
   return t('pharmacy.kilometres', { number: format.number(kilometres) })
 }
 
-export const packInWords = ({ packQty, unit, manufacturer }: Product) =>
-  joinFacts(format.amount(packQty, unit), manufacturer)
+const STATE_CLINIC = /государственн\S+ бюджетн\S+ учреждени\S( здравоохранения)?( города москвы)?/i
+
+/** A clinic's legal form, written out, would fill a label before its own name began. */
+export const shortName = ({ name }: Pick<Pharmacy, 'name'>) =>
+  name.replace(STATE_CLINIC, (_, ofHealth) => (ofHealth ? 'ГБУЗ' : 'ГБУ'))
+
+/** A house number never starts a line. "2-я" begins a street's name, and may. */
+export const bindHouseNumbers = (address: string) => address.replace(/ (?=\d)(?!\d+-[а-я]{1,2} )/g, '\u00a0')
+
+export const shortAddress = ({ address }: Pick<Pharmacy, 'address'>) => bindHouseNumbers(streetAddress(address))
+
+/** Its size and maker, after its trade name if that is not the one shown already. */
+export const packInWords = ({ tradeName, packQty, unit, manufacturer }: Product, shownName = tradeName) =>
+  joinFacts(tradeName !== shownName && tradeName, format.amount(packQty, unit), manufacturer)
+
+/** "2 packs × 14 ₽". */
+export function packsInWords(qty: number, price?: number): string {
+  const packs = `${qty}\u00a0${t('orders.cart.packs', { count: qty })}`
+  return price === undefined ? packs : `${packs} ×\u00a0${format.money(price)}`
+}
+
+export const stockInWords = ({ inStock }: Offer) =>
+  inStock === 0 ? t('pharmacy.offer.soldOut') : t('pharmacy.offer.inStock', { number: inStock })
 
 export function unitPriceInWords(packPrice: number, product: Product): string | undefined {
   const price = pricePerUnit(packPrice, product)

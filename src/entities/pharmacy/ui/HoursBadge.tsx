@@ -16,17 +16,17 @@ export function HoursBadge({ pharmacy }: HoursBadgeProps) {
   const { tints } = useTheme()
   const door = openStateAt(pharmacy, useMoment().now)
 
-  if (door.state === 'unknown') return <Badge variant='tinted' tone='grey' label={t('pharmacy.hours.unknown')} />
+  if (door.state === 'unknown') return <Badge slim variant='tinted' tone='grey' label={t('pharmacy.hours.unknown')} />
   if (door.state === 'closed') {
     const { opensAt: time, opensInDays, opensOn } = door
     const near = [t('pharmacy.hours.opensToday', { time }), t('pharmacy.hours.opensTomorrow', { time })][opensInDays]
     const label = near ?? t('pharmacy.hours.opensLater', { day: weekdayName(opensOn, 'full'), time })
-    return <Badge variant='tinted' tone='red' label={label} />
+    return <Badge slim variant='tinted' tone='red' label={label} />
   }
   if (door.state === 'always' || pharmacy.is24h)
-    return <Badge variant='tinted' swatch={tints.purple} label={t('pharmacy.hours.always')} />
+    return <Badge slim variant='tinted' swatch={tints.purple} label={t('pharmacy.hours.always')} />
 
   const isClosing = door.minutesLeft <= CLOSING_SOON_MINUTES
   const label = t(isClosing ? 'pharmacy.hours.closing' : 'pharmacy.hours.open', { time: door.closesAt })
-  return <Badge variant='tinted' tone={isClosing ? 'amber' : 'green'} label={label} />
+  return <Badge slim variant='tinted' tone={isClosing ? 'amber' : 'green'} label={label} />
 }

@@ -1,7 +1,8 @@
-import { medicineOfProduct, type Product } from '@sklyanka/core'
-import { MedicineLabel } from '@/entities/cabinet-item'
+import type { Product } from '@sklyanka/core'
+import type { ReactNode } from 'react'
+import { MedicineLabel, useFacedMedicine } from '@/entities/cabinet-item'
 import { DispensingBadge } from '@/entities/product-group'
-import { Text } from '@/shared/ui'
+import { Text, useLargeText } from '@/shared/ui'
 import { packInWords } from '../model/wording'
 
 interface PackLabelProps {
@@ -9,17 +10,21 @@ interface PackLabelProps {
   brief?: boolean
   /** What to say in place of the size and maker. */
   pack?: string
+  children?: ReactNode
 }
 
 /** A medicine with what its price depends on: the pack's size and its maker. It says if a prescription is needed. */
-export function PackLabel({ product, brief, pack = packInWords(product) }: PackLabelProps) {
+export function PackLabel({ product, brief, pack = packInWords(product), children }: PackLabelProps) {
+  // Enlarged, a brief label would cut off the strength or the form.
+  const isLargeText = useLargeText()
   return (
-    <MedicineLabel medicine={medicineOfProduct(product)} brief={brief}>
+    <MedicineLabel medicine={useFacedMedicine(product)} brief={brief && !isLargeText}>
       {pack ? (
-        <Text variant='small' tone='secondary' numberOfLines={2}>
+        <Text variant='small' tone='secondary'>
           {pack}
         </Text>
       ) : null}
+      {children}
       <DispensingBadge productId={product.id} />
     </MedicineLabel>
   )

@@ -1,17 +1,21 @@
-import { type Pharmacy, streetAddress } from '@sklyanka/core'
+import type { Pharmacy } from '@sklyanka/core'
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { sizes, spacing } from '@/shared/theme'
 import { Icon, Row, Stack, Text, useLargeText } from '@/shared/ui'
-import { distanceInWords } from '../model/wording'
+import { distanceInWords, shortAddress, shortName } from '../model/wording'
 import { HoursBadge } from './HoursBadge'
 
 interface HoursAndDistanceProps {
   pharmacy: Pharmacy
   metres?: number
+  /** Follows the distance. */
+  children?: ReactNode
 }
 
-export function HoursAndDistance({ pharmacy, metres }: HoursAndDistanceProps) {
+export function HoursAndDistance({ pharmacy, metres, children }: HoursAndDistanceProps) {
   return (
-    <Row wrap>
+    <Row wrap style={styles.facts}>
       <HoursBadge pharmacy={pharmacy} />
       {metres !== undefined && (
         <Row gap='xs'>
@@ -19,6 +23,7 @@ export function HoursAndDistance({ pharmacy, metres }: HoursAndDistanceProps) {
           <Text variant='label'>{distanceInWords(metres)}</Text>
         </Row>
       )}
+      {children}
     </Row>
   )
 }
@@ -26,25 +31,33 @@ export function HoursAndDistance({ pharmacy, metres }: HoursAndDistanceProps) {
 interface PharmacyLabelProps extends HoursAndDistanceProps {
   /** Beside the name, in place of the chevron. Large text puts it above. */
   trailing?: ReactNode
+  /** Only the name and the address. */
+  brief?: boolean
 }
 
-export function PharmacyLabel({ pharmacy, metres, trailing }: PharmacyLabelProps) {
+export function PharmacyLabel({ pharmacy, metres, trailing, brief, children }: PharmacyLabelProps) {
   const isLargeText = useLargeText()
   return (
-    <Stack gap='sm'>
+    <Stack gap='xs' style={styles.label}>
       {isLargeText && trailing}
       <Row align='flex-start'>
         <Stack grow gap='none'>
           <Text variant='strong' numberOfLines={3}>
-            {pharmacy.name}
+            {shortName(pharmacy)}
           </Text>
           <Text variant='small' tone='secondary' numberOfLines={3}>
-            {streetAddress(pharmacy.address)}
+            {shortAddress(pharmacy)}
           </Text>
         </Stack>
         {!isLargeText && (trailing ?? <Icon name='chevron-right' tone='secondary' />)}
       </Row>
-      <HoursAndDistance pharmacy={pharmacy} metres={metres} />
+      {!brief && (
+        <HoursAndDistance pharmacy={pharmacy} metres={metres}>
+          {children}
+        </HoursAndDistance>
+      )}
     </Stack>
   )
 }
+
+const styles = StyleSheet.create({ label: { minHeight: sizes.target }, facts: { rowGap: spacing.xs, columnGap: 12 } })

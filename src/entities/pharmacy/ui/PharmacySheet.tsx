@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native'
 import { useMoment } from '@/shared/clock'
 import { t as translate, useT } from '@/shared/i18n'
 import { Divider, KeyValueRow, MenuRow, Sheet, showToast, Stack, Text, Touchable, useSheet } from '@/shared/ui'
-import { weekInWords } from '../model/wording'
+import { bindHouseNumbers, weekInWords } from '../model/wording'
 import { HoursAndDistance, PharmacyLabel } from './PharmacyLabel'
 
 const openLink = (url: string) =>
@@ -48,7 +48,7 @@ export function PharmacySheet({ pharmacy, metres, onClose, lead, children }: Pha
   return (
     <Sheet visible title={pharmacy.name} onClose={onClose}>
       <Stack gap='sm'>
-        <Text selectable>{pharmacy.address}</Text>
+        <Text selectable>{bindHouseNumbers(pharmacy.address)}</Text>
         <HoursAndDistance pharmacy={pharmacy} metres={metres} />
       </Stack>
       {lead}
@@ -80,12 +80,12 @@ export function PharmacySheet({ pharmacy, metres, onClose, lead, children }: Pha
 }
 
 /** A pharmacy's label, which opens its sheet. */
-export function PharmacyLink(props: PharmacyProps) {
+export function PharmacyLink({ brief, ...props }: PharmacyProps & { brief?: boolean }) {
   const sheet = useSheet()
   return (
     <>
       <Touchable onPress={sheet.open}>
-        <PharmacyLabel {...props} />
+        <PharmacyLabel brief={brief} {...props} />
       </Touchable>
       {sheet.props.visible && <PharmacySheet {...props} onClose={sheet.close} />}
     </>

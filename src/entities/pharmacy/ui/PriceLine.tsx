@@ -2,6 +2,7 @@ import { orderTotal } from '@sklyanka/core'
 import { joinFacts } from '@/entities/dose'
 import { useFormat } from '@/shared/i18n'
 import { Row, Stack, Text, useLargeText } from '@/shared/ui'
+import { packsInWords } from '../model/wording'
 
 interface PriceLineProps {
   name: string
@@ -16,15 +17,17 @@ export function PriceLine({ name, qty, price, remark }: PriceLineProps) {
   const isLargeText = useLargeText()
   const sum = <Text variant='strong'>{format.money(orderTotal([{ qty, price }]))}</Text>
   return (
-    <Row accessible align='flex-start'>
-      <Stack grow gap='none'>
-        <Text numberOfLines={3}>{name}</Text>
-        <Text variant='small' tone='secondary'>
-          {joinFacts(`${qty} × ${format.money(price)}`, remark)}
-        </Text>
-        {isLargeText && sum}
-      </Stack>
-      {!isLargeText && sum}
-    </Row>
+    <Stack accessible gap='none'>
+      <Row align='flex-start'>
+        <Stack grow>
+          <Text>{name}</Text>
+        </Stack>
+        {!isLargeText && sum}
+      </Row>
+      <Text variant='small' tone='secondary'>
+        {joinFacts(packsInWords(qty, qty > 1 ? price : undefined), remark)}
+      </Text>
+      {isLargeText && sum}
+    </Stack>
   )
 }

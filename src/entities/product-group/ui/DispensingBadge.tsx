@@ -1,4 +1,6 @@
+import { StyleSheet } from 'react-native'
 import { useT } from '@/shared/i18n'
+import { spacing } from '@/shared/theme'
 import { Badge, Row } from '@/shared/ui'
 import { useProductGroup } from '../model/known-groups'
 
@@ -15,8 +17,9 @@ export function DispensingBadge({ productId, always }: DispensingBadgeProps) {
   const isFree = dispensing === 'over_the_counter'
   if (!dispensing || (isFree && !always)) return null
   return (
-    <Row>
+    <Row style={styles.apart}>
       <Badge
+        slim
         variant='tinted'
         tone={isFree ? 'grey' : 'blue'}
         icon={isFree ? undefined : 'prescription'}
@@ -25,3 +28,5 @@ export function DispensingBadge({ productId, always }: DispensingBadgeProps) {
     </Row>
   )
 }
+
+const styles = StyleSheet.create({ apart: { marginTop: spacing.xs } })

@@ -9,17 +9,18 @@ import { changeInWords, lineName } from '../model/wording'
 interface ChangedQuoteSheetProps extends ChangedQuote {
   products: ProductsById
   onClose: () => void
-  /** The new basket, and the button that accepts it. */
+  /** The button that accepts the new basket. */
+  footer: ReactNode
   children: ReactNode
 }
 
-export function ChangedQuoteSheet({ asked, quote, products, onClose, children }: ChangedQuoteSheetProps) {
+export function ChangedQuoteSheet({ asked, quote, products, onClose, footer, children }: ChangedQuoteSheetProps) {
   const t = useT()
   const changes = zip(asked, quote)
     .map(([line, quoted]) => ({ productId: line.productId, change: changeInWords(line, quoted) }))
     .filter(({ change }) => change)
   return (
-    <Sheet visible title={t('orders.changed.title')} onClose={onClose}>
+    <Sheet visible title={t('orders.changed.title')} footer={footer} onClose={onClose}>
       <AlertCard announce tone='amber' title={t('orders.changed.nothingReserved')}>
         {changes.map(({ productId, change }) => (
           <Text key={productId} variant='small'>

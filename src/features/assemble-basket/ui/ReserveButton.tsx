@@ -1,5 +1,6 @@
-import { type Basket, streetAddress } from '@sklyanka/core'
+import type { Basket } from '@sklyanka/core'
 import { joinFacts } from '@/entities/dose'
+import { shortAddress } from '@/entities/pharmacy'
 import { useMoment } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { Button, Stack, Text } from '@/shared/ui'
@@ -30,7 +31,7 @@ export function ReserveButton({ basket, isSending, onReserve }: ReserveButtonPro
       >
         {joinFacts(
           warning || t('orders.basket.payAtPickup'),
-          onlyStop ? streetAddress(onlyStop.pharmacy.address) : tripInWords(basket),
+          onlyStop ? shortAddress(onlyStop.pharmacy) : tripInWords(basket),
         )}
       </Text>
       <Button

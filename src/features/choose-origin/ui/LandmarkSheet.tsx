@@ -77,7 +77,7 @@ function LandmarkSearch({ onClose }: Pick<LandmarkSheetProps, 'onClose'>) {
         <EmptyState
           icon='map-search-outline'
           tone='grey'
-          title={t(query ? 'common.nothingFound.title' : 'pharmacy.origin.typeStreet')}
+          title={t(query ? 'common.nothingFound.title' : 'pharmacy.origin.prompt')}
           hint={t('pharmacy.origin.hint')}
         />
       )}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useWhereabouts } from '@/entities/city'
 import { useT } from '@/shared/i18n'
@@ -8,10 +9,12 @@ interface PlaceFiltersProps {
   only24h: boolean
   onOnly24hChange: (only24h: boolean) => void
   onChooseOrigin: () => void
+  /** More chips for the same strip. */
+  children?: ReactNode
 }
 
 /** Where distances are measured from, and the round-the-clock filter. */
-export function PlaceFilters({ only24h, onOnly24hChange, onChooseOrigin }: PlaceFiltersProps) {
+export function PlaceFilters({ only24h, onOnly24hChange, onChooseOrigin, children }: PlaceFiltersProps) {
   const t = useT()
   const { tints } = useTheme()
   const { width } = useWindowDimensions()
@@ -43,6 +46,7 @@ export function PlaceFilters({ only24h, onOnly24hChange, onChooseOrigin }: Place
           onPress={() => onOnly24hChange(!only24h)}
         />
       </View>
+      {children}
     </ScrollView>
   )
 }

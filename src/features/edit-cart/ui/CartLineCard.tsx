@@ -4,7 +4,7 @@ import { useEffect } from 'react'
 import { MedicineLabel } from '@/entities/cabinet-item'
 import { rememberCartProduct, replaceLine, useCart } from '@/entities/cart'
 import { joinFacts } from '@/entities/dose'
-import { packInWords, PackLabel, productQuery } from '@/entities/pharmacy'
+import { packInWords, PackLabel, packsInWords, productQuery } from '@/entities/pharmacy'
 import { useFormat, useT } from '@/shared/i18n'
 import { useRecords } from '@/shared/records'
 import { useAccount } from '@/shared/session'
@@ -70,11 +70,9 @@ export function CartLineCard({ productId, qty, anyMaker, chosen }: CartLineCardP
       {chosen && (anyMaker || !isOwnPack) && (
         <FactLine
           icon='package-variant-closed'
-          text={joinFacts(
-            chosen.product.tradeName,
-            packInWords(chosen.product),
-            `${chosen.qty} × ${format.money(chosen.price)}`,
-          )}
+          text={t('orders.cart.chosen', {
+            packs: joinFacts(packInWords(chosen.product, name), packsInWords(chosen.qty, chosen.price)),
+          })}
         />
       )}
       {product && <AtHome product={product} />}

@@ -57,7 +57,7 @@ export function CheaperPacks({ qty, wantedId, ...own }: CheaperPacksProps) {
     <>
       <Chip icon='tag-arrow-down-outline' label={t('orders.cheaper.from', { price: lowest })} onPress={sheet.open} />
       <Sheet title={t('orders.cheaper.title')} {...sheet.props}>
-        <Text>{t('orders.cheaper.about')}</Text>
+        <Text variant='small'>{t('orders.cheaper.about')}</Text>
         {[own, ...cheaper].map(renderPack)}
         <Disclaimer />
       </Sheet>

@@ -5,7 +5,11 @@ import { format } from '@/shared/i18n'
 
 const FEW = 4
 
-const firstFew = (facts: string[]) => facts.slice(0, FEW).join(', ') + (facts.length > FEW ? '…' : '')
+function firstFew(facts: string[]) {
+  const shown = facts.slice(0, FEW)
+  // Commas would not part "2,5 мг + 6,25 мг" from the next strength.
+  return shown.join(shown.some(fact => /[,+]/.test(fact)) ? '; ' : ', ') + (facts.length > FEW ? '…' : '')
+}
 
 export const sizeOf = (pack: Product) => format.amount(pack.packQty, pack.unit)
 
@@ -24,7 +28,7 @@ export function describeRange({ product, packCount, strengths, forms }: Medicine
   )
   return upperFirst(
     compact([
-      firstFew(uniqBy(compact([product.strength, ...strengths]), it => strengthKeyOf(it))),
+      firstFew(uniqBy(compact([product.strength, ...strengths]), it => strengthKeyOf(it)).map(spaceOutParts)),
       formNames.join(', '),
     ]).join(' · '),
   )

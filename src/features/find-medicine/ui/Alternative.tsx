@@ -6,15 +6,18 @@ import { MedicineRow } from './MedicineRow'
 
 interface AlternativeProps {
   product: Product
+  /** It has the trade name of the medicine with no text. */
+  isNamesake: boolean
   onOpen: (product: Product) => void
 }
 
 /** For a medicine with no text: another with the same ingredient, whose text opens under its own name. */
-export function Alternative({ product, onOpen }: AlternativeProps) {
+export function Alternative({ product, isNamesake, onOpen }: AlternativeProps) {
   const t = useT()
+  const title = t(isNamesake ? 'reference.alternative.namesake' : 'reference.alternative.title')
   return (
-    <Card role='group' aria-label={t('reference.alternative.title')}>
-      <Text variant='strong'>{t('reference.alternative.title')}</Text>
+    <Card role='group' aria-label={title}>
+      <Text variant='strong'>{title}</Text>
       <Text variant='small' tone='secondary'>
         {t('reference.alternative.hint')}
       </Text>

@@ -1,7 +1,7 @@
 import { compositionKeyOf, groupByPresentation, type Product, wordingKey } from '@sklyanka/core'
 import { compact, sortBy, uniqBy } from 'es-toolkit'
 import { useMemo, useState } from 'react'
-import { formIcons } from '@/entities/cabinet-item'
+import { formIcons, spaceOutParts } from '@/entities/cabinet-item'
 import { useSavedMonographs } from '@/entities/monograph'
 import { useT } from '@/shared/i18n'
 import { IconButton, LoadingState, MenuRow, Row, RowLabel, Sheet, Stack, Text } from '@/shared/ui'
@@ -73,7 +73,9 @@ export function PackSheet({ product, anyPack, onPick, onClose }: PackSheetProps)
             key={group[0].id}
             icon={formIcons[group[0].form]}
             title={describePresentation(group[0])}
-            hint={compact([ingredientsVary && group[0].inn, !anyPack && describePacks(group)]).join(' · ')}
+            hint={compact([ingredientsVary && spaceOutParts(group[0].inn), !anyPack && describePacks(group)]).join(
+              ' · ',
+            )}
             onPress={() => (group.length === 1 || anyPack ? onPick(group[0]) : setChosen(group))}
           />
         ))}

@@ -6,6 +6,9 @@ import { makeStyles } from '@/shared/theme'
 import { Badge, Icon, IconButton, Row, Stack, Text, Touchable } from '@/shared/ui'
 import { changeLine } from '../model/changes'
 
+/** Any larger, and "Парацетамол" would not fit between the row's two controls. */
+const LARGEST_SCALE = 1.7
+
 interface PurchaseRowProps {
   line: Purchase
   /** How many of its packs are in open orders. */
@@ -30,32 +33,39 @@ export function PurchaseRow({ line, ordered = 0, onEdit }: PurchaseRowProps) {
         style={styles.tick}
       >
         <Icon name={bought ? 'check-circle' : 'circle-outline'} size={28} tone={bought ? 'green' : 'secondary'} />
-        <Stack grow gap='none'>
+        <Stack grow gap='xs'>
           <Row wrap style={styles.title}>
             <Text
               variant='strong'
               tone={bought ? 'secondary' : 'text'}
               numberOfLines={3}
+              maxFontSizeMultiplier={LARGEST_SCALE}
               style={bought && styles.crossed}
             >
               {name}
             </Text>
             {packs > 1 && (
-              <Badge variant='tinted' tone={bought ? 'grey' : 'green'} label={t('shopping.packs', { count: packs })} />
-            )}
-            {ordered > 0 && (
               <Badge
-                tone='blue'
-                icon='clock-outline'
-                label={ordered < packs ? t('shopping.partlyOrdered', { number: ordered }) : t('shopping.ordered')}
+                slim
+                variant='tinted'
+                tone={bought ? 'grey' : 'green'}
+                label={t('shopping.packs', { count: packs })}
               />
             )}
           </Row>
           {details ? (
-            <Text variant='small' tone='secondary' numberOfLines={4}>
+            <Text variant='small' tone='secondary' maxFontSizeMultiplier={LARGEST_SCALE}>
               {details}
             </Text>
           ) : null}
+          {ordered > 0 && (
+            <Badge
+              slim
+              tone='blue'
+              icon='clock-outline'
+              label={ordered < packs ? t('shopping.partlyOrdered', { number: ordered }) : t('shopping.ordered')}
+            />
+          )}
         </Stack>
       </Touchable>
       {canEdit && (

@@ -38,7 +38,7 @@ export function ChapterText({ chapter: { heading, paragraphs }, opensUnfolded, d
       {heading ? (
         <Touchable aria-expanded={isUnfolded} onPress={() => setUnfolded(!isUnfolded)} style={styles.heading}>
           <Stack grow>
-            <Text variant='strong' tone={isUnfolded ? 'green' : 'text'}>
+            <Text variant='strong' tone={isUnfolded ? 'green' : 'text'} maxFontSizeMultiplier={1.6}>
               {heading}
             </Text>
           </Stack>

@@ -29,7 +29,7 @@ export function TabContent({ tab, monograph: { product, sections }, destination 
         <KeyValueRow label={t('reference.entry.barcode')} value={printedBarcode(product)} />
       </Card>
     )
-  if (tab !== 'dosage' || dosageCoversUsage(sections))
+  if (tab !== 'dosage' || sections.length === 0 || dosageCoversUsage(sections))
     return <SectionText kind={tab} sections={sections} destination={destination} />
   return (
     <Stack gap='lg'>

@@ -5,7 +5,7 @@ import { apiErrorOf } from '@/shared/api'
 import { useT } from '@/shared/i18n'
 import { navigate, useAppNavigation } from '@/shared/navigation'
 import { useAccount } from '@/shared/session'
-import { Button, confirm, Row, showToast } from '@/shared/ui'
+import { Button, confirm, showToast, Stack } from '@/shared/ui'
 import { packsToRepeat } from '../model/repeat'
 
 interface OrderActionProps {
@@ -53,11 +53,11 @@ export function OrderAction({ order, state }: OrderActionProps) {
       />
     )
   return (
-    <Row wrap>
+    <Stack gap='xs'>
       <Button variant='tinted' label={t(order.leftOut ? 'orders.orderRest' : 'orders.again')} onPress={handleRepeat} />
       {state === 'collected' && (
         <Button variant='text' label={t('orders.openCabinet')} onPress={() => navigate('Cabinet')} />
       )}
-    </Row>
+    </Stack>
   )
 }

@@ -5,8 +5,6 @@ export const reference = {
     label: 'Name or ingredient',
     nothing: 'Try the first few letters, or the active ingredient printed on the pack.',
     approximate: 'No exact match. These names are close, so check yours against the pack.',
-    packs_one: '{{count}}\u00a0option',
-    packs_other: '{{count}}\u00a0options',
   },
   pick: { presentation: 'Choose a strength and form', pack: 'Choose a pack', change: 'Another strength or form' },
   start: {
@@ -69,6 +67,7 @@ export const reference = {
   },
   alternative: {
     title: 'Another medicine has instructions',
+    namesake: 'Another pack has instructions',
     hint: 'Its ingredient is the same, but its doses, composition and contraindications may differ.',
   },
   dispensing: {
