@@ -30,8 +30,10 @@ const punctuated = (text: string) =>
     .replace(/(?<=[а-яё]{2}|Ко|(?:^|[\s(,])г)\.(?=[А-ЯЁа-яё])/g, '. ')
     .replace(/(?<=[а-яё])\*+$/, '')
 
-/** For a trade name, a maker or a country. */
-export const readableName = memoize((name: string): string => punctuated(inNameCase(punctuated(name))))
+/** For a trade name, a maker or a country. The registry may write "NULL" where a maker has no legal form. */
+export const readableName = memoize((name: string): string =>
+  punctuated(inNameCase(punctuated(name.replace(/^NULL(?=[А-ЯЁ])/, '')))),
+)
 
 const LEGAL_FORM =
   /^(?:(?:(?:(?:от|за)крыт|(?:не)?публичн|акционерн|федеральн|областн|государственн|бюджетн|каз[её]нн|унитарн)ое )+(?:общество|предприятие|учреждение(?: здравоохранения)?)|(?:общество|товарищество) с ограниченной ответственностью) ?/i
