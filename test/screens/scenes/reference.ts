@@ -1,8 +1,15 @@
-import { CATALOGUE, labelOf } from '../catalogue'
+import { CATALOGUE } from '../catalogue'
 import type { Scenes } from '../scene'
 
 const { approved, bottle, expired, twoProducts } = CATALOGUE.packs
 const search = { screen: 'Reference', params: { query: approved.product.inn.toLowerCase() } }
+// It is not in the cabinet, so no saved copy is pressed before the server's row comes.
+const generic = {
+  chapter: 'troubles' as const,
+  screen: 'Reference',
+  params: { query: 'парацетамол' },
+  steps: [/^Парацетамол(?!-)/],
+}
 const entry = { screen: 'Monograph', params: { productId: bottle.product.id } }
 
 export const referenceScenes: Scenes = {
@@ -10,12 +17,8 @@ export const referenceScenes: Scenes = {
   'reference-loading': { chapter: 'guest', ...search, network: 'silent' },
   'reference-error': { chapter: 'guest', ...search, network: 'failing' },
   'reference-found': search,
-  'reference-packs': {
-    chapter: 'troubles',
-    screen: 'Reference',
-    params: { query: approved.product.tradeName },
-    steps: [labelOf(approved)],
-  },
+  'reference-forms': generic,
+  'reference-packs': { ...generic, steps: [...generic.steps, /^500\sмг\s· таблетки\s\d/] },
   'reference-nothing': { screen: 'Reference', params: { query: 'щщщщ' } },
   'reference-offline': { ...search, network: 'offline' },
   monograph: { screen: 'Monograph', params: { productId: approved.product.id } },
