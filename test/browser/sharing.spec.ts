@@ -80,6 +80,7 @@ test('a viewer is offered nothing that would be refused, until made an editor', 
 }) => {
   for (const kind of ['prescriptions', 'purchases', 'places'])
     await phone.call('saveRecord', kind, SAMPLE_RECORDS[kind])
+  await phone.call('saveRecord', 'cabinet', { ...SAMPLE_RECORDS.cabinet, id: 'loose', batch: undefined })
   await joinFamily({ backend, phone, secondPhone }, { role: 'viewer' })
   const main = secondPhone.page.getByRole('main')
   const writing = main.getByRole('button', {
@@ -91,6 +92,7 @@ test('a viewer is offered nothing that would be refused, until made an editor', 
     ['Schedules', 'Testolin'],
     ['ItemEdit', 'Testolin', { itemId: 'pack' }],
     ['Places', 'Dacha'],
+    ['ItemEdit', 'The owner or an editor can add it', { itemId: 'loose' }],
     ['People', 'Child'],
     ['Prescriptions', 'For a cough'],
     ['Prescription', 'For a cough', { prescriptionId: 'paper' }],

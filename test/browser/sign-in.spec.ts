@@ -36,10 +36,11 @@ test('signs in by phone, with a retry once the server is back and a resent code'
 
   await phone.goOnline()
   await page.getByRole('alert').getByRole('button').click()
-  await expect(page.getByRole('button', { name: /New code in/ })).toBeDisabled()
+  await expect(page.getByText(/New code in/)).toBeVisible()
+  await expect(page.getByRole('button', { name: /new code/i })).toHaveCount(0)
   await phone.setTime('2027-01-07T12:05:00+03:00')
   await page.getByRole('button', { name: 'Send a new code' }).click()
-  await expect(page.getByRole('button', { name: /New code in/ })).toBeVisible()
+  await expect(page.getByText(/New code in/)).toBeVisible()
 
   await page.getByLabel('Code', { exact: true }).fill(backend.inbox.codeFor('+79000000001'))
   await page.getByRole('button', { name: 'I agree' }).click()

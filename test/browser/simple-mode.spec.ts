@@ -111,7 +111,10 @@ test('a viewer sees the doses with no Taken, on Home and in the simple mode', as
   await secondPhone.setTime(inJanuary('07 08:05'))
   await openToday(phone, { at: '07 08:05', schedules: [{}] })
   await joinFamily({ backend, phone, secondPhone }, { role: 'viewer' })
-  await expect(text('Due now')).toBeVisible()
+  await secondPhone.go('Home')
+  await expect(secondPhone.page.getByRole('region', { name: 'What to take now' })).toContainText(
+    /Time to take.*Testolin/,
+  )
   await expect(button(/^(Taken|Skip)/)).toHaveCount(0)
   await secondPhone.setTime(inJanuary('07 10:05'))
   await expect(text('1 unconfirmed today')).toBeVisible()

@@ -54,7 +54,7 @@ export function NowCard() {
         <NowHeading doses={doses} />
         <View style={styles.rows}>
           {rows.map(entry => (
-            <DoseRow key={entry.dose.id} entry={entry} showsTime />
+            <DoseRow key={entry.dose.id} entry={entry} headingSays='due' />
           ))}
         </View>
         {more > 0 && (

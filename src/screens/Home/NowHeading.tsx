@@ -1,7 +1,7 @@
 import { type DosesNow, isAnswered } from '@sklyanka/core'
-import { upperFirst } from 'es-toolkit'
+import { compact, upperFirst } from 'es-toolkit'
 import { StyleSheet } from 'react-native'
-import { joinFacts, summariseDay, whenInWords } from '@/entities/dose'
+import { summariseDay, whenInWords } from '@/entities/dose'
 import { isUnconfirmed, missedInWords } from '@/entities/person'
 import { useToday } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
@@ -43,11 +43,11 @@ export function NowHeading({ doses }: NowHeadingProps) {
   const next = doses.coming.find(({ dose }) => !isAnswered(dose))
   const when = next && whenInWords(next, today)
   const missed = (['today', 'yesterday'] as const).map(day => missedInWords(household, doses[day], day))
-  const facts = joinFacts(
+  const facts = compact([
     state === 'next' && when,
     state === 'allTaken' && when && t('today.nextDose', { when }),
     ...missed,
-  )
+  ])
 
   return (
     <Touchable onPress={() => navigate('Today')} style={[styles.band, { backgroundColor: tones[tone].tint }]}>
@@ -56,7 +56,11 @@ export function NowHeading({ doses }: NowHeadingProps) {
         <Text variant='heading' tone={tone}>
           {t(`home.now.${state}`)}
         </Text>
-        {facts ? <Text variant='small'>{upperFirst(facts)}</Text> : null}
+        {facts.map(fact => (
+          <Text key={fact} variant='small'>
+            {upperFirst(fact)}
+          </Text>
+        ))}
       </Stack>
       <Icon name='chevron-right' tone={tone} size={22} />
     </Touchable>

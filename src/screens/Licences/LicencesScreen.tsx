@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useT } from '@/shared/i18n'
-import { Card, Icon, ListScreen, MenuRow, Stack, Text } from '@/shared/ui'
+import { Card, ListScreen, MenuRow, Stack, Text } from '@/shared/ui'
 import notices from './notices.json'
 
 function NoticeRow({ name, licence, text }: (typeof notices)[number]) {
@@ -11,9 +11,8 @@ function NoticeRow({ name, licence, text }: (typeof notices)[number]) {
       <MenuRow
         title={name}
         hint={licence}
-        chevron={false}
+        chevron={isOpen ? 'up' : 'down'}
         ruled={!isOpen}
-        trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone='secondary' />}
         onPress={() => setOpen(!isOpen)}
       />
       {isOpen && (

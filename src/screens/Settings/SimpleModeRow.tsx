@@ -14,9 +14,9 @@ export function SimpleModeRow() {
   const [first, second] = people
 
   async function enterFor({ id: personId }: PersonEntry) {
-    const message = [t(household.canEdit ? 'simple.enter.message' : 'simple.enter.viewer'), t('simple.leave.how')].join(
-      '\n\n',
-    )
+    const effect = t(household.canEdit ? 'simple.enter.message' : 'simple.enter.viewer')
+    // One paragraph: under large text, a gap at the fold would hide that the way out follows.
+    const message = `${effect} ${t('simple.leave.how')}`
     if (!(await confirm({ title: t('simple.enter.question'), message, confirmLabel: t('simple.enter.confirm') })))
       return
     await trySaving(async () => {

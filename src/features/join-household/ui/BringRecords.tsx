@@ -1,16 +1,15 @@
-import { itemName } from '@sklyanka/core'
+import { faceOf, itemName } from '@sklyanka/core'
 import { useMutation } from '@tanstack/react-query'
 import { compact, sortBy, uniq, xor } from 'es-toolkit'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { joinFacts } from '@/entities/dose'
 import { householdLabel } from '@/entities/household'
 import { personLabel } from '@/entities/person'
 import { shorten, useFormat, useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
 import { useHousehold, useMembership } from '@/shared/records'
 import { spacing } from '@/shared/theme'
-import { Button, Checkbox, EmptyState, MenuRow, RowGroup, Screen, showToast, Stack, Text } from '@/shared/ui'
+import { Button, Checkbox, EmptyState, FaceTile, MenuRow, RowGroup, Screen, showToast, Stack, Text } from '@/shared/ui'
 import { bringableFrom, bringRecords, canBringInto } from '../model/bring'
 
 const LONGEST_NAME = 60
@@ -84,10 +83,11 @@ export function BringRecordsForm() {
           {sortBy(items, [itemName]).map(item => (
             <Checkbox
               key={item.id}
+              image={<FaceTile {...faceOf(item)} size={36} />}
               label={compact([shorten(itemName(item), LONGEST_NAME) || t('reminders.unnamed'), item.strength]).join(
                 ' ',
               )}
-              hint={joinFacts(format.amount(own.getStock().get(item.id) ?? 0, item.unit), takersOf(item.id))}
+              hint={compact([format.amount(own.getStock().get(item.id) ?? 0, item.unit), takersOf(item.id)]).join('\n')}
               value={itemIds.includes(item.id)}
               onChange={() => setItemIds(xor(itemIds, [item.id]))}
             />

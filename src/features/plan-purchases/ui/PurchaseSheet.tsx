@@ -21,7 +21,7 @@ export function PurchaseSheet({ line, onMatch, onClose }: PurchaseSheetProps) {
   const product = useQuery({ ...productQuery(productId ?? ''), enabled: !!productId }).data
   const action = (run: () => unknown) => ({
     ruled: false,
-    chevron: false,
+    chevron: false as const,
     onPress() {
       onClose()
       run()

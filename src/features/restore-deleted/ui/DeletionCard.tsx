@@ -1,9 +1,10 @@
+import { faceOf } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
 import { ForEditors } from '@/entities/household'
 import { describeChange } from '@/entities/record'
 import { useT } from '@/shared/i18n'
 import { useHousehold } from '@/shared/records'
-import { Button, Card, IconCircle, Row, RowLabel, Stack, Text } from '@/shared/ui'
+import { Button, Card, FaceTile, IconCircle, Row, RowLabel, Stack, Text } from '@/shared/ui'
 import { type Deletion, restoreDeletion } from '../model/useDeletions'
 
 interface DeletionCardProps {
@@ -24,7 +25,11 @@ export function DeletionCard({ deletion }: DeletionCardProps) {
   return (
     <Card>
       <Row gap='md'>
-        <IconCircle icon={icon} tone='grey' />
+        {deletion.kind === 'cabinet' ? (
+          <FaceTile {...faceOf(deletion.record)} size={40} />
+        ) : (
+          <IconCircle icon={icon} tone='grey' />
+        )}
         <RowLabel title={title} hint={hint} />
       </Row>
       <Stack gap='none'>

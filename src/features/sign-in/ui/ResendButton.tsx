@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { useT } from '@/shared/i18n'
-import { Button } from '@/shared/ui'
+import { sizes } from '@/shared/theme'
+import { Button, Text } from '@/shared/ui'
 
 const WAIT_SECONDS = 30
 
@@ -22,6 +24,14 @@ export function ResendButton({ sentAt, ...button }: ResendButtonProps) {
     return () => clearInterval(timer)
   }, [isWaiting])
 
-  const label = isWaiting ? t('account.resendIn', { seconds }) : t('account.resend')
-  return <Button variant='text' label={label} disabled={isWaiting} {...button} />
+  if (!isWaiting) return <Button variant='text' label={t('account.resend')} {...button} />
+  return (
+    <View style={styles.countdown}>
+      <Text centered tone='secondary'>
+        {t('account.resendIn', { seconds })}
+      </Text>
+    </View>
+  )
 }
+
+const styles = StyleSheet.create({ countdown: { justifyContent: 'center', minHeight: sizes.target } })

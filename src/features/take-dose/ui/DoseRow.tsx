@@ -32,17 +32,17 @@ const WIDTH_FOR_TWO_BUTTONS = 360
 
 interface DoseRowProps {
   entry: TimelineEntry
-  /** For a row that has no `TimeHeading` above it. */
-  showsTime?: boolean
+  /** What the heading above already says, and the row leaves out: the dose's time, or that it is due. */
+  headingSays?: 'time' | 'due'
 }
 
 /** A dose with all that can be done to it. Rows are ruled, so list them with no gap. */
-export function DoseRow({ entry, showsTime }: DoseRowProps) {
+export function DoseRow({ entry, headingSays = 'time' }: DoseRowProps) {
   const moment = useMoment()
   return (
     <UnchangedDoseRow
       entry={entry}
-      showsTime={showsTime}
+      headingSays={headingSays}
       today={useToday()}
       state={doseStateOf(entry.dose, moment.now)}
       canChange={useCanEdit() && canChangeDose(entry.dose, moment)}
@@ -58,7 +58,7 @@ interface PlainDoseRowProps extends DoseRowProps {
   remaining: number | undefined
 }
 
-function PlainDoseRow({ entry, showsTime, today, state, canChange, remaining = 0 }: PlainDoseRowProps) {
+function PlainDoseRow({ entry, headingSays, today, state, canChange, remaining = 0 }: PlainDoseRowProps) {
   const t = useT()
   const format = useFormat()
   const household = useHousehold()
@@ -97,14 +97,14 @@ function PlainDoseRow({ entry, showsTime, today, state, canChange, remaining = 0
         title={dose.name || t('schedule.deletedItem')}
         suffix={fullStrengthOf(dose)}
         badges={<Taker personId={dose.personId} />}
-        trailing={(canChange || state !== 'pending') && buttons}
+        trailing={(canChange || !isOpen) && buttons}
         onPress={sheet.open}
         style={styles.row}
       >
         <View style={styles.facts}>
           <Text variant='small' numberOfLines={3}>
             {joinFacts(
-              showsTime && dueWhen,
+              headingSays !== 'time' && dueWhen,
               format.amount(dose.amount, dose.unit),
               advice,
               isElsewhere && t('sharing.care.theirTime'),
@@ -113,7 +113,7 @@ function PlainDoseRow({ entry, showsTime, today, state, canChange, remaining = 0
           {item && day >= today && supplyStateOf(item, remaining) !== 'enough' && (
             <StockLine item={item} remaining={remaining} />
           )}
-          {state !== 'pending' && !isListedAtItsIntake && (
+          {state !== 'pending' && state !== headingSays && !isListedAtItsIntake && (
             <Text aria-live='polite' variant='label' tone={STATE_TONES[state]}>
               {isUnconfirmed(household, dose)
                 ? t('sharing.care.status')

@@ -1,6 +1,6 @@
 import type { RecordKind } from '@sklyanka/core'
 import { useFormat, useT } from '@/shared/i18n'
-import { KeyValueRow, Stack } from '@/shared/ui'
+import { Row, Stack, Text } from '@/shared/ui'
 
 /** Marks of warnings that were read travel too, but nobody thinks of them as records. */
 export const SHOWN_KINDS = [
@@ -28,9 +28,16 @@ export function Contents({ counts, photoCount }: ContentsProps) {
   const present = [...SHOWN_KINDS, 'photos' as const].filter(kind => all[kind] > 0)
   if (present.length === 0) return null
   return (
-    <Stack gap='none'>
+    <Stack gap='xs'>
       {present.map(kind => (
-        <KeyValueRow key={kind} label={t(`transfer.contents.${kind}`)} value={format.number(all[kind])} />
+        <Row key={kind}>
+          <Stack grow>
+            <Text variant='small' tone='secondary'>
+              {t(`transfer.contents.${kind}`)}
+            </Text>
+          </Stack>
+          <Text variant='strong'>{format.number(all[kind])}</Text>
+        </Row>
       ))}
     </Stack>
   )

@@ -1,7 +1,7 @@
 import { type ImportOutcome, mapRecordKinds } from '@sklyanka/core'
 import { compact, sumBy } from 'es-toolkit'
 import { useT } from '@/shared/i18n'
-import { AlertCard } from '@/shared/ui'
+import { AlertCard, Text } from '@/shared/ui'
 import type { ImportResult } from '../model/import'
 import { Contents, SHOWN_KINDS } from './Contents'
 
@@ -11,21 +11,18 @@ export function ImportReport({ tally, photoCount, withSettings, offers }: Import
   const hasChanged = withSettings || totalOf('added') + totalOf('updated') + photoCount > 0
   const sentenceOn = (outcome: Exclude<ImportOutcome, 'added' | 'staysDeleted'>) =>
     totalOf(outcome) > 0 ? t(`transfer.result.${outcome}`, { count: totalOf(outcome) }) : ''
+  const remarks = compact([
+    sentenceOn('updated'),
+    sentenceOn('unchanged'),
+    withSettings && t('transfer.result.settings'),
+  ])
 
   return (
     <>
       {(hasChanged || offers.length === 0) && (
-        <AlertCard
-          announce
-          tone='green'
-          title={t(hasChanged ? 'transfer.result.done' : 'transfer.result.nothingNew')}
-          message={compact([
-            sentenceOn('updated'),
-            sentenceOn('unchanged'),
-            withSettings && t('transfer.result.settings'),
-          ]).join(' ')}
-        >
+        <AlertCard announce tone='green' title={t(hasChanged ? 'transfer.result.done' : 'transfer.result.nothingNew')}>
           <Contents counts={mapRecordKinds(kind => tally[kind].added + tally[kind].updated)} photoCount={photoCount} />
+          {remarks.length > 0 && <Text variant='small'>{remarks.join(' ')}</Text>}
         </AlertCard>
       )}
       {totalOf('lacksParent') > 0 && (

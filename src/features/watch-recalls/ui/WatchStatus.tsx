@@ -7,7 +7,7 @@ import { LiftedWarning } from './LiftedWarning'
 
 interface WatchStatusProps {
   item: CabinetItem
-  /** The person has taken up the invitation to add what the watch lacks. */
+  /** Opens the item's form at that field. A viewer has none. */
   onAdd?: (field: 'batch') => void
 }
 
@@ -34,9 +34,9 @@ export function WatchStatus({ item, onAdd }: WatchStatusProps) {
       ) : (
         <AlertCard
           tone='blue'
-          icon='shield-plus-outline'
-          title={t('recall.watch.noBatchTitle')}
-          message={t('recall.watch.noBatch')}
+          icon={onAdd ? 'shield-plus-outline' : 'shield-off-outline'}
+          title={t(onAdd ? 'recall.watch.noBatchTitle' : 'recall.watch.unwatchedTitle')}
+          message={t(onAdd ? 'recall.watch.noBatch' : 'recall.watch.unwatched')}
           onPress={onAdd && (() => onAdd('batch'))}
         />
       )}

@@ -36,7 +36,7 @@ export function Text({ variant = 'body', tone = 'text', centered, style, childre
   const larger = useContext(LargeTypeContext) && largerVariants[variant]
   const font = larger ? { ...typography[larger], fontWeight: typography[variant].fontWeight } : typography[variant]
   const isEnlarged = PixelRatio.getFontScale() > 1.2
-  const typeset = isEnlarged || larger ? bindUnits : typesetRussian
+  const typeset = isEnlarged || larger ? bindUnits : currentLanguage() === 'ru' && typesetRussian
   return (
     <NativeText
       android_hyphenationFrequency={isEnlarged ? 'normal' : 'none'}
@@ -44,7 +44,7 @@ export function Text({ variant = 'body', tone = 'text', centered, style, childre
       {...rest}
       maxFontSizeMultiplier={larger ? scaleLimits[larger] : (rest.maxFontSizeMultiplier ?? scaleLimits[variant])}
     >
-      {typeof children === 'string' && currentLanguage() === 'ru' ? typeset(children) : children}
+      {typeof children === 'string' && typeset ? typeset(children) : children}
     </NativeText>
   )
 }

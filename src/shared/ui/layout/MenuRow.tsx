@@ -16,7 +16,8 @@ export interface MenuRowProps {
   onPress?: () => void
   /** A badge, or a button on a row that has no `onPress`. */
   trailing?: ReactNode
-  chevron?: boolean
+  /** Up and down are for a row that unfolds. */
+  chevron?: 'right' | 'up' | 'down' | false
   ruled?: boolean
   disabled?: boolean
 }
@@ -28,7 +29,7 @@ export function MenuRow({
   tone,
   onPress,
   trailing,
-  chevron = true,
+  chevron = 'right',
   ruled = true,
   disabled,
 }: MenuRowProps) {
@@ -41,7 +42,7 @@ export function MenuRow({
         {icon && !isLargeText && <IconCircle icon={icon} tone={tone} />}
         <RowLabel title={title} hint={hint} tone={tone === 'red' ? tone : 'text'} />
         {trailing && !isLargeText ? <View style={styles.beside}>{trailing}</View> : null}
-        {onPress && chevron && <Icon name='chevron-right' tone='secondary' />}
+        {onPress && chevron && <Icon name={`chevron-${chevron}`} tone='secondary' />}
       </View>
       {isLargeText && trailing}
     </>

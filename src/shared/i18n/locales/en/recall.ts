@@ -152,5 +152,7 @@ export const recall = {
     waiting: 'Not checked yet. It will be as soon as there is a connection.',
     noBatchTitle: 'Add the batch number',
     noBatch: 'With it, you will be told if this pack is recalled.',
+    unwatchedTitle: 'No batch number',
+    unwatched: 'Without it, a recall of this pack may be missed. The owner or an editor can add it.',
   },
 }
