@@ -44,7 +44,6 @@ export function ItemCard({ item, runsOutOn, unruled, onPress }: ItemCardProps) {
     >
       <Row wrap gap='none' justify='space-between' style={styles.facts}>
         <Row style={styles.stock}>
-          {' '}
           {!isLargeText && (
             <View aria-hidden style={styles.bar}>
               <ProgressBar
