@@ -16,7 +16,7 @@ it('tells apart a suspension sold by the gram and by the millilitre', () => {
 })
 
 it('lists barcodes that read alike only while they are in stock, and then names them', () => {
-  expect(hintsOf({}, { lowestPrice: 50 }, {})).toEqual([expect.stringContaining('50')])
+  expect(hintsOf({}, { lowestPrice: 50 }, {})).toEqual([expect.stringMatching(/50.*\d{13}$/)])
   expect(new Set(hintsOf({ lowestPrice: 50 }, { lowestPrice: 50 })).size).toBe(2)
 })
 

@@ -23,7 +23,8 @@ export function VariantSheet({ product: asked, onPick, onClose }: VariantSheetPr
   const t = useT()
   const query = useQuery(variantsQuery(asked.id))
   const rows = query.data && describeVariants(query.data)
-  const onlyId = rows?.length === 1 ? rows[0]?.product.id : undefined
+  // A single row may stand for barcodes that only read alike, and those are never picked for the person.
+  const onlyId = query.data?.length === 1 ? query.data[0]?.product.id : undefined
   const [isSlow, setSlow] = useState(false)
 
   useEffect(() => {

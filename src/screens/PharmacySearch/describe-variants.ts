@@ -24,9 +24,9 @@ export function describeVariants(variants: readonly Variant[]) {
     return { ...variant, facts: joinFacts(ingredients, packCount === 1 ? packInWords(product) : example) }
   })
 
-  // Ampoules of unknown volume are never merged, so each barcode in stock needs a row.
-  const twinsOf = (row: (typeof rows)[number], among = rows) =>
-    among.filter(({ title, facts }) => title === row.title && facts === row.facts)
+  // Ampoules of unknown volume are never merged, so each barcode in stock needs a row that names it.
+  const twinsOf = (row: (typeof rows)[number]) =>
+    rows.filter(({ title, facts }) => title === row.title && facts === row.facts)
   const shown = rows.filter(row => row.lowestPrice || twinsOf(row)[0] === row)
   return shown.map(row => ({
     ...row,
@@ -35,7 +35,7 @@ export function describeVariants(variants: readonly Variant[]) {
         ? t('pharmacy.search.from', { price: format.money(row.lowestPrice) })
         : t('pharmacy.offer.soldOut'),
       row.facts,
-      twinsOf(row, shown).length > 1 && printedBarcode(row.product),
+      !!row.lowestPrice && twinsOf(row).length > 1 && printedBarcode(row.product),
     ),
   }))
 }
