@@ -1,9 +1,10 @@
-import { packChangeFor } from '@sklyanka/core'
-import { briefName, useDoseIndex } from '@/entities/dose'
+import { indexDoses, packChangeFor } from '@sklyanka/core'
+import { useDeferredValue, useMemo } from 'react'
+import { briefName } from '@/entities/dose'
 import { moveSchedules, spareInWords, useCabinetState } from '@/entities/schedule'
 import { useMoment } from '@/shared/clock'
 import { useT } from '@/shared/i18n'
-import { useCanEdit, useHousehold, useRecords } from '@/shared/records'
+import { useCanEdit, useHousehold, useRecentDoses, useRecords } from '@/shared/records'
 import { AlertCard, showToast, trySaving } from '@/shared/ui'
 
 interface SparePackOffersProps {
@@ -16,14 +17,20 @@ export function SparePackOffers({ itemId }: SparePackOffersProps) {
   const t = useT()
   const household = useHousehold()
   const schedules = useRecords('schedules')
-  const [index, cabinetState, moment] = [useDoseIndex(), useCabinetState(), useMoment()]
-  const ids = new Set(itemId ? [itemId] : schedules.flatMap(one => (one.state === 'active' ? one.itemId : [])))
+  // Every course there has been is looked at, which must not hold up a tick on Today.
+  const [doses, cabinetState] = [useDeferredValue(useRecentDoses()), useDeferredValue(useCabinetState())]
+  const moment = useMoment()
+  const offers = useMemo(() => {
+    const index = indexDoses(doses, moment.zone)
+    const ids = new Set(itemId ? [itemId] : schedules.flatMap(one => (one.state === 'active' ? one.itemId : [])))
+    return cabinetState.items.flatMap(item => {
+      const change = ids.has(item.id) && packChangeFor(item, schedules, index, cabinetState, moment)
+      return change ? { item, change } : []
+    })
+  }, [cabinetState, doses, itemId, moment, schedules])
   if (!useCanEdit()) return null
 
-  return cabinetState.items.map(item => {
-    const change = ids.has(item.id) && packChangeFor(item, schedules, index, cabinetState, moment)
-    if (!change) return null
-
+  return offers.map(({ item, change }) => {
     const handleMove = async () => {
       if (await trySaving(() => moveSchedules(household, change.schedules, change.spare.id)))
         showToast(t('safety.spare.moved'), { onUndo: () => moveSchedules(household, change.schedules, item.id) })

@@ -8,6 +8,7 @@ import {
   warningOf,
 } from '@sklyanka/core'
 import { upperFirst } from 'es-toolkit'
+import { useDeferredValue, useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 import { useCabinetState } from '@/entities/schedule'
 import { useItemVerdict } from '@/entities/verdict'
@@ -27,9 +28,11 @@ interface DoseWarningsProps {
 function useSpareUse(dose: DoseDraft, day: string) {
   const t = useT()
   const format = useFormat()
-  const [schedules, cabinetState] = [useRecords('schedules'), useCabinetState()]
+  // Every unanswered row searches the cabinet, which must not hold up a tick.
+  const [schedules, cabinetState] = [useRecords('schedules'), useDeferredValue(useCabinetState())]
+  const packs = useMemo(() => packsForDose(dose, schedules, cabinetState), [dose, schedules, cabinetState])
   if (day > cabinetState.today) return undefined
-  const { itemId, secondItemId, secondAmount = 0 } = packsForDose(dose, schedules, cabinetState)
+  const { itemId, secondItemId, secondAmount = 0 } = packs
   const fromOwn =
     (itemId === dose.itemId ? dose.amount - secondAmount : 0) + (secondItemId === dose.itemId ? secondAmount : 0)
   return fromOwn < dose.amount
