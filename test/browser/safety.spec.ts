@@ -36,6 +36,17 @@ test('warns of the same ingredient twice on saving, and on Today until it is ack
   await expect(secondPhone.page.getByText('The same ingredient twice')).toBeHidden()
 })
 
+test('two medicines with one ingredient get one card, however many schedules they have', async ({ phone, page }) => {
+  await openToday(phone, {
+    at: '07 07:00',
+    items: sharingAnIngredient,
+    schedules: [{ id: 'a' }, { id: 'b', itemId: 'powder' }, { id: 'c', times: ['15:00'] }],
+  })
+  await expect(page.getByText('The same ingredient twice')).toHaveCount(1)
+  await pressButton(phone, 'I understand')
+  await expect(page.getByText('The same ingredient twice')).toHaveCount(0)
+})
+
 test('records an as-needed dose in two taps, after showing what was already taken', async ({ phone, page }) => {
   const [plain, powder] = sharingAnIngredient
   await openToday(phone, {

@@ -1,11 +1,10 @@
-import { itemName, sortCabinet, withdrawalOf } from '@sklyanka/core'
+import { faceOf, itemName, sortCabinet, withdrawalOf } from '@sklyanka/core'
 import { compact } from 'es-toolkit'
 import { useMemo } from 'react'
 import { useFormat, useT } from '@/shared/i18n'
 import { useRecords } from '@/shared/records'
 import { SelectField, type SelectFieldProps } from '@/shared/ui'
 import { describeStrength } from '../model/describe'
-import { formIcons } from '../model/form-icons'
 import { useItemStates } from '../model/useItemStates'
 
 /** Picks one of the cabinet's items by its id. */
@@ -30,7 +29,7 @@ export function ItemField(props: Omit<SelectFieldProps<string>, 'options'>) {
           value: item.id,
           label: compact([itemName(item), describeStrength(item)]).join(' '),
           hint: compact(facts).join(' · '),
-          icon: formIcons[item.form ?? 'other'],
+          face: faceOf(item),
         }
       }),
     [format, places, itemStates, t],

@@ -1,7 +1,7 @@
 import { type InstructionComparison, mentionsOf, type Passage } from '@sklyanka/core'
 import { ParagraphText } from '@/entities/monograph'
 import { makeStyles } from '@/shared/theme'
-import { Card, FactLine, Stack, Text } from '@/shared/ui'
+import { Card, FactLine, Stack, Text, useLargeText } from '@/shared/ui'
 import { limitsOf, pairOf, sourceOf, tableNoteOf } from '../model/wording'
 
 interface PassageListProps {
@@ -11,6 +11,7 @@ interface PassageListProps {
 /** Every passage looks the same, since the app judges no severity. */
 export function PassageList({ comparison }: PassageListProps) {
   const styles = useStyles()
+  const isLargeText = useLargeText()
 
   function renderPassage(passage: Passage, place: number) {
     const tableNote = tableNoteOf(passage)
@@ -19,7 +20,7 @@ export function PassageList({ comparison }: PassageListProps) {
         <Text variant='strong' tone='blue'>
           {pairOf(passage)}
         </Text>
-        <Stack gap='xs' style={styles.quotation}>
+        <Stack gap='xs' style={!isLargeText && styles.quotation}>
           {passage.paragraphs.map((paragraph, line) => (
             <ParagraphText key={line} paragraph={paragraph} ranges={mentionsOf(passage.ingredients, paragraph.text)} />
           ))}

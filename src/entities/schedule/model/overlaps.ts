@@ -8,7 +8,7 @@ import {
   nextSlotOf,
   type ScheduleDraft,
 } from '@sklyanka/core'
-import { compact } from 'es-toolkit'
+import { compact, uniq } from 'es-toolkit'
 import { useMemo } from 'react'
 import { briefName, sameIngredientWarning } from '@/entities/dose'
 import { useToday } from '@/shared/clock'
@@ -66,10 +66,12 @@ export async function askAboutOverlaps(
 
   const answer = await choose({
     title: t('safety.overlap.title'),
-    message: compact([...overlaps.map(overlapInWords), afterAsNeeded, t('safety.ask')]).join('\n\n'),
+    message: compact([...uniq(overlaps.map(overlapInWords)), afterAsNeeded, t('safety.ask')]).join('\n\n'),
     choices: [
-      { value: 'save', label: t('common.save') },
-      ...(overlaps.length > 0 ? [{ value: 'acknowledge', label: t('safety.overlap.saveAndAcknowledge') }] : []),
+      { value: 'save', label: t('common.save'), risky: true },
+      ...(overlaps.length > 0
+        ? [{ value: 'acknowledge', label: t('safety.overlap.saveAndAcknowledge'), risky: true }]
+        : []),
     ],
     cancelLabel: t('common.discard.keep'),
   })

@@ -7,7 +7,7 @@ import { useToday } from '@/shared/clock'
 import { useFormat, useT } from '@/shared/i18n'
 import { navigate } from '@/shared/navigation'
 import { useCanEdit, useRecords } from '@/shared/records'
-import { AlertCard, ErrorState, LoadingState, SectionTitle, Stack, Text } from '@/shared/ui'
+import { AlertCard, ErrorState, LoadingState, SectionTitle, Stack, Text, useLargeText } from '@/shared/ui'
 import { summariseListedDay } from '../model/day-marks'
 import { LoggedDose } from './LoggedDose'
 import { MarkLegend } from './MarkLegend'
@@ -32,6 +32,8 @@ export function HistoryCalendar({ person, day, onDayChange, DoseSheet }: History
   const { first, last } = monthAround(day)
   const { entries, hasFailed, reload } = useHistory({ first, last: earlierDay(last, today) })
   const [openedId, setOpenedId] = useState<string>()
+  // Under large text the button has no arrow and stands below the date, where a bare "Today" would seem to name it.
+  const todayLabel = t(useLargeText() ? 'history.calendar.goToToday' : 'history.calendar.today')
 
   const days = useMemo(() => {
     const listed = (entries ?? []).filter(({ dose }) => livesAlone || isForPerson(dose, person))
@@ -82,7 +84,7 @@ export function HistoryCalendar({ person, day, onDayChange, DoseSheet }: History
             title={upperFirst(format.day(day, 'EEEE, d\u00a0MMMM'))}
             action={
               day < today
-                ? { label: t('history.calendar.today'), icon: 'arrow-u-right-top', onPress: () => onDayChange(today) }
+                ? { label: todayLabel, icon: 'arrow-u-right-top', onPress: () => onDayChange(today) }
                 : undefined
             }
           />

@@ -32,21 +32,25 @@ export function MedicineWeek({ medicine, days, trailing }: MedicineWeekProps) {
     days.flatMap((day, index) =>
       amounts[index] ? `${format.day(day, 'EEEE')}: ${format.amount(amounts[index], dose.unit)}` : [],
     )
+  const words = (
+    <Stack grow={!isLargeText} gap='none'>
+      <Text variant='strong' numberOfLines={3}>
+        {doseTitle(dose)}
+      </Text>
+      <Text variant='small' tone='secondary'>
+        {joinFacts(t('pillBox.total', { amount: format.amount(total, dose.unit) }), ...advice)}
+      </Text>
+    </Stack>
+  )
 
   return (
     <Card role='group' aria-label={doseTitle(dose)}>
-      <Row>
-        {!isLargeText && <DoseFace dose={dose} size={48} />}
-        <Stack grow gap='none'>
-          <Text variant='strong' numberOfLines={3}>
-            {doseTitle(dose)}
-          </Text>
-          <Text variant='small' tone='secondary'>
-            {joinFacts(t('pillBox.total', { amount: format.amount(total, dose.unit) }), ...advice)}
-          </Text>
-        </Stack>
+      <Row justify='space-between'>
+        <DoseFace dose={dose} size={48} />
+        {!isLargeText && words}
         {trailing}
       </Row>
+      {isLargeText && words}
       {item && <RecallWarning item={item} />}
       {supplyCautionsOf(household, medicine).map(text => (
         <FactLine key={text} icon='alert-outline' tone='amber' text={text} />

@@ -124,6 +124,7 @@ export async function askAboutEffects(
     title: t(changes.length > 0 ? 'schedule.changes.title' : one ? 'safety.close.title' : 'schedule.kept.title'),
     message: facts.join('\n\n'),
     confirmLabel: t('common.save'),
+    risky: Boolean(one),
     cancelLabel: t('common.discard.keep'),
   })
 }

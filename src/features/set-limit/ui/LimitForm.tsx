@@ -27,6 +27,7 @@ import {
   trySaving,
   useDiscardGuard,
   useEditForm,
+  useLargeText,
 } from '@/shared/ui'
 
 const BOUNDS = { amount: MAX_DOSE, hours: MAX_INTERVAL_HOURS, mostDoses: MAX_DOSES_IN_A_DAY, empty: 0 }
@@ -45,6 +46,7 @@ export function LimitForm({ limit, medicine, itemUnit, personId, children }: Lim
   const t = useT()
   const format = useFormat()
   const household = useHousehold()
+  const isLargeText = useLargeText()
   const [id] = useState(newId)
   const { form, shown, hasChanges } = useEditForm({
     stored: limit,
@@ -75,7 +77,7 @@ export function LimitForm({ limit, medicine, itemUnit, personId, children }: Lim
       }
     >
       <Row gap='md'>
-        <DoseFace dose={{ ...medicine, unit }} size={48} />
+        {!isLargeText && <DoseFace dose={{ ...medicine, unit }} size={48} />}
         <RowLabel title={doseTitle(medicine)} hint={medicine.inn} />
       </Row>
       {children}

@@ -33,6 +33,7 @@ export async function agreesToAsNeeded(
       title: t(breaches.length > 0 ? 'limits.breach.title' : 'safety.overlap.title'),
       message: [...facts, t('safety.askIfUnsure')].join('\n\n'),
       confirmLabel: t('limits.breach.record'),
+      risky: true,
     })
   )
 }

@@ -67,6 +67,7 @@ async function agreesDespite(breaches: readonly string[], facts: readonly (strin
     title: t(breaches.length > 0 ? 'limits.breach.title' : 'safety.close.title'),
     message: [...warnings, t('safety.askIfUnsure')].join('\n\n'),
     confirmLabel: t('today.takeAnyway'),
+    risky: true,
   })
 }
 

@@ -1,4 +1,5 @@
 import { makeStyles } from '@/shared/theme'
+import { FaceTile } from '../basics/FaceTile'
 import { Icon } from '../basics/Icon'
 import { Touchable } from '../basics/Touchable'
 import { useLargeText } from '../basics/useLargeText'
@@ -13,7 +14,7 @@ interface ChoiceCardProps extends Omit<Option, 'value'> {
   outlined?: boolean
 }
 
-export function ChoiceCard({ label, hint, icon, disabled, selected, onPress, outlined = true }: ChoiceCardProps) {
+export function ChoiceCard({ label, hint, icon, face, disabled, selected, onPress, outlined = true }: ChoiceCardProps) {
   const styles = useStyles()
   const isLargeText = useLargeText()
   const tone = selected ? 'green' : 'secondary'
@@ -26,6 +27,7 @@ export function ChoiceCard({ label, hint, icon, disabled, selected, onPress, out
       style={[styles.card, outlined && styles.outlined, selected && styles.chosen]}
     >
       {icon && !isLargeText && <Icon name={icon} tone={tone} />}
+      {face && !isLargeText && <FaceTile {...face} size={40} />}
       <RowLabel title={label} hint={hint} />
       <Icon name={selected ? 'radiobox-marked' : 'radiobox-blank'} tone={tone} />
     </Touchable>

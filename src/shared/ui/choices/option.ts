@@ -1,3 +1,4 @@
+import type { Face } from '@sklyanka/core'
 import type { IconName } from '../basics/Icon'
 
 export type OptionValue = string | number
@@ -7,6 +8,7 @@ export interface Option<Value extends OptionValue = string> {
   label: string
   hint?: string
   icon?: IconName
+  face?: Face
   disabled?: boolean
 }
 

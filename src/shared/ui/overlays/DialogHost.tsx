@@ -49,12 +49,12 @@ function Dialog({ title, message, choices, cancelLabel, answer }: OpenQuestion) 
           ) : null}
         </ScrollView>
         <Stack gap='sm'>
-          {choices.map(({ value, label, destructive }, index) => (
+          {choices.map(({ value, label, destructive, risky }, index) => (
             <Button
               key={value}
               label={label}
               variant={index === 0 ? 'filled' : 'outlined'}
-              tone={destructive ? 'red' : 'green'}
+              tone={destructive ? 'red' : risky ? 'amber' : 'green'}
               onPress={() => answer(index)}
             />
           ))}

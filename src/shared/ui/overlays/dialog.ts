@@ -1,11 +1,17 @@
 import { create } from 'zustand'
 import { t } from '@/shared/i18n'
 
+interface Danger {
+  destructive?: boolean
+  /** It goes on despite a warning about health. */
+  risky?: boolean
+}
+
 interface Question<Value extends string> {
   title: string
   message?: string
   /** The first is the main one. */
-  choices: readonly { value: Value; label: string; destructive?: boolean }[]
+  choices: readonly ({ value: Value; label: string } & Danger)[]
   cancelLabel?: string
 }
 
@@ -29,12 +35,11 @@ export function choose<const Value extends string>(question: Question<Value>): P
   })
 }
 
-interface Confirmation extends Omit<Question<string>, 'choices'> {
+interface Confirmation extends Omit<Question<string>, 'choices'>, Danger {
   confirmLabel?: string
-  destructive?: boolean
 }
 
-export async function confirm({ confirmLabel, destructive, ...question }: Confirmation): Promise<boolean> {
+export async function confirm({ confirmLabel, destructive, risky, ...question }: Confirmation): Promise<boolean> {
   const label = confirmLabel ?? t(destructive ? 'common.delete' : 'common.continue')
-  return (await choose({ ...question, choices: [{ value: 'yes', label, destructive }] })) === 'yes'
+  return (await choose({ ...question, choices: [{ value: 'yes', label, destructive, risky }] })) === 'yes'
 }

@@ -17,6 +17,7 @@ export const history = {
     next: 'Next month',
     jump: 'Go to a date',
     today: 'Today',
+    goToToday: 'Go to today',
     complete: 'All taken',
     partial: 'Some taken',
     missed: 'Missed',

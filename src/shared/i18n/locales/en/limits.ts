@@ -31,7 +31,7 @@ export const limits = {
   },
   breach: {
     title: 'This goes past a limit that you entered',
-    interval: 'The least interval is {{interval}}. Nearest dose: {{dose}}.',
+    interval: 'The least interval is {{interval}}. Nearest dose taken: {{dose}}.',
     count: 'With this dose there will be {{withThis}} in 24 hours. The most is {{most}}.',
     record: 'Record anyway',
   },

@@ -18,6 +18,7 @@ export const history = {
     next: 'Следующий месяц',
     jump: 'Перейти к дате',
     today: 'Сегодня',
+    goToToday: 'К текущему дню',
     complete: 'Всё принято',
     partial: 'Частично',
     missed: 'Не принято',

@@ -3,7 +3,7 @@ export const today = {
   allTaken: 'На сегодня всё принято',
   noDoses: 'В этот день приёмов нет',
   nextDose: 'Следующий приём {{when}}',
-  dueNow: 'Пора отметить {{doses}}',
+  dueNow: 'Отметить {{doses}}',
   allSchedules: 'Все расписания',
   status: {
     pending: 'Ожидает',
