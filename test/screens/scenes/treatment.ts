@@ -14,7 +14,11 @@ const editedOffline = {
   params: { prescriptionId: 'cough' },
   network: 'offline',
 } as const
-const addingPhoto = ['photos.add', { file: A_PICTURE, through: 'photos.choose' }, 'common.save']
+const settle = phone => stillness(phone.page)
+// Saving goes back when it ends, and would close a screen that was opened meanwhile.
+const editorClosed = ({ page }) =>
+  page.waitForFunction(() => globalThis.sklyanka.navigationRef.getCurrentRoute().name !== 'PrescriptionEdit')
+const addingPhoto = ['photos.add', { file: A_PICTURE, through: 'photos.choose' }, settle, 'common.save', editorClosed]
 const photos = ['heart-front', 'heart-back'].map(id => ({ kind: 'prescriptions', recordId: 'heart', id }))
 
 export const treatmentScenes: Scenes = {
@@ -85,7 +89,7 @@ export const treatmentScenes: Scenes = {
       ...addingPhoto,
       { go: 'SyncStatus' },
       'sync.syncNow',
-      phone => stillness(phone.page),
+      settle,
       movePhoneClock(2),
       { go: 'Home' },
     ],
