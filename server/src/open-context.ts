@@ -2,8 +2,8 @@ import { accessSync, constants, mkdirSync } from 'node:fs'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { CommandError } from './command-error'
 import type { Context } from './context'
-import { openEmbedded } from './database/embedded'
 import { FolderInUseError, lockFolder } from './database/folder-lock'
+import { loadEmbedded } from './database'
 import { openPostgres } from './database/postgres'
 import { loadSecret } from './installation/queries'
 import { upgradeStoredRecords } from './records'
@@ -23,7 +23,7 @@ async function openContext(surroundings: Surroundings) {
         },
         log,
       )
-    : await openEmbedded(settings.DATA_DIR)
+    : await (await loadEmbedded()).openEmbedded(settings.DATA_DIR)
   try {
     await upgradeStoredRecords(database.db)
     const context: Context = { ...surroundings, ...database, secret: await loadSecret(database.db) }

@@ -1,4 +1,5 @@
 import { partition, uniq, uniqBy, zip } from 'es-toolkit'
+import { extended } from '../lists'
 import type { Product } from '../products'
 import { byFit, type DetailFit, type FitOf } from './details'
 import { groupByPresentation, strengthKeyOf } from './presentation'
@@ -24,11 +25,11 @@ export class Brand {
 
   constructor(
     readonly key: string,
-    readonly packs: Product[] = [],
+    public packs: Product[] = [],
   ) {}
 
   add(product: Product) {
-    this.packs.push(product)
+    this.packs = extended(this.packs, product)
     this.cachedOverview = undefined
   }
 

@@ -1,3 +1,4 @@
+import { append } from '../lists'
 import { byText } from './words'
 
 /** `isWhole` says that the text is near the whole key, and not only near its beginning. */
@@ -64,9 +65,7 @@ export class Dictionary<Value> {
   private readonly unsorted = new Map<string, { key: string; value: Value }[]>()
 
   add(key: string, value: Value) {
-    const group = this.unsorted.get(key.slice(0, 2)) ?? []
-    this.unsorted.set(key.slice(0, 2), group)
-    group.push({ key, value })
+    append(this.unsorted, key.slice(0, 2), { key, value })
   }
 
   /** Run it to its end once, after the last `add`. */

@@ -13,10 +13,12 @@ export type FindRecord = (kind: RecordKind, id: string) => StoredRecord | undefi
 export const recordKey = (kind: RecordKind, id: string): string => `${kind}/${id}`
 
 export function parentsOf(kind: RecordKind, record: StoredRecord): (RecordRef & { field: string })[] {
-  return Object.entries(rulesOf(kind).parents ?? {}).flatMap(([field, parentKind]) => {
+  const refs = []
+  for (const [field, parentKind] of Object.entries(rulesOf(kind).parents ?? {})) {
     const id: unknown = Reflect.get(record, field)
-    return typeof id === 'string' ? [{ kind: parentKind as RecordKind, id, field }] : []
-  })
+    if (typeof id === 'string') refs.push({ kind: parentKind as RecordKind, id, field })
+  }
+  return refs
 }
 
 /** The stamp moves by the least step: every side makes the same record, and a person's later edit still wins. */

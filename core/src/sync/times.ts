@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit'
+import { compact, mapValues } from 'es-toolkit'
 import { type Dose, stockTimeOf } from '../records'
 import { toInstant } from '../time'
 import { OTHER_GROUPS, stampFields } from './groups'
@@ -17,7 +17,9 @@ const drewOnStockAt = (record: StoredRecord) => ('dueAt' in record ? stockTimeOf
 /** In milliseconds since the epoch. */
 export function orderingTimesOf(record: Timed): number[] {
   const instants = [...INSTANT_FIELDS.map(field => record[field]), drewOnStockAt(record)]
-  return instants.flatMap(instant => (instant ? Date.parse(instant) : [])).concat(Object.values(record.stamps ?? {}))
+  return compact(instants)
+    .map(Date.parse)
+    .concat(Object.values(record.stamps ?? {}))
 }
 
 export const latestTimeOf = (records: readonly StoredRecord[]): number =>

@@ -1,4 +1,5 @@
 import { difference, memoize, uniq } from 'es-toolkit'
+import { append } from '../lists'
 import { regNumberKeys, splitTradeName } from '../products'
 import type { Day } from '../time'
 import { looseBatchKey } from './batch'
@@ -45,12 +46,6 @@ export interface FiledLetter extends ReadLetter {
 /** Where a letter gives its medicine's form and strength. */
 export const descriptionOf = ({ form, tradeName }: RegulatorLetter): string =>
   /\d/.test(form) ? form : `${form} ${splitTradeName(tradeName).description}`.trim()
-
-export function append<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value) {
-  const list = lists.get(key)
-  if (list) list.push(value)
-  else lists.set(key, [value])
-}
 
 /** Letters by the loose keys of their batches. */
 type ByBatch = Map<string, FiledLetter[]>

@@ -1,6 +1,6 @@
 import { memoize, uniq } from 'es-toolkit'
+import { append } from '../lists'
 import type { ProductListing } from '../products'
-import { append } from './letters'
 import { readMedicineName } from './medicine-names'
 
 function keysOf(tradeName: string) {

@@ -1,26 +1,28 @@
 import { type WarningList, WarningListBuilder } from '@sklyanka/core'
-import { chunk, pick, sumBy } from 'es-toolkit'
+import { chunk, pick } from 'es-toolkit'
 import { RawJson } from '../http'
 import { inSlices } from '../imports'
 import { type Knowledge, warningsUnder } from './knowledge'
 
 const ENTRIES_PER_PART = 200
 
-/** Gives what `JSON.stringify` would, a part at a time, so that a long list holds no request up. */
-async function writeList({ letters, barcodes, ...head }: WarningList) {
-  const parts = [Buffer.from(`${JSON.stringify(head).slice(0, -1)},"letters":[`)]
-  const write = (place: number, entries: object) =>
-    parts.push(Buffer.from((place > 0 ? ',' : '') + JSON.stringify(entries).slice(1, -1)))
-  await inSlices(chunk(letters, ENTRIES_PER_PART).entries(), ([place, some]) => write(place, some))
-  parts.push(Buffer.from('],"barcodes":{'))
-  await inSlices(chunk(Object.keys(barcodes), ENTRIES_PER_PART).entries(), ([place, gtins]) =>
-    write(place, pick(barcodes, gtins)),
-  )
-  parts.push(Buffer.from('}}'))
+/** What `JSON.stringify` would give, in parts, so that a long list holds no request up. */
+function* jsonPartsOf({ letters, barcodes, ...head }: WarningList) {
+  const inside = (entries: object, place: number) => (place > 0 ? ',' : '') + JSON.stringify(entries).slice(1, -1)
+  yield `${JSON.stringify(head).slice(0, -1)},"letters":[`
+  for (const [place, some] of chunk(letters, ENTRIES_PER_PART).entries()) yield inside(some, place)
+  yield '],"barcodes":{'
+  for (const [place, gtins] of chunk(Object.keys(barcodes), ENTRIES_PER_PART).entries())
+    yield inside(pick(barcodes, gtins), place)
+  yield '}}'
+}
 
-  const json = Buffer.allocUnsafe(sumBy(parts, part => part.length))
-  let written = 0
-  await inSlices(parts, part => (written += part.copy(json, written)))
+/** The parts are made twice, since keeping them would double the memory. */
+async function writeList(list: WarningList) {
+  let [length, written] = [0, 0]
+  await inSlices(jsonPartsOf(list), part => (length += Buffer.byteLength(part)))
+  const json = Buffer.alloc(length)
+  await inSlices(jsonPartsOf(list), part => (written += json.write(part, written)))
   return new RawJson(json)
 }
 

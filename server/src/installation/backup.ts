@@ -6,7 +6,7 @@ import { promisify } from 'node:util'
 import { createGzip, gunzip } from 'node:zlib'
 import { CommandError, type Terminal } from '../cli'
 import type { Context } from '../context'
-import { liveFolderOf, makeLive, stageDatabase } from '../database/embedded'
+import { loadEmbedded } from '../database'
 import { lockFolder } from '../database/folder-lock'
 import type { Settings } from '../settings'
 import { syncToDisk } from '../sync-to-disk'
@@ -33,6 +33,7 @@ export async function writeBackup(file: string, { embedded }: Context, terminal:
 
 async function stageBackup(file: string, dataDir: string) {
   if (!existsSync(file)) throw new CommandError(`Cannot open ${file}: there is no such file. Nothing was changed.`)
+  const { stageDatabase } = await loadEmbedded()
   const compressed = await readFile(file)
   try {
     const archive = await promisify(gunzip)(compressed)
@@ -51,6 +52,7 @@ export async function loadBackupFile(file: string, { DATA_DIR, DATABASE_URL }: S
   const unlock = lockFolder(DATA_DIR)
   try {
     const staged = await stageBackup(file, DATA_DIR)
+    const { liveFolderOf, makeLive } = await loadEmbedded()
     const live = liveFolderOf(DATA_DIR)
     if (existsSync(live)) {
       const replaced = `${live}.replaced-${Date.now()}`

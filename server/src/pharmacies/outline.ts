@@ -1,5 +1,4 @@
 import type { CityOutline } from '@sklyanka/core'
-import { union } from '@turf/union'
 import { sumBy } from 'es-toolkit'
 import { inChunks } from '../partners'
 
@@ -31,6 +30,7 @@ async function unite(areas: Polygons[]): Promise<Polygons> {
     for await (const group of inChunks(areas, AREAS_AT_ONCE)) groups.push(await unite(group))
     return unite(groups)
   }
+  const { union } = await import('@turf/union')
   const whole = union({ type: 'FeatureCollection', features: areas.map(toFeature) })?.geometry
   return whole?.type === 'Polygon' ? [whole.coordinates] : (whole?.coordinates ?? [])
 }

@@ -81,7 +81,7 @@ const selectByRefs = selectInHousehold<HouseholdHead & (RecordRow | { record: nu
 /** These records, deleted ones included, and their household as it stood at the same moment. */
 export async function readRows(db: Database, access: HouseholdAccess, refs: readonly RecordRef[]) {
   const distinct = uniqBy(refs, ({ kind, id }) => recordKey(kind, id))
-  const found = await selectByRefs(db, access, { refs: JSON.stringify(distinct, ['kind', 'id']) })
+  const found = await selectByRefs(db, access, { refs: JSON.stringify(distinct) })
   const rows = found.flatMap((row): RecordRow[] =>
     row.record
       ? [{ kind: row.kind, revision: row.revision, used: row.used, record: withoutRemaining(row.record) }]
