@@ -3,7 +3,7 @@ import { memoize } from 'es-toolkit'
 
 const SLICE_MS = 8
 /** A page is parsed in one go, which takes ten times longer while the garbage collector is marking. */
-const ROWS_PER_PAGE = 250
+const ROWS_PER_PAGE = 100
 
 /** Long work that lets requests in every few milliseconds. */
 export async function inSlices<Item>(items: Iterable<Item>, each: (item: Item) => void) {

@@ -15,12 +15,14 @@ import { products } from './tables'
 
 /** Every product, as of one import. A new import gives a new object, so it can key a `WeakMap` of derived data. */
 export class Catalogue {
+  readonly all: ListedProduct[] = []
   // Numbers are searched several times faster than texts.
-  private readonly gtins: number[]
+  private readonly gtins: number[] = []
 
-  /** `all` is in the order of its ids, each of which is a barcode, a hyphen and a number. */
-  constructor(readonly all: readonly ListedProduct[]) {
-    this.gtins = all.map(product => Number(product.gtin))
+  /** Add them in the order of their ids, each of which is a barcode, a hyphen and a number. */
+  add(product: ListedProduct) {
+    this.all.push(product)
+    this.gtins.push(Number(product.gtin))
   }
 
   /** The medicines under exactly this 14-digit barcode. */
@@ -78,7 +80,7 @@ function createProductReader() {
 }
 
 export async function loadCatalogue(db: Database): Promise<Catalogue> {
-  const all: ListedProduct[] = []
+  const catalogue = new Catalogue()
   const productOf = createProductReader()
   await forEachRow<ProductRow>(
     (last, size) =>
@@ -88,9 +90,9 @@ export async function loadCatalogue(db: Database): Promise<Catalogue> {
         .where(last && gt(products.id, last.id))
         .orderBy(products.id)
         .limit(size),
-    row => all.push(productOf(row)),
+    row => catalogue.add(productOf(row)),
   )
-  return new Catalogue(all)
+  return catalogue
 }
 
 export const currentCatalogue = cachedUntilImport('products', loadCatalogue)
