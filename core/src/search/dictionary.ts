@@ -61,11 +61,11 @@ export class Dictionary<Value> {
   // Apart from their values, since a look-up reads many keys and few values.
   private readonly keys: string[] = []
   private readonly values: Value[] = []
-  /** By their first two letters, so that no one sort takes long. */
+  /** By their first four letters, so that no one sort takes long. */
   private readonly unsorted = new Map<string, { key: string; value: Value }[]>()
 
   add(key: string, value: Value) {
-    append(this.unsorted, key.slice(0, 2), { key, value })
+    append(this.unsorted, key.slice(0, 4), { key, value })
   }
 
   /** Run it to its end once, after the last `add`. */

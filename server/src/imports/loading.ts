@@ -1,7 +1,10 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises'
 import { memoize } from 'es-toolkit'
+import { LRUCache } from 'lru-cache'
 
 const SLICE_MS = 8
+/** A map grows in one go, which at a million entries takes a quarter of a second. */
+const MOST_POOLED = 100_000
 /** A page is parsed in one go, which takes ten times longer while the garbage collector is marking. */
 const ROWS_PER_PAGE = 100
 
@@ -28,5 +31,9 @@ export async function forEachRow<Row>(
   }
 }
 
-/** Gives one copy of each text, however many rows repeat it. */
-export const createTextPool = (): ((text: string) => string) => memoize((text: string) => text)
+export const poolCache = <Value extends {}>() =>
+  new LRUCache<string, Value>({ maxSize: MOST_POOLED, sizeCalculation: () => 1 })
+
+/** Gives one copy of each text that rows keep repeating. */
+export const createTextPool = (): ((text: string) => string) =>
+  memoize((text: string) => text, { cache: poolCache<string>() })

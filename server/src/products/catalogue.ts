@@ -10,7 +10,7 @@ import { gt, inArray } from 'drizzle-orm'
 import { mapValues, memoize } from 'es-toolkit'
 import { sortedIndex } from 'es-toolkit/compat'
 import type { Database } from '../database'
-import { cachedUntilImport, createTextPool, forEachRow } from '../imports'
+import { cachedUntilImport, createTextPool, forEachRow, poolCache } from '../imports'
 import { products } from './tables'
 
 /** Every product, as of one import. A new import gives a new object, so it can key a `WeakMap` of derived data. */
@@ -49,8 +49,12 @@ type ProductRow = typeof products.$inferSelect
 /** The pack sizes of a medicine repeat all its texts and aliases, so they share one copy. */
 function createProductReader() {
   const pooled = createTextPool()
-  const listOf = memoize((texts: string[]) => texts.map(pooled), { getCacheKey: texts => texts.join('\n') })
+  const listOf = memoize((texts: string[]) => texts.map(pooled), {
+    cache: poolCache<string[]>(),
+    getCacheKey: texts => texts.join('\n'),
+  })
   const aliasesOf = memoize((aliases: ProductAliases) => mapValues(aliases, texts => listOf(texts)), {
+    cache: poolCache<ProductAliases>(),
     getCacheKey: aliases => JSON.stringify(aliases),
   })
   // Release 1.0 stored the texts as their publishers wrote them.
