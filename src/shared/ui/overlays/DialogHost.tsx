@@ -38,7 +38,13 @@ function Dialog({ title, message, choices, cancelLabel, answer }: OpenQuestion) 
     >
       <Pressable aria-hidden tabIndex={-1} onPress={handleCancel} style={StyleSheet.absoluteFill} />
       <View style={[styles.dialog, isLargeText && styles.wide]}>
-        <ScrollView tabIndex={0} alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={styles.words}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps='handled'
+          alwaysBounceVertical={false}
+          persistentScrollbar
+          contentContainerStyle={styles.words}
+        >
           <Text role='heading' variant='heading'>
             {title}
           </Text>
@@ -47,19 +53,20 @@ function Dialog({ title, message, choices, cancelLabel, answer }: OpenQuestion) 
               {message}
             </Text>
           ) : null}
+          {/* They scroll with the words, so that nobody answers a warning of which they saw only the start. */}
+          <Stack gap='sm' style={styles.answers}>
+            {choices.map(({ value, label, destructive, risky }, index) => (
+              <Button
+                key={value}
+                label={label}
+                variant={index === 0 ? 'filled' : 'outlined'}
+                tone={destructive ? 'red' : risky ? 'amber' : 'green'}
+                onPress={() => answer(index)}
+              />
+            ))}
+            <Button variant='text' tone='grey' label={cancelLabel ?? t('common.cancel')} onPress={handleCancel} />
+          </Stack>
         </ScrollView>
-        <Stack gap='sm'>
-          {choices.map(({ value, label, destructive, risky }, index) => (
-            <Button
-              key={value}
-              label={label}
-              variant={index === 0 ? 'filled' : 'outlined'}
-              tone={destructive ? 'red' : risky ? 'amber' : 'green'}
-              onPress={() => answer(index)}
-            />
-          ))}
-          <Button variant='text' tone='grey' label={cancelLabel ?? t('common.cancel')} onPress={handleCancel} />
-        </Stack>
       </View>
     </View>
   )
@@ -77,13 +84,13 @@ const useStyles = makeStyles(({ colors, radius, shadows }) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: 340,
-    gap: spacing.lg,
     padding: spacing.lg,
     paddingBottom: spacing.md,
     borderRadius: radius.hero,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
-  wide: { maxWidth: '100%', gap: spacing.md, padding: 12, paddingBottom: spacing.xs },
+  wide: { maxWidth: '100%', padding: 12, paddingBottom: spacing.xs },
+  answers: { paddingTop: spacing.md },
   words: { gap: spacing.sm },
 }))
